@@ -1,0 +1,69 @@
+/** Each layer may import only the layers after it. */
+function oneWay(layers) {
+  return layers
+    .slice(1)
+    .map((target, index) => ({target, from: layers.slice(0, index + 1).flat()}));
+}
+
+const app = ['./src', './App.tsx', './store.ts'];
+const serverLayers = [
+  ['./server/routes', './server/jobs'],
+  './server/usecases',
+  './server/records',
+  './server/partners',
+  './server/language',
+  './server/platform',
+];
+const tooling = [['./test', './bench'], './dev'];
+
+module.exports = {
+  root: true,
+  extends: '@react-native',
+  plugins: ['import'],
+  ignorePatterns: ['dist/', 'android/', 'ios/', '!.eslintrc.cjs'],
+  settings: {'import/resolver': {node: {extensions: ['.ts', '.tsx', '.js']}}},
+  rules: {
+    'no-void': ['error', {allowAsStatement: true}],
+    'import/no-restricted-paths': [
+      'error',
+      {
+        zones: [
+          ...oneWay([...tooling, './console', app, './models']),
+          ...oneWay([...tooling, './server', './models']),
+          ...oneWay([...tooling, './index.js']),
+          ...oneWay(serverLayers),
+          {target: './server', from: ['./console', ...app]},
+          {target: ['./console', ...app], from: './server'},
+          {
+            target: ['./console', './dev/browser', './App.tsx', './store.ts', './src/!(device)/**'],
+            from: './src/device/phone',
+            message: "Only the phone's entries import the phone's services.",
+          },
+        ],
+      },
+    ],
+  },
+  overrides: [
+    {
+      files: ['*.ts', '*.tsx'],
+      excludedFiles: ['test/**'],
+      rules: {
+        '@typescript-eslint/no-explicit-any': 'error',
+        '@typescript-eslint/no-non-null-assertion': 'error',
+        '@typescript-eslint/ban-ts-comment': 'error',
+        '@typescript-eslint/consistent-type-imports': ['error', {fixStyle: 'inline-type-imports'}],
+        '@typescript-eslint/explicit-function-return-type': ['error', {allowExpressions: true}],
+      },
+    },
+    {
+      files: ['server/records/*.ts'],
+      rules: {
+        'no-restricted-imports': [
+          'error',
+          {patterns: [{group: ['./*'], message: 'A records module imports no other.'}]},
+        ],
+      },
+    },
+    {files: ['*.cjs', 'server/**', 'dev/**', 'bench/**', 'test/**'], env: {node: true}},
+  ],
+};
