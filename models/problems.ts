@@ -1,0 +1,97 @@
+import type {z} from 'zod';
+import {type Language, say, type Wording, type WordingValues} from './language';
+import {groupDigits} from './money';
+
+/** What can be wrong with one field. Forms and the server show the same words. */
+const problems = {
+  required: {vi: 'Vui lòng điền mục này', en: 'This is required'},
+  invalid: {vi: 'Giá trị này không hợp lệ', en: 'This value is not valid'},
+  unexpected: {vi: 'Không thể thay đổi mục này ở đây', en: 'This cannot be set here'},
+  notWhole: {vi: 'Hãy nhập một số nguyên', en: 'Enter a whole number'},
+  tooSmall: {vi: 'Tối thiểu là {limit}', en: 'Must be at least {limit}'},
+  tooLarge: {vi: 'Tối đa là {limit}', en: 'Must be at most {limit}'},
+  tooShort: {vi: 'Cần ít nhất {limit} ký tự', en: 'Use at least {limit} characters'},
+  tooLong: {vi: 'Tối đa {limit} ký tự', en: 'Use at most {limit} characters'},
+  tooFew: {vi: 'Cần ít nhất {limit} mục', en: 'Add at least {limit}'},
+  tooMany: {vi: 'Tối đa {limit} mục', en: 'No more than {limit} are allowed'},
+  unreadableText: {vi: 'Có ký tự không đọc được', en: 'This holds a character that cannot be read'},
+  repeated: {vi: 'Mục này bị trùng', en: 'This is listed twice'},
+  unknown: {vi: 'Không tìm thấy lựa chọn này', en: 'There is no such choice'},
+  phone: {
+    vi: 'Hãy nhập số di động Việt Nam gồm 10 chữ số',
+    en: 'Enter a Vietnamese mobile number of 10 digits',
+  },
+  signInCode: {vi: 'Mã gồm 6 chữ số', en: 'The code has 6 digits'},
+  amount: {
+    vi: 'Hãy nhập số tiền, ví dụ 150.000 hoặc 150k',
+    en: 'Enter an amount, such as 150,000 or 150k',
+  },
+  regNumber: {
+    vi: 'Hãy kiểm tra lại: mã số thuế có 10 hoặc 13 số, số định danh cá nhân có 12 số',
+    en: 'Check the number: a tax code has 10 or 13 digits, a personal number 12',
+  },
+  wardOutsideProvince: {
+    vi: 'Phường, xã này không thuộc tỉnh, thành đã chọn',
+    en: 'This ward is not in the chosen province',
+  },
+  memberPriceNotLower: {
+    vi: 'Giá thành viên phải thấp hơn giá bán',
+    en: 'The member price must be below the price',
+  },
+  unnamedVariant: {vi: 'Hãy đặt tên cho từng phân loại', en: 'Give each option a name'},
+  notYourUpload: {vi: 'Hãy tải ảnh này lên lại', en: 'Upload this picture again'},
+  onlyLeft: {vi: 'Chỉ còn {stock} trong kho', en: 'Only {stock} left in stock'},
+  notSold: {vi: 'Sản phẩm này đã ngừng bán', en: 'This is no longer sold'},
+} satisfies Record<string, Wording>;
+
+export type ProblemCode = keyof typeof problems;
+export type Problem = ProblemCode | {code: ProblemCode; values: WordingValues};
+
+export function sayProblem(problem: Problem, language: Language): string {
+  return typeof problem === 'string'
+    ? say(problems[problem], language)
+    : say(problems[problem.code], language, problem.values);
+}
+
+/** Names the problem that a schema's refinement reports. */
+export function reporting(
+  problem: ProblemCode,
+  path?: PropertyKey[],
+): {params: {problem: ProblemCode}; path?: PropertyKey[]} {
+  return {params: {problem}, path};
+}
+
+function pastLimit(code: ProblemCode, limit: number | bigint): Problem {
+  return {code, values: {limit: groupDigits(Number(limit))}};
+}
+
+function problemOf(issue: z.core.$ZodRawIssue): Problem {
+  if (issue.input === undefined || issue.input === null || issue.input === '') {
+    return 'required';
+  }
+  switch (issue.code) {
+    case 'custom':
+      return issue.params?.problem ?? 'invalid';
+    case 'invalid_type':
+      return issue.expected === 'int' || issue.expected === 'number' ? 'notWhole' : 'invalid';
+    case 'too_small':
+      return pastLimit(
+        issue.origin === 'string' ? 'tooShort' : issue.origin === 'array' ? 'tooFew' : 'tooSmall',
+        issue.minimum,
+      );
+    case 'too_big':
+      return pastLimit(
+        issue.origin === 'string' ? 'tooLong' : issue.origin === 'array' ? 'tooMany' : 'tooLarge',
+        issue.maximum,
+      );
+    case 'unrecognized_keys':
+      return 'unexpected';
+    default:
+      return 'invalid';
+  }
+}
+
+/** Options for `parse` or a form's resolver that word every issue in one language. */
+export function wordedIn(language: Language): {error: (issue: z.core.$ZodRawIssue) => string} {
+  return {error: issue => sayProblem(problemOf(issue), language)};
+}

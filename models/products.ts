@@ -1,0 +1,103 @@
+import {z} from 'zod';
+import {idSchema, lineOfText, momentSchema, vndSchema} from './fields';
+import {pageOf, pageQuerySchema} from './paging';
+import {provinceCodeSchema} from './places';
+import {route} from './route';
+
+export const LONGEST_QUERY = 200;
+
+export const categoryIdSchema = z.string().regex(/^[a-z-]{1,40}$/);
+
+export const categorySchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  /** The name of a Material Design icon. */
+  icon: z.string(),
+});
+export type Category = z.infer<typeof categorySchema>;
+
+export const variantSchema = z.object({
+  id: idSchema,
+  productId: idSchema,
+  /** Empty for the one variant of a product without options. */
+  label: z.string(),
+  price: vndSchema,
+  memberPrice: vndSchema.nullable(),
+  stock: z.int(),
+  weightGrams: z.int(),
+});
+export type Variant = z.infer<typeof variantSchema>;
+
+export const productSchema = z.object({
+  id: idSchema,
+  storeId: idSchema,
+  storeName: z.string(),
+  province: z.string(),
+  title: z.string(),
+  description: z.string(),
+  category: z.string(),
+  images: z.array(z.string()),
+  /** The lowest among its variants, as is `memberPrice`. */
+  price: vndSchema,
+  memberPrice: vndSchema.nullable(),
+  /** The sum over its variants, as is `sold`. */
+  stock: z.int(),
+  sold: z.int(),
+  returnDays: z.int(),
+  status: z.enum(['draft', 'active', 'archived']),
+  createdAt: momentSchema,
+});
+export type Product = z.infer<typeof productSchema>;
+
+export const productDetailSchema = productSchema.extend({variants: z.array(variantSchema)});
+export type ProductDetail = z.infer<typeof productDetailSchema>;
+
+export const productSorts = [
+  'relevance',
+  'newest',
+  'priceAsc',
+  'priceDesc',
+  'bestSelling',
+] as const;
+export type ProductSort = (typeof productSorts)[number];
+
+const priceBoundSchema = z.coerce.number<number>().int().min(0).optional();
+
+export const productQuerySchema = pageQuerySchema.extend({
+  q: lineOfText(0, LONGEST_QUERY).default(''),
+  category: categoryIdSchema.optional(),
+  minPrice: priceBoundSchema,
+  maxPrice: priceBoundSchema,
+  /** The code of the province that the goods are sent from. */
+  province: provinceCodeSchema.optional(),
+  storeId: idSchema.optional(),
+  /** Without `q`, relevance means newest. */
+  sort: z.enum(productSorts).default('relevance'),
+});
+export type ProductQuery = z.output<typeof productQuerySchema>;
+
+export const categoriesRoute = route({
+  method: 'GET',
+  path: '/categories',
+  summary: 'Categories, the most popular first',
+  access: 'guest',
+  query: pageQuerySchema,
+  answer: pageOf(categorySchema),
+});
+
+export const productsRoute = route({
+  method: 'GET',
+  path: '/products',
+  summary: 'Search or browse what is on sale',
+  access: 'guest',
+  query: productQuerySchema,
+  answer: pageOf(productSchema),
+});
+
+export const productRoute = route({
+  method: 'GET',
+  path: '/products/:id',
+  summary: 'A product on sale, with its variants',
+  access: 'guest',
+  answer: productDetailSchema,
+});

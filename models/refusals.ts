@@ -1,0 +1,143 @@
+import {z} from 'zod';
+import {type Language, say, type Wording, type WordingValues} from './language';
+import {type Problem, sayProblem, wordedIn} from './problems';
+
+function refusal(status: number, vi: string, en: string): Wording & {status: number} {
+  return {status, vi, en};
+}
+
+// prettier-ignore
+const refusals = {
+  invalid_input: refusal(400, 'Vui lòng kiểm tra lại thông tin đã nhập', 'Please check what you entered'),
+  unreadable_request: refusal(400, 'Không đọc được yêu cầu này', 'This request could not be read'),
+  signed_out: refusal(401, 'Vui lòng đăng nhập lại', 'Please sign in again'),
+  sellers_only: refusal(403, 'Hãy mở gian hàng trước', 'Open a store first'),
+  operators_only: refusal(403, 'Chỉ dành cho nhân viên vận hành', 'Only operators may do this'),
+  not_found: refusal(404, 'Không tìm thấy nội dung này', 'This could not be found'),
+  too_large: refusal(413, 'Dữ liệu gửi lên vượt quá {limit}', 'This is larger than {limit}'),
+  too_many_requests: refusal(429, 'Bạn thao tác quá nhanh. Hãy thử lại sau {seconds} giây', 'Too many requests. Try again in {seconds} s'),
+  server_error: refusal(500, 'Hệ thống đang gặp sự cố. Vui lòng thử lại', 'Something went wrong on our side. Please try again'),
+
+  wrong_code: refusal(400, 'Mã chưa đúng. Bạn còn {tries} lần thử', 'That code is not right. Tries left: {tries}'),
+  code_expired: refusal(400, 'Mã này không còn dùng được. Hãy lấy mã mới', 'This code can no longer be used. Ask for a new one'),
+  too_many_codes: refusal(429, 'Bạn đã lấy mã nhiều lần. Hãy thử lại sau {minutes} phút', 'Too many codes were asked for. Try again in {minutes} min'),
+  code_not_sent: refusal(503, 'Chưa gửi được mã. Vui lòng thử lại', 'The code could not be sent. Please try again'),
+
+  too_many_addresses: refusal(409, 'Bạn chỉ lưu được {limit} địa chỉ. Hãy xóa bớt một địa chỉ', 'You can keep {limit} addresses. Delete one first'),
+
+  not_a_picture: refusal(400, 'Tệp này không phải ảnh JPEG, PNG hoặc WebP đọc được', 'This file is not a readable JPEG, PNG or WebP picture'),
+  heic_picture: refusal(400, 'Chưa nhận ảnh HEIC hoặc AVIF. Hãy lưu ảnh thành JPEG rồi gửi lại', 'HEIC and AVIF pictures are not taken. Save it as JPEG and send it again'),
+  too_many_pixels: refusal(413, 'Ảnh vượt quá {limit} megapixel', 'This picture has more than {limit} megapixels'),
+  too_many_uploads: refusal(429, 'Bạn đã tải lên quá nhiều ảnh chưa dùng. Hãy thử lại sau một giờ', 'Too many unused pictures were uploaded. Try again in an hour'),
+
+  store_exists: refusal(409, 'Bạn đã có gian hàng', 'You already have a store'),
+  store_not_approved: refusal(403, 'Gian hàng cần được duyệt trước khi bán', 'Your store must be approved before it can sell'),
+  store_identity_fixed: refusal(409, 'Tên và mã số đã được xác minh nên không thể tự đổi', 'A verified name and registration number cannot be changed'),
+  store_changed: refusal(409, 'Gian hàng vừa sửa thông tin. Hãy xem lại trước khi duyệt', 'The store has just changed its details. Check them again before approving'),
+  stock_below_zero: refusal(409, 'Hàng vừa được bán nên không thể giảm kho nhiều như vậy', 'Some were just sold, so the stock cannot go down that far'),
+
+  out_of_stock: refusal(409, 'Hết hàng', 'Out of stock'),
+  not_sold: refusal(409, 'Có sản phẩm đã ngừng bán', 'An item is no longer sold'),
+  own_store: refusal(409, 'Bạn không thể mua hàng của chính mình', 'You cannot buy from your own store'),
+  cart_full: refusal(409, 'Giỏ hàng chứa tối đa {limit} mặt hàng', 'A cart holds at most {limit} different items'),
+  too_many_stores: refusal(400, 'Mỗi lần đặt được tối đa {limit} xưởng', 'Order from at most {limit} factories at a time'),
+  shipping_unavailable: refusal(422, 'Không thể giao hàng đến địa chỉ này', 'Shipping unavailable for this address'),
+  parcel_too_heavy: refusal(422, 'Kiện hàng của {store} quá nặng. Hãy chia thành nhiều đơn', 'The parcel from {store} is too heavy. Split it into several orders'),
+  cod_too_high: refusal(422, 'Đơn của {store} vượt mức thu hộ của đơn vị vận chuyển', 'The order from {store} is more than the carrier collects in cash'),
+  payment_method_unavailable: refusal(422, 'Cách thanh toán này hiện không dùng được', 'This payment method is not available'),
+  total_changed: refusal(409, 'Tổng tiền đã đổi thành {total}. Đơn hàng chưa được đặt', 'The total is now {total}. Nothing was ordered'),
+  order_moved_on: refusal(409, 'Đơn hàng đã đổi trạng thái nên không thể làm việc này', 'The order has moved on, so this cannot be done'),
+};
+
+export type RefusalCode = keyof typeof refusals;
+
+export const refusalSchema = z.object({
+  code: z.string(),
+  message: z.string(),
+  /** A message for each wrong field, by its dotted path: `variants.0.price`. */
+  fields: z.record(z.string(), z.string()).optional(),
+  retryAfterSeconds: z.int().optional(),
+});
+export type RefusalBody = z.infer<typeof refusalSchema>;
+
+/** Why a call did not succeed, as a client sees it. Only `refused` (4xx) is not worth a retry. */
+export type Failure =
+  ({kind: 'refused'; status: number} & RefusalBody) | {kind: 'server' | 'timeout' | 'network'};
+
+interface RefusalDetails {
+  values?: WordingValues;
+  fields?: Record<string, Problem>;
+  /** The one field that the refusal's own message is about. */
+  field?: string;
+  retryAfterSeconds?: number;
+}
+
+export class Refusal extends Error {
+  constructor(
+    readonly code: RefusalCode,
+    readonly details: RefusalDetails = {},
+  ) {
+    super(code);
+  }
+
+  get status(): number {
+    return refusals[this.code].status;
+  }
+
+  bodyIn(language: Language): RefusalBody {
+    const {values, fields = {}, field, retryAfterSeconds} = this.details;
+    const message = say(refusals[this.code], language, values);
+    const worded = field
+      ? [[field, message]]
+      : Object.entries(fields).map(([path, problem]) => [path, sayProblem(problem, language)]);
+    return {
+      code: this.code,
+      message,
+      fields: worded.length > 0 ? Object.fromEntries(worded) : undefined,
+      retryAfterSeconds,
+    };
+  }
+}
+
+const MOST_FIELDS_NAMED = 50;
+
+class InvalidInput extends Refusal {
+  constructor(private readonly issues: z.core.$ZodIssue[]) {
+    super('invalid_input');
+  }
+
+  override bodyIn(language: Language): RefusalBody {
+    const named = this.issues.flatMap(issue =>
+      issue.code === 'unrecognized_keys'
+        ? issue.keys.map(key => [[...issue.path, key].join('.'), issue.message])
+        : [[issue.path.join('.') || 'body', issue.message]],
+    );
+    // Reversed, so that a field's first issue is the one that stays.
+    const fields = Object.fromEntries(named.slice(0, MOST_FIELDS_NAMED).reverse());
+    return {...super.bodyIn(language), fields};
+  }
+}
+
+export function parseOrRefuse<S extends z.ZodType>(
+  schema: S,
+  input: unknown,
+  language: Language,
+): z.output<S> {
+  const parsed = schema.safeParse(input, wordedIn(language));
+  if (!parsed.success) {
+    throw new InvalidInput(parsed.error.issues);
+  }
+  return parsed.data;
+}
+
+export function invalidField(path: string, problem: Problem): Refusal {
+  return new Refusal('invalid_input', {fields: {[path]: problem}});
+}
+
+/** What is missing and what is someone else's look the same from outside. */
+export function found<T>(value: T | null | undefined, field?: string): T {
+  if (value === undefined || value === null) {
+    throw new Refusal('not_found', {field});
+  }
+  return value;
+}

@@ -1,0 +1,30 @@
+export const SECOND = 1000;
+export const MINUTE = 60 * SECOND;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+
+// Asia/Ho_Chi_Minh keeps no summer time.
+const VIETNAM_OFFSET = 7 * HOUR;
+
+export function later(moment: Date | string, milliseconds: number): Date {
+  return new Date(new Date(moment).getTime() + milliseconds);
+}
+
+/** The date in Vietnam, as `YYYY-MM-DD`. */
+export function vietnamDay(moment: Date | string): string {
+  return later(moment, VIETNAM_OFFSET).toISOString().slice(0, 10);
+}
+
+/** `08/01/2027`, in Vietnam. */
+export function formatDate(moment: Date | string): string {
+  return vietnamDay(moment).split('-').reverse().join('/');
+}
+
+/** `09:41`, in Vietnam. */
+export function formatTime(moment: Date | string): string {
+  return later(moment, VIETNAM_OFFSET).toISOString().slice(11, 16);
+}
+
+export function formatMoment(moment: Date | string): string {
+  return `${formatTime(moment)} · ${formatDate(moment)}`;
+}
