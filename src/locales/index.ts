@@ -2,6 +2,7 @@
 import 'intl-pluralrules';
 import {createInstance} from 'i18next';
 import {initReactI18next} from 'react-i18next';
+import {defaultLanguage} from '../../models/language';
 import {en} from './en';
 import {vi} from './vi';
 
@@ -20,8 +21,8 @@ export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({
   resources: {vi: {translation: vi}, en: {translation: en}},
-  lng: 'vi',
-  fallbackLng: 'vi',
+  lng: defaultLanguage,
+  fallbackLng: defaultLanguage,
   // React escapes what it renders.
   interpolation: {escapeValue: false},
 });

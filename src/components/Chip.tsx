@@ -1,0 +1,128 @@
+import type {ReactElement, ReactNode} from 'react';
+import {ScrollView, View} from 'react-native';
+import {makeStyles} from '../context/ThemeContext';
+import {layout} from '../utils/theme';
+import {Icon, type IconName} from './Icon';
+import {Text} from './Text';
+import {Touchable} from './Touchable';
+
+/** One of several things to choose from. */
+export interface Option<Value> {
+  value: Value;
+  label: string;
+  icon?: IconName;
+  count?: number;
+}
+
+export interface Choice<Value> {
+  options: readonly Option<Value>[];
+  value: Value | null | undefined;
+  onChange: (value: Value) => void;
+}
+
+export function withCount(label: string, count?: number): string {
+  return count ? `${label} · ${count}` : label;
+}
+
+interface ChipProps {
+  label: string;
+  onPress: () => void;
+  selected?: boolean;
+  count?: number;
+  icon?: IconName;
+  iconAfter?: IconName;
+  /** Struck through and not pressable, like a variant that has sold out. */
+  unavailable?: boolean;
+  role?: 'button' | 'radio' | 'tab';
+  'aria-label'?: string;
+}
+
+export function Chip({
+  label,
+  onPress,
+  selected = false,
+  count,
+  icon,
+  iconAfter,
+  unavailable,
+  ...access
+}: ChipProps): ReactElement {
+  const styles = useStyles();
+  const restingTone = unavailable ? 'muted' : 'text';
+  const tone = selected ? 'onFill' : restingTone;
+  const state = access.role === 'radio' ? {'aria-checked': selected} : {'aria-selected': selected};
+  return (
+    <Touchable
+      {...access}
+      {...state}
+      disabled={unavailable}
+      onPress={() => onPress()}
+      style={styles.target}>
+      <View style={[styles.chip, selected && styles.selected]}>
+        {icon && <Icon name={icon} size={16} tone={tone} />}
+        <Text variant="chip" tone={tone} struck={unavailable} style={styles.label}>
+          {withCount(label, count)}
+        </Text>
+        {iconAfter && <Icon name={iconAfter} size={16} tone={tone} />}
+      </View>
+    </Touchable>
+  );
+}
+
+/** Chips that scroll sideways, from one edge of the screen to the other. */
+export function ChipRow({role, children}: {role?: 'tablist'; children: ReactNode}): ReactElement {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      horizontal
+      role={role}
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+      contentContainerStyle={styles.row}>
+      {children}
+    </ScrollView>
+  );
+}
+
+/** The tabs above a list. */
+export function ChipTabs<Value extends string>({
+  options,
+  value,
+  onChange,
+}: Choice<Value>): ReactElement {
+  return (
+    <ChipRow role="tablist">
+      {options.map(({value: own, ...option}) => (
+        <Chip
+          key={own}
+          role="tab"
+          selected={own === value}
+          onPress={() => onChange(own)}
+          {...option}
+        />
+      ))}
+    </ChipRow>
+  );
+}
+
+const useStyles = makeStyles(({colors}) => ({
+  target: {minHeight: layout.target, minWidth: layout.target, maxWidth: '100%', paddingVertical: 4},
+  chip: {
+    minHeight: 36,
+    paddingHorizontal: 14,
+    paddingVertical: 4,
+    borderRadius: 20,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+  },
+  selected: {borderColor: colors.primaryFill, backgroundColor: colors.primaryFill},
+  label: {flexShrink: 1},
+  scroller: {flexGrow: 0, flexShrink: 0},
+  row: {paddingHorizontal: layout.gutter, paddingTop: 10, gap: 8},
+}));

@@ -1,0 +1,60 @@
+import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet, type ViewStyle} from 'react-native';
+import {useTheme} from '../context/ThemeContext';
+import {layout, type Tone} from '../utils/theme';
+import {Button, type Action} from './Button';
+import {Card} from './Card';
+import {Icon, type IconName} from './Icon';
+import {Row, type RowContent} from './Row';
+import {Text} from './Text';
+
+function useStrip(tone: Tone): ViewStyle[] {
+  return [styles.strip, {borderLeftColor: useTheme().colors[tone]}];
+}
+
+interface EventProps extends RowContent {
+  onPress?: () => void;
+  children?: ReactNode;
+}
+
+/** Says where something stands, such as an order or a store. */
+export function EventCard({tone = 'primary', children, ...row}: EventProps): ReactElement {
+  return (
+    <Card style={useStrip(tone)}>
+      <Row tone={tone} {...row} />
+      {children}
+    </Card>
+  );
+}
+
+interface NoticeProps {
+  text: string;
+  icon: IconName;
+  tone?: Tone;
+  action?: Action;
+}
+
+/** The event card's one-line form. */
+export function Notice({text, icon, tone = 'primary', action}: NoticeProps): ReactElement {
+  return (
+    <Card role={tone === 'danger' ? 'alert' : 'status'} style={[useStrip(tone), styles.notice]}>
+      <Icon name={icon} tone={tone} />
+      <Text variant="chip" weight={400} style={styles.text}>
+        {text}
+      </Text>
+      {action && <Button small variant="link" {...action} style={styles.action} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: {borderRadius: 16, borderLeftWidth: 5, paddingVertical: 12},
+  notice: {
+    minHeight: layout.target,
+    paddingVertical: 0,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
+  text: {flex: 1, paddingVertical: 10},
+  action: {maxWidth: '40%'},
+});

@@ -1,0 +1,154 @@
+import {useRef, type ReactElement, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  Animated,
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type GestureResponderHandlers,
+} from 'react-native';
+import {SafeAreaProvider, useSafeAreaInsets} from 'react-native-safe-area-context';
+import {makeStyles} from '../context/ThemeContext';
+import {layout} from '../utils/theme';
+import {IconButton} from './IconButton';
+import {driver, useEntrance} from './motion';
+import {Text} from './Text';
+import {ToastHost} from './ToastHost';
+
+const PADDING = 24;
+const CLOSING_DRAG = 90;
+/** From this width, a sheet is a dialog in the middle of the window. */
+const DIALOG_WIDTH = 768;
+
+interface Props {
+  visible: boolean;
+  title: string;
+  onClose: () => void;
+  /** A row of buttons that stays in view while the content scrolls. */
+  footer?: ReactNode;
+  /** Stays above the content, like a picker's search box. The sheet then keeps its full height. */
+  pinned?: ReactNode;
+  children?: ReactNode;
+}
+
+export function Sheet({visible, ...panel}: Props): ReactElement | null {
+  // It leaves without an animation: iOS can't present a sheet or a picker while another is leaving.
+  return visible ? (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={panel.title}
+      onRequestClose={panel.onClose}>
+      <SafeAreaProvider>
+        <Panel {...panel} />
+        <ToastHost />
+      </SafeAreaProvider>
+    </Modal>
+  ) : null;
+}
+
+function useDragToClose(offset: Animated.Value, onClose: () => void): GestureResponderHandlers {
+  const start = useRef(0);
+  const settle = (): void =>
+    Animated.spring(offset, {toValue: 0, bounciness: 0, ...driver}).start();
+  return {
+    onStartShouldSetResponder: () => true,
+    onResponderGrant: ({nativeEvent}) => {
+      start.current = nativeEvent.pageY;
+    },
+    onResponderMove: ({nativeEvent}) =>
+      offset.setValue(Math.max(0, nativeEvent.pageY - start.current)),
+    onResponderTerminate: settle,
+    onResponderRelease: ({nativeEvent}) => {
+      settle();
+      if (nativeEvent.pageY - start.current > CLOSING_DRAG) {
+        onClose();
+      }
+    },
+  };
+}
+
+function Panel({title, onClose, footer, pinned, children}: Omit<Props, 'visible'>): ReactElement {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const {top, bottom} = useSafeAreaInsets();
+  const dialog = useWindowDimensions().width >= DIALOG_WIDTH;
+  const translateY = useEntrance(dialog ? PADDING : 320);
+  const drag = useDragToClose(translateY, onClose);
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-bottom}
+      style={[styles.scrim, dialog && styles.centred]}>
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={() => onClose()}
+        style={StyleSheet.absoluteFill}
+      />
+      <Animated.View
+        onAccessibilityEscape={onClose}
+        style={[
+          styles.panel,
+          dialog && styles.dialog,
+          !!pinned && styles.tall,
+          {marginTop: top + PADDING, paddingBottom: bottom + layout.gap, transform: [{translateY}]},
+        ]}>
+        <View {...(dialog ? {} : drag)} style={styles.head}>
+          {!dialog && <View style={styles.handle} />}
+          <View style={styles.titleRow}>
+            <Text role="heading" variant="heading" numberOfLines={3} style={styles.title}>
+              {title}
+            </Text>
+            <IconButton icon="close" tone="muted" label={t('common.close')} onPress={onClose} />
+          </View>
+        </View>
+        {pinned ? <View style={styles.content}>{pinned}</View> : null}
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          alwaysBounceVertical={false}
+          contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+        {footer ? <View style={[styles.content, styles.footer]}>{footer}</View> : null}
+      </Animated.View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = makeStyles(({colors}) => ({
+  scrim: {flex: 1, justifyContent: 'flex-end', overflow: 'hidden', backgroundColor: colors.scrim},
+  centred: {justifyContent: 'center', alignItems: 'center'},
+  panel: {
+    flexShrink: 1,
+    borderTopLeftRadius: 30,
+    borderTopRightRadius: 30,
+    backgroundColor: colors.background,
+    boxShadow: `0 0 0 1px ${colors.border}`,
+  },
+  dialog: {width: 520, marginBottom: PADDING, paddingTop: 6, borderRadius: 30},
+  tall: {flexGrow: 1},
+  head: {paddingTop: 10, paddingBottom: 6, userSelect: 'none'},
+  handle: {
+    width: 40,
+    height: 5,
+    borderRadius: 3,
+    alignSelf: 'center',
+    backgroundColor: colors.skeleton,
+  },
+  titleRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingTop: 4,
+    paddingLeft: PADDING,
+    paddingRight: 12,
+  },
+  title: {flex: 1},
+  content: {paddingHorizontal: PADDING, paddingBottom: layout.gap, gap: layout.gap},
+  footer: {flexDirection: 'row', paddingTop: 8},
+}));

@@ -1,0 +1,48 @@
+import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import type {Accent} from '../utils/theme';
+import {Card, Divider} from './Card';
+import {Label} from './Headings';
+import {IconTile, type IconName} from './Icon';
+import {Stack} from './Stack';
+import {Text} from './Text';
+
+interface Props {
+  icon: IconName;
+  tone?: Accent;
+  label: string;
+  value: string;
+  footer?: {label: string; value: string; tone?: Accent};
+  onPress?: () => void;
+}
+
+export function StatCard({icon, tone, label, value, footer, onPress}: Props): ReactElement {
+  return (
+    <Card onPress={onPress} style={styles.card}>
+      <Stack row gap={8}>
+        <IconTile name={icon} tone={tone} size={32} />
+        <Stack fill>
+          <Label>{label}</Label>
+        </Stack>
+      </Stack>
+      <Text variant="title" weight={900} numberOfLines={1} adjustsFontSizeToFit>
+        {value}
+      </Text>
+      {footer && (
+        <>
+          <Divider />
+          <Stack row wrap gap={4} justify="space-between">
+            <Text variant="caption" tone="muted">
+              {footer.label}
+            </Text>
+            <Text variant="caption" weight={800} tone={footer.tone}>
+              {footer.value}
+            </Text>
+          </Stack>
+        </>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({card: {flex: 1, padding: 12, gap: 6}});
