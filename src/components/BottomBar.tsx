@@ -5,6 +5,7 @@ import {makeStyles} from '../context/ThemeContext';
 import {layout} from '../utils/theme';
 import {Label} from './Headings';
 import {Text} from './Text';
+import {useNarrow} from './useNarrow';
 
 interface TotalProps {
   label: string;
@@ -15,11 +16,12 @@ interface TotalProps {
 
 function TotalAndButton({label, total, children}: TotalProps): ReactElement {
   const styles = useStyles();
+  const narrow = useNarrow();
   return (
     <View style={styles.pair}>
       <View aria-live="polite" style={styles.half}>
         <Label>{label}</Label>
-        <Text variant="total">{total}</Text>
+        <Text variant={narrow ? 'price' : 'total'}>{total}</Text>
       </View>
       <View style={styles.half}>{children}</View>
     </View>
@@ -63,7 +65,7 @@ const useStyles = makeStyles(({colors, shadow}) => ({
     flexDirection: 'row',
     marginHorizontal: layout.gutter,
     paddingVertical: 12,
-    paddingLeft: 18,
+    paddingLeft: 16,
     paddingRight: 12,
     borderRadius: 28,
     borderWidth: 1,
@@ -71,6 +73,6 @@ const useStyles = makeStyles(({colors, shadow}) => ({
     backgroundColor: colors.card,
     boxShadow: shadow,
   },
-  pair: {flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8},
+  pair: {flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6},
   half: {flexGrow: 1, maxWidth: '100%'},
 }));

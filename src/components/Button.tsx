@@ -88,12 +88,12 @@ export function Button({
 const useStyles = makeStyles(({colors}) => ({
   button: {
     minHeight: 56,
-    paddingHorizontal: 16,
+    paddingHorizontal: 12,
     paddingVertical: 6,
     borderRadius: 18,
     justifyContent: 'center',
   },
-  small: {minHeight: layout.target, paddingHorizontal: 14, borderRadius: 14},
+  small: {minHeight: layout.target, borderRadius: 14},
   main: {backgroundColor: colors.primaryFill},
   danger: {backgroundColor: colors.dangerFill},
   outline: {borderWidth: 1, borderColor: colors.primary},
@@ -101,7 +101,7 @@ const useStyles = makeStyles(({colors}) => ({
   link: {minHeight: layout.target, minWidth: layout.target, paddingHorizontal: 0},
   fill: {flex: 1, paddingHorizontal: 8},
   disabled: {opacity: 0.45},
-  content: {flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 8},
+  content: {flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6},
   hidden: {opacity: 0},
   label: {flexShrink: 1},
   smallLabel: {fontSize: 13},

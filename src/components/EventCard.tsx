@@ -32,12 +32,15 @@ interface NoticeProps {
   icon: IconName;
   tone?: Tone;
   action?: Action;
+  style?: ViewStyle;
 }
 
 /** The event card's one-line form. */
-export function Notice({text, icon, tone = 'primary', action}: NoticeProps): ReactElement {
+export function Notice({text, icon, tone = 'primary', action, style}: NoticeProps): ReactElement {
   return (
-    <Card role={tone === 'danger' ? 'alert' : 'status'} style={[useStrip(tone), styles.notice]}>
+    <Card
+      role={tone === 'danger' ? 'alert' : 'status'}
+      style={[useStrip(tone), styles.notice, style]}>
       <Icon name={icon} tone={tone} />
       <Text variant="chip" weight={400} style={styles.text}>
         {text}

@@ -2,8 +2,8 @@ import type {ReactElement} from 'react';
 import Svg, {Path, Rect} from 'react-native-svg';
 import {useTheme} from '../context/ThemeContext';
 
-const FACTORY = 'M13 49V30l10-7v7l10-7v7l9-6.3V14h7l2 35z';
-const WINDOWS = 'M18 37h6v6h-6zM29 37h6v6h-6zM40 37h6v6h-6z';
+const FACTORY = 'M14 48V30l9-7v7l9-7v7l9-7v7h1.5l.8-15h5L50 48z';
+const WINDOWS = 'M19 37h5v5h-5zM29 37h5v5h-5zM39 37h5v5h-5z';
 
 interface Props {
   size?: number;

@@ -2,9 +2,33 @@ import {useState, type ReactElement} from 'react';
 import {groupDigits, parseAmount} from '../../models/money';
 import {Field, type FieldProps} from './Field';
 
-/** Text that is no whole number is NaN, so that the form refuses "12.5" rather than read 125. */
-function parseWhole(text: string): number | null {
-  return text.trim() === '' ? null : (parseAmount(text) ?? NaN);
+interface Entry {
+  text: string;
+  /** NaN for text that is no whole number, so that a form refuses "12.5" rather than read 125. */
+  value: number | null;
+  /** Any dots in the text were put there by the field, to group thousands. */
+  ownDots: boolean;
+}
+
+function written(value: number | null): Entry {
+  return {
+    text: value === null || Number.isNaN(value) ? '' : groupDigits(value),
+    value,
+    ownDots: true,
+  };
+}
+
+function marksIn(text: string): number {
+  return text.replace(/\d/g, '').length;
+}
+
+/** Deleting a zero from the field's own "150.000" means 15,000, not 150.00. */
+function edited(before: Entry, text: string): Entry {
+  const oneKey = Math.abs(text.length - before.text.length) === 1;
+  const ownDots =
+    before.ownDots && oneKey && /^[\d.]*$/.test(text) && marksIn(text) <= marksIn(before.text);
+  const meant = ownDots ? text.replaceAll('.', '') : text.trim();
+  return {text, ownDots, value: meant === '' ? null : (parseAmount(meant) ?? NaN)};
 }
 
 export interface NumberFieldProps extends Omit<FieldProps, 'value' | 'onChange' | 'onChangeText'> {
@@ -16,32 +40,25 @@ export interface NumberFieldProps extends Omit<FieldProps, 'value' | 'onChange' 
 export function NumberField({
   value = null,
   onChange,
-  onFocus,
   onBlur,
   ...field
 }: NumberFieldProps): ReactElement {
-  const [typed, setTyped] = useState('');
-  const [focused, setFocused] = useState(false);
-  const keepsTyped = Object.is(parseWhole(typed), value) && (focused || Number.isNaN(value));
-  const write = focused ? String : groupDigits;
-  const written = value === null ? '' : write(value);
+  const [typed, setTyped] = useState<Entry>();
+  const entry = typed && Object.is(typed.value, value) ? typed : written(value);
   return (
     <Field
       inputMode="numeric"
-      maxLength={15}
-      selectTextOnFocus
       {...field}
-      value={keepsTyped ? typed : written}
+      value={entry.text}
       onChangeText={text => {
-        setTyped(text);
-        onChange(parseWhole(text));
-      }}
-      onFocus={event => {
-        setFocused(true);
-        onFocus?.(event);
+        const next = edited(entry, text);
+        setTyped(next);
+        onChange(next.value);
       }}
       onBlur={event => {
-        setFocused(false);
+        if (!Number.isNaN(value)) {
+          setTyped(undefined);
+        }
         onBlur?.(event);
       }}
     />

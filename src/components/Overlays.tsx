@@ -1,5 +1,4 @@
 import type {ReactElement, ReactNode} from 'react';
-import {Platform} from 'react-native';
 import {MenuProvider} from 'react-native-popup-menu';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {ToastProvider} from '../context/ToastContext';
@@ -10,9 +9,7 @@ export function Overlays({children}: {children: ReactNode}): ReactElement {
   const {top, bottom} = useSafeAreaInsets();
   return (
     <ToastProvider>
-      <MenuProvider
-        backHandler={Platform.OS === 'android'}
-        customStyles={{safeArea: {paddingTop: top, paddingBottom: bottom}}}>
+      <MenuProvider backHandler customStyles={{safeArea: {paddingTop: top, paddingBottom: bottom}}}>
         {children}
         <ToastHost />
       </MenuProvider>

@@ -46,7 +46,7 @@ export function Sheet({visible, ...panel}: Props): ReactElement | null {
       onRequestClose={panel.onClose}>
       <SafeAreaProvider>
         <Panel {...panel} />
-        <ToastHost />
+        <ToastHost inSheet />
       </SafeAreaProvider>
     </Modal>
   ) : null;

@@ -6,6 +6,7 @@ import {Label} from './Headings';
 import {IconTile, type IconName} from './Icon';
 import {Stack} from './Stack';
 import {Text} from './Text';
+import {useNarrow} from './useNarrow';
 
 interface Props {
   icon: IconName;
@@ -17,6 +18,7 @@ interface Props {
 }
 
 export function StatCard({icon, tone, label, value, footer, onPress}: Props): ReactElement {
+  const narrow = useNarrow();
   return (
     <Card onPress={onPress} style={styles.card}>
       <Stack row gap={8}>
@@ -25,7 +27,7 @@ export function StatCard({icon, tone, label, value, footer, onPress}: Props): Re
           <Label>{label}</Label>
         </Stack>
       </Stack>
-      <Text variant="title" weight={900} numberOfLines={1} adjustsFontSizeToFit>
+      <Text variant={narrow ? 'price' : 'title'} weight={900}>
         {value}
       </Text>
       {footer && (
@@ -45,4 +47,4 @@ export function StatCard({icon, tone, label, value, footer, onPress}: Props): Re
   );
 }
 
-const styles = StyleSheet.create({card: {flex: 1, padding: 12, gap: 6}});
+const styles = StyleSheet.create({card: {flex: 1, alignSelf: 'stretch', padding: 12, gap: 6}});

@@ -15,8 +15,8 @@ const looks = {
   info: {icon: 'information-outline', tone: 'primary'},
 } as const;
 
-export function ToastHost(): ReactElement | undefined {
-  const message = useHostedToast();
+export function ToastHost({inSheet = false}: {inSheet?: boolean}): ReactElement | undefined {
+  const message = useHostedToast(inSheet);
   return message && <Toast key={message.text} {...message} />;
 }
 
@@ -36,12 +36,18 @@ function Toast({kind, text, action}: ToastMessage): ReactElement {
   return (
     <Animated.View
       style={[styles.toast, !action && styles.passive, {top, width, transform: [{translateY}]}]}>
-      <Notice {...looks[kind]} text={text} action={action && {label: action.label, onPress: act}} />
+      <Notice
+        style={styles.raised}
+        {...looks[kind]}
+        text={text}
+        action={action && {label: action.label, onPress: act}}
+      />
     </Animated.View>
   );
 }
 
-const useStyles = makeStyles(({shadow}) => ({
+const useStyles = makeStyles(({colors, dark, shadow}) => ({
   toast: {position: 'absolute', alignSelf: 'center', borderRadius: 16, boxShadow: shadow},
+  raised: {minHeight: 52, backgroundColor: dark ? colors.raised : colors.card},
   passive: {pointerEvents: 'none'},
 }));

@@ -41,3 +41,4 @@ export {StatCard} from './StatCard';
 export {Stepper} from './Stepper';
 export {Text} from './Text';
 export {Touchable} from './Touchable';
+export {useNarrow} from './useNarrow';

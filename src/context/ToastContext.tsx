@@ -81,13 +81,13 @@ export function useToast(): Toaster {
   return provided(useContext(ToasterContext));
 }
 
-/** The message for a host to draw. A sheet covers the app, so only the newest host gets it. */
-export function useHostedToast(): ToastMessage | undefined {
+/** The message for a host to draw. A sheet covers the app, so only the topmost host gets it. */
+export function useHostedToast(inSheet: boolean): ToastMessage | undefined {
   const {message, hosts, setHosts} = provided(useContext(StageContext));
   const id = useId();
   useEffect(() => {
-    setHosts(others => [...others, id]);
+    setHosts(others => (inSheet ? [...others, id] : [id, ...others]));
     return () => setHosts(all => all.filter(host => host !== id));
-  }, [id, setHosts]);
+  }, [id, inSheet, setHosts]);
   return hosts.at(-1) === id ? message : undefined;
 }

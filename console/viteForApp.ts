@@ -1,0 +1,17 @@
+import type {PluginOption} from 'vite';
+import {rnw} from 'vite-plugin-rnw';
+
+// Without the worklets plugin, these packages' animations silently stand still.
+const HAS_WORKLETS =
+  /\/node_modules\/react-native-(reanimated-carousel|drawer-layout|gesture-handler\/.*\/ReanimatedSwipeable)\//;
+const APP_SOURCE = /^(?!.*\/node_modules\/).*\/src\//;
+
+/** The Vite plugins that build React Native code for a browser. */
+export function appPlugins(): PluginOption {
+  return rnw({
+    babel: file => ({
+      plugins:
+        HAS_WORKLETS.test(file) || APP_SOURCE.test(file) ? ['react-native-worklets/plugin'] : [],
+    }),
+  });
+}
