@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Button} from './Button';
 import {Sheet} from './Sheet';
 import {Text} from './Text';
+import {usePending} from './usePending';
 
 interface Props {
   visible: boolean;
@@ -24,26 +25,39 @@ export function ConfirmSheet({
   cancelLabel,
   danger,
   onConfirm,
+  onClose,
   children,
   ...sheet
 }: Props): ReactElement {
   const {t} = useTranslation();
+  const [pending, confirm] = usePending(onConfirm);
+
+  // Closing now would look like cancelling, and would hide a refusal.
+  function close(): void {
+    if (!pending) {
+      onClose();
+    }
+  }
+
   return (
     <Sheet
       {...sheet}
+      onClose={close}
       footer={
         <>
           <Button
             fill
             variant="outline"
             label={cancelLabel ?? t('common.cancel')}
-            onPress={sheet.onClose}
+            disabled={pending}
+            onPress={close}
           />
           <Button
             fill
             variant={danger ? 'danger' : 'main'}
             label={confirmLabel}
-            onPress={onConfirm}
+            busy={pending}
+            onPress={confirm}
           />
         </>
       }>

@@ -72,6 +72,6 @@ export function Header({
 const useStyles = makeStyles(({colors}) => ({
   header: {backgroundColor: colors.primaryFill},
   bar: {minHeight: layout.header, paddingHorizontal: 6, flexDirection: 'row', alignItems: 'center'},
-  title: {flex: 1, marginLeft: 8},
+  title: {flex: 1, marginLeft: 10},
   beneath: {paddingHorizontal: layout.gutter, paddingBottom: 14},
 }));

@@ -1,0 +1,74 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {formatPhone} from '../../models/fields';
+import {auditLogRoute, type AuditAction, type AuditEntry} from '../../models/operator';
+import {formatMoment} from '../../models/time';
+import {
+  Card,
+  EmptyState,
+  IconTile,
+  PagedList,
+  Stack,
+  Text,
+  type IconName,
+} from '../../src/components';
+import {api} from '../../src/services';
+import {pagedQuery} from '../../src/services/endpoints';
+import type {Accent} from '../../src/utils/theme';
+
+const {useAuditLogInfiniteQuery} = api.injectEndpoints({
+  endpoints: build => ({auditLog: pagedQuery(build, auditLogRoute)}),
+});
+
+const looks: Record<AuditAction, {name: IconName; tone: Accent}> = {
+  operator_added: {name: 'account-key-outline', tone: 'primary'},
+  operator_removed: {name: 'account-off-outline', tone: 'gold'},
+  store_approved: {name: 'store-check-outline', tone: 'success'},
+  store_suspended: {name: 'store-off-outline', tone: 'danger'},
+};
+
+export function AuditLogPage(): ReactElement {
+  const {t} = useTranslation('console', {keyPrefix: 'audit'});
+  return (
+    <PagedList
+      query={useAuditLogInfiniteQuery()}
+      renderItem={entry => <Entry entry={entry} />}
+      empty={<EmptyState icon="history" title={t('empty')} message={t('emptyHint')} />}
+    />
+  );
+}
+
+function Entry({entry}: {entry: AuditEntry}): ReactElement {
+  const {t} = useTranslation('console', {keyPrefix: 'audit'});
+  const look = looks[entry.action];
+  return (
+    <Card role="article">
+      <Stack row align="flex-start">
+        <IconTile {...look} />
+        <Stack fill row wrap align="flex-start" gap={8}>
+          <Stack gap={2} style={styles.what}>
+            <Text variant="label" tone={look.tone}>
+              {t(`actions.${entry.action}`)}
+            </Text>
+            <Text variant="strong">{formatPhone(entry.subject)}</Text>
+            {entry.note !== '' && <Text tone="muted">{entry.note}</Text>}
+          </Stack>
+          <Stack gap={2} style={styles.whenAndWho}>
+            <Text variant="chip">{formatMoment(entry.at)}</Text>
+            <Text variant="caption" tone="muted">
+              {entry.operatorPhone
+                ? t('by', {phone: formatPhone(entry.operatorPhone)})
+                : t('byCommand')}
+            </Text>
+          </Stack>
+        </Stack>
+      </Stack>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  what: {flexGrow: 1, flexShrink: 1, flexBasis: 280},
+  whenAndWho: {width: 160},
+});
