@@ -1,6 +1,14 @@
 import type {vi} from '../vi';
+import {auth} from './auth';
+import {navigation} from './navigation';
+import {policies} from './policies';
+import {profile} from './profile';
 import {common} from './common';
 
 export const en: typeof vi = {
+  auth,
+  navigation,
+  policies,
+  profile,
   common,
 };

@@ -1,0 +1,35 @@
+import type {AxiosAdapter} from 'axios';
+import type {PhotoPicker} from './photos';
+
+export interface ServerAddress {
+  url: string;
+  /** Carries requests in place of the platform's own HTTP. */
+  adapter?: AxiosAdapter;
+}
+
+export interface KeyValueStore {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+export interface Connectivity {
+  /** Reports the present state and then each change, until the returned function is called. */
+  watch(listener: (online: boolean) => void): () => void;
+}
+
+/** What it takes to talk to the server and remember its answers. */
+export interface DataServices {
+  server: ServerAddress;
+  storage: KeyValueStore;
+  /** Encrypted, and left out of backups. */
+  secrets: KeyValueStore;
+  connectivity: Connectivity;
+}
+
+/** Everything outside the app. An entry point hands it in. */
+export interface Services extends DataServices {
+  photos: PhotoPicker;
+  /** The path that every screen's link sits under, where the app does not own the whole address. */
+  linkBase?: string;
+}

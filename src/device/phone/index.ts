@@ -1,0 +1,17 @@
+// Hermes has no `crypto.getRandomValues`, which uuid needs.
+import 'react-native-get-random-values';
+import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import type {Services} from '..';
+import {connectivityTo} from './connectivity';
+import {keychain} from './keychain';
+import {photos} from './photos';
+
+export function phoneServices(serverUrl: string): Services {
+  return {
+    server: {url: serverUrl},
+    storage: createAsyncStorage('tanxuong'),
+    secrets: keychain,
+    connectivity: connectivityTo(serverUrl),
+    photos,
+  };
+}

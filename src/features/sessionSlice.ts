@@ -1,0 +1,44 @@
+import {createSlice, isAnyOf, type PayloadAction} from '@reduxjs/toolkit';
+import type {User} from '../../models/accounts';
+import {authApi} from '../services/authApi';
+
+export type Mode = 'buyer' | 'seller';
+
+interface SessionState {
+  user: User | null;
+  mode: Mode;
+  /** Welcome has been passed, by signing in or by going on as a guest. */
+  welcomed: boolean;
+  /** The server ended the last sign-in; the user did not. */
+  expired: boolean;
+}
+
+const initialState: SessionState = {user: null, mode: 'buyer', welcomed: false, expired: false};
+
+export const sessionSlice = createSlice({
+  name: 'session',
+  initialState,
+  reducers: {
+    userReceived: (state, {payload: user}: PayloadAction<User>) => ({
+      ...state,
+      user,
+      welcomed: true,
+      expired: false,
+    }),
+    signedOut: (_, {payload}: PayloadAction<{expired: boolean}>) => ({...initialState, ...payload}),
+    welcomeSkipped: state => ({...state, welcomed: true, expired: false}),
+    modeEntered(state, {payload}: PayloadAction<Mode>) {
+      state.mode = payload;
+    },
+  },
+  extraReducers(builder) {
+    const {me, editMe} = authApi.endpoints;
+    builder.addMatcher(isAnyOf(me.matchFulfilled, editMe.matchFulfilled), (state, {payload}) => {
+      if (state.user?.id === payload.id) {
+        state.user = payload;
+      }
+    });
+  },
+});
+
+export const {userReceived, signedOut, welcomeSkipped, modeEntered} = sessionSlice.actions;

@@ -1,0 +1,27 @@
+import type {navigation as vi} from '../vi/navigation';
+
+export const navigation: typeof vi = {
+  tabs: {
+    Home: 'Home',
+    Search: 'Search',
+    Orders: 'Orders',
+    Profile: 'Profile',
+    SellerProducts: 'Products',
+    SellerOrders: 'Orders',
+    Store: 'Store',
+  },
+  mode: 'Mode',
+  modes: {buyer: 'Buying', seller: 'Selling'},
+  cart: 'Cart',
+  myCart: 'My cart',
+  myStore: 'My store',
+  settings: 'Account and settings',
+  goHome: 'Go to the start',
+  useTheme: {dark: 'Dark theme', light: 'Light theme'},
+  leave: {
+    title: 'Discard your changes?',
+    message: 'If you leave now, what you entered will be lost.',
+    confirm: 'Leave',
+    stay: 'Stay',
+  },
+};

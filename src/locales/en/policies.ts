@@ -1,0 +1,46 @@
+import type {policies as vi} from '../vi/policies';
+
+export const policies: typeof vi = {
+  terms: {
+    title: 'Terms of Use',
+    sections: [
+      {
+        heading: 'What Tận Xưởng is',
+        body: 'Tận Xưởng is where manufacturers sell straight to you. Each factory sets its prices and answers for its goods. We take no platform fee and no commission.',
+      },
+      {
+        heading: 'Your account',
+        body: 'Your phone number is your account. Anyone who has your sign-in code can sign in, so never share it.',
+      },
+      {
+        heading: 'Buying',
+        body: 'You pay the total shown when you order: the goods plus shipping. You can cancel until the factory accepts. A factory that declines an order must say why. Each product states its return window, from 7 to 14 days.',
+      },
+      {
+        heading: 'Selling',
+        body: 'A store must be approved before it sells. List only lawful goods that you make yourself, with true pictures and descriptions. A store that breaks these terms may be suspended.',
+      },
+    ],
+  },
+  privacy: {
+    title: 'Privacy Policy',
+    sections: [
+      {
+        heading: 'What we keep',
+        body: 'Your phone number, name, addresses, cart, orders and the pictures you upload. For sellers, also the registration number and pickup address. Your IP address is used to stop abuse.',
+      },
+      {
+        heading: 'Who sees it',
+        body: 'A factory you order from sees the recipient’s name, phone and address. The carrier gets the address to price and deliver the parcel. The text message service gets your number to send the code. Our staff see a store’s details to approve it.',
+      },
+      {
+        heading: 'Your photos',
+        body: 'The app reads only the photos you choose. Location and camera details are removed before a photo is stored.',
+      },
+      {
+        heading: 'On this device',
+        body: 'What you viewed lately is saved for reading offline, and erased when you sign out. The app holds no third-party tracking or advertising.',
+      },
+    ],
+  },
+};

@@ -1,0 +1,25 @@
+export const auth = {
+  signIn: 'Đăng nhập',
+  promises: {
+    genuine: 'Chính hãng\ntừ nhà máy',
+    noFees: 'Không phí\ntrung gian',
+    returns: 'Đổi trả\n7–14 ngày',
+  },
+  phone: 'Số điện thoại',
+  phonePlaceholder: 'Nhập số di động của bạn',
+  getCode: 'Nhận mã',
+  browseFirst: 'Xem hàng trước',
+  enterCode: 'Nhập mã trong tin nhắn',
+  codeSentTo: 'Đã gửi tới {{phone}}',
+  changePhone: 'Đổi số',
+  code: 'Mã xác nhận',
+  codeResent: 'Đã gửi mã mới',
+  confirm: 'Xác nhận',
+  agreement: 'Khi tiếp tục, bạn đồng ý với',
+  and: 'và',
+  expired: 'Phiên đăng nhập đã kết thúc. Hãy đăng nhập lại.',
+  guestOrders: {
+    title: 'Đơn hàng của bạn ở đây',
+    message: 'Đăng nhập để xem và theo dõi các đơn đã đặt.',
+  },
+};

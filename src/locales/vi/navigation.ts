@@ -1,0 +1,25 @@
+export const navigation = {
+  tabs: {
+    Home: 'Trang chủ',
+    Search: 'Tìm kiếm',
+    Orders: 'Đơn hàng',
+    Profile: 'Tôi',
+    SellerProducts: 'Sản phẩm',
+    SellerOrders: 'Đơn hàng',
+    Store: 'Gian hàng',
+  },
+  mode: 'Chế độ',
+  modes: {buyer: 'Mua hàng', seller: 'Bán hàng'},
+  cart: 'Giỏ hàng',
+  myCart: 'Giỏ của tôi',
+  myStore: 'Gian hàng của tôi',
+  settings: 'Tài khoản và cài đặt',
+  goHome: 'Về trang chính',
+  useTheme: {dark: 'Giao diện tối', light: 'Giao diện sáng'},
+  leave: {
+    title: 'Bỏ nội dung chưa lưu?',
+    message: 'Nếu rời đi bây giờ, những gì bạn vừa nhập sẽ mất.',
+    confirm: 'Rời đi',
+    stay: 'Ở lại',
+  },
+};

@@ -1,0 +1,126 @@
+import type {DrawerContentComponentProps} from '@react-navigation/drawer';
+import {type ReactElement, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {Divider, Icon, type MenuAction, Segments, Text, Touchable} from '../components';
+import {makeStyles} from '../context/ThemeContext';
+import {useOpenTab} from '../hooks/useOpenTab';
+import {useMode, useUser} from '../hooks/useStore';
+import {Identity} from '../screens/profile/components/Identity';
+import {SignOutSheet} from '../screens/profile/components/SignOutSheet';
+import {layout, tint} from '../utils/theme';
+import {homeOfMode, type StackParams} from './routes';
+
+const modes = ['buyer', 'seller'] as const;
+
+export function DrawerContent({navigation}: DrawerContentComponentProps): ReactElement {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const {top, bottom} = useSafeAreaInsets();
+  const user = useUser();
+  const mode = useMode();
+  const openTab = useOpenTab();
+  const [signingOut, setSigningOut] = useState(false);
+
+  function toTab(tab: Parameters<typeof openTab>[0]): void {
+    navigation.closeDrawer();
+    openTab(tab);
+  }
+
+  function toScreen(screen: keyof StackParams): void {
+    navigation.closeDrawer();
+    navigation.navigate(screen);
+  }
+
+  return (
+    <ScrollView bounces={false} style={styles.drawer} contentContainerStyle={styles.content}>
+      <View style={[styles.head, {paddingTop: top + 24}]}>
+        <Identity onFill />
+        <Segments
+          onFill
+          label={t('navigation.mode')}
+          options={modes.map(value => ({value, label: t(`navigation.modes.${value}`)}))}
+          value={mode}
+          onChange={chosen => toTab(homeOfMode[chosen])}
+        />
+      </View>
+      <View style={styles.items}>
+        {mode === 'buyer' ? (
+          <>
+            <Item
+              current
+              icon="home-outline"
+              label={t('navigation.tabs.Home')}
+              onPress={() => toTab('Home')}
+            />
+            <Item
+              icon="cart-outline"
+              label={t('navigation.myCart')}
+              onPress={() => toScreen('Cart')}
+            />
+            <Item
+              icon="map-marker-outline"
+              label={t('profile.addresses')}
+              onPress={() => toScreen('Addresses')}
+            />
+          </>
+        ) : (
+          <Item
+            current
+            icon="factory"
+            label={t('navigation.myStore')}
+            onPress={() => toTab('Store')}
+          />
+        )}
+        <Item
+          icon="cog-outline"
+          label={t('navigation.settings')}
+          onPress={() => toTab('Profile')}
+        />
+      </View>
+      <View style={[styles.foot, {paddingBottom: bottom + 8}]}>
+        <Divider />
+        {user ? (
+          <Item icon="logout" label={t('profile.signOut')} onPress={() => setSigningOut(true)} />
+        ) : (
+          <Item icon="login" label={t('auth.signIn')} onPress={() => toScreen('SignIn')} />
+        )}
+      </View>
+      <SignOutSheet visible={signingOut} onClose={() => setSigningOut(false)} />
+    </ScrollView>
+  );
+}
+
+function Item({icon, label, onPress, current}: MenuAction & {current?: boolean}): ReactElement {
+  const styles = useStyles();
+  return (
+    <Touchable
+      aria-label={label}
+      onPress={onPress}
+      style={[styles.item, current && styles.current]}>
+      <Icon name={icon} size={22} tone={current ? 'primary' : 'muted'} />
+      <Text variant="strong" tone={current ? 'primary' : 'text'} style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles(theme => ({
+  drawer: {backgroundColor: theme.colors.background},
+  content: {flexGrow: 1},
+  head: {padding: 20, gap: layout.gutter, backgroundColor: theme.colors.primaryFill},
+  items: {flexGrow: 1, padding: layout.gap, gap: 2},
+  foot: {paddingHorizontal: layout.gap, gap: 8},
+  item: {
+    minHeight: 48,
+    paddingHorizontal: 14,
+    borderRadius: 14,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 14,
+  },
+  current: {backgroundColor: tint(theme, 'primary')},
+  label: {flex: 1},
+}));

@@ -1,0 +1,85 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {type ReactElement, useEffect, useMemo, useRef} from 'react';
+import {useServices} from '../context/ServicesContext';
+import {useTheme} from '../context/ThemeContext';
+import {useLanguageOnServer} from '../hooks/useLanguageOnServer';
+import {useMode, useUser} from '../hooks/useStore';
+import {AddressesScreen} from '../screens/addresses/AddressesScreen';
+import {AddressFormScreen} from '../screens/addresses/AddressFormScreen';
+import {SignInScreen} from '../screens/auth/SignInScreen';
+import {CartScreen} from '../screens/cart/CartScreen';
+import {CheckoutScreen} from '../screens/checkout/CheckoutScreen';
+import {OrderPlacedScreen} from '../screens/checkout/OrderPlacedScreen';
+import {FactoryScreen} from '../screens/factory/FactoryScreen';
+import {OrderScreen} from '../screens/orders/OrderScreen';
+import {ProductScreen} from '../screens/product/ProductScreen';
+import {SellerOrderScreen} from '../screens/seller/orders/SellerOrderScreen';
+import {ProductFormScreen} from '../screens/seller/products/ProductFormScreen';
+import {StoreSetupScreen} from '../screens/seller/store/StoreSetupScreen';
+import {afterSignIn, afterStoreSetup, afterWelcome} from './gates';
+import {linksUnder} from './links';
+import {BuyerDrawer, SellerDrawer} from './ModeDrawer';
+import {rootOfMode, type StackParams} from './routes';
+
+const {Navigator, Group, Screen} = createNativeStackNavigator<StackParams>();
+
+export function RootStack(): ReactElement {
+  const {linkBase} = useServices();
+  const {dark, colors} = useTheme();
+  const mode = useMode();
+  const userId = useUser()?.id;
+  const lastUserId = useRef(userId);
+  const container = useNavigationContainerRef();
+  const linking = useMemo(() => linksUnder(linkBase), [linkBase]);
+  const theme = useMemo(
+    () => ({
+      ...(dark ? DarkTheme : DefaultTheme),
+      colors: {...colors, notification: colors.dangerFill},
+    }),
+    [colors, dark],
+  );
+  useLanguageOnServer();
+
+  // The screens that a user opened, and what they typed in them, leave with that user.
+  useEffect(() => {
+    if (lastUserId.current && lastUserId.current !== userId && container.isReady()) {
+      container.resetRoot({routes: [{name: 'Buyer'}]});
+    }
+    lastUserId.current = userId;
+  }, [container, userId]);
+
+  return (
+    <NavigationContainer
+      ref={container}
+      linking={linking}
+      theme={theme}
+      documentTitle={{enabled: false}}>
+      <Navigator initialRouteName={rootOfMode[mode]} screenOptions={{headerShown: false}}>
+        <Screen name="Buyer" component={BuyerDrawer} layout={afterWelcome} />
+        <Screen name="SignIn" component={SignInScreen} />
+        <Screen name="Product" component={ProductScreen} />
+        <Screen name="Factory" component={FactoryScreen} />
+        <Group screenLayout={afterSignIn}>
+          <Screen name="Seller" component={SellerDrawer} />
+          <Screen name="Cart" component={CartScreen} />
+          <Screen name="Checkout" component={CheckoutScreen} />
+          <Screen name="OrderPlaced" component={OrderPlacedScreen} />
+          <Screen name="Order" component={OrderScreen} />
+          <Screen name="Addresses" component={AddressesScreen} />
+          <Screen name="AddressForm" component={AddressFormScreen} />
+          <Screen name="StoreSetup" component={StoreSetupScreen} />
+        </Group>
+        <Group screenLayout={afterStoreSetup}>
+          <Screen name="ProductForm" component={ProductFormScreen} />
+          <Screen name="SellerOrder" component={SellerOrderScreen} />
+        </Group>
+      </Navigator>
+    </NavigationContainer>
+  );
+}

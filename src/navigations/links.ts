@@ -1,0 +1,90 @@
+import {getStateFromPath, type LinkingOptions, type PathConfigMap} from '@react-navigation/native';
+import {z} from 'zod';
+import {type Line, lineSchema} from '../../models/cart';
+import {orderTabs} from '../../models/orders';
+import {productQuerySchema} from '../../models/products';
+import type {StackParams} from './routes';
+
+/** Anyone can write a link, so a value that makes no sense is left out. */
+function lenient<Value>(schema: z.ZodType<Value>): (text: string) => Value | undefined {
+  return text => schema.safeParse(text).data;
+}
+
+function linesFromText(text: string): Line[] {
+  return text.split('.').flatMap(line => {
+    const [variantId, qty] = line.split('_');
+    return lineSchema.safeParse({variantId, qty: Number(qty)}).data ?? [];
+  });
+}
+
+const {q, category, minPrice, maxPrice, province, sort} = productQuerySchema.shape;
+const searchParams = {
+  q: lenient(q),
+  category: lenient(category),
+  minPrice: lenient(minPrice),
+  maxPrice: lenient(maxPrice),
+  province: lenient(province),
+  sort: lenient(sort),
+};
+const orderParams = {tab: lenient(z.enum(orderTabs))};
+
+const screens: PathConfigMap<StackParams> = {
+  Buyer: {
+    screens: {
+      Tabs: {
+        screens: {
+          Home: 'home',
+          Search: {path: 'search', parse: searchParams},
+          Orders: {path: 'orders', parse: orderParams},
+          Profile: 'profile',
+        },
+      },
+    },
+  },
+  Seller: {
+    screens: {
+      Tabs: {
+        screens: {
+          SellerProducts: {path: 'seller/products', alias: ['seller']},
+          SellerOrders: {path: 'seller/orders', parse: orderParams},
+          Store: 'seller/store',
+        },
+      },
+    },
+  },
+  SignIn: 'sign-in',
+  Product: 'products/:id',
+  Factory: 'factories/:id',
+  Cart: 'cart',
+  Checkout: {
+    path: 'checkout/:lines',
+    parse: {lines: linesFromText, buyNow: text => text === 'true'},
+    stringify: {
+      lines: (lines: Line[]) => lines.map(line => `${line.variantId}_${line.qty}`).join('.'),
+    },
+  },
+  OrderPlaced: 'placed/:checkoutId',
+  Order: 'orders/:id',
+  Addresses: 'addresses',
+  AddressForm: 'addresses/edit/:id?',
+  StoreSetup: 'seller/store/edit',
+  ProductForm: 'seller/products/edit/:id?',
+  SellerOrder: 'seller/orders/:id',
+};
+
+/** A link opens its screen on top of its mode's tabs, so Back always leads somewhere. */
+export function linksUnder(base = ''): LinkingOptions<StackParams> {
+  const config = {path: base, screens};
+  const sellerPath = new RegExp(`^/?${base}/?seller\\b`);
+  return {
+    prefixes: ['tanxuong://'],
+    config,
+    getStateFromPath: path =>
+      getStateFromPath(path, {
+        ...config,
+        initialRouteName: sellerPath.test(path) ? 'Seller' : 'Buyer',
+      }),
+    // With no action to run, a link that arrives later replaces the stack, as the first one does.
+    getActionFromState: () => undefined,
+  };
+}

@@ -1,0 +1,68 @@
+import type {NavigatorScreenParams, RouteProp} from '@react-navigation/native';
+import type {NativeStackNavigationProp} from '@react-navigation/native-stack';
+import type {Line} from '../../models/cart';
+import type {OrderTab} from '../../models/orders';
+import type {ProductQuery} from '../../models/products';
+import type {Mode} from '../features/sessionSlice';
+
+export type BuyerTabParams = {
+  Home: undefined;
+  Search: Partial<Omit<ProductQuery, 'limit' | 'cursor' | 'storeId'>> | undefined;
+  Orders: {tab?: OrderTab} | undefined;
+  Profile: undefined;
+};
+
+export type SellerTabParams = {
+  SellerProducts: undefined;
+  SellerOrders: {tab?: OrderTab} | undefined;
+  Store: undefined;
+};
+
+export type TabParams = BuyerTabParams & SellerTabParams;
+
+type InDrawer<Tabs extends object> = NavigatorScreenParams<{Tabs: NavigatorScreenParams<Tabs>}>;
+
+export type StackParams = {
+  Buyer: InDrawer<BuyerTabParams> | undefined;
+  Seller: InDrawer<SellerTabParams> | undefined;
+  SignIn: undefined;
+  Product: {id: string};
+  Factory: {id: string};
+  Cart: undefined;
+  Checkout: {lines: Line[]; buyNow?: boolean};
+  OrderPlaced: {checkoutId: string};
+  Order: {id: string};
+  Addresses: undefined;
+  AddressForm: {id?: string} | undefined;
+  StoreSetup: undefined;
+  ProductForm: {id?: string} | undefined;
+  SellerOrder: {id: string};
+};
+
+type Params = StackParams & TabParams;
+
+/** The props of any screen, in the stack or in a tab. */
+export interface ScreenProps<Name extends keyof Params> {
+  route: RouteProp<Params, Name>;
+  navigation: NativeStackNavigationProp<StackParams & Pick<Params, Name>, Name>;
+}
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StackParams {}
+  }
+}
+
+/** The screen at the bottom of the stack decides the mode. */
+export const rootOfMode = {buyer: 'Buyer', seller: 'Seller'} as const;
+export const homeOfMode = {buyer: 'Home', seller: 'SellerProducts'} as const;
+
+export const modeOfTab: Record<keyof TabParams, Mode> = {
+  Home: 'buyer',
+  Search: 'buyer',
+  Orders: 'buyer',
+  Profile: 'buyer',
+  SellerProducts: 'seller',
+  SellerOrders: 'seller',
+  Store: 'seller',
+};

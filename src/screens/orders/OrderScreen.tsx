@@ -1,0 +1,8 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {AppScreen} from '../../navigations/AppScreen';
+
+export function OrderScreen(): ReactElement {
+  const {t} = useTranslation();
+  return <AppScreen title={t('common.appName')} />;
+}

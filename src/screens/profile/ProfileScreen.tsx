@@ -1,0 +1,92 @@
+import {type ReactElement, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button, Card, Divider, IconButton, Row, ScrollBody, Text} from '../../components';
+import {useOpenTab} from '../../hooks/useOpenTab';
+import {useUser} from '../../hooks/useStore';
+import {AppScreen} from '../../navigations/AppScreen';
+import {homeOfMode, type ScreenProps} from '../../navigations/routes';
+import {type Policy, PolicySheet} from '../auth/components/PolicySheet';
+import {Identity} from './components/Identity';
+import {NameSheet} from './components/NameSheet';
+import {Preferences} from './components/Preferences';
+import {SignOutSheet} from './components/SignOutSheet';
+
+export function ProfileScreen({navigation}: ScreenProps<'Profile'>): ReactElement {
+  const {t} = useTranslation();
+  const user = useUser();
+  const openTab = useOpenTab();
+  const [sheet, setSheet] = useState<'name' | 'signOut'>();
+  const [policy, setPolicy] = useState<Policy>();
+  const close = (): void => setSheet(undefined);
+  const selling = user?.roles.includes('seller') ? 'sellerMode' : 'openStore';
+
+  return (
+    <AppScreen cart title={t('profile.title')}>
+      <ScrollBody>
+        <Card>
+          <Identity
+            trailing={
+              user && (
+                <IconButton
+                  icon="pencil-outline"
+                  tone="primary"
+                  label={t('profile.editName')}
+                  onPress={() => setSheet('name')}
+                />
+              )
+            }
+          />
+          {!user && (
+            <>
+              <Text tone="muted">{t('profile.guestHint')}</Text>
+              <Button label={t('auth.signIn')} onPress={() => navigation.navigate('SignIn')} />
+            </>
+          )}
+        </Card>
+        <Card>
+          <Row
+            icon="map-marker-outline"
+            title={t('profile.addresses')}
+            subtitle={t('profile.addressesHint')}
+            onPress={() => navigation.navigate('Addresses')}
+          />
+          <Divider />
+          <Row
+            icon="factory"
+            tone="success"
+            title={t(`profile.${selling}`)}
+            subtitle={t(`profile.${selling}Hint`)}
+            onPress={() => openTab(homeOfMode.seller)}
+          />
+        </Card>
+        <Preferences />
+        <Card>
+          <Row
+            icon="file-document-outline"
+            title={t('policies.terms.title')}
+            onPress={() => setPolicy('terms')}
+          />
+          <Divider />
+          <Row
+            icon="shield-lock-outline"
+            title={t('policies.privacy.title')}
+            onPress={() => setPolicy('privacy')}
+          />
+        </Card>
+        {user && (
+          <Button
+            variant="dangerOutline"
+            icon="logout"
+            label={t('profile.signOut')}
+            onPress={() => setSheet('signOut')}
+          />
+        )}
+      </ScrollBody>
+      {user && (
+        <NameSheet displayName={user.displayName} visible={sheet === 'name'} onClose={close} />
+      )}
+      <SignOutSheet visible={sheet === 'signOut'} onClose={close} />
+      <PolicySheet policy={policy} onClose={() => setPolicy(undefined)} />
+    </AppScreen>
+  );
+}

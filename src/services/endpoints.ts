@@ -1,0 +1,68 @@
+import type {
+  EndpointBuilder,
+  InfiniteQueryDefinition,
+  MutationDefinition,
+  QueryDefinition,
+} from '@reduxjs/toolkit/query';
+import type {z} from 'zod';
+import type {Page} from '../../models/paging';
+import type {AnswerOf, Route} from '../../models/route';
+import type {BaseQuery} from '.';
+import {type ArgsOf, callTo} from './calls';
+
+type Builder<Tag extends string> = EndpointBuilder<BaseQuery, Tag, 'api'>;
+type PagedRoute = Route & {answer: z.ZodType<Page<unknown>>};
+type Cursor = string | null;
+
+type Query<R extends Route, Tag extends string> = QueryDefinition<
+  ArgsOf<R>,
+  BaseQuery,
+  Tag,
+  AnswerOf<R>,
+  'api'
+>;
+type PagedQuery<R extends Route, Tag extends string> = InfiniteQueryDefinition<
+  ArgsOf<R>,
+  Cursor,
+  BaseQuery,
+  Tag,
+  AnswerOf<R>,
+  'api'
+>;
+type Mutation<R extends Route, Tag extends string> = MutationDefinition<
+  ArgsOf<R>,
+  BaseQuery,
+  Tag,
+  AnswerOf<R>,
+  'api'
+>;
+
+type ReadOption = 'providesTags' | 'keepUnusedDataFor' | 'onQueryStarted';
+
+export function query<R extends Route, Tag extends string>(
+  build: Builder<Tag>,
+  route: R,
+  options?: NoInfer<Pick<Query<R, Tag>, ReadOption>>,
+): Query<R, Tag> {
+  return build.query<AnswerOf<R>, ArgsOf<R>>({...options, query: args => callTo(route, args)});
+}
+
+export function pagedQuery<R extends PagedRoute, Tag extends string>(
+  build: Builder<Tag>,
+  route: R,
+  options?: NoInfer<Pick<PagedQuery<R, Tag>, ReadOption>>,
+): PagedQuery<R, Tag> {
+  return build.infiniteQuery<AnswerOf<R>, ArgsOf<R>, Cursor>({
+    ...options,
+    infiniteQueryOptions: {initialPageParam: null, getNextPageParam: page => page.nextCursor},
+    query: ({queryArg, pageParam}) => callTo(route, {...queryArg, cursor: pageParam}),
+  });
+}
+
+export function mutation<R extends Route, Tag extends string>(
+  build: Builder<Tag>,
+  route: R,
+  options?: NoInfer<Pick<Mutation<R, Tag>, 'invalidatesTags' | 'onQueryStarted'>>,
+): Mutation<R, Tag> {
+  return build.mutation<AnswerOf<R>, ArgsOf<R>>({...options, query: args => callTo(route, args)});
+}

@@ -1,0 +1,53 @@
+import axios, {AxiosError, type AxiosRequestConfig, isAxiosError} from 'axios';
+import type {Language} from '../../models/language';
+import {type Failure, refusalSchema} from '../../models/refusals';
+import {SECOND} from '../../models/time';
+import type {ServerAddress} from '../device';
+
+const TIME_OUT = 15 * SECOND;
+
+export type Request = AxiosRequestConfig<unknown> & {method: string; url: string};
+export type Outcome<Data = unknown> =
+  {data: Data; error?: undefined} | {data?: undefined; error: Failure};
+export type Http = <Data>(request: Request) => Promise<Outcome<Data>>;
+
+export function isRefusal(outcome: Outcome, ...statuses: number[]): boolean {
+  return outcome.error?.kind === 'refused' && statuses.includes(outcome.error.status);
+}
+
+export function withHeader(request: Request, name: string, value: string): Request {
+  return {...request, headers: {...request.headers, [name]: value}};
+}
+
+function failureFrom({response, code}: AxiosError): Failure {
+  if (!response) {
+    return {kind: code === AxiosError.ETIMEDOUT ? 'timeout' : 'network'};
+  }
+  // A 4xx in any other shape came from a proxy or a Wi-Fi portal, and says nothing to the user.
+  const refusal = refusalSchema.safeParse(response.data);
+  return refusal.success && response.status < 500
+    ? {kind: 'refused', status: response.status, ...refusal.data}
+    : {kind: 'server'};
+}
+
+export function createHttp({url, adapter}: ServerAddress, language: () => Language): Http {
+  const instance = axios.create({
+    baseURL: url,
+    adapter,
+    timeout: TIME_OUT,
+    responseType: 'json',
+    transitional: {clarifyTimeoutError: true, silentJSONParsing: false},
+  });
+
+  return async request => {
+    try {
+      const {data} = await instance.request(withHeader(request, 'Accept-Language', language()));
+      return {data};
+    } catch (error) {
+      if (isAxiosError(error)) {
+        return {error: failureFrom(error)};
+      }
+      throw error;
+    }
+  };
+}

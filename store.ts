@@ -1,0 +1,107 @@
+import {
+  combineSlices,
+  configureStore,
+  createListenerMiddleware,
+  type ThunkDispatch,
+  type Store,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+import {
+  createMigrate,
+  createTransform,
+  type MigrationManifest,
+  type Persistor,
+  persistReducer,
+  persistStore,
+} from 'redux-persist';
+import type {DataServices} from './src/device';
+import {connectionSlice} from './src/features/connectionSlice';
+import {sessionSlice, signedOut, userReceived} from './src/features/sessionSlice';
+import {settingsSlice} from './src/features/settingsSlice';
+import {i18n} from './src/locales';
+import {api} from './src/services';
+import {ApiClient} from './src/services/client';
+import {type Cache, trimCache} from './src/services/savedCache';
+import {isShown, refetchShown} from './src/services/shown';
+
+/** Raise it, and add a migration under the new number, whenever a saved shape changes. */
+const SAVED_VERSION = 1;
+const migrations: MigrationManifest = {};
+/** The cache is large and changes often, so it is written at most this often, in milliseconds. */
+const SAVE_EVERY = 1000;
+
+const reducer = combineSlices(settingsSlice, sessionSlice, connectionSlice, api);
+
+export type RootState = ReturnType<typeof reducer>;
+export type AppDispatch = ThunkDispatch<RootState, ApiClient, UnknownAction>;
+
+export interface AppStore {
+  store: Store<RootState> & {dispatch: AppDispatch};
+  persistor: Persistor;
+  client: ApiClient;
+  /** Settles once the saved state has been read. */
+  restored: Promise<void>;
+}
+
+export function createAppStore(services: DataServices): AppStore {
+  const client: ApiClient = new ApiClient(services, {
+    user: () => store.getState().session.user,
+    language: () => store.getState().settings.language,
+    onUser: user => store.dispatch(userReceived(user)),
+    onSignedOut(how) {
+      store.dispatch(api.util.resetApiState());
+      store.dispatch(signedOut(how));
+    },
+  });
+  const savedReducer = persistReducer<RootState>(
+    {
+      key: 'root',
+      storage: services.storage,
+      whitelist: ['settings', 'session', 'api'],
+      transforms: [
+        createTransform(
+          (cache: Cache) => trimCache(cache, key => store.dispatch(isShown(key))),
+          null,
+          {whitelist: ['api']},
+        ),
+      ],
+      version: SAVED_VERSION,
+      migrate: createMigrate(migrations),
+      throttle: SAVE_EVERY,
+      // By default, storage that is slow to read is taken for empty and then overwritten.
+      timeout: 0,
+    },
+    reducer,
+  );
+  const {middleware, startListening} = createListenerMiddleware<RootState, AppDispatch>();
+  const store: AppStore['store'] = configureStore({
+    reducer: savedReducer,
+    middleware: defaults =>
+      defaults({thunk: {extraArgument: client}, serializableCheck: false, immutableCheck: false})
+        .prepend(middleware)
+        .concat(api.middleware),
+  });
+  const persistor = persistStore(store);
+
+  startListening({
+    predicate: (_, now, before) =>
+      now.session !== before.session || now.settings !== before.settings,
+    effect: () => persistor.flush(),
+  });
+  startListening({
+    predicate: (_, now, before) => now.settings.language !== before.settings.language,
+    async effect(_, {dispatch, getState}) {
+      dispatch(refetchShown());
+      await i18n.changeLanguage(getState().settings.language);
+    },
+  });
+  startListening({
+    predicate: (_, now, before) => now.connection.online && !before.connection.online,
+    effect: (_, {dispatch}) => dispatch(refetchShown()),
+  });
+
+  const restored = new Promise<void>(resolve =>
+    persistor.subscribe(() => persistor.getState().bootstrapped && resolve()),
+  );
+  return {store, persistor, client, restored};
+}

@@ -1,0 +1,48 @@
+import {jest} from '@jest/globals';
+import type {KeyValueStore, Services} from '../../../src/device';
+import type {PhotoPicker} from '../../../src/device/photos';
+import type {MemoryServer} from './MemoryServer';
+
+function memoryStore(): KeyValueStore & {values: Map<string, string>} {
+  const values = new Map<string, string>();
+  return {
+    values,
+    getItem: async key => values.get(key) ?? null,
+    async setItem(key, value) {
+      values.set(key, value);
+    },
+    async removeItem(key) {
+      values.delete(key);
+    },
+  };
+}
+
+/** Stand-ins for everything that a phone gives the app. It outlives the app being closed. */
+export class TestPhone implements Services {
+  readonly server;
+  readonly storage = memoryStore();
+  readonly secrets = memoryStore();
+  readonly photos = {
+    pick: jest.fn<PhotoPicker['pick']>(async () => {
+      const uri = `file:///photo-${this.photos.pick.mock.calls.length}.jpg`;
+      return {photos: [{uri, file: {uri, name: 'photo', type: 'image/jpeg'}}]};
+    }),
+  };
+  readonly connectivity = {
+    watch: (listener: (online: boolean) => void) => {
+      this.listener = listener;
+      listener(this.memoryServer.reachable);
+      return () => (this.listener = undefined);
+    },
+  };
+  private listener?: (online: boolean) => void;
+
+  constructor(private readonly memoryServer: MemoryServer) {
+    this.server = {url: 'https://market.test', adapter: memoryServer.adapter};
+  }
+
+  setOnline(online: boolean) {
+    this.memoryServer.reachable = online;
+    this.listener?.(online);
+  }
+}

@@ -1,0 +1,54 @@
+import {jest} from '@jest/globals';
+import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {Linking} from 'react-native';
+import {App} from '../../../App';
+import {saveSignIn} from '../../../dev/browser/saveSignIn';
+import type {User} from '../../../models/accounts';
+import type {MemoryServer} from './MemoryServer';
+import {TestPhone} from './TestPhone';
+
+/** Lets this much time pass on the fake clock. */
+export function wait(milliseconds = 100) {
+  return act(() => jest.advanceTimersByTimeAsync(milliseconds));
+}
+
+export async function press(name: string | RegExp, role = 'button') {
+  fireEvent.press(await screen.findByRole(role, {name}));
+  await wait();
+}
+
+export async function fillIn(label: string | RegExp, text: string) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+  await wait();
+}
+
+/** Starts the real app on a link such as `products/ID`, as `user` or else as a guest. */
+export async function renderApp(server: MemoryServer, options: {user?: User; link?: string} = {}) {
+  const phone = new TestPhone(server);
+
+  async function open(link?: string) {
+    jest.mocked(Linking.getInitialURL).mockResolvedValue(link ? `tanxuong://${link}` : null);
+    render(<App services={phone} />);
+    await wait();
+    await wait();
+  }
+
+  if (options.user) {
+    await saveSignIn(phone, server.issueTokens(options.user));
+  }
+  await open(options.link);
+
+  return {
+    phone,
+    async setOnline(online: boolean) {
+      act(() => phone.setOnline(online));
+      await wait();
+    },
+    /** Kills the app without warning, and starts it again on the same phone. */
+    async reopen(link?: string) {
+      screen.unmount();
+      jest.clearAllTimers();
+      await open(link);
+    },
+  };
+}

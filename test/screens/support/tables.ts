@@ -1,0 +1,25 @@
+import type {User} from '../../../models/accounts';
+import type {Line} from '../../../models/cart';
+import type {OrderDetail} from '../../../models/orders';
+import type {Page, PageQuery} from '../../../models/paging';
+import type {Address} from '../../../models/places';
+import type {ProductDetail} from '../../../models/products';
+import type {Store} from '../../../models/stores';
+
+export function emptyTables() {
+  return {
+    users: [] as User[],
+    /** Sign-in codes, as the SMS would have shown them. */
+    codes: [] as {phone: string; code: string; triesLeft: number}[],
+    addresses: [] as Address[],
+    stores: [] as Store[],
+    products: [] as ProductDetail[],
+    cartLines: [] as (Line & {userId: string})[],
+    orders: [] as OrderDetail[],
+  };
+}
+
+export function page<Item>(all: Item[], {limit, cursor}: PageQuery): Page<Item> {
+  const end = Number(cursor ?? 0) + limit;
+  return {items: all.slice(end - limit, end), nextCursor: end < all.length ? String(end) : null};
+}
