@@ -7,6 +7,7 @@ export const momentSchema = z.iso.datetime();
 export const daySchema = z.iso.date();
 export const vndSchema = z.int().min(0);
 export const doneSchema = z.object({});
+export type Done = z.infer<typeof doneSchema>;
 
 // Control characters, half a surrogate pair, and the marks that reverse the text around them.
 // eslint-disable-next-line no-control-regex

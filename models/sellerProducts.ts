@@ -18,7 +18,7 @@ export const MOST_VARIANTS = 100;
 export const RETURN_DAYS = {least: 7, most: 14};
 // The floor catches "150" typed for 150.000 ₫. The ceiling keeps any total a safe integer.
 export const PRICE = {least: 1000, most: 1_000_000_000};
-const MOST_STOCK = 10_000_000;
+export const MOST_STOCK = 10_000_000;
 
 const priceSchema = z.int().min(PRICE.least).max(PRICE.most);
 const listedStatusSchema = z.enum(['draft', 'active']);

@@ -1,0 +1,75 @@
+import {resolve} from 'node:path';
+import staticFiles from '@fastify/static';
+import type {FastifyInstance} from 'fastify';
+import {defaultLanguage} from '../models/language';
+import {sweeps} from './jobs/sweeps';
+import {type DatabaseOptions, openDatabase} from './platform/database';
+import {createHttp} from './platform/http/createHttp';
+import {migrate} from './platform/migrate';
+import {createSchedule} from './platform/schedule';
+import {signWith} from './platform/signing';
+import {createTokens} from './platform/tokens';
+import {endpoints} from './routes';
+import type {ClientLimits, Context, Surroundings} from './usecases/context';
+
+export interface ServerOptions extends Surroundings {
+  database: DatabaseOptions;
+  /** Signs tokens, sign-in codes and private links. */
+  secret: string;
+  limits?: ClientLimits;
+  trustedProxies?: string;
+  /** The built operator console, served under `/console/`. */
+  consoleFolder?: string;
+}
+
+export interface Server {
+  /** Not yet listening. */
+  http: FastifyInstance;
+  context: Context;
+  startJobs(): void;
+  /** Does now all the background work that is due. */
+  runDueJobs(): Promise<void>;
+  close(): Promise<void>;
+}
+
+export async function createServer({
+  database: databaseOptions,
+  secret,
+  limits = {requestsPerMinute: 3000, codesPerHour: 30},
+  trustedProxies,
+  consoleFolder,
+  ...surroundings
+}: ServerOptions): Promise<Server> {
+  const {clock, log} = surroundings;
+  await migrate(databaseOptions.url);
+  const database = openDatabase(databaseOptions, clock, log);
+  const sign = signWith(secret);
+  const context: Context = {
+    ...surroundings,
+    database,
+    transaction: database.transaction,
+    language: defaultLanguage,
+    limits,
+    sign,
+    tokens: createTokens(sign, clock),
+  };
+
+  const http = await createHttp({log, trustedProxies, requestsPerMinute: limits.requestsPerMinute});
+  endpoints.forEach(endpoint => endpoint.mount(http, context));
+  if (consoleFolder) {
+    const root = resolve(consoleFolder);
+    await http.register(staticFiles, {root, prefix: '/console', redirect: true});
+  }
+
+  const schedule = createSchedule(sweeps, context);
+  return {
+    http,
+    context,
+    startJobs: schedule.start,
+    runDueJobs: schedule.runAll,
+    async close() {
+      await Promise.all([http.close(), schedule.stop()]);
+      await database.close();
+    },
+  };
+}

@@ -1,0 +1,74 @@
+import {createHmac} from 'node:crypto';
+import type {IncomingHttpHeaders} from 'node:http';
+import {request} from 'undici';
+import type {z} from 'zod';
+import {MINUTE, SECOND} from '../../models/time';
+import type {Clock} from '../platform/clock';
+import {sameSecretText} from '../platform/signing';
+
+const LARGEST_CLOCK_GAP = 5 * MINUTE;
+
+export interface PartnerLink {
+  url: string;
+  secret: string;
+  clock: Clock;
+  timeoutMs?: number;
+}
+
+/** What is signed. The operation is, so that a call cannot be replayed as another. */
+export interface SignedMessage {
+  /** The last part of the path: `quote`, `carrier`. */
+  operation: string;
+  body: string;
+}
+
+function signatureOf(secret: string, timestamp: string, {operation, body}: SignedMessage): string {
+  return createHmac('sha256', secret).update(`${timestamp}.${operation}.${body}`).digest('hex');
+}
+
+export function signedHeaders(
+  secret: string,
+  now: Date,
+  message: SignedMessage,
+): Record<string, string> {
+  const timestamp = String(Math.floor(now.getTime() / SECOND));
+  return {
+    'content-type': 'application/json',
+    'x-timestamp': timestamp,
+    'x-signature': signatureOf(secret, timestamp, message),
+  };
+}
+
+export function isSignedAndFresh(
+  secret: string,
+  now: Date,
+  message: SignedMessage,
+  headers: IncomingHttpHeaders,
+): boolean {
+  const timestamp = String(headers['x-timestamp']);
+  return (
+    Math.abs(now.getTime() - Number(timestamp) * SECOND) <= LARGEST_CLOCK_GAP &&
+    sameSecretText(signatureOf(secret, timestamp, message), String(headers['x-signature']))
+  );
+}
+
+/** Rejects unless the partner answers 200 in time, with a body of the expected shape. */
+export async function callPartner<Answer extends z.ZodType>(
+  {url, secret, clock, timeoutMs = 5 * SECOND}: PartnerLink,
+  operation: string,
+  payload: object,
+  answer: Answer,
+): Promise<z.output<Answer>> {
+  const body = JSON.stringify(payload);
+  const response = await request(`${url}/${operation}`, {
+    method: 'POST',
+    headers: signedHeaders(secret, clock.now(), {operation, body}),
+    body,
+    signal: AbortSignal.timeout(timeoutMs),
+  });
+  if (response.statusCode !== 200) {
+    await response.body.dump();
+    throw new Error(`The partner answered ${operation} with status ${response.statusCode}.`);
+  }
+  return answer.parse(await response.body.json());
+}

@@ -1,0 +1,108 @@
+import pg from 'pg';
+import type {Logger} from 'pino';
+import sql, {type Sql} from 'sql-template-tag';
+import type {Clock} from './clock';
+import {type Queries, queriesOn, runStatement, valueTypes} from './queries';
+
+export {empty, join, raw, type Sql} from 'sql-template-tag';
+export {type Queries, sql};
+
+export interface Transaction extends Queries {
+  /** One instant for everything that the transaction does. */
+  readonly now: Date;
+  /** Sends a statement without waiting for it. It runs in turn, and its failure fails the whole. */
+  send(statement: Sql): void;
+  afterCommit(effect: () => void): void;
+}
+
+export type Transact = <T>(work: (tx: Transaction) => Promise<T>) => Promise<T>;
+
+export interface Database extends Queries {
+  transaction: Transact;
+  close(): Promise<void>;
+}
+
+async function runTransaction<T>(
+  client: pg.PoolClient,
+  now: Date,
+  work: (tx: Transaction) => Promise<T>,
+): Promise<{result: T; effects: (() => void)[]}> {
+  const effects: (() => void)[] = [];
+  const statements: Promise<unknown>[] = [];
+  let open = true;
+
+  const execute = (statement: Sql): Promise<pg.QueryArrayResult> => {
+    if (!open) {
+      throw new Error('A statement was sent after its transaction ended.');
+    }
+    const running = runStatement(client, statement);
+    statements.push(running);
+    running.catch(() => {}); // Reported when the transaction ends.
+    return running;
+  };
+  // Rejects with the first statement that failed, which is the cause of any later failure.
+  const end = async (ending: Sql): Promise<void> => {
+    const ended = execute(ending);
+    open = false;
+    await Promise.allSettled([ended]);
+    await Promise.all(statements);
+  };
+
+  await execute(sql`BEGIN`);
+  const result = await work({
+    ...queriesOn(execute),
+    now,
+    send: execute,
+    afterCommit: effect => effects.push(effect),
+  }).catch(async (error: unknown) => {
+    await end(sql`ROLLBACK`);
+    throw error;
+  });
+  await end(sql`COMMIT`);
+  return {result, effects};
+}
+
+export interface DatabaseOptions {
+  url: string;
+  connections: number;
+}
+
+export function openDatabase(options: DatabaseOptions, clock: Clock, log: Logger): Database {
+  const pool = new pg.Pool({
+    connectionString: options.url,
+    max: options.connections,
+    connectionTimeoutMillis: 10_000,
+    idleTimeoutMillis: 300_000,
+    idle_in_transaction_session_timeout: 60_000,
+    // Compiling a plan takes longer than any of our statements.
+    options: '-c jit=off',
+    pipeline: true,
+    types: valueTypes,
+  });
+  const reportLoss = (err: Error): void => log.warn({err}, 'A database connection was lost');
+  pool.on('connect', client => client.on('error', reportLoss));
+  pool.on('error', () => {}); // The connection has reported it.
+
+  return {
+    ...queriesOn(statement => runStatement(pool, statement)),
+    async transaction(work) {
+      const client = await pool.connect();
+      const {result, effects} = await runTransaction(client, clock.now(), async tx =>
+        work(tx),
+      ).finally(() => client.release());
+      effects.forEach(effect => effect());
+      return result;
+    },
+    close: () => pool.end(),
+  };
+}
+
+/** Queues transactions that name the same thing, where there is no row to lock yet. */
+export function lockName(tx: Transaction, name: string): void {
+  tx.send(sql`SELECT pg_advisory_xact_lock(hashtextextended(${name}, 0))`);
+}
+
+/** Lets many transactions hold a name together, while `lockName` waits its turn for them all. */
+export function shareName(tx: Transaction, name: string): void {
+  tx.send(sql`SELECT pg_advisory_xact_lock_shared(hashtextextended(${name}, 0))`);
+}

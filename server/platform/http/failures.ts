@@ -1,0 +1,29 @@
+import type {FastifyReply, FastifyRequest} from 'fastify';
+import {Refusal} from '../../../models/refusals';
+import {languageOf} from './requests';
+
+export const LARGEST_BODY_KB = 256;
+
+function refusalFor(error: Error & {code?: string; statusCode?: number}): Refusal {
+  if (error instanceof Refusal) {
+    return error;
+  }
+  if (error.statusCode === 413) {
+    return new Refusal('too_large', {values: {limit: `${LARGEST_BODY_KB} KB`}});
+  }
+  return new Refusal((error.statusCode ?? 500) < 500 ? 'unreadable_request' : 'server_error');
+}
+
+export function sendFailure(error: Error, request: FastifyRequest, reply: FastifyReply): void {
+  const refusal = refusalFor(error);
+  if (refusal.code === 'server_error') {
+    request.log.error({err: error, route: request.routeOptions.url}, 'A request failed');
+  }
+  if (refusal.details.retryAfterSeconds !== undefined) {
+    reply.header('retry-after', refusal.details.retryAfterSeconds);
+  }
+  reply
+    .status(refusal.status)
+    .type('application/json')
+    .send(refusal.bodyIn(languageOf(request)));
+}

@@ -1,0 +1,59 @@
+import type {FastifyRequest} from 'fastify';
+import Negotiator from 'negotiator';
+import {defaultLanguage, type Language, languages} from '../../../models/language';
+import {invalidField, Refusal} from '../../../models/refusals';
+import {LARGEST_UPLOAD_MB} from '../../../models/uploads';
+
+const LONGEST_KEY = 255;
+
+export function languageOf(request: FastifyRequest): Language {
+  const preferred = new Negotiator(request).language([...languages]);
+  return languages.find(language => language === preferred) ?? defaultLanguage;
+}
+
+export function bearerTokenOf(request: FastifyRequest): string {
+  return /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
+}
+
+export function idempotencyKeyOf(request: FastifyRequest): string | undefined {
+  const key = request.headers['idempotency-key']?.toString();
+  if (key && key.length > LONGEST_KEY) {
+    throw invalidField('Idempotency-Key', {code: 'tooLong', values: {limit: LONGEST_KEY}});
+  }
+  return key || undefined;
+}
+
+/** Without the empty values that a cleared filter sends. */
+export function queryOf(request: FastifyRequest): Record<string, unknown> {
+  return Object.fromEntries(
+    Object.entries(request.query ?? {}).filter(([, value]) => value !== ''),
+  );
+}
+
+const ID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
+const CODE = /^[\w-]+$/;
+
+/** A path whose id or code is malformed names nothing. */
+export function paramsOf(request: FastifyRequest): Record<string, string> {
+  const params = request.params as Record<string, string>;
+  if (
+    !Object.entries(params).every(([name, value]) => (/id$/i.test(name) ? ID : CODE).test(value))
+  ) {
+    throw new Refusal('not_found');
+  }
+  return params;
+}
+
+export async function fileOf(request: FastifyRequest): Promise<Buffer> {
+  try {
+    const part = request.isMultipart() ? await request.file() : undefined;
+    if (part?.fieldname === 'file') {
+      return await part.toBuffer();
+    }
+  } catch (error) {
+    throw error instanceof request.server.multipartErrors.RequestFileTooLargeError
+      ? new Refusal('too_large', {values: {limit: `${LARGEST_UPLOAD_MB} MB`}, field: 'file'})
+      : new Refusal('unreadable_request', {field: 'file'});
+  }
+  throw invalidField('file', 'required');
+}

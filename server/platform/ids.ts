@@ -1,0 +1,14 @@
+import {randomInt} from 'node:crypto';
+import {v7} from 'uuid';
+
+/** Ids grow with time, so a list sorted by id is sorted by age and pages without ties. */
+export function newId(): string {
+  return v7();
+}
+
+// No 0, O, 1 or I, which people mistake for each other.
+const READABLE = '23456789ABCDEFGHJKLMNPQRSTUVWXYZ';
+
+export function randomCode(length: number, alphabet: string = READABLE): string {
+  return Array.from({length}, () => alphabet[randomInt(alphabet.length)]).join('');
+}

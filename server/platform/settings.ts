@@ -1,0 +1,39 @@
+import {z} from 'zod';
+
+const secret = z.string().min(32, 'must have at least 32 characters');
+const webAddress = z.url({protocol: /^https?$/}).transform(url => url.replace(/\/+$/, ''));
+
+export const databaseSettings = z.object({
+  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
+  DATABASE_CONNECTIONS: z.coerce.number().int().min(2).default(10),
+});
+
+export const serverSettings = databaseSettings.extend({
+  HOST: z.string().default('127.0.0.1'),
+  PORT: z.coerce.number().int().min(0).max(65535).default(4000),
+  PUBLIC_URL: webAddress,
+  TRUSTED_PROXIES: z.string().optional(),
+  SECRET: secret,
+  UPLOADS_FOLDER: z.string(),
+  CONSOLE_FOLDER: z.string().default('dist/console'),
+  SMTP_URL: z.url({protocol: /^smtps?$/}),
+  MAIL_FROM: z.string().includes('@'),
+  SMS_ADDRESS: z.string().regex(/\{phone\}.*@/, 'must look like {phone}@sms.example.com'),
+  CARRIER_URL: webAddress,
+  CARRIER_SECRET: secret,
+});
+
+/** Stops the process with a line for each setting that is missing or weak. */
+export function readSettings<S extends z.ZodType>(schema: S): z.output<S> {
+  const given = Object.fromEntries(Object.entries(process.env).filter(([, value]) => value));
+  const parsed = schema.safeParse(given, {
+    error: issue => (issue.input === undefined ? 'is not set' : undefined),
+  });
+  if (!parsed.success) {
+    parsed.error.issues.forEach(({path, message}) =>
+      console.error(`${path.join('.')}: ${message}`),
+    );
+    process.exit(1);
+  }
+  return parsed.data;
+}

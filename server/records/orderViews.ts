@@ -1,0 +1,78 @@
+import type {OrderEventCode} from '../../models/orderEvents';
+import type {OrderStatus, Side} from '../../models/orderFlow';
+import type {Order, OrderCounts, OrderEvent, OrderLine} from '../../models/orders';
+import {type Queries, type Sql, sql} from '../platform/database';
+
+export type OrderRow = Omit<Order, 'items' | 'actions'> & {
+  lines: (Omit<OrderLine, 'image'> & {imageId: string | null})[];
+};
+
+/** A buyer by the user's id, or a seller by the store's. */
+export interface Party {
+  side: Side;
+  id: string;
+}
+
+function belongsTo({side, id}: Party): Sql {
+  return side === 'buyer' ? sql`o.buyer_id = ${id}` : sql`o.store_id = ${id}`;
+}
+
+const columns = sql`
+  o.id, o.code, o.checkout_id, o.buyer_id, o.store_id, s.name AS store_name,
+  s.pickup ->> 'phone' AS store_phone, o.address, o.note, o.subtotal, o.shipping_fee, o.total,
+  o.payment_method, o.payment_status, o.status, o.tracking_code, o.delivered_at, o.created_at,
+  (SELECT json_agg(json_build_object(
+     'variantId', l.variant_id, 'productId', l.product_id, 'title', l.title, 'label', l.label,
+     'imageId', l.image_id, 'price', l.price, 'unitPrice', l.unit_price, 'qty', l.qty,
+     'returnDays', l.return_days) ORDER BY l.position)
+   FROM order_lines l WHERE l.order_id = o.id) AS lines`;
+
+function readWhere(db: Queries, condition: Sql): Promise<OrderRow[]> {
+  return db.rows(sql`
+    SELECT ${columns} FROM orders o JOIN stores s ON s.id = o.store_id
+    WHERE ${condition} ORDER BY o.id`);
+}
+
+export async function findOrder(db: Queries, id: string): Promise<OrderRow | undefined> {
+  return (await readWhere(db, sql`o.id = ${id}`))[0];
+}
+
+export function readOrdersOfCheckout(db: Queries, checkoutId: string): Promise<OrderRow[]> {
+  return readWhere(db, sql`o.checkout_id = ${checkoutId}`);
+}
+
+/** Takes a page from each status's part of the index, so a long history costs nothing. */
+export function readOrdersOf(
+  db: Queries,
+  party: Party,
+  statuses: readonly OrderStatus[],
+  before: string,
+  take: number,
+): Promise<OrderRow[]> {
+  return db.rows(sql`
+    SELECT ${columns} FROM orders o JOIN stores s ON s.id = o.store_id
+    WHERE o.id = ANY (ARRAY(
+      SELECT newest.id FROM unnest(${statuses}::text[]) AS wanted (status), LATERAL (
+        SELECT o.id FROM orders o
+        WHERE ${belongsTo(party)} AND o.status = wanted.status AND o.id < ${before}
+        ORDER BY o.id DESC LIMIT ${take}) newest
+      ORDER BY newest.id DESC LIMIT ${take}))
+    ORDER BY o.id DESC`);
+}
+
+export function countOrdersOf(db: Queries, party: Party): Promise<OrderCounts> {
+  return db.one(sql`
+    SELECT count(*) FILTER (WHERE status = 'pending') AS pending,
+      count(*) FILTER (WHERE status = 'confirmed') AS confirmed,
+      count(*) FILTER (WHERE status = 'shipped') AS shipped
+    FROM orders o WHERE ${belongsTo(party)} AND status IN ('pending', 'confirmed', 'shipped')`);
+}
+
+export function readOrderEvents(
+  db: Queries,
+  orderId: string,
+): Promise<(Omit<OrderEvent, 'description'> & {code: OrderEventCode})[]> {
+  return db.rows(sql`
+    SELECT order_id, code, note, at FROM order_events
+    WHERE order_id = ${orderId} ORDER BY at, position`);
+}

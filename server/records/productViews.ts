@@ -1,0 +1,63 @@
+import type {Product, Variant} from '../../models/products';
+import {type Queries, type Sql, sql} from '../platform/database';
+
+export type ProductRow = Omit<Product, 'images' | 'province'> & {
+  imageIds: string[];
+  provinceCode: string;
+};
+export type ProductDetailRow = ProductRow & {variants: Variant[]};
+
+const columns = sql`
+  p.id, p.store_id, s.name AS store_name, s.province_code, p.title, p.description, p.category,
+  p.image_ids, t.price, t.member_price, t.stock, t.sold, p.return_days, p.status, p.created_at`;
+
+const totals = sql`
+  min(v.price) FILTER (WHERE NOT v.archived) AS price,
+  min(v.member_price) FILTER (WHERE NOT v.archived) AS member_price,
+  sum(l.available) FILTER (WHERE NOT v.archived) AS stock,
+  sum(l.sold) AS sold`;
+
+const itsVariants = sql`
+  FROM variants v JOIN stock_levels l ON l.variant_id = v.id WHERE v.product_id = p.id`;
+
+function findDetail(db: Queries, condition: Sql): Promise<ProductDetailRow | undefined> {
+  return db.row(sql`
+    SELECT ${columns}, t.variants
+    FROM products p JOIN stores s ON s.id = p.store_id,
+    LATERAL (
+      SELECT ${totals},
+        json_agg(json_build_object(
+          'id', v.id, 'productId', v.product_id, 'label', v.label, 'price', v.price,
+          'memberPrice', v.member_price, 'stock', l.available, 'weightGrams', v.weight_grams
+        ) ORDER BY v.position) FILTER (WHERE NOT v.archived) AS variants
+      ${itsVariants}) t
+    WHERE ${condition}`);
+}
+
+export function findProductOnSale(db: Queries, id: string): Promise<ProductDetailRow | undefined> {
+  return findDetail(db, sql`p.id = ${id} AND p.status = 'active' AND s.status = 'approved'`);
+}
+
+export function findProductOf(
+  db: Queries,
+  storeId: string,
+  id: string,
+): Promise<ProductDetailRow | undefined> {
+  return findDetail(db, sql`p.id = ${id} AND p.store_id = ${storeId} AND p.status <> 'archived'`);
+}
+
+/** The products whose ids a query gives, in its order. */
+export function readProducts(db: Queries, ids: Sql): Promise<ProductRow[]> {
+  return db.rows(sql`
+    SELECT ${columns}
+    FROM unnest(ARRAY(${ids})) WITH ORDINALITY AS chosen (id, position)
+    JOIN products p ON p.id = chosen.id JOIN stores s ON s.id = p.store_id,
+    LATERAL (SELECT ${totals} ${itsVariants}) t
+    ORDER BY chosen.position`);
+}
+
+export async function countProductsOnSale(db: Queries, storeId: string): Promise<number> {
+  const {count} = await db.one<{count: number}>(sql`
+    SELECT count(*) FROM products WHERE store_id = ${storeId} AND status = 'active'`);
+  return count;
+}

@@ -1,0 +1,57 @@
+import type {Product} from '../../models/products';
+import type {VariantTerms} from '../../models/sellerProducts';
+import {type Queries, sql, type Transaction} from '../platform/database';
+
+export type ProductRecord = Pick<
+  Product,
+  'id' | 'storeId' | 'title' | 'description' | 'category' | 'returnDays' | 'status'
+> & {imageIds: string[]};
+
+export type VariantRecord = VariantTerms & {id: string; productId: string; position: number};
+
+export function putProducts(tx: Transaction, products: ProductRecord[]): void {
+  tx.send(sql`
+    INSERT INTO products
+      (id, store_id, title, description, category, image_ids, return_days, status, created_at)
+    SELECT *, ${tx.now}::timestamptz FROM json_to_recordset(${JSON.stringify(products)}) AS given (
+      id uuid, "storeId" uuid, title text, description text, category text, "imageIds" uuid[],
+      "returnDays" integer, status text)
+    ON CONFLICT (id) DO UPDATE
+    SET title = excluded.title, description = excluded.description, category = excluded.category,
+      image_ids = excluded.image_ids, return_days = excluded.return_days, status = excluded.status`);
+}
+
+export function putVariants(tx: Transaction, variants: VariantRecord[]): void {
+  tx.send(sql`
+    INSERT INTO variants (id, product_id, position, label, price, member_price, weight_grams)
+    SELECT * FROM json_to_recordset(${JSON.stringify(variants)}) AS given (
+      id uuid, "productId" uuid, position integer, label text, price bigint, "memberPrice" bigint,
+      "weightGrams" integer)
+    ON CONFLICT (id) DO UPDATE
+    SET position = excluded.position, label = excluded.label, price = excluded.price,
+      member_price = excluded.member_price, weight_grams = excluded.weight_grams`);
+}
+
+export function archiveOtherVariants(tx: Transaction, productId: string, kept: string[]): void {
+  tx.send(sql`
+    UPDATE variants SET archived = true
+    WHERE product_id = ${productId} AND NOT archived AND id <> ALL (${kept})`);
+}
+
+/** Every change to a product or its variants takes this lock. */
+export function lockProductOf(
+  tx: Transaction,
+  storeId: string,
+  id: string,
+): Promise<ProductRecord | undefined> {
+  return tx.row(sql`
+    SELECT id, store_id, title, description, category, image_ids, return_days, status
+    FROM products WHERE id = ${id} AND store_id = ${storeId} AND status <> 'archived'
+    FOR NO KEY UPDATE`);
+}
+
+export function findVariant(db: Queries, id: string): Promise<VariantRecord | undefined> {
+  return db.row(sql`
+    SELECT id, product_id, position, label, price, member_price, weight_grams
+    FROM variants WHERE id = ${id} AND NOT archived`);
+}

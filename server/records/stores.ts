@@ -1,0 +1,92 @@
+import type {Store, StoreStatus} from '../../models/stores';
+import {fold} from '../language/fold';
+import {
+  empty,
+  lockName,
+  type Queries,
+  shareName,
+  sql,
+  type Transaction,
+} from '../platform/database';
+import {newId} from '../platform/ids';
+
+export type StoreRow = Omit<Store, 'logoUrl'> & {logoId: string | null};
+export type StoreDetails = Pick<StoreRow, 'name' | 'regNumber' | 'logoId' | 'about' | 'pickup'>;
+export type ReviewedStoreRow = StoreRow & {ownerPhone: string; sameRegNumber: number};
+
+const columns = sql`
+  s.id, s.owner_id, s.name, s.reg_number, s.logo_id, s.about, s.pickup,
+  s.status, s.status_reason, s.verified_at, s.created_at`;
+
+export function findStore(db: Queries, id: string): Promise<StoreRow | undefined> {
+  return db.row(sql`SELECT ${columns} FROM stores s WHERE id = ${id}`);
+}
+
+/** Until this transaction ends, these stores keep their status. It is the first lock taken. */
+export function holdStores(tx: Transaction, ids: string[]): void {
+  ids.toSorted().forEach(id => shareName(tx, `store ${id}`));
+}
+
+/** Waits for every checkout and product edit that holds the store, and keeps new ones out. */
+export function lockStore(tx: Transaction, id: string): Promise<StoreRow | undefined> {
+  lockName(tx, `store ${id}`);
+  return findStore(tx, id);
+}
+
+/** Gives nothing when the owner already has a store. */
+export function insertStore(
+  tx: Transaction,
+  ownerId: string,
+  {name, regNumber, logoId, about, pickup}: StoreDetails,
+): Promise<StoreRow | undefined> {
+  return tx.row(sql`
+    INSERT INTO stores AS s
+      (id, owner_id, name, folded_name, reg_number, logo_id, about, pickup, created_at)
+    VALUES (${newId()}, ${ownerId}, ${name}, ${fold(name)}, ${regNumber}, ${logoId}, ${about},
+      ${pickup}, ${tx.now})
+    ON CONFLICT (owner_id) DO NOTHING RETURNING ${columns}`);
+}
+
+export function updateStore(tx: Transaction, store: StoreRow): void {
+  tx.send(sql`
+    UPDATE stores
+    SET name = ${store.name}, folded_name = ${fold(store.name)}, reg_number = ${store.regNumber},
+      logo_id = ${store.logoId}, about = ${store.about}, pickup = ${store.pickup},
+      status = ${store.status}, status_reason = ${store.statusReason},
+      verified_at = ${store.verifiedAt}
+    WHERE id = ${store.id}`);
+}
+
+const reviewedStores = sql`
+  SELECT ${columns}, u.phone AS owner_phone,
+    (SELECT count(*) - 1 FROM stores WHERE reg_number = s.reg_number) AS same_reg_number
+  FROM stores s JOIN users u ON u.id = s.owner_id`;
+
+export function readReviewedStore(db: Queries, id: string): Promise<ReviewedStoreRow> {
+  return db.one(sql`${reviewedStores} WHERE s.id = ${id}`);
+}
+
+export function readReviewedStores(
+  db: Queries,
+  {status, q}: {status?: StoreStatus; q: string},
+  before: string,
+  take: number,
+): Promise<ReviewedStoreRow[]> {
+  const words = fold(q);
+  // A stored phone has no leading zero.
+  const digits = words.replaceAll(' ', '').replace(/^0(?=\d)/, '');
+  const matches = sql`AND (strpos(s.folded_name, ${words}) > 0
+    OR strpos(replace(s.reg_number, '-', '') || u.phone, ${digits}) > 0)`;
+  return db.rows(sql`
+    ${reviewedStores}
+    WHERE s.id < ${before} ${status ? sql`AND s.status = ${status}` : empty} ${q ? matches : empty}
+    ORDER BY s.id DESC LIMIT ${take}`);
+}
+
+export function countStores(db: Queries): Promise<Record<StoreStatus, number>> {
+  return db.one(sql`
+    SELECT count(*) FILTER (WHERE status = 'pending') AS pending,
+      count(*) FILTER (WHERE status = 'approved') AS approved,
+      count(*) FILTER (WHERE status = 'suspended') AS suspended
+    FROM stores`);
+}

@@ -1,0 +1,22 @@
+import {categoriesRoute, productRoute, productsRoute} from '../../models/products';
+import {found} from '../../models/refusals';
+import {mapPage, pageOfAll} from '../platform/cursors';
+import {readCategories} from '../records/categories';
+import {findProductOnSale} from '../records/productViews';
+import {searchProducts} from '../usecases/catalogue/searchProducts';
+import {showProduct} from '../usecases/steps/showProducts';
+import {serve} from './endpoint';
+
+export const catalogueEndpoints = [
+  serve(categoriesRoute, async ({context, query}) =>
+    mapPage(pageOfAll(await readCategories(context.database), query), category => ({
+      id: category.id,
+      name: category[context.language],
+      icon: category.icon,
+    })),
+  ),
+  serve(productsRoute, ({context, query}) => searchProducts(context, query)),
+  serve(productRoute, async ({context, params}) =>
+    showProduct(context, found(await findProductOnSale(context.database, params.id))),
+  ),
+];

@@ -1,0 +1,90 @@
+import {normalizeIP} from '@fastify/rate-limit';
+import type {FastifyInstance} from 'fastify';
+import type {User} from '../../models/accounts';
+import {parseOrRefuse} from '../../models/refusals';
+import {type AnswerOf, type ParamsOf, pathOf, type Received, type Route} from '../../models/route';
+import type {Transact} from '../platform/database';
+import {answerOnce} from '../platform/firstAnswers';
+import {type Download, sendDownload} from '../platform/http/downloads';
+import {
+  bearerTokenOf,
+  fileOf,
+  idempotencyKeyOf,
+  languageOf,
+  paramsOf,
+  queryOf,
+} from '../platform/http/requests';
+import {authorize} from '../usecases/accounts/authorize';
+import type {Context, Seller} from '../usecases/context';
+
+interface Callers {
+  guest: undefined;
+  buyer: User;
+  seller: Seller;
+  operator: User;
+}
+
+/** A request that has passed its contract. */
+interface Call<R extends Route> {
+  context: Context;
+  caller: Callers[R['access']];
+  params: ParamsOf<R>;
+  query: Received<R, 'query'>;
+  body: R['upload'] extends true ? Buffer : Received<R, 'body'>;
+  /** The caller's address, or its network for IPv6. */
+  client: () => string;
+}
+
+type Answer<R extends Route> = R['download'] extends string ? Download : AnswerOf<R>;
+
+export interface Endpoint {
+  contract: Route;
+  mount(http: FastifyInstance, context: Context): void;
+}
+
+/** Binds a contract to its handler. Access, validation and repeats are settled here for all. */
+export function serve<R extends Route>(
+  contract: R,
+  handle: (call: Call<R>) => Promise<Answer<R>> | Answer<R>,
+): Endpoint {
+  const {method, path, access} = contract;
+
+  const mount: Endpoint['mount'] = (http, context) =>
+    http.route({
+      method,
+      url: path,
+      async handler(request, reply) {
+        reply.header('cache-control', 'no-store');
+        const caller =
+          access === 'guest' ? undefined : await authorize(context, access, bearerTokenOf(request));
+        const language = languageOf(request);
+        const params = paramsOf(request);
+        const query = contract.query && parseOrRefuse(contract.query, queryOf(request), language);
+        const body = contract.upload
+          ? await fileOf(request)
+          : contract.body && parseOrRefuse(contract.body, request.body ?? {}, language);
+
+        const client = (): string => normalizeIP(request.ip);
+        const run = async (transaction: Transact): Promise<unknown> => {
+          const own = {...context, language, transaction};
+          return handle({context: own, caller, params, query, body, client} as Call<R>);
+        };
+
+        if (contract.download) {
+          return sendDownload(reply, (await run(context.transaction)) as Download);
+        }
+        const key = method === 'GET' ? undefined : idempotencyKeyOf(request);
+        if (!caller || !key) {
+          return run(context.transaction);
+        }
+        const repeatable = {
+          userId: caller.id,
+          key,
+          request: `${method} ${pathOf(contract, params)}`,
+        };
+        return answerOnce(context.database, repeatable, run);
+      },
+    });
+
+  return {contract, mount};
+}

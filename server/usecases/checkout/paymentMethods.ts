@@ -1,0 +1,3 @@
+import type {PaymentMethod} from '../../../models/orderFlow';
+
+export const offeredMethods: PaymentMethod[] = ['cod'];

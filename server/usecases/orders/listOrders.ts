@@ -1,0 +1,17 @@
+import {type Order, type OrderQuery, statusesOfTab} from '../../../models/orders';
+import type {Page} from '../../../models/paging';
+import {mapPage, newestFirst} from '../../platform/cursors';
+import {type Party, readOrdersOf} from '../../records/orderViews';
+import type {Context} from '../context';
+import {showOrder} from '../steps/showOrders';
+
+export async function listOrders(
+  context: Context,
+  party: Party,
+  query: OrderQuery,
+): Promise<Page<Order>> {
+  const page = await newestFirst(query, (before, take) =>
+    readOrdersOf(context.database, party, statusesOfTab[query.tab], before, take),
+  );
+  return mapPage(page, row => showOrder(context, row, party.side));
+}

@@ -1,0 +1,17 @@
+import {found} from '../../../models/refusals';
+import type {Transaction} from '../../platform/database';
+import {lockProductOf, type ProductRecord, putProducts} from '../../records/products';
+import {holdStores} from '../../records/stores';
+import type {Seller} from '../context';
+
+/** The one way that a product or its variants change: under its lock, and only for its owner. */
+export async function changeProduct(
+  tx: Transaction,
+  seller: Seller,
+  id: string,
+  change: (product: ProductRecord) => Promise<ProductRecord>,
+): Promise<void> {
+  holdStores(tx, [seller.storeId]);
+  const product = found(await lockProductOf(tx, seller.storeId, id));
+  putProducts(tx, [await change(product)]);
+}

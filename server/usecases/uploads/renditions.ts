@@ -1,0 +1,57 @@
+import limitConcurrency from 'p-limit';
+import sharp from 'sharp';
+import {Refusal} from '../../../models/refusals';
+import {PICTURE_SIDE} from '../../../models/uploads';
+
+const MOST_MEGAPIXELS = 52;
+const SMALL_SIDE = 384;
+
+export const renditions = {
+  full: {ending: '.jpg', mediaType: 'image/jpeg'},
+  small: {ending: '-small.webp', mediaType: 'image/webp'},
+};
+export type Size = keyof typeof renditions;
+
+/** Spread over folders by the id's random end. */
+export function fileNameOf(id: string, size: Size): string {
+  return `${id.slice(-2)}/${id}${renditions[size].ending}`;
+}
+
+// Each picture is seen once, so a cache would only hold memory.
+sharp.cache(false);
+// Only these decoders ever see a user's bytes. HEIF is read just far enough to name it.
+sharp.block({operation: ['VipsForeignLoad']});
+sharp.unblock({
+  operation: ['Jpeg', 'Png', 'Webp', 'Heif'].map(format => `VipsForeignLoad${format}Buffer`),
+});
+
+// Decoded pictures are large, so few are held at a time.
+const inTurn = limitConcurrency(2);
+
+async function render(bytes: Buffer): Promise<Record<Size, Buffer>> {
+  const {format, width, height} = await sharp(bytes, {limitInputPixels: false}).metadata();
+  if (format === 'heif') {
+    throw new Refusal('heic_picture', {field: 'file'});
+  }
+  if (width * height > MOST_MEGAPIXELS * 1_000_000) {
+    throw new Refusal('too_many_pixels', {values: {limit: MOST_MEGAPIXELS}, field: 'file'});
+  }
+  // Cameras write files that a strict decoder warns about, so only real damage is refused.
+  const full = await sharp(bytes, {autoOrient: true, failOn: 'error'})
+    .resize(PICTURE_SIDE, PICTURE_SIDE, {fit: 'inside', withoutEnlargement: true})
+    .flatten({background: 'white'})
+    .jpeg({quality: 82})
+    .toBuffer();
+  const small = await sharp(full)
+    .resize(SMALL_SIDE, SMALL_SIDE, {withoutEnlargement: true})
+    .webp({quality: 70})
+    .toBuffer();
+  return {full, small};
+}
+
+/** The picture upright, resized and without its metadata, whatever its file was called. */
+export function renderPicture(bytes: Buffer): Promise<Record<Size, Buffer>> {
+  return inTurn(render, bytes).catch((error: unknown) => {
+    throw error instanceof Refusal ? error : new Refusal('not_a_picture', {field: 'file'});
+  });
+}
