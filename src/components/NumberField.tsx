@@ -18,15 +18,16 @@ function written(value: number | null): Entry {
   };
 }
 
-function marksIn(text: string): number {
-  return text.replace(/\d/g, '').length;
+/** The one character that `longer` has and `shorter` lacks, if that is all that differs. */
+function extraIn(longer: string, shorter: string): string | undefined {
+  return [...longer].find((_, at) => longer.slice(0, at) + longer.slice(at + 1) === shorter);
 }
 
 /** Deleting a zero from the field's own "150.000" means 15,000, not 150.00. */
 function edited(before: Entry, text: string): Entry {
-  const oneKey = Math.abs(text.length - before.text.length) === 1;
-  const ownDots =
-    before.ownDots && oneKey && /^[\d.]*$/.test(text) && marksIn(text) <= marksIn(before.text);
+  const deleted = extraIn(before.text, text) !== undefined;
+  const digitAdded = /\d/.test(extraIn(text, before.text) ?? '');
+  const ownDots = before.ownDots && (deleted || digitAdded);
   const meant = ownDots ? text.replaceAll('.', '') : text.trim();
   return {text, ownDots, value: meant === '' ? null : (parseAmount(meant) ?? NaN)};
 }
@@ -48,6 +49,7 @@ export function NumberField({
   return (
     <Field
       inputMode="numeric"
+      maxLength={32}
       {...field}
       value={entry.text}
       onChangeText={text => {

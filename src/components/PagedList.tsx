@@ -88,7 +88,7 @@ export function PagedList<Item extends {id: string}>({
       refreshControl={useRefreshControl(query.refetch)}
       onEndReachedThreshold={1}
       onEndReached={() => {
-        if (query.hasNextPage && !query.isFetching) {
+        if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError) {
           query.fetchNextPage();
         }
       }}
