@@ -3,6 +3,7 @@ import {auth} from './auth';
 import {navigation} from './navigation';
 import {policies} from './policies';
 import {profile} from './profile';
+import {orders} from './orders';
 import {common} from './common';
 
 export const en: typeof vi = {
@@ -10,5 +11,6 @@ export const en: typeof vi = {
   navigation,
   policies,
   profile,
+  orders,
   common,
 };

@@ -2,6 +2,7 @@ import {auth} from './auth';
 import {navigation} from './navigation';
 import {policies} from './policies';
 import {profile} from './profile';
+import {orders} from './orders';
 import {common} from './common';
 
 export const vi = {
@@ -9,5 +10,6 @@ export const vi = {
   navigation,
   policies,
   profile,
+  orders,
   common,
 };

@@ -1,0 +1,46 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {formatVnd} from '../../../../models/money';
+import type {OrderLine} from '../../../../models/orders';
+import {subtotalOf} from '../../../../models/pricing';
+import {smallPicture} from '../../../../models/uploads';
+import {Picture, Stack, Text, Touchable} from '../../../components';
+import {layout} from '../../../utils/theme';
+
+export type PricedLine = Omit<OrderLine, 'returnDays'>;
+
+interface Props {
+  items: PricedLine[];
+  onPress?: (line: PricedLine) => void;
+}
+
+export function OrderLines({items, onPress}: Props): ReactElement {
+  const Frame = onPress ? Touchable : View;
+  return (
+    <Stack>
+      {items.map(line => (
+        <Frame key={line.variantId} onPress={onPress && (() => onPress(line))} style={styles.line}>
+          <Picture uri={line.image && smallPicture(line.image)} size={60} />
+          <Stack fill gap={2}>
+            <Text variant="strong" numberOfLines={2}>
+              {line.title}
+            </Text>
+            <Stack row wrap gap={0} justify="space-between">
+              <Text variant="caption" tone="muted" style={styles.each}>
+                {line.label || formatVnd(line.unitPrice)} × {line.qty}
+              </Text>
+              <Text variant="strong" tone={line.unitPrice < line.price ? 'gold' : 'text'}>
+                {formatVnd(subtotalOf([line]))}
+              </Text>
+            </Stack>
+          </Stack>
+        </Frame>
+      ))}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {flexDirection: 'row', alignItems: 'center', gap: layout.gap},
+  each: {flexShrink: 1, marginRight: 8},
+});
