@@ -1,0 +1,35 @@
+import {readCommandLine} from './server/commandLine';
+import {folderOfThisRun} from './server/pages/buildSite';
+import {freshPages} from './server/pages/freshPages';
+import {databaseUrlFromEnvironment} from './server/postgres';
+import {exitOnSetupProblem} from './server/SetupProblem';
+import {type DevServer, startDevServer} from './server/startDevServer';
+
+async function start(): Promise<DevServer> {
+  const flags = readCommandLine();
+  const pages = flags['api-only'] ? undefined : freshPages(folderOfThisRun());
+  return startDevServer({
+    databaseUrl: databaseUrlFromEnvironment(),
+    port: flags.port,
+    pages,
+    async load() {
+      // A failed build is reported and tried again after the next change.
+      const building = Promise.allSettled([pages?.refresh('preview')]);
+      await building;
+    },
+  });
+}
+
+let server: DevServer | undefined;
+let stopping: Promise<void> | undefined;
+for (const signal of ['SIGINT', 'SIGTERM']) {
+  // Ctrl-C can arrive twice: from the terminal and from npm.
+  process.on(signal, async () => {
+    await (stopping ??= server?.close());
+    process.exit();
+  });
+}
+
+server = await start().catch(exitOnSetupProblem);
+server.startJobs();
+console.log(`Tận Xưởng is running at ${server.url}`);

@@ -1,0 +1,86 @@
+import {userInfo} from 'node:os';
+import pg from 'pg';
+import {SECOND} from '../../models/time';
+import {SetupProblem} from './SetupProblem';
+
+const DEFAULT_NAME = 'tanxuong';
+const DEFAULT_URL = `postgres://postgres:postgres@127.0.0.1:5432/${DEFAULT_NAME}`;
+const SETTING = `DATABASE_URL=postgres://USER:PASSWORD@HOST:5432/${DEFAULT_NAME}`;
+
+const NO_SUCH_DATABASE = '3D000';
+const NOT_ALLOWED = '42501';
+
+/** `DATABASE_URL`, with what it leaves out filled in. `name` picks another database on its server. */
+export function databaseUrlFromEnvironment(name?: string): string {
+  const given = process.env.DATABASE_URL || DEFAULT_URL;
+  if (!/^postgres(ql)?:\/\//.test(given) || !URL.canParse(given)) {
+    throw new SetupProblem(`DATABASE_URL is not a PostgreSQL address. Set ${SETTING}`);
+  }
+  const url = new URL(given);
+  url.pathname = `/${name ?? (url.pathname.slice(1) || DEFAULT_NAME)}`;
+  if (!url.username && !url.searchParams.has('user')) {
+    url.searchParams.set('user', process.env.PGUSER || userInfo().username);
+  }
+  return url.href;
+}
+
+function codeOf(error: unknown): string | undefined {
+  return error instanceof pg.DatabaseError ? error.code : undefined;
+}
+
+function explain(error: Error, {host, port, user}: pg.Client): SetupProblem {
+  const server = `PostgreSQL at ${host}:${port}`;
+  if (codeOf(error)?.startsWith('28') || /password/i.test(error.message)) {
+    return new SetupProblem(`${server} refuses the user "${user}" or its password. Set ${SETTING}`);
+  }
+  return new SetupProblem(
+    codeOf(error)
+      ? `${server} refuses the connection (${error.message}). Set ${SETTING}`
+      : `${server} cannot be reached. Start it, or set ${SETTING}`,
+  );
+}
+
+export async function withConnection<T>(
+  connectionString: string,
+  work: (client: pg.Client) => Promise<T>,
+): Promise<T> {
+  const client = new pg.Client({connectionString, connectionTimeoutMillis: 10 * SECOND});
+  await client.connect().catch((error: Error) => {
+    throw codeOf(error) === NO_SUCH_DATABASE ? error : explain(error, client);
+  });
+  return work(client).finally(() => client.end());
+}
+
+/** Runs a statement about a database from outside it. */
+async function administer(databaseUrl: string, statement: (name: string) => string): Promise<void> {
+  const url = new URL(databaseUrl);
+  const name = pg.escapeIdentifier(decodeURI(url.pathname.slice(1)));
+  url.pathname = '/postgres';
+  await withConnection(url.href, client =>
+    client.query(statement(name)).catch((error: unknown) => {
+      throw codeOf(error) === NOT_ALLOWED
+        ? new SetupProblem(
+            `The PostgreSQL user "${client.user}" may not create databases. ` +
+              `Run ALTER ROLE "${client.user}" CREATEDB, or set ${SETTING}`,
+          )
+        : error;
+    }),
+  );
+}
+
+export function createDatabase(url: string, template = 'template0'): Promise<void> {
+  return administer(
+    url,
+    name => `CREATE DATABASE ${name} ENCODING 'UTF8' TEMPLATE ${pg.escapeIdentifier(template)}`,
+  );
+}
+
+export function dropDatabase(url: string): Promise<void> {
+  return administer(url, name => `DROP DATABASE IF EXISTS ${name} WITH (FORCE)`);
+}
+
+export function createDatabaseIfMissing(url: string): Promise<void> {
+  return withConnection(url, async () => {}).catch((error: unknown) =>
+    codeOf(error) === NO_SUCH_DATABASE ? createDatabase(url) : Promise.reject(error),
+  );
+}

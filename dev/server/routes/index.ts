@@ -1,0 +1,26 @@
+import type {FastifyRequest} from 'fastify';
+import {Refusal} from '../../../models/refusals';
+import type {Server} from '../../../server/createServer';
+import type {StandIns} from '../../standIns';
+import {controlEndpoints} from './controls';
+import {loginEndpoints} from './logins';
+
+const OWN_HOST = /^(localhost|127\.0\.0\.1)(:\d+)?$/;
+
+/**
+ * These routes hand out sessions. A web page elsewhere could reach them through the developer's
+ * browser, from its own origin or under a name of its own that resolves to loopback.
+ */
+async function refuseOtherSites({headers: {host = '', origin}}: FastifyRequest): Promise<void> {
+  if (!OWN_HOST.test(host) || (origin !== undefined && origin !== `http://${host}`)) {
+    throw new Refusal('not_found');
+  }
+}
+
+export async function mountDevRoutes(server: Server, standIns: StandIns): Promise<void> {
+  const endpoints = [...loginEndpoints, ...controlEndpoints(standIns, server)];
+  await server.http.register(async guarded => {
+    guarded.addHook('onRequest', refuseOtherSites);
+    endpoints.forEach(endpoint => endpoint.mount(guarded, server.context));
+  });
+}

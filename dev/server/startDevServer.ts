@@ -1,0 +1,78 @@
+import {join} from 'node:path';
+import {type Logger, pino} from 'pino';
+import {createServer, type Server} from '../../server/createServer';
+import {carrierOverHttp} from '../../server/partners/carrier';
+import type {ClientLimits, Context} from '../../server/usecases/context';
+import {type StandIns, startStandIns} from '../standIns';
+import {type Pages, servePages} from './pages/servePages';
+import {holdPort, LOOPBACK} from './ports';
+import {createDatabaseIfMissing} from './postgres';
+import {mountDevRoutes} from './routes';
+
+const NO_LIMITS: ClientLimits = {
+  requestsPerMinute: Number.MAX_SAFE_INTEGER,
+  codesPerHour: Number.MAX_SAFE_INTEGER,
+};
+
+export interface DevServerOptions {
+  /** The database is created if it is missing. */
+  databaseUrl: string;
+  /** Any free one by default. */
+  port?: number;
+  connections?: number;
+  limits?: ClientLimits;
+  log?: Logger;
+  /** Without them, only the API is served. */
+  pages?: Pages;
+  /** Fills the database before the first request is answered. */
+  load?(context: Context): Promise<void>;
+}
+
+/** Background work runs only on `runDueJobs()` until `startJobs()` is called. */
+export interface DevServer extends Server {
+  url: string;
+  standIns: StandIns;
+}
+
+export async function startDevServer({
+  databaseUrl,
+  port: wantedPort = 0,
+  connections = 10,
+  limits = NO_LIMITS,
+  log = pino({level: 'error'}),
+  pages,
+  load,
+}: DevServerOptions): Promise<DevServer> {
+  const {port, release} = await holdPort(wantedPort);
+  const url = `http://${LOOPBACK}:${port}`;
+  await createDatabaseIfMissing(databaseUrl);
+
+  const standIns = await startStandIns(databaseUrl, log);
+  const server = await createServer({
+    database: {url: databaseUrl, connections},
+    publicUrl: url,
+    consoleFolder: pages && join(pages.folder, 'console'),
+    limits,
+    log,
+    secret: standIns.secret,
+    clock: standIns.clock,
+    sms: standIns.sms,
+    files: standIns.files,
+    carrier: carrierOverHttp(standIns.carrier.link),
+  });
+  await mountDevRoutes(server, standIns);
+  if (pages) {
+    await servePages(server.http, pages);
+  }
+  const close = (): Promise<void> => server.close().finally(standIns.close);
+
+  release();
+  try {
+    await load?.(server.context);
+    await server.http.listen({host: LOOPBACK, port});
+  } catch (error) {
+    await close();
+    throw error;
+  }
+  return {...server, url, standIns, close};
+}

@@ -1,0 +1,44 @@
+import Fastify, {type FastifyInstance} from 'fastify';
+import {isSignedAndFresh, type PartnerLink} from '../../server/partners/signedHttp';
+import type {Clock} from '../../server/platform/clock';
+
+export interface PartnerSetup {
+  secret: string;
+  clock: Clock;
+  isDown(): boolean;
+}
+
+export interface RunningPartner {
+  /** What the production client needs to reach it. */
+  link: PartnerLink;
+  close(): Promise<void>;
+}
+
+/** Each takes a call's JSON and gives its answer. */
+type Operations = Record<string, (payload: unknown) => Promise<object> | object>;
+
+function serveOperations(http: FastifyInstance, setup: PartnerSetup, operations: Operations): void {
+  // The signature covers the body as it was sent.
+  http.addContentTypeParser('application/json', {parseAs: 'string'}, (_, text, done) =>
+    done(null, text),
+  );
+  for (const [operation, answer] of Object.entries(operations)) {
+    http.post<{Body: string}>(`/${operation}`, async ({body, headers}, reply) => {
+      if (!isSignedAndFresh(setup.secret, setup.clock.now(), {operation, body}, headers)) {
+        return reply.status(401).send();
+      }
+      return setup.isDown() ? reply.status(503).send() : answer(JSON.parse(body));
+    });
+  }
+}
+
+/** The partner's side of the signed contract, on a free loopback port. */
+export async function startPartner(
+  setup: PartnerSetup,
+  operations: Operations,
+): Promise<RunningPartner> {
+  const http = Fastify({forceCloseConnections: true});
+  serveOperations(http, setup, operations);
+  const url = await http.listen({host: '127.0.0.1', port: 0});
+  return {link: {url, secret: setup.secret, clock: setup.clock}, close: () => http.close()};
+}

@@ -1,0 +1,82 @@
+import {join} from 'node:path';
+import type {Page} from 'playwright-core';
+import {afterAll, afterEach, expect, inject} from 'vitest';
+import {type Entrance, entranceLink} from '../../dev/contracts/entrance';
+import {launchChromium} from './chromium';
+import {type MarketOptions, openMarket} from './market';
+
+const SCREENSHOTS = process.env.SCREENSHOTS_FOLDER || '.cache/screenshots';
+
+const HARMLESS = [
+  // Chromium logs every refusal and every call made offline, which the app handles.
+  /Failed to load resource: .*(status of 4\d\d|ERR_INTERNET_DISCONNECTED)/,
+  // From the ⋮ menu's library, which listens for Android's back button.
+  /BackHandler is not supported on web/,
+];
+
+interface PageOptions {
+  width?: number;
+  height?: number;
+  /** Errors that the test causes on purpose. */
+  expectedErrors?: RegExp[];
+}
+
+type VisitOptions = PageOptions & Pick<Entrance, 'theme' | 'language'> & {as?: {phone: string}};
+
+/** Saves a picture of the page once its fonts and pictures are in, and gives the file's path. */
+export async function screenshot(page: Page, name: string) {
+  const path = join(SCREENSHOTS, `${name.replace(/[^\p{L}\d]+/gu, '-').slice(0, 100)}.png`);
+  await page.waitForFunction(() => [...document.images].every(image => image.complete));
+  await page.screenshot({path, animations: 'disabled'});
+  return path;
+}
+
+/**
+ * A market with its pages and a Chromium. Await it at the top of a test file. Each page is a device
+ * of its own, is closed after its test, and fails that test if it throws or logs an error.
+ */
+export async function openMarketInBrowser(options?: MarketOptions) {
+  const market = await openMarket({...options, pages: {folder: inject('pagesFolder')}});
+  const browser = await launchChromium();
+  const errors: string[] = [];
+
+  afterAll(() => browser.close());
+  afterEach(async ({task}) => {
+    const devices = browser.contexts();
+    if (task.result?.state === 'fail') {
+      const pages = devices.flatMap(device => device.pages());
+      await Promise.allSettled(
+        pages.map((page, at) => screenshot(page, `failed ${at} ${task.name}`)),
+      );
+    }
+    await Promise.all(devices.map(device => device.close()));
+    expect(errors.splice(0), 'errors in the browser').toEqual([]);
+  });
+
+  async function openPage(
+    path: string,
+    {width = 1280, height = 900, expectedErrors = []}: PageOptions = {},
+  ) {
+    const device = await browser.newContext({baseURL: market.url, viewport: {width, height}});
+    const report = (text: string) =>
+      [...HARMLESS, ...expectedErrors].some(pattern => pattern.test(text)) || errors.push(text);
+    device.on('weberror', thrown => report(thrown.error().stack || String(thrown.error())));
+    device.on('console', message => message.type() === 'error' && report(message.text()));
+    const page = await device.newPage();
+    await page.goto(path, {waitUntil: 'commit'});
+    await page.waitForURL(url => !url.pathname.startsWith('/dev/'));
+    return page;
+  }
+
+  const enter = (to: string, {as, theme, language, ...page}: VisitOptions) =>
+    openPage(entranceLink({to, phone: as?.phone, theme, language}), page);
+
+  return {
+    ...market,
+    openPage,
+    /** Opens a screen by its link (`cart`, `products/ID`) at phone size, as a guest by default. */
+    openApp: (link = '', visit?: VisitOptions) =>
+      enter(`/app/${link}`, {width: 390, height: 844, ...visit}),
+    openConsole: (link = '', visit: VisitOptions = {}) => enter(`/console/${link}`, visit),
+  };
+}

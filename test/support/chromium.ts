@@ -1,0 +1,16 @@
+import {existsSync} from 'node:fs';
+import {delimiter, join} from 'node:path';
+import {chromium} from 'playwright-core';
+
+const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
+const ON_A_MAC = '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome';
+
+export function launchChromium() {
+  const folders = (process.env.PATH ?? '').split(delimiter);
+  const onPath = NAMES.flatMap(name => folders.map(folder => join(folder, name)));
+  const executablePath = process.env.CHROMIUM_PATH || [...onPath, ON_A_MAC].find(existsSync);
+  if (!executablePath) {
+    throw new Error('The journeys need Chromium or Chrome. Install it, or set CHROMIUM_PATH.');
+  }
+  return chromium.launch({executablePath});
+}

@@ -1,0 +1,72 @@
+import {afterAll} from 'vitest';
+import {advanceClockRoute, smsRoute} from '../../dev/contracts/controls';
+import {testSignInRoute} from '../../dev/contracts/logins';
+import {setMemberUntil} from '../../dev/demo/setMemberUntil';
+import {dropDatabase} from '../../dev/server/postgres';
+import {type DevServerOptions, startDevServer} from '../../dev/server/startDevServer';
+import {approveStoreRoute} from '../../models/operator';
+import {addAddressRoute} from '../../models/places';
+import {openStoreRoute} from '../../models/stores';
+import {DAY, later, MINUTE, vietnamDay} from '../../models/time';
+import {Client, Person} from './Client';
+import {migratedDatabaseUrl} from './databases';
+import {Buyer, Seller} from './people';
+import {inSaigon, newPhone, storeInput, type StoreTerms} from './samples';
+
+export type MarketOptions = Omit<DevServerOptions, 'databaseUrl'>;
+export type Market = Awaited<ReturnType<typeof openMarket>>;
+
+/** A real server on an empty database of its own. Await it at the top of a test file. */
+export async function openMarket(options: MarketOptions = {}) {
+  const databaseUrl = await migratedDatabaseUrl();
+  const server = await startDevServer({databaseUrl, connections: 5, ...options});
+  afterAll(() => server.close().finally(() => dropDatabase(databaseUrl)));
+
+  const {url, standIns, context} = server;
+  const guest = new Client(url);
+  const signIn = (operator = false) => guest.call(testSignInRoute, {phone: newPhone(), operator});
+  const operator = new Person(url, await signIn(true));
+
+  async function buyer() {
+    const person = new Buyer(url, await signIn());
+    person.address = await person.call(addAddressRoute, inSaigon);
+    return person;
+  }
+
+  async function pendingSeller(terms?: StoreTerms) {
+    const person = new Seller(url, await signIn());
+    person.store = await person.call(openStoreRoute, storeInput(terms));
+    return person;
+  }
+
+  return {
+    url,
+    databaseUrl,
+    server,
+    standIns,
+    database: context.database,
+    guest,
+    operator,
+    /** Has an account and nothing else. */
+    newcomer: async () => new Person(url, await signIn()),
+    buyer,
+    async member(until = vietnamDay(later(standIns.clock.now(), 365 * DAY))) {
+      const person = await buyer();
+      await setMemberUntil(context.database, person.id, until);
+      return person;
+    },
+    pendingSeller,
+    async seller(terms?: StoreTerms) {
+      const person = await pendingSeller(terms);
+      person.store = await operator.call(approveStoreRoute, {id: person.store.id});
+      return person;
+    },
+    /** Moves the clock and runs all that is due. */
+    advance: (milliseconds: number) =>
+      guest.call(advanceClockRoute, {advanceMinutes: milliseconds / MINUTE}),
+    async codeSentTo(phone: string) {
+      const {items} = await guest.call(smsRoute, {phone});
+      return items[0].text.match(/\d{6}/)[0];
+    },
+  };
+}

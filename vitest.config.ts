@@ -1,0 +1,20 @@
+import {defineConfig} from 'vitest/config';
+
+const databases = 'test/support/setUpDatabases.ts';
+const pages = 'test/support/setUpPages.ts';
+
+export default defineConfig({
+  test: {
+    maxWorkers: 2,
+    // Only there to end a hang: no test judges speed.
+    testTimeout: 120_000,
+    hookTimeout: 120_000,
+    expect: {poll: {timeout: 30_000}},
+    projects: Object.entries({rules: [], api: [databases], journeys: [databases, pages]}).map(
+      ([name, globalSetup]) => ({
+        extends: true,
+        test: {name, include: [`test/${name}/**/*.test.ts`], globalSetup},
+      }),
+    ),
+  },
+});
