@@ -4,6 +4,8 @@ import {navigation} from './navigation';
 import {policies} from './policies';
 import {profile} from './profile';
 import {orders} from './orders';
+import {addresses} from './addresses';
+import {photos} from './photos';
 import {common} from './common';
 
 export const en: typeof vi = {
@@ -12,5 +14,7 @@ export const en: typeof vi = {
   policies,
   profile,
   orders,
+  addresses,
+  photos,
   common,
 };

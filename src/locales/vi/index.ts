@@ -3,6 +3,8 @@ import {navigation} from './navigation';
 import {policies} from './policies';
 import {profile} from './profile';
 import {orders} from './orders';
+import {addresses} from './addresses';
+import {photos} from './photos';
 import {common} from './common';
 
 export const vi = {
@@ -11,5 +13,7 @@ export const vi = {
   policies,
   profile,
   orders,
+  addresses,
+  photos,
   common,
 };

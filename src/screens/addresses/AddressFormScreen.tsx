@@ -1,8 +1,40 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {MOST_ADDRESSES} from '../../../models/places';
+import {EmptyState, QueryView} from '../../components';
 import {AppScreen} from '../../navigations/AppScreen';
+import type {ScreenProps} from '../../navigations/routes';
+import {useAddressesQuery} from '../../services/placesApi';
+import {AddressForm} from './components/AddressForm';
 
-export function AddressFormScreen(): ReactElement {
+export function AddressFormScreen({route, navigation}: ScreenProps<'AddressForm'>): ReactElement {
   const {t} = useTranslation();
-  return <AppScreen title={t('common.appName')} />;
+  const addresses = useAddressesQuery({limit: MOST_ADDRESSES});
+  const id = route.params?.id;
+
+  if (!id) {
+    return (
+      <AppScreen title={t('addresses.new')}>
+        <AddressForm staysDefault={addresses.data?.items.length === 0} />
+      </AppScreen>
+    );
+  }
+  return (
+    <AppScreen title={t('addresses.edit')}>
+      <QueryView query={addresses}>
+        {({items}) => {
+          const address = items.find(item => item.id === id);
+          return address ? (
+            <AddressForm address={address} staysDefault={address.isDefault} />
+          ) : (
+            <EmptyState
+              icon="map-marker-off-outline"
+              title={t('addresses.gone')}
+              action={{label: t('common.back'), onPress: navigation.goBack}}
+            />
+          );
+        }}
+      </QueryView>
+    </AppScreen>
+  );
 }
