@@ -1,24 +1,6 @@
-import type {Connectivity, KeyValueStore, Services} from '../../src/device';
+import {connectivity, keyValueStore} from '../../console/browserServices';
+import type {Services} from '../../src/device';
 import type {PhotoPicker} from '../../src/device/photos';
-
-function localStore(prefix: string): KeyValueStore {
-  return {
-    getItem: async key => localStorage.getItem(prefix + key),
-    setItem: async (key, value) => localStorage.setItem(prefix + key, value),
-    removeItem: async key => localStorage.removeItem(prefix + key),
-  };
-}
-
-const connectivity: Connectivity = {
-  watch(listener) {
-    const watching = new AbortController();
-    const report = (): void => listener(navigator.onLine);
-    window.addEventListener('online', report, {signal: watching.signal});
-    window.addEventListener('offline', report, {signal: watching.signal});
-    report();
-    return () => watching.abort();
-  },
-};
 
 /** Hands files over untouched, so that the server's own checks can be tried from the preview. */
 const photos: PhotoPicker = {
@@ -40,8 +22,8 @@ const photos: PhotoPicker = {
 
 export const browserServices: Services = {
   server: {url: window.location.origin},
-  storage: localStore('app.storage.'),
-  secrets: localStore('app.secrets.'),
+  storage: keyValueStore(localStorage, 'app.storage.'),
+  secrets: keyValueStore(localStorage, 'app.secrets.'),
   connectivity,
   photos,
   linkBase: 'app',
