@@ -89,10 +89,10 @@ export function createAppStore(services: DataServices): AppStore {
     effect: () => persistor.flush(),
   });
   startListening({
-    predicate: (_, now, before) => now.settings.language !== before.settings.language,
+    predicate: (_, now) => now.settings.language !== i18n.language,
     async effect(_, {dispatch, getState}) {
-      dispatch(refetchShown());
       await i18n.changeLanguage(getState().settings.language);
+      dispatch(refetchShown());
     },
   });
   startListening({

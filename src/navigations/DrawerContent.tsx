@@ -1,4 +1,4 @@
-import type {DrawerContentComponentProps} from '@react-navigation/drawer';
+import {type DrawerContentComponentProps, useDrawerStatus} from '@react-navigation/drawer';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
@@ -18,6 +18,7 @@ export function DrawerContent({navigation}: DrawerContentComponentProps): ReactE
   const {t} = useTranslation();
   const styles = useStyles();
   const {top, bottom} = useSafeAreaInsets();
+  const closed = useDrawerStatus() === 'closed';
   const user = useUser();
   const mode = useMode();
   const openTab = useOpenTab();
@@ -34,7 +35,11 @@ export function DrawerContent({navigation}: DrawerContentComponentProps): ReactE
   }
 
   return (
-    <ScrollView bounces={false} style={styles.drawer} contentContainerStyle={styles.content}>
+    <ScrollView
+      aria-hidden={closed}
+      bounces={false}
+      style={styles.drawer}
+      contentContainerStyle={styles.content}>
       <View style={[styles.head, {paddingTop: top + 24}]}>
         <Identity onFill />
         <Segments

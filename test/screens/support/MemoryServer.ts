@@ -97,7 +97,7 @@ export class MemoryServer {
     const refreshToken = randomUUID();
     this.accessTokens.set(`Bearer ${accessToken}`, user);
     this.refreshTokens.set(refreshToken, user);
-    return {accessToken, refreshToken, user};
+    return {accessToken, refreshToken, user: {...user, roles: [...user.roles]}};
   }
 
   readonly adapter = async (config: Config): Promise<AxiosResponse> => {

@@ -1,3 +1,3 @@
 export {createServer} from './handlers';
 export {addUser} from './handlers/accounts';
-export {fillIn, press, renderApp, wait} from './renderApp';
+export {fillIn, press, pressInSheet, renderApp, wait} from './renderApp';

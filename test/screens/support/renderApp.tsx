@@ -1,10 +1,10 @@
 import {jest} from '@jest/globals';
-import {act, fireEvent, render, screen} from '@testing-library/react-native';
-import {Linking} from 'react-native';
+import {act, fireEvent, render, screen, within} from '@testing-library/react-native';
+import {Linking, Modal} from 'react-native';
 import {App} from '../../../App';
-import {saveSignIn} from '../../../dev/browser/saveSignIn';
 import type {User} from '../../../models/accounts';
 import type {MemoryServer} from './MemoryServer';
+import {saveSignIn} from './saveSignIn';
 import {TestPhone} from './TestPhone';
 
 /** Lets this much time pass on the fake clock. */
@@ -14,6 +14,12 @@ export function wait(milliseconds = 100) {
 
 export async function press(name: string | RegExp, role = 'button') {
   fireEvent.press(await screen.findByRole(role, {name}));
+  await wait();
+}
+
+/** For a sheet's button that has the same name as one on the screen beneath. */
+export async function pressInSheet(name: string) {
+  fireEvent.press(within(screen.UNSAFE_getByType(Modal)).getByRole('button', {name}));
   await wait();
 }
 

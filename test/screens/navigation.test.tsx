@@ -1,0 +1,77 @@
+import {expect, jest, test} from '@jest/globals';
+import {findFocusedRoute, getPathFromState} from '@react-navigation/native';
+import {act, screen} from '@testing-library/react-native';
+import {randomUUID} from 'node:crypto';
+import {Linking} from 'react-native';
+import {linksUnder} from '../../src/navigations/links';
+import {addUser, createServer, press, renderApp, wait} from './support';
+
+const id = randomUUID();
+
+function openAsSeller(link?: string) {
+  const server = createServer();
+  return renderApp(server, {user: addUser(server, {roles: ['buyer', 'seller']}), link});
+}
+
+function selectedTab() {
+  return screen.getByRole('tab', {selected: true});
+}
+
+test.each(
+  [
+    [`products/${id}`, 'Product', {id}],
+    ['search?q=g%E1%BB%91m&minPrice=5000', 'Search', {q: 'gốm', minPrice: 5000}],
+    [
+      `checkout/${id}_2.${id}_1?buyNow=true`,
+      'Checkout',
+      {lines: [2, 1].map(qty => ({variantId: id, qty})), buyNow: true},
+    ],
+    ['seller/orders?tab=pending', 'SellerOrders', {tab: 'pending'}],
+    [`seller/products/edit/${id}`, 'ProductForm', {id}],
+  ].map(([link, name, params]) => ({link, name, params})),
+)('a link opens $name, and is written back the same', ({link, name, params}) => {
+  const {getStateFromPath, config} = linksUnder('app');
+  const state = getStateFromPath!(`/app/${link}`)!;
+  expect(findFocusedRoute(state)).toMatchObject({name, params});
+  expect(getPathFromState(state, config)).toBe(`/app/${link}`);
+});
+
+test('what makes no sense in a link is left out', () => {
+  const paramsOf = (link: string) =>
+    findFocusedRoute(linksUnder().getStateFromPath!(link)!)?.params;
+  expect(paramsOf('search?q=am&minPrice=cheap&sort=luck')).toEqual({q: 'am'});
+  expect(paramsOf(`checkout/${id}_0.nonsense`)).toEqual({lines: []});
+});
+
+test.each([
+  ['products', 'Trang chủ'],
+  ['seller/orders', 'Sản phẩm'],
+])('Back from a link to one of %s leads to that mode’s tabs', async (link, tab) => {
+  await openAsSeller(`${link}/${id}`);
+  await press('Quay lại');
+  expect(selectedTab()).toHaveAccessibleName(tab);
+});
+
+test('a seller link that arrives while buying opens seller mode', async () => {
+  await openAsSeller('home');
+  const [, onLink] = jest.mocked(Linking.addEventListener).mock.lastCall!;
+  act(() => onLink({url: 'tanxuong://seller/store'}));
+  await wait();
+  expect(selectedTab()).toHaveAccessibleName('Gian hàng');
+});
+
+test('the app reopens in the mode that it was left in', async () => {
+  const app = await openAsSeller('profile');
+  await press(/Chuyển sang bán hàng/);
+  await app.reopen();
+  expect(selectedTab()).toHaveAccessibleName('Sản phẩm');
+});
+
+test.each(['cart', 'seller/products'])(
+  'a guest who declines to sign in for %s goes to Home',
+  async link => {
+    await renderApp(createServer(), {link});
+    await press('Xem hàng trước');
+    expect(selectedTab()).toHaveAccessibleName('Trang chủ');
+  },
+);
