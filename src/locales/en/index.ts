@@ -6,6 +6,13 @@ import {profile} from './profile';
 import {orders} from './orders';
 import {addresses} from './addresses';
 import {photos} from './photos';
+import {store} from './store';
+import {sellerProducts} from './sellerProducts';
+import {productForm} from './productForm';
+import {sellerOrders} from './sellerOrders';
+import {catalogue} from './catalogue';
+import {cart} from './cart';
+import {checkout} from './checkout';
 import {common} from './common';
 
 export const en: typeof vi = {
@@ -16,5 +23,12 @@ export const en: typeof vi = {
   orders,
   addresses,
   photos,
+  store,
+  sellerProducts,
+  productForm,
+  sellerOrders,
+  catalogue,
+  cart,
+  checkout,
   common,
 };

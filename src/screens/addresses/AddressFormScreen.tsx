@@ -5,6 +5,7 @@ import {EmptyState, QueryView} from '../../components';
 import {AppScreen} from '../../navigations/AppScreen';
 import type {ScreenProps} from '../../navigations/routes';
 import {useAddressesQuery} from '../../services/placesApi';
+import {FormSkeleton} from '../forms/FormSkeleton';
 import {AddressForm} from './components/AddressForm';
 
 export function AddressFormScreen({route, navigation}: ScreenProps<'AddressForm'>): ReactElement {
@@ -21,7 +22,7 @@ export function AddressFormScreen({route, navigation}: ScreenProps<'AddressForm'
   }
   return (
     <AppScreen title={t('addresses.edit')}>
-      <QueryView query={addresses}>
+      <QueryView query={addresses} skeleton={<FormSkeleton />}>
         {({items}) => {
           const address = items.find(item => item.id === id);
           return address ? (

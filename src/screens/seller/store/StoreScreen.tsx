@@ -1,8 +1,78 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {smallPicture} from '../../../../models/uploads';
+import {
+  Avatar,
+  Button,
+  Card,
+  Divider,
+  EventCard,
+  QueryView,
+  Row,
+  ScrollBody,
+  Stack,
+  Text,
+} from '../../../components';
 import {AppScreen} from '../../../navigations/AppScreen';
+import type {ScreenProps} from '../../../navigations/routes';
+import {placeTexts} from '../../orders/components/Delivery';
+import {NextSteps} from './components/NextSteps';
+import {StandingCard} from './components/StandingCard';
+import {standingOf} from './standing';
+import {useMyStore} from './useMyStore';
 
-export function StoreScreen(): ReactElement {
+export function StoreScreen({navigation}: ScreenProps<'Store'>): ReactElement {
   const {t} = useTranslation();
-  return <AppScreen title={t('common.appName')} />;
+  const query = useMyStore();
+  const edit = (): void => navigation.navigate('StoreSetup');
+  return (
+    <AppScreen title={t('navigation.tabs.Store')} savedAt={query.fulfilledTimeStamp}>
+      <QueryView query={query}>
+        {store => (
+          <ScrollBody onRefresh={query.refetch}>
+            <StandingCard store={store}>
+              {standingOf(store) === 'turnedDown' && (
+                <Button small label={t('store.mend')} onPress={edit} />
+              )}
+            </StandingCard>
+            {store.status === 'pending' && <NextSteps />}
+            <Card>
+              <Stack row>
+                <Avatar
+                  size={64}
+                  name={store.name}
+                  uri={store.logoUrl && smallPicture(store.logoUrl)}
+                />
+                <Stack fill gap={2}>
+                  <Text variant="heading">{store.name}</Text>
+                  <Text variant="caption" tone="muted">
+                    {t('store.registered', {number: store.regNumber})}
+                  </Text>
+                </Stack>
+              </Stack>
+              {store.about ? <Text tone="muted">{store.about}</Text> : null}
+              <Divider />
+              <Row icon="pencil-outline" title={t('store.editDetails')} onPress={edit} />
+              {store.status === 'approved' && (
+                <Row
+                  icon="eye-outline"
+                  title={t('store.viewAsBuyer')}
+                  onPress={() => navigation.navigate('Factory', {id: store.id})}
+                />
+              )}
+            </Card>
+            <Card label={t('store.pickup')}>
+              <Row icon="truck-outline" {...placeTexts(store.pickup)} />
+            </Card>
+            <EventCard
+              icon="hand-coin-outline"
+              tone="success"
+              title={t('store.noFees')}
+              subtitle={t('store.freeHint')}
+            />
+          </ScrollBody>
+        )}
+      </QueryView>
+    </AppScreen>
+  );
 }

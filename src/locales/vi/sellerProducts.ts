@@ -1,0 +1,27 @@
+export const sellerProducts = {
+  search: 'Tìm sản phẩm của xưởng',
+  add: 'Thêm sản phẩm',
+  addFirst: 'Tạo sản phẩm đầu tiên',
+  status: {
+    active: 'Đang bán',
+    draft: 'Bản nháp',
+    hidden: 'Đang bị ẩn',
+  },
+  counts: 'Kho {{stock}} · Đã bán {{sold}}',
+  soldOut: 'Hết hàng',
+  lowStock: 'Sắp hết',
+  actionsFor: 'Thao tác với {{title}}',
+  publish: 'Đăng bán',
+  unpublish: 'Ngừng bán',
+  published: 'Đã đăng bán sản phẩm',
+  drafted: 'Đã lưu thành bản nháp',
+  saved: 'Đã lưu thay đổi',
+  none: 'Xưởng chưa có sản phẩm nào',
+  noneHint: 'Chỉ cần vài tấm ảnh, giá bán và số lượng trong kho.',
+  noMatch: 'Không có sản phẩm nào phù hợp',
+  showAll: 'Xem tất cả sản phẩm',
+  deleteTitle: 'Xóa sản phẩm này?',
+  deleteMessage:
+    '“{{title}}” sẽ bị gỡ khỏi gian hàng và không khôi phục được. Các đơn đã đặt vẫn giữ nguyên.',
+  deleted: 'Đã xóa sản phẩm',
+};

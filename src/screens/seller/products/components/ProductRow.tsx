@@ -1,0 +1,81 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import type {Product} from '../../../../../models/products';
+import {Card, type MenuAction, MoreMenu, Touchable} from '../../../../components';
+import {SwipeRow} from '../../../../components/SwipeRow';
+import {useToast} from '../../../../context/ToastContext';
+import {useEditProductMutation} from '../../../../services/sellerProductsApi';
+import {failureText} from '../../../../utils/failureText';
+import type {Listing} from '../listing';
+import {ProductSummary} from './ProductSummary';
+
+interface Props {
+  product: Product;
+  /** Buyers see nothing of a suspended store, whatever a product's own status. */
+  suspended: boolean;
+  onDelete: () => void;
+}
+
+export function ProductRow({product, suspended, onDelete}: Props): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const toast = useToast();
+  const [editProduct] = useEditProductMutation();
+  const {id, title} = product;
+
+  async function setStatus(status: Listing['status']): Promise<void> {
+    const {error} = await editProduct({id, status});
+    if (error) {
+      toast.error(failureText(error));
+    } else {
+      toast.success(t(status === 'active' ? 'sellerProducts.published' : 'sellerProducts.drafted'));
+    }
+  }
+
+  const {edit, remove, publish, unpublish, view} = {
+    edit: {
+      label: t('common.edit'),
+      icon: 'pencil-outline',
+      onPress: () => navigation.navigate('ProductForm', {id}),
+    },
+    remove: {label: t('common.delete'), icon: 'trash-can-outline', danger: true, onPress: onDelete},
+    publish: {
+      label: t('sellerProducts.publish'),
+      icon: 'storefront-outline',
+      onPress: () => setStatus('active'),
+    },
+    unpublish: {
+      label: t('sellerProducts.unpublish'),
+      icon: 'eye-off-outline',
+      onPress: () => setStatus('draft'),
+    },
+    view: {
+      label: t('store.viewAsBuyer'),
+      icon: 'eye-outline',
+      onPress: () => navigation.navigate('Product', {id}),
+    },
+  } satisfies Record<string, MenuAction>;
+  const whileActive = suspended ? [unpublish] : [view, unpublish];
+
+  return (
+    // The key keeps a row that is swiped open from being reused for another product.
+    <SwipeRow key={id} actions={[edit, remove]}>
+      <Card style={styles.card}>
+        <Touchable onPress={edit.onPress} style={styles.summary}>
+          <ProductSummary product={product} suspended={suspended} />
+        </Touchable>
+        <MoreMenu
+          label={t('sellerProducts.actionsFor', {title})}
+          actions={[edit, ...(product.status === 'active' ? whileActive : [publish]), remove]}
+        />
+      </Card>
+    </SwipeRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {flexDirection: 'row', gap: 0, padding: 0},
+  summary: {flex: 1, padding: 12, paddingRight: 0},
+});

@@ -1,0 +1,60 @@
+import {useRef} from 'react';
+import type {ProductDetail} from '../../../../models/products';
+import type {RefusalBody} from '../../../../models/refusals';
+import {
+  useCreateProductMutation,
+  useEditProductMutation,
+  useReadMyProductMutation,
+} from '../../../services/sellerProductsApi';
+import {isFailure} from '../../../utils/failureText';
+import {changesFrom, isSame, type Listing, recounted} from './listing';
+
+/** Saves a new product, or the difference from the one that the form `opened` with. */
+export function useSaveListing(
+  opened?: ProductDetail,
+): (listing: Listing) => Promise<ProductDetail> {
+  const [create] = useCreateProductMutation();
+  const [edit] = useEditProductMutation();
+  const [read] = useReadMyProductMutation();
+  const baseline = useRef(opened);
+  const unanswered = useRef<Listing>(undefined);
+
+  /** The seller is told how many are left, so their next count is measured from that. */
+  async function recountShortages(
+    before: ProductDetail,
+    sent: Listing,
+    {fields}: RefusalBody,
+  ): Promise<void> {
+    const short = sent.variants.filter((_, at) => fields?.[`variants.${at}.stockChange`]);
+    const now = await read({id: before.id}).unwrap();
+    baseline.current = recounted(
+      before,
+      now.variants.filter(variant => short.some(({id}) => id === variant.id)),
+    );
+  }
+
+  async function send(listing: Listing): Promise<ProductDetail> {
+    const before = baseline.current;
+    const {data, error} = await (before
+      ? edit({id: before.id, ...changesFrom(before, listing)})
+      : create(listing));
+    const refusal = isFailure(error) && error.kind === 'refused' ? error : undefined;
+    unanswered.current = data || refusal ? undefined : listing;
+    if (before && refusal?.code === 'stock_below_zero') {
+      await recountShortages(before, listing, refusal);
+    }
+    if (!data) {
+      throw error;
+    }
+    baseline.current = recounted(data, listing.variants);
+    return data;
+  }
+
+  return async listing => {
+    // An unanswered save may have gone through. Repeating it finds out, and applies nothing twice.
+    if (unanswered.current && !isSame(unanswered.current, listing)) {
+      await send(unanswered.current);
+    }
+    return send(listing);
+  };
+}
