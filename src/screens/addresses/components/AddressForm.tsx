@@ -1,4 +1,4 @@
-import {useNavigation} from '@react-navigation/native';
+import {StackActions, useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {Controller} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -27,9 +27,13 @@ export function AddressForm({address, staysDefault}: Props): ReactElement {
     schema: addressInputSchema,
     defaultValues: {...placeValues(address, useUser()), isDefault: false},
     save: values => (address ? edit({id: address.id, ...values}) : add(values)).unwrap(),
-    onSaved() {
+    onSaved({id}) {
       toast.success(t('addresses.saved'));
-      navigation.goBack();
+      if (navigation.getState()?.routes.at(-2)?.name === 'Checkout') {
+        navigation.dispatch(StackActions.popTo('Checkout', {addressId: id}, {merge: true}));
+      } else {
+        navigation.goBack();
+      }
     },
   });
   return (
