@@ -1,5 +1,5 @@
-import type {ReactElement, ReactNode} from 'react';
-import {ScrollView, View} from 'react-native';
+import {useEffect, useRef, useState, type ReactElement, type ReactNode, type Ref} from 'react';
+import {ScrollView, useWindowDimensions, View} from 'react-native';
 import {makeStyles} from '../context/ThemeContext';
 import {layout} from '../utils/theme';
 import {Icon, type IconName} from './Icon';
@@ -69,12 +69,19 @@ export function Chip({
   );
 }
 
+interface RowProps {
+  role?: 'tablist';
+  ref?: Ref<ScrollView>;
+  children: ReactNode;
+}
+
 /** Chips that scroll sideways, from one edge of the screen to the other. */
-export function ChipRow({role, children}: {role?: 'tablist'; children: ReactNode}): ReactElement {
+export function ChipRow({role, ref, children}: RowProps): ReactElement {
   const styles = useStyles();
   return (
     <ScrollView
       horizontal
+      ref={ref}
       role={role}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
@@ -85,22 +92,31 @@ export function ChipRow({role, children}: {role?: 'tablist'; children: ReactNode
   );
 }
 
-/** The tabs above a list. */
+/** The tabs above a list. The chosen one scrolls into view. */
 export function ChipTabs<Value extends string>({
   options,
   value,
   onChange,
 }: Choice<Value>): ReactElement {
+  const row = useRef<ScrollView>(null);
+  const {width} = useWindowDimensions();
+  const [centres, setCentres] = useState<Record<string, number>>({});
+  const centre = centres[value ?? ''] ?? 0;
+
+  useEffect(() => {
+    row.current?.scrollTo({x: Math.max(0, centre - width / 2)});
+  }, [centre, width]);
+
   return (
-    <ChipRow role="tablist">
+    <ChipRow ref={row} role="tablist">
       {options.map(({value: own, ...option}) => (
-        <Chip
+        <View
           key={own}
-          role="tab"
-          selected={own === value}
-          onPress={() => onChange(own)}
-          {...option}
-        />
+          onLayout={({nativeEvent: {layout: box}}) =>
+            setCentres(known => ({...known, [own]: box.x + box.width / 2}))
+          }>
+          <Chip role="tab" selected={own === value} onPress={() => onChange(own)} {...option} />
+        </View>
       ))}
     </ChipRow>
   );

@@ -13,7 +13,7 @@ import {DecisionSheet} from './DecisionSheet';
 import {StoreCard} from './StoreCard';
 import {useReviewedStoresInfiniteQuery, useStoreCountsQuery} from './storesApi';
 
-const ROOM_FOR_TWO_COLUMNS = 1200;
+const WINDOW_PER_COLUMN = 600;
 const tabs = [...storeStatuses, 'all'] as const;
 
 interface Deciding {
@@ -61,7 +61,7 @@ export function StoresPage(): ReactElement {
       <PagedList
         key={`${tab} ${q}`}
         query={stores}
-        columns={width >= ROOM_FOR_TWO_COLUMNS ? 2 : 1}
+        columns={Math.max(1, Math.floor(width / WINDOW_PER_COLUMN))}
         renderItem={store => (
           <StoreCard
             store={store}
