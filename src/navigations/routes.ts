@@ -5,9 +5,12 @@ import type {OrderTab} from '../../models/orders';
 import type {ProductQuery} from '../../models/products';
 import type {Mode} from '../features/sessionSlice';
 
+export type SearchFilters = Partial<Omit<ProductQuery, 'limit' | 'cursor' | 'storeId'>>;
+
 export type BuyerTabParams = {
   Home: undefined;
-  Search: Partial<Omit<ProductQuery, 'limit' | 'cursor' | 'storeId'>> | undefined;
+  /** `typing` opens the keyboard. */
+  Search: (SearchFilters & {typing?: boolean}) | undefined;
   Orders: {tab?: OrderTab} | undefined;
   Profile: undefined;
 };
@@ -29,7 +32,7 @@ export type StackParams = {
   Product: {id: string};
   Factory: {id: string};
   Cart: undefined;
-  Checkout: {lines: Line[]; buyNow?: boolean};
+  Checkout: {lines: Line[]; buyNow?: boolean; addressId?: string};
   OrderPlaced: {checkoutId: string};
   Order: {id: string};
   Addresses: undefined;

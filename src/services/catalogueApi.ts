@@ -1,10 +1,17 @@
 import {LARGEST_PAGE} from '../../models/paging';
-import {categoriesRoute, productRoute, productsRoute} from '../../models/products';
+import {
+  categoriesRoute,
+  type Product,
+  type ProductDetail,
+  productRoute,
+  productsRoute,
+} from '../../models/products';
 import {factoryRoute} from '../../models/stores';
+import type {RootState} from '../../store';
 import {api} from '.';
 import {pagedQuery, query} from './endpoints';
 
-export const catalogueApi = api.injectEndpoints({
+const catalogueApi = api.injectEndpoints({
   endpoints: build => ({
     categories: query(build, categoriesRoute),
     products: pagedQuery(build, productsRoute, {providesTags: ['Product']}),
@@ -17,3 +24,21 @@ export const allCategories = {limit: LARGEST_PAGE};
 
 export const {useCategoriesQuery, useProductsInfiniteQuery, useProductQuery, useFactoryQuery} =
   catalogueApi;
+
+/** A product as the latest list to show it knew it. */
+export function selectListed(state: RootState, id: string): Product | undefined {
+  return catalogueApi.util
+    .selectCachedArgsForQuery(state, 'products')
+    .map(args => catalogueApi.endpoints.products.select(args)(state))
+    .sort((a, b) => (b.fulfilledTimeStamp ?? 0) - (a.fulfilledTimeStamp ?? 0))
+    .flatMap(list => list.data?.pages.flatMap(page => page.items) ?? [])
+    .find(product => product.id === id);
+}
+
+/** The product that has this variant, if its page was opened lately. */
+export function selectOpened(state: RootState, variantId?: string): ProductDetail | undefined {
+  return catalogueApi.util
+    .selectCachedArgsForQuery(state, 'product')
+    .map(args => catalogueApi.endpoints.product.select(args)(state).data)
+    .find(product => product?.variants.some(variant => variant.id === variantId));
+}

@@ -50,5 +50,4 @@ export const orders: typeof vi = {
   noneHint: 'What you order appears here, with its journey from the factory to your door.',
   noneInTab: 'No orders here',
   seeAll: 'See all orders',
-  browse: 'Browse products',
 };

@@ -48,5 +48,4 @@ export const orders = {
   noneHint: 'Đơn bạn đặt sẽ hiện ở đây, cùng hành trình từ xưởng đến nhà.',
   noneInTab: 'Không có đơn nào ở mục này',
   seeAll: 'Xem tất cả đơn',
-  browse: 'Xem sản phẩm',
 };

@@ -1,8 +1,24 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
+import {QueryView} from '../../components';
+import {useToast} from '../../context/ToastContext';
+import {useRefetchOnReturn} from '../../hooks/useRefetchOnReturn';
 import {AppScreen} from '../../navigations/AppScreen';
+import {useCartQuery} from '../../services/cartApi';
+import {CartContents} from './components/CartContents';
 
 export function CartScreen(): ReactElement {
   const {t} = useTranslation();
-  return <AppScreen title={t('common.appName')} />;
+  const {dismiss} = useToast();
+  const query = useCartQuery();
+  useRefetchOnReturn(query);
+  // "Added to your cart" would cover the first line.
+  useEffect(dismiss, [dismiss]);
+  return (
+    <AppScreen title={t('navigation.cart')} savedAt={query.fulfilledTimeStamp}>
+      <QueryView query={query}>
+        {cart => <CartContents cart={cart} onRefresh={query.refetch} />}
+      </QueryView>
+    </AppScreen>
+  );
 }

@@ -1,8 +1,90 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {formatVnd, sumOf} from '../../../models/money';
+import type {Order} from '../../../models/orders';
+import {
+  BottomBar,
+  Button,
+  IconTile,
+  Label,
+  QueryView,
+  ScrollBody,
+  Stack,
+  Text,
+} from '../../components';
+import {useOpenTab} from '../../hooks/useOpenTab';
 import {AppScreen} from '../../navigations/AppScreen';
+import type {ScreenProps} from '../../navigations/routes';
+import {useCheckoutQuery} from '../../services/checkoutApi';
+import {OrderCard} from '../orders/components/OrderCard';
 
-export function OrderPlacedScreen(): ReactElement {
+const FRESH_SECONDS = 5;
+
+export function OrderPlacedScreen({route, navigation}: ScreenProps<'OrderPlaced'>): ReactElement {
   const {t} = useTranslation();
-  return <AppScreen title={t('common.appName')} />;
+  const openTab = useOpenTab();
+  const query = useCheckoutQuery(
+    {id: route.params.checkoutId},
+    {refetchOnMountOrArgChange: FRESH_SECONDS},
+  );
+  return (
+    <AppScreen
+      title={t('checkout.placed.title')}
+      savedAt={query.fulfilledTimeStamp}
+      footer={
+        <BottomBar>
+          <Button
+            fill
+            variant="outline"
+            label={t('checkout.myOrders')}
+            onPress={() => openTab('Orders', {tab: 'all'})}
+          />
+          <Button fill label={t('checkout.placed.keepShopping')} onPress={() => openTab('Home')} />
+        </BottomBar>
+      }>
+      <QueryView query={query}>
+        {({orders}) => (
+          <ScrollBody onRefresh={query.refetch}>
+            <Thanks orders={orders.filter(order => order.status !== 'cancelled')} />
+            {orders.map(order => (
+              <OrderCard
+                key={order.id}
+                order={order}
+                onPress={() => navigation.navigate('Order', {id: order.id})}
+              />
+            ))}
+          </ScrollBody>
+        )}
+      </QueryView>
+    </AppScreen>
+  );
 }
+
+function Thanks({orders}: {orders: Order[]}): ReactElement | null {
+  const {t} = useTranslation();
+  const cashDue = sumOf(orders, order => (order.paymentMethod === 'cod' ? order.total : 0));
+  return orders.length > 0 ? (
+    <Stack align="center" style={styles.thanks}>
+      <IconTile name="check-bold" tone="success" size={72} />
+      <Stack gap={2}>
+        <Text center role="heading" variant="title">
+          {t('checkout.placed.heading')}
+        </Text>
+        <Text center tone="muted">
+          {t('checkout.placed.next', {count: orders.length})}
+        </Text>
+      </Stack>
+      {cashDue > 0 && (
+        <Stack align="center" gap={0}>
+          <Label>{t('checkout.placed.cashDue')}</Label>
+          <Text center variant="display">
+            {formatVnd(cashDue)}
+          </Text>
+        </Stack>
+      )}
+    </Stack>
+  ) : null;
+}
+
+const styles = StyleSheet.create({thanks: {paddingVertical: 12}});

@@ -1,8 +1,48 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {EmptyState, SearchButton, SectionHeading, Stack} from '../../components';
+import {useOpenTab} from '../../hooks/useOpenTab';
 import {AppScreen} from '../../navigations/AppScreen';
+import {useProductsInfiniteQuery} from '../../services/catalogueApi';
+import {layout} from '../../utils/theme';
+import {ProductGrid} from '../product/components/ProductGrid';
+import {Categories} from './components/Categories';
 
 export function HomeScreen(): ReactElement {
   const {t} = useTranslation();
-  return <AppScreen title={t('common.appName')} />;
+  const openTab = useOpenTab();
+  const products = useProductsInfiniteQuery({sort: 'newest'});
+  return (
+    <AppScreen
+      cart
+      title={t('common.appName')}
+      savedAt={products.fulfilledTimeStamp}
+      beneathTitle={
+        <SearchButton
+          placeholder={t('catalogue.searchHint')}
+          onPress={() => openTab('Search', {typing: true})}
+        />
+      }>
+      <ProductGrid
+        query={products}
+        header={
+          <Stack gap={4} style={styles.header}>
+            <Categories />
+            <SectionHeading title={t('catalogue.home.newest')} />
+          </Stack>
+        }
+        empty={
+          <EmptyState
+            icon="factory"
+            title={t('catalogue.home.empty')}
+            message={t('catalogue.home.emptyHint')}
+            action={{label: t('catalogue.home.sell'), onPress: () => openTab('SellerProducts')}}
+          />
+        }
+      />
+    </AppScreen>
+  );
 }
+
+const styles = StyleSheet.create({header: {paddingHorizontal: layout.gutter, paddingTop: 4}});

@@ -1,8 +1,73 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {CardSkeleton, QueryView, ScrollBody, Skeleton, Stack} from '../../components';
+import {useRefetchOnReturn} from '../../hooks/useRefetchOnReturn';
+import {useAppSelector} from '../../hooks/useStore';
 import {AppScreen} from '../../navigations/AppScreen';
+import type {ScreenProps} from '../../navigations/routes';
+import {selectListed, useProductQuery} from '../../services/catalogueApi';
+import {refusalOf} from '../../utils/refusalOf';
+import {layout} from '../../utils/theme';
+import {BrowseInstead} from './components/BrowseInstead';
+import {BuyBar} from './components/BuyBar';
+import {Gallery, useGallerySize} from './components/Gallery';
+import {Options} from './components/Options';
+import {ProductFacts} from './components/ProductFacts';
+import {ProductSummary} from './components/ProductSummary';
+import {useChoice} from './useChoice';
 
-export function ProductScreen(): ReactElement {
+export function ProductScreen({route}: ScreenProps<'Product'>): ReactElement {
   const {t} = useTranslation();
-  return <AppScreen title={t('common.appName')} />;
+  const {id} = route.params;
+  const query = useProductQuery({id});
+  const detail = query.currentData;
+  const known = useAppSelector(state => detail ?? selectListed(state, id));
+  const choice = useChoice(detail?.variants);
+  useRefetchOnReturn(query);
+
+  return (
+    <AppScreen cart title={t('catalogue.product.title')} savedAt={query.fulfilledTimeStamp}>
+      {refusalOf(query.error)?.code === 'not_found' ? (
+        <BrowseInstead
+          icon="package-variant-remove"
+          title={t('catalogue.product.gone')}
+          message={t('catalogue.product.goneHint')}
+        />
+      ) : (
+        <QueryView query={{...query, currentData: known}} skeleton={<ProductSkeleton />}>
+          {product => (
+            <>
+              <ScrollBody bleed onRefresh={query.refetch}>
+                <Gallery key={product.images.join()} images={product.images} />
+                <Stack style={styles.margins}>
+                  <ProductSummary product={product} variant={choice.variant} />
+                  {detail && <Options variants={detail.variants} choice={choice} />}
+                  {!detail && query.isFetching && <Skeleton height={layout.target} radius={14} />}
+                  <ProductFacts product={product} />
+                </Stack>
+              </ScrollBody>
+              <BuyBar product={product} line={choice.line} />
+            </>
+          )}
+        </QueryView>
+      )}
+    </AppScreen>
+  );
 }
+
+function ProductSkeleton(): ReactElement {
+  return (
+    <Stack>
+      <Skeleton {...useGallerySize()} radius={0} />
+      <Stack style={styles.margins}>
+        <Skeleton width="50%" height={34} />
+        <Skeleton width="85%" height={18} />
+        <Skeleton width="35%" />
+        <CardSkeleton />
+      </Stack>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({margins: {paddingHorizontal: layout.gutter}});

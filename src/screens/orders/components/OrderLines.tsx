@@ -9,6 +9,11 @@ import {layout} from '../../../utils/theme';
 
 export type PricedLine = Omit<OrderLine, 'returnDays'>;
 
+/** Tells a line from the same product's other variants. */
+export function nameOf({title, label}: PricedLine): string {
+  return label ? `${title} (${label})` : title;
+}
+
 interface Props {
   items: PricedLine[];
   onPress?: (line: PricedLine) => void;

@@ -1,0 +1,98 @@
+import {useNavigation} from '@react-navigation/native';
+import {type ReactElement, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {Cart, CartItem} from '../../../../models/cart';
+import {formatVnd, sumOf} from '../../../../models/money';
+import {subtotalOf} from '../../../../models/pricing';
+import {Button, FloatingTotal, Notice, ScrollBody} from '../../../components';
+import {useToast} from '../../../context/ToastContext';
+import {BrowseInstead} from '../../product/components/BrowseInstead';
+import {flagOf} from '../flagOf';
+import {useCartChanges} from '../useCartChanges';
+import {CartStore} from './CartStore';
+
+export function CartContents({
+  cart,
+  onRefresh,
+}: {
+  cart: Cart;
+  onRefresh: () => unknown;
+}): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const toast = useToast();
+  const changes = useCartChanges();
+  const [ticks, setTicks] = useState<Record<string, boolean>>({});
+
+  const {stores} = changes.applyTo(cart);
+  const isTicked = (item: CartItem): boolean => !flagOf(item) && (ticks[item.variantId] ?? true);
+  const chosen = stores.flatMap(store => store.items).filter(isTicked);
+  const saving = sumOf(chosen, item => (item.price - item.unitPrice) * item.qty);
+
+  function tick(items: CartItem[], ticked: boolean): void {
+    setTicks({...ticks, ...Object.fromEntries(items.map(item => [item.variantId, ticked]))});
+  }
+
+  function setQty(item: CartItem, qty: number): void {
+    changes.setQty(item.variantId, qty);
+    if (qty === 0) {
+      // The server takes back only what it could sell.
+      const undo = (): void => changes.setQty(item.variantId, Math.min(item.qty, item.stock));
+      toast.info(
+        t('cart.removed'),
+        item.soldOut ? undefined : {label: t('common.undo'), onPress: undo},
+      );
+    }
+  }
+
+  async function checkOut(): Promise<void> {
+    if ((await changes.saved()) && navigation.isFocused()) {
+      toast.dismiss();
+      navigation.navigate('Checkout', {
+        lines: chosen.map(({variantId, qty}) => ({variantId, qty})),
+      });
+    }
+  }
+
+  return (
+    <>
+      <ScrollBody onRefresh={onRefresh}>
+        {saving > 0 && (
+          <Notice
+            icon="crown"
+            tone="gold"
+            text={t('cart.memberSaving', {amount: formatVnd(saving)})}
+          />
+        )}
+        {stores.map(store => (
+          <CartStore
+            key={store.storeId}
+            store={store}
+            isTicked={isTicked}
+            onTick={tick}
+            onQty={setQty}
+          />
+        ))}
+        {stores.length === 0 && (
+          <BrowseInstead
+            icon="cart-outline"
+            title={t('cart.empty')}
+            message={t('cart.emptyHint')}
+          />
+        )}
+      </ScrollBody>
+      {stores.length > 0 && (
+        <FloatingTotal
+          label={`${t('cart.subtotal')} · ${t('orders.units', {count: sumOf(chosen, item => item.qty)})}`}
+          total={formatVnd(subtotalOf(chosen))}>
+          <Button
+            label={t('cart.checkOut')}
+            iconAfter="arrow-right"
+            disabled={chosen.length === 0}
+            onPress={checkOut}
+          />
+        </FloatingTotal>
+      )}
+    </>
+  );
+}

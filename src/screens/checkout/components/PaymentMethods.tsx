@@ -1,0 +1,37 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {PaymentMethod} from '../../../../models/orderFlow';
+import {Card, type IconName, RadioRow} from '../../../components';
+import type {Accent} from '../../../utils/theme';
+
+const looks: Record<PaymentMethod, {icon: IconName; tone: Accent}> = {
+  bank: {icon: 'bank-outline', tone: 'primary'},
+  ewallet: {icon: 'wallet-outline', tone: 'danger'},
+  cod: {icon: 'cash', tone: 'success'},
+};
+
+interface Props {
+  methods: PaymentMethod[];
+  value?: PaymentMethod;
+  disabled: boolean;
+  onChange: (method: PaymentMethod) => void;
+}
+
+export function PaymentMethods({methods, value, disabled, onChange}: Props): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <Card role="radiogroup" aria-label={t('checkout.method')} label={t('checkout.method')}>
+      {methods.map(method => (
+        <RadioRow
+          key={method}
+          {...looks[method]}
+          title={t(`orders.method.${method}`)}
+          subtitle={t(`checkout.methodHint.${method}`)}
+          checked={method === value}
+          disabled={disabled}
+          onPress={() => onChange(method)}
+        />
+      ))}
+    </Card>
+  );
+}

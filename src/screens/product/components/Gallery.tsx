@@ -1,0 +1,70 @@
+import {type ReactElement, useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Image, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {Carousel, type CarouselPanGesture} from 'react-native-reanimated-carousel';
+import {smallPicture} from '../../../../models/uploads';
+import {Badge, Picture, Touchable} from '../../../components';
+import {layout} from '../../../utils/theme';
+import {PictureViewer} from './PictureViewer';
+
+/** Leaves the price, the title and the options in view beneath it. */
+export function useGallerySize(): {width: number; height: number} {
+  const {width, height} = useWindowDimensions();
+  return {width, height: Math.round(Math.min(width, height * 0.4))};
+}
+
+/** An upward drag is left to the page. */
+function sidewaysOnly(pan: CarouselPanGesture): void {
+  pan.activeOffsetX([-10, 10]);
+  pan.config.touchAction = 'pan-y';
+}
+
+export function Gallery({images}: {images: string[]}): ReactElement {
+  const {t} = useTranslation();
+  const size = useGallerySize();
+  const [shown, setShown] = useState(0);
+  const [enlarged, setEnlarged] = useState<number>();
+  // A mouse drag ends in a click, which must not open the picture.
+  const dragged = useRef(false);
+
+  if (images.length === 0) {
+    return <Picture uri={null} size={size.height} style={[size, styles.square]} />;
+  }
+  return (
+    <View>
+      <Carousel
+        data={images}
+        loop={false}
+        style={size}
+        renderWindowSize={3}
+        scrollEnabled={images.length > 1}
+        onConfigurePanGesture={sidewaysOnly}
+        onScrollStart={() => (dragged.current = true)}
+        onSnapToItem={setShown}
+        renderItem={({item, index}) => (
+          <Touchable
+            aria-label={t('catalogue.product.picture', {at: index + 1, of: images.length})}
+            onPressIn={() => (dragged.current = false)}
+            onPress={() => dragged.current || setEnlarged(index)}>
+            {/* The list's small copy is already here, and shows until the full one has loaded. */}
+            <Picture uri={smallPicture(item)} size={size.height} style={[size, styles.square]} />
+            <Image source={{uri: item}} style={StyleSheet.absoluteFill} />
+          </Touchable>
+        )}
+      />
+      {images.length > 1 && (
+        <View style={styles.counter}>
+          <Badge sentence tone="onFill" label={`${shown + 1} / ${images.length}`} />
+        </View>
+      )}
+      {enlarged !== undefined && (
+        <PictureViewer images={images} first={enlarged} onClose={() => setEnlarged(undefined)} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  square: {borderRadius: 0},
+  counter: {position: 'absolute', right: layout.gap, bottom: layout.gap, pointerEvents: 'none'},
+});

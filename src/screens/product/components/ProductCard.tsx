@@ -1,0 +1,88 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {formatVnd} from '../../../../models/money';
+import type {Product} from '../../../../models/products';
+import {smallPicture} from '../../../../models/uploads';
+import {Badge, Card, Icon, Picture, Skeleton, Stack, Text} from '../../../components';
+import {shortVnd} from '../../../utils/shortVnd';
+
+export function ProductCard({product}: {product: Product}): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {
+    id,
+    memberPrice,
+    images: [cover],
+  } = product;
+  return (
+    <Card grid style={styles.card} onPress={() => navigation.navigate('Product', {id})}>
+      <Picture uri={cover && smallPicture(cover)} style={product.stock === 0 && styles.faded} />
+      <Stack gap={4} style={styles.texts}>
+        <Text variant="chip" weight={700} numberOfLines={2} style={styles.title}>
+          {product.title}
+        </Text>
+        <Stack row wrap gap={0} justify="space-between">
+          <Text variant="price" tone="primary" style={styles.price}>
+            {formatVnd(product.price)}
+          </Text>
+          {memberPrice !== null && (
+            <Stack
+              row
+              gap={2}
+              aria-label={t('catalogue.product.memberPrice', {amount: formatVnd(memberPrice)})}>
+              <Icon name="crown" size={12} tone="gold" />
+              <Text variant="caption" weight={800} tone="gold">
+                {shortVnd(memberPrice)}
+              </Text>
+            </Stack>
+          )}
+        </Stack>
+        <Stack gap={0}>
+          <Stack row gap={4}>
+            <Icon name="check-decagram" size={13} tone="success" />
+            <Text variant="caption" tone="muted" numberOfLines={1} style={styles.origin}>
+              {product.storeName}
+            </Text>
+          </Stack>
+          <Stack row gap={4}>
+            <Icon name="map-marker-outline" size={13} tone="muted" />
+            <Text variant="caption" tone="muted" numberOfLines={1} style={styles.origin}>
+              {product.province}
+            </Text>
+          </Stack>
+        </Stack>
+      </Stack>
+      {product.stock === 0 && (
+        <View style={styles.flag}>
+          <Badge tone="onFill" label={t('catalogue.product.soldOut')} />
+        </View>
+      )}
+    </Card>
+  );
+}
+
+export function ProductCardSkeleton(): ReactElement {
+  return (
+    <Card grid>
+      <Skeleton square />
+      <Stack gap={10} style={styles.texts}>
+        <Skeleton />
+        <Skeleton width="70%" />
+        <Skeleton width="50%" height={16} />
+        <Skeleton width="80%" />
+      </Stack>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {flexGrow: 1},
+  faded: {opacity: 0.5},
+  flag: {position: 'absolute', top: 8, left: 8},
+  texts: {flexGrow: 1, padding: 10},
+  title: {flexGrow: 1},
+  price: {marginRight: 4},
+  origin: {flex: 1},
+});

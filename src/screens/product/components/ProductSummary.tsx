@@ -1,0 +1,67 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {formatVnd, groupDigits} from '../../../../models/money';
+import {isMember, unitPriceOf} from '../../../../models/pricing';
+import type {Product, Variant} from '../../../../models/products';
+import {Badge, Stack, Text} from '../../../components';
+import {useUser} from '../../../hooks/useStore';
+
+const FEW_LEFT = 5;
+
+export function ProductSummary({
+  product,
+  variant,
+}: {
+  product: Product;
+  variant?: Variant;
+}): ReactElement {
+  const {t} = useTranslation();
+  const user = useUser();
+  const offer = variant ?? product;
+  const unitPrice = unitPriceOf(offer, !!user && isMember(user, new Date()));
+  const reduced = unitPrice < offer.price;
+  return (
+    <Stack gap={6}>
+      <Stack row wrap gap={8}>
+        <Text variant="display" tone={reduced ? 'gold' : 'primary'}>
+          {formatVnd(unitPrice)}
+        </Text>
+        {reduced && (
+          <Text struck tone="muted">
+            {formatVnd(offer.price)}
+          </Text>
+        )}
+        {offer.memberPrice !== null && (
+          <Badge
+            sentence
+            icon="crown"
+            tone="gold"
+            label={
+              reduced
+                ? t('catalogue.product.yourMemberPrice')
+                : t('catalogue.product.memberPrice', {amount: formatVnd(offer.memberPrice)})
+            }
+          />
+        )}
+      </Stack>
+      <Text selectable role="heading" variant="heading">
+        {product.title}
+      </Text>
+      <Stack row wrap justify="space-between">
+        <Text tone="muted">
+          {product.sold > 0
+            ? t('catalogue.product.sold', {units: groupDigits(product.sold)})
+            : t('catalogue.product.noneSold')}
+        </Text>
+        {offer.stock > 0 ? (
+          <Badge
+            tone={offer.stock > FEW_LEFT ? 'success' : 'gold'}
+            label={t('catalogue.product.left', {units: groupDigits(offer.stock)})}
+          />
+        ) : (
+          <Badge tone="danger" label={t('catalogue.product.soldOut')} />
+        )}
+      </Stack>
+    </Stack>
+  );
+}

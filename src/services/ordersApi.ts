@@ -1,0 +1,13 @@
+import {cancelOrderRoute, orderCountsRoute, orderRoute, ordersRoute} from '../../models/orders';
+import {api} from '.';
+import {mutation, pagedQuery, query} from './endpoints';
+
+export const {useOrdersInfiniteQuery, useOrderCountsQuery, useOrderQuery, useCancelOrderMutation} =
+  api.injectEndpoints({
+    endpoints: build => ({
+      orders: pagedQuery(build, ordersRoute, {providesTags: ['Order']}),
+      orderCounts: query(build, orderCountsRoute, {providesTags: ['Order']}),
+      order: query(build, orderRoute, {providesTags: ['Order']}),
+      cancelOrder: mutation(build, cancelOrderRoute, {invalidatesTags: ['Order', 'Product']}),
+    }),
+  });
