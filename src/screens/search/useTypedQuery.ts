@@ -13,10 +13,14 @@ export function useTypedQuery(
   const settled = useDebounced(text).trim();
 
   const publish = useEffectEvent(() => settled !== query && onQuery(settled));
-  useEffect(() => void publish(), [settled]);
+  useEffect(() => {
+    publish();
+  }, [settled]);
 
   const follow = useEffectEvent(() => settled !== query && setText(query));
-  useEffect(() => void follow(), [query]);
+  useEffect(() => {
+    follow();
+  }, [query]);
 
   return [text, setText];
 }

@@ -1,0 +1,102 @@
+import {randomUUID} from 'node:crypto';
+import type {User} from '../../../../models/accounts';
+import type {Line} from '../../../../models/cart';
+import {
+  checkoutRoute,
+  paymentMethodsRoute,
+  placeOrderRoute,
+  quoteRoute,
+} from '../../../../models/checkout';
+import {formatVnd, sumOf} from '../../../../models/money';
+import type {OrderDetail} from '../../../../models/orders';
+import {subtotalOf} from '../../../../models/pricing';
+import {found, Refusal} from '../../../../models/refusals';
+import type {MemoryServer} from '../MemoryServer';
+import {checkStock, priceLines, variantOf} from './cart';
+import {inHanoi} from './catalogue';
+import {record} from './orders';
+
+const FEE = 30_000;
+
+function quote(server: MemoryServer, user: User, lines: Line[]) {
+  lines.forEach((line, index) => checkStock(server, line, `items.${index}.qty`));
+  const stores = priceLines(server, user, lines).map(store => ({
+    ...store,
+    subtotal: subtotalOf(store.items),
+    shippingFee: FEE,
+    deliveryDays: {least: 3, most: 4},
+  }));
+  const subtotal = sumOf(stores, store => store.subtotal);
+  const shippingFee = stores.length * FEE;
+  return {stores, subtotal, shippingFee, total: subtotal + shippingFee};
+}
+
+/** One pending COD order for each store. */
+export function addOrders(
+  server: MemoryServer,
+  user: User,
+  lines: Line[],
+  fields: Partial<OrderDetail> = {},
+) {
+  const {db} = server;
+  const checkoutId = randomUUID();
+  const {stores} = quote(server, user, lines);
+  lines.forEach(({variantId, qty}) => (variantOf(db, variantId).stock -= qty));
+  return stores.map(store => {
+    const order: OrderDetail = {
+      ...store,
+      id: randomUUID(),
+      code: `TX-${48_001 + db.orders.length}`,
+      checkoutId,
+      buyerId: user.id,
+      address: inHanoi,
+      note: '',
+      total: store.subtotal + store.shippingFee,
+      paymentMethod: 'cod',
+      paymentStatus: 'unpaid',
+      status: 'pending',
+      trackingCode: null,
+      deliveredAt: null,
+      createdAt: new Date().toISOString(),
+      actions: [],
+      events: [],
+      ...fields,
+    };
+    record(order, 'placed');
+    db.orders.unshift(order);
+    return order;
+  });
+}
+
+export function serveCheckout(server: MemoryServer) {
+  const {db} = server;
+
+  server.on(paymentMethodsRoute, () => ({methods: ['cod']}));
+  server.on(quoteRoute, ({user, body}) => quote(server, user, body.items));
+
+  server.on(placeOrderRoute, ({user, body}) => {
+    const {items, paymentMethod} = body;
+    const address = found(db.addresses.find(({id}) => id === body.addressId));
+    const {total} = quote(server, user, items);
+    if (total !== body.expectedTotal) {
+      throw new Refusal('total_changed', {
+        values: {total: formatVnd(total)},
+        field: 'expectedTotal',
+      });
+    }
+    const orders = addOrders(server, user, items, {address, paymentMethod});
+    orders.forEach(order => (order.note = body.notes[order.storeId] ?? ''));
+    db.cartLines = db.cartLines.filter(
+      line =>
+        body.buyNow ||
+        line.userId !== user.id ||
+        !items.some(({variantId}) => variantId === line.variantId),
+    );
+    return {checkoutId: orders[0].checkoutId, orders};
+  });
+
+  server.on(checkoutRoute, ({params}) => ({
+    checkoutId: params.id,
+    orders: db.orders.filter(order => order.checkoutId === params.id),
+  }));
+}
