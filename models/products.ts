@@ -76,6 +76,12 @@ export const productQuerySchema = pageQuerySchema.extend({
 });
 export type ProductQuery = z.output<typeof productQuerySchema>;
 
+const productPageSchema = pageOf(productSchema).extend({
+  /** Present when `q` found nothing and these are the results for another spelling. */
+  correctedQuery: z.string().optional(),
+});
+export type ProductPage = z.infer<typeof productPageSchema>;
+
 export const categoriesRoute = route({
   method: 'GET',
   path: '/categories',
@@ -91,7 +97,7 @@ export const productsRoute = route({
   summary: 'Search or browse what is on sale',
   access: 'guest',
   query: productQuerySchema,
-  answer: pageOf(productSchema),
+  answer: productPageSchema,
 });
 
 export const productRoute = route({

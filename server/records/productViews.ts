@@ -46,14 +46,20 @@ export function findProductOf(
   return findDetail(db, sql`p.id = ${id} AND p.store_id = ${storeId} AND p.status <> 'archived'`);
 }
 
-/** The products whose ids a query gives, in its order. */
-export function readProducts(db: Queries, ids: Sql): Promise<ProductRow[]> {
-  return db.rows(sql`
-    SELECT ${columns}
-    FROM unnest(ARRAY(${ids})) WITH ORDINALITY AS chosen (id, position)
-    JOIN products p ON p.id = chosen.id JOIN stores s ON s.id = p.store_id,
+type Hit = Record<'tier' | 'key' | 'position', number>;
+
+/** The products of a set of `search_hit` rows, in its order, as they are now. */
+export async function readProducts(
+  db: Queries,
+  hits: Sql,
+): Promise<{product: ProductRow; rank: [number, number, number]}[]> {
+  const rows = await db.rows<ProductRow & Hit>(sql`
+    SELECT ${columns}, hit.tier, hit.key, hit.position
+    FROM ${hits} WITH ORDINALITY AS hit
+    JOIN products p ON p.id = hit.product_id JOIN stores s ON s.id = p.store_id,
     LATERAL (SELECT ${totals} ${itsVariants}) t
-    ORDER BY chosen.position`);
+    ORDER BY hit.ordinality`);
+  return rows.map(({tier, key, position, ...product}) => ({product, rank: [tier, key, position]}));
 }
 
 export async function countProductsOnSale(db: Queries, storeId: string): Promise<number> {

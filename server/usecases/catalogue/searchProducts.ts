@@ -1,25 +1,84 @@
-import type {Page} from '../../../models/paging';
-import type {Product, ProductQuery} from '../../../models/products';
-import {mapPage, newestFirst} from '../../platform/cursors';
-import {empty, sql} from '../../platform/database';
+import {z} from 'zod';
+import {type ProductPage, type ProductQuery, productSorts} from '../../../models/products';
+import {invalidField} from '../../../models/refusals';
+import type {Condition} from '../../language/conditions';
+import {matchesAtAll, matchesWholeWords, relevanceTiers} from '../../language/tiers';
+import {wordsOf} from '../../language/words';
+import {mapPage, pageFrom, readCursor} from '../../platform/cursors';
 import {readProducts} from '../../records/productViews';
+import {findBestMet, hitsOf, type Rank} from '../../records/searchHits';
 import type {Context} from '../context';
 import {showProduct} from '../steps/showProducts';
+import {correctSpelling} from './correctSpelling';
 
-export async function searchProducts(
+const NOTHING: ProductPage = {items: [], nextCursor: null};
+
+const cursorSchema = z.object({
+  sort: z.enum(productSorts),
+  corrected: z.boolean(),
+  after: z.tuple([z.int32().min(1), z.int().min(0), z.int().min(0)]),
+});
+
+function tiersFor({q, sort}: ProductQuery): Condition[] {
+  const words = wordsOf(q);
+  if (words.length === 0) {
+    return [];
+  }
+  return sort === 'relevance'
+    ? relevanceTiers(words)
+    : [matchesWholeWords(words), matchesAtAll(words)];
+}
+
+async function readPage(
   context: Context,
   query: ProductQuery,
-): Promise<Page<Product>> {
-  const page = await newestFirst(query, (before, take) =>
-    readProducts(
-      context.database,
-      sql`
-        SELECT p.id FROM products p JOIN stores s ON s.id = p.store_id
-        WHERE p.status = 'active' AND s.status = 'approved' AND p.id < ${before}
-          ${query.category ? sql`AND p.category = ${query.category}` : empty}
-          ${query.storeId ? sql`AND p.store_id = ${query.storeId}` : empty}
-        ORDER BY p.id DESC LIMIT ${take}`,
-    ),
+  corrected: boolean,
+  after?: Rank,
+): Promise<ProductPage> {
+  const {sort, limit} = query;
+  const hits = hitsOf({...query, tiers: tiersFor(query), after, take: limit + 1});
+  const rows = await readProducts(context.database, hits);
+  // A list by price must not start over, so it takes "mũi" for "mũ" only when there is no "mũ".
+  const [firstTier] = after ?? rows[0]?.rank ?? [];
+  const listed = sort === 'relevance' ? rows : rows.filter(({rank}) => rank[0] === firstTier);
+  const page = pageFrom(listed, query, ({rank}) => ({sort, corrected, after: rank}));
+  return mapPage(page, ({product}) => showProduct(context, product));
+}
+
+async function readCorrectedPage(
+  context: Context,
+  query: ProductQuery,
+  after?: Rank,
+): Promise<ProductPage> {
+  const q = await correctSpelling(context.database, query.q);
+  const page = q ? await readPage(context, {...query, q}, true, after) : NOTHING;
+  return page.items.length > 0 ? {...page, correctedQuery: q} : NOTHING;
+}
+
+/** Words that only the filters kept from matching are not misspelled. */
+async function isFilteredOut({database}: Context, query: ProductQuery): Promise<boolean> {
+  const {q, category, province, storeId, minPrice, maxPrice} = query;
+  return (
+    (category ?? province ?? storeId ?? minPrice ?? maxPrice) !== undefined &&
+    (await findBestMet(database, [matchesAtAll(wordsOf(q))])) !== undefined
   );
-  return mapPage(page, row => showProduct(context, row));
+}
+
+export async function searchProducts(context: Context, asked: ProductQuery): Promise<ProductPage> {
+  const query: ProductQuery =
+    !asked.q && asked.sort === 'relevance' ? {...asked, sort: 'newest'} : asked;
+  const cursor = readCursor(query, cursorSchema);
+  if (cursor && cursor.sort !== query.sort) {
+    throw invalidField('cursor', 'invalid');
+  }
+  const {q, minPrice = 0, maxPrice = Infinity} = query;
+  if ((q && wordsOf(q).length === 0) || minPrice > maxPrice) {
+    return NOTHING;
+  }
+  if (cursor?.corrected) {
+    return readCorrectedPage(context, query, cursor.after);
+  }
+  const page = await readPage(context, query, false, cursor?.after);
+  const stands = page.items.length > 0 || cursor || !q;
+  return stands || (await isFilteredOut(context, query)) ? page : readCorrectedPage(context, query);
 }

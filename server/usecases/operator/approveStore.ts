@@ -3,6 +3,7 @@ import type {approveStoreRoute, ReviewedStore} from '../../../models/operator';
 import {found, Refusal} from '../../../models/refusals';
 import type {Received} from '../../../models/route';
 import {audit} from '../../records/auditLog';
+import {indexStore} from '../../records/searchEntries';
 import {lockStore, readReviewedStore, updateStore} from '../../records/stores';
 import type {Context} from '../context';
 import {showStore} from '../steps/stores';
@@ -20,6 +21,7 @@ export function approveStore(
     }
     const verifiedAt = store.verifiedAt ?? tx.now.toISOString();
     updateStore(tx, {...store, status: 'approved', statusReason: null, verifiedAt});
+    indexStore(tx, id);
     audit(tx, operator, {
       action: 'store_approved',
       subjectId: id,

@@ -1,6 +1,7 @@
 import {found} from '../../../models/refusals';
 import type {Transaction} from '../../platform/database';
 import {lockProductOf, type ProductRecord, putProducts} from '../../records/products';
+import {indexProducts} from '../../records/searchEntries';
 import {holdStores} from '../../records/stores';
 import type {Seller} from '../context';
 
@@ -13,5 +14,7 @@ export async function changeProduct(
 ): Promise<void> {
   holdStores(tx, [seller.storeId]);
   const product = found(await lockProductOf(tx, seller.storeId, id));
-  putProducts(tx, [await change(product)]);
+  const changed = await change(product);
+  putProducts(tx, [changed]);
+  indexProducts(tx, [changed]);
 }

@@ -2,9 +2,13 @@ import type {NewProduct} from '../../../models/sellerProducts';
 import type {Transaction} from '../../platform/database';
 import {newId} from '../../platform/ids';
 import {type ProductRecord, putProducts, putVariants} from '../../records/products';
+import {indexProducts} from '../../records/searchEntries';
 import {openStock} from '../../records/stock';
 
-export type ProductToAdd = ProductRecord & Pick<NewProduct, 'variants'>;
+export interface ProductToAdd extends ProductRecord, Pick<NewProduct, 'variants'> {
+  /** Sales that it is ranked by from the start, in a catalogue that has a history. */
+  sold?: number;
+}
 
 /** Takes the same few statements for one product or thousands. */
 export function addProducts(tx: Transaction, products: ProductToAdd[]): void {
@@ -17,4 +21,5 @@ export function addProducts(tx: Transaction, products: ProductToAdd[]): void {
     tx,
     variants.map(({id, stock}) => ({variantId: id, change: stock})),
   );
+  indexProducts(tx, products);
 }

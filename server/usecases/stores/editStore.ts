@@ -1,5 +1,6 @@
 import {found, Refusal} from '../../../models/refusals';
 import type {Store, StoreInput} from '../../../models/stores';
+import {indexStore} from '../../records/searchEntries';
 import {lockStore, type StoreRow, updateStore} from '../../records/stores';
 import type {Context, Seller} from '../context';
 import {showStore, takeStoreDetails} from '../steps/stores';
@@ -17,6 +18,7 @@ export function editStore(context: Context, seller: Seller, input: StoreInput): 
       ...(before.verifiedAt ? {} : {status: 'pending', statusReason: null}),
     };
     updateStore(tx, store);
+    indexStore(tx, store.id);
     return showStore(context, store);
   });
 }

@@ -1,0 +1,57 @@
+import {phrasesOf, saysAt, type Word} from './words';
+
+const MOST_WORDINGS = 4;
+
+/** Names for one thing, the northern first. */
+const SAME_THINGS = `
+  bát, chén; mũ, nón; ô, dù; cốc, ly; thìa, muỗng; dĩa, nĩa; tất, vớ; chăn, mền; màn, mùng;
+  đệm, nệm; ví, bóp; kính, kiếng; tẩy, gôm; bút, viết; bàn là, bàn ủi; điều hòa, máy lạnh;
+  áo phông, áo thun; quần bò, quần jean; thắt lưng, dây nịt; hoa tai, khuyên tai, bông tai;
+  ga giường, drap giường; bỉm, tã; bật lửa, hộp quẹt; phích nước, bình thủy; lốp xe, vỏ xe;
+  săm xe, ruột xe; dầu nhờn, dầu nhớt; túi bóng, bịch ni lông; ngô, bắp; lạc, đậu phộng; vừng, mè;
+  lợn, heo; dứa, khóm; sắn, khoai mì; mì chính, bột ngọt; xì dầu, nước tương; mộc nhĩ, nấm mèo;
+  mướp đắng, khổ qua; hoa quả, trái cây; bánh đa nem, bánh tráng; chè, trà; đỗ xanh, đậu xanh;
+  đỗ đen, đậu đen`
+  .split(';')
+  .map(phrasesOf);
+
+/** Here a syllable of the list above means something else. */
+const OTHER_MEANINGS = phrasesOf(`
+  ô tô, ô mai, vải dù, dây dù, màn hình, tất cả, đường kính, tẩy trang, tẩy rửa, nước tẩy, bắp cải,
+  bắp chân, liên lạc, thất lạc, tập viết, bút viết, xếp ly, cốc sạc, thun mè`);
+
+/** Without accents these more often spell another word: `me` is `mẹ` before it is `mè`. */
+const UNCLEAR = new Set('me tay gom viet dua dia san che vo ta vi man tra dem vung'.split(' '));
+
+function meansOtherwise(words: Word[], at: number): boolean {
+  return OTHER_MEANINGS.some(phrase => saysAt(words, at, phrase) || saysAt(words, at - 1, phrase));
+}
+
+function placeOf(name: Word[], words: Word[]): number {
+  return words.findIndex(
+    (word, at) =>
+      word.plain === name[0]?.plain &&
+      saysAt(words, at, name) &&
+      (name.length > 1 || !(UNCLEAR.has(word.text) || meansOtherwise(words, at))),
+  );
+}
+
+function otherWordings(words: Word[], names: Word[][]): Word[][] {
+  const said = names.find(name => placeOf(name, words) >= 0);
+  return said
+    ? names
+        .filter(name => name !== said)
+        .map(name => words.toSpliced(placeOf(said, words), said.length, ...name))
+    : [];
+}
+
+/** The words as typed, then as the other end of the country says them. */
+export function wordingsOf(words: Word[]): Word[][] {
+  const wordings = [words];
+  for (const names of SAME_THINGS) {
+    if (wordings.length < MOST_WORDINGS && names.some(name => placeOf(name, words) >= 0)) {
+      wordings.push(...wordings.flatMap(wording => otherWordings(wording, names)));
+    }
+  }
+  return wordings;
+}

@@ -1,0 +1,37 @@
+import {isSyllable, type Word} from './words';
+
+// How each kind of term is spelled in the search index. Titles and queries must agree on it.
+
+/** Longer beginnings are rare enough to be found by scanning the index. */
+export const LONGEST_BEGINNING = 4;
+
+export const TITLE_WITHOUT_ACCENTS = '#bare';
+export const ACCESSORY = '#accessory';
+
+/** `ba lô` gives the same term as `balo`, but `tô ăn` is not `toàn`, nor `1 5` fifteen. */
+export function joinedTerm(words: Word[]): string {
+  const joined = words.map(word => word.plain).join('');
+  return isSyllable(joined) || /^\d+$/.test(joined) ? partedTerm(words) : joined;
+}
+
+export function partedTerm(words: Word[]): string {
+  return words.map(word => word.plain).join('_');
+}
+
+/** The tone comes first, so that `lạ` is a beginning of `lạnh`. */
+export function accentedTerm({tone, letters}: Word): string {
+  return `=${tone}${letters}`;
+}
+
+/** Several syllables that the title itself wrote as one word, whose accents are unknown. */
+export function compoundTerm(plain: string): string {
+  return `+${plain}`;
+}
+
+export function headTerm(term: string): string {
+  return `^${term}`;
+}
+
+export function beginningTerm(letters: string): string {
+  return `${letters}*`;
+}

@@ -1,0 +1,43 @@
+import {
+  accentedTerm,
+  ACCESSORY,
+  beginningTerm,
+  compoundTerm,
+  headTerm,
+  joinedTerm,
+  LONGEST_BEGINNING,
+  TITLE_WITHOUT_ACCENTS,
+} from './terms';
+import {firstSyllableNamesIt, headsOf, isAccessory} from './titleHeads';
+import {hasAccents, isSyllable, type Word, wordsOf} from './words';
+
+function beginningsOf({plain}: Word): string[] {
+  const letters = [...plain].slice(0, -1).slice(0, LONGEST_BEGINNING);
+  return letters.map((_, at) => beginningTerm(letters.slice(0, at + 1).join('')));
+}
+
+function termsOfHead(head: Word[]): string[] {
+  const lengths = firstSyllableNamesIt(head) ? [1, 2, 3] : [2, 3];
+  const names = lengths.map(length => joinedTerm(head.slice(0, length)));
+  const terms = [...names, ...head.slice(0, 1).flatMap(beginningsOf)].map(headTerm);
+  return isAccessory(head) ? [...terms, ACCESSORY] : terms;
+}
+
+/** Everything that a title can be found by. It is a set, so repeating a word gains nothing. */
+export function readTitle(title: string): {terms: string[]; words: Word[]} {
+  const words = wordsOf(title);
+  const terms = new Set(headsOf(title).flatMap(termsOfHead));
+  words.forEach((word, at) => {
+    terms.add(word.plain).add(joinedTerm(words.slice(at, at + 2)));
+    beginningsOf(word).forEach(term => terms.add(term));
+    if (!isSyllable(word.plain)) {
+      terms.add(compoundTerm(word.plain));
+    } else if (hasAccents(word)) {
+      terms.add(accentedTerm(word));
+    }
+  });
+  if (!words.some(hasAccents)) {
+    terms.add(TITLE_WITHOUT_ACCENTS);
+  }
+  return {terms: [...terms], words};
+}

@@ -1,0 +1,72 @@
+import {fold} from './fold';
+
+/** A syllable, a foreign word or a number. */
+export interface Word {
+  /** As written, in lower case. */
+  text: string;
+  plain: string;
+  /** The tone mark, wherever it sat, so that `hoà` equals `hòa`. */
+  tone: string;
+  /** With every accent but the tone. */
+  letters: string;
+  /** No space parts it from the word before, as with the 15 of `iphone15`. */
+  glued: boolean;
+}
+
+// eslint-disable-next-line no-misleading-character-class
+const WORD = /\p{L}[\p{L}\u0300-\u036f]{0,39}|\p{N}{1,40}/gu;
+const TONES = /\u0300|\u0301|\u0303|\u0309|\u0323/g;
+const THOUSANDS_MARK = /(?<=\d)[.,](?=000)/g;
+const SYLLABLE = /^(ngh?|[cgknpt]h|tr|qu|gi|[bcdghklmnprstvx])?[aeiouy]{1,3}(ch|n[gh]|[cmnpt])?$/;
+
+function tidy(text: string): string {
+  return text.normalize('NFKC').toLowerCase().replaceAll('ð', 'đ').replace(THOUSANDS_MARK, '');
+}
+
+export function wordOf(text: string, glued = false): Word {
+  if (/^\w+$/.test(text)) {
+    return {text, plain: text, tone: '', letters: text, glued};
+  }
+  const marked = text.normalize('NFD');
+  const tone = marked.match(TONES)?.[0] ?? '';
+  return {text, plain: fold(text), tone, letters: marked.replace(TONES, ''), glued};
+}
+
+export function wordsOf(text: string): Word[] {
+  let end = -1;
+  return Array.from(tidy(text).matchAll(WORD), ({0: written, index}) => {
+    const glued = index === end;
+    end = index + written.length;
+    return wordOf(written, glued);
+  });
+}
+
+/** The text with its words replaced in turn, and its punctuation kept. */
+export function rewrite(text: string, words: Word[]): string {
+  let at = 0;
+  return tidy(text).replace(WORD, written => words[at++]?.text ?? written);
+}
+
+export function hasAccents(word: Word): boolean {
+  return word.text !== word.plain;
+}
+
+/** Whether letters without accents have the shape of one Vietnamese syllable. */
+export function isSyllable(plain: string): boolean {
+  return SYLLABLE.test(plain);
+}
+
+/** Whether `phrase` stands at this place. Accents count only where `words` has them. */
+export function saysAt(words: Word[], at: number, phrase: Word[]): boolean {
+  return phrase.every(({plain, tone, letters}, offset) => {
+    const word = words[at + offset];
+    return (
+      word?.plain === plain &&
+      (!hasAccents(word) || (word.tone === tone && word.letters === letters))
+    );
+  });
+}
+
+export function phrasesOf(list: string): Word[][] {
+  return list.split(',').map(wordsOf);
+}

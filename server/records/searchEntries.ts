@@ -1,0 +1,84 @@
+import type {Product} from '../../models/products';
+import {canBeMisspelled} from '../language/spelling';
+import {readTitle} from '../language/titleTerms';
+import {type Queries, sql, type Transaction} from '../platform/database';
+
+type Indexed = Pick<Product, 'id' | 'storeId' | 'title' | 'category' | 'status'> &
+  Partial<Pick<Product, 'sold'>>;
+
+const totals = sql`
+  SELECT min(v.price) FILTER (WHERE NOT v.archived) AS price, sum(l.sold) AS sold,
+    bool_or(l.available > 0 AND NOT v.archived) AS in_stock
+  FROM variants v JOIN stock_levels l ON l.variant_id = v.id`;
+
+/** GIN gathers new terms in a list, which makes a batch cheap but which every search must read. */
+function mergeNewTerms(tx: Transaction): void {
+  tx.send(sql`SELECT gin_clean_pending_list('search_terms')`);
+}
+
+/** Call it after the products' variants and stock are written, while their stores are held. */
+export function indexProducts(tx: Transaction, products: Indexed[]): void {
+  const spellings = new Set<string>();
+  const entries = products.map(({id, storeId, title, category, status, sold = 0}) => {
+    const {terms, words} = readTitle(title);
+    words.filter(canBeMisspelled).forEach(word => spellings.add(word.plain));
+    return {id, storeId, category, sold, active: status === 'active', terms: terms.join(' ')};
+  });
+  tx.send(sql`
+    INSERT INTO search_entries AS e
+      (product_id, store_id, province_code, sold, price, in_stock, active, on_sale, category, terms)
+    SELECT given.id, s.id, s.province_code, given.sold, t.price, t.in_stock, active,
+      active AND s.status = 'approved', category, array_to_tsvector(string_to_array(terms, ' '))
+    FROM json_to_recordset(${JSON.stringify(entries)})
+      AS given (id uuid, "storeId" uuid, category text, sold bigint, active boolean, terms text)
+    JOIN stores s ON s.id = given."storeId", LATERAL (${totals} WHERE v.product_id = given.id) t
+    ORDER BY given.id
+    ON CONFLICT (product_id) DO UPDATE
+    SET price = excluded.price, in_stock = excluded.in_stock, active = excluded.active,
+      on_sale = excluded.on_sale, category = excluded.category, terms = excluded.terms`);
+  mergeNewTerms(tx);
+  // In order, so that two sellers who bring the same new words cannot deadlock.
+  tx.send(sql`
+    INSERT INTO search_words SELECT unnest(${[...spellings].sort()}::text[]) ON CONFLICT DO NOTHING`);
+}
+
+/** Carries a store's status and province over to its products. Call it after the store is updated. */
+export function indexStore(tx: Transaction, storeId: string): void {
+  tx.send(sql`
+    WITH outdated AS (
+      SELECT e.product_id, s.province_code, e.active AND s.status = 'approved' AS on_sale
+      FROM search_entries e JOIN stores s ON s.id = e.store_id
+      WHERE s.id = ${storeId}
+        AND (e.province_code, e.on_sale) <> (s.province_code, e.active AND s.status = 'approved')
+      ORDER BY e.product_id FOR NO KEY UPDATE OF e)
+    UPDATE search_entries e SET province_code = o.province_code, on_sale = o.on_sale
+    FROM outdated o WHERE e.product_id = o.product_id`);
+  mergeNewTerms(tx);
+}
+
+/** Brings these products' sales and stock up to date, and gives the units that each category gained. */
+export async function rescoreProducts(
+  tx: Transaction,
+  ids: string[],
+): Promise<{category: string; units: number}[]> {
+  tx.send(sql`
+    SELECT FROM search_entries WHERE product_id = ANY (${ids})
+    ORDER BY product_id FOR NO KEY UPDATE`);
+  const gains = await tx.rows<{category: string; units: number}>(sql`
+    WITH changed AS (
+      UPDATE search_entries e SET sold = t.sold, in_stock = t.in_stock
+      FROM search_entries was, LATERAL (${totals} WHERE v.product_id = was.product_id) t
+      WHERE was.product_id = ANY (${ids}) AND e.product_id = was.product_id
+        AND (was.sold, was.in_stock) <> (t.sold, t.in_stock)
+      RETURNING e.category, t.sold - was.sold AS units)
+    SELECT category, sum(units) AS units FROM changed GROUP BY category`);
+  mergeNewTerms(tx);
+  return gains;
+}
+
+export async function readKnownWords(db: Queries, spellings: string[]): Promise<Set<string>> {
+  const known = await db.rows<{word: string}>(sql`
+    SELECT word FROM search_words
+    WHERE word = ANY (ARRAY(SELECT string_to_table(${spellings.join(' ')}, ' ')))`);
+  return new Set(known.map(row => row.word));
+}

@@ -1,0 +1,108 @@
+import type {ProductQuery, ProductSort} from '../../models/products';
+import type {MyProductsQuery} from '../../models/sellerProducts';
+import {all, type Condition, has} from '../language/conditions';
+import {empty, type Queries, raw, type Sql, sql} from '../platform/database';
+
+/** Where a product stands in a list. */
+export type Rank = [tier: number, key: number, position: number];
+
+export interface Search extends Pick<
+  ProductQuery,
+  'category' | 'province' | 'storeId' | 'minPrice' | 'maxPrice' | 'sort'
+> {
+  /** None when there are no words to search for. */
+  tiers: Condition[];
+  after?: Rank;
+  take: number;
+}
+
+const SCALES: Record<ProductSort, string> = {
+  relevance: 'score',
+  newest: 'position',
+  priceAsc: 'price',
+  priceDesc: 'price',
+  bestSelling: 'sold',
+};
+
+/** Whether one B-tree holds exactly these products in this order. */
+function isShelved({
+  tiers,
+  sort,
+  category,
+  province,
+  storeId,
+  minPrice,
+  maxPrice,
+}: Search): boolean {
+  return (
+    tiers.length === 0 &&
+    !province &&
+    (!storeId || (sort === 'newest' && !category)) &&
+    ((minPrice ?? maxPrice) === undefined || SCALES[sort] === 'price')
+  );
+}
+
+// Values sit in subqueries, where the planner cannot see them, so it plans once and not per call.
+function fromShelf({sort, category, storeId, minPrice, maxPrice, after, take}: Search): Sql {
+  const key = raw(SCALES[sort]);
+  const [order, beyond] = sort === 'priceAsc' ? [sql`ASC`, sql`>`] : [sql`DESC`, sql`<`];
+  const follows = ([, lastKey, lastPosition]: Rank): Sql =>
+    sort === 'newest'
+      ? sql`AND position < (SELECT ${lastPosition}::bigint)`
+      : sql`AND (${key}, position) ${beyond} ((SELECT ${lastKey}::bigint), ${lastPosition})`;
+  return sql`
+    SELECT 1 AS tier, ${key} AS key, position, product_id FROM search_entries
+    WHERE on_sale ${after ? follows(after) : empty}
+      ${category ? sql`AND category = (SELECT ${category}::text)` : empty}
+      ${storeId ? sql`AND store_id = (SELECT ${storeId}::uuid)` : empty}
+      ${minPrice === undefined ? empty : sql`AND price >= (SELECT ${minPrice}::bigint)`}
+      ${maxPrice === undefined ? empty : sql`AND price <= (SELECT ${maxPrice}::bigint)`}
+    ORDER BY ${key} ${order}, position ${order} LIMIT (SELECT ${take}::integer)`;
+}
+
+function fromTerms({tiers, sort, minPrice, maxPrice, after, take, ...search}: Search): Sql {
+  const facets = {category: search.category, province: search.province, store: search.storeId};
+  const filters = all(
+    ...Object.entries(facets).map(([name, value]) => (value ? has(`#${name}${value}`) : '')),
+  );
+  const [tier, key, position] = after ?? [];
+  return sql`
+    search_hits(${tiers}::tsquery[], ${filters || null}::tsquery,
+      int8range(${minPrice}, ${maxPrice}, '[]'), ${SCALES[sort]}, ${sort === 'priceAsc' ? -1 : 1},
+      (${tier}, ${key}, ${position}, NULL)::search_hit, ${take})`;
+}
+
+function hitsIn(query: Sql): Sql {
+  return sql`unnest(ARRAY(SELECT hit::search_hit FROM (${query}) hit))`;
+}
+
+/** The next products on sale, for `readProducts`. */
+export function hitsOf(search: Search): Sql {
+  return isShelved(search) ? hitsIn(fromShelf(search)) : fromTerms(search);
+}
+
+/** A store's own products, drafts too, by descending id, for `readProducts`. */
+export function hitsInStore(
+  storeId: string,
+  {status, condition}: Pick<MyProductsQuery, 'status'> & {condition?: Condition},
+  before: string,
+  take: number,
+): Sql {
+  const matches = sql`
+    AND (SELECT terms @@ ${condition}::tsquery FROM search_entries WHERE product_id = id)`;
+  return hitsIn(sql`
+    SELECT 1, 0::bigint, 0::bigint, id FROM products
+    WHERE store_id = ${storeId} AND status <> 'archived' AND id < ${before}
+      ${status ? sql`AND status = ${status}` : empty} ${condition ? matches : empty}
+    ORDER BY id DESC LIMIT ${take}`);
+}
+
+/** Which condition the most products on sale meet, the earliest among equals, and one's title. */
+export function findBestMet(
+  db: Queries,
+  conditions: Condition[],
+): Promise<{index: number; title: string} | undefined> {
+  return db.row(sql`
+    SELECT best.place - 1 AS index, p.title
+    FROM search_best_met(${conditions}::tsquery[]) best JOIN products p ON p.id = best.product_id`);
+}
