@@ -1,3 +1,5 @@
+import {seedDemo} from './demo/seedDemo';
+import {loadListings} from './listings/loadListings';
 import {readCommandLine} from './server/commandLine';
 import {folderOfThisRun} from './server/pages/buildSite';
 import {freshPages} from './server/pages/freshPages';
@@ -12,9 +14,15 @@ async function start(): Promise<DevServer> {
     databaseUrl: databaseUrlFromEnvironment(),
     port: flags.port,
     pages,
-    async load() {
+    async load(context) {
       // A failed build is reported and tried again after the next change.
       const building = Promise.allSettled([pages?.refresh('preview')]);
+      if (flags.listings) {
+        await loadListings(context, flags.listings);
+      }
+      if (!flags.empty) {
+        await seedDemo(context);
+      }
       await building;
     },
   });

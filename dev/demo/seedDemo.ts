@@ -1,0 +1,23 @@
+import {sql} from '../../server/platform/database';
+import type {Context} from '../../server/usecases/context';
+import {seedFactories} from './seedFactories';
+import {seedOrders} from './seedOrders';
+import {type Ago, stageIn} from './stage';
+
+const seeds: Record<string, (ago: Ago) => Promise<void>> = {
+  factories: seedFactories,
+  orders: seedOrders,
+};
+
+/** Runs each seed once in a database's life. One that is interrupted leaves nothing behind. */
+export async function seedDemo(context: Context): Promise<void> {
+  await context.transaction(async tx => {
+    tx.send(sql`SET LOCAL idle_in_transaction_session_timeout = 0`); // Drawing takes a while.
+    for (const [name, seed] of Object.entries(seeds)) {
+      if (await tx.run(sql`INSERT INTO dev.seeds VALUES (${name}) ON CONFLICT DO NOTHING`)) {
+        console.log(`Adding demo ${name}…`);
+        await seed(stageIn(tx, context));
+      }
+    }
+  });
+}
