@@ -3,6 +3,10 @@ module.exports = {
   plugins: [
     // zod 4 uses `export * as`, which the preset leaves alone.
     '@babel/plugin-transform-export-namespace-from',
+    [
+      'module:react-native-dotenv',
+      {allowlist: ['TANXUONG_SERVER_URL'], allowUndefined: false, quiet: true},
+    ],
     'react-native-worklets/plugin',
   ],
 };

@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">TanXuong</string>
+    <string name="app_name">Tận Xưởng</string>
 </resources>

@@ -1,0 +1,3 @@
+<resources>
+    <color name="primary">#5B5EEE</color>
+</resources>

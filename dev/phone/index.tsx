@@ -1,0 +1,9 @@
+import {AppRegistry} from 'react-native';
+import {App} from '../../App';
+import {name} from '../../app.json';
+import {phoneServices} from '../../src/device/phone';
+
+// `npm run dev`. Android reaches it, and its pictures, through `adb reverse tcp:4000 tcp:4000`.
+const services = phoneServices('http://localhost:4000');
+
+AppRegistry.registerComponent(name, () => () => <App services={services} />);
