@@ -15,7 +15,7 @@ async function start(): Promise<DevServer> {
     port: flags.port,
     pages,
     async load(context) {
-      // A failed build is reported and tried again after the next change.
+      // A failed build is reported and tried again when a page is opened.
       const building = Promise.allSettled([pages?.refresh('preview')]);
       if (flags.listings) {
         await loadListings(context, flags.listings);

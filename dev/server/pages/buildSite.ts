@@ -1,9 +1,13 @@
 import {mkdtempSync, rmSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
+import {setTimeout} from 'node:timers/promises';
 import {fileURLToPath} from 'node:url';
 import {stripVTControlCharacters} from 'node:util';
 import {execa} from 'execa';
+import {MINUTE, SECOND} from '../../../models/time';
+
+const LONGEST_WAIT = 5 * MINUTE;
 
 export const repository = fileURLToPath(new URL('../../..', import.meta.url));
 
@@ -17,8 +21,8 @@ export function folderOfThisRun(): string {
   return folder;
 }
 
-/** Builds into `folder/site`, in a process of its own so that the API keeps answering. */
-export async function buildSite(site: Site, folder: string): Promise<void> {
+/** Gives what went wrong, if anything. In a process of its own, so that the API keeps answering. */
+async function runVite(site: Site, folder: string): Promise<string | undefined> {
   const {failed, all, shortMessage} = await execa({
     cwd: repository,
     preferLocal: true,
@@ -26,8 +30,19 @@ export async function buildSite(site: Site, folder: string): Promise<void> {
     all: true,
     reject: false,
   })`vite build --config ${configs[site]} --outDir ${join(folder, site)} --no-emptyOutDir --logLevel error`;
-  if (failed) {
-    const withoutStack = stripVTControlCharacters(all).replace(/^\s+at .*\n?/gm, '');
-    throw new Error(`The ${site} could not be built.\n\n${withoutStack || shortMessage}`);
+  const withoutStack = stripVTControlCharacters(all).replace(/^\s+at .*\n?/gm, '');
+  return failed ? withoutStack || shortMessage : undefined;
+}
+
+/** Builds into `folder/site`. Vite allows one build of a site at a time, so this waits its turn. */
+export async function buildSite(site: Site, folder: string): Promise<void> {
+  const giveUpAt = Date.now() + LONGEST_WAIT;
+  let failure = await runVite(site, folder);
+  while (failure?.includes('Found another Vite build process') && Date.now() < giveUpAt) {
+    await setTimeout(3 * SECOND);
+    failure = await runVite(site, folder);
+  }
+  if (failure) {
+    throw new Error(`The ${site} could not be built.\n\n${failure}`);
   }
 }

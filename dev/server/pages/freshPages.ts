@@ -31,7 +31,10 @@ export function freshPages(folder: string): Required<Pages> {
       }
       const build = {of: lastChange(), done: buildSite(site, folder)};
       builds.set(site, build);
-      build.done.catch((error: Error) => console.error(error.message));
+      build.done.catch((error: Error) => {
+        builds.delete(site);
+        console.error(error.message);
+      });
       return build.done;
     },
   };
