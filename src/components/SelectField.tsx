@@ -1,54 +1,31 @@
 import {useState, type ReactElement, type ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
-import {Keyboard, StyleSheet} from 'react-native';
 import type {Choice} from './Chip';
-import {FieldFrame, useFieldStyles, type FieldTexts} from './FieldFrame';
-import {Icon} from './Icon';
 import {PickerSheet} from './PickerSheet';
-import {Text} from './Text';
-import {Touchable} from './Touchable';
+import {SelectBox, type SelectLook} from './SelectBox';
 
-export interface SelectFieldProps<Value> extends FieldTexts, Choice<Value> {
-  placeholder?: string;
-  disabled?: boolean;
+export interface SelectFieldProps<Value> extends SelectLook, Choice<Value> {
   /** Fills the picker while there are no options. */
   empty?: ReactNode;
 }
 
 export function SelectField<Value extends string>({
-  label,
-  hint,
-  error,
-  placeholder,
-  disabled,
-  ...picker
+  options,
+  value,
+  onChange,
+  empty,
+  ...look
 }: SelectFieldProps<Value>): ReactElement {
-  const {t} = useTranslation();
-  const field = useFieldStyles();
   const [open, setOpen] = useState(false);
-  const chosen = picker.options.find(option => option.value === picker.value);
+  const chosen = options.find(option => option.value === value);
   return (
-    <FieldFrame label={label} hint={hint} error={error}>
-      <Touchable
-        aria-label={chosen ? `${label}: ${chosen.label}` : label}
-        aria-expanded={open}
-        disabled={disabled}
-        onPress={() => {
-          Keyboard.dismiss();
-          setOpen(true);
-        }}
-        style={[field.box, !!error && field.wrong, disabled && styles.disabled]}>
-        <Text tone={chosen ? 'text' : 'muted'} numberOfLines={2} style={styles.value}>
-          {chosen?.label ?? placeholder ?? t('common.choose')}
-        </Text>
-        <Icon name="chevron-down" tone="muted" />
-      </Touchable>
-      <PickerSheet {...picker} visible={open} title={label} onClose={() => setOpen(false)} />
-    </FieldFrame>
+    <>
+      <SelectBox {...look} chosen={chosen?.label} open={open} onOpen={() => setOpen(true)} />
+      <PickerSheet
+        {...{options, value, onChange, empty}}
+        visible={open}
+        title={look.label}
+        onClose={() => setOpen(false)}
+      />
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  value: {flex: 1, fontSize: 15},
-  disabled: {opacity: 0.5},
-});

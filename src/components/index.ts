@@ -33,6 +33,7 @@ export {RadioRow, Row, SwitchRow} from './Row';
 export {Screen, ScrollBody} from './Screen';
 export {SearchBox, SearchButton} from './SearchBox';
 export {Segments} from './Segments';
+export {SelectBox} from './SelectBox';
 export {SelectField} from './SelectField';
 export {Sheet} from './Sheet';
 export {CardSkeleton, Loading, Skeleton} from './Skeleton';

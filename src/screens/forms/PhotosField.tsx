@@ -4,14 +4,15 @@ import {useTranslation} from 'react-i18next';
 import {smallPicture} from '../../../models/uploads';
 import {FieldFrame, PhotoTile, Stack, UploadBox} from '../../components';
 import type {Photo} from '../../device/photos';
-import {failureText, isFailure} from '../../utils/failureText';
+import {failureText} from '../../utils/failureText';
+import {refusalOf} from '../../utils/refusalOf';
 import {FieldAnchor} from './FieldAnchor';
 import {PhotoSourceSheet} from './PhotoSourceSheet';
 import type {PhotoUploads} from './usePhotoUploads';
 
 /** The file itself is at fault, so sending it again cannot help. */
 function isUnusable(failure: unknown): boolean {
-  return isFailure(failure) && failure.kind === 'refused' && [400, 413].includes(failure.status);
+  return [400, 413].some(status => status === refusalOf(failure)?.status);
 }
 
 interface Props {

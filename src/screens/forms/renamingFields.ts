@@ -1,15 +1,13 @@
-import {isFailure} from '../../utils/failureText';
+import {refusalOf} from '../../utils/refusalOf';
 
 /** A `catch` that moves a refusal's messages to the inputs that a form names differently. */
 export function renamingFields(inputOf: (path: string) => string): (failure: unknown) => never {
   return failure => {
-    if (!isFailure(failure) || failure.kind !== 'refused') {
-      throw failure;
-    }
-    const fields = Object.entries(failure.fields ?? {}).map(([path, text]) => [
+    const refusal = refusalOf(failure);
+    const fields = Object.entries(refusal?.fields ?? {}).map(([path, text]) => [
       inputOf(path),
       text,
     ]);
-    throw {...failure, fields: Object.fromEntries(fields)};
+    throw refusal ? {...refusal, fields: Object.fromEntries(fields)} : failure;
   };
 }

@@ -1,10 +1,7 @@
 import {type ReactElement, useState} from 'react';
 import {useController} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
-import {Keyboard, StyleSheet} from 'react-native';
 import type {Area} from '../../../../models/places';
-import {FieldFrame, Icon, SearchBox, Sheet, Text, Touchable} from '../../../components';
-import {useFieldStyles} from '../../../components/FieldFrame';
+import {SearchBox, SelectBox, Sheet} from '../../../components';
 import {useDebounced} from '../../../hooks/useDebounced';
 import {FieldAnchor} from '../../forms/FieldAnchor';
 import type {AreaSearch} from './AreaLists';
@@ -31,15 +28,11 @@ export function AreaField({
   onChanged,
   children,
 }: Props): ReactElement {
-  const {t} = useTranslation();
-  const box = useFieldStyles();
   const {field, fieldState} = useController<Record<string, string>>({name});
   const [open, setOpen] = useState(false);
   const [typed, setTyped] = useState('');
   const [areaName, setAreaName] = useState(initial);
   const settled = useDebounced(typed.trim());
-  const shown = field.value ? areaName : undefined;
-  const error = fieldState.error?.message;
 
   function close(): void {
     setOpen(false);
@@ -57,22 +50,15 @@ export function AreaField({
 
   return (
     <FieldAnchor ref={field.ref}>
-      <FieldFrame label={label} error={error}>
-        <Touchable
-          aria-label={shown ? `${label}: ${shown}` : label}
-          aria-expanded={open}
-          disabled={!!blockedBy}
-          onPress={() => {
-            Keyboard.dismiss();
-            setOpen(true);
-          }}
-          style={[box.box, !!error && box.wrong]}>
-          <Text tone={shown ? 'text' : 'muted'} style={styles.value}>
-            {shown ?? blockedBy ?? t('common.choose')}
-          </Text>
-          <Icon name="chevron-down" tone="muted" />
-        </Touchable>
-      </FieldFrame>
+      <SelectBox
+        label={label}
+        error={fieldState.error?.message}
+        chosen={field.value ? areaName : undefined}
+        placeholder={blockedBy}
+        disabled={!!blockedBy}
+        open={open}
+        onOpen={() => setOpen(true)}
+      />
       <Sheet
         visible={open}
         title={label}
@@ -83,5 +69,3 @@ export function AreaField({
     </FieldAnchor>
   );
 }
-
-const styles = StyleSheet.create({value: {flex: 1, fontSize: 15}});

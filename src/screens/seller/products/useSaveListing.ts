@@ -6,7 +6,7 @@ import {
   useEditProductMutation,
   useReadMyProductMutation,
 } from '../../../services/sellerProductsApi';
-import {isFailure} from '../../../utils/failureText';
+import {refusalOf} from '../../../utils/refusalOf';
 import {changesFrom, isSame, type Listing, recounted} from './listing';
 
 /** Saves a new product, or the difference from the one that the form `opened` with. */
@@ -38,7 +38,7 @@ export function useSaveListing(
     const {data, error} = await (before
       ? edit({id: before.id, ...changesFrom(before, listing)})
       : create(listing));
-    const refusal = isFailure(error) && error.kind === 'refused' ? error : undefined;
+    const refusal = refusalOf(error);
     unanswered.current = data || refusal ? undefined : listing;
     if (before && refusal?.code === 'stock_below_zero') {
       await recountShortages(before, listing, refusal);

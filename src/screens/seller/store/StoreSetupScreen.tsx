@@ -4,8 +4,9 @@ import {useTranslation} from 'react-i18next';
 import {EventCard, QueryView} from '../../../components';
 import {useToast} from '../../../context/ToastContext';
 import {useOpenTab} from '../../../hooks/useOpenTab';
-import {useUser} from '../../../hooks/useStore';
+import {useAppDispatch, useUser} from '../../../hooks/useStore';
 import {AppScreen} from '../../../navigations/AppScreen';
+import {api} from '../../../services';
 import {
   useEditStoreMutation,
   useMyStoreQuery,
@@ -25,13 +26,21 @@ export function StoreSetupScreen(): ReactElement {
 function OpenStore(): ReactElement {
   const {t} = useTranslation();
   const openTab = useOpenTab();
+  const dispatch = useAppDispatch();
   const [openStore] = useOpenStoreMutation();
+
+  // In this order, because the new role replaces this screen with the seller's tabs.
+  function finish(): void {
+    openTab('Store');
+    dispatch(api.util.invalidateTags(['Me']));
+  }
+
   return (
     <AppScreen title={t('store.open')}>
       <StoreForm
         submitLabel={t('store.send')}
         save={input => openStore(input).unwrap()}
-        onSaved={() => openTab('Store')}>
+        onSaved={finish}>
         <EventCard
           icon="hand-coin-outline"
           tone="success"

@@ -4,6 +4,10 @@ import {serveCart} from './cart';
 import {serveCatalogue} from './catalogue';
 import {serveCheckout} from './checkout';
 import {serveOrders} from './orders';
+import {servePlaces} from './places';
+import {serveSellerOrders} from './sellerOrders';
+import {serveSellerProducts} from './sellerProducts';
+import {serveStores} from './stores';
 
 export function createServer(): MemoryServer {
   const server = new MemoryServer();
@@ -12,5 +16,9 @@ export function createServer(): MemoryServer {
   serveCart(server);
   serveCheckout(server);
   serveOrders(server);
+  servePlaces(server);
+  serveStores(server);
+  serveSellerProducts(server);
+  serveSellerOrders(server);
   return server;
 }
