@@ -2,10 +2,12 @@
 <html lang="en">
   <head>
     <meta charset="utf-8" />
-    <title>Tận Xưởng</title>
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>Tận Xưởng · development</title>
     <link rel="icon" href="../../console/mark.svg" />
   </head>
   <body>
-    <iframe title="Tận Xưởng" src="/app/" width="390" height="844"></iframe>
+    <div id="root"></div>
+    <script type="module" src="./panel/main.tsx"></script>
   </body>
 </html>

@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {signInSchema} from '../../models/accounts';
 import {phoneSchema} from '../../models/fields';
+import {reviewedStoreSchema} from '../../models/operator';
 import {route} from '../../models/route';
 
 export const testSignInRoute = route({
@@ -10,4 +11,17 @@ export const testSignInRoute = route({
   access: 'guest',
   body: z.object({phone: phoneSchema, operator: z.boolean().default(false)}),
   answer: signInSchema,
+});
+
+const storeLoginSchema = reviewedStoreSchema
+  .pick({id: true, name: true, logoUrl: true, status: true, ownerPhone: true})
+  .extend({province: z.string(), pendingOrders: z.int()});
+export type StoreLogin = z.infer<typeof storeLoginSchema>;
+
+export const storeLoginsRoute = route({
+  method: 'GET',
+  path: '/dev/stores',
+  summary: 'Stores with their owners, the latest to get an order first',
+  access: 'guest',
+  answer: z.object({items: z.array(storeLoginSchema)}),
 });

@@ -1,0 +1,26 @@
+import type {ReactElement} from 'react';
+import {faultsRoute, setFaultsRoute} from '../../../contracts/controls';
+import {useControl, useLive} from '../devApi';
+import {Section, Switch} from '../parts';
+import type {Phone} from '../usePhone';
+
+export function Faults({phone}: {phone: Phone}): ReactElement {
+  const faults = useLive(faultsRoute).data;
+  const {send, failure} = useControl(setFaultsRoute);
+  return (
+    <Section title="Faults" hint="See how the app copes when something is down." failure={failure}>
+      <Switch
+        title="Airplane mode"
+        detail="The app's calls fail, and it shows what it saved."
+        on={phone.airplaneMode}
+        onChange={phone.setAirplaneMode}
+      />
+      <Switch
+        title="Carrier down"
+        detail="Checkout gets no shipping quote."
+        on={faults?.carrier ?? false}
+        onChange={carrier => send({carrier})}
+      />
+    </Section>
+  );
+}
