@@ -53,6 +53,7 @@ export const catalogue: typeof vi = {
     addToCart: 'Add to cart',
     buyNow: 'Buy now',
     added: 'Added to your cart',
+    inCart: '{{units}} already in your cart',
     viewCart: 'View cart',
     allSold: 'The factory has sold out of this',
     similar: 'See similar products',

@@ -51,6 +51,7 @@ export const catalogue = {
     addToCart: 'Thêm vào giỏ',
     buyNow: 'Mua ngay',
     added: 'Đã thêm vào giỏ',
+    inCart: 'Trong giỏ đã có {{units}}',
     viewCart: 'Xem giỏ',
     allSold: 'Xưởng đã bán hết sản phẩm này',
     similar: 'Xem hàng tương tự',

@@ -17,6 +17,10 @@ export function useChoice(variants: Variant[] = []): Choice {
   const [qty, setQty] = useState(1);
   const [cheapest] = variants.filter(({stock}) => stock > 0).sort((a, b) => a.price - b.price);
   const variant = variants.find(({id}) => id === variantId) ?? cheapest;
+  // Once shown it stays chosen, or selling out would swap it for another size unnoticed.
+  if (variant && variant.id !== variantId) {
+    setVariantId(variant.id);
+  }
   const mostQty = Math.min(variant?.stock ?? 0, MOST_QTY);
   const line =
     variant && mostQty > 0 ? {variantId: variant.id, qty: Math.min(qty, mostQty)} : undefined;

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import type {Cart, CartItem} from '../../../../models/cart';
 import {formatVnd, sumOf} from '../../../../models/money';
 import {subtotalOf} from '../../../../models/pricing';
-import {Button, FloatingTotal, Notice, ScrollBody} from '../../../components';
+import {Button, FloatingTotal, Notice, ScrollBody, useNarrow} from '../../../components';
 import {useToast} from '../../../context/ToastContext';
 import {BrowseInstead} from '../../product/components/BrowseInstead';
 import {flagOf} from '../flagOf';
@@ -21,12 +21,14 @@ export function CartContents({
   const {t} = useTranslation();
   const navigation = useNavigation();
   const toast = useToast();
+  const narrow = useNarrow();
   const changes = useCartChanges();
   const [ticks, setTicks] = useState<Record<string, boolean>>({});
 
   const {stores} = changes.applyTo(cart);
   const isTicked = (item: CartItem): boolean => !flagOf(item) && (ticks[item.variantId] ?? true);
   const chosen = stores.flatMap(store => store.items).filter(isTicked);
+  const units = t('orders.units', {count: sumOf(chosen, item => item.qty)});
   const saving = sumOf(chosen, item => (item.price - item.unitPrice) * item.qty);
 
   function tick(items: CartItem[], ticked: boolean): void {
@@ -83,7 +85,7 @@ export function CartContents({
       </ScrollBody>
       {stores.length > 0 && (
         <FloatingTotal
-          label={`${t('cart.subtotal')} · ${t('orders.units', {count: sumOf(chosen, item => item.qty)})}`}
+          label={narrow ? units : `${t('cart.subtotal')} · ${units}`}
           total={formatVnd(subtotalOf(chosen))}>
           <Button
             label={t('cart.checkOut')}

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import type {ReactElement} from 'react';
+import {Fragment, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import type {Cart, CartItem} from '../../../../models/cart';
@@ -40,15 +40,16 @@ export function CartStore({store, isTicked, onTick, onQty}: Props): ReactElement
           </Text>
         </Touchable>
       </Stack>
-      <Divider />
       {store.items.map(item => (
-        <CartLine
-          key={item.variantId}
-          item={item}
-          ticked={isTicked(item)}
-          onTick={ticked => onTick([item], ticked)}
-          onQty={qty => onQty(item, qty)}
-        />
+        <Fragment key={item.variantId}>
+          <Divider />
+          <CartLine
+            item={item}
+            ticked={isTicked(item)}
+            onTick={ticked => onTick([item], ticked)}
+            onQty={qty => onQty(item, qty)}
+          />
+        </Fragment>
       ))}
     </Card>
   );

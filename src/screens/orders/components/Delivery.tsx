@@ -6,7 +6,8 @@ import {formatPlace, type Place} from '../../../../models/places';
 import {Card, Row} from '../../../components';
 
 export function placeTexts(place: Place): {title: string; subtitle: string} {
-  return {title: `${place.recipient} · ${formatPhone(place.phone)}`, subtitle: formatPlace(place)};
+  const unbrokenPhone = formatPhone(place.phone).replaceAll(' ', '\u00a0');
+  return {title: `${place.recipient} · ${unbrokenPhone}`, subtitle: formatPlace(place)};
 }
 
 /** Where an order goes, and the buyer's note. */

@@ -1,7 +1,7 @@
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Order} from '../../../../models/orders';
-import {BottomBar, Button, ConfirmSheet} from '../../../components';
+import {BottomBar, Button, ConfirmSheet, useNarrow} from '../../../components';
 import {useOnline} from '../../../context/ConnectivityContext';
 import {useToast} from '../../../context/ToastContext';
 import {useCall} from '../../../hooks/useCall';
@@ -13,6 +13,7 @@ export function OrderActions({order}: {order: Order}): ReactElement {
   const {t} = useTranslation();
   const toast = useToast();
   const call = useCall();
+  const narrow = useNarrow();
   const online = useOnline();
   const [cancelOrder] = useCancelOrderMutation();
   const [asking, setAsking] = useState(false);
@@ -43,7 +44,7 @@ export function OrderActions({order}: {order: Order}): ReactElement {
       <Button
         fill
         variant="outline"
-        icon="phone-outline"
+        icon={narrow ? undefined : 'phone-outline'}
         label={t('orders.callFactory')}
         onPress={() => call(order.storePhone)}
       />

@@ -34,7 +34,10 @@ export function OrderLines({items, onPress}: Props): ReactElement {
               <Text variant="caption" tone="muted" style={styles.each}>
                 {line.label || formatVnd(line.unitPrice)} × {line.qty}
               </Text>
-              <Text variant="strong" tone={line.unitPrice < line.price ? 'gold' : 'text'}>
+              <Text
+                variant="strong"
+                tone={line.unitPrice < line.price ? 'gold' : 'text'}
+                style={styles.sum}>
                 {formatVnd(subtotalOf([line]))}
               </Text>
             </Stack>
@@ -48,4 +51,5 @@ export function OrderLines({items, onPress}: Props): ReactElement {
 const styles = StyleSheet.create({
   line: {flexDirection: 'row', alignItems: 'center', gap: layout.gap},
   each: {flexShrink: 1, marginRight: 8},
+  sum: {marginLeft: 'auto'},
 });

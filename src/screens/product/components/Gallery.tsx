@@ -22,13 +22,14 @@ function sidewaysOnly(pan: CarouselPanGesture): void {
 export function Gallery({images}: {images: string[]}): ReactElement {
   const {t} = useTranslation();
   const size = useGallerySize();
+  const frame = {aspectRatio: size.width / size.height};
   const [shown, setShown] = useState(0);
   const [enlarged, setEnlarged] = useState<number>();
   // A mouse drag ends in a click, which must not open the picture.
   const dragged = useRef(false);
 
   if (images.length === 0) {
-    return <Picture uri={null} size={size.height} style={[size, styles.square]} />;
+    return <Picture uri={null} style={frame} />;
   }
   return (
     <View>
@@ -47,7 +48,7 @@ export function Gallery({images}: {images: string[]}): ReactElement {
             onPressIn={() => (dragged.current = false)}
             onPress={() => dragged.current || setEnlarged(index)}>
             {/* The list's small copy is already here, and shows until the full one has loaded. */}
-            <Picture uri={smallPicture(item)} size={size.height} style={[size, styles.square]} />
+            <Picture uri={smallPicture(item)} style={frame} />
             <Image source={{uri: item}} style={StyleSheet.absoluteFill} />
           </Touchable>
         )}
@@ -65,6 +66,5 @@ export function Gallery({images}: {images: string[]}): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  square: {borderRadius: 0},
   counter: {position: 'absolute', right: layout.gap, bottom: layout.gap, pointerEvents: 'none'},
 });

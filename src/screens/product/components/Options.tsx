@@ -1,11 +1,17 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {groupDigits} from '../../../../models/money';
 import type {Variant} from '../../../../models/products';
-import {Chip, Label, Stack, Stepper} from '../../../components';
+import {Chip, Label, Stack, Stepper, Text} from '../../../components';
+import {cartApi} from '../../../services/cartApi';
 import type {Choice} from '../useChoice';
 
 export function Options({variants, choice}: {variants: Variant[]; choice: Choice}): ReactElement {
   const {t} = useTranslation();
+  const {data: cart} = cartApi.endpoints.cart.useQueryState();
+  const held = cart?.stores
+    .flatMap(store => store.items)
+    .find(item => item.variantId === choice.variant?.id);
   return (
     <>
       {variants.some(({label}) => label !== '') && (
@@ -27,8 +33,20 @@ export function Options({variants, choice}: {variants: Variant[]; choice: Choice
       )}
       {choice.line && (
         <Stack row justify="space-between">
-          <Label>{t('common.quantity')}</Label>
-          <Stepper value={choice.line.qty} max={choice.mostQty} onChange={choice.setQty} />
+          <Stack fill gap={0}>
+            <Label>{t('common.quantity')}</Label>
+            {held && (
+              <Text variant="caption" tone="muted">
+                {t('catalogue.product.inCart', {units: groupDigits(held.qty)})}
+              </Text>
+            )}
+          </Stack>
+          <Stepper
+            key={choice.line.variantId}
+            value={choice.line.qty}
+            max={choice.mostQty}
+            onChange={choice.setQty}
+          />
         </Stack>
       )}
     </>

@@ -1,0 +1,112 @@
+import {expect, test} from '@jest/globals';
+import {screen} from '@testing-library/react-native';
+import {productsRoute} from '../../models/products';
+import {addUser, createServer, fillIn, press, renderApp, wait} from './support';
+import {addProduct, addStore} from './support/handlers/catalogue';
+import {openShop} from './support/shop';
+
+const BOX = 'Tìm sản phẩm';
+
+test('Home shows categories in an empty market, and no error', async () => {
+  const server = createServer();
+  await renderApp(server, {user: addUser(server)});
+  expect(screen.getByRole('button', {name: 'Gốm sứ, thủ công'})).toBeOnTheScreen();
+  expect(screen.getByText('Chưa có sản phẩm nào')).toBeOnTheScreen();
+  expect(screen.queryByText('Thử lại')).toBeNull();
+});
+
+test('Home offers a retry after a failure, and shows what it saved when reopened offline', async () => {
+  const {server, user} = openShop();
+  server.fail(productsRoute);
+  const app = await renderApp(server, {user});
+  server.heal(productsRoute);
+  await press('Thử lại');
+  await wait(5000);
+
+  await app.setOnline(false);
+  await app.reopen();
+  expect(screen.getByText('Bạn đang ngoại tuyến')).toBeOnTheScreen();
+  expect(screen.getByText('Ấm trà')).toBeOnTheScreen();
+});
+
+test('a category on Home opens Search on it, without the words of an earlier search', async () => {
+  const {server, user, store} = openShop();
+  addProduct(server, store, {title: 'Mật ong', category: 'food'});
+  await renderApp(server, {user, link: 'search?q=trà'});
+  await press('Trang chủ', 'tab');
+  await press('Thực phẩm, đồ uống');
+  await wait(500);
+  expect(screen.getByLabelText(BOX)).toHaveDisplayValue('');
+  expect(screen.getByText('Mật ong')).toBeOnTheScreen();
+  expect(screen.queryByText('Ấm trà')).toBeNull();
+});
+
+test('Search asks once for a burst of typing, and leaves the text as typed', async () => {
+  const {server, user} = openShop();
+  await renderApp(server, {user, link: 'search'});
+  for (const typed of ['t', 'tr', 'trà', 'trà ']) {
+    await fillIn(BOX, typed);
+  }
+  await wait(500);
+  await wait();
+  expect(server.callsTo(productsRoute).flatMap(call => call.query.q ?? [])).toEqual(['trà']);
+  expect(screen.getByLabelText(BOX).props.value).toBe('trà ');
+});
+
+test('a slow answer to an earlier search does not replace a later one', async () => {
+  const {server, user, store} = openShop();
+  addProduct(server, store, {title: 'Mật ong'});
+  const answerAtLast = server.hang(productsRoute);
+  await renderApp(server, {user, link: 'search?q=trà'});
+  server.heal(productsRoute);
+  await fillIn(BOX, 'ong');
+  await screen.findByText('Mật ong');
+  answerAtLast();
+  await wait();
+  expect(screen.getByText('Mật ong')).toBeOnTheScreen();
+  expect(screen.queryByText('Ấm trà')).toBeNull();
+});
+
+test('a price range is read as people type it, and one that cannot be is explained', async () => {
+  const {server, user} = openShop();
+  await renderApp(server, {user, link: 'search'});
+  await press('Khoảng giá');
+  await fillIn('Giá từ', '150k');
+  await fillIn('Giá đến', '90.000');
+  await press('Áp dụng');
+  expect(screen.getByText('Giá cao nhất phải từ 150.000 ₫ trở lên')).toBeOnTheScreen();
+  await fillIn('Giá đến', 'rẻ');
+  expect(screen.getByText(/Hãy nhập số tiền/)).toBeOnTheScreen();
+
+  await fillIn('Giá đến', '1tr2');
+  await press('Áp dụng');
+  expect(server.callsTo(productsRoute).at(-1)?.query).toEqual({
+    minPrice: '150000',
+    maxPrice: '1200000',
+  });
+});
+
+test('a search with no results can be reset', async () => {
+  const {server, user} = openShop();
+  await renderApp(server, {user, link: 'search?q=xe&category=food&minPrice=900000&province=79'});
+  expect(screen.getByText('Không tìm thấy sản phẩm')).toBeOnTheScreen();
+  await press('Đặt lại tìm kiếm');
+  expect(await screen.findByText('Ấm trà')).toBeOnTheScreen();
+  expect(screen.getByLabelText(BOX)).toHaveDisplayValue('');
+});
+
+test('Search says when the spelling was corrected', async () => {
+  const {server, user, product} = openShop();
+  server.on(productsRoute, () => ({items: [product], nextCursor: null, correctedQuery: 'ấm trà'}));
+  await renderApp(server, {user, link: 'search?q=amm%20tra'});
+  expect(screen.getByText('Đang hiện kết quả cho “ấm trà”')).toBeOnTheScreen();
+});
+
+test("a factory's page shows who it is and only what it makes", async () => {
+  const {server, store} = openShop();
+  addProduct(server, addStore(server, {name: 'Trại ong'}), {title: 'Mật ong'});
+  await renderApp(server, {link: `factories/${store.id}`});
+  expect(screen.getByText('0312345673')).toBeOnTheScreen();
+  expect(screen.getByText('Ấm trà')).toBeOnTheScreen();
+  expect(screen.queryByText('Mật ong')).toBeNull();
+});
