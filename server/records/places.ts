@@ -42,16 +42,25 @@ function byCodeInNameOrder<R extends Region>(regions: R[]): Map<string, R> {
   return new Map(regions.map(region => [region.code, region]));
 }
 
+function keyOfNames(province: string, ward: string): string {
+  return `${fold(withoutKind(nameOf(province)))} ${ward.normalize('NFC')}`;
+}
+
 function loadProvinces(): Map<string, ProvinceRegion> {
   const mergedInto = new Map<string, WardMapping[]>();
   for (const row of table<WardMapping>('ward_mappings').filter(old => old.old_ward_name)) {
-    mergedInto.set(row.new_ward_code, [...(mergedInto.get(row.new_ward_code) ?? []), row]);
+    // A row with no old code has the right names, but often another ward's new code.
+    const key = row.old_ward_code
+      ? row.new_ward_code
+      : keyOfNames(row.new_province_name, row.new_ward_name);
+    mergedInto.set(key, [...(mergedInto.get(key) ?? []), row]);
   }
-  const formerWards = (ward: Ward): WardMapping[] => mergedInto.get(ward.ward_code) ?? [];
 
   return byCodeInNameOrder(
     table<Province>('provinces').map(({province_code: code, name}) => {
       const wards = table<Ward>('wards').filter(ward => ward.province_code === code);
+      const formerWards = (ward: Ward): WardMapping[] =>
+        [ward.ward_code, keyOfNames(name, ward.name)].flatMap(key => mergedInto.get(key) ?? []);
       const formerProvinces = new Set(wards.flatMap(formerWards).map(old => old.old_province_name));
       return {
         code,
