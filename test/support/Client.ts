@@ -97,6 +97,12 @@ export class Client {
     return body as AnswerOf<R>;
   }
 
+  /** A list's items from all of its pages. */
+  async everyItem<R extends Route>(route: R, args?: Args<R>, cursor?: string) {
+    const {items, nextCursor} = await this.call(route, {...args, cursor});
+    return nextCursor ? [...items, ...(await this.everyItem(route, args, nextCursor))] : items;
+  }
+
   /** The 4xx refusal. Anything else fails the test. */
   async refusal<R extends Route>(route: R, args?: Args<R>, options?: CallOptions) {
     const {status, body} = await this.send(route, args, options);

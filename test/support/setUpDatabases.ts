@@ -1,11 +1,7 @@
 import {randomBytes} from 'node:crypto';
+import {execaSync} from 'execa';
 import type {TestProject} from 'vitest/node';
-import {
-  createDatabase,
-  databaseUrlFromEnvironment,
-  dropDatabase,
-  withConnection,
-} from '../../dev/server/postgres';
+import {createDatabase, databaseUrlFromEnvironment} from '../../dev/server/postgres';
 import {exitOnSetupProblem} from '../../dev/server/SetupProblem';
 import {migrate} from '../../server/platform/migrate';
 
@@ -15,28 +11,21 @@ declare module 'vitest' {
   }
 }
 
-async function dropAllNamedAfter(template: string) {
-  const {rows} = await withConnection(databaseUrlFromEnvironment('postgres'), client =>
-    client.query('SELECT datname FROM pg_database WHERE starts_with(datname, $1)', [template]),
-  );
-  for (const {datname} of rows) {
-    await dropDatabase(databaseUrlFromEnvironment(datname));
-  }
-}
-
-async function makeTemplate(template: string) {
+async function makeTemplate(root: string) {
+  const run = randomBytes(5).toString('hex');
+  const template = `tanxuong_test_${run}`;
   const url = databaseUrlFromEnvironment(template);
   await createDatabase(url);
-  await migrate(url).catch(async error => {
-    await dropDatabase(url);
-    throw error;
+  // Vitest runs no teardown after Ctrl-C.
+  process.on('exit', () => {
+    execaSync({cwd: root})`${process.execPath} --import tsx test/support/dropDatabases.ts ${run}`;
   });
+  await migrate(url);
+  return template;
 }
 
 /** Migrates once. Each test file works on its own copy, whose name starts with the template's. */
 export default async function setUpDatabases(project: TestProject) {
-  const template = `tanxuong_test_${randomBytes(5).toString('hex')}`;
-  await makeTemplate(template).catch(exitOnSetupProblem);
+  const template = await makeTemplate(project.config.root).catch(exitOnSetupProblem);
   project.provide('templateDatabase', template);
-  return () => dropAllNamedAfter(template);
 }

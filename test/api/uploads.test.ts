@@ -1,0 +1,112 @@
+import sharp from 'sharp';
+import {expect, test} from 'vitest';
+import {createProductRoute} from '../../models/sellerProducts';
+import {editStoreRoute} from '../../models/stores';
+import {DAY} from '../../models/time';
+import {LARGEST_UPLOAD_BYTES, smallPicture, uploadRoute} from '../../models/uploads';
+import {changingNothing} from '../support/audits';
+import {openMarket} from '../support/market';
+import {plainPicture, productInput, storeInput} from '../support/samples';
+
+const market = await openMarket();
+const seller = await market.seller();
+const jpeg = await plainPicture(640, 480).jpeg().toBuffer();
+
+const asPhoto = (bytes: Buffer | string) => ({
+  file: new File([bytes], 'photo.jpg', {type: 'image/jpeg'}),
+});
+const upload = async (bytes: Buffer) => (await seller.call(uploadRoute, asPhoto(bytes))).url;
+const download = async (url: string) => sharp(await (await fetch(url)).arrayBuffer());
+const statusOf = async (url: string) => (await fetch(url)).status;
+
+test('a 12 MP photo, rotated by EXIF and with GPS, is stored upright, small and bare', async () => {
+  const photo = await plainPicture(2000, 3000, 'black')
+    .extend({right: 2000, background: 'white'})
+    .withMetadata({orientation: 6})
+    .withExifMerge({IFD3: {GPSLatitudeRef: 'N', GPSLatitude: '21/1 1/1 40/1'}})
+    .jpeg()
+    .toBuffer();
+  expect(await sharp(photo).metadata()).toMatchObject({width: 4000, orientation: 6});
+
+  const url = await upload(photo);
+  const [full, small] = [await download(url), await download(smallPicture(url))];
+  expect(await full.metadata()).toMatchObject({width: 1200, height: 1600});
+  expect(await small.metadata()).toMatchObject({width: 384, height: 384});
+  for (const stored of [full, small]) {
+    expect((await stored.metadata()).exif).toBeUndefined();
+    // The black half, on the left in the file, is the top.
+    const column = await stored.resize(1, 8, {fit: 'fill'}).greyscale().raw().toBuffer();
+    expect(column[7] - column[0]).toBeGreaterThan(200);
+  }
+});
+
+test.for(['png', 'webp'] as const)(
+  'a transparent %s named .jpg is taken, on white',
+  async format => {
+    const clear = await plainPicture().ensureAlpha(0).toFormat(format).toBuffer();
+    const {channels} = await (await download(await upload(clear))).stats();
+    expect(channels.map(({min}) => min)).toEqual([255, 255, 255]);
+  },
+);
+
+test('exactly 10 MB is taken', async () => {
+  expect(await statusOf(await upload(Buffer.concat([jpeg], LARGEST_UPLOAD_BYTES)))).toBe(200);
+});
+
+function claimingSide(pixels: number) {
+  const copy = Buffer.from(jpeg);
+  const frame = copy.indexOf('ffc0', 0, 'hex');
+  copy.writeUInt16BE(pixels, frame + 5);
+  copy.writeUInt16BE(pixels, frame + 7);
+  return copy;
+}
+
+const avif = await plainPicture().avif({effort: 0}).toBuffer();
+
+test.for([
+  ['text', 'not_a_picture', 'Bảng giá tháng Một'],
+  ['an empty file', 'not_a_picture', ''],
+  ['an SVG', 'not_a_picture', '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>'],
+  ['half a JPEG', 'not_a_picture', jpeg.subarray(0, jpeg.length / 2)],
+  ['an AVIF', 'heic_picture', avif],
+  ['a file branded HEIC', 'heic_picture', Buffer.from(avif).fill('heic', 8, 12)],
+  ['a byte over 10 MB', 'too_large', Buffer.concat([jpeg], LARGEST_UPLOAD_BYTES + 1)],
+  ['a small file of 900 megapixels', 'too_many_pixels', claimingSide(30_000)],
+] as const)('%s is refused as %s', async ([, code, bytes]) => {
+  const refusal = await changingNothing(market, () => seller.refusal(uploadRoute, asPhoto(bytes)));
+  expect(refusal).toMatchObject({code, fields: {file: refusal.message}});
+});
+
+test('a form with no file, or one that is cut short, is refused by name', async () => {
+  const cutShort = {
+    headers: {'content-type': 'multipart/form-data; boundary=b'},
+    rawBody: '--b\r\nContent-Disposition: form-data; name="file"; filename="a.jpg"\r\n\r\nabc',
+  };
+  for (const options of [{}, cutShort]) {
+    expect(Object.keys((await seller.refusal(uploadRoute, {}, options)).fields)).toEqual(['file']);
+  }
+});
+
+test('an upload opens only by its signed link, for a day, until it is attached', async () => {
+  const [signed, another] = [await upload(jpeg), await upload(jpeg)];
+  const [bare] = signed.split('?');
+  expect(await statusOf(signed)).toBe(200);
+  expect(await statusOf(bare)).toBe(404);
+  expect(await statusOf(bare + new URL(another).search)).toBe(404);
+  await market.advance(DAY);
+  expect(await statusOf(signed)).toBe(404);
+
+  expect((await seller.list({images: [signed]})).images).toEqual([bare]);
+  expect(await statusOf(bare)).toBe(200);
+});
+
+test("someone else's upload, or any other address, cannot be attached", async () => {
+  const other = await market.seller();
+  for (const url of [await upload(jpeg), `${market.url}/health`]) {
+    const [product, store] = await changingNothing(market, async () => [
+      await other.refusal(createProductRoute, productInput({images: [url]})),
+      await other.refusal(editStoreRoute, storeInput({logoUrl: url})),
+    ]);
+    expect(Object.keys({...product.fields, ...store.fields})).toEqual(['images.0', 'logoUrl']);
+  }
+});

@@ -1,0 +1,31 @@
+import {expect} from 'vitest';
+import {join, raw, sql} from '../../server/platform/database';
+import type {Market} from './market';
+
+/** A digest of every row of every table. */
+async function fingerprint({database}: Market) {
+  const tables = await database.rows<{name: string}>(sql`
+    SELECT format('%I.%I', schemaname, tablename) AS name FROM pg_tables
+    WHERE schemaname IN ('public', 'dev')`);
+  const digests = tables.map(
+    ({name}) => sql`
+      SELECT ${name}::text AS name, md5(string_agg(t::text, '' ORDER BY t::text)) FROM ${raw(name)} t`,
+  );
+  return database.rows(sql`${join(digests, ' UNION ALL ')} ORDER BY name`);
+}
+
+export async function changingNothing<T>(market: Market, act: () => Promise<T>) {
+  const before = await fingerprint(market);
+  const result = await act();
+  expect(await fingerprint(market), 'the database').toEqual(before);
+  return result;
+}
+
+/** Variants whose stock is not the sum of their ledger, or whose ledger disagrees with orders. */
+export function unbalancedStock({database}: Market) {
+  return database.rows(sql`
+    SELECT l.variant_id FROM stock_levels l LEFT JOIN stock_ledger m USING (variant_id)
+    GROUP BY l.variant_id
+    HAVING l.available <> coalesce(sum(m.change), 0)
+      OR l.sold <> -coalesce(sum(m.change) FILTER (WHERE m.order_id IS NOT NULL), 0)`);
+}
