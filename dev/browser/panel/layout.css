@@ -63,6 +63,10 @@ header {
   margin: 4px 0 16px;
 }
 
+header .grow {
+  flex-basis: 160px;
+}
+
 header img {
   width: 46px;
 }

@@ -8,8 +8,8 @@ import {SmsInbox} from './SmsInbox';
 
 export const sections: FunctionComponent<{phone: Phone}>[] = [
   Buyers,
-  Sellers,
   SmsInbox,
   Clock,
   Faults,
+  Sellers,
 ];
