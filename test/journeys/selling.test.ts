@@ -99,6 +99,26 @@ test('a form opened before 3 units sold leaves them sold', async () => {
   expect(await seller.stockOf(product)).toBe(12);
 });
 
+test('a draft is published from its menu, and deleted with a swipe after a question', async () => {
+  const seller = await market.seller();
+  await seller.list({title: 'Lọ hoa', status: 'draft'});
+  const page = await market.openApp('seller/products', {as: seller});
+  const row = page.getByRole('button', {name: /Lọ hoa.*Kho 5/});
+  await press(page, 'Thao tác với Lọ hoa');
+  await page.getByRole('menuitem', {name: 'Đăng bán'}).click();
+  await row.getByText('Đang bán').waitFor();
+
+  await row.hover({position: {x: 250, y: 40}});
+  await page.mouse.down();
+  await page.mouse.move(40, (await row.boundingBox()).y + 40, {steps: 10});
+  await page.mouse.up();
+  await page.getByText('Xóa', {exact: true}).click();
+  await page.getByText('Xóa sản phẩm này?').waitFor();
+  await page.getByRole('dialog').getByRole('button', {name: 'Xóa'}).click();
+  await page.getByText('Xưởng chưa có sản phẩm nào').waitFor();
+  expect((await seller.call(myProductsRoute)).items).toEqual([]);
+});
+
 test('a file that is too large or no picture is explained, and the form is kept', async () => {
   const page = await market.openApp('seller/products/edit', {as: await market.seller()});
   await field(page, 'Tên sản phẩm').fill('Chén trà');

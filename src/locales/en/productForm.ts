@@ -15,6 +15,8 @@ export const productForm: typeof vi = {
   price: 'Price',
   priceExample: '150k, 1tr2…',
   memberPrice: 'Member price',
+  priceHint: 'You keep all of it',
+  memberPriceHint: 'Below the price',
   optional: 'Optional',
   stock: 'Stock',
   weightGrams: 'Weight',

@@ -36,7 +36,7 @@ export const store: typeof vi = {
   meaning: {
     pending: 'This screen updates when there is a decision.',
     approved: 'Buyers can find your factory and order from it.',
-    turnedDown: 'Correct what the reason below names, then send it again.',
+    turnedDown: 'Fix the problem below, then send it again.',
     suspended: 'Buyers cannot see your products. You can still finish the orders you accepted.',
   },
   cannotSell: {

@@ -13,6 +13,8 @@ export const productForm = {
   price: 'Giá bán',
   priceExample: '150k, 1tr2…',
   memberPrice: 'Giá thành viên',
+  priceHint: 'Xưởng nhận trọn',
+  memberPriceHint: 'Thấp hơn giá bán',
   optional: 'Nếu có',
   stock: 'Tồn kho',
   weightGrams: 'Cân nặng',

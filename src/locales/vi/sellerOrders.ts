@@ -23,7 +23,7 @@ export const sellerOrders = {
     refunded: 'Đã hoàn tiền',
   },
   meaning: {
-    unpaid: 'Bạn nhận được đơn này sau khi người mua thanh toán.',
+    unpaid: 'Người mua thanh toán xong, bạn mới có thể nhận đơn.',
     pending: 'Hàng đã được giữ trong kho. Hãy nhận hoặc từ chối đơn.',
     confirmed: 'Hãy đóng gói để giao cho đơn vị vận chuyển.',
     shipped: 'Kiện hàng đang trên đường đến người mua.',

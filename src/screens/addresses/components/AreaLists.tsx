@@ -49,7 +49,7 @@ function Areas({areas, chosen, onChoose}: AreaChoice & {areas: Area[]}): ReactEl
       {t('common.noMatches')}
     </Text>
   ) : (
-    <Stack role="radiogroup" gap={6}>
+    <Stack role="radiogroup" gap={areas.some(area => area.formerly) ? 16 : 4}>
       {areas.map(area => (
         <RadioRow
           key={area.code}

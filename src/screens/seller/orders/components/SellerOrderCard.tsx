@@ -48,9 +48,12 @@ export function SellerOrderCard({order, withStatus, onPress, onDecline}: Props):
           )}
           <Divider />
           <Stack row gap={8}>
-            <Stack fill>
+            <Stack fill gap={0}>
+              <Text variant="caption" weight={600}>
+                {order.address.province}
+              </Text>
               <Text variant="caption" tone="muted">
-                {order.address.province} · {ageOf(order.createdAt, t)}
+                {ageOf(order.createdAt, t)}
               </Text>
             </Stack>
             <Text variant="price" tone="primary">

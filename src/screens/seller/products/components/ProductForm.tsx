@@ -16,6 +16,7 @@ import {type Listing, productFormSchema, productValues} from '../listing';
 import {useSaveListing} from '../useSaveListing';
 import {CategoryField} from './CategoryField';
 import {ReturnDaysField} from './ReturnDaysField';
+import {TitleField} from './TitleField';
 import {Variants} from './Variants';
 
 function inputOf(path: string): string {
@@ -86,12 +87,7 @@ export function ProductForm({product}: {product?: ProductDetail}): ReactElement 
         most={MOST_PICTURES}
         uploads={uploads}
       />
-      <FormField
-        control={form.control}
-        name="title"
-        label={t('productForm.title')}
-        placeholder={t('productForm.titleExample')}
-      />
+      <TitleField />
       <CategoryField />
       <FormField
         multiline

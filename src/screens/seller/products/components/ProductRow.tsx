@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
-import type {ReactElement} from 'react';
+import {type ReactElement, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {type GestureResponderEvent, StyleSheet} from 'react-native';
 import type {Product} from '../../../../../models/products';
 import {Card, type MenuAction, MoreMenu, Touchable} from '../../../../components';
 import {SwipeRow} from '../../../../components/SwipeRow';
@@ -10,6 +10,8 @@ import {useEditProductMutation} from '../../../../services/sellerProductsApi';
 import {failureText} from '../../../../utils/failureText';
 import type {Listing} from '../listing';
 import {ProductSummary} from './ProductSummary';
+
+const LEAST_SWIPE = 16;
 
 interface Props {
   product: Product;
@@ -23,6 +25,7 @@ export function ProductRow({product, suspended, onDelete}: Props): ReactElement 
   const navigation = useNavigation();
   const toast = useToast();
   const [editProduct] = useEditProductMutation();
+  const pressedAt = useRef<number>(undefined);
   const {id, title} = product;
 
   async function setStatus(status: Listing['status']): Promise<void> {
@@ -59,11 +62,24 @@ export function ProductRow({product, suspended, onDelete}: Props): ReactElement 
   } satisfies Record<string, MenuAction>;
   const whileActive = suspended ? [unpublish] : [view, unpublish];
 
+  // The row follows the pointer, so a swipe ends on it and would count as a tap too.
+  function editUnlessSwiped(event: GestureResponderEvent): void {
+    const from = pressedAt.current;
+    const swiped = from !== undefined && Math.abs(event.nativeEvent.pageX - from) >= LEAST_SWIPE;
+    pressedAt.current = undefined;
+    if (!swiped) {
+      edit.onPress();
+    }
+  }
+
   return (
     // The key keeps a row that is swiped open from being reused for another product.
     <SwipeRow key={id} actions={[edit, remove]}>
       <Card style={styles.card}>
-        <Touchable onPress={edit.onPress} style={styles.summary}>
+        <Touchable
+          onPressIn={event => (pressedAt.current = event.nativeEvent.pageX)}
+          onPress={editUnlessSwiped}
+          style={styles.summary}>
           <ProductSummary product={product} suspended={suspended} />
         </Touchable>
         <MoreMenu

@@ -31,8 +31,16 @@ export function VariantFields({index, option}: Props): ReactElement {
   return (
     <>
       <Pair>
-        <AmountField {...input('price')} placeholder={t('productForm.priceExample')} />
-        <AmountField {...input('memberPrice')} placeholder={t('productForm.optional')} />
+        <AmountField
+          {...input('price')}
+          hint={t('productForm.priceHint')}
+          placeholder={t('productForm.priceExample')}
+        />
+        <AmountField
+          {...input('memberPrice')}
+          hint={t('productForm.memberPriceHint')}
+          placeholder={t('productForm.optional')}
+        />
       </Pair>
       <Pair>
         <FormNumberField control={control} {...input('stock')} />
