@@ -1,10 +1,13 @@
 import {useEffect, useRef, useState, type ReactElement, type ReactNode, type Ref} from 'react';
 import {ScrollView, useWindowDimensions, View} from 'react-native';
+import {sumOf} from '../../models/money';
 import {makeStyles} from '../context/ThemeContext';
 import {layout} from '../utils/theme';
 import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
+
+const GAP = 8;
 
 /** One of several things to choose from. */
 export interface Option<Value> {
@@ -100,8 +103,10 @@ export function ChipTabs<Value extends string>({
 }: Choice<Value>): ReactElement {
   const row = useRef<ScrollView>(null);
   const {width} = useWindowDimensions();
-  const [centres, setCentres] = useState<Record<string, number>>({});
-  const centre = centres[value ?? ''] ?? 0;
+  const [widths, setWidths] = useState<Record<string, number>>({});
+  const upToChosen = options.slice(0, options.findIndex(option => option.value === value) + 1);
+  const end = layout.gutter + sumOf(upToChosen, option => (widths[option.value] ?? 0) + GAP);
+  const centre = end - GAP - (widths[value ?? ''] ?? 0) / 2;
 
   useEffect(() => {
     row.current?.scrollTo({x: Math.max(0, centre - width / 2)});
@@ -113,7 +118,7 @@ export function ChipTabs<Value extends string>({
         <View
           key={own}
           onLayout={({nativeEvent: {layout: box}}) =>
-            setCentres(known => ({...known, [own]: box.x + box.width / 2}))
+            setWidths(known => ({...known, [own]: box.width}))
           }>
           <Chip role="tab" selected={own === value} onPress={() => onChange(own)} {...option} />
         </View>
@@ -140,5 +145,5 @@ const useStyles = makeStyles(({colors}) => ({
   selected: {borderColor: colors.primaryFill, backgroundColor: colors.primaryFill},
   label: {flexShrink: 1},
   scroller: {flexGrow: 0, flexShrink: 0},
-  row: {paddingHorizontal: layout.gutter, paddingTop: 10, gap: 8},
+  row: {paddingHorizontal: layout.gutter, paddingTop: 10, gap: GAP},
 }));

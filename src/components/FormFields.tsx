@@ -2,7 +2,6 @@ import type {ReactElement} from 'react';
 import {useController, type Control, type FieldPath, type FieldValues} from 'react-hook-form';
 import {Field, type FieldProps} from './Field';
 import {NumberField, type NumberFieldProps} from './NumberField';
-import {SelectField, type SelectFieldProps} from './SelectField';
 
 type Bound<Props, Values extends FieldValues, Output> = Omit<
   Props,
@@ -45,31 +44,6 @@ export function FormNumberField<Values extends FieldValues, Output>({
       value={field.value}
       onChange={field.onChange}
       onBlur={field.onBlur}
-      error={fieldState.error?.message}
-    />
-  );
-}
-
-export function FormSelectField<Values extends FieldValues, Output>({
-  control,
-  name,
-  onChanged,
-  ...props
-}: Bound<SelectFieldProps<string>, Values, Output> & {onChanged?: () => void}): ReactElement {
-  const {field, fieldState} = useController({control, name});
-
-  function choose(value: string): void {
-    if (value !== field.value) {
-      field.onChange(value);
-      onChanged?.();
-    }
-  }
-
-  return (
-    <SelectField
-      {...props}
-      value={field.value}
-      onChange={choose}
       error={fieldState.error?.message}
     />
   );

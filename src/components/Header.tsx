@@ -16,7 +16,7 @@ export interface HeaderAction {
   count?: number;
 }
 
-export interface HeaderProps {
+interface HeaderProps {
   title: string;
   onBack?: () => void;
   onMenu?: () => void;

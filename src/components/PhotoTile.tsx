@@ -9,7 +9,7 @@ import {Picture} from './Picture';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
-const SIDE = 88;
+const SIDE = 82;
 
 /** The dashed box that adds a photo. */
 export function UploadBox({label, onPress}: {label?: string; onPress: () => void}): ReactElement {

@@ -3,7 +3,7 @@ import type {Choice} from './Chip';
 import {PickerSheet} from './PickerSheet';
 import {SelectBox, type SelectLook} from './SelectBox';
 
-export interface SelectFieldProps<Value> extends SelectLook, Choice<Value> {
+interface SelectFieldProps<Value> extends SelectLook, Choice<Value> {
   /** Fills the picker while there are no options. */
   empty?: ReactNode;
 }

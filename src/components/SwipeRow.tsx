@@ -18,6 +18,7 @@ export function SwipeRow({actions, children}: Props): ReactElement {
   return (
     <Swipeable
       overshootRight={false}
+      childrenContainerStyle={styles.cover}
       renderRightActions={(_progress, _translation, row) => (
         <View aria-hidden style={styles.actions}>
           {actions.map(({label, icon, danger, onPress}) => (
@@ -43,6 +44,8 @@ export function SwipeRow({actions, children}: Props): ReactElement {
 }
 
 const useStyles = makeStyles(({colors}) => ({
+  // Keeps the actions from showing at the card's corners, or through it while it is pressed.
+  cover: {backgroundColor: colors.background},
   actions: {flexDirection: 'row', gap: 8, paddingLeft: 8},
   action: {
     width: 76,
