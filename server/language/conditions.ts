@@ -4,7 +4,6 @@ import {
   compoundTerm,
   headTerm,
   joinedTerm,
-  LONGEST_BEGINNING,
   partedTerm,
   TITLE_WITHOUT_ACCENTS,
 } from './terms';
@@ -16,9 +15,13 @@ export type Condition = string;
 /** A word of a query. The last one may be `unfinished`. */
 export type Asked = Word & {unfinished?: boolean};
 
+const SHORTEST_SCAN = 4;
+
 function group(operator: string, conditions: Condition[]): Condition {
-  const distinct = [...new Set(conditions)].filter(condition => condition !== '');
-  return distinct.length > 1 ? `(${distinct.join(operator)})` : (distinct[0] ?? '');
+  return conditions.reduce(
+    (left, right) => (left && right ? `(${left}${operator}${right})` : left || right),
+    '',
+  );
 }
 
 export function all(...conditions: Condition[]): Condition {
@@ -43,7 +46,8 @@ function hasRun(run: Asked[], kind = (term: string): string => term): Condition 
     return has(kind(joinedTerm(run)));
   }
   const letters = run.map(word => word.plain).join('');
-  return run.length === 1 && letters.length <= LONGEST_BEGINNING
+  // A scan also finds `điện thoại` for `dientho`, but it is slow for a common syllable.
+  return run.length === 1 && (letters.length < SHORTEST_SCAN || isSyllable(letters))
     ? any(has(kind(letters)), has(kind(beginningTerm(letters))))
     : any(hasStartingWith(kind(letters)), hasStartingWith(kind(partedTerm(run))));
 }
@@ -76,25 +80,33 @@ export function everyWord(words: Asked[]): Condition {
   );
 }
 
-function accentsOf(words: Asked[], counts: (word: Word) => boolean): Condition {
+function accentsOf(words: Asked[], conditionOf: (word: Asked) => Condition): Condition {
   return all(
-    ...words.map((word, at) =>
-      counts(word) && isSyllable(word.plain)
-        ? any(
-            (word.unfinished ? hasStartingWith : has)(accentedTerm(word)),
-            ...pairsAround(words, at).map(pair => has(compoundTerm(pair))),
-          )
-        : '',
-    ),
+    ...words.map((word, at) => {
+      const own = isSyllable(word.plain) ? conditionOf(word) : '';
+      return own && any(own, ...pairsAround(words, at).map(pair => has(compoundTerm(pair))));
+    }),
   );
 }
 
-export function sameAccents(words: Asked[]): Condition {
-  return accentsOf(words, hasAccents);
+export function sameAccents(words: Word[]): Condition {
+  return accentsOf(words, word => (hasAccents(word) ? has(accentedTerm(word)) : ''));
 }
 
 /** Forgives a word typed with no tone yet, and a title written with no accents at all. */
-export function noOtherAccents(words: Asked[]): Condition {
-  const toned = accentsOf(words, word => word.tone !== '');
+function tonesOf(words: Asked[], ofUnfinished: (word: Word) => Condition): Condition {
+  const toned = accentsOf(
+    words,
+    word => word.tone && (word.unfinished ? ofUnfinished(word) : has(accentedTerm(word))),
+  );
   return toned && any(toned, has(TITLE_WITHOUT_ACCENTS));
+}
+
+export function sameTones(words: Asked[]): Condition {
+  return tonesOf(words, word => hasStartingWith(accentedTerm(word)));
+}
+
+/** Spares a scan: where its neighbour pins a word down, any tone of a longer word will do. */
+export function sameTonesInPhrase(words: Asked[]): Condition {
+  return tonesOf(words, word => any(has(accentedTerm(word)), has(beginningTerm(word.plain))));
 }

@@ -1,5 +1,5 @@
 import {fromTelex} from './telex';
-import {hasAccents, saysAt, type Word, wordOf} from './words';
+import {hasAccents, type Word, wordOf} from './words';
 
 const ALPHABET = [...'abcdefghijklmnopqrstuvwxyz'];
 const MOST_COMBINATIONS = 120;
@@ -21,61 +21,72 @@ function oneSlipFrom({plain}: Word): string[] {
   return [...new Set(spellings)];
 }
 
-/** For each word, the spellings that are worth looking up. */
-export function spellingsOf(typed: Word[]): string[][] {
-  return typed.map(word => (canBeMisspelled(word) ? oneSlipFrom(word) : []));
+export function spellingsOf(word: Word): string[] {
+  return canBeMisspelled(word) ? oneSlipFrom(word) : [];
 }
 
-export interface Guesses {
-  /** The keys were right: they were raw Telex, or only an accent was wrong. */
-  sameKeys: Word[][];
-  /** Words that no title has, replaced. */
-  ofUnknownWords: Word[][];
-  /** One real word replaced by another. */
-  ofKnownWords: Word[][];
+/** A typed word, whether any title has it, and the real words that it is one slip from. */
+interface Doubt {
+  word: Word;
+  isUnknown: boolean;
+  others: Word[];
 }
 
-/** What may have been meant. `known` holds, for each word, those of its spellings that titles use. */
-export function guessesFor(typed: Word[], known: string[][]): Guesses {
-  const choices = typed.map((word, at) => ({
+export function doubtsAbout(typed: Word[], spellings: string[][], known: Set<string>): Doubt[] {
+  return typed.map((word, at) => ({
     word,
-    isUnknown: canBeMisspelled(word) && !known[at]?.includes(word.plain),
-    others: (known[at] ?? [])
-      .filter(plain => plain !== word.plain)
+    isUnknown: canBeMisspelled(word) && !known.has(word.plain),
+    others: (spellings[at] ?? [])
+      .filter(plain => plain !== word.plain && known.has(plain))
       .map(plain => wordOf(plain, word.glued)),
   }));
-  const bare = (word: Word): Word => (hasAccents(word) ? wordOf(word.plain, word.glued) : word);
-  const differs = (guess: Word[]): boolean => guess.some((word, at) => word !== typed[at]);
+}
 
-  return {
-    sameKeys: [
-      typed.map(fromTelex),
-      choices.map(({word, isUnknown}) => (isUnknown ? fromTelex(word) : word)),
-      ...typed.map((word, at) => typed.with(at, bare(word))),
-      typed.map(bare),
-    ].filter(differs),
-    ofUnknownWords: choices
-      .map(({word, isUnknown, others}) => (isUnknown ? [fromTelex(word), ...others] : [word]))
-      .reduce<Word[][]>(
-        (guesses, options) =>
-          guesses
-            .flatMap(guess => options.map(option => [...guess, option]))
-            .slice(0, MOST_COMBINATIONS),
-        [[]],
-      )
-      .filter(differs),
-    ofKnownWords: choices.flatMap(({isUnknown, others}, at) =>
-      isUnknown || typed.length === 1 ? [] : others.map(other => typed.with(at, other)),
-    ),
-  };
+function bare(word: Word): Word {
+  return hasAccents(word) ? wordOf(word.plain, word.glued) : word;
+}
+
+function thatDiffer(guesses: Word[][], doubts: Doubt[]): Word[][] {
+  return guesses.filter(guess => guess.some((word, at) => word !== doubts[at]?.word));
+}
+
+/** Guesses that the letters were right: they were raw Telex, or only an accent was wrong. */
+export function withSameKeys(doubts: Doubt[]): Word[][] {
+  const typed = doubts.map(({word}) => word);
+  const read = doubts.map(({word, isUnknown}) => (isUnknown ? fromTelex(word) : word));
+  const oneBare = read.flatMap((word, at) => (hasAccents(word) ? [read.with(at, bare(word))] : []));
+  return thatDiffer([typed.map(fromTelex), read, ...oneBare, read.map(bare)], doubts);
+}
+
+/** Guesses that the words which no title has were slips. */
+export function replacingUnknown(doubts: Doubt[]): Word[][] {
+  let guesses: Word[][] = [[]];
+  for (const {word, isUnknown, others} of doubts) {
+    const options = isUnknown ? [fromTelex(word), ...others] : [word];
+    guesses = guesses
+      .flatMap(guess => options.map(option => [...guess, option]))
+      .slice(0, MOST_COMBINATIONS);
+  }
+  return thatDiffer(guesses, doubts);
+}
+
+/** Guesses that a slip at one of these places happened to make another real word. */
+export function replacingOne(doubts: Doubt[], places: number[]): Word[][] {
+  const typed = doubts.map(({word}) => word);
+  return doubts.flatMap(({isUnknown, others}, at) =>
+    places.includes(at) && !isUnknown ? others.map(other => typed.with(at, other)) : [],
+  );
 }
 
 /** Gives the changed words the accents that a title has for them, unless the buyer uses none. */
 export function spelledAsIn(title: Word[], guess: Word[], typed: Word[]): Word[] {
-  const usesAccents = [...typed, ...guess].some(hasAccents);
-  return guess.map((word, at) =>
-    usesAccents && word !== typed[at]
-      ? (title.find(written => saysAt(guess, at, [written])) ?? wordOf(word.plain))
-      : word,
-  );
+  const usesAccents =
+    typed.some(hasAccents) ||
+    typed.map(fromTelex).some(({tone, plain}, at) => tone !== '' && plain === guess[at]?.plain);
+  return guess.map((word, at) => {
+    if (word === typed[at] || word.tone !== '') {
+      return word;
+    }
+    return title.find(written => usesAccents && written.plain === word.plain) ?? bare(word);
+  });
 }

@@ -19,7 +19,14 @@ const LETTER_KEYS: Record<string, [string, string][]> = {
 };
 
 /** The vowel that takes the tone is the first of these that the syllable has. */
-const TONE_PLACES = [/[ăâêôơ]/, /ư/, /[aeiouy](?=[cmnpt])/, /(?<!q)u|(?<!^g)i|[aeoy]/, /[iu]/];
+const TONE_PLACES = [
+  /[ăâêôơ]/,
+  /ư/,
+  /[aeiouy](?=[cmnpt])/,
+  /a(?=[iy])/,
+  /(?<!q)u|(?<!^g)i|[aeoy]/,
+  /[iu]/,
+];
 
 function withTone(letters: string, tone: string): string {
   const place = TONE_PLACES.find(vowel => vowel.test(letters)) ?? /$/;
@@ -36,7 +43,7 @@ export function fromTelex(word: Word): Word {
     if (mark) {
       tone = mark;
     } else {
-      letters = change ? letters.replace(...change) : letters + key.replace('w', 'ư');
+      letters = change ? letters.replace(...change) : letters + key;
     }
   }
   const made = wordOf(withTone(letters, tone), word.glued);

@@ -2,15 +2,15 @@ import {isSyllable, type Word} from './words';
 
 // How each kind of term is spelled in the search index. Titles and queries must agree on it.
 
-/** Longer beginnings are rare enough to be found by scanning the index. */
-export const LONGEST_BEGINNING = 4;
+/** The longest syllable. What is longer is rare enough to be found by scanning the index. */
+export const LONGEST_BEGINNING = 8;
 
 export const TITLE_WITHOUT_ACCENTS = '#bare';
 export const ACCESSORY = '#accessory';
 
 /** `ba lô` gives the same term as `balo`, but `tô ăn` is not `toàn`, nor `1 5` fifteen. */
 export function joinedTerm(words: Word[]): string {
-  const joined = words.map(word => word.plain).join('');
+  const joined = words.reduce((letters, word) => letters + word.plain, '');
   return isSyllable(joined) || /^\d+$/.test(joined) ? partedTerm(words) : joined;
 }
 

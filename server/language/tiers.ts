@@ -5,8 +5,9 @@ import {
   type Condition,
   everyWord,
   has,
-  noOtherAccents,
   sameAccents,
+  sameTones,
+  sameTonesInPhrase,
   sideBySide,
   startsWith,
 } from './conditions';
@@ -20,26 +21,34 @@ export function stillTyping(words: Word[], typed: Word[]): Asked[] {
 }
 
 export function anywhere(words: Asked[]): Condition {
-  return all(noOtherAccents(words), everyWord(words));
+  return all(sameTones(words), everyWord(words));
+}
+
+export function asPhrase(words: Asked[]): Condition {
+  return all(sameTonesInPhrase(words), sideBySide(words));
 }
 
 function tiersOf(words: Word[], typing: Asked[]): Condition[] {
   const accents = sameAccents(words);
-  const named = startsWith(words, 2);
+  const named = all(accents, startsWith(words, 2));
   const phrase = sideBySide(words);
-  const scattered = everyWord(words);
-  const loosely = anywhere(typing);
-  const beingNamed = all(loosely, startsWith(typing, 2));
   const mentioned = [`!${has(ACCESSORY)}`, has(ACCESSORY)].map(kind => all(accents, phrase, kind));
+  const loosely = anywhere(typing);
   if (words.length === 1) {
-    return [all(accents, named), ...mentioned, beingNamed, loosely];
+    return [named, ...mentioned, all(loosely, startsWith(typing, 1)), loosely];
   }
+
+  const scattered = everyWord(words);
+  const phraseBegun = all(asPhrase(typing), everyWord(words.slice(0, -1)));
   return [
-    all(accents, named, words.length > 2 ? phrase : ''),
-    words.length > 2 ? all(accents, named, scattered) : '',
-    beingNamed,
+    ...(words.length === 2
+      ? [named, all(phraseBegun, startsWith(typing, 2))]
+      : [
+          all(named, phrase),
+          all(startsWith(words, 2), sameTonesInPhrase(typing), everyWord(typing)),
+        ]),
     ...mentioned,
-    all(loosely, sideBySide(typing)),
+    phraseBegun,
     all(accents, scattered, startsWith(words, 1)),
     loosely,
   ];
@@ -50,9 +59,7 @@ export function relevanceTiers(typed: Word[]): Condition[] {
   const [own = [], ...others] = wordingsOf(typed).map(words =>
     tiersOf(words, stillTyping(words, typed)),
   );
-  return own
-    .map((tier, at) => any(tier, ...others.map(tiers => tiers[at] ?? '')))
-    .filter(tier => tier !== '');
+  return own.map((tier, at) => any(tier, ...others.map(tiers => tiers[at] ?? '')));
 }
 
 export function matchesWholeWords(typed: Word[]): Condition {

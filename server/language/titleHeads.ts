@@ -30,9 +30,9 @@ function withoutLeadIn(words: Word[]): Word[] {
  * Vietnamese names the thing first. Gives the title from each place where that name may start:
  * after "[Mã giảm 10%]", and again after "Combo 2 chiếc".
  */
-export function headsOf(title: string): Word[][] {
-  const words = wordsOf(title.replace(PROMOTIONS, ''));
-  return [...new Set([words, withoutLeadIn(words)])].filter(head => head.length > 0);
+export function headsOf(title: string, words: Word[]): Word[][] {
+  const name = words.slice(wordsOf(PROMOTIONS.exec(title)?.[0] ?? '').length);
+  return [...new Set([name, withoutLeadIn(name)])].filter(head => head.length > 0);
 }
 
 export function firstSyllableNamesIt(head: Word[]): boolean {

@@ -12,8 +12,15 @@ import {firstSyllableNamesIt, headsOf, isAccessory} from './titleHeads';
 import {hasAccents, isSyllable, type Word, wordsOf} from './words';
 
 function beginningsOf({plain}: Word): string[] {
-  const letters = [...plain].slice(0, -1).slice(0, LONGEST_BEGINNING);
-  return letters.map((_, at) => beginningTerm(letters.slice(0, at + 1).join('')));
+  const terms: string[] = [];
+  let letters = '';
+  for (const letter of plain) {
+    if (letters !== '' && letters.length <= LONGEST_BEGINNING) {
+      terms.push(beginningTerm(letters));
+    }
+    letters += letter;
+  }
+  return terms;
 }
 
 function termsOfHead(head: Word[]): string[] {
@@ -26,7 +33,7 @@ function termsOfHead(head: Word[]): string[] {
 /** Everything that a title can be found by. It is a set, so repeating a word gains nothing. */
 export function readTitle(title: string): {terms: string[]; words: Word[]} {
   const words = wordsOf(title);
-  const terms = new Set(headsOf(title).flatMap(termsOfHead));
+  const terms = new Set(headsOf(title, words).flatMap(termsOfHead));
   words.forEach((word, at) => {
     terms.add(word.plain).add(joinedTerm(words.slice(at, at + 2)));
     beginningsOf(word).forEach(term => terms.add(term));

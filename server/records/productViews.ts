@@ -1,15 +1,15 @@
 import type {Product, Variant} from '../../models/products';
 import {type Queries, type Sql, sql} from '../platform/database';
 
-export type ProductRow = Omit<Product, 'images' | 'province'> & {
-  imageIds: string[];
-  provinceCode: string;
-};
+/** Its `images` are still ids and its `province` a code. */
+export type ProductRow = Product;
 export type ProductDetailRow = ProductRow & {variants: Variant[]};
 
 const columns = sql`
-  p.id, p.store_id, s.name AS store_name, s.province_code, p.title, p.description, p.category,
-  p.image_ids, t.price, t.member_price, t.stock, t.sold, p.return_days, p.status, p.created_at`;
+  p.id, p.store_id AS "storeId", s.name AS "storeName", s.province_code AS province, p.title,
+  p.description, p.category, p.image_ids AS images, t.price, t.member_price AS "memberPrice",
+  t.stock, t.sold, p.return_days AS "returnDays", p.status,
+  to_char(p.created_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') AS "createdAt"`;
 
 const totals = sql`
   min(v.price) FILTER (WHERE NOT v.archived) AS price,
@@ -46,20 +46,23 @@ export function findProductOf(
   return findDetail(db, sql`p.id = ${id} AND p.store_id = ${storeId} AND p.status <> 'archived'`);
 }
 
-type Hit = Record<'tier' | 'key' | 'position', number>;
+interface RankedProduct {
+  product: ProductRow;
+  rank: [tier: number, key: number, position: number];
+}
 
 /** The products of a set of `search_hit` rows, in its order, as they are now. */
-export async function readProducts(
-  db: Queries,
-  hits: Sql,
-): Promise<{product: ProductRow; rank: [number, number, number]}[]> {
-  const rows = await db.rows<ProductRow & Hit>(sql`
-    SELECT ${columns}, hit.tier, hit.key, hit.position
-    FROM ${hits} WITH ORDINALITY AS hit
-    JOIN products p ON p.id = hit.product_id JOIN stores s ON s.id = p.store_id,
-    LATERAL (SELECT ${totals} ${itsVariants}) t
-    ORDER BY hit.ordinality`);
-  return rows.map(({tier, key, position, ...product}) => ({product, rank: [tier, key, position]}));
+export async function readProducts(db: Queries, hits: Sql): Promise<RankedProduct[]> {
+  // One JSON value is much cheaper for this process to read than some hundred fields.
+  const {page} = await db.one<{page: RankedProduct[]}>(sql`
+    SELECT array_to_json(ARRAY(
+      SELECT ranked FROM ${hits} WITH ORDINALITY AS hit
+      JOIN products p ON p.id = hit.product_id JOIN stores s ON s.id = p.store_id,
+      LATERAL (SELECT ${totals} ${itsVariants}) t,
+      LATERAL (SELECT ${columns}) product,
+      LATERAL (SELECT product, ARRAY[hit.tier, hit.key, hit.position] AS rank) ranked
+      ORDER BY hit.ordinality)) AS page`);
+  return page;
 }
 
 export async function countProductsOnSale(db: Queries, storeId: string): Promise<number> {

@@ -97,12 +97,18 @@ export function hitsInStore(
     ORDER BY id DESC LIMIT ${take}`);
 }
 
-/** Which condition the most products on sale meet, the earliest among equals, and one's title. */
-export function findBestMet(
+/** The candidates whose condition some product on sale meets, the most often met first. */
+export async function readMet<Candidate>(
   db: Queries,
-  conditions: Condition[],
-): Promise<{index: number; title: string} | undefined> {
-  return db.row(sql`
-    SELECT best.place - 1 AS index, p.title
-    FROM search_best_met(${conditions}::tsquery[]) best JOIN products p ON p.id = best.product_id`);
+  candidates: Candidate[],
+  conditionOf: (candidate: Candidate) => Condition,
+): Promise<{candidate: Candidate; title: string}[]> {
+  if (candidates.length === 0) {
+    return [];
+  }
+  const met = await db.rows<{place: number; title: string}>(sql`
+    SELECT place, (SELECT title FROM products WHERE id = example) AS title
+    FROM search_counts(${candidates.map(conditionOf)}::tsquery[])
+    WHERE count > 0 ORDER BY count DESC, place`);
+  return met.map(({place, title}) => ({candidate: candidates[place - 1] as Candidate, title}));
 }

@@ -1,41 +1,58 @@
-import {all, type Condition, noOtherAccents, sideBySide} from '../../language/conditions';
-import {guessesFor, spelledAsIn, spellingsOf} from '../../language/spelling';
-import {anywhere, stillTyping} from '../../language/tiers';
+import {all, type Condition, sideBySide} from '../../language/conditions';
+import {
+  doubtsAbout,
+  replacingOne,
+  replacingUnknown,
+  spelledAsIn,
+  spellingsOf,
+  withSameKeys,
+} from '../../language/spelling';
+import {anywhere, asPhrase, stillTyping} from '../../language/tiers';
 import {rewrite, type Word, wordsOf} from '../../language/words';
 import type {Queries} from '../../platform/database';
 import {readKnownWords} from '../../records/searchEntries';
-import {findBestMet} from '../../records/searchHits';
+import {readMet} from '../../records/searchHits';
 
 const MOST_WORDS = 12;
+
+interface Correction {
+  candidate: Word[];
+  title: string;
+}
+
+/** The places where one word alone keeps the query from being a phrase in some title. */
+async function findOddPlaces(db: Queries, typed: Word[]): Promise<number[]> {
+  const places = [...typed.keys()];
+  if (typed.length <= 3) {
+    return typed.length === 1 ? [] : places;
+  }
+  const odd = await readMet(db, places, at =>
+    all(...[typed.slice(0, at), typed.slice(at + 1)].filter(run => run.length > 1).map(sideBySide)),
+  );
+  return odd.map(({candidate}) => candidate);
+}
+
+/** Tries the smallest changes first. */
+async function findCorrection(db: Queries, typed: Word[]): Promise<Correction | undefined> {
+  const spellings = typed.map(spellingsOf);
+  const doubts = doubtsAbout(typed, spellings, await readKnownWords(db, spellings.flat()));
+  const [sameKeys, respelled] = [withSameKeys(doubts), replacingUnknown(doubts)];
+  const best = async (guesses: Word[][], conditionOf = asPhrase): Promise<Correction | undefined> =>
+    (await readMet(db, guesses, conditionOf))[0];
+  const asUnfinishedPhrase = (guess: Word[]): Condition => asPhrase(stillTyping(guess, typed));
+
+  return (
+    (await best(sameKeys, asUnfinishedPhrase)) ??
+    (await best(respelled)) ??
+    (await best(replacingOne(doubts, await findOddPlaces(db, typed)))) ??
+    (await best(respelled, asUnfinishedPhrase)) ??
+    (await best([...sameKeys, ...respelled], anywhere))
+  );
+}
 
 /** What a query that finds nothing most likely meant, judged by the titles on sale. */
 export async function correctSpelling(db: Queries, query: string): Promise<string | undefined> {
   const typed = wordsOf(query);
-  if (typed.length > MOST_WORDS) {
-    return undefined;
-  }
-  const spellings = spellingsOf(typed);
-  const known = await readKnownWords(db, spellings.flat());
-  const {sameKeys, ofUnknownWords, ofKnownWords} = guessesFor(
-    typed,
-    spellings.map(ofWord => ofWord.filter(spelling => known.has(spelling))),
-  );
-
-  const asPhrase = (words: Word[]): Condition => all(noOtherAccents(words), sideBySide(words));
-  const attempts: [Word[][], (words: Word[]) => Condition][] = [
-    [sameKeys, asPhrase],
-    [ofUnknownWords, asPhrase],
-    [ofKnownWords, asPhrase],
-    [[...sameKeys, ...ofUnknownWords], anywhere],
-  ];
-  for (const [guesses, conditionOf] of attempts.filter(([some]) => some.length > 0)) {
-    const best = await findBestMet(
-      db,
-      guesses.map(guess => conditionOf(stillTyping(guess, typed))),
-    );
-    if (best) {
-      return rewrite(query, spelledAsIn(wordsOf(best.title), guesses[best.index] ?? typed, typed));
-    }
-  }
-  return undefined;
+  const found = typed.length <= MOST_WORDS ? await findCorrection(db, typed) : undefined;
+  return found && rewrite(query, spelledAsIn(wordsOf(found.title), found.candidate, typed));
 }

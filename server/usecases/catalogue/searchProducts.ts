@@ -6,7 +6,7 @@ import {matchesAtAll, matchesWholeWords, relevanceTiers} from '../../language/ti
 import {wordsOf} from '../../language/words';
 import {mapPage, pageFrom, readCursor} from '../../platform/cursors';
 import {readProducts} from '../../records/productViews';
-import {findBestMet, hitsOf, type Rank} from '../../records/searchHits';
+import {hitsOf, type Rank, readMet} from '../../records/searchHits';
 import type {Context} from '../context';
 import {showProduct} from '../steps/showProducts';
 import {correctSpelling} from './correctSpelling';
@@ -60,7 +60,7 @@ async function isFilteredOut({database}: Context, query: ProductQuery): Promise<
   const {q, category, province, storeId, minPrice, maxPrice} = query;
   return (
     (category ?? province ?? storeId ?? minPrice ?? maxPrice) !== undefined &&
-    (await findBestMet(database, [matchesAtAll(wordsOf(q))])) !== undefined
+    (await readMet(database, [wordsOf(q)], matchesAtAll)).length > 0
   );
 }
 

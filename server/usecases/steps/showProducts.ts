@@ -3,13 +3,10 @@ import type {ProductRow} from '../../records/productViews';
 import type {Context} from '../context';
 import {pictureUrl} from './pictures';
 
-export function showProduct<Row extends ProductRow>(
-  context: Context,
-  {imageIds, provinceCode, ...product}: Row,
-): Omit<Row, 'imageIds' | 'provinceCode'> & {images: string[]; province: string} {
+export function showProduct<Row extends ProductRow>(context: Context, row: Row): Row {
   return {
-    ...product,
-    images: imageIds.map(id => pictureUrl(context, id)),
-    province: shortProvinceName(provinceCode),
+    ...row,
+    images: row.images.map(id => pictureUrl(context, id)),
+    province: shortProvinceName(row.province),
   };
 }

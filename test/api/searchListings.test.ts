@@ -1,0 +1,103 @@
+import {mkdtemp, rm, writeFile} from 'node:fs/promises';
+import {tmpdir} from 'node:os';
+import {join} from 'node:path';
+import {gzipSync} from 'node:zlib';
+import {afterAll, describe, expect, test, vi} from 'vitest';
+import {loadListings} from '../../dev/listings/loadListings';
+import {productRoute} from '../../models/products';
+import {sql} from '../../server/platform/database';
+import {openMarket} from '../support/market';
+import {allPages} from '../support/searching';
+
+const market = await openMarket();
+const {guest} = market;
+const folder = await mkdtemp(join(tmpdir(), 'listings-'));
+afterAll(() => rm(folder, {recursive: true}));
+
+async function load(name: string, lines: unknown[]) {
+  const text = lines
+    .map(line => (typeof line === 'string' ? line : JSON.stringify(line)))
+    .join('\r\n');
+  await writeFile(join(folder, name), name.endsWith('.gz') ? gzipSync(text) : `\ufeff${text}`);
+  return loadListings(market.server.context, join(folder, name));
+}
+
+describe('a word too common to sort in one go', async () => {
+  const listings = Array.from({length: 1400}, (_, at) => ({
+    title: at % 2 ? 'Khăn lụa tơ tằm' : 'Kẹp cài khăn lụa',
+    price: 1000 * 2 ** (at % 11) + (at % 3) - (at % 11 ? 1 : 0),
+    category: 'Thời Trang Nữ',
+    sold: (at % 37) ** 3,
+  }));
+  await load('scarves.jsonl.gz', listings);
+
+  const keys = {
+    relevance: ({title, sold}) => (title.startsWith('Khăn') ? 1e9 : 0) + sold,
+    bestSelling: ({sold}) => sold,
+    priceDesc: ({price}) => price,
+    priceAsc: ({price}) => -price,
+    newest: () => 0,
+  };
+
+  test.each(Object.entries(keys))(
+    'is still listed whole and in order by %s',
+    async (sort: any, keyOf) => {
+      for (const prices of [{}, {minPrice: 2000, maxPrice: 512_000}]) {
+        const {minPrice = 0, maxPrice = Infinity} = prices;
+        const wanted = listings.filter(({price}) => price >= minPrice && price <= maxPrice);
+        const listed = await allPages(guest, {q: 'khan lua', sort, limit: 100, ...prices});
+        expect(listed.map(keyOf)).toEqual(wanted.map(keyOf).toSorted((a, b) => b - a));
+        expect(new Set(listed.map(({id}) => id)).size).toBe(wanted.length);
+      }
+    },
+  );
+
+  test('loading a longer file adds only what is new', async () => {
+    const added = {title: 'Nơ buộc tóc', price: 9000, category: 'Thời Trang Nữ'};
+    expect(await load('more.jsonl', [added, ...listings])).toBe(1);
+    expect(await allPages(guest, {category: 'clothing', limit: 100})).toHaveLength(1401);
+  });
+});
+
+test('a loaded listing can be bought, and its stock agrees with the ledger', async () => {
+  await load('one.jsonl', [
+    {title: 'Ấm \bđồng '.normalize('NFD'), price: 250_000, category: 'Đồ cổ', sold: 40},
+  ]);
+  const [{id}] = await allPages(guest, {q: 'am dong'});
+  await (await market.buyer()).order(await guest.call(productRoute, {id}), 2);
+
+  expect(await guest.call(productRoute, {id})).toMatchObject({
+    title: 'Ấm đồng',
+    category: 'other',
+    price: 250_000,
+    stock: 998,
+    sold: 42,
+  });
+  expect(
+    await market.database.rows(sql`
+      SELECT variant_id FROM stock_levels l WHERE available IS DISTINCT FROM
+        (SELECT sum(change) FROM stock_ledger WHERE variant_id = l.variant_id)`),
+  ).toEqual([]);
+});
+
+test('a long title is cut between words, and kept whole in the description', async () => {
+  const title = `Diều ${'sáo trúc '.repeat(30)}`.trim();
+  await load('long.jsonl', [{title, price: 50_000, category: 'Đồ Chơi'}]);
+  expect(await allPages(guest, {category: 'toys'})).toMatchObject([
+    {title: title.slice(0, 197), description: title},
+  ]);
+});
+
+test('a bad line is reported by its number, and the others are loaded', async () => {
+  const warn = vi.spyOn(console, 'warn').mockImplementation(() => {});
+  const good = {title: 'Chổi đót', price: 35_000, category: 'home'};
+  expect(await load('bad.jsonl', [good, '', '{"title": "Chổi', {...good, price: '35.000'}])).toBe(
+    1,
+  );
+  expect(warn.mock.calls).toEqual([
+    [expect.stringContaining('line 3: not one JSON object')],
+    [expect.stringContaining('line 4: price')],
+  ]);
+  warn.mockRestore();
+  await expect(load('table.jsonl', ['title,price'])).rejects.toThrow('has no listings (line 1');
+});

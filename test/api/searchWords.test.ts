@@ -1,0 +1,138 @@
+import {describe, expect, test} from 'vitest';
+import {productsRoute} from '../../models/products';
+import {MINUTE} from '../../models/time';
+import {openMarket} from '../support/market';
+import {titlesFound} from '../support/searching';
+
+const market = await openMarket();
+const {guest} = market;
+
+/** Lists the titles in a store of their own. The first is the oldest, so age alone puts it last. */
+async function storeWith(...titles: string[]) {
+  const seller = await market.seller();
+  for (const title of titles) {
+    await seller.list({title});
+  }
+  const storeId = seller.store.id;
+  const find = (q: string, query = {}) => titlesFound(guest, q, {storeId, limit: 1, ...query});
+  return {seller, storeId, find};
+}
+
+describe('ranking', () => {
+  test.each([
+    ['tu lanh', ['[Giảm 10%] Tủ lạnh hai cánh', 'Xịt khử mùi tủ lạnh', 'Tủ giày thép cán lạnh']],
+    ['khan mat', ['Combo 5 chiếc khăn mặt sợi tre', 'Giá phơi khăn mặt']],
+    ['pixel 9', ['Máy Google Pixel 9 bản quốc tế', 'Ốp lưng Pixel 9']],
+    ['bàn', ['Bàn học gấp gọn', 'Bàn phím cơ']],
+    ['gỗ sồi', ['Ghế đẩu gỗ sồi', 'Ghế gỗ thông vân sồi']],
+    ['noi dat kho ca', ['Nồi đất kho cá', 'Nồi đất nung để kho thịt cá', 'Rế lót nồi đất kho cá']],
+    ['mũ', ['Mũ cói', 'Áo có mũ', 'Mũi khoan']],
+    ['quạt trần', ['Quạt trần ba cánh', 'Quat tran gia re']],
+  ])('%s: %j', async (q, titles) => {
+    const {find} = await storeWith(...titles);
+    expect(await find(q)).toEqual(titles);
+  });
+
+  test('typed accents count, and missing ones do not hurt', async () => {
+    const {find} = await storeWith('Dép tổ ong', 'Váy đẹp dự tiệc');
+    expect(await find('dép')).toEqual(['Dép tổ ong']);
+    expect(await find('đẹp')).toEqual(['Váy đẹp dự tiệc']);
+    expect(await find('dep')).toEqual(['Dép tổ ong', 'Váy đẹp dự tiệc']);
+  });
+
+  test('repeating a word gains nothing', async () => {
+    const {find} = await storeWith('Chảo gang chảo gang chảo gang đúc', 'Chảo gang đúc');
+    expect((await find('chao gang'))[0]).toBe('Chảo gang đúc');
+  });
+
+  test('among equals, best sellers come first and what is sold out last', async () => {
+    const {seller, find} = await storeWith();
+    const buyer = await market.buyer();
+    await buyer.order(await seller.list({title: 'Thớt nghiến', stock: 5}), 2);
+    await seller.list({title: 'Thớt tre'});
+    await buyer.order(await seller.list({title: 'Thớt nhựa', stock: 5}), 5);
+    await market.advance(MINUTE);
+    expect(await find('thot')).toEqual(['Thớt nghiến', 'Thớt tre', 'Thớt nhựa']);
+  });
+
+  test('a list by price takes a word as unfinished only when it must', async () => {
+    const {find} = await storeWith('Mũ cói', 'Mũi khoan');
+    expect(await find('mũ', {sort: 'priceAsc'})).toEqual(['Mũ cói']);
+    expect(await find('khoa', {sort: 'priceAsc'})).toEqual(['Mũi khoan']);
+  });
+});
+
+describe('forgiveness', async () => {
+  const phones = ['Điện thoại bàn', 'Điện thoại phím to'];
+  const {storeId, find} = await storeWith(...phones.toReversed(), 'Tai nghe', 'Máy xay cầm tay');
+
+  test.each([
+    'dien thoai',
+    'ĐIỆN THOẠI',
+    'Ðiện thoại',
+    'điện thoại'.normalize('NFD'),
+    'đien thoai',
+    'dien t',
+    'điện thoạ',
+    'dienthoai',
+    '"điện-thoại"',
+  ])('%s needs no correction', async q => {
+    expect(await find(q)).toEqual(phones);
+    expect(await guest.call(productsRoute, {q})).not.toHaveProperty('correctedQuery');
+  });
+
+  test.each([
+    ['dieenj thoaij', 'điện thoại', phones],
+    ['ddieenj thoai', 'điện thoai', phones],
+    ['dien thoia', 'dien thoai', phones],
+    ['dein thoai', 'dien thoai', phones],
+    ['dienn thoaai', 'dien thoai', phones],
+    ['điện thaọi', 'điện thoại', phones],
+    ['diện thoại', 'điện thoại', phones],
+    ['may xay cam tai', 'may xay cam tay', ['Máy xay cầm tay']],
+  ])('%s is corrected to %s, on every page', async (q, correctedQuery, titles) => {
+    expect(await guest.call(productsRoute, {q})).toMatchObject({correctedQuery});
+    expect(await find(q)).toEqual(titles);
+  });
+
+  test('words that a filter kept from matching are not corrected', async () => {
+    await storeWith('Máy may');
+    expect(await guest.call(productsRoute, {q: 'máy may', storeId})).not.toHaveProperty(
+      'correctedQuery',
+    );
+    await storeWith('Máy cày');
+    expect(await find('may cay')).toEqual([]);
+  });
+
+  test("a draft's words are never offered", async () => {
+    const {seller} = await storeWith();
+    await seller.list({title: 'Zenfold', status: 'draft'});
+    expect(await guest.call(productsRoute, {q: 'zenfodl'})).toEqual({items: [], nextCursor: null});
+  });
+
+  test.each([
+    ['Trà hoà tan', 'trà hòa tan'],
+    ['Lọ thủy tinh', 'lọ thuỷ tinh'],
+    ['iPhone 15', 'iphone15'],
+    ['Chai 500 ml', 'chai 500ml'],
+    ['Pin 10.000mAh', 'pin 10000 mah'],
+    ['Ba lô vải', 'balo vải'],
+    ['Bát sứ trắng', 'chén sứ trắng'],
+    ['Mũ bảo hiểm', 'nón bảo hiểm'],
+    ['Ô gấp', 'dù gấp'],
+    ['Kẹo lạc', 'kẹo đậu phộng'],
+  ])('%s and %s find each other', async (one, other) => {
+    const store = await storeWith(one, other);
+    for (const q of [one, other]) {
+      expect((await store.find(q)).toSorted()).toEqual([one, other].toSorted());
+    }
+  });
+
+  test.each([
+    ['toan', 'Tô ăn phở'],
+    ['s23', 'Áo size S mẫu 23'],
+    ['ô tô', 'Dù che nắng tô màu'],
+  ])('%s does not find %s', async (q, title) => {
+    expect(await (await storeWith(title)).find(q)).toEqual([]);
+  });
+});

@@ -1,0 +1,52 @@
+import fc from 'fast-check';
+import {expect, test} from 'vitest';
+import {wordingsOf} from '../../server/language/dialects';
+import {fromTelex} from '../../server/language/telex';
+import {readTitle} from '../../server/language/titleTerms';
+import {wordOf, wordsOf} from '../../server/language/words';
+
+test.each(
+  Object.entries({
+    ddieenj: 'điện',
+    dienejd: 'điện',
+    thoaij: 'thoại',
+    nuwowcs: 'nước',
+    nuocws: 'nước',
+    suwax: 'sữa',
+    giayf: 'giày',
+    quatj: 'quạt',
+    hoaf: 'hòa',
+    khawn: 'khăn',
+    tuis: 'túi',
+    gif: 'gì',
+    samsung: 'samsung',
+    wifi: 'wifi',
+    xanh: 'xanh',
+  }),
+)('Telex makes %s into %s', (keys, syllable) => {
+  expect(fromTelex(wordOf(keys)).text).toBe(syllable);
+});
+
+test.each([
+  ['non la', ['non la', 'mũ la']],
+  ['kẹo mè', ['kẹo mè', 'kẹo vừng']],
+  ['me va be', ['me va be']],
+  ['bật đèn', ['bật đèn']],
+  ['màn hình', ['màn hình']],
+  ['bát và thìa', ['bát và thìa', 'chén và thìa', 'bát và muỗng', 'chén và muỗng']],
+])('%s is searched for as %j', (typed, wordings) => {
+  expect(wordingsOf(wordsOf(typed)).map(words => words.map(word => word.text).join(' '))).toEqual(
+    wordings,
+  );
+});
+
+test("a title's terms are the same in every Unicode form, and safe inside a tsquery", () => {
+  fc.assert(
+    fc.property(fc.string({unit: fc.oneof(fc.string({unit: 'grapheme'}), fc.string())}), title => {
+      const {terms} = readTitle(title.normalize('NFC'));
+      expect(readTitle(title.normalize('NFD')).terms).toEqual(terms);
+      expect(terms.filter(term => !/^[^\s'\\\p{Cs}]+$/u.test(term))).toEqual([]);
+    }),
+    {seed: 1, numRuns: 500},
+  );
+});
