@@ -29,6 +29,7 @@ export function freshPages(folder: string): Required<Pages> {
       if (latest && latest.of >= changed) {
         return latest.done;
       }
+      console.log(`Building the ${site}…`);
       const build = {of: lastChange(), done: buildSite(site, folder)};
       builds.set(site, build);
       build.done.catch((error: Error) => {
