@@ -3,7 +3,7 @@ import {screen} from '@testing-library/react-native';
 import {randomUUID} from 'node:crypto';
 import {deleteAddressRoute, provincesRoute} from '../../models/places';
 import {addUser, createServer, fillIn, press, pressInSheet, renderApp, wait} from './support';
-import {inHanoi} from './support/handlers/catalogue';
+import {addProduct, addStore, inHanoi} from './support/handlers/catalogue';
 
 async function openAddresses({saved}: {saved: boolean}) {
   const server = createServer();
@@ -61,4 +61,20 @@ test('deleting asks first, and says so when it fails', async () => {
   server.heal(deleteAddressRoute);
   await pressInSheet('Xóa');
   expect(await screen.findByText('Bạn chưa lưu địa chỉ nào')).toBeOnTheScreen();
+});
+
+test('an address added from checkout is the one chosen on return', async () => {
+  const {server, reopen} = await openAddresses({saved: true});
+  const [variant] = addProduct(server, addStore(server)).variants;
+  await reopen(`checkout/${variant.id}_1`);
+  await press(/8 Phố Đội Cấn/);
+  await press(/Thêm địa chỉ/);
+  await press('Tỉnh, thành phố');
+  await press(/Hồ Chí Minh/, 'radio');
+  await press('Phường, xã');
+  await press(/Vũng Tàu/, 'radio');
+  await fillIn('Số nhà, tên đường', '2 Thùy Vân');
+  await press('Lưu địa chỉ');
+  expect(await screen.findByRole('button', {name: /2 Thùy Vân/})).toBeOnTheScreen();
+  expect(screen.queryByText(/8 Phố Đội Cấn/)).toBeNull();
 });
