@@ -10,6 +10,7 @@ const serverLayers = [
   ['./server/routes', './server/jobs'],
   './server/usecases',
   './server/records',
+  './server/documents',
   './server/partners',
   './server/language',
   './server/platform',

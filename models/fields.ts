@@ -9,6 +9,13 @@ export const vndSchema = z.int().min(0);
 export const doneSchema = z.object({});
 export type Done = z.infer<typeof doneSchema>;
 
+/** The part of an address that opens something private for a while, without a token. */
+export const signedLinkSchema = z.object({
+  expires: z.coerce.number<number>().int().default(0),
+  signature: z.string().max(100).default(''),
+});
+export type SignedLink = z.output<typeof signedLinkSchema>;
+
 // Control characters, half a surrogate pair, and the marks that reverse the text around them.
 // eslint-disable-next-line no-control-regex
 const unreadable = /[\u0000-\u0008\u000b\u000c\u000e-\u001f\u007f\ud800-\udfff\u202d\u202e]/u;

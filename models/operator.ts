@@ -16,6 +16,11 @@ export const auditActions = [
   'operator_removed',
   'store_approved',
   'store_suspended',
+  'transfer_started',
+  'transfers_exported',
+  'transfer_paid',
+  'transfer_failed',
+  'case_resolved',
 ] as const;
 export type AuditAction = (typeof auditActions)[number];
 

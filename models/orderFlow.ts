@@ -1,3 +1,5 @@
+import {DAY, later, MINUTE} from './time';
+
 export const orderStatuses = [
   'pending',
   'confirmed',
@@ -18,56 +20,123 @@ export type PaymentStatus = (typeof paymentStatuses)[number];
 
 export type Side = 'buyer' | 'seller';
 
+/** From placing the order. */
+export const TIME_TO_PAY = 30 * MINUTE;
+/** From placing the order. */
+export const TIME_TO_ACCEPT = 3 * DAY;
+/** From accepting it. */
+export const TIME_TO_PICK_UP = 5 * DAY;
+
+export function returnWindowEnd(deliveredAt: string, returnDays: number): Date {
+  return later(deliveredAt, returnDays * DAY);
+}
+
 /** What decides where an order may go next. */
 export interface OrderState {
   status: OrderStatus;
   paymentMethod: PaymentMethod;
   paymentStatus: PaymentStatus;
+  deadline: string | null;
+  handedOverAt: string | null;
+  awaitsRestock: boolean;
 }
+
+type Rule = (order: OrderState, now: Date) => boolean;
 
 interface Transition {
   from: readonly OrderStatus[];
   to: OrderStatus;
-  only?: (order: OrderState) => boolean;
+  only?: Rule;
 }
 
-export function awaitsPayment(order: OrderState): boolean {
+export function awaitsPayment(
+  order: Pick<OrderState, 'status' | 'paymentMethod' | 'paymentStatus'>,
+): boolean {
   return (
     order.status === 'pending' && order.paymentMethod !== 'cod' && order.paymentStatus === 'unpaid'
   );
 }
 
+/** A deadline's own instant is still in time. */
+export function isOverdue({deadline}: {deadline: string | null}, now: Date): boolean {
+  return deadline !== null && new Date(deadline) < now;
+}
+
+export const canPay: Rule = (order, now) => awaitsPayment(order) && !isOverdue(order, now);
+export const canShip: Rule = (order, now) => order.status === 'confirmed' && !isOverdue(order, now);
+
+// The carrier's events may be lost, so each later one also stands for the pickup.
+const withCarrier = ['confirmed', 'shipped'] as const;
+
 /** Every way that an order's status changes, under the name that its timeline gives the change. */
 const transitions = {
-  accepted: {from: ['pending'], to: 'confirmed', only: order => !awaitsPayment(order)},
+  accepted: {
+    from: ['pending'],
+    to: 'confirmed',
+    only: (order, now) => !awaitsPayment(order) && !isOverdue(order, now),
+  },
   cancelled_by_buyer: {from: ['pending'], to: 'cancelled'},
   declined: {from: ['pending', 'confirmed'], to: 'cancelled'},
   store_suspended: {from: ['pending'], to: 'cancelled'},
+  sold_out: {from: ['pending'], to: 'cancelled'},
+  payment_expired: {from: ['pending'], to: 'cancelled', only: isOverdue},
+  not_accepted: {from: ['pending'], to: 'cancelled', only: isOverdue},
+  not_picked_up: {from: ['confirmed'], to: 'cancelled', only: isOverdue},
+  picked_up: {from: ['confirmed'], to: 'shipped'},
+  in_transit: {from: ['confirmed'], to: 'shipped'},
+  out_for_delivery: {from: ['confirmed'], to: 'shipped'},
+  delivered: {from: withCarrier, to: 'delivered'},
+  returned_to_sender: {from: withCarrier, to: 'cancelled'},
+  lost: {from: withCarrier, to: 'cancelled'},
+  receipt_confirmed: {from: ['delivered'], to: 'completed'},
+  completed: {from: ['delivered'], to: 'completed', only: isOverdue},
 } satisfies Record<string, Transition>;
 
 export type OrderMove = keyof typeof transitions;
 
 /** The status after a move, or `undefined` when the order does not allow it. */
-export function statusAfter(order: OrderState, move: OrderMove): OrderStatus | undefined {
+export function statusAfter(
+  order: OrderState,
+  move: OrderMove,
+  now: Date,
+): OrderStatus | undefined {
   const {from, to, only}: Transition = transitions[move];
-  return from.includes(order.status) && (only?.(order) ?? true) ? to : undefined;
+  return from.includes(order.status) && (only?.(order, now) ?? true) ? to : undefined;
 }
 
-export const orderActions = ['cancel', 'accept', 'decline'] as const;
+function allows(move: OrderMove): Rule {
+  return (order, now) => statusAfter(order, move, now) !== undefined;
+}
+
+export const orderActions = [
+  'pay',
+  'cancel',
+  'confirmReceipt',
+  'accept',
+  'decline',
+  'printLabel',
+  'handOver',
+  'restock',
+] as const;
 export type OrderAction = (typeof orderActions)[number];
 
-function allows(move: OrderMove): (order: OrderState) => boolean {
-  return order => statusAfter(order, move) !== undefined;
-}
-
-const actionRules: Record<OrderAction, {side: Side; when: (order: OrderState) => boolean}> = {
+const actionRules: Record<OrderAction, {side: Side; when: Rule}> = {
+  pay: {side: 'buyer', when: canPay},
   cancel: {side: 'buyer', when: allows('cancelled_by_buyer')},
+  confirmReceipt: {side: 'buyer', when: allows('receipt_confirmed')},
   accept: {side: 'seller', when: allows('accepted')},
   decline: {side: 'seller', when: allows('declined')},
+  printLabel: {side: 'seller', when: canShip},
+  handOver: {side: 'seller', when: (order, now) => canShip(order, now) && !order.handedOverAt},
+  restock: {side: 'seller', when: order => order.awaitsRestock},
 };
 
-export function actionsOf(order: OrderState, side: Side): OrderAction[] {
+export function allowsAction(order: OrderState, action: OrderAction, now: Date): boolean {
+  return actionRules[action].when(order, now);
+}
+
+export function actionsOf(order: OrderState, side: Side, now: Date): OrderAction[] {
   return orderActions.filter(
-    action => actionRules[action].side === side && actionRules[action].when(order),
+    action => actionRules[action].side === side && allowsAction(order, action, now),
   );
 }

@@ -30,6 +30,15 @@ const problems = {
     vi: 'Hãy kiểm tra lại: mã số thuế có 10 hoặc 13 số, số định danh cá nhân có 12 số',
     en: 'Check the number: a tax code has 10 or 13 digits, a personal number 12',
   },
+  email: {vi: 'Hãy nhập một địa chỉ e-mail', en: 'Enter an e-mail address'},
+  accountNumber: {
+    vi: 'Số tài khoản có từ 6 đến 19 chữ số',
+    en: 'An account number has 6 to 19 digits',
+  },
+  accountHolder: {
+    vi: 'Hãy nhập tên chủ tài khoản như ngân hàng ghi',
+    en: "Enter the holder's name as the bank writes it",
+  },
   wardOutsideProvince: {
     vi: 'Phường, xã này không thuộc tỉnh, thành đã chọn',
     en: 'This ward is not in the chosen province',
@@ -84,6 +93,8 @@ function problemOf(issue: z.core.$ZodRawIssue): Problem {
         issue.origin === 'string' ? 'tooLong' : issue.origin === 'array' ? 'tooMany' : 'tooLarge',
         issue.maximum,
       );
+    case 'invalid_format':
+      return issue.format === 'email' ? 'email' : 'invalid';
     case 'unrecognized_keys':
       return 'unexpected';
     default:

@@ -13,6 +13,7 @@ const refusals = {
   signed_out: refusal(401, 'Vui lòng đăng nhập lại', 'Please sign in again'),
   sellers_only: refusal(403, 'Hãy mở gian hàng trước', 'Open a store first'),
   operators_only: refusal(403, 'Chỉ dành cho nhân viên vận hành', 'Only operators may do this'),
+  bad_signature: refusal(401, 'Chữ ký không đúng hoặc đã quá cũ', 'The signature is wrong or too old'),
   not_found: refusal(404, 'Không tìm thấy nội dung này', 'This could not be found'),
   too_large: refusal(413, 'Dữ liệu gửi lên vượt quá {limit}', 'This is larger than {limit}'),
   too_many_requests: refusal(429, 'Bạn thao tác quá nhanh. Hãy thử lại sau {seconds} giây', 'Too many requests. Try again in {seconds} s'),
@@ -47,6 +48,13 @@ const refusals = {
   payment_method_unavailable: refusal(422, 'Cách thanh toán này hiện không dùng được', 'This payment method is not available'),
   total_changed: refusal(409, 'Tổng tiền đã đổi thành {total}. Đơn hàng chưa được đặt', 'The total is now {total}. Nothing was ordered'),
   order_moved_on: refusal(409, 'Đơn hàng đã đổi trạng thái nên không thể làm việc này', 'The order has moved on, so this cannot be done'),
+  order_unpaid: refusal(409, 'Người mua chưa thanh toán đơn này', 'The buyer has not paid for this order yet'),
+  must_prepay: refusal(422, 'Gần đây có hai kiện hàng của bạn bị hoàn, nên bạn cần trả trước', 'Two of your recent parcels were sent back, so you must pay in advance'),
+  nothing_to_pay: refusal(409, 'Đơn hàng này không còn chờ thanh toán', 'This order is not waiting for payment'),
+  gateway_unavailable: refusal(503, 'Chưa kết nối được cổng thanh toán. Vui lòng thử lại', 'The payment gateway did not answer. Please try again'),
+  carrier_unavailable: refusal(503, 'Chưa kết nối được đơn vị vận chuyển. Vui lòng thử lại', 'The carrier did not answer. Please try again'),
+  transfer_moved_on: refusal(409, 'Có khoản vừa được xử lý hoặc chưa thể chuyển. Hãy tải lại danh sách', 'A transfer has just been handled or cannot be sent yet. Reload the list'),
+  case_moved_on: refusal(409, 'Vụ việc này vừa thay đổi. Hãy xem lại', 'This case has just changed. Look at it again'),
 };
 
 export type RefusalCode = keyof typeof refusals;

@@ -1,7 +1,10 @@
 import type {z} from 'zod';
 
-/** Who may call a route. `buyer` is anyone signed in; `seller` is the owner of a store. */
-export type Access = 'guest' | 'buyer' | 'seller' | 'operator';
+/**
+ * Who may call a route. `buyer` is anyone signed in, `seller` is the owner of a store, and
+ * `partner` is whoever holds the secret of the partner that the path ends in.
+ */
+export type Access = 'guest' | 'buyer' | 'seller' | 'operator' | 'partner';
 
 export interface Route {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';

@@ -10,6 +10,11 @@ export function later(moment: Date | string, milliseconds: number): Date {
   return new Date(new Date(moment).getTime() + milliseconds);
 }
 
+/** A partner's clock may run ahead of ours, and nothing has happened later than now. */
+export function notAfter(moment: string, now: Date): string {
+  return new Date(Math.min(Date.parse(moment), now.getTime())).toISOString();
+}
+
 /** The date in Vietnam, as `YYYY-MM-DD`. */
 export function vietnamDay(moment: Date | string): string {
   return later(moment, VIETNAM_OFFSET).toISOString().slice(0, 10);

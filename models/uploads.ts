@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {signedLinkSchema} from './fields';
 import {route} from './route';
 
 export const LARGEST_UPLOAD_MB = 10;
@@ -27,11 +28,7 @@ export const pictureRoute = route({
   path: '/pictures/:id',
   summary: 'A picture. A private one needs the signature in its link',
   access: 'guest',
-  query: z.object({
-    size: z.enum(['full', 'small']).default('full'),
-    expires: z.coerce.number<number>().int().optional(),
-    signature: z.string().max(100).optional(),
-  }),
+  query: signedLinkSchema.extend({size: z.enum(['full', 'small']).default('full')}),
   answer: z.unknown(),
   download: 'image/*',
 });

@@ -2,15 +2,20 @@ import {resolve} from 'node:path';
 import staticFiles from '@fastify/static';
 import type {FastifyInstance} from 'fastify';
 import {defaultLanguage} from '../models/language';
+import {SECOND} from '../models/time';
+import {workers} from './jobs/queued';
 import {sweeps} from './jobs/sweeps';
+import {openBroadcast} from './platform/broadcast';
 import {type DatabaseOptions, openDatabase} from './platform/database';
 import {createHttp} from './platform/http/createHttp';
 import {migrate} from './platform/migrate';
+import {openQueue} from './platform/queue';
 import {createSchedule} from './platform/schedule';
 import {signWith} from './platform/signing';
 import {createTokens} from './platform/tokens';
 import {endpoints} from './routes';
-import type {ClientLimits, Context, Surroundings} from './usecases/context';
+import {mountSocket} from './routes/socket';
+import type {ClientLimits, Context, Jobs, Surroundings} from './usecases/context';
 
 export interface ServerOptions extends Surroundings {
   database: DatabaseOptions;
@@ -52,16 +57,24 @@ export async function createServer({
     limits,
     sign,
     tokens: createTokens(sign, clock),
+    queue: await openQueue<Jobs>(databaseOptions.url, Object.keys(workers), log),
+    broadcast: await openBroadcast(databaseOptions.url, log),
   };
 
   const http = await createHttp({log, trustedProxies, requestsPerMinute: limits.requestsPerMinute});
+  const closeExpiredSockets = await mountSocket(http, context);
   endpoints.forEach(endpoint => endpoint.mount(http, context));
   if (consoleFolder) {
     const root = resolve(consoleFolder);
     await http.register(staticFiles, {root, prefix: '/console', redirect: true});
   }
 
-  const schedule = createSchedule(sweeps, context);
+  const schedule = createSchedule(
+    [{run: closeExpiredSockets, everyMs: SECOND}, ...sweeps, ...Object.values(workers)],
+    context,
+  );
+  context.queue.onAdded(kind => schedule.wake(workers[kind]));
+
   return {
     http,
     context,
@@ -69,7 +82,7 @@ export async function createServer({
     runDueJobs: schedule.runAll,
     async close() {
       await Promise.all([http.close(), schedule.stop()]);
-      await database.close();
+      await Promise.all([database.close(), context.queue.close(), context.broadcast.close()]);
     },
   };
 }

@@ -3,12 +3,22 @@ import {pino} from 'pino';
 import {createServer} from './createServer';
 import {carrierOverHttp} from './partners/carrier';
 import {filesInFolder} from './partners/files';
+import {gatewayOverHttp} from './partners/gateway';
 import {smtpMail} from './partners/mail';
 import {smsByMail} from './partners/sms';
 import {systemClock as clock} from './platform/clock';
 import {readSettings, serverSettings} from './platform/settings';
+import {banks} from './records/banks';
+import {resolveBankAccount} from './usecases/steps/bankAccounts';
 
-const settings = readSettings(serverSettings);
+const settings = readSettings(
+  serverSettings.refine(({BANK_BIN}) => !BANK_BIN || banks.has(BANK_BIN), {
+    path: ['BANK_BIN'],
+    error: 'is not the BIN of a known bank',
+  }),
+);
+const {BANK_BIN: bankBin, BANK_ACCOUNT_NUMBER: number, BANK_ACCOUNT_HOLDER: holder} = settings;
+const {GATEWAY_URL, GATEWAY_SECRET} = settings;
 const mail = smtpMail(settings.SMTP_URL, settings.MAIL_FROM);
 
 const server = await createServer({
@@ -19,8 +29,20 @@ const server = await createServer({
   consoleFolder: settings.CONSOLE_FOLDER,
   clock,
   log: pino(),
+  mail,
   sms: smsByMail(mail, settings.SMS_ADDRESS),
   carrier: carrierOverHttp({url: settings.CARRIER_URL, secret: settings.CARRIER_SECRET, clock}),
+  gateway:
+    GATEWAY_URL && GATEWAY_SECRET
+      ? gatewayOverHttp({url: GATEWAY_URL, secret: GATEWAY_SECRET, clock})
+      : undefined,
+  operatorAccount:
+    bankBin && number && holder ? resolveBankAccount({bankBin, number, holder}) : undefined,
+  webhookSecrets: {
+    carrier: settings.CARRIER_SECRET,
+    gateway: GATEWAY_SECRET,
+    bank: settings.BANK_SECRET,
+  },
   files: filesInFolder(settings.UPLOADS_FOLDER),
 });
 

@@ -11,10 +11,9 @@ import {changeCart} from '../../server/usecases/cart/changeCart';
 import {placeOrders} from '../../server/usecases/checkout/placeOrders';
 import {quoteBasket} from '../../server/usecases/checkout/quoteBasket';
 import type {Context} from '../../server/usecases/context';
-import {actOnOrder} from '../../server/usecases/orders/actOnOrder';
+import {cancelOrder, declineOrder} from '../../server/usecases/orders/cancelOrder';
 import {saveAddress} from '../../server/usecases/places/saveAddress';
-import {cancelOrders, moveOrder} from '../../server/usecases/steps/moveOrders';
-import {asBuyer, asSeller} from '../../server/usecases/steps/parties';
+import {acceptOrder} from '../../server/usecases/shipping/acceptOrder';
 import {demoPhones} from '../contracts/demoPhones';
 import {factories} from './factories';
 import {setMemberUntil} from './setMemberUntil';
@@ -59,21 +58,15 @@ async function order(context: Context, buyer: User, wanted: Wanted, note = ''): 
 }
 
 async function accept(context: Context, {id, storeId}: Order): Promise<void> {
-  const seller = asSeller(await ownerOf(context, storeId));
-  await actOnOrder(context, seller, id, (tx, locked) => moveOrder(tx, locked, 'accepted'));
+  await acceptOrder(context, await ownerOf(context, storeId), id);
 }
 
 async function decline(context: Context, {id, storeId}: Order, reason: string): Promise<void> {
-  const seller = asSeller(await ownerOf(context, storeId));
-  await actOnOrder(context, seller, id, (tx, locked) =>
-    cancelOrders(tx, [locked], 'declined', reason),
-  );
+  await declineOrder(context, await ownerOf(context, storeId), id, reason);
 }
 
 async function cancel(context: Context, buyer: User, {id}: Order): Promise<void> {
-  await actOnOrder(context, asBuyer(buyer), id, (tx, locked) =>
-    cancelOrders(tx, [locked], 'cancelled_by_buyer'),
-  );
+  await cancelOrder(context, buyer, id);
 }
 
 export async function seedOrders(ago: Ago): Promise<void> {

@@ -2,7 +2,8 @@ import {join} from 'node:path';
 import {type Logger, pino} from 'pino';
 import {createServer, type Server} from '../../server/createServer';
 import {carrierOverHttp} from '../../server/partners/carrier';
-import type {ClientLimits, Context} from '../../server/usecases/context';
+import {gatewayOverHttp} from '../../server/partners/gateway';
+import type {ClientLimits, Context, Surroundings} from '../../server/usecases/context';
 import {type StandIns, startStandIns} from '../standIns';
 import {type Pages, servePages} from './pages/servePages';
 import {holdPort, LOOPBACK} from './ports';
@@ -24,6 +25,8 @@ export interface DevServerOptions {
   log?: Logger;
   /** Without them, only the API is served. */
   pages?: Pages;
+  /** Takes the place of these stand-ins. */
+  surroundings?: Partial<Surroundings>;
   /** Fills the database before the first request is answered. */
   load?(context: Context): Promise<void>;
 }
@@ -42,12 +45,14 @@ export async function startDevServer({
   log = pino({level: 'error'}),
   pages,
   load,
+  surroundings,
 }: DevServerOptions): Promise<DevServer> {
   const {port, release} = await holdPort(wantedPort);
   const url = `http://${LOOPBACK}:${port}`;
   await createDatabaseIfMissing(databaseUrl);
 
-  const standIns = await startStandIns(databaseUrl, log);
+  const standIns = await startStandIns(databaseUrl, url, log);
+  const {carrier, gateway, bank} = standIns;
   const server = await createServer({
     database: {url: databaseUrl, connections},
     publicUrl: url,
@@ -58,7 +63,12 @@ export async function startDevServer({
     clock: standIns.clock,
     sms: standIns.sms,
     files: standIns.files,
-    carrier: carrierOverHttp(standIns.carrier.link),
+    mail: standIns.mail,
+    carrier: carrierOverHttp(carrier.link),
+    gateway: gatewayOverHttp(gateway.link),
+    operatorAccount: bank.account,
+    webhookSecrets: {carrier: carrier.link.secret, gateway: gateway.link.secret, bank: bank.secret},
+    ...surroundings,
   });
   await mountDevRoutes(server, standIns);
   if (pages) {

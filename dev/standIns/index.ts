@@ -4,10 +4,13 @@ import {systemClock} from '../../server/platform/clock';
 import {openDatabase} from '../../server/platform/database';
 import {signWith} from '../../server/platform/signing';
 import type {Faults} from '../contracts/controls';
+import {type BankStandIn, createBank} from './bank';
 import {type CarrierStandIn, startCarrier} from './carrier';
 import {type MovableClock, openMovableClock} from './clock';
 import {filesInDatabase} from './files';
+import {type GatewayStandIn, startGateway} from './gateway';
 import {openInstallation} from './installation';
+import {createMailInbox, type MailInbox} from './mailInbox';
 import type {PartnerSetup} from './signedPartner';
 import {createSmsInbox, type SmsInbox} from './smsInbox';
 
@@ -17,12 +20,19 @@ export interface StandIns {
   clock: MovableClock;
   sms: SmsInbox;
   files: Files;
+  mail: MailInbox;
   carrier: CarrierStandIn;
+  gateway: GatewayStandIn;
+  bank: BankStandIn;
   faults: Faults;
   close(): Promise<void>;
 }
 
-export async function startStandIns(databaseUrl: string, log: Logger): Promise<StandIns> {
+export async function startStandIns(
+  databaseUrl: string,
+  serverUrl: string,
+  log: Logger,
+): Promise<StandIns> {
   // Their own connections, so that they never wait behind the server that is waiting for them.
   const database = openDatabase({url: databaseUrl, connections: 2}, systemClock, log);
   const {secret} = await openInstallation(database);
@@ -31,19 +41,25 @@ export async function startStandIns(databaseUrl: string, log: Logger): Promise<S
   const setupOf = (partner: keyof Faults): PartnerSetup => ({
     secret: signWith(secret)('stand-in', partner),
     clock,
+    database,
+    serverUrl,
     isDown: () => faults[partner],
   });
   const carrier = await startCarrier(setupOf('carrier'));
+  const gateway = await startGateway(setupOf('payments'));
 
   return {
     secret,
     clock,
     sms: createSmsInbox(clock),
     files: filesInDatabase(database),
+    mail: createMailInbox(clock),
     carrier,
+    gateway,
+    bank: createBank(setupOf('payments')),
     faults,
     async close() {
-      await carrier.close();
+      await Promise.all([carrier.close(), gateway.close()]);
       await database.close();
     },
   };

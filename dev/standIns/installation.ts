@@ -5,6 +5,15 @@ const tables = [
   sql`dev.installation (secret text NOT NULL, clock_lead bigint NOT NULL DEFAULT 0)`,
   sql`dev.files (name text PRIMARY KEY, bytes bytea NOT NULL)`,
   sql`dev.seeds (name text PRIMARY KEY)`,
+  sql`dev.parcels (
+    reference text PRIMARY KEY,
+    number integer GENERATED ALWAYS AS IDENTITY (START 82741901),
+    tracking_code text UNIQUE GENERATED ALWAYS AS ('VN' || number::text) STORED,
+    cod_vnd bigint NOT NULL,
+    cancelled boolean NOT NULL DEFAULT false)`,
+  sql`dev.events (subject text, event_id text, event json NOT NULL, PRIMARY KEY (subject, event_id))`,
+  sql`dev.wallet_payments (id uuid PRIMARY KEY, payment json NOT NULL)`,
+  sql`dev.wallet_refunds (id uuid PRIMARY KEY, payment_id uuid NOT NULL, amount bigint NOT NULL)`,
 ];
 
 /** Makes the schema in which the stand-ins remember things, and gives its random secret. */

@@ -1,10 +1,14 @@
 import Fastify, {type FastifyInstance} from 'fastify';
 import {isSignedAndFresh, type PartnerLink} from '../../server/partners/signedHttp';
 import type {Clock} from '../../server/platform/clock';
+import type {Queries} from '../../server/platform/database';
 
 export interface PartnerSetup {
   secret: string;
   clock: Clock;
+  /** Where it remembers things, so that they outlast a restart. */
+  database: Queries;
+  serverUrl: string;
   isDown(): boolean;
 }
 

@@ -1,10 +1,18 @@
-import {HOUR, MINUTE} from '../../models/time';
+import {HOUR, MINUTE, SECOND} from '../../models/time';
 import type {Sweep} from '../platform/schedule';
 import {forgetExpired} from '../usecases/accounts/forgetExpired';
 import {countSales} from '../usecases/catalogue/countSales';
 import type {Context} from '../usecases/context';
+import {passDeadlines} from '../usecases/orders/passDeadlines';
+import {checkPayments} from '../usecases/payments/checkPayments';
+import {reportOverdueCash} from '../usecases/shipping/carrierBalance';
+import {checkShipments} from '../usecases/shipping/checkShipments';
 
 export const sweeps: Sweep<Context>[] = [
+  {run: checkPayments, everyMs: 2 * SECOND},
+  {run: checkShipments, everyMs: 10 * SECOND},
+  {run: passDeadlines, everyMs: 2 * SECOND},
+  {run: reportOverdueCash, everyMs: MINUTE},
   {run: forgetExpired, everyMs: HOUR},
   {run: countSales, everyMs: MINUTE},
 ];

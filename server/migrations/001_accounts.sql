@@ -5,21 +5,22 @@ CREATE TABLE users (
   roles text[] NOT NULL DEFAULT '{buyer}' CHECK (roles <@ '{buyer,seller,operator}'),
   member_until date,
   referral_code text NOT NULL UNIQUE,
+  email text,
   language text NOT NULL CHECK (language IN ('vi', 'en')),
   created_at timestamptz NOT NULL
 );
 
-CREATE TABLE sign_in_codes (
+CREATE TABLE one_time_codes (
   id uuid PRIMARY KEY,
-  phone text NOT NULL,
+  holder text NOT NULL,
   client text NOT NULL,
   code_hash text NOT NULL,
   tries integer NOT NULL DEFAULT 0,
   used boolean NOT NULL DEFAULT false,
   created_at timestamptz NOT NULL
 );
-CREATE INDEX ON sign_in_codes (phone, created_at);
-CREATE INDEX ON sign_in_codes (client, created_at);
+CREATE INDEX ON one_time_codes (holder, created_at);
+CREATE INDEX ON one_time_codes (client, created_at);
 
 -- One row is one family of refresh tokens. A token is the row's id and a generation, signed.
 CREATE TABLE sessions (

@@ -6,9 +6,11 @@ CREATE TABLE cart_items (
   PRIMARY KEY (user_id, variant_id)
 );
 
+-- A checkout's row is also the lock on its orders, their payments and their money.
 CREATE TABLE checkouts (
   id uuid PRIMARY KEY,
   buyer_id uuid NOT NULL REFERENCES users,
+  payment_failed boolean NOT NULL DEFAULT false,
   created_at timestamptz NOT NULL
 );
 
@@ -31,13 +33,19 @@ CREATE TABLE orders (
     CHECK (payment_status IN ('unpaid', 'paid', 'refunded', 'failed')),
   status text NOT NULL DEFAULT 'pending' CHECK (status IN
     ('pending', 'confirmed', 'shipped', 'delivered', 'completed', 'cancelled', 'returning', 'returned')),
-  tracking_code text,
+  longest_return_days integer NOT NULL,
+  deadline timestamptz,
+  handed_over_at timestamptz,
   delivered_at timestamptz,
+  refused_at timestamptz,
+  awaits_restock boolean NOT NULL DEFAULT false,
   created_at timestamptz NOT NULL,
   UNIQUE (checkout_id, store_id)
 );
 CREATE INDEX ON orders (buyer_id, status, id);
 CREATE INDEX ON orders (store_id, status, id);
+CREATE INDEX ON orders (deadline, id) WHERE deadline IS NOT NULL;
+CREATE INDEX ON orders (buyer_id, refused_at) WHERE refused_at IS NOT NULL;
 
 CREATE TABLE order_lines (
   order_id uuid NOT NULL REFERENCES orders,

@@ -2,7 +2,7 @@ import pg from 'pg';
 import type {Logger} from 'pino';
 import sql, {type Sql} from 'sql-template-tag';
 import type {Clock} from './clock';
-import {type Queries, queriesOn, runStatement, valueTypes} from './queries';
+import {type Queries, queriesOn, runStatement, type Statement, valueTypes} from './queries';
 
 export {empty, join, raw, type Sql} from 'sql-template-tag';
 export {type Queries, sql};
@@ -31,7 +31,7 @@ async function runTransaction<T>(
   const statements: Promise<unknown>[] = [];
   let open = true;
 
-  const execute = (statement: Sql): Promise<pg.QueryArrayResult> => {
+  const execute = (statement: Statement): Promise<pg.QueryArrayResult> => {
     if (!open) {
       throw new Error('A statement was sent after its transaction ended.');
     }

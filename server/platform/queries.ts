@@ -1,14 +1,16 @@
 import pg from 'pg';
 import type {Sql} from 'sql-template-tag';
 
+export type Statement = Pick<Sql, 'text' | 'values'>;
+
 /** Rows arrive with camelCase keys, `bigint` as a number, and times and dates as ISO strings. */
 export interface Queries {
-  rows<Row>(statement: Sql): Promise<Row[]>;
-  row<Row>(statement: Sql): Promise<Row | undefined>;
+  rows<Row>(statement: Statement): Promise<Row[]>;
+  row<Row>(statement: Statement): Promise<Row | undefined>;
   /** For a statement that always gives a row. */
-  one<Row>(statement: Sql): Promise<Row>;
+  one<Row>(statement: Statement): Promise<Row>;
   /** How many rows the statement changed. */
-  run(statement: Sql): Promise<number>;
+  run(statement: Statement): Promise<number>;
 }
 
 function safeInteger(text: string): number {
@@ -45,7 +47,7 @@ const camelCase = remembered(name =>
 /** Each distinct text is prepared once per connection, so pass lists as arrays, not as text. */
 export function runStatement(
   on: pg.Pool | pg.PoolClient,
-  {text, values}: Sql,
+  {text, values}: Statement,
 ): Promise<pg.QueryArrayResult> {
   return on.query({name: statementName(text), text, values, rowMode: 'array'});
 }
@@ -59,11 +61,13 @@ function rowsOf<Row>({fields, rows}: pg.QueryArrayResult): Row[] {
   });
 }
 
-export function queriesOn(execute: (statement: Sql) => Promise<pg.QueryArrayResult>): Queries {
+export function queriesOn(
+  execute: (statement: Statement) => Promise<pg.QueryArrayResult>,
+): Queries {
   return {
     rows: async statement => rowsOf(await execute(statement)),
-    row: async <Row>(statement: Sql) => rowsOf<Row>(await execute(statement))[0],
-    async one<Row>(statement: Sql) {
+    row: async <Row>(statement: Statement) => rowsOf<Row>(await execute(statement))[0],
+    async one<Row>(statement: Statement) {
       const [row] = rowsOf<Row>(await execute(statement));
       if (row === undefined) {
         throw new Error(`No row came from: ${statement.text}`);

@@ -1,12 +1,15 @@
 import type {Logger} from 'pino';
 
 export interface Sweep<Context> {
-  run(context: Context): Promise<void>;
+  /** `hurry` asks for work that would otherwise wait for its next try. */
+  run(context: Context, hurry: boolean): Promise<void>;
   everyMs: number;
 }
 
-export interface Schedule {
+export interface Schedule<Context> {
   start(): void;
+  /** Runs a sweep ahead of its time, once the schedule has started. */
+  wake(sweep: Sweep<Context>): void;
   /** Runs every sweep now, in the order listed, and rejects if one fails. */
   runAll(): Promise<void>;
   stop(): Promise<void>;
@@ -16,36 +19,41 @@ export interface Schedule {
 export function createSchedule<Context extends {log: Logger}>(
   sweeps: Sweep<Context>[],
   context: Context,
-): Schedule {
+): Schedule<Context> {
   const running = new Map<Sweep<Context>, Promise<void>>();
   let timers: NodeJS.Timeout[] = [];
 
-  function run(sweep: Sweep<Context>): Promise<void> {
-    const started = running.get(sweep) ?? sweep.run(context).finally(() => running.delete(sweep));
+  function run(sweep: Sweep<Context>, hurry: boolean): Promise<void> {
+    const started = sweep.run(context, hurry).finally(() => running.delete(sweep));
     running.set(sweep, started);
     return started;
   }
 
-  function runAndReport(sweep: Sweep<Context>): void {
-    if (!running.has(sweep)) {
-      run(sweep).catch(err => context.log.error({err, sweep: sweep.run.name}, 'A sweep failed'));
+  function wake(sweep: Sweep<Context>): void {
+    if (timers.length > 0 && !running.has(sweep)) {
+      run(sweep, false).catch(err =>
+        context.log.error({err, sweep: sweep.run.name}, 'A sweep failed'),
+      );
     }
   }
 
   return {
     start() {
-      sweeps.forEach(runAndReport);
-      timers = sweeps.map(sweep => setInterval(runAndReport, sweep.everyMs, sweep));
+      timers = sweeps.map(sweep => setInterval(wake, sweep.everyMs, sweep));
+      sweeps.forEach(wake);
     },
+    wake,
     async runAll() {
       for (const sweep of sweeps) {
         // A run under way may have looked before the latest change.
-        await Promise.allSettled([running.get(sweep)]);
-        await run(sweep);
+        while (running.has(sweep)) {
+          await Promise.allSettled([running.get(sweep)]);
+        }
+        await run(sweep, true);
       }
     },
     async stop() {
-      timers.forEach(clearInterval);
+      timers.splice(0).forEach(clearInterval);
       await Promise.allSettled(running.values());
     },
   };

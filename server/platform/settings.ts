@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {bankAccountInputSchema} from '../../models/bankAccounts';
 
 const secret = z.string().min(32, 'must have at least 32 characters');
 const webAddress = z.url({protocol: /^https?$/}).transform(url => url.replace(/\/+$/, ''));
@@ -8,20 +9,40 @@ export const databaseSettings = z.object({
   DATABASE_CONNECTIONS: z.coerce.number().int().min(2).default(10),
 });
 
-export const serverSettings = databaseSettings.extend({
-  HOST: z.string().default('127.0.0.1'),
-  PORT: z.coerce.number().int().min(0).max(65535).default(4000),
-  PUBLIC_URL: webAddress,
-  TRUSTED_PROXIES: z.string().optional(),
-  SECRET: secret,
-  UPLOADS_FOLDER: z.string(),
-  CONSOLE_FOLDER: z.string().default('dist/console'),
-  SMTP_URL: z.url({protocol: /^smtps?$/}),
-  MAIL_FROM: z.string().includes('@'),
-  SMS_ADDRESS: z.string().regex(/\{phone\}.*@/, 'must look like {phone}@sms.example.com'),
-  CARRIER_URL: webAddress,
-  CARRIER_SECRET: secret,
-});
+const account = bankAccountInputSchema.shape;
+const allOrNone = [
+  ['BANK_BIN', 'BANK_ACCOUNT_NUMBER', 'BANK_ACCOUNT_HOLDER', 'BANK_SECRET'],
+  ['GATEWAY_URL', 'GATEWAY_SECRET'],
+] as const;
+
+export const serverSettings = databaseSettings
+  .extend({
+    HOST: z.string().default('127.0.0.1'),
+    PORT: z.coerce.number().int().min(0).max(65535).default(4000),
+    PUBLIC_URL: webAddress,
+    TRUSTED_PROXIES: z.string().optional(),
+    SECRET: secret,
+    UPLOADS_FOLDER: z.string(),
+    CONSOLE_FOLDER: z.string().default('dist/console'),
+    SMTP_URL: z.url({protocol: /^smtps?$/}),
+    MAIL_FROM: z.string().includes('@'),
+    SMS_ADDRESS: z.string().regex(/\{phone\}.*@/, 'must look like {phone}@sms.example.com'),
+    CARRIER_URL: webAddress,
+    CARRIER_SECRET: secret,
+    BANK_BIN: account.bankBin.optional(),
+    BANK_ACCOUNT_NUMBER: account.number.optional(),
+    BANK_ACCOUNT_HOLDER: account.holder.optional(),
+    BANK_SECRET: secret.optional(),
+    GATEWAY_URL: webAddress.optional(),
+    GATEWAY_SECRET: secret.optional(),
+  })
+  .superRefine((settings, context) => {
+    for (const group of allOrNone.filter(names => names.some(name => settings[name]))) {
+      group
+        .filter(name => !settings[name])
+        .forEach(name => context.addIssue({code: 'custom', path: [name], message: 'is not set'}));
+    }
+  });
 
 /** Stops the process with a line for each setting that is missing or weak. */
 export function readSettings<S extends z.ZodType>(schema: S): z.output<S> {

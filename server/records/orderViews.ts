@@ -20,7 +20,9 @@ function belongsTo({side, id}: Party): Sql {
 const columns = sql`
   o.id, o.code, o.checkout_id, o.buyer_id, o.store_id, s.name AS store_name,
   s.pickup ->> 'phone' AS store_phone, o.address, o.note, o.subtotal, o.shipping_fee, o.total,
-  o.payment_method, o.payment_status, o.status, o.tracking_code, o.delivered_at, o.created_at,
+  o.payment_method, o.payment_status, o.status, o.deadline, o.handed_over_at, o.delivered_at,
+  o.awaits_restock, o.created_at,
+  (SELECT tracking_code FROM shipments WHERE id = o.id) AS tracking_code,
   (SELECT json_agg(json_build_object(
      'variantId', l.variant_id, 'productId', l.product_id, 'title', l.title, 'label', l.label,
      'imageId', l.image_id, 'price', l.price, 'unitPrice', l.unit_price, 'qty', l.qty,
@@ -75,4 +77,16 @@ export function readOrderEvents(
   return db.rows(sql`
     SELECT order_id, code, note, at FROM order_events
     WHERE order_id = ${orderId} ORDER BY at, position`);
+}
+
+export async function countOwnOrders(db: Queries, party: Party, ids: string[]): Promise<number> {
+  return db.run(sql`SELECT FROM orders o WHERE o.id = ANY (${ids}) AND ${belongsTo(party)}`);
+}
+
+export function countRefusedParcels(db: Queries, buyerId: string, since: Date): Promise<number> {
+  return db.run(sql`SELECT FROM orders WHERE buyer_id = ${buyerId} AND refused_at > ${since}`);
+}
+
+export async function hasFailedPayment(db: Queries, checkoutId: string): Promise<boolean> {
+  return (await db.run(sql`SELECT FROM checkouts WHERE id = ${checkoutId} AND payment_failed`)) > 0;
 }

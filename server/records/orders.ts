@@ -1,8 +1,9 @@
+import type {Line} from '../../models/cart';
 import type {OrderEventCode} from '../../models/orderEvents';
-import type {OrderState, OrderStatus, PaymentMethod} from '../../models/orderFlow';
+import type {OrderState, PaymentMethod} from '../../models/orderFlow';
 import type {OrderLine} from '../../models/orders';
 import type {Place} from '../../models/places';
-import {sql, type Transaction} from '../platform/database';
+import {type Queries, type Sql, sql, type Transaction} from '../platform/database';
 
 export interface NewOrder {
   id: string;
@@ -16,60 +17,142 @@ export interface NewOrder {
   subtotal: number;
   shippingFee: number;
   paymentMethod: PaymentMethod;
+  deadline: Date;
 }
 
-/** An order that this transaction holds the lock on. */
-export interface LockedOrder extends OrderState {
-  id: string;
-  buyerId: string;
-  storeId: string;
+/** The part of an order that changes. */
+export type OrderProgress = Omit<OrderState, 'paymentMethod'> & {
+  deliveredAt: string | null;
+  refusedAt: string | null;
+  payoutId: string | null;
+};
+
+/** An order under its checkout's lock. `updateOrder` keeps it in step with its row. */
+export type LockedOrder = Readonly<
+  Omit<NewOrder, 'lines' | 'note' | 'deadline'> &
+    OrderProgress & {
+      code: string;
+      ownerId: string;
+      total: number;
+      longestReturnDays: number;
+      createdAt: string;
+    }
+>;
+
+export interface LockedCheckout {
+  readonly id: string;
+  readonly buyerId: string;
+  readonly paymentFailed: boolean;
+  readonly orders: [LockedOrder, ...LockedOrder[]];
 }
+
+/** One order with the checkout that it belongs to. */
+export interface Deal {
+  checkout: LockedCheckout;
+  order: LockedOrder;
+}
+
+const columns = sql`
+  id, code, checkout_id, buyer_id, store_id, address, weight_grams, subtotal, shipping_fee, total,
+  payment_method, payment_status, status, longest_return_days, deadline, handed_over_at,
+  delivered_at, refused_at, awaits_restock, payout_id, created_at,
+  (SELECT owner_id FROM stores WHERE stores.id = store_id) AS owner_id`;
 
 export function insertCheckout(tx: Transaction, id: string, buyerId: string): void {
   tx.send(sql`
     INSERT INTO checkouts (id, buyer_id, created_at) VALUES (${id}, ${buyerId}, ${tx.now})`);
 }
 
-export function insertOrder(tx: Transaction, order: NewOrder): void {
+export function insertOrder(tx: Transaction, order: NewOrder): Promise<LockedOrder> {
   const lines = order.lines.map((line, position) => ({...line, position}));
-  tx.send(sql`
+  const inserted = tx.one<LockedOrder>(sql`
     INSERT INTO orders (id, checkout_id, buyer_id, store_id, address, note, weight_grams, subtotal,
-      shipping_fee, payment_method, created_at)
+      shipping_fee, payment_method, longest_return_days, deadline, created_at)
     VALUES (${order.id}, ${order.checkoutId}, ${order.buyerId}, ${order.storeId}, ${order.address},
       ${order.note}, ${order.weightGrams}, ${order.subtotal}, ${order.shippingFee},
-      ${order.paymentMethod}, ${tx.now})`);
+      ${order.paymentMethod}, ${Math.max(...lines.map(line => line.returnDays))},
+      ${order.deadline}, ${tx.now})
+    RETURNING ${columns}`);
   tx.send(sql`
     INSERT INTO order_lines (order_id, variant_id, position, product_id, title, label, image_id,
       price, unit_price, qty, return_days)
     SELECT ${order.id}::uuid, * FROM json_to_recordset(${JSON.stringify(lines)}) AS given (
       "variantId" uuid, position integer, "productId" uuid, title text, label text, "imageId" uuid,
       price bigint, "unitPrice" bigint, qty integer, "returnDays" integer)`);
-  addOrderEvent(tx, order.id, 'placed');
+  return inserted;
 }
 
-export function addOrderEvent(
+export function insertOrderEvent(
   tx: Transaction,
-  orderId: string,
-  code: OrderEventCode,
-  note = '',
+  {orderId, code, note, at}: {orderId: string; code: OrderEventCode; note: string; at: string},
 ): void {
   tx.send(sql`
-    INSERT INTO order_events (order_id, code, note, at)
-    VALUES (${orderId}, ${code}, ${note}, ${tx.now})`);
+    INSERT INTO order_events (order_id, code, note, at) VALUES (${orderId}, ${code}, ${note}, ${at})`);
 }
 
-export function setOrderStatus(tx: Transaction, id: string, status: OrderStatus): void {
-  tx.send(sql`UPDATE orders SET status = ${status} WHERE id = ${id}`);
+export function updateOrder(
+  tx: Transaction,
+  order: LockedOrder,
+  changes: Partial<OrderProgress>,
+): void {
+  Object.assign(order, changes);
+  tx.send(sql`
+    UPDATE orders
+    SET status = ${order.status}, payment_status = ${order.paymentStatus},
+      deadline = ${order.deadline}, handed_over_at = ${order.handedOverAt},
+      delivered_at = ${order.deliveredAt}, refused_at = ${order.refusedAt},
+      awaits_restock = ${order.awaitsRestock}, payout_id = ${order.payoutId}
+    WHERE id = ${order.id}`);
 }
 
-const lockedColumns = sql`id, buyer_id, store_id, status, payment_method, payment_status`;
-
-export function lockOrder(tx: Transaction, id: string): Promise<LockedOrder | undefined> {
-  return tx.row(sql`SELECT ${lockedColumns} FROM orders WHERE id = ${id} FOR NO KEY UPDATE`);
+export function setPaymentFailed(tx: Transaction, checkout: LockedCheckout, failed: boolean): void {
+  Object.assign(checkout, {paymentFailed: failed});
+  tx.send(sql`UPDATE checkouts SET payment_failed = ${failed} WHERE id = ${checkout.id}`);
 }
 
-export function lockPendingOrders(tx: Transaction, storeId: string): Promise<LockedOrder[]> {
-  return tx.rows(sql`
-    SELECT ${lockedColumns} FROM orders WHERE store_id = ${storeId} AND status = 'pending'
-    ORDER BY id FOR NO KEY UPDATE`);
+export async function lockCheckout(
+  tx: Transaction,
+  id: string | Sql,
+): Promise<LockedCheckout | undefined> {
+  // Two statements, so that the orders are read after any wait for the lock.
+  const [checkout, [first, ...others]] = await Promise.all([
+    tx.row<Omit<LockedCheckout, 'orders'>>(sql`
+      SELECT id, buyer_id, payment_failed FROM checkouts WHERE id = ${id} FOR NO KEY UPDATE`),
+    tx.rows<LockedOrder>(sql`SELECT ${columns} FROM orders WHERE checkout_id = ${id} ORDER BY id`),
+  ]);
+  return checkout && first && {...checkout, orders: [first, ...others]};
+}
+
+export function lockCheckoutOfCode(
+  tx: Transaction,
+  code: string,
+): Promise<LockedCheckout | undefined> {
+  return lockCheckout(tx, sql`(SELECT checkout_id FROM orders WHERE code = ${code})`);
+}
+
+export async function lockOrder(tx: Transaction, id: string): Promise<Deal | undefined> {
+  const checkout = await lockCheckout(tx, sql`(SELECT checkout_id FROM orders WHERE id = ${id})`);
+  const order = checkout?.orders.find(candidate => candidate.id === id);
+  return checkout && order && {checkout, order};
+}
+
+/** For a transaction that needs several: they are taken in one order, so none can deadlock. */
+export function lockCheckouts(tx: Transaction, ids: string[]): void {
+  tx.send(sql`SELECT FROM checkouts WHERE id = ANY (${ids}) ORDER BY id FOR NO KEY UPDATE`);
+}
+
+export async function lockPendingOrders(tx: Transaction, storeId: string): Promise<Deal[]> {
+  const pending = await tx.rows<{id: string}>(sql`
+    SELECT id FROM orders WHERE store_id = ${storeId} AND status = 'pending' ORDER BY checkout_id`);
+  const deals = await Promise.all(pending.map(({id}) => lockOrder(tx, id)));
+  return deals.filter(deal => deal !== undefined).filter(({order}) => order.status === 'pending');
+}
+
+export function readLinesOf(
+  db: Queries,
+  orders: LockedOrder[],
+): Promise<(Line & {orderId: string})[]> {
+  return db.rows(sql`
+    SELECT order_id, variant_id, qty FROM order_lines
+    WHERE order_id = ANY (${orders.map(order => order.id)})`);
 }

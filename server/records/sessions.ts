@@ -29,8 +29,8 @@ export function rotateSession(tx: Transaction, id: string, traded: number): Prom
     WHERE id = ${id} RETURNING ${columns}`);
 }
 
-export async function deleteSession(db: Queries, id: string): Promise<void> {
-  await db.run(sql`DELETE FROM sessions WHERE id = ${id}`);
+export function deleteSession(tx: Transaction, id: string): void {
+  tx.send(sql`DELETE FROM sessions WHERE id = ${id}`);
 }
 
 export async function deleteSessionsIdleSince(db: Queries, moment: Date): Promise<void> {

@@ -46,7 +46,7 @@ async function move(tx: Transaction, movements: Movement[]): Promise<Shortage[]>
   return short.length === 0 ? [] : lockLevels(tx, short);
 }
 
-function lockLevels(tx: Transaction, variants: {variantId: string}[]): Promise<Shortage[]> {
+export function lockLevels(tx: Transaction, variants: {variantId: string}[]): Promise<Shortage[]> {
   return tx.rows(sql`
     SELECT variant_id, available AS stock FROM stock_levels
     WHERE variant_id = ANY (${variants.map(variant => variant.variantId)})

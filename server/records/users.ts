@@ -6,7 +6,8 @@ import {newId, randomCode} from '../platform/ids';
 type Role = User['roles'][number];
 
 const columns = sql`
-  u.id, u.phone, u.display_name, u.roles, u.member_until, u.referral_code, u.language, u.created_at`;
+  u.id, u.phone, u.display_name, u.roles, u.member_until, u.referral_code, u.email,
+  u.language, u.created_at`;
 
 export function readUser(db: Queries, id: string): Promise<User> {
   return db.one(sql`SELECT ${columns} FROM users u WHERE id = ${id}`);
@@ -48,6 +49,10 @@ export function updateProfile(
     SET display_name = coalesce(${displayName}, display_name),
       language = coalesce(${language}, language)
     WHERE id = ${id} RETURNING ${columns}`);
+}
+
+export function setEmail(tx: Transaction, id: string, email: string | null): Promise<User> {
+  return tx.one(sql`UPDATE users u SET email = ${email} WHERE id = ${id} RETURNING ${columns}`);
 }
 
 export function grantRole(tx: Transaction, id: string, role: Role): void {

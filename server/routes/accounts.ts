@@ -1,16 +1,19 @@
 import {
+  confirmEmailRoute,
   editMeRoute,
   meRoute,
   refreshRoute,
+  removeEmailRoute,
   requestCodeRoute,
+  requestEmailCodeRoute,
   signOutRoute,
   verifyCodeRoute,
 } from '../../models/accounts';
-import {updateProfile} from '../records/users';
+import {setEmail, updateProfile} from '../records/users';
+import {confirmEmail, requestEmailCode} from '../usecases/accounts/confirmEmail';
 import {refreshSession} from '../usecases/accounts/refreshSession';
-import {requestCode} from '../usecases/accounts/requestCode';
+import {requestCode, verifyCode} from '../usecases/accounts/signInByCode';
 import {signOut} from '../usecases/accounts/signOut';
-import {verifyCode} from '../usecases/accounts/verifyCode';
 import {serve} from './endpoint';
 
 export const accountEndpoints = [
@@ -21,5 +24,14 @@ export const accountEndpoints = [
   serve(meRoute, ({caller}) => caller),
   serve(editMeRoute, ({context, caller, body}) =>
     context.transaction(tx => updateProfile(tx, caller.id, body)),
+  ),
+  serve(requestEmailCodeRoute, ({context, caller, body, client}) =>
+    requestEmailCode(context, caller, body.email, client()),
+  ),
+  serve(confirmEmailRoute, ({context, caller, body}) =>
+    confirmEmail(context, caller, body.email, body.code),
+  ),
+  serve(removeEmailRoute, ({context, caller}) =>
+    context.transaction(tx => setEmail(tx, caller.id, null)),
   ),
 ];

@@ -1,13 +1,7 @@
 import {addToCartRoute, cartRoute, setCartItemRoute} from '../../models/cart';
-import {
-  checkoutRoute,
-  paymentMethodsRoute,
-  placeOrderRoute,
-  quoteRoute,
-} from '../../models/checkout';
+import {checkoutRoute, placeOrderRoute, quoteRoute} from '../../models/checkout';
 import {changeCart} from '../usecases/cart/changeCart';
 import {readCart} from '../usecases/cart/readCart';
-import {offeredMethods} from '../usecases/checkout/paymentMethods';
 import {placeOrders} from '../usecases/checkout/placeOrders';
 import {quoteBasket} from '../usecases/checkout/quoteBasket';
 import {readCheckout} from '../usecases/checkout/readCheckout';
@@ -21,10 +15,7 @@ export const checkoutEndpoints = [
   serve(setCartItemRoute, ({context, caller, params, body}) =>
     changeCart(context, caller, params.variantId, () => body.qty),
   ),
-  serve(paymentMethodsRoute, () => ({methods: offeredMethods})),
   serve(quoteRoute, ({context, caller, body}) => quoteBasket(context, caller, body)),
   serve(placeOrderRoute, ({context, caller, body}) => placeOrders(context, caller, body)),
-  serve(checkoutRoute, ({context, caller, params}) =>
-    readCheckout(context, context.database, caller, params.id),
-  ),
+  serve(checkoutRoute, ({context, caller, params}) => readCheckout(context, caller, params.id)),
 ];

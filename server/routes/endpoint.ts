@@ -1,8 +1,9 @@
 import {normalizeIP} from '@fastify/rate-limit';
-import type {FastifyInstance} from 'fastify';
+import type {FastifyInstance, FastifyRequest} from 'fastify';
 import type {User} from '../../models/accounts';
-import {parseOrRefuse} from '../../models/refusals';
+import {parseOrRefuse, Refusal} from '../../models/refusals';
 import {type AnswerOf, type ParamsOf, pathOf, type Received, type Route} from '../../models/route';
+import {isSignedAndFresh} from '../partners/signedHttp';
 import type {Transact} from '../platform/database';
 import {answerOnce} from '../platform/firstAnswers';
 import {type Download, sendDownload} from '../platform/http/downloads';
@@ -22,6 +23,7 @@ interface Callers {
   buyer: User;
   seller: Seller;
   operator: User;
+  partner: undefined;
 }
 
 /** A request that has passed its contract. */
@@ -42,12 +44,30 @@ export interface Endpoint {
   mount(http: FastifyInstance, context: Context): void;
 }
 
+async function admit(
+  context: Context,
+  {access, path}: Route,
+  request: FastifyRequest,
+): Promise<User | undefined> {
+  if (access === 'partner') {
+    const operation = path.slice(path.lastIndexOf('/') + 1);
+    const secret = context.webhookSecrets[operation];
+    const message = {operation, body: request.bodyText};
+    if (!secret || !isSignedAndFresh(secret, context.clock.now(), message, request.headers)) {
+      throw new Refusal('bad_signature');
+    }
+  } else if (access !== 'guest') {
+    return authorize(context, access, bearerTokenOf(request));
+  }
+  return undefined;
+}
+
 /** Binds a contract to its handler. Access, validation and repeats are settled here for all. */
 export function serve<R extends Route>(
   contract: R,
   handle: (call: Call<R>) => Promise<Answer<R>> | Answer<R>,
 ): Endpoint {
-  const {method, path, access} = contract;
+  const {method, path} = contract;
 
   const mount: Endpoint['mount'] = (http, context) =>
     http.route({
@@ -55,8 +75,7 @@ export function serve<R extends Route>(
       url: path,
       async handler(request, reply) {
         reply.header('cache-control', 'no-store');
-        const caller =
-          access === 'guest' ? undefined : await authorize(context, access, bearerTokenOf(request));
+        const caller = await admit(context, contract, request);
         const language = languageOf(request);
         const params = paramsOf(request);
         const query = contract.query && parseOrRefuse(contract.query, queryOf(request), language);

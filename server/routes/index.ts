@@ -4,14 +4,19 @@ import {accountEndpoints} from './accounts';
 import {catalogueEndpoints} from './catalogue';
 import {checkoutEndpoints} from './checkout';
 import {type Endpoint, serve} from './endpoint';
+import {moneyEndpoints} from './money';
+import {notificationEndpoints} from './notifications';
 import {openApiOf} from './openApi';
 import {operatorEndpoints} from './operator';
+import {operatorMoneyEndpoints} from './operatorMoney';
 import {orderEndpoints} from './orders';
+import {paymentEndpoints} from './payments';
 import {placeEndpoints} from './places';
-import {sellerOrderEndpoints} from './sellerOrders';
 import {sellerProductEndpoints} from './sellerProducts';
+import {shippingEndpoints} from './shipping';
 import {storeEndpoints} from './stores';
 import {uploadEndpoints} from './uploads';
+import {webhookEndpoints} from './webhooks';
 
 let openApi: Record<string, unknown> | undefined;
 
@@ -24,7 +29,12 @@ export const endpoints: Endpoint[] = [
   ...checkoutEndpoints,
   ...orderEndpoints,
   ...sellerProductEndpoints,
-  ...sellerOrderEndpoints,
+  ...shippingEndpoints,
+  ...paymentEndpoints,
+  ...moneyEndpoints,
+  ...notificationEndpoints,
+  ...webhookEndpoints,
+  ...operatorMoneyEndpoints,
   ...operatorEndpoints,
   serve(healthRoute, async ({context}) => {
     await context.database.run(sql`SELECT`);

@@ -36,7 +36,8 @@ function operationOf(contract: Route): Json {
   return {
     summary,
     tags: [access],
-    security: access === 'guest' ? [] : [{accessToken: []}],
+    security:
+      access === 'guest' ? [] : [{[access === 'partner' ? 'signature' : 'accessToken']: []}],
     parameters: parametersOf(contract),
     requestBody:
       body && content(upload ? 'multipart/form-data' : 'application/json', describe(body, 'input')),
@@ -65,7 +66,10 @@ export function openApiOf(contracts: Route[]): Json {
     paths,
     components: {
       schemas: {Refusal: describe(refusalSchema, 'output')},
-      securitySchemes: {accessToken: {type: 'http', scheme: 'bearer', bearerFormat: 'JWT'}},
+      securitySchemes: {
+        accessToken: {type: 'http', scheme: 'bearer', bearerFormat: 'JWT'},
+        signature: {type: 'apiKey', in: 'header', name: 'X-Signature'},
+      },
     },
   };
 }

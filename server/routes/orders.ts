@@ -1,9 +1,19 @@
-import {cancelOrderRoute, orderCountsRoute, orderRoute, ordersRoute} from '../../models/orders';
+import {
+  cancelOrderRoute,
+  confirmReceiptRoute,
+  declineOrderRoute,
+  orderCountsRoute,
+  orderRoute,
+  ordersRoute,
+  sellerOrderCountsRoute,
+  sellerOrderRoute,
+  sellerOrdersRoute,
+} from '../../models/orders';
 import {countOrdersOf} from '../records/orderViews';
-import {actOnOrder} from '../usecases/orders/actOnOrder';
+import {cancelOrder, declineOrder} from '../usecases/orders/cancelOrder';
+import {confirmReceipt} from '../usecases/orders/confirmReceipt';
 import {listOrders} from '../usecases/orders/listOrders';
-import {cancelOrders} from '../usecases/steps/moveOrders';
-import {asBuyer} from '../usecases/steps/parties';
+import {asBuyer, asSeller} from '../usecases/steps/parties';
 import {readOrder} from '../usecases/steps/showOrders';
 import {serve} from './endpoint';
 
@@ -13,9 +23,21 @@ export const orderEndpoints = [
   serve(orderRoute, ({context, caller, params}) =>
     readOrder(context, context.database, asBuyer(caller), params.id),
   ),
-  serve(cancelOrderRoute, ({context, caller, params}) =>
-    actOnOrder(context, asBuyer(caller), params.id, (tx, order) =>
-      cancelOrders(tx, [order], 'cancelled_by_buyer'),
-    ),
+  serve(cancelOrderRoute, ({context, caller, params}) => cancelOrder(context, caller, params.id)),
+  serve(confirmReceiptRoute, ({context, caller, params}) =>
+    confirmReceipt(context, caller, params.id),
+  ),
+
+  serve(sellerOrdersRoute, ({context, caller, query}) =>
+    listOrders(context, asSeller(caller), query),
+  ),
+  serve(sellerOrderCountsRoute, ({context, caller}) =>
+    countOrdersOf(context.database, asSeller(caller)),
+  ),
+  serve(sellerOrderRoute, ({context, caller, params}) =>
+    readOrder(context, context.database, asSeller(caller), params.id),
+  ),
+  serve(declineOrderRoute, ({context, caller, params, body}) =>
+    declineOrder(context, caller, params.id, body.reason),
   ),
 ];

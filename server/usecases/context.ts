@@ -1,11 +1,18 @@
 import type {Logger} from 'pino';
 import type {User} from '../../models/accounts';
+import type {BankAccount} from '../../models/bankAccounts';
 import type {Language} from '../../models/language';
+import type {Notice} from '../../models/notices';
+import type {ServerMessage} from '../../models/socket';
 import type {Carrier} from '../partners/carrier';
 import type {Files} from '../partners/files';
+import type {Gateway} from '../partners/gateway';
+import type {Mail} from '../partners/mail';
 import type {Sms} from '../partners/sms';
+import type {Broadcast} from '../platform/broadcast';
 import type {Clock} from '../platform/clock';
 import type {Database, Transact} from '../platform/database';
+import type {Queue} from '../platform/queue';
 import type {Sign} from '../platform/signing';
 import type {Tokens} from '../platform/tokens';
 
@@ -22,8 +29,21 @@ export interface Surroundings {
   clock: Clock;
   log: Logger;
   sms: Sms;
+  mail: Mail;
   carrier: Carrier;
+  gateway?: Gateway;
+  /** Where buyers' transfers go. Without it there is no paying by bank. */
+  operatorAccount?: BankAccount;
+  /** What each partner signs its webhooks with, by the name that its path ends in. */
+  webhookSecrets: Partial<Record<string, string>>;
   files: Files;
+}
+
+/** Side effects that are retried until they succeed. */
+export interface Jobs {
+  cancelBooking: {shipmentId: string};
+  refundToWallet: {refundId: string};
+  mailNotice: {userId: string; notice: Notice};
 }
 
 export interface Context extends Surroundings {
@@ -35,6 +55,8 @@ export interface Context extends Surroundings {
   limits: ClientLimits;
   sign: Sign;
   tokens: Tokens;
+  queue: Queue<Jobs>;
+  broadcast: Broadcast<Record<Language, ServerMessage>>;
 }
 
 export type Seller = User & {storeId: string};

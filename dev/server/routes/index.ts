@@ -4,6 +4,7 @@ import type {Server} from '../../../server/createServer';
 import type {StandIns} from '../../standIns';
 import {controlEndpoints} from './controls';
 import {loginEndpoints} from './logins';
+import {partnerEndpoints} from './partners';
 
 const OWN_HOST = /^(localhost|127\.0\.0\.1)(:\d+)?$/;
 
@@ -18,7 +19,11 @@ async function refuseOtherSites({headers: {host = '', origin}}: FastifyRequest):
 }
 
 export async function mountDevRoutes(server: Server, standIns: StandIns): Promise<void> {
-  const endpoints = [...loginEndpoints, ...controlEndpoints(standIns, server)];
+  const endpoints = [
+    ...loginEndpoints,
+    ...controlEndpoints(standIns, server),
+    ...partnerEndpoints(standIns),
+  ];
   await server.http.register(async guarded => {
     guarded.addHook('onRequest', refuseOtherSites);
     endpoints.forEach(endpoint => endpoint.mount(guarded, server.context));

@@ -9,6 +9,13 @@ import {LARGEST_UPLOAD_BYTES} from '../../../models/uploads';
 import {newId} from '../ids';
 import {LARGEST_BODY_KB, sendFailure} from './failures';
 
+declare module 'fastify' {
+  interface FastifyRequest {
+    /** The JSON as it was sent, which is what a partner signs. */
+    bodyText: string;
+  }
+}
+
 export interface HttpOptions {
   log: FastifyBaseLogger;
   /** The proxies whose `X-Forwarded-For` is believed, as addresses or ranges with commas between. */
@@ -36,11 +43,15 @@ export async function createHttp(options: HttpOptions): Promise<FastifyInstance>
 
   // Clients send the JSON media type even when a POST has no body.
   const parseJson = http.getDefaultJsonParser('error', 'error');
+  http.decorateRequest('bodyText', '');
   http.removeAllContentTypeParsers();
   http.addContentTypeParser<string>(
     'application/json',
     {parseAs: 'string'},
-    (request, text, done) => (text === '' ? done(null) : parseJson(request, text, done)),
+    (request, text, done) => {
+      request.bodyText = text;
+      return text === '' ? done(null) : parseJson(request, text, done);
+    },
   );
 
   http.addHook('onRequest', (request, reply, done) =>

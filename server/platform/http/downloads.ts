@@ -3,12 +3,12 @@ import type {FastifyReply} from 'fastify';
 export interface Download {
   content: Buffer | string;
   mediaType: string;
-  cacheControl?: string;
+  headers?: Record<string, string>;
 }
 
 export function sendDownload(reply: FastifyReply, download: Download): FastifyReply {
-  if (download.cacheControl) {
-    reply.header('cache-control', download.cacheControl);
-  }
-  return reply.type(download.mediaType).send(download.content);
+  return reply
+    .headers(download.headers ?? {})
+    .type(download.mediaType)
+    .send(download.content);
 }

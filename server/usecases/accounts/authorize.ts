@@ -7,7 +7,7 @@ import type {Context, Seller} from '../context';
 /** Asks the database every time, so that a sign-out or a lost role takes effect at once. */
 export async function authorize(
   context: Context,
-  access: Exclude<Access, 'guest'>,
+  access: Exclude<Access, 'guest' | 'partner'>,
   accessToken: string,
 ): Promise<User | Seller> {
   const claims = context.tokens.readAccess(accessToken);

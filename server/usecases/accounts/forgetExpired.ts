@@ -1,7 +1,7 @@
 import {DAY, later} from '../../../models/time';
 import {forgetAnswersBefore} from '../../platform/firstAnswers';
 import {deleteSessionsIdleSince} from '../../records/sessions';
-import {deleteCodesBefore} from '../../records/signInCodes';
+import {deleteCodesBefore} from '../../records/oneTimeCodes';
 import type {Context} from '../context';
 import {LONGEST_IDLE} from './refreshSession';
 

@@ -3,9 +3,10 @@ import {Refusal} from '../../../models/refusals';
 import {DAY, later, MINUTE} from '../../../models/time';
 import type {Transaction} from '../../platform/database';
 import type {RefreshClaims} from '../../platform/tokens';
-import {deleteSession, lockSession, rotateSession, type Session} from '../../records/sessions';
+import {lockSession, rotateSession, type Session} from '../../records/sessions';
 import {readUser} from '../../records/users';
 import type {Context} from '../context';
+import {endSession} from './signOut';
 import {signInOf} from './startSession';
 
 export const LONGEST_IDLE = 90 * DAY;
@@ -16,7 +17,11 @@ const SAME_ANSWER_FOR = MINUTE;
  * been lost. A late retry replaces that successor, so two holders of one token cannot both go on:
  * whoever shows a replaced token ends the session for both.
  */
-async function trade(tx: Transaction, shown: RefreshClaims): Promise<Session | undefined> {
+async function trade(
+  context: Context,
+  tx: Transaction,
+  shown: RefreshClaims,
+): Promise<Session | undefined> {
   const session = await lockSession(tx, shown.sessionId);
   if (!session) {
     return undefined;
@@ -24,7 +29,7 @@ async function trade(tx: Transaction, shown: RefreshClaims): Promise<Session | u
   const isRetry = shown.generation === session.previousGeneration;
   const isReplaced = shown.generation !== session.generation && !isRetry;
   if (isReplaced || later(session.rotatedAt, LONGEST_IDLE) < tx.now) {
-    await deleteSession(tx, session.id);
+    endSession(context, tx, session.id);
     return undefined;
   }
   return isRetry && tx.now < later(session.rotatedAt, SAME_ANSWER_FOR)
@@ -34,7 +39,7 @@ async function trade(tx: Transaction, shown: RefreshClaims): Promise<Session | u
 
 export async function refreshSession(context: Context, refreshToken: string): Promise<SignIn> {
   const shown = context.tokens.readRefresh(refreshToken);
-  const session = shown && (await context.database.transaction(tx => trade(tx, shown)));
+  const session = shown && (await context.database.transaction(tx => trade(context, tx, shown)));
   if (!session) {
     throw new Refusal('signed_out');
   }

@@ -2,19 +2,23 @@ import type {User} from '../../../models/accounts';
 import type {Line} from '../../../models/cart';
 import type {Checkout, NewCheckout} from '../../../models/checkout';
 import {formatVnd, sumOf} from '../../../models/money';
+import {TIME_TO_ACCEPT, TIME_TO_PAY} from '../../../models/orderFlow';
 import {found, Refusal} from '../../../models/refusals';
+import {later} from '../../../models/time';
 import type {Transaction} from '../../platform/database';
 import {newId} from '../../platform/ids';
 import {lockCart, putCartLine} from '../../records/carts';
 import {insertCheckout, insertOrder, type NewOrder} from '../../records/orders';
+import {readOrdersOfCheckout} from '../../records/orderViews';
 import {reserveStock} from '../../records/stock';
 import {holdStores} from '../../records/stores';
 import type {Context} from '../context';
+import {checkPaymentMethod} from '../payments/paymentMethods';
+import {announceNewOrder, recordEvent} from '../steps/moveOrders';
 import {outOfStock} from '../steps/offers';
-import {offeredMethods} from './paymentMethods';
 import {planShipping} from './planShipping';
 import {priceBasket, qtyFieldIn} from './priceBasket';
-import {readCheckout} from './readCheckout';
+import {showCheckout} from './readCheckout';
 
 async function takeOutOfCart(tx: Transaction, buyer: User, ordered: Line[]): Promise<void> {
   for (const {variantId, qty} of await lockCart(tx, buyer.id)) {
@@ -32,15 +36,20 @@ function checkTotal(orders: NewOrder[], expectedTotal: number): void {
   }
 }
 
+async function placeOrder(context: Context, tx: Transaction, planned: NewOrder): Promise<void> {
+  const order = await insertOrder(tx, planned);
+  recordEvent(context, tx, order, 'placed');
+  if (order.paymentMethod === 'cod') {
+    await announceNewOrder(context, tx, order);
+  }
+}
+
 export async function placeOrders(
   context: Context,
   buyer: User,
   request: NewCheckout,
 ): Promise<Checkout> {
   const {items, paymentMethod} = request;
-  if (!offeredMethods.includes(paymentMethod)) {
-    throw new Refusal('payment_method_unavailable', {field: 'paymentMethod'});
-  }
   const {address, shares} = await planShipping(context, buyer, request);
   const shippingFees = new Map(shares.map(share => [share.storeId, share.shippingFee]));
 
@@ -50,6 +59,7 @@ export async function placeOrders(
     holdStores(tx, [...shippingFees.keys()]);
     const [priced] = await Promise.all([
       priceBasket(tx, tx.now, buyer, items),
+      checkPaymentMethod(context, tx, buyer, paymentMethod),
       request.buyNow || takeOutOfCart(tx, buyer, items),
     ]);
     const orders = priced.map(share => ({
@@ -61,21 +71,22 @@ export async function placeOrders(
       note: request.notes[share.storeId] ?? '',
       shippingFee: found(shippingFees.get(share.storeId)),
       paymentMethod,
+      deadline: later(tx.now, paymentMethod === 'cod' ? TIME_TO_ACCEPT : TIME_TO_PAY),
     }));
     checkTotal(orders, request.expectedTotal);
 
     insertCheckout(tx, checkoutId, buyer.id);
-    orders.forEach(order => insertOrder(tx, order));
+    await Promise.all(orders.map(order => placeOrder(context, tx, order)));
     const wanted = orders.flatMap(({id: orderId, lines}) =>
       lines.map(({variantId, qty}) => ({orderId, variantId, qty})),
     );
-    const [checkout, shortages] = await Promise.all([
-      readCheckout(context, tx, buyer, checkoutId),
+    const [rows, shortages] = await Promise.all([
+      readOrdersOfCheckout(tx, checkoutId),
       reserveStock(tx, wanted),
     ]);
     if (shortages.length > 0) {
       throw outOfStock(shortages, qtyFieldIn(items));
     }
-    return checkout;
+    return showCheckout(context, rows, {checkoutId, receivedVnd: 0, paymentFailed: false});
   });
 }

@@ -4,16 +4,11 @@ import type {Place} from '../../../models/places';
 import {found, Refusal} from '../../../models/refusals';
 import {findPlaceOf} from '../../records/addresses';
 import type {Context} from '../context';
+import {carrierRefusal} from '../shipping/bookShipment';
 import {priceBasket, type PricedShare} from './priceBasket';
 
 export type ShippedShare = PricedShare &
   Pick<Quote['stores'][number], 'shippingFee' | 'deliveryDays'>;
-
-const refusalCodes = {
-  not_served: 'shipping_unavailable',
-  too_heavy: 'parcel_too_heavy',
-  cod_too_high: 'cod_too_high',
-} as const;
 
 async function withShipping(
   context: Context,
@@ -34,7 +29,7 @@ async function withShipping(
       throw new Refusal('shipping_unavailable');
     });
   if ('refused' in quote) {
-    throw new Refusal(refusalCodes[quote.refused], {values: {store: share.storeName}});
+    throw carrierRefusal(quote, share.storeName);
   }
   return {...share, shippingFee: quote.feeVnd, deliveryDays: quote.deliveryDays};
 }

@@ -1,18 +1,40 @@
 import type {User} from '../../../models/accounts';
 import type {Checkout} from '../../../models/checkout';
-import type {Queries} from '../../platform/database';
-import {readOrdersOfCheckout} from '../../records/orderViews';
+import {sumOf} from '../../../models/money';
+import {canPay} from '../../../models/orderFlow';
+import {balanceOf} from '../../records/ledger';
+import {hasFailedPayment, type OrderRow, readOrdersOfCheckout} from '../../records/orderViews';
 import type {Context} from '../context';
 import {asBuyer, ownedBy} from '../steps/parties';
 import {showOrder} from '../steps/showOrders';
 
+export function showCheckout(
+  context: Context,
+  rows: OrderRow[],
+  state: Pick<Checkout, 'checkoutId' | 'receivedVnd' | 'paymentFailed'>,
+): Checkout {
+  const now = context.clock.now();
+  const payable = rows.filter(order => canPay(order, now));
+  return {
+    ...state,
+    orders: rows.map(row => showOrder(context, row, 'buyer')),
+    dueVnd: Math.max(0, sumOf(payable, order => order.total) - state.receivedVnd),
+    payBy: payable[0]?.deadline ?? null,
+    serverTime: now.toISOString(),
+  };
+}
+
 export async function readCheckout(
   context: Context,
-  db: Queries,
   buyer: User,
   checkoutId: string,
 ): Promise<Checkout> {
-  const rows = await readOrdersOfCheckout(db, checkoutId);
+  const {database} = context;
+  const [rows, receivedVnd, paymentFailed] = await Promise.all([
+    readOrdersOfCheckout(database, checkoutId),
+    balanceOf(database, ['checkout', checkoutId]),
+    hasFailedPayment(database, checkoutId),
+  ]);
   ownedBy(asBuyer(buyer), rows[0]);
-  return {checkoutId, orders: rows.map(row => showOrder(context, row, 'buyer'))};
+  return showCheckout(context, rows, {checkoutId, receivedVnd, paymentFailed});
 }

@@ -6,6 +6,7 @@ import {audit} from '../../records/auditLog';
 import {indexStore} from '../../records/searchEntries';
 import {lockStore, readReviewedStore, updateStore} from '../../records/stores';
 import type {Context} from '../context';
+import {notify} from '../steps/announce';
 import {showStore} from '../steps/stores';
 
 export function approveStore(
@@ -28,6 +29,13 @@ export function approveStore(
       subject: store.name,
       note: reason,
     });
+    if (store.status !== 'approved') {
+      await notify(context, tx, store.ownerId, {
+        kind: 'store_approved',
+        values: {store: store.name},
+        link: 'seller/products',
+      });
+    }
     return showStore(context, await readReviewedStore(tx, id));
   });
 }

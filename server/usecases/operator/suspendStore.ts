@@ -6,7 +6,8 @@ import {lockPendingOrders} from '../../records/orders';
 import {indexStore} from '../../records/searchEntries';
 import {lockStore, readReviewedStore, updateStore} from '../../records/stores';
 import type {Context} from '../context';
-import {cancelOrders} from '../steps/moveOrders';
+import {notify} from '../steps/announce';
+import {cancelOrders} from '../steps/cancelOrders';
 import {showStore} from '../steps/stores';
 
 export function suspendStore(
@@ -19,7 +20,12 @@ export function suspendStore(
     const store = found(await lockStore(tx, id));
     updateStore(tx, {...store, status: 'suspended', statusReason: reason});
     indexStore(tx, id);
-    await cancelOrders(tx, await lockPendingOrders(tx, id), 'store_suspended');
+    await cancelOrders(context, tx, await lockPendingOrders(tx, id), 'store_suspended');
+    await notify(context, tx, store.ownerId, {
+      kind: 'store_stopped',
+      values: {reason},
+      link: 'seller/store',
+    });
     audit(tx, operator, {
       action: 'store_suspended',
       subjectId: id,

@@ -1,10 +1,10 @@
-import {idSchema} from '../../../models/fields';
+import {idSchema, type SignedLink} from '../../../models/fields';
 import {invalidField} from '../../../models/refusals';
-import {DAY, later, SECOND} from '../../../models/time';
+import {DAY} from '../../../models/time';
 import type {Transaction} from '../../platform/database';
-import {sameSecretText} from '../../platform/signing';
 import {publishUploads} from '../../records/uploads';
 import type {Context} from '../context';
+import {checkLink, signLink} from './signedLinks';
 
 const PRIVATE_LINK_LIFETIME = DAY;
 
@@ -20,24 +20,12 @@ export function withPicture<Line extends {imageId: string | null}>(
   return {...line, image: imageId && pictureUrl(context, imageId)};
 }
 
-function signLink(context: Context, id: string, expires: number): string {
-  return context.sign('picture link', `${id} ${expires}`);
-}
-
 export function privatePictureUrl(context: Context, id: string): string {
-  const expires = Math.floor(later(context.clock.now(), PRIVATE_LINK_LIFETIME).getTime() / SECOND);
-  return `${pictureUrl(context, id)}?expires=${expires}&signature=${signLink(context, id, expires)}`;
+  return `${pictureUrl(context, id)}?${signLink(context, `picture ${id}`, PRIVATE_LINK_LIFETIME)}`;
 }
 
-export function linkOpens(
-  context: Context,
-  id: string,
-  {expires = 0, signature = ''}: {expires?: number; signature?: string},
-): boolean {
-  return (
-    expires * SECOND > context.clock.now().getTime() &&
-    sameSecretText(signLink(context, id, expires), signature)
-  );
+export function checkPictureLink(context: Context, id: string, link: SignedLink): void {
+  checkLink(context, `picture ${id}`, link);
 }
 
 function uploadIdIn(url: string): string | undefined {

@@ -3,6 +3,7 @@ import {actionsOf, type Side} from '../../../models/orderFlow';
 import type {Order, OrderDetail} from '../../../models/orders';
 import type {Queries} from '../../platform/database';
 import {findOrder, type OrderRow, type Party, readOrderEvents} from '../../records/orderViews';
+import {readRefundsOf} from '../../records/transferViews';
 import type {Context} from '../context';
 import {ownedBy} from './parties';
 import {withPicture} from './pictures';
@@ -11,7 +12,9 @@ export function showOrder(context: Context, {lines, ...order}: OrderRow, side: S
   return {
     ...order,
     items: lines.map(line => withPicture(context, line)),
-    actions: actionsOf(order, side),
+    // While the parcel travels, the deadline only reminds an operator.
+    deadline: order.status === 'shipped' ? null : order.deadline,
+    actions: actionsOf(order, side, context.clock.now()),
   };
 }
 
@@ -21,12 +24,19 @@ export async function readOrder(
   party: Party,
   id: string,
 ): Promise<OrderDetail> {
-  const [order, events] = await Promise.all([findOrder(db, id), readOrderEvents(db, id)]);
+  const now = context.clock.now();
+  const [order, events, refunds] = await Promise.all([
+    findOrder(db, id),
+    readOrderEvents(db, id),
+    party.side === 'buyer' ? readRefundsOf(db, now, id) : [],
+  ]);
   return {
     ...showOrder(context, ownedBy(party, order), party.side),
     events: events.map(event => ({
       ...event,
       description: describeOrderEvent(event.code, context.language),
     })),
+    refunds,
+    serverTime: now.toISOString(),
   };
 }

@@ -1,10 +1,10 @@
-import {found, Refusal} from '../../../models/refusals';
+import {found} from '../../../models/refusals';
 import type {Received} from '../../../models/route';
 import type {pictureRoute} from '../../../models/uploads';
 import type {Download} from '../../platform/http/downloads';
 import {findVisibility} from '../../records/uploads';
 import type {Context} from '../context';
-import {linkOpens} from '../steps/pictures';
+import {checkPictureLink} from '../steps/pictures';
 import {fileNameOf, renditions} from './renditions';
 
 export async function readPicture(
@@ -13,12 +13,14 @@ export async function readPicture(
   link: Received<typeof pictureRoute, 'query'>,
 ): Promise<Download> {
   const isPublic = found(await findVisibility(context.database, id)) === 'public';
-  if (!isPublic && !linkOpens(context, id, link)) {
-    throw new Refusal('not_found');
+  if (!isPublic) {
+    checkPictureLink(context, id, link);
   }
   return {
     content: await context.files.get(fileNameOf(id, link.size)),
     mediaType: renditions[link.size].mediaType,
-    cacheControl: isPublic ? 'public, max-age=31536000, immutable' : 'private, max-age=3600',
+    headers: {
+      'cache-control': isPublic ? 'public, max-age=31536000, immutable' : 'private, max-age=3600',
+    },
   };
 }

@@ -1,0 +1,43 @@
+import {signedHeaders} from '../../server/partners/signedHttp';
+import {sql} from '../../server/platform/database';
+import type {PartnerSetup} from './signedPartner';
+
+export interface EventOptions {
+  eventId: string;
+  /** The partner knows of the event, and tells of it only when it is asked. */
+  loseWebhook: boolean;
+}
+
+/** Keeps an event for `status` calls, and posts it to our server's webhook as a partner would. */
+export async function raiseEvent(
+  {database, secret, clock, serverUrl}: PartnerSetup,
+  webhook: 'bank' | 'gateway' | 'carrier',
+  subject: string,
+  {loseWebhook, ...event}: EventOptions & Record<string, unknown>,
+): Promise<void> {
+  const body = JSON.stringify(event);
+  await database.run(sql`
+    INSERT INTO dev.events (subject, event_id, event) VALUES (${subject}, ${event.eventId}, ${body})
+    ON CONFLICT DO NOTHING`);
+  if (!loseWebhook) {
+    const headers = signedHeaders(secret, clock.now(), {operation: webhook, body});
+    const response = await fetch(`${serverUrl}/webhooks/${webhook}`, {
+      method: 'POST',
+      headers,
+      body,
+    });
+    const answer = await response.text();
+    if (!response.ok) {
+      throw new Error(`The ${webhook} webhook was refused: ${answer}`);
+    }
+  }
+}
+
+export async function eventsOf(
+  {database}: PartnerSetup,
+  subject: string,
+): Promise<{events: object[]}> {
+  const rows = await database.rows<{event: object}>(sql`
+    SELECT event FROM dev.events WHERE subject = ${subject}`);
+  return {events: rows.map(row => row.event)};
+}

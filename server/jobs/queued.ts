@@ -1,0 +1,24 @@
+import {SECOND} from '../../models/time';
+import type {Sweep} from '../platform/schedule';
+import type {Context, Jobs} from '../usecases/context';
+import {refundToWallet} from '../usecases/money/refundToWallet';
+import {mailNotice} from '../usecases/notifications/mailNotice';
+import {cancelBooking} from '../usecases/shipping/cancelBooking';
+
+function worker<Kind extends keyof Jobs>(
+  kind: Kind,
+  handle: (context: Context, data: Jobs[Kind], isLastTry: boolean) => Promise<void>,
+): Sweep<Context> {
+  return {
+    run: (context, hurry) =>
+      context.queue.work(kind, (data, isLastTry) => handle(context, data, isLastTry), hurry),
+    everyMs: 2 * SECOND,
+  };
+}
+
+/** One for each kind, so that a hung mail server delays no refund. */
+export const workers: Record<keyof Jobs, Sweep<Context>> = {
+  cancelBooking: worker('cancelBooking', cancelBooking),
+  refundToWallet: worker('refundToWallet', refundToWallet),
+  mailNotice: worker('mailNotice', mailNotice),
+};

@@ -1,0 +1,36 @@
+import type {Balance, Earning} from '../../models/earnings';
+import type {TransferStatus} from '../../models/transfers';
+import {type Queries, sql} from '../platform/database';
+
+export type EarningRow = Pick<
+  Earning,
+  'id' | 'code' | 'total' | 'shippingFee' | 'amountVnd' | 'paidAt' | 'createdAt'
+> & {deliveredAt: string | null; deadline: string | null; payoutStatus: TransferStatus | null};
+
+const isPaidFor = sql`o.payment_status = 'paid' AND o.status <> 'cancelled'`;
+const earned = sql`o.subtotal`;
+
+export function readEarnings(
+  db: Queries,
+  storeId: string,
+  before: string,
+  take: number,
+): Promise<EarningRow[]> {
+  return db.rows(sql`
+    SELECT o.id, o.code, o.total, o.shipping_fee, ${earned} AS amount_vnd, o.created_at,
+      o.delivered_at, o.deadline, t.status AS payout_status, t.paid_at
+    FROM orders o LEFT JOIN transfers t ON t.id = o.payout_id
+    WHERE o.store_id = ${storeId} AND ((${isPaidFor}) OR o.payout_id IS NOT NULL) AND o.id < ${before}
+    ORDER BY o.id DESC LIMIT ${take}`);
+}
+
+export function readBalance(db: Queries, seller: {id: string; storeId: string}): Promise<Balance> {
+  return db.one(sql`
+    SELECT
+      (SELECT coalesce(sum(${earned}), 0) FROM orders o
+       WHERE o.store_id = ${seller.storeId} AND ${isPaidFor} AND o.payout_id IS NULL) AS held_vnd,
+      coalesce(sum(amount) FILTER (WHERE status <> 'paid'), 0) AS payable_vnd,
+      coalesce(sum(amount) FILTER (WHERE status = 'paid'), 0) AS paid_vnd,
+      0 AS fee_vnd
+    FROM transfers WHERE user_id = ${seller.id} AND is_payout`);
+}

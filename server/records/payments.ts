@@ -1,0 +1,87 @@
+import type {Payment} from '../../models/payments';
+import {type Queries, sql, type Transaction} from '../platform/database';
+import {newId, randomCode} from '../platform/ids';
+
+export type PaymentRow = Omit<Payment, 'url'> & {status: 'open' | 'paid' | 'failed' | 'replaced'};
+
+const columns = sql`id, checkout_id, channel, reference, amount, status, expires_at`;
+
+/** Banks change a memo's case, break it with spaces and wrap it in text of their own. */
+function referencesIn(memo: string): string[] {
+  const bare = memo.toUpperCase().replace(/[^A-Z\d]/g, '');
+  return [...bare.matchAll(/(?=(TX.{7}))/g)].map(([, reference = '']) => reference);
+}
+
+export async function insertPayment(
+  tx: Transaction,
+  payment: Pick<Payment, 'checkoutId' | 'channel' | 'amount' | 'expiresAt'>,
+  checkAt: Date | null,
+): Promise<PaymentRow> {
+  const inserted = await tx.row<PaymentRow>(sql`
+    INSERT INTO payments (id, checkout_id, channel, reference, amount, expires_at, check_at, created_at)
+    VALUES (${newId()}, ${payment.checkoutId}, ${payment.channel}, ${`TX${randomCode(7)}`},
+      ${payment.amount}, ${payment.expiresAt}, ${checkAt}, ${tx.now})
+    ON CONFLICT (reference) DO NOTHING RETURNING ${columns}`);
+  return inserted ?? insertPayment(tx, payment, checkAt);
+}
+
+export function findPayment(db: Queries, id: string): Promise<PaymentRow | undefined> {
+  return db.row(sql`SELECT ${columns} FROM payments WHERE id = ${id}`);
+}
+
+export function findOpenPayment(db: Queries, checkoutId: string): Promise<PaymentRow | undefined> {
+  return db.row(sql`
+    SELECT ${columns} FROM payments WHERE checkout_id = ${checkoutId} AND status = 'open'`);
+}
+
+export function readPaymentsNamedIn(db: Queries, memo: string): Promise<PaymentRow[]> {
+  return db.rows(
+    sql`SELECT ${columns} FROM payments WHERE reference = ANY (${referencesIn(memo)})`,
+  );
+}
+
+export function markPaymentPaid(tx: Transaction, id: string): void {
+  tx.send(sql`UPDATE payments SET status = 'paid' WHERE id = ${id}`);
+}
+
+/** False when the payment had already ended some other way. */
+export async function markPaymentFailed(tx: Transaction, id: string): Promise<boolean> {
+  const changed = await tx.run(sql`
+    UPDATE payments SET status = 'failed' WHERE id = ${id} AND status = 'open'`);
+  return changed > 0;
+}
+
+export function replaceOpenPayment(tx: Transaction, checkoutId: string): void {
+  tx.send(sql`
+    UPDATE payments SET status = 'replaced' WHERE checkout_id = ${checkoutId} AND status = 'open'`);
+}
+
+/** Takes payments that are due a check, putting the next one off in case this one fails. */
+export function claimPaymentsToCheck(
+  db: Queries,
+  now: Date,
+  retryAt: Date,
+  take: number,
+): Promise<PaymentRow[]> {
+  return db.rows(sql`
+    UPDATE payments SET check_at = ${retryAt}
+    WHERE id = ANY (ARRAY(
+      SELECT id FROM payments WHERE check_at <= ${now}
+      ORDER BY check_at LIMIT ${take} FOR NO KEY UPDATE SKIP LOCKED))
+    RETURNING ${columns}`);
+}
+
+/** A check made after the payment expired is its last. */
+export async function recordPaymentCheck(
+  db: Queries,
+  id: string,
+  askedAt: Date,
+  nextAt: Date,
+): Promise<void> {
+  await db.run(sql`
+    UPDATE payments SET check_at = CASE
+      WHEN expires_at <= ${askedAt} THEN NULL
+      WHEN status = 'paid' THEN expires_at
+      ELSE least(expires_at, ${nextAt}) END
+    WHERE id = ${id}`);
+}

@@ -1,0 +1,112 @@
+import {type Queries, type Sql, sql} from '../platform/database';
+
+// What the ledger should say, worked out from the other tables and not from the code that wrote it.
+const expectedMovements = sql`
+  SELECT amount, 'outside' AS source, id AS source_id,
+    CASE WHEN checkout_id IS NULL THEN 'unmatched' ELSE 'checkout' END AS target,
+    coalesce(checkout_id, id) AS target_id
+  FROM receipts
+  UNION ALL SELECT total, 'checkout', checkout_id, 'order', id FROM orders o
+    WHERE EXISTS (SELECT FROM order_events WHERE order_id = o.id AND code = 'paid')
+  UNION ALL SELECT total, 'carrier', id, 'order', id FROM orders
+    WHERE payment_method = 'cod' AND delivered_at IS NOT NULL
+  UNION ALL SELECT shipping_fee, 'order', id, 'shipping', id FROM orders WHERE delivered_at IS NOT NULL
+  UNION ALL SELECT shipping_fee, 'operator', id, 'shipping', id FROM orders WHERE refused_at IS NOT NULL
+  UNION ALL SELECT subtotal, 'carrier', id, 'order', id FROM orders JOIN shipments USING (id)
+    WHERE outcome = 'lost'
+  UNION ALL SELECT amount, 'outside', shipment_id, 'carrier', shipment_id FROM carrier_events
+    WHERE code = 'cod_remitted'
+  UNION ALL SELECT subtotal, 'order', id, 'transfer', payout_id FROM orders WHERE payout_id IS NOT NULL
+  UNION ALL SELECT amount, 'order', order_id, 'transfer', id FROM transfers WHERE reason = 'cancelled'
+  UNION ALL SELECT t.amount, 'checkout', o.checkout_id, 'transfer', t.id
+    FROM transfers t JOIN orders o ON o.id = t.order_id
+    WHERE t.reason IN ('short', 'excess', 'double', 'late')
+  UNION ALL SELECT amount, 'transfer', id, 'outside', id FROM transfers WHERE status = 'paid'
+  UNION ALL SELECT amount, source, subject_id, target, subject_id FROM cases JOIN (VALUES
+    ('short_payment', 'cover', 'operator', 'checkout'),
+    ('unmatched_payment', 'sent_back', 'unmatched', 'outside'),
+    ('unmatched_payment', 'keep', 'unmatched', 'operator'),
+    ('carrier_balance', 'settled', 'outside', 'carrier'),
+    ('carrier_balance', 'cover', 'operator', 'carrier')
+  ) AS remedies (kind, remedy, source, target) USING (kind, remedy)`;
+
+const balances = sql`
+  SELECT account, subject_id, sum(amount) AS balance FROM ledger GROUP BY account, subject_id`;
+
+function balanceOf(account: Sql): Sql {
+  return sql`LEFT JOIN (${balances}) b ON b.account = ${account} AND b.subject_id = id`;
+}
+
+/** Each gives rows of a subject, the value that it should have, and the value that it has. */
+const checks: Record<string, Sql> = {
+  'Each movement adds up to zero': sql`
+    SELECT movement_id::text, 0, sum(amount) FROM ledger GROUP BY movement_id`,
+  'Each movement is two rows': sql`
+    SELECT movement_id::text, 2, count(*) FROM ledger GROUP BY movement_id`,
+  'Each balance follows from orders, receipts, transfers and cases': sql`
+    SELECT account || ' ' || subject_id, expected, balance FROM (
+      SELECT side.account, side.subject_id, sum(side.amount) AS expected
+      FROM (${expectedMovements}) m, LATERAL (VALUES
+        (source, source_id, -amount), (target, target_id, amount)) AS side (account, subject_id, amount)
+      GROUP BY 1, 2
+    ) e FULL JOIN (${balances}) b USING (account, subject_id)`,
+  'An order holds what was paid until it is refunded or paid out': sql`
+    SELECT code, CASE
+        WHEN status = 'cancelled' OR payout_id IS NOT NULL OR payment_status = 'unpaid' THEN 0
+        WHEN delivered_at IS NULL THEN total ELSE subtotal END,
+      balance
+    FROM orders ${balanceOf(sql`'order'`)}`,
+  'A checkout holds money only while it is short': sql`
+    SELECT id::text, greatest(0, least(coalesce(balance, 0), coalesce(due, 0) - 1)), balance FROM (
+      SELECT checkout_id AS id, sum(total) FILTER (
+        WHERE status = 'pending' AND payment_status = 'unpaid' AND payment_method <> 'cod') AS due
+      FROM orders GROUP BY checkout_id
+    ) c ${balanceOf(sql`'checkout'`)}`,
+  'A transfer holds its amount until it is paid': sql`
+    SELECT memo, CASE WHEN status <> 'paid' THEN amount END, balance
+    FROM transfers ${balanceOf(sql`'transfer'`)}`,
+  "An order's subtotal is the sum of its lines": sql`
+    SELECT code, sum(unit_price * qty), subtotal
+    FROM orders LEFT JOIN order_lines ON order_id = id GROUP BY id`,
+  "A variant's stock is the sum of its ledger": sql`
+    SELECT variant_id::text, total, available FROM stock_levels FULL JOIN (
+      SELECT variant_id, sum(change) AS total FROM stock_ledger GROUP BY variant_id
+    ) l USING (variant_id)`,
+  'A reservation is what its order took out of stock': sql`
+    SELECT order_id || ' ' || variant_id, taken, qty FROM reservations FULL JOIN (
+      SELECT order_id, variant_id, -sum(change) AS taken FROM stock_ledger
+      WHERE reason IN ('reserved', 'released') GROUP BY order_id, variant_id
+    ) l USING (order_id, variant_id)`,
+  'An order holds its stock unless it is cancelled or its payment failed': sql`
+    SELECT o.code || ' ' || l.variant_id, CASE
+        WHEN o.awaits_restock OR s.outcome = 'lost' THEN l.qty
+        WHEN s.outcome = 'returned_to_sender' THEN r.qty
+        WHEN o.status <> 'cancelled' AND NOT c.payment_failed THEN l.qty END,
+      r.qty
+    FROM order_lines l LEFT JOIN reservations r USING (order_id, variant_id)
+    JOIN orders o ON o.id = l.order_id JOIN checkouts c ON c.id = o.checkout_id
+    LEFT JOIN shipments s ON s.id = o.id`,
+};
+
+export interface Difference {
+  rule: string;
+  subject: string;
+  expected: number;
+  actual: number;
+}
+
+export async function findDifferences(db: Queries, mostPerRule: number): Promise<Difference[]> {
+  const found = await Promise.all(
+    Object.entries(checks).map(([rule, check]) =>
+      db.rows<Difference>(sql`
+        SELECT ${rule}::text AS rule, subject, coalesce(should, 0) AS expected, coalesce(has, 0) AS actual
+        FROM (${check}) AS checked (subject, should, has)
+        WHERE coalesce(should, 0) <> coalesce(has, 0) ORDER BY subject LIMIT ${mostPerRule}`),
+    ),
+  );
+  return found.flat();
+}
+
+export function readAccountTotals(db: Queries): Promise<{account: string; total: number}[]> {
+  return db.rows(sql`SELECT account, sum(amount) AS total FROM ledger GROUP BY 1 ORDER BY 1`);
+}

@@ -1,0 +1,107 @@
+import type {CarrierEvent} from '../../models/webhooks';
+import type {Parcel} from '../partners/carrier';
+import {type Queries, sql, type Transaction} from '../platform/database';
+
+export type Outcome = 'delivered' | 'returned_to_sender' | 'lost' | 'cancelled';
+
+export interface Shipment {
+  id: string;
+  orderId: string;
+  parcel: Parcel;
+  trackingCode: string | null;
+  outcome: Outcome | null;
+}
+
+const columns = sql`id, order_id, parcel, tracking_code, outcome`;
+
+/** The parcel may change until it is booked. */
+export function putShipment(
+  tx: Transaction,
+  {id, orderId, parcel}: Pick<Shipment, 'id' | 'orderId' | 'parcel'>,
+): Promise<Shipment> {
+  return tx.one(sql`
+    INSERT INTO shipments AS s (id, order_id, parcel) VALUES (${id}, ${orderId}, ${parcel})
+    ON CONFLICT (id) DO UPDATE
+    SET parcel = CASE WHEN s.tracking_code IS NULL THEN excluded.parcel ELSE s.parcel END
+    RETURNING ${columns}`);
+}
+
+export function readShipment(db: Queries, id: string): Promise<Shipment> {
+  return db.one(sql`SELECT ${columns} FROM shipments WHERE id = ${id}`);
+}
+
+export function findShipmentByCode(db: Queries, code: string): Promise<Shipment | undefined> {
+  return db.row(sql`SELECT ${columns} FROM shipments WHERE tracking_code = ${code}`);
+}
+
+export function setTrackingCode(tx: Transaction, id: string, code: string): Promise<Shipment> {
+  return tx.one(sql`
+    UPDATE shipments SET tracking_code = ${code} WHERE id = ${id} RETURNING ${columns}`);
+}
+
+export function setOutcome(tx: Transaction, id: string, outcome: Outcome): void {
+  tx.send(sql`UPDATE shipments SET outcome = ${outcome} WHERE id = ${id}`);
+}
+
+/** Gives those that had not ended, which the carrier must be told of. */
+export function cancelShipments(tx: Transaction, ids: string[]): Promise<{id: string}[]> {
+  return tx.rows(sql`
+    UPDATE shipments SET outcome = 'cancelled', check_at = NULL
+    WHERE id = ANY (${ids}) AND outcome IS NULL RETURNING id`);
+}
+
+export function setCashDue(tx: Transaction, id: string, at: Date | null): void {
+  tx.send(sql`UPDATE shipments SET cash_due_at = ${at} WHERE id = ${id}`);
+}
+
+export function readOverdueCash(db: Queries, now: Date, take: number): Promise<Shipment[]> {
+  return db.rows(sql`
+    SELECT ${columns} FROM shipments WHERE cash_due_at < ${now} ORDER BY cash_due_at LIMIT ${take}`);
+}
+
+/** False for an event that has been seen before. */
+export async function insertCarrierEvent(
+  tx: Transaction,
+  shipmentId: string,
+  event: CarrierEvent,
+): Promise<boolean> {
+  const amount = event.code === 'cod_remitted' ? event.amountVnd : null;
+  const inserted = await tx.run(sql`
+    INSERT INTO carrier_events (shipment_id, event_id, code, amount, at)
+    VALUES (${shipmentId}, ${event.eventId}, ${event.code}, ${amount}, ${new Date(event.at)})
+    ON CONFLICT DO NOTHING`);
+  return inserted > 0;
+}
+
+export function scheduleCheck(tx: Transaction, id: string, at: Date): void {
+  tx.send(sql`UPDATE shipments SET check_at = ${at} WHERE id = ${id}`);
+}
+
+/** Takes shipments that are due a check, putting the next one off in case this one fails. */
+export function claimShipmentsToCheck(
+  db: Queries,
+  now: Date,
+  retryAt: Date,
+  take: number,
+): Promise<Shipment[]> {
+  return db.rows(sql`
+    UPDATE shipments SET check_at = ${retryAt}
+    WHERE id = ANY (ARRAY(
+      SELECT id FROM shipments WHERE check_at <= ${now}
+      ORDER BY check_at LIMIT ${take} FOR NO KEY UPDATE SKIP LOCKED))
+    RETURNING ${columns}`);
+}
+
+/** Checks go on until the parcel and its cash have arrived, and one falls on the order's deadline. */
+export async function recordShipmentCheck(
+  db: Queries,
+  id: string,
+  askedAt: Date,
+  nextAt: Date,
+): Promise<void> {
+  await db.run(sql`
+    UPDATE shipments s SET checked_at = ${askedAt},
+      check_at = CASE WHEN outcome IS NULL OR cash_due_at IS NOT NULL THEN least(
+        ${nextAt}, (SELECT deadline FROM orders WHERE id = s.id AND deadline > ${askedAt})) END
+    WHERE id = ${id}`);
+}

@@ -1,0 +1,16 @@
+import {paymentMethodsRoute} from '../../models/checkout';
+import {startPaymentRoute, transferPageRoute} from '../../models/payments';
+import {paymentMethodsOf} from '../usecases/payments/paymentMethods';
+import {startPayment} from '../usecases/payments/startPayment';
+import {readTransferPage} from '../usecases/payments/transferPage';
+import {serve} from './endpoint';
+
+export const paymentEndpoints = [
+  serve(paymentMethodsRoute, async ({context, caller}) => ({
+    methods: await paymentMethodsOf(context, caller),
+  })),
+  serve(startPaymentRoute, ({context, caller, body}) => startPayment(context, caller, body)),
+  serve(transferPageRoute, ({context, params, query}) =>
+    readTransferPage(context, params.id, query),
+  ),
+];

@@ -1,0 +1,102 @@
+import websocket, {type WebSocket} from '@fastify/websocket';
+import type {FastifyInstance} from 'fastify';
+import {z} from 'zod';
+import {defaultLanguage, languages} from '../../models/language';
+import {
+  type ServerMessage,
+  SOCKET_PATH,
+  SOCKET_PING_SECONDS,
+  SOCKET_SIGNED_OUT,
+} from '../../models/socket';
+import {SECOND} from '../../models/time';
+import {findUserOfSession} from '../records/users';
+import type {Context} from '../usecases/context';
+import {sessionTopic, userTopic} from '../usecases/steps/announce';
+
+const LARGEST_FRAME_BYTES = 16 * 1024;
+const MOST_UNSENT_BYTES = 256 * 1024;
+const MOST_SOCKETS_PER_USER = 20;
+const TRY_AGAIN = 1013;
+
+const querySchema = z.object({
+  token: z.string().catch(''),
+  language: z.enum(languages).catch(defaultLanguage),
+});
+
+interface Connection {
+  socket: WebSocket;
+  expiresAt: number;
+  answeredPing: boolean;
+}
+
+function send(socket: WebSocket, message: ServerMessage): void {
+  // A client that cannot keep up is dropped. It reconnects and refetches.
+  if (socket.bufferedAmount > MOST_UNSENT_BYTES) {
+    socket.terminate();
+  } else {
+    socket.send(JSON.stringify(message));
+  }
+}
+
+/** Serves the socket, and gives the way to close those whose tokens have expired. */
+export async function mountSocket(
+  http: FastifyInstance,
+  context: Context,
+): Promise<() => Promise<void>> {
+  const {broadcast, tokens, clock, database} = context;
+  const byUser = new Map<string, Set<Connection>>();
+  const everyConnection = (): Connection[] => [...byUser.values()].flatMap(own => [...own]);
+
+  await http.register(websocket, {options: {maxPayload: LARGEST_FRAME_BYTES}});
+  http.get(SOCKET_PATH, {websocket: true}, async (socket, request) => {
+    const {token, language} = querySchema.parse(request.query);
+    const claims = tokens.readAccess(token);
+    if (!claims) {
+      return socket.close(SOCKET_SIGNED_OUT);
+    }
+    const own = byUser.get(claims.sub) ?? new Set();
+    if (own.size >= MOST_SOCKETS_PER_USER) {
+      return socket.close(TRY_AGAIN, 'Too many sockets are open for this user');
+    }
+
+    const connection = {socket, expiresAt: claims.exp * SECOND, answeredPing: true};
+    byUser.set(claims.sub, own.add(connection));
+    const subscriptions = [
+      broadcast.listen(userTopic(claims.sub), message => send(socket, message[language])),
+      broadcast.listen(sessionTopic(claims.sid), () => socket.close(SOCKET_SIGNED_OUT)),
+    ];
+    socket.on('pong', () => (connection.answeredPing = true));
+    socket.once('close', () => {
+      subscriptions.forEach(stop => stop());
+      own.delete(connection);
+      if (own.size === 0) {
+        byUser.delete(claims.sub);
+      }
+    });
+
+    return (await findUserOfSession(database, claims.sid))
+      ? send(socket, {type: 'ready'})
+      : socket.close(SOCKET_SIGNED_OUT);
+  });
+
+  const heartbeat = setInterval(() => {
+    for (const connection of everyConnection()) {
+      if (connection.answeredPing) {
+        connection.answeredPing = false;
+        connection.socket.ping();
+        send(connection.socket, {type: 'ping'});
+      } else {
+        connection.socket.terminate();
+      }
+    }
+  }, SOCKET_PING_SECONDS * SECOND);
+  http.addHook('onClose', async () => clearInterval(heartbeat));
+  broadcast.onGap(() => everyConnection().forEach(({socket}) => send(socket, {type: 'ready'})));
+
+  return async function closeExpiredSockets() {
+    const now = clock.now().getTime();
+    everyConnection()
+      .filter(({expiresAt}) => expiresAt <= now)
+      .forEach(({socket}) => socket.close(SOCKET_SIGNED_OUT));
+  };
+}

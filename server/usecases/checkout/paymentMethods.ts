@@ -1,3 +1,0 @@
-import type {PaymentMethod} from '../../../models/orderFlow';
-
-export const offeredMethods: PaymentMethod[] = ['cod'];

@@ -1,0 +1,49 @@
+import type {SignedLink} from '../../../models/fields';
+import {found} from '../../../models/refusals';
+import {MINUTE} from '../../../models/time';
+import {type Label, renderLabels} from '../../documents/labels';
+import type {Download} from '../../platform/http/downloads';
+import {findOrder} from '../../records/orderViews';
+import {readShipment} from '../../records/shipments';
+import type {Context, Seller} from '../context';
+import {checkLink, signLink} from '../steps/signedLinks';
+import {readyToShip} from './readyToShip';
+
+const LINK_LIFETIME = 15 * MINUTE;
+
+async function labelOf({database}: Context, id: string): Promise<Label> {
+  const [order, {parcel, trackingCode}] = await Promise.all([
+    findOrder(database, id),
+    readShipment(database, id),
+  ]);
+  const {code, storeName, note, lines, createdAt} = found(order);
+  return {code, storeName, note, lines, createdAt, parcel, trackingCode: found(trackingCode)};
+}
+
+async function labelsOf(context: Context, ids: string[]): Promise<Download> {
+  return renderLabels(await Promise.all(ids.map(id => labelOf(context, id))));
+}
+
+export async function printLabel(context: Context, seller: Seller, id: string): Promise<Download> {
+  await readyToShip(context, seller, id);
+  return labelsOf(context, [id]);
+}
+
+export async function linkToLabels(
+  context: Context,
+  seller: Seller,
+  ids: string[],
+): Promise<{url: string}> {
+  await Promise.all(ids.map(id => readyToShip(context, seller, id)));
+  const orders = ids.join('.');
+  const link = signLink(context, `labels ${orders}`, LINK_LIFETIME);
+  return {url: `${context.publicUrl}/labels.pdf?orders=${orders}&${link}`};
+}
+
+export function printLinkedLabels(
+  context: Context,
+  link: SignedLink & {orders: string},
+): Promise<Download> {
+  checkLink(context, `labels ${link.orders}`, link);
+  return labelsOf(context, link.orders.split('.'));
+}

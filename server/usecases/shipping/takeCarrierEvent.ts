@@ -1,0 +1,90 @@
+import type {Done} from '../../../models/fields';
+import {found} from '../../../models/refusals';
+import {DAY, later, notAfter} from '../../../models/time';
+import type {CarrierEvent, TrackingEvent} from '../../../models/webhooks';
+import type {Transaction} from '../../platform/database';
+import {closeCase, openCase} from '../../records/cases';
+import {moveMoney} from '../../records/ledger';
+import {type LockedOrder, lockOrder, updateOrder} from '../../records/orders';
+import {findShipmentByCode, insertCarrierEvent, readShipment} from '../../records/shipments';
+import type {Context} from '../context';
+import {announceEvent, moveOrder, recordEvent} from '../steps/moveOrders';
+import {reviewCarrierBalance} from './carrierBalance';
+import {endJourney, isEnding} from './endJourney';
+
+const LONGEST_SILENCE = 10 * DAY;
+
+export function watchForSilence(tx: Transaction, order: LockedOrder): void {
+  if (order.status === 'shipped') {
+    updateOrder(tx, order, {deadline: later(tx.now, LONGEST_SILENCE).toISOString()});
+  }
+}
+
+function isUnderWay({status}: LockedOrder): boolean {
+  return status === 'confirmed' || status === 'shipped';
+}
+
+/** A closed order stays as it is. A late step joins its timeline; anything else needs a person. */
+async function trackClosed(
+  context: Context,
+  tx: Transaction,
+  order: LockedOrder,
+  event: TrackingEvent,
+): Promise<void> {
+  const {outcome} = await readShipment(tx, order.id);
+  if (outcome && isEnding(outcome) && !isEnding(event.code)) {
+    recordEvent(context, tx, order, event.code, event);
+  } else if (event.code !== outcome) {
+    const details = {orderId: order.id, detail: event.code};
+    openCase(tx, {kind: 'contradicting_event', subjectId: order.id}, details);
+  }
+}
+
+async function track(
+  context: Context,
+  tx: Transaction,
+  order: LockedOrder,
+  event: TrackingEvent,
+): Promise<void> {
+  const {code} = event;
+  closeCase(tx, {kind: 'silent_parcel', subjectId: order.id});
+  if (isEnding(code)) {
+    return endJourney(context, tx, order, code, event);
+  }
+  if (order.status === 'confirmed' && code !== 'delivery_failed') {
+    await moveOrder(context, tx, order, code, {}, event);
+  } else {
+    await announceEvent(context, tx, order, code, event);
+  }
+  return watchForSilence(tx, order);
+}
+
+/** Events come twice, late and out of order, by webhook and by asking. Each counts once. */
+export async function takeCarrierEvent(context: Context, event: CarrierEvent): Promise<Done> {
+  const {database} = context;
+  const {id, orderId} = found(
+    await findShipmentByCode(database, event.trackingCode),
+    'trackingCode',
+  );
+
+  await database.transaction(async tx => {
+    const [deal, isNew] = await Promise.all([
+      lockOrder(tx, orderId),
+      insertCarrierEvent(tx, id, event),
+    ]);
+    const {order} = found(deal);
+    if (!isNew) {
+      return;
+    }
+    if (event.code !== 'cod_remitted') {
+      const timed = {...event, at: notAfter(event.at, tx.now)};
+      await (isUnderWay(order) ? track : trackClosed)(context, tx, order, timed);
+      return;
+    }
+    moveMoney(tx, event.amountVnd, ['outside', id], ['carrier', id], 'cash remitted');
+    if (!isUnderWay(order)) {
+      await reviewCarrierBalance(context, tx, order, 'short');
+    }
+  });
+  return {};
+}
