@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {idSchema, vndSchema} from './fields';
+import {idSchema, vndSchema, withoutRepeats} from './fields';
 import {subtotalOf} from './pricing';
 import {route} from './route';
 
@@ -8,6 +8,12 @@ export const MOST_QTY = 9999;
 
 export const lineSchema = z.object({variantId: idSchema, qty: z.int().min(1).max(MOST_QTY)});
 export type Line = z.infer<typeof lineSchema>;
+
+export const linesSchema = z
+  .array(lineSchema)
+  .min(1)
+  .max(MOST_LINES)
+  .superRefine(withoutRepeats('variantId'));
 
 export const pricedLineSchema = lineSchema.extend({
   productId: idSchema,

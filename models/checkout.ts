@@ -1,6 +1,6 @@
 import {z} from 'zod';
-import {lineSchema, MOST_LINES} from './cart';
-import {idSchema, lineOfText, momentSchema, vndSchema, withoutRepeats} from './fields';
+import {linesSchema} from './cart';
+import {idSchema, lineOfText, momentSchema, vndSchema} from './fields';
 import {paymentMethods} from './orderFlow';
 import {orderLineSchema, orderSchema} from './orders';
 import {route} from './route';
@@ -10,7 +10,7 @@ export const LONGEST_NOTE = 300;
 
 const basketSchema = z.object({
   addressId: idSchema,
-  items: z.array(lineSchema).min(1).max(MOST_LINES).superRefine(withoutRepeats('variantId')),
+  items: linesSchema,
   /** A carrier may charge for collecting cash, or refuse to collect so much. */
   paymentMethod: z.enum(paymentMethods).default('cod'),
 });

@@ -10,10 +10,11 @@ export const earningSchema = z.object({
   code: z.string(),
   total: vndSchema,
   shippingFee: vndSchema,
+  refundedVnd: vndSchema,
   feeVnd: z.literal(0),
   amountVnd: vndSchema,
   status: z.enum(['held', 'payable', 'paid']),
-  heldFor: z.enum(['delivery', 'return_window', 'remittance']).nullable(),
+  heldFor: z.enum(['delivery', 'return_window', 'open_return', 'remittance']).nullable(),
   /** The end of the return window, while that is what holds it. */
   heldUntil: momentSchema.nullable(),
   paidAt: momentSchema.nullable(),

@@ -1,5 +1,6 @@
 import {type Language, say, type Wording, type WordingValues} from './language';
 import {type OrderEventCode, orderEvents} from './orderEvents';
+import {type ReturnEventCode, returnEvents} from './returnEvents';
 
 interface NoticeWording {
   title: Wording;
@@ -50,7 +51,7 @@ const notices = {
   },
 } satisfies Record<string, NoticeWording>;
 
-export type NoticeKind = keyof typeof notices | OrderEventCode;
+export type NoticeKind = keyof typeof notices | OrderEventCode | `return.${ReturnEventCode}`;
 
 /** A notification before it is put into words, so that it can be read in either language. */
 export interface Notice {
@@ -62,16 +63,17 @@ export interface Notice {
 
 const aboutOrder = {vi: 'Đơn {code}. {note}', en: 'Order {code}. {note}'};
 
-function isOrderEvent(kind: NoticeKind): kind is OrderEventCode {
-  return kind in orderEvents;
+const wordings = new Map<string, NoticeWording>(Object.entries(notices));
+for (const [prefix, events] of Object.entries({'': orderEvents, 'return.': returnEvents})) {
+  for (const [code, title] of Object.entries(events)) {
+    wordings.set(prefix + code, {title, body: aboutOrder});
+  }
 }
 
 export function wordNotice(
   {kind, values}: Notice,
   language: Language,
 ): {title: string; body: string} {
-  const {title, body} = isOrderEvent(kind)
-    ? {title: orderEvents[kind], body: aboutOrder}
-    : notices[kind];
+  const {title, body} = wordings.get(kind) as NoticeWording;
   return {title: say(title, language, values), body: say(body, language, values).trim()};
 }

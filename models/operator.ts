@@ -21,6 +21,9 @@ export const auditActions = [
   'transfer_paid',
   'transfer_failed',
   'case_resolved',
+  'ruled_return',
+  'ruled_refund',
+  'ruled_out',
 ] as const;
 export type AuditAction = (typeof auditActions)[number];
 

@@ -150,6 +150,7 @@ const queuesSchema = z.object({
   payouts: z.int(),
   refunds: z.int(),
   cases: z.int(),
+  disputes: z.int(),
 });
 export type Queues = z.infer<typeof queuesSchema>;
 

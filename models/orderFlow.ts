@@ -20,6 +20,12 @@ export type PaymentStatus = (typeof paymentStatuses)[number];
 
 export type Side = 'buyer' | 'seller';
 
+/** A buyer by the user's id, or a seller by the store's. */
+export interface Party {
+  side: Side;
+  id: string;
+}
+
 /** From placing the order. */
 export const TIME_TO_PAY = 30 * MINUTE;
 /** From placing the order. */
@@ -31,6 +37,18 @@ export function returnWindowEnd(deliveredAt: string, returnDays: number): Date {
   return later(deliveredAt, returnDays * DAY);
 }
 
+interface ReturnableLine {
+  qty: number;
+  claimedQty: number;
+  returnDays: number;
+}
+
+/** Each line has its own window, whatever has become of the order since its delivery. */
+export function returnableQty(deliveredAt: string | null, line: ReturnableLine, now: Date): number {
+  const isOpen = deliveredAt !== null && now <= returnWindowEnd(deliveredAt, line.returnDays);
+  return isOpen ? line.qty - line.claimedQty : 0;
+}
+
 /** What decides where an order may go next. */
 export interface OrderState {
   status: OrderStatus;
@@ -39,13 +57,15 @@ export interface OrderState {
   deadline: string | null;
   handedOverAt: string | null;
   awaitsRestock: boolean;
+  /** While it is `returning`: what it goes back to if that comes to nothing. */
+  restingStatus?: OrderStatus | null;
 }
 
 type Rule = (order: OrderState, now: Date) => boolean;
 
 interface Transition {
   from: readonly OrderStatus[];
-  to: OrderStatus;
+  to: OrderStatus | 'resting';
   only?: Rule;
 }
 
@@ -89,7 +109,10 @@ const transitions = {
   returned_to_sender: {from: withCarrier, to: 'cancelled'},
   lost: {from: withCarrier, to: 'cancelled'},
   receipt_confirmed: {from: ['delivered'], to: 'completed'},
-  completed: {from: ['delivered'], to: 'completed', only: isOverdue},
+  completed: {from: ['delivered'], to: 'completed'},
+  return_approved: {from: ['delivered', 'completed', 'returned'], to: 'returning'},
+  return_closed: {from: ['returning'], to: 'resting'},
+  return_refunded: {from: ['returning'], to: 'returned'},
 } satisfies Record<string, Transition>;
 
 export type OrderMove = keyof typeof transitions;
@@ -101,7 +124,8 @@ export function statusAfter(
   now: Date,
 ): OrderStatus | undefined {
   const {from, to, only}: Transition = transitions[move];
-  return from.includes(order.status) && (only?.(order, now) ?? true) ? to : undefined;
+  const next = to === 'resting' ? (order.restingStatus ?? undefined) : to;
+  return from.includes(order.status) && (only?.(order, now) ?? true) ? next : undefined;
 }
 
 function allows(move: OrderMove): Rule {
@@ -117,10 +141,14 @@ export const orderActions = [
   'printLabel',
   'handOver',
   'restock',
+  'requestReturn',
 ] as const;
 export type OrderAction = (typeof orderActions)[number];
 
-const actionRules: Record<OrderAction, {side: Side; when: Rule}> = {
+/** All but a return, which also depends on the order's lines. */
+export type StateAction = Exclude<OrderAction, 'requestReturn'>;
+
+const actionRules: Record<StateAction, {side: Side; when: Rule}> = {
   pay: {side: 'buyer', when: canPay},
   cancel: {side: 'buyer', when: allows('cancelled_by_buyer')},
   confirmReceipt: {side: 'buyer', when: allows('receipt_confirmed')},
@@ -131,12 +159,19 @@ const actionRules: Record<OrderAction, {side: Side; when: Rule}> = {
   restock: {side: 'seller', when: order => order.awaitsRestock},
 };
 
-export function allowsAction(order: OrderState, action: OrderAction, now: Date): boolean {
+export function allowsAction(order: OrderState, action: StateAction, now: Date): boolean {
   return actionRules[action].when(order, now);
 }
 
-export function actionsOf(order: OrderState, side: Side, now: Date): OrderAction[] {
-  return orderActions.filter(
-    action => actionRules[action].side === side && allowsAction(order, action, now),
+export function actionsOf(
+  order: OrderState & {deliveredAt: string | null; items: ReturnableLine[]},
+  side: Side,
+  now: Date,
+): OrderAction[] {
+  return orderActions.filter(action =>
+    action === 'requestReturn'
+      ? side === 'buyer' &&
+        order.items.some(line => returnableQty(order.deliveredAt, line, now) > 0)
+      : actionRules[action].side === side && allowsAction(order, action, now),
   );
 }

@@ -10,6 +10,7 @@ import {
 } from './orderFlow';
 import {pageOf, pageQuerySchema} from './paging';
 import {placeSchema} from './places';
+import {returnStages, returnStatuses} from './returnFlow';
 import {route} from './route';
 import {transferSchema} from './transfers';
 
@@ -28,10 +29,19 @@ export const orderSchema = z.object({
   address: placeSchema,
   /** From the buyer to the store. */
   note: z.string(),
-  items: z.array(orderLineSchema),
+  items: z.array(
+    orderLineSchema.extend({
+      /** In returns that have not been rejected. */
+      claimedQty: z.int(),
+      /** Those of them whose refund has been granted. */
+      returnedQty: z.int(),
+    }),
+  ),
   subtotal: vndSchema,
   shippingFee: vndSchema,
   total: vndSchema,
+  /** What returns have taken off the store's earnings. */
+  refundedVnd: vndSchema,
   paymentMethod: z.enum(paymentMethods),
   paymentStatus: z.enum(paymentStatuses),
   status: z.enum(orderStatuses),
@@ -64,6 +74,15 @@ export const orderDetailSchema = orderSchema.extend({
   events: z.array(orderEventSchema),
   /** Empty for the seller. */
   refunds: z.array(transferSchema),
+  returns: z.array(
+    z.object({
+      id: idSchema,
+      status: z.enum(returnStatuses),
+      stage: z.enum(returnStages),
+      refundVnd: vndSchema,
+      createdAt: momentSchema,
+    }),
+  ),
   serverTime: momentSchema,
 });
 export type OrderDetail = z.infer<typeof orderDetailSchema>;

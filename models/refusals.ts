@@ -53,6 +53,13 @@ const refusals = {
   nothing_to_pay: refusal(409, 'Đơn hàng này không còn chờ thanh toán', 'This order is not waiting for payment'),
   gateway_unavailable: refusal(503, 'Chưa kết nối được cổng thanh toán. Vui lòng thử lại', 'The payment gateway did not answer. Please try again'),
   carrier_unavailable: refusal(503, 'Chưa kết nối được đơn vị vận chuyển. Vui lòng thử lại', 'The carrier did not answer. Please try again'),
+
+  not_delivered: refusal(409, 'Chỉ trả được hàng đã giao', 'Only a delivered order can be returned'),
+  return_window_ended: refusal(409, 'Hạn đổi trả đã hết lúc {end}', 'The return window ended at {end}'),
+  too_many_to_return: refusal(409, 'Bạn chỉ còn trả được {left} sản phẩm này', 'You can return only {left} more of this item'),
+  already_returned: refusal(409, 'Những sản phẩm này đã nằm trong một yêu cầu trả hàng khác', 'These items are already in another return'),
+  return_moved_on: refusal(409, 'Yêu cầu trả hàng đã đổi trạng thái nên không thể làm việc này', 'The return has moved on, so this cannot be done'),
+
   transfer_moved_on: refusal(409, 'Có khoản vừa được xử lý hoặc chưa thể chuyển. Hãy tải lại danh sách', 'A transfer has just been handled or cannot be sent yet. Reload the list'),
   case_moved_on: refusal(409, 'Vụ việc này vừa thay đổi. Hãy xem lại', 'This case has just changed. Look at it again'),
 };

@@ -16,4 +16,5 @@ export type ServerMessage =
   | {type: 'ready'}
   | {type: 'ping'}
   | ({type: 'order.event'; checkoutId: string; status: OrderStatus} & OrderEvent)
+  | {type: 'return.event'; returnId: string; orderId: string; code: string}
   | {type: 'notification'; notification: Notification};

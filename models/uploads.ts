@@ -1,11 +1,15 @@
 import {z} from 'zod';
 import {signedLinkSchema} from './fields';
 import {route} from './route';
+import {DAY} from './time';
 
 export const LARGEST_UPLOAD_MB = 10;
 export const LARGEST_UPLOAD_BYTES = LARGEST_UPLOAD_MB * 1024 * 1024;
 /** The longest side of a stored picture, in pixels. */
 export const PICTURE_SIDE = 1600;
+
+/** An upload that nothing has attached by then is removed. */
+export const UNUSED_UPLOAD_LIFETIME = 3 * DAY;
 
 export const pictureUrlSchema = z.string().min(1).max(500);
 

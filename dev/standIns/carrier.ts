@@ -38,7 +38,7 @@ export async function startCarrier(setup: PartnerSetup): Promise<CarrierStandIn>
         : database.one(sql`
           INSERT INTO dev.parcels (reference, cod_vnd) VALUES (${reference}, ${parcel.codVnd})
           ON CONFLICT (reference) DO UPDATE SET reference = excluded.reference
-          RETURNING tracking_code`);
+          RETURNING tracking_code, ${quote.feeVnd}::integer AS fee_vnd`);
     },
     async cancel(payload) {
       const parcel = await database.row<object>(sql`

@@ -56,10 +56,11 @@ CREATE INDEX ON first_answers (created_at);
 CREATE TABLE uploads (
   id uuid PRIMARY KEY,
   owner_id uuid NOT NULL REFERENCES users,
-  visibility text NOT NULL DEFAULT 'unused' CHECK (visibility IN ('unused', 'public')),
+  visibility text NOT NULL DEFAULT 'unused'
+    CHECK (visibility IN ('unused', 'private', 'public', 'discarded')),
   created_at timestamptz NOT NULL
 );
-CREATE INDEX ON uploads (owner_id, created_at) WHERE visibility = 'unused';
+CREATE INDEX ON uploads (owner_id, created_at) WHERE visibility IN ('unused', 'discarded');
 
 CREATE FUNCTION refuse_change() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN

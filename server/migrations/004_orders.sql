@@ -85,7 +85,7 @@ CREATE TABLE stock_ledger (
   variant_id uuid NOT NULL REFERENCES variants,
   position bigint GENERATED ALWAYS AS IDENTITY,
   change integer NOT NULL CHECK (change <> 0),
-  reason text NOT NULL CHECK (reason IN ('listed', 'adjusted', 'reserved', 'released')),
+  reason text NOT NULL CHECK (reason IN ('listed', 'adjusted', 'reserved', 'released', 'returned')),
   order_id uuid,
   at timestamptz NOT NULL,
   PRIMARY KEY (variant_id, position)

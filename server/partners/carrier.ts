@@ -17,16 +17,21 @@ export type Parcel = z.infer<typeof parcelSchema>;
 const refusedSchema = z.object({refused: z.enum(['not_served', 'too_heavy', 'cod_too_high'])});
 export type CarrierRefusal = z.infer<typeof refusedSchema>;
 
+const feeSchema = vndSchema.max(1_000_000_000);
+
 const carrierQuoteSchema = z.union([
   z.object({
-    feeVnd: vndSchema.max(1_000_000_000),
+    feeVnd: feeSchema,
     deliveryDays: z.object({least: z.int().min(0), most: z.int().min(0)}),
   }),
   refusedSchema,
 ]);
 export type CarrierQuote = z.infer<typeof carrierQuoteSchema>;
 
-const bookingSchema = z.union([z.object({trackingCode: trackingCodeSchema}), refusedSchema]);
+const bookingSchema = z.union([
+  z.object({trackingCode: trackingCodeSchema, feeVnd: feeSchema}),
+  refusedSchema,
+]);
 const cancellationSchema = z.object({cancelled: z.boolean()});
 const statusSchema = z.object({events: z.array(carrierEventSchema).max(500)});
 

@@ -44,6 +44,15 @@ export async function newestFirst<Row extends {id: string}>(
 
 const offsetSchema = z.int().min(0);
 
+/** Pages a ranking that is worked out anew for each page, and so has no key to go on from. */
+export async function byOffset<Row>(
+  query: PageQuery,
+  fetch: (skip: number, take: number) => Promise<Row[]>,
+): Promise<Page<Row>> {
+  const offset = readCursor(query, offsetSchema) ?? 0;
+  return pageFrom(await fetch(offset, query.limit + 1), query, () => offset + query.limit);
+}
+
 /** Pages a short list that is already in memory. */
 export function pageOfAll<Item>(all: Item[], query: PageQuery): Page<Item> {
   const offset = readCursor(query, offsetSchema) ?? 0;

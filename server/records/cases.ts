@@ -1,4 +1,5 @@
 import type {Case, CaseKind, Queues, Remedy} from '../../models/operatorMoney';
+import {disputedStages} from '../../models/returnFlow';
 import {type Queries, sql, type Transaction} from '../platform/database';
 import {newId} from '../platform/ids';
 
@@ -70,5 +71,6 @@ export function countQueues(db: Queries): Promise<Queues> {
   return db.one(sql`
     SELECT (SELECT count(*) FROM stores WHERE status = 'pending') AS stores,
       (${unpaid} AND is_payout) AS payouts, (${unpaid} AND NOT is_payout) AS refunds,
-      (SELECT count(*) FROM cases WHERE closed_at IS NULL) AS cases`);
+      (SELECT count(*) FROM cases WHERE closed_at IS NULL) AS cases,
+      (SELECT count(*) FROM returns WHERE was_disputed AND stage = ANY (${disputedStages})) AS disputes`);
 }

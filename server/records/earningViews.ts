@@ -1,14 +1,20 @@
 import type {Balance, Earning} from '../../models/earnings';
+import {undecidedStages} from '../../models/returnFlow';
 import type {TransferStatus} from '../../models/transfers';
 import {type Queries, sql} from '../platform/database';
 
 export type EarningRow = Pick<
   Earning,
-  'id' | 'code' | 'total' | 'shippingFee' | 'amountVnd' | 'paidAt' | 'createdAt'
-> & {deliveredAt: string | null; deadline: string | null; payoutStatus: TransferStatus | null};
+  'id' | 'code' | 'total' | 'shippingFee' | 'refundedVnd' | 'amountVnd' | 'paidAt' | 'createdAt'
+> & {
+  deliveredAt: string | null;
+  deadline: string | null;
+  hasOpenReturn: boolean;
+  payoutStatus: TransferStatus | null;
+};
 
-const isPaidFor = sql`o.payment_status = 'paid' AND o.status <> 'cancelled'`;
-const earned = sql`o.subtotal`;
+const earned = sql`o.subtotal - o.refunded_vnd`;
+const isPaidFor = sql`o.payment_status = 'paid' AND o.status <> 'cancelled' AND ${earned} > 0`;
 
 export function readEarnings(
   db: Queries,
@@ -18,7 +24,10 @@ export function readEarnings(
 ): Promise<EarningRow[]> {
   return db.rows(sql`
     SELECT o.id, o.code, o.total, o.shipping_fee, ${earned} AS amount_vnd, o.created_at,
-      o.delivered_at, o.deadline, t.status AS payout_status, t.paid_at
+      o.refunded_vnd, o.delivered_at, o.deadline, t.status AS payout_status, t.paid_at,
+      EXISTS (
+        SELECT FROM returns WHERE order_id = o.id AND stage = ANY (${undecidedStages})
+      ) AS has_open_return
     FROM orders o LEFT JOIN transfers t ON t.id = o.payout_id
     WHERE o.store_id = ${storeId} AND ((${isPaidFor}) OR o.payout_id IS NOT NULL) AND o.id < ${before}
     ORDER BY o.id DESC LIMIT ${take}`);

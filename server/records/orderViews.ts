@@ -1,17 +1,11 @@
 import type {OrderEventCode} from '../../models/orderEvents';
-import type {OrderStatus, Side} from '../../models/orderFlow';
-import type {Order, OrderCounts, OrderEvent, OrderLine} from '../../models/orders';
+import type {OrderStatus, Party} from '../../models/orderFlow';
+import type {Order, OrderCounts, OrderEvent} from '../../models/orders';
 import {type Queries, type Sql, sql} from '../platform/database';
 
 export type OrderRow = Omit<Order, 'items' | 'actions'> & {
-  lines: (Omit<OrderLine, 'image'> & {imageId: string | null})[];
+  lines: (Omit<Order['items'][number], 'image'> & {imageId: string | null})[];
 };
-
-/** A buyer by the user's id, or a seller by the store's. */
-export interface Party {
-  side: Side;
-  id: string;
-}
 
 function belongsTo({side, id}: Party): Sql {
   return side === 'buyer' ? sql`o.buyer_id = ${id}` : sql`o.store_id = ${id}`;
@@ -21,12 +15,13 @@ const columns = sql`
   o.id, o.code, o.checkout_id, o.buyer_id, o.store_id, s.name AS store_name,
   s.pickup ->> 'phone' AS store_phone, o.address, o.note, o.subtotal, o.shipping_fee, o.total,
   o.payment_method, o.payment_status, o.status, o.deadline, o.handed_over_at, o.delivered_at,
-  o.awaits_restock, o.created_at,
+  o.awaits_restock, o.refunded_vnd, o.created_at,
   (SELECT tracking_code FROM shipments WHERE id = o.id) AS tracking_code,
   (SELECT json_agg(json_build_object(
      'variantId', l.variant_id, 'productId', l.product_id, 'title', l.title, 'label', l.label,
      'imageId', l.image_id, 'price', l.price, 'unitPrice', l.unit_price, 'qty', l.qty,
-     'returnDays', l.return_days) ORDER BY l.position)
+     'returnDays', l.return_days, 'claimedQty', l.claimed_qty, 'returnedQty', l.returned_qty
+   ) ORDER BY l.position)
    FROM order_lines l WHERE l.order_id = o.id) AS lines`;
 
 function readWhere(db: Queries, condition: Sql): Promise<OrderRow[]> {

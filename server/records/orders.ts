@@ -25,6 +25,7 @@ export type OrderProgress = Omit<OrderState, 'paymentMethod'> & {
   deliveredAt: string | null;
   refusedAt: string | null;
   payoutId: string | null;
+  refundedVnd: number;
 };
 
 /** An order under its checkout's lock. `updateOrder` keeps it in step with its row. */
@@ -55,7 +56,7 @@ export interface Deal {
 const columns = sql`
   id, code, checkout_id, buyer_id, store_id, address, weight_grams, subtotal, shipping_fee, total,
   payment_method, payment_status, status, longest_return_days, deadline, handed_over_at,
-  delivered_at, refused_at, awaits_restock, payout_id, created_at,
+  delivered_at, refused_at, awaits_restock, payout_id, resting_status, refunded_vnd, created_at,
   (SELECT owner_id FROM stores WHERE stores.id = store_id) AS owner_id`;
 
 export function insertCheckout(tx: Transaction, id: string, buyerId: string): void {
@@ -101,7 +102,8 @@ export function updateOrder(
     SET status = ${order.status}, payment_status = ${order.paymentStatus},
       deadline = ${order.deadline}, handed_over_at = ${order.handedOverAt},
       delivered_at = ${order.deliveredAt}, refused_at = ${order.refusedAt},
-      awaits_restock = ${order.awaitsRestock}, payout_id = ${order.payoutId}
+      awaits_restock = ${order.awaitsRestock}, payout_id = ${order.payoutId},
+      resting_status = ${order.restingStatus}, refunded_vnd = ${order.refundedVnd}
     WHERE id = ${order.id}`);
 }
 
@@ -155,4 +157,28 @@ export function readLinesOf(
   return db.rows(sql`
     SELECT order_id, variant_id, qty FROM order_lines
     WHERE order_id = ANY (${orders.map(order => order.id)})`);
+}
+
+/** Claims units for a return (1) or gives them up (-1). False when there are not that many. */
+export async function claimLines(
+  tx: Transaction,
+  orderId: string,
+  lines: Line[],
+  sign: number,
+): Promise<boolean> {
+  const changed = await tx.run(sql`
+    UPDATE order_lines l SET claimed_qty = claimed_qty + ${sign} * given.qty
+    ${matching(orderId, lines)} AND claimed_qty + ${sign} * given.qty <= l.qty`);
+  return changed === lines.length;
+}
+
+export function markLinesReturned(tx: Transaction, orderId: string, lines: Line[]): void {
+  tx.send(sql`
+    UPDATE order_lines l SET returned_qty = returned_qty + given.qty ${matching(orderId, lines)}`);
+}
+
+function matching(orderId: string, lines: Line[]): Sql {
+  return sql`
+    FROM json_to_recordset(${JSON.stringify(lines)}) AS given ("variantId" uuid, qty integer)
+    WHERE l.order_id = ${orderId} AND l.variant_id = given."variantId"`;
 }

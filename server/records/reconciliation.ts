@@ -14,9 +14,21 @@ const expectedMovements = sql`
   UNION ALL SELECT shipping_fee, 'operator', id, 'shipping', id FROM orders WHERE refused_at IS NOT NULL
   UNION ALL SELECT subtotal, 'carrier', id, 'order', id FROM orders JOIN shipments USING (id)
     WHERE outcome = 'lost'
-  UNION ALL SELECT amount, 'outside', shipment_id, 'carrier', shipment_id FROM carrier_events
-    WHERE code = 'cod_remitted'
-  UNION ALL SELECT subtotal, 'order', id, 'transfer', payout_id FROM orders WHERE payout_id IS NOT NULL
+  UNION ALL SELECT fee_vnd, 'operator', id, 'shipping', id FROM shipments
+    WHERE id <> order_id AND EXISTS (SELECT FROM carrier_events WHERE shipment_id = id AND amount IS NULL)
+  UNION ALL SELECT amount, 'outside', order_id, 'carrier', order_id
+    FROM carrier_events JOIN shipments ON id = shipment_id WHERE code = 'cod_remitted'
+  UNION ALL SELECT subtotal - refunded_vnd + (
+      SELECT coalesce(sum(refund_vnd), 0) FROM returns
+      WHERE order_id = o.id AND charged_payout_id IS NOT NULL
+    ), 'order', id, 'transfer', payout_id FROM orders o WHERE payout_id IS NOT NULL
+  UNION ALL SELECT t.amount,
+      CASE WHEN lost.id IS NOT NULL THEN 'carrier'
+        WHEN r.charged_payout_id IS NOT NULL THEN 'transfer' ELSE 'order' END,
+      coalesce(lost.id, r.charged_payout_id, r.order_id), 'transfer', t.id
+    FROM transfers t JOIN returns r ON r.id = t.return_id
+    LEFT JOIN shipments lost ON lost.id = r.id AND lost.outcome = 'lost'
+      AND EXISTS (SELECT FROM return_events WHERE return_id = r.id AND code = 'lost')
   UNION ALL SELECT amount, 'order', order_id, 'transfer', id FROM transfers WHERE reason = 'cancelled'
   UNION ALL SELECT t.amount, 'checkout', o.checkout_id, 'transfer', t.id
     FROM transfers t JOIN orders o ON o.id = t.order_id
@@ -53,7 +65,7 @@ const checks: Record<string, Sql> = {
   'An order holds what was paid until it is refunded or paid out': sql`
     SELECT code, CASE
         WHEN status = 'cancelled' OR payout_id IS NOT NULL OR payment_status = 'unpaid' THEN 0
-        WHEN delivered_at IS NULL THEN total ELSE subtotal END,
+        WHEN delivered_at IS NULL THEN total ELSE subtotal - refunded_vnd END,
       balance
     FROM orders ${balanceOf(sql`'order'`)}`,
   'A checkout holds money only while it is short': sql`
@@ -68,6 +80,18 @@ const checks: Record<string, Sql> = {
   "An order's subtotal is the sum of its lines": sql`
     SELECT code, sum(unit_price * qty), subtotal
     FROM orders LEFT JOIN order_lines ON order_id = id GROUP BY id`,
+  'A granted return is refunded once, and no other is': sql`
+    SELECT r.id::text, CASE WHEN stage IN ('refund_due', 'refunded') THEN refund_vnd END, sum(amount)
+    FROM returns r LEFT JOIN transfers ON return_id = r.id GROUP BY r.id`,
+  "A line's claimed units are those of its returns": sql`
+    SELECT order_id || ' ' || variant_id, asked, claimed_qty FROM order_lines LEFT JOIN (
+      SELECT order_id, variant_id, sum(qty) AS asked FROM returns JOIN return_lines ON return_id = id
+      WHERE stage NOT IN ('rejected', 'closed') GROUP BY order_id, variant_id
+    ) r USING (order_id, variant_id)`,
+  'No more is restocked than was returned': sql`
+    SELECT order_id || ' ' || variant_id, least(sum(change), returned_qty), sum(change)
+    FROM stock_ledger JOIN order_lines USING (order_id, variant_id)
+    WHERE reason = 'returned' GROUP BY order_id, variant_id, returned_qty`,
   "A variant's stock is the sum of its ledger": sql`
     SELECT variant_id::text, total, available FROM stock_levels FULL JOIN (
       SELECT variant_id, sum(change) AS total FROM stock_ledger GROUP BY variant_id

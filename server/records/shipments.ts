@@ -9,10 +9,11 @@ export interface Shipment {
   orderId: string;
   parcel: Parcel;
   trackingCode: string | null;
+  feeVnd: number;
   outcome: Outcome | null;
 }
 
-const columns = sql`id, order_id, parcel, tracking_code, outcome`;
+const columns = sql`id, order_id, parcel, tracking_code, fee_vnd, outcome`;
 
 /** The parcel may change until it is booked. */
 export function putShipment(
@@ -34,9 +35,14 @@ export function findShipmentByCode(db: Queries, code: string): Promise<Shipment 
   return db.row(sql`SELECT ${columns} FROM shipments WHERE tracking_code = ${code}`);
 }
 
-export function setTrackingCode(tx: Transaction, id: string, code: string): Promise<Shipment> {
+export function saveBooking(
+  tx: Transaction,
+  id: string,
+  {trackingCode, feeVnd}: Pick<Shipment, 'trackingCode' | 'feeVnd'>,
+): Promise<Shipment> {
   return tx.one(sql`
-    UPDATE shipments SET tracking_code = ${code} WHERE id = ${id} RETURNING ${columns}`);
+    UPDATE shipments SET tracking_code = ${trackingCode}, fee_vnd = ${feeVnd}
+    WHERE id = ${id} RETURNING ${columns}`);
 }
 
 export function setOutcome(tx: Transaction, id: string, outcome: Outcome): void {
@@ -92,7 +98,7 @@ export function claimShipmentsToCheck(
     RETURNING ${columns}`);
 }
 
-/** Checks go on until the parcel and its cash have arrived, and one falls on the order's deadline. */
+/** Checks go on until the parcel and its cash have arrived, and one falls on its deadline. */
 export async function recordShipmentCheck(
   db: Queries,
   id: string,
@@ -102,6 +108,8 @@ export async function recordShipmentCheck(
   await db.run(sql`
     UPDATE shipments s SET checked_at = ${askedAt},
       check_at = CASE WHEN outcome IS NULL OR cash_due_at IS NOT NULL THEN least(
-        ${nextAt}, (SELECT deadline FROM orders WHERE id = s.id AND deadline > ${askedAt})) END
+        ${nextAt},
+        (SELECT deadline FROM orders WHERE id = s.id AND deadline > ${askedAt}),
+        (SELECT deadline FROM returns WHERE id = s.id AND deadline > ${askedAt})) END
     WHERE id = ${id}`);
 }

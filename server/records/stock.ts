@@ -15,8 +15,12 @@ export interface Shortage {
 }
 
 interface Movement extends StockChange {
-  reason: 'listed' | 'adjusted' | 'reserved' | 'released';
+  reason: 'listed' | 'adjusted' | 'reserved' | 'released' | 'returned';
   orderId?: string;
+}
+
+function isSale(reason: Movement['reason']): boolean {
+  return reason === 'reserved' || reason === 'released';
 }
 
 function writeLedger(tx: Transaction, movements: Movement[]): void {
@@ -35,10 +39,10 @@ async function move(tx: Transaction, movements: Movement[]): Promise<Shortage[]>
   writeLedger(tx, movements);
   const inLockOrder = movements.toSorted((a, b) => (a.variantId < b.variantId ? -1 : 1));
   const changed = await Promise.all(
-    inLockOrder.map(({variantId, change, orderId}) =>
+    inLockOrder.map(({variantId, change, reason}) =>
       tx.run(sql`
         UPDATE stock_levels
-        SET available = available + ${change}, sold = sold - ${orderId ? change : 0}
+        SET available = available + ${change}, sold = sold - ${isSale(reason) ? change : 0}
         WHERE variant_id = ${variantId} AND available + ${change} >= 0`),
     ),
   );
@@ -92,5 +96,16 @@ export async function releaseStock(tx: Transaction, orderIds: string[]): Promise
   await move(
     tx,
     released.map(({qty, ...line}) => ({...line, change: qty, reason: 'released'})),
+  );
+}
+
+export async function restockReturned(
+  tx: Transaction,
+  orderId: string,
+  lines: Line[],
+): Promise<void> {
+  await move(
+    tx,
+    lines.map(({variantId, qty}) => ({variantId, orderId, change: qty, reason: 'returned'})),
   );
 }

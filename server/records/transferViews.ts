@@ -6,12 +6,13 @@ export type TransferRow = OperatorTransfer & {
   userId: string;
   checkoutId: string | null;
   receiptId: string | null;
+  returnId: string | null;
 };
 
 const forOperator = sql`,
   t.memo, u.phone AS user_phone, CASE WHEN t.is_payout THEN s.name END AS store_name,
   t.order_id, o.code AS order_code, t.batch_id, t.note,
-  CASE WHEN t.receipt_id IS NULL THEN coalesce(t.sent_to, b.account) END AS account`;
+  CASE WHEN t.receipt_id IS NULL THEN coalesce(t.sent_to, t.account, b.account) END AS account`;
 
 function select(now: Date, moreColumns: Sql = empty): Sql {
   return sql`
@@ -21,6 +22,7 @@ function select(now: Date, moreColumns: Sql = empty): Sql {
         WHEN t.receipt_id IS NOT NULL THEN 'gateway'
         WHEN t.amount <= 0 THEN 'balance'
         WHEN t.is_payout AND s.status = 'suspended' AND s.verified_at IS NOT NULL THEN 'suspension'
+        WHEN t.account IS NOT NULL THEN NULL
         WHEN b.account IS NULL THEN 'account'
         WHEN b.held_until > ${now} THEN 'account_change'
       END AS waiting_for ${moreColumns}
@@ -31,7 +33,7 @@ function select(now: Date, moreColumns: Sql = empty): Sql {
 
 export function readTransfers(db: Queries, now: Date, ids: string[]): Promise<TransferRow[]> {
   return db.rows(sql`
-    ${select(now, sql`${forOperator}, t.user_id, o.checkout_id, t.receipt_id`)}
+    ${select(now, sql`${forOperator}, t.user_id, o.checkout_id, t.receipt_id, t.return_id`)}
     WHERE t.id = ANY (${ids}) ORDER BY t.id`);
 }
 
@@ -71,6 +73,13 @@ export function readPayoutsOf(
     ORDER BY t.id DESC LIMIT ${take}`);
 }
 
-export function readRefundsOf(db: Queries, now: Date, orderId: string): Promise<Transfer[]> {
-  return db.rows(sql`${select(now)} WHERE t.order_id = ${orderId} ORDER BY t.id`);
+export function readRefundsOf(
+  db: Queries,
+  now: Date,
+  orderId: string,
+  returnId?: string,
+): Promise<Transfer[]> {
+  return db.rows(sql`
+    ${select(now)} WHERE t.order_id = ${orderId}
+    ${returnId ? sql`AND t.return_id = ${returnId}` : empty} ORDER BY t.id`);
 }

@@ -10,13 +10,16 @@ export interface NewRefund {
   reason: RefundReason;
   amount: number;
   receiptId: string | null;
+  returnId?: string;
+  account?: BankAccount | null;
 }
 
 export function insertRefund(tx: Transaction, refund: NewRefund): void {
   tx.send(sql`
-    INSERT INTO transfers (id, user_id, order_id, reason, amount, receipt_id, created_at)
+    INSERT INTO transfers (id, user_id, order_id, reason, amount, receipt_id, return_id, account,
+      created_at)
     VALUES (${refund.id}, ${refund.userId}, ${refund.orderId}, ${refund.reason}, ${refund.amount},
-      ${refund.receiptId}, ${tx.now})`);
+      ${refund.receiptId}, ${refund.returnId}, ${refund.account}, ${tx.now})`);
 }
 
 /** Adds to the payout that is collecting a user's earnings, starting one if there is none. */
@@ -55,10 +58,11 @@ export function markTransferPaid(tx: Transaction, id: string, note: string): voi
     UPDATE transfers SET status = 'paid', paid_at = ${tx.now}, note = ${note} WHERE id = ${id}`);
 }
 
-/** Back in the queue for the bank, whichever way it was going. */
+/** Back in the queue, for the user's saved account, whichever way it was going. */
 export function markDueAgain(tx: Transaction, id: string, note: string): void {
   tx.send(sql`
     UPDATE transfers
-    SET status = 'due', receipt_id = NULL, batch_id = NULL, sent_to = NULL, note = ${note}
+    SET status = 'due', receipt_id = NULL, account = NULL,
+      batch_id = NULL, sent_to = NULL, note = ${note}
     WHERE id = ${id}`);
 }

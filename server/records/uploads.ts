@@ -1,6 +1,6 @@
 import {type Queries, sql, type Transaction} from '../platform/database';
 
-export type Visibility = 'unused' | 'public';
+export type Visibility = 'unused' | 'private' | 'public' | 'discarded';
 
 export function insertUpload(tx: Transaction, id: string, ownerId: string): void {
   tx.send(sql`
@@ -9,7 +9,7 @@ export function insertUpload(tx: Transaction, id: string, ownerId: string): void
 
 export async function findVisibility(db: Queries, id: string): Promise<Visibility | undefined> {
   const row = await db.row<{visibility: Visibility}>(sql`
-    SELECT visibility FROM uploads WHERE id = ${id}`);
+    SELECT visibility FROM uploads WHERE id = ${id} AND visibility <> 'discarded'`);
   return row?.visibility;
 }
 
@@ -20,17 +20,36 @@ export async function countUnusedSince(db: Queries, ownerId: string, since: Date
   return count;
 }
 
-/** Gives the ids that were the owner's to publish. */
-export async function publishUploads(
+/** Gives the ids that were the owner's to attach. What is public stays so. */
+export async function attachUploads(
   tx: Transaction,
   ownerId: string,
   ids: string[],
+  visibility: 'private' | 'public',
 ): Promise<string[]> {
   const rows = await tx.rows<{id: string}>(sql`
-    UPDATE uploads SET visibility = 'public'
+    UPDATE uploads SET visibility = CASE visibility WHEN 'public' THEN 'public' ELSE ${visibility} END
     WHERE id IN (
       SELECT id FROM uploads WHERE id = ANY (${ids}) AND owner_id = ${ownerId}
+        AND visibility <> 'discarded'
       ORDER BY id FOR NO KEY UPDATE)
     RETURNING id`);
   return rows.map(row => row.id);
+}
+
+export function discardUnusedBefore(
+  db: Queries,
+  moment: Date,
+  take: number,
+): Promise<{id: string}[]> {
+  return db.rows(sql`
+    UPDATE uploads SET visibility = 'discarded'
+    WHERE id = ANY (ARRAY(
+      SELECT id FROM uploads WHERE visibility IN ('unused', 'discarded') AND created_at < ${moment}
+      LIMIT ${take} FOR NO KEY UPDATE SKIP LOCKED))
+    RETURNING id`);
+}
+
+export async function deleteUpload(db: Queries, id: string): Promise<void> {
+  await db.run(sql`DELETE FROM uploads WHERE id = ${id}`);
 }

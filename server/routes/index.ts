@@ -12,6 +12,7 @@ import {operatorMoneyEndpoints} from './operatorMoney';
 import {orderEndpoints} from './orders';
 import {paymentEndpoints} from './payments';
 import {placeEndpoints} from './places';
+import {returnEndpoints} from './returns';
 import {sellerProductEndpoints} from './sellerProducts';
 import {shippingEndpoints} from './shipping';
 import {storeEndpoints} from './stores';
@@ -30,6 +31,7 @@ export const endpoints: Endpoint[] = [
   ...orderEndpoints,
   ...sellerProductEndpoints,
   ...shippingEndpoints,
+  ...returnEndpoints,
   ...paymentEndpoints,
   ...moneyEndpoints,
   ...notificationEndpoints,

@@ -38,7 +38,7 @@ test.for([
 test('moving the clock runs what has become due, and it never moves back', async () => {
   await guest.call(requestCodeRoute, {phone: newPhone()});
   await market.advance(2 * DAY);
-  expect(await market.database.rows(sql`SELECT FROM sign_in_codes`)).toEqual([]);
+  expect(await market.database.rows(sql`SELECT FROM one_time_codes`)).toEqual([]);
 
   const {fields} = await guest.refusal(advanceClockRoute, {advanceMinutes: -1});
   expect(Object.keys(fields)).toEqual(['advanceMinutes']);

@@ -28,7 +28,7 @@ test('a code signs a new user in, once', async () => {
 test('a code sent twice at once signs in once', async () => {
   const {right} = await askForCode();
   const verify = () => guest.send(verifyCodeRoute, right);
-  expect(tally(await collide(market, 'sign_in_codes', [verify, verify]))).toEqual({
+  expect(tally(await collide(market, 'one_time_codes', [verify, verify]))).toEqual({
     ok: 1,
     code_expired: 1,
   });
@@ -47,7 +47,7 @@ test('codes vary in every digit, and only their hashes are stored', async () => 
   for (let digit = 0; digit < 6; digit++) {
     expect(new Set(codes.map(code => code[digit])).size).toBeGreaterThan(2);
   }
-  const stored = JSON.stringify(await market.database.rows(sql`SELECT * FROM sign_in_codes`));
+  const stored = JSON.stringify(await market.database.rows(sql`SELECT * FROM one_time_codes`));
   expect(stored).not.toMatch(new RegExp(`\\b(${codes.join('|')})\\b`));
 });
 
@@ -70,7 +70,7 @@ test('the fifth try may still be right', async () => {
 test('five wrong tries end a code, also when they are sent at once', async () => {
   const {right, wrong} = await askForCode();
   const tries = Array(5).fill(() => guest.send(verifyCodeRoute, wrong));
-  expect(tally(await collide(market, 'sign_in_codes', tries))).toEqual({
+  expect(tally(await collide(market, 'one_time_codes', tries))).toEqual({
     wrong_code: 4,
     code_expired: 1,
   });
@@ -87,7 +87,7 @@ test("one phone's code does not open another's account", async () => {
 test('requests at once send one text, and the rest are told how long to wait', async () => {
   const phone = newPhone();
   const asks = Array(3).fill(() => guest.send(requestCodeRoute, {phone}));
-  const replies = await collide(market, 'sign_in_codes', asks);
+  const replies = await collide(market, 'one_time_codes', asks);
 
   expect(tally(replies)).toEqual({ok: 1, too_many_requests: 2});
   expect(Number(replies[2].headers.get('retry-after'))).toBeGreaterThan(0);

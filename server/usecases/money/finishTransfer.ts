@@ -7,6 +7,7 @@ import {lockCheckouts, lockOrder, updateOrder} from '../../records/orders';
 import {lockTransfers, markTransferPaid} from '../../records/transfers';
 import {readRefundsOf, readTransfers, type TransferRow} from '../../records/transferViews';
 import type {Context} from '../context';
+import {lockReturn, moveReturn} from '../returns/moveReturn';
 import {notify} from '../steps/announce';
 import {orderLink, recordEvent} from '../steps/moveOrders';
 
@@ -35,7 +36,7 @@ export async function finishTransfer(
   transfer: TransferRow,
   note: string,
 ): Promise<void> {
-  const {id, userId, orderId} = transfer;
+  const {id, userId, orderId, returnId} = transfer;
   const values = noticeValuesOf(transfer);
   markTransferPaid(tx, id, note);
   moveMoney(tx, transfer.amountVnd, ['transfer', id], ['outside', id], 'sent');
@@ -44,8 +45,11 @@ export async function finishTransfer(
   }
 
   const {order} = found(await lockOrder(tx, orderId));
-  const refunds = await readRefundsOf(tx, tx.now, orderId);
-  if (order.status === 'cancelled' && refunds.every(refund => refund.status === 'paid')) {
+  const refunds = await readRefundsOf(tx, tx.now, orderId, returnId ?? undefined);
+  const isLast = refunds.every(refund => refund.status === 'paid');
+  if (isLast && returnId) {
+    await moveReturn(context, tx, await lockReturn(tx, returnId), 'refunded');
+  } else if (isLast && order.status === 'cancelled') {
     updateOrder(tx, order, {paymentStatus: 'refunded'});
     recordEvent(context, tx, order, 'refunded');
   }

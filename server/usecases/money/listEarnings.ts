@@ -4,10 +4,19 @@ import {mapPage, newestFirst} from '../../platform/cursors';
 import {type EarningRow, readEarnings} from '../../records/earningViews';
 import type {Context, Seller} from '../context';
 
-function showEarning({deliveredAt, deadline, payoutStatus, ...order}: EarningRow): Earning {
+function showEarning({
+  deliveredAt,
+  deadline,
+  hasOpenReturn,
+  payoutStatus,
+  ...order
+}: EarningRow): Earning {
   const earning = {...order, feeVnd: 0, heldFor: null, heldUntil: null} as const;
   if (payoutStatus) {
     return {...earning, status: payoutStatus === 'paid' ? 'paid' : 'payable'};
+  }
+  if (hasOpenReturn) {
+    return {...earning, status: 'held', heldFor: 'open_return'};
   }
   if (deliveredAt && deadline) {
     return {...earning, status: 'held', heldFor: 'return_window', heldUntil: deadline};

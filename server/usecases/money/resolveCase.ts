@@ -19,7 +19,7 @@ import {creditCheckout} from '../payments/takePaymentEvent';
 import {endJourney, isEnding} from '../shipping/endJourney';
 import {watchForSilence} from '../shipping/takeCarrierEvent';
 import {mustAllow} from '../steps/actOnOrder';
-import {payStoreIfDue} from '../steps/earnings';
+import {finishIfDue} from '../steps/earnings';
 import {refundBuyer} from '../steps/refunds';
 import {reserveAgain, settleCheckout} from '../steps/settleCheckout';
 
@@ -74,7 +74,7 @@ const applyRemedy: Record<CaseKind, Apply> = {
   carrier_balance(context, tx, {deal, subjectId, amount}, {remedy}) {
     const from: Account = [remedy === 'cover' ? 'operator' : 'outside', subjectId];
     moveMoney(tx, amount, from, ['carrier', subjectId], remedy);
-    return payStoreIfDue(context, tx, found(deal).order);
+    return finishIfDue(context, tx, found(deal).order);
   },
 
   async silent_parcel(context, tx, {deal}, {remedy}) {

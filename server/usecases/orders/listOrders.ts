@@ -1,7 +1,8 @@
+import type {Party} from '../../../models/orderFlow';
 import {type Order, type OrderQuery, statusesOfTab} from '../../../models/orders';
 import type {Page} from '../../../models/paging';
 import {mapPage, newestFirst} from '../../platform/cursors';
-import {type Party, readOrdersOf} from '../../records/orderViews';
+import {readOrdersOf} from '../../records/orderViews';
 import type {Context} from '../context';
 import {showOrder} from '../steps/showOrders';
 

@@ -1,7 +1,7 @@
 import type {transferPageRoute} from '../../../models/payments';
 import {found} from '../../../models/refusals';
 import type {Received} from '../../../models/route';
-import {DAY} from '../../../models/time';
+import {DAY, later} from '../../../models/time';
 import {renderTransferPage} from '../../documents/transferPage';
 import type {Download} from '../../platform/http/downloads';
 import {findPayment} from '../../records/payments';
@@ -11,7 +11,7 @@ import {checkLink, signLink} from '../steps/signedLinks';
 type PageQuery = Received<typeof transferPageRoute, 'query'>;
 
 export function transferPageUrl(context: Context, id: string, theme: PageQuery['theme']): string {
-  const link = signLink(context, `payment ${id}`, 7 * DAY);
+  const link = signLink(context, `payment ${id}`, later(context.clock.now(), 7 * DAY));
   return `${context.publicUrl}/payments/${id}/page?${link}&language=${context.language}&theme=${theme}`;
 }
 

@@ -1,6 +1,6 @@
 import {Refusal} from '../../../models/refusals';
 import type {CarrierRefusal} from '../../partners/carrier';
-import {setTrackingCode, type Shipment} from '../../records/shipments';
+import {saveBooking, type Shipment} from '../../records/shipments';
 import type {Context} from '../context';
 
 const refusalCodes = {
@@ -31,7 +31,7 @@ export async function bookShipment(
     throw carrierRefusal(booking, shipment.parcel.from.recipient);
   }
   await context.database.transaction(async tx => {
-    const {outcome} = await setTrackingCode(tx, shipment.id, booking.trackingCode);
+    const {outcome} = await saveBooking(tx, shipment.id, booking);
     // A cancellation made meanwhile may have reached the carrier before this booking did.
     if (outcome === 'cancelled') {
       await context.queue.add(tx, 'cancelBooking', {shipmentId: shipment.id});

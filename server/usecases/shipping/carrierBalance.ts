@@ -5,7 +5,7 @@ import {balanceOf} from '../../records/ledger';
 import {type LockedOrder, lockOrder} from '../../records/orders';
 import {readOverdueCash, setCashDue} from '../../records/shipments';
 import type {Context} from '../context';
-import {payStoreIfDue} from '../steps/earnings';
+import {finishIfDue} from '../steps/earnings';
 import {sweepEach} from '../steps/sweepEach';
 
 /** Whatever the carrier owes or has overpaid on a parcel goes to an operator. */
@@ -27,7 +27,7 @@ export async function reviewCarrierBalance(
       detail: balance < 0 ? whyOwed : 'excess',
     });
   }
-  await payStoreIfDue(context, tx, order);
+  await finishIfDue(context, tx, order);
 }
 
 export function reportOverdueCash(context: Context): Promise<void> {

@@ -1,6 +1,6 @@
 import type {SignedLink} from '../../../models/fields';
 import {found} from '../../../models/refusals';
-import {MINUTE} from '../../../models/time';
+import {later, MINUTE} from '../../../models/time';
 import {type Label, renderLabels} from '../../documents/labels';
 import type {Download} from '../../platform/http/downloads';
 import {findOrder} from '../../records/orderViews';
@@ -36,7 +36,7 @@ export async function linkToLabels(
 ): Promise<{url: string}> {
   await Promise.all(ids.map(id => readyToShip(context, seller, id)));
   const orders = ids.join('.');
-  const link = signLink(context, `labels ${orders}`, LINK_LIFETIME);
+  const link = signLink(context, `labels ${orders}`, later(context.clock.now(), LINK_LIFETIME));
   return {url: `${context.publicUrl}/labels.pdf?orders=${orders}&${link}`};
 }
 

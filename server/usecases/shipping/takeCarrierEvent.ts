@@ -8,6 +8,7 @@ import {moveMoney} from '../../records/ledger';
 import {type LockedOrder, lockOrder, updateOrder} from '../../records/orders';
 import {findShipmentByCode, insertCarrierEvent, readShipment} from '../../records/shipments';
 import type {Context} from '../context';
+import {trackReturn} from '../returns/trackReturn';
 import {announceEvent, moveOrder, recordEvent} from '../steps/moveOrders';
 import {reviewCarrierBalance} from './carrierBalance';
 import {endJourney, isEnding} from './endJourney';
@@ -78,10 +79,12 @@ export async function takeCarrierEvent(context: Context, event: CarrierEvent): P
     }
     if (event.code !== 'cod_remitted') {
       const timed = {...event, at: notAfter(event.at, tx.now)};
-      await (isUnderWay(order) ? track : trackClosed)(context, tx, order, timed);
+      await (id === orderId
+        ? (isUnderWay(order) ? track : trackClosed)(context, tx, order, timed)
+        : trackReturn(context, tx, id, timed));
       return;
     }
-    moveMoney(tx, event.amountVnd, ['outside', id], ['carrier', id], 'cash remitted');
+    moveMoney(tx, event.amountVnd, ['outside', orderId], ['carrier', orderId], 'cash remitted');
     if (!isUnderWay(order)) {
       await reviewCarrierBalance(context, tx, order, 'short');
     }

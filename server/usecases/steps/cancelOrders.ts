@@ -8,6 +8,16 @@ import {moveOrder} from './moveOrders';
 import {refundWhatWasPaid} from './refunds';
 import {settleCheckout} from './settleCheckout';
 
+export async function cancelBookings(
+  context: Context,
+  tx: Transaction,
+  ids: string[],
+): Promise<void> {
+  for (const {id} of await cancelShipments(tx, ids)) {
+    await context.queue.add(tx, 'cancelBooking', {shipmentId: id});
+  }
+}
+
 /** Cancels orders that the carrier has not picked up, undoing their stock, booking and payment. */
 export async function cancelOrders(
   context: Context,
@@ -21,10 +31,8 @@ export async function cancelOrders(
     await moveOrder(context, tx, order, move, {deadline: null}, {note});
     await refundWhatWasPaid(context, tx, order);
   }
-  const [booked] = await Promise.all([cancelShipments(tx, ids), releaseStock(tx, ids)]);
-  for (const {id} of booked) {
-    await context.queue.add(tx, 'cancelBooking', {shipmentId: id});
-  }
+  await cancelBookings(context, tx, ids);
+  await releaseStock(tx, ids);
 
   const owingLess = deals.filter(
     ({order}) => order.paymentMethod !== 'cod' && order.paymentStatus === 'unpaid',

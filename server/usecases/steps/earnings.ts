@@ -1,10 +1,13 @@
 import {returnWindowEnd} from '../../../models/orderFlow';
+import {undecidedStages} from '../../../models/returnFlow';
 import type {Transaction} from '../../platform/database';
 import {balanceOf, moveMoney} from '../../records/ledger';
 import {type LockedOrder, updateOrder} from '../../records/orders';
+import {hasReturnIn} from '../../records/returns';
 import {addToPayout} from '../../records/transfers';
 import type {Context} from '../context';
 import {askForBankAccount} from './bankAccounts';
+import {moveOrder} from './moveOrders';
 
 /** The store gets all that the order still holds. There is no fee to take. */
 export async function payStore(
@@ -21,18 +24,27 @@ export async function payStore(
   }
 }
 
-/** Due once nothing can be returned any more and the carrier owes no cash. */
-export async function payStoreIfDue(
+/**
+ * Once nothing can be returned and no return is undecided, the order is complete. Its store is
+ * paid then, or as soon as the carrier owes no cash on it.
+ */
+export async function finishIfDue(
   context: Context,
   tx: Transaction,
   order: LockedOrder,
 ): Promise<void> {
   if (
-    order.payoutId === null &&
-    order.deliveredAt !== null &&
-    returnWindowEnd(order.deliveredAt, order.longestReturnDays) < tx.now &&
-    (await balanceOf(tx, ['carrier', order.id])) >= 0
+    order.deliveredAt === null ||
+    tx.now <= returnWindowEnd(order.deliveredAt, order.longestReturnDays) ||
+    (await hasReturnIn(tx, order.id, undecidedStages))
   ) {
+    return;
+  }
+  if (order.status === 'delivered') {
+    await moveOrder(context, tx, order, 'completed');
+  }
+  const isOwed = order.payoutId === null && order.refundedVnd < order.subtotal;
+  if (isOwed && (await balanceOf(tx, ['carrier', order.id])) >= 0) {
     await payStore(context, tx, order);
   }
 }

@@ -17,6 +17,10 @@ export interface EventDetails {
   at?: string;
 }
 
+export function userOn(order: LockedOrder, side: Side): string {
+  return side === 'buyer' ? order.buyerId : order.ownerId;
+}
+
 export function orderLink(order: {id: string}, side: Side): string {
   return side === 'buyer' ? `orders/${order.id}` : `seller/orders/${order.id}`;
 }
@@ -57,10 +61,9 @@ export async function announceEvent(
   await Promise.all(
     orderEvents[kind].tells
       .filter(side => side === 'buyer' || storeKnows)
-      .map(side => {
-        const userId = side === 'buyer' ? order.buyerId : order.ownerId;
-        return notify(context, tx, userId, {kind, values, link: orderLink(order, side)});
-      }),
+      .map(side =>
+        notify(context, tx, userOn(order, side), {kind, values, link: orderLink(order, side)}),
+      ),
   );
 }
 

@@ -1,6 +1,6 @@
 import type {User} from '../../../models/accounts';
+import type {Party} from '../../../models/orderFlow';
 import {found} from '../../../models/refusals';
-import type {Party} from '../../records/orderViews';
 import type {Seller} from '../context';
 
 export function asBuyer(user: User): Party {

@@ -1,8 +1,8 @@
 import {idSchema, type SignedLink} from '../../../models/fields';
 import {invalidField} from '../../../models/refusals';
-import {DAY} from '../../../models/time';
+import {DAY, HOUR, later} from '../../../models/time';
 import type {Transaction} from '../../platform/database';
-import {publishUploads} from '../../records/uploads';
+import {attachUploads} from '../../records/uploads';
 import type {Context} from '../context';
 import {checkLink, signLink} from './signedLinks';
 
@@ -21,7 +21,9 @@ export function withPicture<Line extends {imageId: string | null}>(
 }
 
 export function privatePictureUrl(context: Context, id: string): string {
-  return `${pictureUrl(context, id)}?${signLink(context, `picture ${id}`, PRIVATE_LINK_LIFETIME)}`;
+  // Ending on the hour keeps the link the same between refetches, so the picture stays cached.
+  const end = Math.floor(later(context.clock.now(), PRIVATE_LINK_LIFETIME).getTime() / HOUR) * HOUR;
+  return `${pictureUrl(context, id)}?${signLink(context, `picture ${id}`, new Date(end))}`;
 }
 
 export function checkPictureLink(context: Context, id: string, link: SignedLink): void {
@@ -32,23 +34,27 @@ function uploadIdIn(url: string): string | undefined {
   return idSchema.safeParse(/\/pictures\/([^/?]+)/.exec(url)?.[1]).data;
 }
 
-/** Makes the owner's uploads public and gives their ids. Any other address is refused. */
-export async function publishPictures(
+/** Keeps the owner's uploads for good, and gives their ids. Any other address is refused. */
+type Attach = (
   tx: Transaction,
   ownerId: string,
   urls: string[],
   fieldAt: (index: number) => string,
-): Promise<string[]> {
-  const named = urls.map(uploadIdIn);
-  const published = await publishUploads(
-    tx,
-    ownerId,
-    named.filter(id => id !== undefined),
-  );
-  return named.map((id, index) => {
-    if (!id || !published.includes(id)) {
-      throw invalidField(fieldAt(index), 'notYourUpload');
-    }
-    return id;
-  });
+) => Promise<string[]>;
+
+function attachAs(visibility: 'private' | 'public'): Attach {
+  return async (tx, ownerId, urls, fieldAt) => {
+    const named = urls.map(uploadIdIn);
+    const wellFormed = named.filter(id => id !== undefined);
+    const attached = await attachUploads(tx, ownerId, wellFormed, visibility);
+    return named.map((id, index) => {
+      if (!id || !attached.includes(id)) {
+        throw invalidField(fieldAt(index), 'notYourUpload');
+      }
+      return id;
+    });
+  };
 }
+
+export const publishPictures = attachAs('public');
+export const attachPrivatePictures = attachAs('private');

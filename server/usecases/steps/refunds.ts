@@ -1,28 +1,25 @@
 import {formatVnd} from '../../../models/money';
-import type {RefundReason} from '../../../models/transfers';
 import type {Transaction} from '../../platform/database';
 import {newId} from '../../platform/ids';
 import {type Account, moveMoney} from '../../records/ledger';
 import type {LockedOrder} from '../../records/orders';
 import {readRefundableReceipts} from '../../records/receipts';
-import {insertRefund} from '../../records/transfers';
+import {insertRefund, type NewRefund} from '../../records/transfers';
 import type {Context} from '../context';
 import {notify} from './announce';
 import {askForBankAccount} from './bankAccounts';
 import {orderLink} from './moveOrders';
 
-export interface Refund {
-  amount: number;
+export type Refund = Pick<NewRefund, 'amount' | 'reason' | 'returnId' | 'account'> & {
   from: Account;
-  reason: RefundReason;
-}
+};
 
 /** What came from a wallet goes back to it. The rest waits for an operator's bank transfer. */
 export async function refundBuyer(
   context: Context,
   tx: Transaction,
   order: LockedOrder,
-  {amount, from, reason}: Refund,
+  {amount, from, ...why}: Refund,
 ): Promise<void> {
   const owe = (part: number, receiptId: string | null): string => {
     const id = newId();
@@ -30,11 +27,11 @@ export async function refundBuyer(
       id,
       userId: order.buyerId,
       orderId: order.id,
-      reason,
+      ...why,
       amount: part,
       receiptId,
     });
-    moveMoney(tx, part, from, ['transfer', id], `refund: ${reason}`);
+    moveMoney(tx, part, from, ['transfer', id], `refund: ${why.reason}`);
     return id;
   };
   await notify(context, tx, order.buyerId, {
@@ -53,7 +50,9 @@ export async function refundBuyer(
   }
   if (rest > 0) {
     owe(rest, null);
-    await askForBankAccount(context, tx, order.buyerId, rest);
+    if (!why.account) {
+      await askForBankAccount(context, tx, order.buyerId, rest);
+    }
   }
 }
 

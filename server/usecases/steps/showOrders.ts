@@ -1,20 +1,23 @@
 import {describeOrderEvent} from '../../../models/orderEvents';
-import {actionsOf, type Side} from '../../../models/orderFlow';
+import {actionsOf, type Party, type Side} from '../../../models/orderFlow';
 import type {Order, OrderDetail} from '../../../models/orders';
+import {aboutStage} from '../../../models/returnFlow';
 import type {Queries} from '../../platform/database';
-import {findOrder, type OrderRow, type Party, readOrderEvents} from '../../records/orderViews';
+import {findOrder, type OrderRow, readOrderEvents} from '../../records/orderViews';
+import {readReturnsOfOrder} from '../../records/returnViews';
 import {readRefundsOf} from '../../records/transferViews';
 import type {Context} from '../context';
 import {ownedBy} from './parties';
 import {withPicture} from './pictures';
 
 export function showOrder(context: Context, {lines, ...order}: OrderRow, side: Side): Order {
+  const items = lines.map(line => withPicture(context, line));
   return {
     ...order,
-    items: lines.map(line => withPicture(context, line)),
+    items,
     // While the parcel travels, the deadline only reminds an operator.
     deadline: order.status === 'shipped' ? null : order.deadline,
-    actions: actionsOf(order, side, context.clock.now()),
+    actions: actionsOf({...order, items}, side, context.clock.now()),
   };
 }
 
@@ -25,9 +28,10 @@ export async function readOrder(
   id: string,
 ): Promise<OrderDetail> {
   const now = context.clock.now();
-  const [order, events, refunds] = await Promise.all([
+  const [order, events, returns, refunds] = await Promise.all([
     findOrder(db, id),
     readOrderEvents(db, id),
+    readReturnsOfOrder(db, id),
     party.side === 'buyer' ? readRefundsOf(db, now, id) : [],
   ]);
   return {
@@ -36,6 +40,7 @@ export async function readOrder(
       ...event,
       description: describeOrderEvent(event.code, context.language),
     })),
+    returns: returns.map(request => ({...request, status: aboutStage(request.stage).status})),
     refunds,
     serverTime: now.toISOString(),
   };

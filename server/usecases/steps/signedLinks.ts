@@ -1,12 +1,12 @@
 import type {SignedLink} from '../../../models/fields';
 import {Refusal} from '../../../models/refusals';
-import {later, SECOND} from '../../../models/time';
+import {SECOND} from '../../../models/time';
 import {sameSecretText} from '../../platform/signing';
 import type {Context} from '../context';
 
-/** The query that opens `subject` without a token until its lifetime ends. */
-export function signLink(context: Context, subject: string, lifetime: number): string {
-  const expires = Math.floor(later(context.clock.now(), lifetime).getTime() / SECOND);
+/** The query that opens `subject` without a token. */
+export function signLink(context: Context, subject: string, until: Date): string {
+  const expires = Math.floor(until.getTime() / SECOND);
   return `expires=${expires}&signature=${context.sign('link', `${subject} ${expires}`)}`;
 }
 

@@ -18,6 +18,7 @@ export function addUser({db}: MemoryServer, fields: Partial<User> = {}): User {
     displayName: '',
     roles: ['buyer'],
     memberUntil: null,
+    email: null,
     referralCode: 'K7M2QD',
     language: 'vi',
     createdAt: new Date().toISOString(),

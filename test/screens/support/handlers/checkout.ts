@@ -55,11 +55,19 @@ export function addOrders(
       paymentMethod: 'cod',
       paymentStatus: 'unpaid',
       status: 'pending',
+      items: store.items.map(line => ({...line, claimedQty: 0, returnedQty: 0})),
+      refundedVnd: 0,
       trackingCode: null,
+      deadline: null,
+      handedOverAt: null,
+      awaitsRestock: false,
       deliveredAt: null,
       createdAt: new Date().toISOString(),
       actions: [],
       events: [],
+      returns: [],
+      refunds: [],
+      serverTime: new Date().toISOString(),
       ...fields,
     };
     record(order, 'placed');
@@ -70,6 +78,16 @@ export function addOrders(
 
 export function serveCheckout(server: MemoryServer) {
   const {db} = server;
+
+  const checkoutOf = (checkoutId: string) => ({
+    checkoutId,
+    orders: db.orders.filter(order => order.checkoutId === checkoutId),
+    dueVnd: 0,
+    receivedVnd: 0,
+    paymentFailed: false,
+    payBy: null,
+    serverTime: new Date().toISOString(),
+  });
 
   server.on(paymentMethodsRoute, () => ({methods: ['cod']}));
   server.on(quoteRoute, ({user, body}) => quote(server, user, body.items));
@@ -92,11 +110,8 @@ export function serveCheckout(server: MemoryServer) {
         line.userId !== user.id ||
         !items.some(({variantId}) => variantId === line.variantId),
     );
-    return {checkoutId: orders[0].checkoutId, orders};
+    return checkoutOf(orders[0].checkoutId);
   });
 
-  server.on(checkoutRoute, ({params}) => ({
-    checkoutId: params.id,
-    orders: db.orders.filter(order => order.checkoutId === params.id),
-  }));
+  server.on(checkoutRoute, ({params}) => checkoutOf(params.id));
 }

@@ -20,7 +20,7 @@ export function record(order: OrderDetail, code: OrderEventCode, note = '') {
 }
 
 export function moveOrder(order: OrderDetail, move: OrderMove, note?: string) {
-  const status = statusAfter(order, move);
+  const status = statusAfter(order, move, new Date());
   if (!status) {
     throw new Refusal('order_moved_on');
   }
@@ -40,7 +40,10 @@ export function countsOf(orders: OrderDetail[]) {
 export function serveOrders(server: MemoryServer) {
   const mine = (user: User) => server.db.orders.filter(order => order.buyerId === user.id);
   const one = (user: User, id: string) => found(mine(user).find(order => order.id === id));
-  const shown = (order: OrderDetail) => ({...order, actions: actionsOf(order, 'buyer')});
+  const shown = (order: OrderDetail) => ({
+    ...order,
+    actions: actionsOf(order, 'buyer', new Date()),
+  });
 
   server.on(ordersRoute, ({user, query}) => page(inTab(mine(user), query.tab).map(shown), query));
   server.on(orderCountsRoute, ({user}) => countsOf(mine(user)));

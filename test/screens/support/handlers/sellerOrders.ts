@@ -18,7 +18,10 @@ export function serveSellerOrders(server: MemoryServer) {
   const received = (user: User) =>
     server.db.orders.filter(({storeId}) => storeId === storeOf(server, user).id);
   const one = (user: User, id: string) => found(received(user).find(order => order.id === id));
-  const shown = (order: OrderDetail) => ({...order, actions: actionsOf(order, 'seller')});
+  const shown = (order: OrderDetail) => ({
+    ...order,
+    actions: actionsOf(order, 'seller', new Date()),
+  });
 
   server.on(sellerOrdersRoute, ({user, query}) =>
     page(inTab(received(user), query.tab).map(shown), query),
