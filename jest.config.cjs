@@ -17,5 +17,5 @@ module.exports = {
   setupFilesAfterEnv: ['<rootDir>/test/screens/support/setup.ts'],
   // Waiting costs no real time, and a slow machine cannot make a test fail.
   fakeTimers: {enableGlobally: true, doNotFake: ['nextTick', 'queueMicrotask']},
-  testTimeout: 120_000,
+  testTimeout: 120000,
 };

@@ -5,7 +5,7 @@ if (existsSync('.env')) {
   process.loadEnvFile('.env');
 }
 
-const serverUrl = process.env.TANXUONG_SERVER_URL ?? '';
+const serverUrl = process.env.TANXUONG_SERVER_URL || '';
 if (serverUrl && !/^https:\/\/\S+[^\s/]$/.test(serverUrl)) {
   throw new Error('TANXUONG_SERVER_URL must be an https address with no slash at its end');
 }

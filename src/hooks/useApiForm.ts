@@ -55,6 +55,12 @@ export function useApiForm<Input extends FieldValues, Output, Answer>({
     }
   }, [saved]);
 
+  // Problems already on show are worded again in the new language.
+  const reword = useEffectEvent(() => form.formState.isSubmitted && form.trigger());
+  useEffect(() => {
+    void reword();
+  }, [language]);
+
   function show(failure: unknown): void {
     const refusal = isFailure(failure) && failure.kind === 'refused' ? failure : undefined;
     const wrong = (Object.entries(refusal?.fields ?? {}) as [Path<Input>, string][]).filter(

@@ -1,4 +1,5 @@
 import {type DrawerContentComponentProps, useDrawerStatus} from '@react-navigation/drawer';
+import {getFocusedRouteNameFromRoute} from '@react-navigation/native';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
@@ -9,24 +10,28 @@ import {useOpenTab} from '../hooks/useOpenTab';
 import {useMode, useUser} from '../hooks/useStore';
 import {Identity} from '../screens/profile/components/Identity';
 import {SignOutSheet} from '../screens/profile/components/SignOutSheet';
+import {useMyStoreQuery} from '../services/storeApi';
 import {layout, tint} from '../utils/theme';
-import {homeOfMode, type StackParams} from './routes';
+import {homeOfMode, type StackParams, type TabParams} from './routes';
 
 const modes = ['buyer', 'seller'] as const;
 
-export function DrawerContent({navigation}: DrawerContentComponentProps): ReactElement {
+export function DrawerContent({navigation, state}: DrawerContentComponentProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
   const {top, bottom} = useSafeAreaInsets();
   const closed = useDrawerStatus() === 'closed';
   const user = useUser();
   const mode = useMode();
+  const tab = getFocusedRouteNameFromRoute(state.routes[0] ?? {}) ?? homeOfMode[mode];
+  const selling = mode === 'seller' && user?.roles.includes('seller');
+  const {currentData: store} = useMyStoreQuery(undefined, {skip: !selling});
   const openTab = useOpenTab();
   const [signingOut, setSigningOut] = useState(false);
 
-  function toTab(tab: Parameters<typeof openTab>[0]): void {
+  function toTab(name: keyof TabParams): void {
     navigation.closeDrawer();
-    openTab(tab);
+    openTab(name);
   }
 
   function toScreen(screen: keyof StackParams): void {
@@ -41,7 +46,7 @@ export function DrawerContent({navigation}: DrawerContentComponentProps): ReactE
       style={styles.drawer}
       contentContainerStyle={styles.content}>
       <View style={[styles.head, {paddingTop: top + 24}]}>
-        <Identity onFill />
+        <Identity onFill store={store} />
         <Segments
           onFill
           label={t('navigation.mode')}
@@ -54,7 +59,7 @@ export function DrawerContent({navigation}: DrawerContentComponentProps): ReactE
         {mode === 'buyer' ? (
           <>
             <Item
-              current
+              current={tab === 'Home'}
               icon="home-outline"
               label={t('navigation.tabs.Home')}
               onPress={() => toTab('Home')}
@@ -72,13 +77,14 @@ export function DrawerContent({navigation}: DrawerContentComponentProps): ReactE
           </>
         ) : (
           <Item
-            current
+            current={tab === 'Store'}
             icon="factory"
             label={t('navigation.myStore')}
             onPress={() => toTab('Store')}
           />
         )}
         <Item
+          current={tab === 'Profile'}
           icon="cog-outline"
           label={t('navigation.settings')}
           onPress={() => toTab('Profile')}

@@ -64,5 +64,13 @@ export function mutation<R extends Route, Tag extends string>(
   route: R,
   options?: NoInfer<Pick<Mutation<R, Tag>, 'invalidatesTags' | 'onQueryStarted'>>,
 ): Mutation<R, Tag> {
-  return build.mutation<AnswerOf<R>, ArgsOf<R>>({...options, query: args => callTo(route, args)});
+  const tags = options?.invalidatesTags;
+  return build.mutation<AnswerOf<R>, ArgsOf<R>>({
+    ...options,
+    // With no answer the network is likely down, and invalidating would drop the saved lists.
+    invalidatesTags: Array.isArray(tags)
+      ? (_, error) => (!error || error.kind === 'refused' ? tags : [])
+      : tags,
+    query: args => callTo(route, args),
+  });
 }

@@ -4,7 +4,7 @@ import {act, screen} from '@testing-library/react-native';
 import {randomUUID} from 'node:crypto';
 import {Linking} from 'react-native';
 import {linksUnder} from '../../src/navigations/links';
-import {addUser, createServer, press, renderApp, wait} from './support';
+import {addUser, createServer, fillIn, press, renderApp, wait} from './support';
 
 const id = randomUUID();
 
@@ -13,8 +13,15 @@ function openAsSeller(link?: string) {
   return renderApp(server, {user: addUser(server, {roles: ['buyer', 'seller']}), link});
 }
 
+async function follow(link: string) {
+  const [, onLink] = jest.mocked(Linking.addEventListener).mock.lastCall!;
+  act(() => onLink({url: `tanxuong://${link}`}));
+  await wait();
+}
+
+/** The tab bar's, which comes after any tabs inside the screen. */
 function selectedTab() {
-  return screen.getByRole('tab', {selected: true});
+  return screen.getAllByRole('tab', {selected: true}).at(-1);
 }
 
 test.each(
@@ -54,9 +61,7 @@ test.each([
 
 test('a seller link that arrives while buying opens seller mode', async () => {
   await openAsSeller('home');
-  const [, onLink] = jest.mocked(Linking.addEventListener).mock.lastCall!;
-  act(() => onLink({url: 'tanxuong://seller/store'}));
-  await wait();
+  await follow('seller/store');
   expect(selectedTab()).toHaveAccessibleName('Gian hàng');
 });
 
@@ -75,3 +80,21 @@ test.each(['cart', 'seller/products'])(
     expect(selectedTab()).toHaveAccessibleName('Trang chủ');
   },
 );
+
+test('the sign-in link takes someone who is signed in to Home', async () => {
+  await openAsSeller('sign-in');
+  expect(selectedTab()).toHaveAccessibleName('Trang chủ');
+});
+
+test('a seller link without a store opens Store Setup, and leaving it half filled asks first', async () => {
+  const server = createServer();
+  await renderApp(server, {user: addUser(server), link: 'seller/orders'});
+  await fillIn('Tên xưởng', 'Xưởng mới');
+  await follow('home');
+  await press('Ở lại');
+  expect(screen.getByLabelText('Tên xưởng')).toHaveDisplayValue('Xưởng mới');
+
+  await follow('home');
+  await press('Rời đi');
+  expect(selectedTab()).toHaveAccessibleName('Trang chủ');
+});

@@ -97,7 +97,9 @@ test('the number can be changed, and keeping it sends no second code', async () 
 
 test('Welcome shows once, in either language, with its terms', async () => {
   const app = await renderApp(createServer());
+  await askForCode('12');
   await press('English');
+  expect(screen.getByText('Enter a Vietnamese mobile number of 10 digits')).toBeOnTheScreen();
   await press('Privacy Policy', 'link');
   expect(screen.getByText('What we keep')).toBeOnTheScreen();
   await press('Close');

@@ -1,7 +1,7 @@
 import type {profile as vi} from '../vi/profile';
 
 export const profile: typeof vi = {
-  title: 'Account',
+  title: 'Profile',
   greeting: 'Hello',
   standing: {guest: 'Guest', buyer: 'Buyer', seller: 'Factory owner', member: 'Member'},
   guestHint: 'Sign in with your phone number to order and follow your orders.',

@@ -20,6 +20,6 @@ export const auth = {
   expired: 'Phiên đăng nhập đã kết thúc. Hãy đăng nhập lại.',
   guestOrders: {
     title: 'Đơn hàng của bạn ở đây',
-    message: 'Đăng nhập để xem và theo dõi các đơn đã đặt.',
+    message: 'Đăng nhập để theo dõi các đơn đã đặt.',
   },
 };

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import type {User} from '../../../../models/accounts';
 import {formatPhone} from '../../../../models/fields';
 import {isMember} from '../../../../models/pricing';
+import type {Store} from '../../../../models/stores';
 import {Avatar, Badge, Stack, Text} from '../../../components';
 import {useUser} from '../../../hooks/useStore';
 
@@ -26,21 +27,24 @@ function standingOf(user: User | null): keyof typeof badges {
 interface Props {
   /** On an indigo ground. */
   onFill?: boolean;
+  /** Shown in place of the user's own name. */
+  store?: Store;
   trailing?: ReactNode;
 }
 
 /** Who is using the app: initials, name and role. */
-export function Identity({onFill, trailing}: Props): ReactElement {
+export function Identity({onFill, store, trailing}: Props): ReactElement {
   const {t} = useTranslation();
   const user = useUser();
-  const standing = standingOf(user);
+  const name = store?.name ?? user?.displayName;
+  const standing = store ? 'seller' : standingOf(user);
   const {icon, tone} = badges[standing];
   return (
     <Stack row>
-      <Avatar name={user?.displayName} size={56} onFill={onFill} />
+      <Avatar name={name} uri={store?.logoUrl} size={56} onFill={onFill} />
       <Stack fill gap={3}>
-        <Text variant="heading" tone={onFill ? 'onFill' : 'text'} numberOfLines={2}>
-          {user ? user.displayName || formatPhone(user.phone) : t('profile.greeting')}
+        <Text variant="heading" tone={onFill ? 'onFill' : 'text'} numberOfLines={3}>
+          {user ? name || formatPhone(user.phone) : t('profile.greeting')}
         </Text>
         {user?.displayName && !onFill ? <Text tone="muted">{formatPhone(user.phone)}</Text> : null}
         <Badge
