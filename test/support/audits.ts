@@ -1,5 +1,6 @@
 import {expect} from 'vitest';
 import {join, raw, sql} from '../../server/platform/database';
+import {reconcile} from '../../server/usecases/money/reconcile';
 import type {Market} from './market';
 
 /** A digest of every row of every table. */
@@ -28,4 +29,8 @@ export function unbalancedStock({database}: Market) {
     GROUP BY l.variant_id
     HAVING l.available <> coalesce(sum(m.change), 0)
       OR l.sold <> -coalesce(sum(m.change) FILTER (WHERE m.order_id IS NOT NULL), 0)`);
+}
+
+export async function expectBooksToAgree({database}: Pick<Market, 'database'>) {
+  expect((await reconcile(database)).differences, 'differences in the books').toEqual([]);
 }

@@ -12,6 +12,7 @@ import {Client, Person} from './Client';
 import {migratedDatabaseUrl} from './databases';
 import {Buyer, Seller} from './people';
 import {inSaigon, newPhone, storeInput, type StoreTerms} from './samples';
+import {tradeThrough} from './trade';
 
 export type MarketOptions = Omit<DevServerOptions, 'databaseUrl'>;
 export type Market = Awaited<ReturnType<typeof openMarket>>;
@@ -47,6 +48,7 @@ export async function openMarket(options: MarketOptions = {}) {
     database: context.database,
     guest,
     operator,
+    ...tradeThrough(guest, operator),
     /** Has an account and nothing else. */
     newcomer: async () => new Person(url, await signIn()),
     buyer,

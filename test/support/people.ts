@@ -1,19 +1,42 @@
+import {saveBankAccountRoute} from '../../models/bankAccounts';
 import type {Line} from '../../models/cart';
 import {placeOrderRoute, quoteRoute} from '../../models/checkout';
+import {acceptOrderRoute, type Order, orderRoute, sellerOrderRoute} from '../../models/orders';
+import {startPaymentRoute} from '../../models/payments';
 import type {Address} from '../../models/places';
 import type {ProductDetail} from '../../models/products';
+import {requestReturnRoute} from '../../models/returns';
 import {createProductRoute, myProductRoute} from '../../models/sellerProducts';
 import type {Store} from '../../models/stores';
 import {type Args, Person} from './Client';
-import {productInput, type ProductTerms} from './samples';
+import {bankAccount, productInput, type ProductTerms} from './samples';
 
-type CheckoutTerms = Partial<Args<typeof placeOrderRoute>>;
+export type CheckoutTerms = Partial<Args<typeof placeOrderRoute>>;
+type ReturnTerms = Partial<Args<typeof requestReturnRoute>> & {qty?: number};
 
 export function lineOf(product: ProductDetail, qty = 1, variant = 0): Line {
   return {variantId: product.variants[variant].id, qty};
 }
 
-export class Buyer extends Person {
+/** By default, of the whole order. */
+export function returnOf({id, items, paymentMethod}: Order, terms: ReturnTerms = {}) {
+  const {qty, ...given} = terms;
+  return {
+    id,
+    items: items.map(line => ({variantId: line.variantId, qty: qty ?? line.qty})),
+    reason: 'Ấm bị nứt quai',
+    refundAccount: paymentMethod === 'cod' ? bankAccount : undefined,
+    ...given,
+  };
+}
+
+class Trader extends Person {
+  saveBankAccount(terms?: Partial<typeof bankAccount>) {
+    return this.call(saveBankAccountRoute, {...bankAccount, ...terms});
+  }
+}
+
+export class Buyer extends Trader {
   declare address: Address;
 
   /** Gets a quote, and gives what the app would then send to place the order. */
@@ -32,13 +55,33 @@ export class Buyer extends Person {
     const {orders} = await this.checkOut([lineOf(product, qty)], terms);
     return orders[0];
   }
+
+  read({id}: {id: string}) {
+    return this.call(orderRoute, {id});
+  }
+
+  startPayment({checkoutId}: {checkoutId: string}) {
+    return this.call(startPaymentRoute, {checkoutId});
+  }
+
+  requestReturn(order: Order, terms?: ReturnTerms) {
+    return this.call(requestReturnRoute, returnOf(order, terms));
+  }
 }
 
-export class Seller extends Person {
+export class Seller extends Trader {
   declare store: Store;
 
   list(terms?: ProductTerms) {
     return this.call(createProductRoute, productInput(terms));
+  }
+
+  read({id}: {id: string}) {
+    return this.call(sellerOrderRoute, {id});
+  }
+
+  accept({id}: {id: string}) {
+    return this.call(acceptOrderRoute, {id});
   }
 
   async stockOf({id}: {id: string}) {

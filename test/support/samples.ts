@@ -26,6 +26,8 @@ export const inSaigon = {
   line: '12 Đường Lê Lợi',
 };
 
+export const bankAccount = {bankBin: '970436', number: '0011004567', holder: 'Chủ Tài Khoản'};
+
 export type StoreTerms = Partial<Args<typeof openStoreRoute>>;
 
 export function storeInput(terms: StoreTerms = {}) {
