@@ -41,7 +41,7 @@ export const catalogue: typeof vi = {
     previousPicture: 'Previous picture',
     nextPicture: 'Next picture',
     memberPrice: 'Members {{amount}}',
-    yourMemberPrice: 'Member price',
+    yourMemberPrice: 'Member',
     sold: '{{units}} sold',
     noneSold: 'At the factory’s own price',
     left: '{{units}} left',

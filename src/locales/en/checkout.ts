@@ -33,8 +33,8 @@ export const checkout: typeof vi = {
   placed: {
     title: 'Order placed',
     heading: 'Thank you for your order',
-    next_one: 'The factory will accept it and send it to you.',
-    next_other: '{{count}} factories will each accept and send their own parcel.',
+    oneParcel: 'The factory will accept it and send it to you.',
+    manyParcels: '{{stores}} factories will each accept and send their own parcel.',
     cashDue: 'To pay on delivery',
     keepShopping: 'Shop more',
   },

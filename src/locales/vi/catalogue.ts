@@ -39,7 +39,7 @@ export const catalogue = {
     previousPicture: 'Ảnh trước',
     nextPicture: 'Ảnh sau',
     memberPrice: 'Thành viên {{amount}}',
-    yourMemberPrice: 'Giá thành viên',
+    yourMemberPrice: 'Thành viên',
     sold: 'Đã bán {{units}}',
     noneSold: 'Giá gốc tại xưởng',
     left: 'Còn {{units}}',

@@ -27,8 +27,8 @@ export const checkout = {
   placed: {
     title: 'Đã đặt hàng',
     heading: 'Đặt hàng thành công',
-    next_one: 'Xưởng sẽ xác nhận rồi gửi hàng cho bạn.',
-    next_other: '{{count}} xưởng sẽ xác nhận rồi gửi riêng từng kiện cho bạn.',
+    oneParcel: 'Xưởng sẽ xác nhận rồi gửi hàng cho bạn.',
+    manyParcels: '{{stores}} xưởng sẽ xác nhận rồi gửi riêng từng kiện cho bạn.',
     cashDue: 'Trả khi nhận hàng',
     keepShopping: 'Mua tiếp',
   },

@@ -72,7 +72,9 @@ function Thanks({orders}: {orders: Order[]}): ReactElement | null {
           {t('checkout.placed.heading')}
         </Text>
         <Text center tone="muted">
-          {t('checkout.placed.next', {count: orders.length})}
+          {orders.length > 1
+            ? t('checkout.placed.manyParcels', {stores: orders.length})
+            : t('checkout.placed.oneParcel')}
         </Text>
       </Stack>
       {cashDue > 0 && (

@@ -20,6 +20,11 @@ import {allCategories, useCategoriesQuery} from '../../../services/catalogueApi'
 const ROWS = 2;
 const tones = ['primary', 'success', 'gold', 'danger', 'success'] as const;
 
+/** Left to itself, a line would break in the middle of a word like "thủ công". */
+function brokenAtComma(name: string): string {
+  return name.replace(/, (?=[^,]*$)/, ',\n');
+}
+
 /** The most popular categories, and a sheet with all of them. */
 export function Categories(): ReactElement {
   const {t} = useTranslation();
@@ -41,7 +46,7 @@ export function Categories(): ReactElement {
           <Touchable key={id} style={cell} onPress={() => open(id)}>
             <IconTile name={icon as IconName} size={52} tone={tones[index % tones.length]} />
             <Text center variant="caption" weight={600}>
-              {name}
+              {brokenAtComma(name)}
             </Text>
           </Touchable>
         ))}

@@ -6,6 +6,7 @@ import {smallPicture} from '../../../../models/uploads';
 import {Badge, Picture, Touchable} from '../../../components';
 import {layout} from '../../../utils/theme';
 import {PictureViewer} from './PictureViewer';
+import {swiping} from './swiping';
 
 /** Leaves the price, the title and the options in view beneath it. */
 export function useGallerySize(): {width: number; height: number} {
@@ -28,16 +29,20 @@ export function Gallery({images}: {images: string[]}): ReactElement {
   // A mouse drag ends in a click, which must not open the picture.
   const dragged = useRef(false);
 
+  function watchTouch(): false {
+    dragged.current = false;
+    return false;
+  }
+
   if (images.length === 0) {
     return <Picture uri={null} style={frame} />;
   }
   return (
-    <View>
+    <View onStartShouldSetResponderCapture={watchTouch}>
       <Carousel
         data={images}
-        loop={false}
+        {...swiping}
         style={size}
-        renderWindowSize={3}
         scrollEnabled={images.length > 1}
         onConfigurePanGesture={sidewaysOnly}
         onScrollStart={() => (dragged.current = true)}
@@ -45,7 +50,6 @@ export function Gallery({images}: {images: string[]}): ReactElement {
         renderItem={({item, index}) => (
           <Touchable
             aria-label={t('catalogue.product.picture', {at: index + 1, of: images.length})}
-            onPressIn={() => (dragged.current = false)}
             onPress={() => dragged.current || setEnlarged(index)}>
             {/* The list's small copy is already here, and shows until the full one has loaded. */}
             <Picture uri={smallPicture(item)} style={frame} />

@@ -1,6 +1,6 @@
 import {type ReactElement, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Image, Modal, StyleSheet} from 'react-native';
+import {Image, Modal, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {
   GestureDetector,
   GestureHandlerRootView,
@@ -14,6 +14,7 @@ import {
 } from 'react-native-reanimated-carousel';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {IconButton, Stack, Text} from '../../../components';
+import {swiping} from './swiping';
 
 interface Props {
   images: string[];
@@ -30,6 +31,7 @@ function oneFinger(pan: CarouselPanGesture): void {
 export function PictureViewer({images, first, onClose}: Props): ReactElement {
   const {t} = useTranslation();
   const {top, bottom} = useSafeAreaInsets();
+  const {width} = useWindowDimensions();
   const carousel = useRef<CarouselRef>(null);
   const [shown, setShown] = useState(first);
   return (
@@ -46,10 +48,9 @@ export function PictureViewer({images, first, onClose}: Props): ReactElement {
         <Carousel
           ref={carousel}
           data={images}
-          loop={false}
+          {...swiping}
           defaultIndex={first}
-          renderWindowSize={3}
-          style={styles.fill}
+          style={[styles.fill, {width}]}
           onConfigurePanGesture={oneFinger}
           onSnapToItem={setShown}
           renderItem={({item}) => <Pinchable uri={item} />}
@@ -81,21 +82,28 @@ export function PictureViewer({images, first, onClose}: Props): ReactElement {
 /** Grows around the fingers, and settles back when they lift. */
 function Pinchable({uri}: {uri: string}): ReactElement {
   const scale = useSharedValue(1);
-  const origin = useSharedValue([0, 0, 0]);
+  const focus = useSharedValue({x: 0, y: 0});
   const pinch = usePinchGesture({
-    onActivate: ({focalX, focalY}) => origin.set([focalX, focalY, 0]),
-    onUpdate: event => scale.set(Math.max(1, event.scale)),
+    onUpdate: event => {
+      focus.set({x: event.focalX, y: event.focalY});
+      scale.set(Math.max(1, event.scale));
+    },
     onDeactivate: () => scale.set(withTiming(1)),
   });
   const zoom = useAnimatedStyle(() => ({
-    transformOrigin: origin.get(),
-    transform: [{scale: scale.get()}],
+    transform: [
+      {translateX: focus.get().x * (1 - scale.get())},
+      {translateY: focus.get().y * (1 - scale.get())},
+      {scale: scale.get()},
+    ],
   }));
   return (
     <GestureDetector gesture={pinch}>
-      <Animated.View style={[styles.fill, zoom]}>
-        <Image source={{uri}} resizeMode="contain" style={styles.fill} />
-      </Animated.View>
+      <View style={styles.fill}>
+        <Animated.View style={[styles.zoomed, zoom]}>
+          <Image source={{uri}} resizeMode="contain" style={styles.fill} />
+        </Animated.View>
+      </View>
     </GestureDetector>
   );
 }
@@ -104,4 +112,5 @@ const styles = StyleSheet.create({
   viewer: {flex: 1, backgroundColor: 'black'},
   bar: {padding: 8},
   fill: {flex: 1},
+  zoomed: {flex: 1, transformOrigin: 'left top'},
 });

@@ -42,6 +42,13 @@ export function Filters({filters, onChange}: Props): ReactElement {
         />
       )}
       <PickerChip
+        title={t('catalogue.search.sort')}
+        unsetLabel={t(`catalogue.search.sorts.${usualSort}`)}
+        options={otherSorts.map(value => ({value, label: t(`catalogue.search.sorts.${value}`)}))}
+        value={sort}
+        onChange={picked => onChange({sort: picked})}
+      />
+      <PickerChip
         title={t('catalogue.search.category')}
         unsetLabel={t('common.all')}
         options={categories.data?.items.map(({id, name}) => ({value: id, label: name}))}
@@ -59,13 +66,6 @@ export function Filters({filters, onChange}: Props): ReactElement {
         waiting={<QueryView query={provinces}>{() => null}</QueryView>}
         value={filters.province}
         onChange={province => onChange({province})}
-      />
-      <PickerChip
-        title={t('catalogue.search.sort')}
-        unsetLabel={t(`catalogue.search.sorts.${usualSort}`)}
-        options={otherSorts.map(value => ({value, label: t(`catalogue.search.sorts.${value}`)}))}
-        value={sort}
-        onChange={picked => onChange({sort: picked})}
       />
     </ChipRow>
   );
