@@ -2,13 +2,33 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {User} from '../../models/accounts';
 import {formatPhone} from '../../models/fields';
-import {Avatar, Icon, IconButton, Label, Row, Stack, Text, Touchable} from '../../src/components';
+import {queuesRoute} from '../../models/operatorMoney';
+import {SECOND} from '../../models/time';
+import {
+  Avatar,
+  Badge,
+  Icon,
+  IconButton,
+  Label,
+  Row,
+  Stack,
+  Text,
+  Touchable,
+} from '../../src/components';
 import {makeStyles} from '../../src/context/ThemeContext';
 import {useAppDispatch} from '../../src/hooks/useStore';
 import {Preferences} from '../../src/screens/profile/components/Preferences';
+import {api} from '../../src/services';
 import {signOut} from '../../src/services/authApi';
+import {query} from '../../src/services/endpoints';
 import {tint} from '../../src/utils/theme';
 import {pages, type ConsolePage} from '../pages';
+
+const ASK_EVERY = 30 * SECOND;
+
+const {useQueuesQuery} = api.injectEndpoints({
+  endpoints: build => ({queues: query(build, queuesRoute, {providesTags: ['Store', 'Money']})}),
+});
 
 interface Props {
   operator: User;
@@ -20,12 +40,14 @@ export function Sidebar({operator, current, onOpen}: Props): ReactElement {
   const {t} = useTranslation(['console', 'translation']);
   const styles = useStyles();
   const dispatch = useAppDispatch();
+  const {data: queues} = useQueuesQuery(undefined, {pollingInterval: ASK_EVERY});
   return (
     <>
       <Label>{t('name')}</Label>
       <Stack role="navigation" gap={4} style={styles.links}>
         {pages.map(page => {
           const open = page === current;
+          const waiting = page.queue && queues?.[page.queue];
           return (
             <Touchable
               key={page.path}
@@ -36,7 +58,7 @@ export function Sidebar({operator, current, onOpen}: Props): ReactElement {
               <Text variant="strong" tone={open ? 'primary' : 'text'} style={styles.title}>
                 {t(page.title)}
               </Text>
-              {page.Waiting && <page.Waiting />}
+              {waiting ? <Badge sentence tone="gold" label={String(waiting)} /> : null}
             </Touchable>
           );
         })}

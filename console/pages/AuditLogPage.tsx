@@ -26,6 +26,14 @@ const looks: Record<AuditAction, {name: IconName; tone: Accent}> = {
   operator_removed: {name: 'account-off-outline', tone: 'gold'},
   store_approved: {name: 'store-check-outline', tone: 'success'},
   store_suspended: {name: 'store-off-outline', tone: 'danger'},
+  transfer_started: {name: 'bank-transfer-out', tone: 'primary'},
+  transfers_exported: {name: 'file-download-outline', tone: 'primary'},
+  transfer_paid: {name: 'bank-check', tone: 'success'},
+  transfer_failed: {name: 'bank-remove', tone: 'danger'},
+  case_resolved: {name: 'clipboard-check-outline', tone: 'success'},
+  ruled_return: {name: 'backup-restore', tone: 'primary'},
+  ruled_refund: {name: 'cash-refund', tone: 'gold'},
+  ruled_out: {name: 'gavel', tone: 'danger'},
 };
 
 export function AuditLogPage(): ReactElement {

@@ -1,8 +1,9 @@
 import type {ParseKeys} from 'i18next';
 import type {ComponentType} from 'react';
+import type {Queues} from '../../models/operatorMoney';
 import type {IconName} from '../../src/components';
 import {AuditLogPage} from './AuditLogPage';
-import {PendingStores, StoresPage} from './stores/StoresPage';
+import {StoresPage} from './stores/StoresPage';
 
 export interface ConsolePage {
   /** What follows `#/` in the address. */
@@ -10,8 +11,8 @@ export interface ConsolePage {
   title: ParseKeys<'console'>;
   icon: IconName;
   Body: ComponentType;
-  /** Shows in the sidebar how much work is waiting. */
-  Waiting?: ComponentType;
+  /** The work that the sidebar counts beside it. */
+  queue?: keyof Queues;
 }
 
 /** In the sidebar's order. The first is the home page. */
@@ -21,7 +22,7 @@ export const pages: [ConsolePage, ...ConsolePage[]] = [
     title: 'stores.title',
     icon: 'factory',
     Body: StoresPage,
-    Waiting: PendingStores,
+    queue: 'stores',
   },
   {path: 'audit-log', title: 'audit.title', icon: 'history', Body: AuditLogPage},
 ];

@@ -13,6 +13,8 @@ const GAP = 8;
 export interface Option<Value> {
   value: Value;
   label: string;
+  /** A second line in a picker, which its search also reads. */
+  detail?: string;
   icon?: IconName;
   count?: number;
 }

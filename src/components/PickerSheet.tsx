@@ -37,7 +37,9 @@ export function PickerSheet<Value extends string>({
 }: Props<Value>): ReactElement {
   const {t} = useTranslation();
   const [search, setSearch] = useState('');
-  const matches = visible ? options.filter(({label}) => plain(label).includes(plain(search))) : [];
+  const matches = visible
+    ? options.filter(({label, detail = ''}) => plain(label + detail).includes(plain(search)))
+    : [];
 
   function close(): void {
     setSearch('');
@@ -59,6 +61,7 @@ export function PickerSheet<Value extends string>({
           <RadioRow
             key={option.value}
             title={option.label}
+            subtitle={option.detail}
             icon={option.icon}
             checked={option.value === value}
             onPress={() => {

@@ -13,6 +13,7 @@ import {useMode, useUser} from '../hooks/useStore';
 import {AddressesScreen} from '../screens/addresses/AddressesScreen';
 import {AddressFormScreen} from '../screens/addresses/AddressFormScreen';
 import {SignInScreen} from '../screens/auth/SignInScreen';
+import {BankAccountScreen} from '../screens/bankAccount/BankAccountScreen';
 import {CartScreen} from '../screens/cart/CartScreen';
 import {CheckoutScreen} from '../screens/checkout/CheckoutScreen';
 import {OrderPlacedScreen} from '../screens/checkout/OrderPlacedScreen';
@@ -71,6 +72,7 @@ export function RootStack(): ReactElement {
           <Screen name="Checkout" component={CheckoutScreen} />
           <Screen name="OrderPlaced" component={OrderPlacedScreen} />
           <Screen name="Order" component={OrderScreen} />
+          <Screen name="BankAccount" component={BankAccountScreen} />
           <Screen name="Addresses" component={AddressesScreen} />
           <Screen name="AddressForm" component={AddressFormScreen} />
           <Screen name="StoreSetup" component={StoreSetupScreen} />

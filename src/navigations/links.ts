@@ -65,6 +65,7 @@ const screens: PathConfigMap<StackParams> = {
   },
   OrderPlaced: 'placed/:checkoutId',
   Order: 'orders/:id',
+  BankAccount: 'bank-account',
   Addresses: 'addresses',
   AddressForm: 'addresses/edit/:id?',
   StoreSetup: 'seller/store/edit',

@@ -36,6 +36,7 @@ export type StackParams = {
   OrderPlaced: {checkoutId: string};
   Order: {id: string};
   Addresses: undefined;
+  BankAccount: undefined;
   AddressForm: {id?: string} | undefined;
   StoreSetup: undefined;
   ProductForm: {id?: string} | undefined;

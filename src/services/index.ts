@@ -14,7 +14,7 @@ const baseQuery: BaseQuery = ({route, request}, {extra, signal, type}) =>
 /** The one API. Each area adds its endpoints from its own file. */
 export const api = createApi({
   baseQuery,
-  tagTypes: ['Me', 'Product', 'Cart', 'Quote', 'Address', 'Order', 'Store'],
+  tagTypes: ['Me', 'Product', 'Cart', 'Quote', 'Address', 'Order', 'Store', 'Money'],
   // An answer stays, to be shown at once or offline, and is fetched again whenever it is shown.
   keepUnusedDataFor: DAY / SECOND,
   refetchOnMountOrArgChange: true,

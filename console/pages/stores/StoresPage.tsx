@@ -4,7 +4,7 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {sumOf} from '../../../models/money';
 import type {ReviewedStore} from '../../../models/operator';
 import {storeStatuses} from '../../../models/stores';
-import {Badge, ChipTabs, EmptyState, PagedList, SearchBox, Stack} from '../../../src/components';
+import {ChipTabs, EmptyState, PagedList, SearchBox, Stack} from '../../../src/components';
 import {useDebounced} from '../../../src/hooks/useDebounced';
 import {layout} from '../../../src/utils/theme';
 import {goTo, useAddress} from '../../frame/address';
@@ -90,11 +90,6 @@ export function StoresPage(): ReactElement {
       )}
     </>
   );
-}
-
-export function PendingStores(): ReactElement | null {
-  const pending = useStoreCountsQuery().data?.pending;
-  return pending ? <Badge sentence tone="onFill" label={String(pending)} /> : null;
 }
 
 const styles = StyleSheet.create({

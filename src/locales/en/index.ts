@@ -13,6 +13,7 @@ import {sellerOrders} from './sellerOrders';
 import {catalogue} from './catalogue';
 import {cart} from './cart';
 import {checkout} from './checkout';
+import {bankAccount} from './bankAccount';
 import {common} from './common';
 
 export const en: typeof vi = {
@@ -30,5 +31,6 @@ export const en: typeof vi = {
   catalogue,
   cart,
   checkout,
+  bankAccount,
   common,
 };

@@ -12,6 +12,7 @@ import {sellerOrders} from './sellerOrders';
 import {catalogue} from './catalogue';
 import {cart} from './cart';
 import {checkout} from './checkout';
+import {bankAccount} from './bankAccount';
 import {common} from './common';
 
 export const vi = {
@@ -29,5 +30,6 @@ export const vi = {
   catalogue,
   cart,
   checkout,
+  bankAccount,
   common,
 };

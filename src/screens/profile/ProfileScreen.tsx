@@ -52,6 +52,13 @@ export function ProfileScreen({navigation}: ScreenProps<'Profile'>): ReactElemen
           />
           <Divider />
           <Row
+            icon="bank-outline"
+            title={t('bankAccount.name')}
+            subtitle={t('bankAccount.hint')}
+            onPress={() => navigation.navigate('BankAccount')}
+          />
+          <Divider />
+          <Row
             icon="factory"
             tone="success"
             title={t(`profile.${selling}`)}

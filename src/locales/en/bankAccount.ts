@@ -1,0 +1,19 @@
+import type {bankAccount as vi} from '../vi/bankAccount';
+
+export const bankAccount: typeof vi = {
+  title: 'Bank account',
+  name: 'Bank account',
+  hint: 'Where your refunds and payouts go',
+  purpose: 'Your refunds and payouts are sent to this account.',
+  bank: 'Bank',
+  number: 'Account number',
+  numberHint: 'Not the number on your card.',
+  holder: 'Account holder',
+  holderHint: 'The name exactly as the bank has it.',
+  save: 'Save account',
+  saved: 'Bank account saved',
+  change: 'Change account',
+  changeHolds: 'To protect you, nothing is sent for 24 hours after the bank or the number changes.',
+  heldUntil: 'Money is held until {{moment}}',
+  heldHint: 'The account has just been changed. If that was not you, change it back now.',
+};

@@ -1,0 +1,36 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {type BankAccount, bankAccountInputSchema} from '../../../models/bankAccounts';
+import {Button, Notice} from '../../components';
+import {useApiForm} from '../../hooks/useApiForm';
+import {useSaveBankAccountMutation} from '../../services/bankAccountApi';
+import {FormBody} from '../forms/FormBody';
+import {BankAccountFields, bankAccountValues} from './BankAccountFields';
+
+interface Props {
+  account: BankAccount | null;
+  onSaved: () => void;
+}
+
+export function BankAccountForm({account, onSaved}: Props): ReactElement {
+  const {t} = useTranslation();
+  const [save] = useSaveBankAccountMutation();
+  const form = useApiForm({
+    schema: bankAccountInputSchema,
+    defaultValues: bankAccountValues(account),
+    save: values => save(values).unwrap(),
+    onSaved,
+  });
+  return (
+    <FormBody
+      form={form}
+      buttons={<Button fill label={t('bankAccount.save')} onPress={form.submit} />}>
+      {account ? (
+        <Notice icon="shield-lock-outline" tone="gold" text={t('bankAccount.changeHolds')} />
+      ) : (
+        <Notice icon="bank-outline" text={t('bankAccount.purpose')} />
+      )}
+      <BankAccountFields />
+    </FormBody>
+  );
+}
