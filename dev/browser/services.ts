@@ -1,6 +1,7 @@
 import {connectivity, keyValueStore} from '../../console/browserServices';
 import type {Services} from '../../src/device';
 import type {PhotoPicker} from '../../src/device/photos';
+import {webSockets} from '../../src/device/socket';
 
 /** Hands files over untouched, so that the server's own checks can be tried from the preview. */
 const photos: PhotoPicker = {
@@ -26,5 +27,6 @@ export const browserServices: Services = {
   secrets: keyValueStore(localStorage, 'app.secrets.'),
   connectivity,
   photos,
+  sockets: webSockets,
   linkBase: 'app',
 };

@@ -1,5 +1,5 @@
 import type {Notice} from '../../models/notices';
-import type {Unread} from '../../models/notifications';
+import {MOST_UNREAD_COUNTED, type Unread} from '../../models/notifications';
 import {type Queries, sql, type Transaction} from '../platform/database';
 
 export interface NotificationRow {
@@ -35,7 +35,8 @@ export function readNotifications(
 export function countUnread(db: Queries, userId: string): Promise<Unread> {
   return db.one(sql`
     SELECT count(*) AS unread
-    FROM (SELECT FROM notifications WHERE user_id = ${userId} AND NOT read LIMIT 100) capped`);
+    FROM (SELECT FROM notifications WHERE user_id = ${userId} AND NOT read
+          LIMIT ${MOST_UNREAD_COUNTED}) capped`);
 }
 
 export function markRead(tx: Transaction, userId: string, id: string): Promise<object | undefined> {

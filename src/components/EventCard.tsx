@@ -8,7 +8,7 @@ import {Icon, type IconName} from './Icon';
 import {Row, type RowContent} from './Row';
 import {Text} from './Text';
 
-function useStrip(tone: Tone): ViewStyle[] {
+export function useStrip(tone: Tone): ViewStyle[] {
   return [styles.strip, {borderLeftColor: useTheme().colors[tone]}];
 }
 

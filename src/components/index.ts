@@ -11,7 +11,7 @@ export {CodeField} from './CodeField';
 export {ConfirmSheet} from './ConfirmSheet';
 export {EmptyState} from './EmptyState';
 export {ErrorNotice} from './ErrorState';
-export {EventCard, Notice} from './EventCard';
+export {EventCard, Notice, useStrip} from './EventCard';
 export {Field} from './Field';
 export {FieldFrame} from './FieldFrame';
 export {FormField, FormNumberField} from './FormFields';

@@ -1,5 +1,7 @@
 import type {AxiosAdapter} from 'axios';
 import type {PhotoPicker} from './photos';
+import type {PushService} from './push';
+import type {SocketTransport} from './socket';
 
 export interface ServerAddress {
   url: string;
@@ -30,6 +32,9 @@ export interface DataServices {
 /** Everything outside the app. An entry point hands it in. */
 export interface Services extends DataServices {
   photos: PhotoPicker;
+  sockets: SocketTransport;
+  /** Without one, notifications reach the inbox, the open app and e-mail. */
+  push?: PushService;
   /** The path that every screen's link sits under, where the app does not own the whole address. */
   linkBase?: string;
 }

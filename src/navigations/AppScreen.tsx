@@ -6,6 +6,7 @@ import {Header, type HeaderAction, type MenuAction, Screen} from '../components'
 import {useTheme} from '../context/ThemeContext';
 import {useOpenTab} from '../hooks/useOpenTab';
 import {useMode, useSettings, useUser} from '../hooks/useStore';
+import {useBell} from '../screens/notifications/useBell';
 import {useCartQuery} from '../services/cartApi';
 import {homeOfMode} from './routes';
 import {useOtherLanguage} from '../hooks/useOtherLanguage';
@@ -39,6 +40,7 @@ export function AppScreen({
 }: Props): ReactElement {
   const navigation = useNavigation();
   const inTab = navigation.getState()?.type !== 'stack';
+  const bell = useBell(inTab);
   const cartAction = useCartAction(cart);
   const commonMenu = useCommonMenu(inTab);
   return (
@@ -49,7 +51,7 @@ export function AppScreen({
           title={title}
           onMenu={inTab ? () => navigation.dispatch(DrawerActions.openDrawer()) : undefined}
           onBack={inTab ? undefined : () => navigation.goBack()}
-          actions={cart ? [...actions, cartAction] : actions}
+          actions={[...actions, ...bell, ...(cart ? [cartAction] : [])]}
           menu={[...menu, ...commonMenu]}>
           {beneathTitle}
         </Header>

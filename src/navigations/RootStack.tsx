@@ -5,7 +5,7 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import {type ReactElement, useEffect, useMemo, useRef} from 'react';
+import {type ReactElement, useEffect, useMemo, useRef, useState} from 'react';
 import {useServices} from '../context/ServicesContext';
 import {useTheme} from '../context/ThemeContext';
 import {useLanguageOnServer} from '../hooks/useLanguageOnServer';
@@ -18,6 +18,8 @@ import {CartScreen} from '../screens/cart/CartScreen';
 import {CheckoutScreen} from '../screens/checkout/CheckoutScreen';
 import {OrderPlacedScreen} from '../screens/checkout/OrderPlacedScreen';
 import {FactoryScreen} from '../screens/factory/FactoryScreen';
+import {Announcer} from '../screens/notifications/Announcer';
+import {NotificationsScreen} from '../screens/notifications/NotificationsScreen';
 import {OrderScreen} from '../screens/orders/OrderScreen';
 import {ProductScreen} from '../screens/product/ProductScreen';
 import {SellerOrderScreen} from '../screens/seller/orders/SellerOrderScreen';
@@ -37,6 +39,7 @@ export function RootStack(): ReactElement {
   const userId = useUser()?.id;
   const lastUserId = useRef(userId);
   const container = useNavigationContainerRef();
+  const [ready, setReady] = useState(false);
   const linking = useMemo(() => linksUnder(linkBase), [linkBase]);
   const theme = useMemo(
     () => ({
@@ -60,6 +63,7 @@ export function RootStack(): ReactElement {
       ref={container}
       linking={linking}
       theme={theme}
+      onReady={() => setReady(true)}
       documentTitle={{enabled: false}}>
       <Navigator initialRouteName={rootOfMode[mode]} screenOptions={{headerShown: false}}>
         <Screen name="Buyer" component={BuyerDrawer} layout={afterWelcome} />
@@ -73,6 +77,7 @@ export function RootStack(): ReactElement {
           <Screen name="OrderPlaced" component={OrderPlacedScreen} />
           <Screen name="Order" component={OrderScreen} />
           <Screen name="BankAccount" component={BankAccountScreen} />
+          <Screen name="Notifications" component={NotificationsScreen} />
           <Screen name="Addresses" component={AddressesScreen} />
           <Screen name="AddressForm" component={AddressFormScreen} />
           <Screen name="StoreSetup" component={StoreSetupScreen} />
@@ -82,6 +87,7 @@ export function RootStack(): ReactElement {
           <Screen name="SellerOrder" component={SellerOrderScreen} />
         </Group>
       </Navigator>
+      {ready && <Announcer />}
     </NavigationContainer>
   );
 }

@@ -66,6 +66,7 @@ const screens: PathConfigMap<StackParams> = {
   OrderPlaced: 'placed/:checkoutId',
   Order: 'orders/:id',
   BankAccount: 'bank-account',
+  Notifications: 'notifications',
   Addresses: 'addresses',
   AddressForm: 'addresses/edit/:id?',
   StoreSetup: 'seller/store/edit',

@@ -35,6 +35,7 @@ export type StackParams = {
   Checkout: {lines: Line[]; buyNow?: boolean; addressId?: string};
   OrderPlaced: {checkoutId: string};
   Order: {id: string};
+  Notifications: undefined;
   Addresses: undefined;
   BankAccount: undefined;
   AddressForm: {id?: string} | undefined;

@@ -47,6 +47,10 @@ export class ApiClient {
     );
   }
 
+  async socketToken(refused?: string): Promise<string | undefined> {
+    return (await this.during(this.visit, () => this.accessTokenOtherThan(refused))).data;
+  }
+
   async signIn(answer: SignIn): Promise<void> {
     const earlier = this.session.user();
     if (earlier && earlier.id !== answer.user.id) {

@@ -11,10 +11,24 @@ export type BaseQuery = BaseQueryFn<Call, unknown, Failure>;
 const baseQuery: BaseQuery = ({route, request}, {extra, signal, type}) =>
   (extra as ApiClient).send({route, request: {...request, signal}}, type);
 
+const tagTypes = [
+  'Me',
+  'Product',
+  'Cart',
+  'Quote',
+  'Address',
+  'Order',
+  'Store',
+  'Money',
+  'Return',
+  'Inbox',
+] as const;
+export type Tag = (typeof tagTypes)[number];
+
 /** The one API. Each area adds its endpoints from its own file. */
 export const api = createApi({
   baseQuery,
-  tagTypes: ['Me', 'Product', 'Cart', 'Quote', 'Address', 'Order', 'Store', 'Money'],
+  tagTypes,
   // An answer stays, to be shown at once or offline, and is fetched again whenever it is shown.
   keepUnusedDataFor: DAY / SECOND,
   refetchOnMountOrArgChange: true,

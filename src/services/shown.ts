@@ -1,8 +1,12 @@
 import type {ThunkAction, UnknownAction} from '@reduxjs/toolkit';
-import {api} from '.';
-import type {Cache} from './savedCache';
+import {api, type Tag} from '.';
 
-type Thunk<Result> = ThunkAction<Result, {api: Pick<Cache, 'queries'>}, unknown, UnknownAction>;
+type Thunk<Result> = ThunkAction<
+  Result,
+  {api: ReturnType<typeof api.reducer>},
+  unknown,
+  UnknownAction
+>;
 
 interface Refetchable {
   initiate(args: unknown, options: {subscribe: false; forceRefetch: true}): Thunk<Promise<unknown>>;
@@ -14,15 +18,21 @@ export function isShown(key: string): Thunk<boolean> {
 }
 
 /**
- * Fetches again what open screens show. RTK Query's own `refetchOnFocus` would also drop every
- * other answer, and with it what can be read offline.
+ * Fetches again what open screens show, or the part of it under these tags. RTK Query's own
+ * `refetchOnFocus` and `invalidateTags` would also drop the answers that are kept for offline.
  */
-export function refetchShown(): Thunk<void> {
+export function refetchShown(tags?: Tag[]): Thunk<void> {
   return (dispatch, getState) => {
     const endpoints: Record<string, Refetchable> = api.endpoints;
+    const tagged = tags && api.util.selectInvalidatedBy(getState(), tags);
     Object.entries(getState().api.queries).forEach(async ([key, entry]) => {
       const endpoint = endpoints[entry?.endpointName ?? ''];
-      if (entry && endpoint && dispatch(isShown(key))) {
+      const outdated =
+        !tagged ||
+        tagged.some(({queryCacheKey}) => queryCacheKey === key) ||
+        // An entry has no tags until its first answer, which may already be old when it comes.
+        (entry?.status === 'pending' && entry.data === undefined);
+      if (entry && endpoint && outdated && dispatch(isShown(key))) {
         const refetch = endpoint.initiate(entry.originalArgs, {
           subscribe: false,
           forceRefetch: true,

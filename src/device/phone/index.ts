@@ -2,6 +2,7 @@
 import 'react-native-get-random-values';
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import type {Services} from '..';
+import {webSockets} from '../socket';
 import {connectivityTo} from './connectivity';
 import {keychain} from './keychain';
 import {photos} from './photos';
@@ -13,5 +14,6 @@ export function phoneServices(serverUrl: string): Services {
     secrets: keychain,
     connectivity: connectivityTo(serverUrl),
     photos,
+    sockets: webSockets,
   };
 }

@@ -3,6 +3,7 @@ import {auth} from './auth';
 import {navigation} from './navigation';
 import {policies} from './policies';
 import {profile} from './profile';
+import {notifications} from './notifications';
 import {orders} from './orders';
 import {addresses} from './addresses';
 import {photos} from './photos';
@@ -21,6 +22,7 @@ export const en: typeof vi = {
   navigation,
   policies,
   profile,
+  notifications,
   orders,
   addresses,
   photos,

@@ -2,6 +2,7 @@ import {auth} from './auth';
 import {navigation} from './navigation';
 import {policies} from './policies';
 import {profile} from './profile';
+import {notifications} from './notifications';
 import {orders} from './orders';
 import {addresses} from './addresses';
 import {photos} from './photos';
@@ -20,6 +21,7 @@ export const vi = {
   navigation,
   policies,
   profile,
+  notifications,
   orders,
   addresses,
   photos,

@@ -4,6 +4,7 @@ import type {SignIn, User} from '../../../models/accounts';
 import type {Language} from '../../../models/language';
 import {found, parseOrRefuse, Refusal} from '../../../models/refusals';
 import type {AnswerOf, ParamsOf, Received, Route} from '../../../models/route';
+import {SocketEmitter} from './SocketEmitter';
 import {emptyTables} from './tables';
 
 type Handler<R extends Route> = (request: {
@@ -34,6 +35,7 @@ function refused(refusal: Refusal, config: Config): Answer {
 export class MemoryServer {
   readonly db = emptyTables();
   readonly refreshTokens = new Map<string, User>();
+  readonly sockets = new SocketEmitter(token => this.accessTokens.get(`Bearer ${token}`));
   reachable = true;
   private readonly accessTokens = new Map<string, User>();
   private readonly handlers = new Map<Route, Handler<any>>();

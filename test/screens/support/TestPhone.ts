@@ -20,6 +20,8 @@ function memoryStore(): KeyValueStore & {values: Map<string, string>} {
 /** Stand-ins for everything that a phone gives the app. It outlives the app being closed. */
 export class TestPhone implements Services {
   readonly server;
+  readonly sockets;
+  push?: Services['push'];
   readonly storage = memoryStore();
   readonly secrets = memoryStore();
   readonly photos = {
@@ -39,6 +41,7 @@ export class TestPhone implements Services {
 
   constructor(private readonly memoryServer: MemoryServer) {
     this.server = {url: 'https://market.test', adapter: memoryServer.adapter};
+    this.sockets = memoryServer.sockets;
   }
 
   setOnline(online: boolean) {

@@ -1,5 +1,6 @@
 import type {User} from '../../../models/accounts';
 import type {Line} from '../../../models/cart';
+import type {Notification} from '../../../models/notifications';
 import type {OrderDetail} from '../../../models/orders';
 import type {Page, PageQuery} from '../../../models/paging';
 import type {Address} from '../../../models/places';
@@ -9,13 +10,14 @@ import type {Store} from '../../../models/stores';
 export function emptyTables() {
   return {
     users: [] as User[],
-    /** Sign-in codes, as the SMS would have shown them. */
+    /** Codes, as the SMS would have shown them. An e-mail's has its address in `phone`. */
     codes: [] as {phone: string; code: string; triesLeft: number}[],
     addresses: [] as Address[],
     stores: [] as Store[],
     products: [] as ProductDetail[],
     cartLines: [] as (Line & {userId: string})[],
     orders: [] as OrderDetail[],
+    notifications: [] as (Notification & {userId: string})[],
   };
 }
 

@@ -28,23 +28,29 @@ export function addUser({db}: MemoryServer, fields: Partial<User> = {}): User {
   return user;
 }
 
+export function sendCode({db}: MemoryServer, phone: string) {
+  db.codes.unshift({phone, code: String(randomInt(100_000, 1_000_000)), triesLeft: 5});
+  return {expiresInSeconds: 300, resendInSeconds: 30};
+}
+
+export function spendCode({db}: MemoryServer, phone: string, code: string) {
+  const sent = db.codes.find(row => row.phone === phone);
+  if (!sent?.triesLeft) {
+    throw new Refusal('code_expired', {field: 'code'});
+  }
+  if (sent.code !== code) {
+    throw new Refusal('wrong_code', {field: 'code', values: {tries: --sent.triesLeft}});
+  }
+  sent.triesLeft = 0;
+}
+
 export function serveAccounts(server: MemoryServer) {
   const {db, refreshTokens} = server;
 
-  server.on(requestCodeRoute, ({body: {phone}}) => {
-    db.codes.unshift({phone, code: String(randomInt(100_000, 1_000_000)), triesLeft: 5});
-    return {expiresInSeconds: 300, resendInSeconds: 30};
-  });
+  server.on(requestCodeRoute, ({body: {phone}}) => sendCode(server, phone));
 
   server.on(verifyCodeRoute, ({body: {phone, code}, language}) => {
-    const sent = db.codes.find(row => row.phone === phone);
-    if (!sent?.triesLeft) {
-      throw new Refusal('code_expired', {field: 'code'});
-    }
-    if (sent.code !== code) {
-      throw new Refusal('wrong_code', {field: 'code', values: {tries: --sent.triesLeft}});
-    }
-    sent.triesLeft = 0;
+    spendCode(server, phone, code);
     return server.issueTokens(
       db.users.find(user => user.phone === phone) ?? addUser(server, {phone, language}),
     );

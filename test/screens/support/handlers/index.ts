@@ -3,6 +3,7 @@ import {serveAccounts} from './accounts';
 import {serveCart} from './cart';
 import {serveCatalogue} from './catalogue';
 import {serveCheckout} from './checkout';
+import {serveNotifications} from './notifications';
 import {serveOrders} from './orders';
 import {servePlaces} from './places';
 import {serveSellerOrders} from './sellerOrders';
@@ -15,6 +16,7 @@ export function createServer(): MemoryServer {
   serveCatalogue(server);
   serveCart(server);
   serveCheckout(server);
+  serveNotifications(server);
   serveOrders(server);
   servePlaces(server);
   serveStores(server);

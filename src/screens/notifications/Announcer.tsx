@@ -1,0 +1,62 @@
+import {useEffect, useEffectEvent, useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {Notification} from '../../../models/notifications';
+import {SECOND} from '../../../models/time';
+import {useServices} from '../../context/ServicesContext';
+import {useToast} from '../../context/ToastContext';
+import type {PushMessage} from '../../device/push';
+import {useLinks} from '../../hooks/useLinks';
+import {useSocket} from '../../hooks/useSocket';
+import {useAppDispatch, useUser} from '../../hooks/useStore';
+import {refetchShown} from '../../services/shown';
+import {useOpenNotification} from './useOpenNotification';
+
+const INBOX = 'notifications';
+const BURST_GAP = 3 * SECOND;
+
+/** Brings in what the server says unasked. It is mounted once the navigator is ready. */
+export function Announcer(): null {
+  useSocket(useToasts());
+  usePush();
+  return null;
+}
+
+/** One notification speaks for itself. Those of a burst are only counted. */
+function useToasts(): (arrived: Notification[]) => void {
+  const {t} = useTranslation();
+  const toast = useToast();
+  const {isOpen} = useLinks();
+  const open = useOpenNotification();
+  const burst = useRef({count: 0, endsAt: 0});
+
+  return arrived => {
+    const unseen = arrived.filter(({link}) => !isOpen(link) && !isOpen(INBOX));
+    const [first] = unseen;
+    if (!first) {
+      return;
+    }
+    const count = unseen.length + (Date.now() < burst.current.endsAt ? burst.current.count : 0);
+    burst.current = {count, endsAt: Date.now() + BURST_GAP};
+    toast.info(count > 1 ? t('notifications.arrived', {count}) : `${first.title}. ${first.body}`, {
+      label: t('notifications.open'),
+      onPress: () => open(count > 1 ? {link: INBOX} : first),
+    });
+  };
+}
+
+function usePush(): void {
+  const {push} = useServices();
+  const dispatch = useAppDispatch();
+  const userId = useUser()?.id;
+  const open = useOpenNotification();
+  const take = useEffectEvent((message: PushMessage) =>
+    message.pressed ? open(message) : dispatch(refetchShown(['Inbox'])),
+  );
+
+  useEffect(() => push?.onMessage(message => take(message)), [push]);
+  useEffect(() => {
+    if (userId) {
+      void push?.register();
+    }
+  }, [push, userId]);
+}

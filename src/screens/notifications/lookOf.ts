@@ -1,0 +1,36 @@
+import type {NoticeKind} from '../../../models/notices';
+import type {IconName} from '../../components';
+import type {Tone} from '../../utils/theme';
+
+interface Look {
+  icon: IconName;
+  tone: Tone;
+}
+
+// prettier-ignore
+const looks: (Look & {kinds: NoticeKind[]})[] = [
+  {icon: 'receipt-text-plus-outline', tone: 'gold', kinds: ['new_order']},
+  {icon: 'package-variant-closed', tone: 'primary', kinds: ['accepted']},
+  {icon: 'truck-fast-outline', tone: 'primary', kinds: ['picked_up', 'out_for_delivery']},
+  {icon: 'truck-alert-outline', tone: 'gold', kinds: ['delivery_failed', 'return.delivery_failed']},
+  {icon: 'package-variant-closed-check', tone: 'success', kinds: ['delivered', 'return.arrived']},
+  {icon: 'package-variant-closed-remove', tone: 'danger', kinds: ['returned_to_sender', 'lost', 'return.lost']},
+  {icon: 'close-circle-outline', tone: 'danger', kinds: ['cancelled_by_buyer', 'declined', 'store_suspended', 'sold_out', 'payment_expired', 'not_accepted', 'not_picked_up']},
+  {icon: 'cash-check', tone: 'success', kinds: ['paid', 'refund_paid', 'payout_paid']},
+  {icon: 'cash-clock', tone: 'gold', kinds: ['payment_short', 'refund_due', 'return.ruled_refund']},
+  {icon: 'cash-remove', tone: 'danger', kinds: ['payment_failed', 'transfer_failed']},
+  {icon: 'bank-outline', tone: 'gold', kinds: ['bank_account_needed', 'bank_account_changed']},
+  {icon: 'store-check-outline', tone: 'success', kinds: ['store_approved']},
+  {icon: 'store-alert-outline', tone: 'danger', kinds: ['store_stopped']},
+  {icon: 'keyboard-return', tone: 'gold', kinds: ['return.requested']},
+  {icon: 'keyboard-return', tone: 'danger', kinds: ['return.rejected', 'return.ruled_out', 'return.lapsed']},
+  {icon: 'scale-balance', tone: 'gold', kinds: ['return.unanswered', 'return.appealed', 'return.disputed', 'return.undelivered']},
+];
+
+export function lookOf(kind: string): Look {
+  const {icon, tone}: Look = looks.find(({kinds}) => kinds.includes(kind as NoticeKind)) ?? {
+    icon: kind.startsWith('return.') ? 'keyboard-return' : 'bell-outline',
+    tone: 'primary',
+  };
+  return {icon, tone};
+}
