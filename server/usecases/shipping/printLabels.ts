@@ -1,7 +1,7 @@
 import type {SignedLink} from '../../../models/fields';
 import {found} from '../../../models/refusals';
 import {later, MINUTE} from '../../../models/time';
-import {type Label, renderLabels} from '../../documents/labels';
+import type {Label} from '../../documents/labels/label';
 import type {Download} from '../../platform/http/downloads';
 import {findOrder} from '../../records/orderViews';
 import {readShipment} from '../../records/shipments';
@@ -21,6 +21,8 @@ async function labelOf({database}: Context, id: string): Promise<Label> {
 }
 
 async function labelsOf(context: Context, ids: string[]): Promise<Download> {
+  // The PDF and barcode libraries are large, so a server loads them only once it prints.
+  const {renderLabels} = await import('../../documents/labels/renderLabels');
   return renderLabels(await Promise.all(ids.map(id => labelOf(context, id))));
 }
 
