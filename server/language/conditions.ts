@@ -7,7 +7,7 @@ import {
   partedTerm,
   TITLE_WITHOUT_ACCENTS,
 } from './terms';
-import {hasAccents, isSyllable, type Word} from './words';
+import {completionsOf, hasAccents, isSyllable, type Word} from './words';
 
 /** What a title's terms must meet, as the text of a PostgreSQL `tsquery`. Empty asks nothing. */
 export type Condition = string;
@@ -41,9 +41,17 @@ function hasStartingWith(term: string): Condition {
   return `${has(term)}:*`;
 }
 
+function formsOf(word: Asked): Word[] {
+  return word.unfinished ? completionsOf(word) : [word];
+}
+
 function hasRun(run: Asked[], kind = (term: string): string => term): Condition {
-  if (!run.at(-1)?.unfinished) {
+  const last = run.at(-1);
+  if (!last?.unfinished) {
     return has(kind(joinedTerm(run)));
+  }
+  if (run.length > 1 && last.tone && isSyllable(last.plain)) {
+    return any(...completionsOf(last).map(form => has(kind(joinedTerm(run.with(-1, form))))));
   }
   const letters = run.map(word => word.plain).join('');
   // A scan also finds `điện thoại` for `dientho`, but it is slow for a common syllable.
@@ -94,19 +102,10 @@ export function sameAccents(words: Word[]): Condition {
 }
 
 /** Forgives a word typed with no tone yet, and a title written with no accents at all. */
-function tonesOf(words: Asked[], ofUnfinished: (word: Word) => Condition): Condition {
+export function sameTones(words: Asked[]): Condition {
   const toned = accentsOf(
     words,
-    word => word.tone && (word.unfinished ? ofUnfinished(word) : has(accentedTerm(word))),
+    word => word.tone && any(...formsOf(word).map(form => has(accentedTerm(form)))),
   );
   return toned && any(toned, has(TITLE_WITHOUT_ACCENTS));
-}
-
-export function sameTones(words: Asked[]): Condition {
-  return tonesOf(words, word => hasStartingWith(accentedTerm(word)));
-}
-
-/** Spares a scan: where its neighbour pins a word down, any tone of a longer word will do. */
-export function sameTonesInPhrase(words: Asked[]): Condition {
-  return tonesOf(words, word => any(has(accentedTerm(word)), has(beginningTerm(word.plain))));
 }

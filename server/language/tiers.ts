@@ -7,7 +7,6 @@ import {
   has,
   sameAccents,
   sameTones,
-  sameTonesInPhrase,
   sideBySide,
   startsWith,
 } from './conditions';
@@ -25,7 +24,7 @@ export function anywhere(words: Asked[]): Condition {
 }
 
 export function asPhrase(words: Asked[]): Condition {
-  return all(sameTonesInPhrase(words), sideBySide(words));
+  return all(sameTones(words), sideBySide(words));
 }
 
 function tiersOf(words: Word[], typing: Asked[]): Condition[] {
@@ -43,10 +42,7 @@ function tiersOf(words: Word[], typing: Asked[]): Condition[] {
   return [
     ...(words.length === 2
       ? [named, all(phraseBegun, startsWith(typing, 2))]
-      : [
-          all(named, phrase),
-          all(startsWith(words, 2), sameTonesInPhrase(typing), everyWord(typing)),
-        ]),
+      : [all(named, phrase), all(startsWith(words, 2), loosely)]),
     ...mentioned,
     phraseBegun,
     all(accents, scattered, startsWith(words, 1)),

@@ -116,7 +116,9 @@ CREATE FUNCTION search_hits(
 AS $$
 DECLARE
   few CONSTANT integer := 80;
-  many CONSTANT integer := 300;
+  -- Asking for a band costs more in a larger catalogue, so more matches are worth sorting.
+  many CONSTANT integer :=
+    (SELECT greatest(300, max(position) / 300) FROM search_entries WHERE on_sale);
   first_weak_tier CONSTANT integer := greatest(after.tier, 2);
   wanted tsquery;
   better tsquery;
