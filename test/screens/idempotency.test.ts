@@ -14,7 +14,15 @@ async function openCheckout() {
   const placed: string[] = [];
   app.server.on(placeOrderRoute, () => {
     placed.push(randomUUID());
-    return {checkoutId: placed.at(-1)!, orders: []};
+    return {
+      checkoutId: placed.at(-1)!,
+      orders: [],
+      dueVnd: 0,
+      receivedVnd: 0,
+      paymentFailed: false,
+      payBy: null,
+      serverTime: new Date().toISOString(),
+    };
   });
   const order = ({client = app.client, expectedTotal = 230_000} = {}) =>
     client.send(
