@@ -49,7 +49,8 @@ export function Gallery({images}: {images: string[]}): ReactElement {
         onSnapToItem={setShown}
         renderItem={({item, index}) => (
           <Touchable
-            aria-label={t('catalogue.product.picture', {at: index + 1, of: images.length})}
+            aria-hidden
+            tabIndex={-1}
             onPress={() => dragged.current || setEnlarged(index)}>
             {/* The list's small copy is already here, and shows until the full one has loaded. */}
             <Picture uri={smallPicture(item)} style={frame} />
@@ -57,11 +58,17 @@ export function Gallery({images}: {images: string[]}): ReactElement {
           </Touchable>
         )}
       />
-      {images.length > 1 && (
-        <View style={styles.counter}>
-          <Badge sentence tone="onFill" label={`${shown + 1} / ${images.length}`} />
-        </View>
-      )}
+      <Touchable
+        aria-label={t('catalogue.product.picture', {at: shown + 1, of: images.length})}
+        style={styles.counter}
+        onPress={() => setEnlarged(shown)}>
+        <Badge
+          sentence
+          icon="arrow-expand"
+          tone="onFill"
+          label={`${shown + 1} / ${images.length}`}
+        />
+      </Touchable>
       {enlarged !== undefined && (
         <PictureViewer images={images} first={enlarged} onClose={() => setEnlarged(undefined)} />
       )}
@@ -70,5 +77,5 @@ export function Gallery({images}: {images: string[]}): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  counter: {position: 'absolute', right: layout.gap, bottom: layout.gap, pointerEvents: 'none'},
+  counter: {position: 'absolute', right: 0, bottom: 0, padding: layout.gap},
 });

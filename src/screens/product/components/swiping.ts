@@ -1,7 +1,6 @@
 /** How pictures are swiped. The default paging would spring back from a drag that ends at rest. */
 export const swiping = {
   loop: false,
-  overscrollEnabled: false,
   snapMode: 'nearest',
   snapMomentum: 0.15,
   renderWindowSize: 3,

@@ -1,0 +1,187 @@
+import type {Page} from 'playwright-core';
+import {expect, test} from 'vitest';
+import {addToCartRoute, cartRoute} from '../../models/cart';
+import {ordersRoute} from '../../models/orders';
+import {editVariantRoute} from '../../models/sellerProducts';
+import {uploadRoute} from '../../models/uploads';
+import {openMarketInBrowser} from '../support/browser';
+import {lineOf} from '../support/people';
+import {photoFile, type ProductTerms} from '../support/samples';
+
+const market = await openMarketInBrowser();
+
+function button(page: Page, name: string | RegExp) {
+  return page.getByRole('button', {name, exact: true});
+}
+
+/** Screens beneath the top one are still in the page. */
+function see(page: Page, text: string) {
+  return page.getByText(text, {exact: true}).filter({visible: true}).first().waitFor();
+}
+
+async function swipe(page: Page) {
+  await page.mouse.move(350, 200);
+  await page.mouse.down();
+  await page.mouse.move(40, 200, {steps: 10});
+  await page.mouse.up();
+}
+
+async function openCart(qty: number, terms?: ProductTerms) {
+  const [seller, buyer] = [await market.seller(), await market.buyer()];
+  const product = await seller.list(terms);
+  await buyer.call(addToCartRoute, lineOf(product, qty));
+  const page = await market.openApp('cart', {as: buyer, language: 'en'});
+  await see(page, product.title);
+  const orders = async () => (await buyer.call(ordersRoute)).items;
+  return {seller, buyer, product, page, orders};
+}
+
+test('COD checkout: two units and 30,000 ₫ of shipping make a pending order, and stock drops by 2', async () => {
+  const [seller, buyer] = [await market.seller(), await market.buyer()];
+  const product = await seller.list({title: 'Tủ lạnh mini 50 lít', price: 2_450_000, stock: 5});
+  const page = await market.openApp('home', {as: buyer});
+  await button(page, 'Tìm sản phẩm').click();
+  await page.locator('input:focus').pressSequentially('tu lanh mini');
+  await page.waitForURL(/search\?q=tu%20lanh%20mini$/);
+  await button(page, /Tủ lạnh mini/).click();
+  await button(page, 'Thêm vào giỏ').click();
+  await button(page, 'Giỏ hàng, 1').click();
+  await button(page, 'Tăng số lượng').click();
+  await button(page, 'Mua hàng').click();
+  await see(page, '4.930.000 ₫');
+  await button(page, 'Đặt hàng').click();
+  await see(page, 'Đặt hàng thành công');
+
+  expect((await buyer.call(ordersRoute)).items).toMatchObject([
+    {status: 'pending', paymentMethod: 'cod', subtotal: 4_900_000, total: 4_930_000},
+  ]);
+  expect(await seller.stockOf(product)).toBe(3);
+  await page.goBack();
+  await see(page, 'Giỏ hàng đang trống');
+});
+
+test('Offline checkout: Place Order is disabled and the banner is shown', async () => {
+  const {page, orders} = await openCart(1);
+  await page.context().setOffline(true);
+  await button(page, 'Check out').click();
+  expect(await button(page, 'Place order').isDisabled()).toBe(true);
+  await see(page, 'You are offline');
+
+  await page.context().setOffline(false);
+  await button(page, 'Place order').click();
+  await see(page, 'Thank you for your order');
+  expect(await orders()).toHaveLength(1);
+});
+
+test('an answer lost after the last unit was taken is retried, and gives one order', async () => {
+  const {page, orders} = await openCart(1, {stock: 1});
+  await page.route(
+    `${market.url}/orders`,
+    async route => {
+      await route.fetch();
+      await route.abort('internetdisconnected');
+    },
+    {times: 1},
+  );
+  await button(page, 'Check out').click();
+  await button(page, 'Place order').click();
+  await button(page, 'Try again').click();
+  await see(page, 'Thank you for your order');
+  expect(await orders()).toHaveLength(1);
+});
+
+test('a failed quote and then a changed price each stop the order until the buyer goes on', async () => {
+  const {page, seller, product, orders} = await openCart(50, {price: 44_000_000, stock: 50});
+  market.standIns.faults.carrier = true;
+  await button(page, 'Check out').click();
+  await see(page, 'Shipping unavailable for this address').finally(
+    () => (market.standIns.faults.carrier = false),
+  );
+  expect(await button(page, 'Place order').isDisabled()).toBe(true);
+  await button(page, 'Try again').click();
+  await see(page, '2.200.030.000 ₫');
+
+  await seller.call(editVariantRoute, {id: product.variants[0].id, price: 45_000_000});
+  await button(page, 'Place order').click();
+  await see(page, '44.000.000 ₫ → 45.000.000 ₫');
+  expect(await orders()).toEqual([]);
+  await button(page, 'Place order').click();
+  await see(page, 'Thank you for your order');
+  expect(await orders()).toMatchObject([{subtotal: 2_250_000_000}]);
+});
+
+test('an address added from Checkout is the one ordered to, and the note is kept', async () => {
+  const {page, orders} = await openCart(1);
+  await button(page, 'Check out').click();
+  await button(page, 'Add a note').click();
+  await page.getByRole('textbox', {name: /Note for/}).fill('Gọi trước khi giao');
+  await button(page, /Người nhận hàng/).click();
+  await button(page, 'Add a delivery address').click();
+  await page.getByRole('textbox', {name: 'Recipient'}).fill('Văn phòng');
+  await page.getByRole('textbox', {name: /street/i}).fill('5 Phố Kim Mã');
+  await button(page, /^Province/).click();
+  await page.getByRole('radio', {name: /Hà Nội/}).click();
+  await button(page, /^Ward/).click();
+  await page.getByRole('radio', {name: /Ba Đình/}).click();
+  await button(page, 'Save address').click();
+  await button(page, 'Place order').click();
+  await see(page, 'Thank you for your order');
+  expect(await orders()).toMatchObject([
+    {address: {recipient: 'Văn phòng'}, note: 'Gọi trước khi giao'},
+  ]);
+});
+
+test('a burst of taps on the stepper ends at the quantity shown', async () => {
+  const {page, buyer} = await openCart(1, {stock: 20});
+  await button(page, 'Increase quantity').click({clickCount: 8});
+  await see(page, '900.000 ₫');
+  await expect.poll(async () => (await buyer.call(cartRoute)).subtotal).toBe(900_000);
+});
+
+test('cancelling an order gives its stock back', async () => {
+  const [seller, buyer] = [await market.seller(), await market.buyer()];
+  const product = await seller.list({stock: 5});
+  const {code} = await buyer.order(product, 2);
+  const page = await market.openApp('orders', {as: buyer});
+  await button(page, new RegExp(code)).click();
+  await button(page, 'Hủy đơn').click();
+  await button(page, 'Đồng ý hủy').click();
+  await see(page, 'Người mua đã hủy đơn');
+  expect(await seller.stockOf(product)).toBe(5);
+});
+
+test("a product's pictures are swiped through, and a tap opens the one on show", async () => {
+  const seller = await market.seller();
+  const upload = async () => (await seller.call(uploadRoute, {file: await photoFile()})).url;
+  const {id} = await seller.list({images: [await upload(), await upload()]});
+  const page = await market.openApp(`products/${id}`);
+  await see(page, '1 / 2');
+  await swipe(page);
+  await see(page, '2 / 2');
+  expect(await page.getByRole('dialog').count()).toBe(0);
+
+  await button(page, 'Ảnh 2 trên 2').click();
+  await button(page, 'Ảnh trước').click();
+  const viewer = page.getByRole('dialog');
+  await viewer.getByText('1 / 2').waitFor();
+  const lefts = () =>
+    viewer.locator('img').evaluateAll(all => all.map(image => image.getBoundingClientRect().x));
+  await expect.poll(lefts).toEqual([0, 390]);
+  await swipe(page);
+  await expect.poll(lefts).toEqual([-390, 0]);
+});
+
+test("a factory's products keep coming as the buyer scrolls", async () => {
+  const seller = await market.seller();
+  for (let number = 1; number <= 25; number++) {
+    await seller.list({title: `Chén số ${number}`});
+  }
+  const page = await market.openApp(`factories/${seller.store.id}`);
+  await button(page, /Chén số 25/).hover();
+  await expect
+    .poll(async () => {
+      await page.mouse.wheel(0, 2000);
+      return page.getByText('Chén số 1', {exact: true}).count();
+    })
+    .toBe(1);
+});
