@@ -16,6 +16,7 @@ import {
 } from 'redux-persist';
 import type {DataServices} from './src/device';
 import {connectionSlice} from './src/features/connectionSlice';
+import {returnDraftsSlice} from './src/features/returnDraftsSlice';
 import {sessionSlice, signedOut, userReceived} from './src/features/sessionSlice';
 import {settingsSlice} from './src/features/settingsSlice';
 import {i18n} from './src/locales';
@@ -30,7 +31,7 @@ const migrations: MigrationManifest = {};
 /** The cache is large and changes often, so it is written at most this often, in milliseconds. */
 const SAVE_EVERY = 1000;
 
-const reducer = combineSlices(settingsSlice, sessionSlice, connectionSlice, api);
+const reducer = combineSlices(settingsSlice, sessionSlice, connectionSlice, returnDraftsSlice, api);
 
 export type RootState = ReturnType<typeof reducer>;
 export type AppDispatch = ThunkDispatch<RootState, ApiClient, UnknownAction>;
@@ -57,7 +58,7 @@ export function createAppStore(services: DataServices): AppStore {
     {
       key: 'root',
       storage: services.storage,
-      whitelist: ['settings', 'session', 'api'],
+      whitelist: ['settings', 'session', 'returnDrafts', 'api'],
       transforms: [
         createTransform(
           (cache: Cache) => trimCache(cache, key => store.dispatch(isShown(key))),
@@ -85,7 +86,9 @@ export function createAppStore(services: DataServices): AppStore {
 
   startListening({
     predicate: (_, now, before) =>
-      now.session !== before.session || now.settings !== before.settings,
+      now.session !== before.session ||
+      now.settings !== before.settings ||
+      Object.keys(now.returnDrafts).length < Object.keys(before.returnDrafts).length,
     effect: () => persistor.flush(),
   });
   startListening({

@@ -11,6 +11,14 @@ export interface FieldTexts {
   error?: string;
 }
 
+export function FieldError({error}: Pick<FieldTexts, 'error'>): ReactElement | null {
+  return error ? (
+    <Text role="alert" aria-live="polite" variant="caption" weight={600} tone="danger">
+      {error}
+    </Text>
+  ) : null;
+}
+
 /** The label above an input, and its error or hint below. */
 export function FieldFrame({
   label,
@@ -22,11 +30,7 @@ export function FieldFrame({
     <Stack gap={6}>
       <Label>{label}</Label>
       {children}
-      {error ? (
-        <Text role="alert" aria-live="polite" variant="caption" weight={600} tone="danger">
-          {error}
-        </Text>
-      ) : null}
+      <FieldError error={error} />
       {hint && !error ? (
         <Text variant="caption" tone="muted">
           {hint}

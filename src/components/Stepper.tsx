@@ -15,9 +15,11 @@ interface Props {
   max: number;
   /** What the number is, when it isn't a quantity. Read out, not drawn. */
   label?: string;
+  /** A number above `max` was typed, and `max` took its place. */
+  onTooHigh?: () => void;
 }
 
-export function Stepper({value, onChange, min = 1, max, label}: Props): ReactElement {
+export function Stepper({value, onChange, min = 1, max, label, onTooHigh}: Props): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
   const {fontScale} = useWindowDimensions();
@@ -35,6 +37,9 @@ export function Stepper({value, onChange, min = 1, max, label}: Props): ReactEle
   function type(text: string): void {
     const digits = text.replace(/\D/g, '');
     setTyped(Number(digits) > max ? String(max) : digits);
+    if (Number(digits) > max) {
+      onTooHigh?.();
+    }
     if (digits !== '') {
       change(Number(digits));
     }

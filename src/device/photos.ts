@@ -14,5 +14,6 @@ export interface PickedPhotos {
 }
 
 export interface PhotoPicker {
+  /** Some pickers, such as older Android's, let the user choose more than `most`. */
   pick(source: PhotoSource, most: number): Promise<PickedPhotos>;
 }

@@ -4,12 +4,13 @@ import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {Divider, Icon, type MenuAction, Segments, Text, Touchable} from '../components';
+import {Badge, Divider, Icon, type MenuAction, Segments, Text, Touchable} from '../components';
 import {makeStyles} from '../context/ThemeContext';
 import {useOpenTab} from '../hooks/useOpenTab';
 import {useMode, useUser} from '../hooks/useStore';
 import {Identity} from '../screens/profile/components/Identity';
 import {SignOutSheet} from '../screens/profile/components/SignOutSheet';
+import {useSellerReturnCountsQuery} from '../services/sellerReturnsApi';
 import {useMyStoreQuery} from '../services/storeApi';
 import {layout, tint} from '../utils/theme';
 import {homeOfMode, type StackParams, type TabParams} from './routes';
@@ -26,6 +27,7 @@ export function DrawerContent({navigation, state}: DrawerContentComponentProps):
   const tab = getFocusedRouteNameFromRoute(state.routes[0] ?? {}) ?? homeOfMode[mode];
   const selling = mode === 'seller' && user?.roles.includes('seller');
   const {currentData: store} = useMyStoreQuery(undefined, {skip: !selling});
+  const {currentData: returns} = useSellerReturnCountsQuery(undefined, {skip: !selling});
   const openTab = useOpenTab();
   const [signingOut, setSigningOut] = useState(false);
 
@@ -70,17 +72,37 @@ export function DrawerContent({navigation, state}: DrawerContentComponentProps):
               onPress={() => toScreen('Cart')}
             />
             <Item
+              icon="backup-restore"
+              label={t('returns.mine')}
+              onPress={() => toScreen('Returns')}
+            />
+            <Item
               icon="map-marker-outline"
               label={t('profile.addresses')}
               onPress={() => toScreen('Addresses')}
             />
           </>
         ) : (
+          <>
+            <Item
+              current={tab === 'Store'}
+              icon="factory"
+              label={t('navigation.myStore')}
+              onPress={() => toTab('Store')}
+            />
+            <Item
+              icon="hand-coin-outline"
+              label={t('payouts.title')}
+              onPress={() => toScreen('Payouts')}
+            />
+          </>
+        )}
+        {selling && (
           <Item
-            current={tab === 'Store'}
-            icon="factory"
-            label={t('navigation.myStore')}
-            onPress={() => toTab('Store')}
+            icon="backup-restore"
+            label={t('returns.title')}
+            count={returns?.toAnswer}
+            onPress={() => toScreen('SellerReturns')}
           />
         )}
         <Item
@@ -103,17 +125,24 @@ export function DrawerContent({navigation, state}: DrawerContentComponentProps):
   );
 }
 
-function Item({icon, label, onPress, current}: MenuAction & {current?: boolean}): ReactElement {
+interface ItemProps extends MenuAction {
+  current?: boolean;
+  /** How much work is waiting there. */
+  count?: number;
+}
+
+function Item({icon, label, onPress, current, count}: ItemProps): ReactElement {
   const styles = useStyles();
   return (
     <Touchable
-      aria-label={label}
+      aria-label={count ? `${label}, ${count}` : label}
       onPress={onPress}
       style={[styles.item, current && styles.current]}>
       <Icon name={icon} size={22} tone={current ? 'primary' : 'muted'} />
       <Text variant="strong" tone={current ? 'primary' : 'text'} style={styles.label}>
         {label}
       </Text>
+      {count ? <Badge sentence tone="danger" label={String(count)} /> : null}
     </Touchable>
   );
 }

@@ -21,9 +21,17 @@ import {FactoryScreen} from '../screens/factory/FactoryScreen';
 import {Announcer} from '../screens/notifications/Announcer';
 import {NotificationsScreen} from '../screens/notifications/NotificationsScreen';
 import {OrderScreen} from '../screens/orders/OrderScreen';
+import {PayScreen} from '../screens/pay/PayScreen';
 import {ProductScreen} from '../screens/product/ProductScreen';
+import {ReturnRequestScreen} from '../screens/returns/ReturnRequestScreen';
+import {ReturnScreen} from '../screens/returns/ReturnScreen';
+import {ReturnsScreen} from '../screens/returns/ReturnsScreen';
 import {SellerOrderScreen} from '../screens/seller/orders/SellerOrderScreen';
+import {PayoutsScreen} from '../screens/seller/payouts/PayoutsScreen';
 import {ProductFormScreen} from '../screens/seller/products/ProductFormScreen';
+import {ReturnRatesScreen} from '../screens/seller/returns/ReturnRatesScreen';
+import {SellerReturnScreen} from '../screens/seller/returns/SellerReturnScreen';
+import {SellerReturnsScreen} from '../screens/seller/returns/SellerReturnsScreen';
 import {StoreSetupScreen} from '../screens/seller/store/StoreSetupScreen';
 import {afterSignIn, afterStoreSetup, afterWelcome} from './gates';
 import {linksUnder} from './links';
@@ -74,8 +82,12 @@ export function RootStack(): ReactElement {
           <Screen name="Seller" component={SellerDrawer} />
           <Screen name="Cart" component={CartScreen} />
           <Screen name="Checkout" component={CheckoutScreen} />
+          <Screen name="Pay" component={PayScreen} />
           <Screen name="OrderPlaced" component={OrderPlacedScreen} />
           <Screen name="Order" component={OrderScreen} />
+          <Screen name="ReturnRequest" component={ReturnRequestScreen} />
+          <Screen name="Returns" component={ReturnsScreen} />
+          <Screen name="Return" component={ReturnScreen} />
           <Screen name="BankAccount" component={BankAccountScreen} />
           <Screen name="Notifications" component={NotificationsScreen} />
           <Screen name="Addresses" component={AddressesScreen} />
@@ -84,7 +96,11 @@ export function RootStack(): ReactElement {
         </Group>
         <Group screenLayout={afterStoreSetup}>
           <Screen name="ProductForm" component={ProductFormScreen} />
+          <Screen name="Payouts" component={PayoutsScreen} />
           <Screen name="SellerOrder" component={SellerOrderScreen} />
+          <Screen name="SellerReturns" component={SellerReturnsScreen} />
+          <Screen name="SellerReturn" component={SellerReturnScreen} />
+          <Screen name="ReturnRates" component={ReturnRatesScreen} />
         </Group>
       </Navigator>
       {ready && <Announcer />}

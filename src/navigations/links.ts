@@ -63,6 +63,7 @@ const screens: PathConfigMap<StackParams> = {
       lines: (lines: Line[]) => lines.map(line => `${line.variantId}_${line.qty}`).join('.'),
     },
   },
+  Pay: 'pay/:checkoutId',
   OrderPlaced: 'placed/:checkoutId',
   Order: 'orders/:id',
   BankAccount: 'bank-account',
@@ -72,12 +73,19 @@ const screens: PathConfigMap<StackParams> = {
   StoreSetup: 'seller/store/edit',
   ProductForm: 'seller/products/edit/:id?',
   SellerOrder: 'seller/orders/:id',
+  Payouts: 'payouts',
+  ReturnRequest: 'orders/:orderId/return',
+  Returns: 'returns',
+  Return: 'returns/:id',
+  SellerReturns: 'seller/returns',
+  SellerReturn: 'seller/returns/:id',
+  ReturnRates: 'seller/return-rates',
 };
 
 /** A link opens its screen on top of its mode's tabs, so Back always leads somewhere. */
 export function linksUnder(base = ''): LinkingOptions<StackParams> {
   const config = {path: base, screens};
-  const sellerPath = new RegExp(`^/?${base}/?seller\\b`);
+  const sellerPath = new RegExp(`^/?${base}/?(seller|payouts)\\b`);
   return {
     prefixes: ['tanxuong://'],
     config,

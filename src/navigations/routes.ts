@@ -33,6 +33,7 @@ export type StackParams = {
   Factory: {id: string};
   Cart: undefined;
   Checkout: {lines: Line[]; buyNow?: boolean; addressId?: string};
+  Pay: {checkoutId: string};
   OrderPlaced: {checkoutId: string};
   Order: {id: string};
   Notifications: undefined;
@@ -42,6 +43,13 @@ export type StackParams = {
   StoreSetup: undefined;
   ProductForm: {id?: string} | undefined;
   SellerOrder: {id: string};
+  Payouts: undefined;
+  ReturnRequest: {orderId: string};
+  Returns: undefined;
+  Return: {id: string};
+  SellerReturns: undefined;
+  SellerReturn: {id: string};
+  ReturnRates: undefined;
 };
 
 type Params = StackParams & TabParams;

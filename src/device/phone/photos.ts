@@ -28,12 +28,9 @@ export const photos: PhotoPicker = {
       : launchImageLibrary({...asJpeg, selectionLimit: most}));
     return {
       problem: errorCode && (errorCode === 'permission' ? 'denied' : 'unavailable'),
-      // Older Android pickers ignore the limit.
-      photos: assets
-        .slice(0, most)
-        .flatMap(({uri, type = 'image/jpeg'}) =>
-          uri ? {uri, file: {uri, type, name: 'photo'}} : [],
-        ),
+      photos: assets.flatMap(({uri, type = 'image/jpeg'}) =>
+        uri ? {uri, file: {uri, type, name: 'photo'}} : [],
+      ),
     };
   },
 };

@@ -10,11 +10,16 @@ import {photos} from './photos';
 import {store} from './store';
 import {sellerProducts} from './sellerProducts';
 import {productForm} from './productForm';
+import {returnForm} from './returnForm';
+import {returns} from './returns';
+import {sellerReturns} from './sellerReturns';
 import {sellerOrders} from './sellerOrders';
 import {catalogue} from './catalogue';
 import {cart} from './cart';
 import {checkout} from './checkout';
+import {pay, refunds} from './pay';
 import {bankAccount} from './bankAccount';
+import {payouts} from './payouts';
 import {common} from './common';
 
 export const en: typeof vi = {
@@ -30,9 +35,15 @@ export const en: typeof vi = {
   sellerProducts,
   productForm,
   sellerOrders,
+  returns,
+  returnForm,
+  sellerReturns,
   catalogue,
   cart,
   checkout,
+  pay,
+  refunds,
   bankAccount,
+  payouts,
   common,
 };

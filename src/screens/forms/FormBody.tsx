@@ -1,7 +1,7 @@
 import {type ReactElement, type ReactNode, useRef} from 'react';
 import {type FieldValues, FormProvider} from 'react-hook-form';
 import {Keyboard, type ScrollView, StyleSheet, View} from 'react-native';
-import {BottomBar, ErrorNotice, ScrollBody} from '../../components';
+import {BottomBar, ErrorNotice, ScrollBody, TotalBar} from '../../components';
 import type {ApiForm} from '../../hooks/useApiForm';
 import {LeaveGuard} from '../../navigations/LeaveGuard';
 import {layout} from '../../utils/theme';
@@ -9,6 +9,8 @@ import {RevealContext} from './FieldAnchor';
 
 interface Props<Input extends FieldValues, Output> {
   form: ApiForm<Input, Output>;
+  /** An amount to show beside the one button. */
+  total?: {label: string; total: string};
   buttons: ReactNode;
   children: ReactNode;
 }
@@ -16,6 +18,7 @@ interface Props<Input extends FieldValues, Output> {
 /** A form that fills a screen. A failure shows by the buttons, wherever the fields are scrolled. */
 export function FormBody<Input extends FieldValues, Output>({
   form,
+  total,
   buttons,
   children,
 }: Props<Input, Output>): ReactElement {
@@ -44,7 +47,7 @@ export function FormBody<Input extends FieldValues, Output>({
           <ErrorNotice {...form.failure} />
         </View>
       ) : null}
-      <BottomBar>{buttons}</BottomBar>
+      {total ? <TotalBar {...total}>{buttons}</TotalBar> : <BottomBar>{buttons}</BottomBar>}
       <LeaveGuard when={form.unsaved} />
     </FormProvider>
   );

@@ -20,10 +20,12 @@ interface Props {
   hint: string;
   most: number;
   uploads: PhotoUploads;
+  /** The first is the cover, and a tap makes another one so. */
+  withCover?: boolean;
 }
 
-/** Edits the `images` of the form around it. The first of several is the cover. */
-export function PhotosField({label, hint, most, uploads}: Props): ReactElement {
+/** Edits the `images` of the form around it. */
+export function PhotosField({label, hint, most, uploads, withCover}: Props): ReactElement {
   const {t} = useTranslation();
   const {control, getValues} = useFormContext<{images: string[]}>();
   const {field, fieldState} = useController({control, name: 'images'});
@@ -40,8 +42,9 @@ export function PhotosField({label, hint, most, uploads}: Props): ReactElement {
     });
   }
 
-  function add(photos: Photo[]): void {
-    setRefusal(undefined);
+  function add(picked: Photo[]): void {
+    const photos = picked.slice(0, most - getValues('images').length);
+    setRefusal(photos.length < picked.length ? t('photos.tooMany', {most}) : undefined);
     field.onChange([...new Set([...getValues('images'), ...photos.map(photo => photo.uri)])]);
     photos.forEach(upload);
   }
@@ -60,10 +63,12 @@ export function PhotosField({label, hint, most, uploads}: Props): ReactElement {
                 key={uri}
                 uri={state ? uri : smallPicture(uri)}
                 label={t('photos.numbered', {number: index + 1})}
-                badge={index === 0 && most > 1 ? t('photos.cover') : undefined}
+                badge={withCover && index === 0 ? t('photos.cover') : undefined}
                 progress={state?.progress}
                 onRetry={state?.failed ? () => upload(state.photo) : undefined}
-                onPress={index > 0 ? () => field.onChange([uri, ...without(uri)]) : undefined}
+                onPress={
+                  withCover && index > 0 ? () => field.onChange([uri, ...without(uri)]) : undefined
+                }
                 onRemove={() => field.onChange(without(uri))}
               />
             );

@@ -7,6 +7,8 @@ interface UploadState {
   /** From 0 to 1, while it is under way. */
   progress?: number;
   failed?: boolean;
+  /** Its address on the server, once it is there. */
+  url?: string;
 }
 
 export interface PhotoUploads {
@@ -29,7 +31,7 @@ export function usePhotoUploads(): PhotoUploads {
     show({progress: 0});
     try {
       const {url} = await upload({photo, onProgress: progress => show({progress})}).unwrap();
-      show({});
+      show({url});
       return url;
     } catch (failure) {
       show({failed: true});

@@ -3,8 +3,10 @@ import type {Line} from '../../../models/cart';
 import type {Notification} from '../../../models/notifications';
 import type {OrderDetail} from '../../../models/orders';
 import type {Page, PageQuery} from '../../../models/paging';
+import type {Payment} from '../../../models/payments';
 import type {Address} from '../../../models/places';
 import type {ProductDetail} from '../../../models/products';
+import type {ReturnDetail} from '../../../models/returns';
 import type {Store} from '../../../models/stores';
 
 export function emptyTables() {
@@ -17,6 +19,11 @@ export function emptyTables() {
     products: [] as ProductDetail[],
     cartLines: [] as (Line & {userId: string})[],
     orders: [] as OrderDetail[],
+    /** The newest first. */
+    payments: [] as (Payment & {receivedVnd: number; failed: boolean})[],
+    /** How far a checkout's clock is ahead of the phone's. */
+    clock: {lead: 0},
+    returns: [] as ReturnDetail[],
     notifications: [] as (Notification & {userId: string})[],
   };
 }

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {formatVnd} from '../../../../models/money';
 import type {OrderLine} from '../../../../models/orders';
@@ -14,12 +14,18 @@ export function nameOf({title, label}: PricedLine): string {
   return label ? `${title} (${label})` : title;
 }
 
-interface Props {
-  items: PricedLine[];
-  onPress?: (line: PricedLine) => void;
+interface Props<Line> {
+  items: Line[];
+  onPress?: (line: Line) => void;
+  /** Drawn beneath a line's price. */
+  noteOf?: (line: Line) => ReactNode;
 }
 
-export function OrderLines({items, onPress}: Props): ReactElement {
+export function OrderLines<Line extends PricedLine>({
+  items,
+  onPress,
+  noteOf,
+}: Props<Line>): ReactElement {
   const Frame = onPress ? Touchable : View;
   return (
     <Stack>
@@ -41,6 +47,7 @@ export function OrderLines({items, onPress}: Props): ReactElement {
                 {formatVnd(subtotalOf([line]))}
               </Text>
             </Stack>
+            {noteOf?.(line)}
           </Stack>
         </Frame>
       ))}

@@ -6,6 +6,7 @@ import {serveCheckout} from './checkout';
 import {serveNotifications} from './notifications';
 import {serveOrders} from './orders';
 import {servePlaces} from './places';
+import {serveReturns} from './returns';
 import {serveSellerOrders} from './sellerOrders';
 import {serveSellerProducts} from './sellerProducts';
 import {serveStores} from './stores';
@@ -22,5 +23,6 @@ export function createServer(): MemoryServer {
   serveStores(server);
   serveSellerProducts(server);
   serveSellerOrders(server);
+  serveReturns(server);
   return server;
 }

@@ -82,6 +82,7 @@ export function ProductForm({product}: {product?: ProductDetail}): ReactElement 
     <FormBody form={form} buttons={buttons}>
       <CannotSellNotice store={store} />
       <PhotosField
+        withCover
         label={t('productForm.photos')}
         hint={t('productForm.photosHint')}
         most={MOST_PICTURES}

@@ -1,0 +1,27 @@
+import type {returnForm as vi} from '../vi/returnForm';
+
+export const returnForm: typeof vi = {
+  bought: '{{qty}} bought',
+  quantityOf: 'Quantity to return: {{name}}',
+  atMost: 'You can return at most {{most}}',
+  pickLine: 'Choose at least one item to return',
+  pickReason: 'Choose a reason',
+  note: 'Details',
+  notePlaceholder: 'What is wrong with it?',
+  photosHint: 'Clear photos get a quicker answer. Only you, the factory and Tận Xưởng see them.',
+  photosHidden: 'Your draft’s photos are still sent, even if they can no longer be previewed.',
+  photosExpired_one: '{{count}} photo in your draft has expired. Add it again.',
+  photosExpired_other: '{{count}} photos in your draft have expired. Add them again.',
+  restored: 'Your draft is back.',
+  startOver: 'Start over',
+  otherAccount: 'Another account',
+  otherAccountHint: 'For this refund only',
+  account: 'Your bank account',
+  accountHint: 'The factory never sees it',
+  wallet: 'E-wallet',
+  walletHint: 'The money goes back to the wallet that paid',
+  terms: 'Pickup from your door is free. You get back the price you paid, without shipping.',
+  send: 'Send request',
+  sent: 'Your request is with the factory',
+  backToOrder: 'See the order',
+};

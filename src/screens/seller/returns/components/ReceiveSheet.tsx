@@ -1,0 +1,44 @@
+import type {ReactElement} from 'react';
+import {useController} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {receiveReturnRoute} from '../../../../../models/sellerReturns';
+import {Card, ConfirmSheet, ErrorNotice, FieldFrame, RadioRow} from '../../../../components';
+import {useApiForm} from '../../../../hooks/useApiForm';
+import {useReceiveReturnMutation} from '../../../../services/sellerReturnsApi';
+import type {ActionProps} from '../../../returns/components/ReturnActions';
+
+const answers = [
+  {name: 'yes', restock: true, icon: 'archive-arrow-down-outline', tone: 'success'},
+  {name: 'no', restock: false, icon: 'archive-off-outline', tone: 'danger'},
+] as const;
+
+/** Neither answer is chosen beforehand: a broken item must not go on sale by a slip. */
+export function ReceiveSheet({id, sheet, follow}: ActionProps): ReactElement {
+  const {t} = useTranslation('translation', {keyPrefix: 'sellerReturns.restock'});
+  const [receive] = useReceiveReturnMutation();
+  const form = useApiForm({
+    schema: receiveReturnRoute.body,
+    defaultValues: {},
+    save: ({restock}) => follow(receive({id, restock})),
+  });
+  const {field, fieldState} = useController({control: form.control, name: 'restock'});
+  return (
+    <ConfirmSheet {...sheet} onConfirm={form.submit}>
+      <FieldFrame label={t('question')} error={fieldState.error && t('unanswered')}>
+        <Card role="radiogroup" aria-label={t('question')}>
+          {answers.map(({name, restock, ...look}) => (
+            <RadioRow
+              key={name}
+              {...look}
+              title={t(name)}
+              subtitle={t(`${name}Hint`)}
+              checked={field.value === restock}
+              onPress={() => field.onChange(restock)}
+            />
+          ))}
+        </Card>
+      </FieldFrame>
+      <ErrorNotice error={form.failure.error} />
+    </ConfirmSheet>
+  );
+}
