@@ -32,8 +32,14 @@ export const sessionSlice = createSlice({
     },
   },
   extraReducers(builder) {
-    const {me, editMe} = authApi.endpoints;
-    builder.addMatcher(isAnyOf(me.matchFulfilled, editMe.matchFulfilled), (state, {payload}) => {
+    const {me, editMe, confirmEmail, removeEmail} = authApi.endpoints;
+    const isUser = isAnyOf(
+      me.matchFulfilled,
+      editMe.matchFulfilled,
+      confirmEmail.matchFulfilled,
+      removeEmail.matchFulfilled,
+    );
+    builder.addMatcher(isUser, (state, {payload}) => {
       if (state.user?.id === payload.id) {
         state.user = payload;
       }

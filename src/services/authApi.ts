@@ -1,7 +1,10 @@
 import {
+  confirmEmailRoute,
   editMeRoute,
   meRoute,
+  removeEmailRoute,
   requestCodeRoute,
+  requestEmailCodeRoute,
   type SignIn,
   type User,
   verifyCodeRoute,
@@ -28,10 +31,20 @@ export const authApi = api.injectEndpoints({
     }),
     me: query(build, meRoute, {providesTags: ['Me']}),
     editMe: mutation(build, editMeRoute),
+    requestEmailCode: mutation(build, requestEmailCodeRoute),
+    confirmEmail: mutation(build, confirmEmailRoute),
+    removeEmail: mutation(build, removeEmailRoute),
   }),
 });
 
-export const {useRequestCodeMutation, useVerifyCodeMutation, useEditMeMutation} = authApi;
+export const {
+  useRequestCodeMutation,
+  useVerifyCodeMutation,
+  useEditMeMutation,
+  useRequestEmailCodeMutation,
+  useConfirmEmailMutation,
+  useRemoveEmailMutation,
+} = authApi;
 
 export function signOut(): (
   dispatch: unknown,

@@ -2,6 +2,7 @@ import type {notifications as vi} from '../vi/notifications';
 
 export const notifications: typeof vi = {
   title: 'Notifications',
+  inbox: 'Inbox',
   hint: 'News of your orders, money and store',
   unread: 'Unread',
   unreadCount: '{{number}} unread',

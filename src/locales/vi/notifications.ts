@@ -1,5 +1,6 @@
 export const notifications = {
   title: 'Thông báo',
+  inbox: 'Hộp thông báo',
   hint: 'Tin về đơn hàng, tiền và gian hàng',
   unread: 'Chưa đọc',
   unreadCount: '{{number}} chưa đọc',

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {MOST_UNREAD_COUNTED} from '../../../models/notifications';
@@ -15,6 +15,7 @@ import {
 } from '../../services/notificationsApi';
 import {failureText} from '../../utils/failureText';
 import {layout} from '../../utils/theme';
+import {EmailSheet} from '../profile/components/EmailSheet';
 import {NotificationCard} from './components/NotificationCard';
 import {useOpenNotification} from './useOpenNotification';
 
@@ -24,8 +25,18 @@ export function NotificationsScreen(): ReactElement {
   const openTab = useOpenTab();
   const open = useOpenNotification();
   const query = useNotificationsInfiniteQuery();
+  const [editingEmail, setEditingEmail] = useState(false);
   return (
-    <AppScreen title={t('notifications.title')} savedAt={query.fulfilledTimeStamp}>
+    <AppScreen
+      title={t('notifications.title')}
+      actions={[
+        {
+          icon: 'email-outline',
+          label: t('notifications.email.title'),
+          onPress: () => setEditingEmail(true),
+        },
+      ]}
+      savedAt={query.fulfilledTimeStamp}>
       <PagedList
         query={query}
         header={query.currentData?.pages[0]?.items[0] && <UnreadBar />}
@@ -42,6 +53,7 @@ export function NotificationsScreen(): ReactElement {
           />
         }
       />
+      <EmailSheet visible={editingEmail} onClose={() => setEditingEmail(false)} />
     </AppScreen>
   );
 }

@@ -8,6 +8,7 @@ import {homeOfMode, type ScreenProps} from '../../navigations/routes';
 import {type Policy, PolicySheet} from '../auth/components/PolicySheet';
 import {Identity} from './components/Identity';
 import {NameSheet} from './components/NameSheet';
+import {NotificationSettings} from './components/NotificationSettings';
 import {Preferences} from './components/Preferences';
 import {SignOutSheet} from './components/SignOutSheet';
 
@@ -66,6 +67,7 @@ export function ProfileScreen({navigation}: ScreenProps<'Profile'>): ReactElemen
             onPress={() => openTab(homeOfMode.seller)}
           />
         </Card>
+        {user && <NotificationSettings email={user.email} />}
         <Preferences />
         <Card>
           <Row

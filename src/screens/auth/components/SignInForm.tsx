@@ -1,39 +1,39 @@
-import {type ReactElement, useState} from 'react';
-import {useController} from 'react-hook-form';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {CODE_DIGITS, requestCodeRoute, verifyCodeRoute} from '../../../../models/accounts';
+import {requestCodeRoute} from '../../../../models/accounts';
 import {formatPhone} from '../../../../models/fields';
-import {SECOND} from '../../../../models/time';
-import {Button, CodeField, ErrorNotice, FormField, Stack, Text} from '../../../components';
-import {useToast} from '../../../context/ToastContext';
+import {Button, ErrorNotice, FormField, Stack, Text} from '../../../components';
 import {useApiForm} from '../../../hooks/useApiForm';
+import {useSentCode} from '../../../hooks/useSentCode';
 import {useRequestCodeMutation, useVerifyCodeMutation} from '../../../services/authApi';
-import {failureText} from '../../../utils/failureText';
-
-interface SentCode {
-  phone: string;
-  resendAt: number;
-}
+import {CodeForm} from './CodeForm';
 
 /** A phone number, then the code that was sent to it. The console signs in with it too. */
 export function SignInForm(): ReactElement {
+  const {t} = useTranslation();
   const [requestCode] = useRequestCodeMutation();
-  const [sent, setSent] = useState<SentCode>();
-  const [changingPhone, setChangingPhone] = useState(false);
+  const [verifyCode] = useVerifyCodeMutation();
+  const {awaited, lastTo, send, changeAddress} = useSentCode(phone =>
+    requestCode({phone}).unwrap(),
+  );
 
-  async function sendCode(phone: string): Promise<void> {
-    // Coming back with the same number keeps the code that is already on its way.
-    if (phone !== sent?.phone || Date.now() >= sent.resendAt) {
-      const {resendInSeconds} = await requestCode({phone}).unwrap();
-      setSent({phone, resendAt: Date.now() + resendInSeconds * SECOND});
-    }
-    setChangingPhone(false);
+  if (!awaited) {
+    return <PhoneStep phone={lastTo} sendCode={send} />;
   }
-
-  return sent && !changingPhone ? (
-    <CodeStep {...sent} sendCode={sendCode} onChangePhone={() => setChangingPhone(true)} />
-  ) : (
-    <PhoneStep phone={sent?.phone ?? ''} sendCode={sendCode} />
+  const phone = awaited.to;
+  return (
+    <Stack>
+      <Stack gap={0}>
+        <Text role="heading" variant="title">
+          {t('auth.enterCode')}
+        </Text>
+        <Stack row wrap gap={0} justify="space-between">
+          <Text tone="muted">{t('auth.codeSentTo', {phone: formatPhone(phone)})}</Text>
+          <Button variant="link" label={t('auth.changePhone')} onPress={changeAddress} />
+        </Stack>
+      </Stack>
+      <CodeForm {...awaited} send={send} confirm={code => verifyCode({phone, code}).unwrap()} />
+    </Stack>
   );
 }
 
@@ -72,67 +72,6 @@ function PhoneStep({phone, sendCode}: PhoneProps): ReactElement {
         busy={form.formState.isSubmitting}
         onPress={form.submit}
       />
-    </Stack>
-  );
-}
-
-interface CodeProps extends PhoneProps, SentCode {
-  onChangePhone: () => void;
-}
-
-function CodeStep({phone, resendAt, sendCode, onChangePhone}: CodeProps): ReactElement {
-  const {t} = useTranslation();
-  const toast = useToast();
-  const [verifyCode] = useVerifyCodeMutation();
-  const form = useApiForm({
-    schema: verifyCodeRoute.body,
-    defaultValues: {phone, code: ''},
-    save: values => verifyCode(values).unwrap(),
-  });
-  const {field, fieldState} = useController({control: form.control, name: 'code'});
-
-  function type(code: string): void {
-    const changed = code !== field.value;
-    field.onChange(code);
-    if (changed && code.length === CODE_DIGITS) {
-      void form.submit();
-    }
-  }
-
-  async function resend(): Promise<void> {
-    try {
-      await sendCode(phone);
-      form.resetField('code');
-      form.setFocus('code');
-      toast.success(t('auth.codeResent'));
-    } catch (error) {
-      toast.error(failureText(error));
-    }
-  }
-
-  return (
-    <Stack>
-      <Stack gap={0}>
-        <Text role="heading" variant="title">
-          {t('auth.enterCode')}
-        </Text>
-        <Stack row wrap gap={0} justify="space-between">
-          <Text tone="muted">{t('auth.codeSentTo', {phone: formatPhone(phone)})}</Text>
-          <Button variant="link" label={t('auth.changePhone')} onPress={onChangePhone} />
-        </Stack>
-      </Stack>
-      <CodeField
-        ref={field.ref}
-        label={t('auth.code')}
-        value={field.value}
-        onChangeText={type}
-        onSubmitEditing={form.submit}
-        error={fieldState.error?.message}
-        resendAt={resendAt}
-        onResend={resend}
-      />
-      <ErrorNotice {...form.failure} />
-      <Button label={t('auth.confirm')} busy={form.formState.isSubmitting} onPress={form.submit} />
     </Stack>
   );
 }
