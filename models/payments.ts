@@ -44,3 +44,13 @@ export const transferPageRoute = route({
   answer: z.unknown(),
   download: 'text/html',
 });
+
+/** What the VietQR page asks of the app that shows it. */
+export const pageMessageSchema = z.discriminatedUnion('type', [
+  z.object({type: z.literal('copy'), text: z.string().max(200)}),
+  z.object({
+    type: z.literal('save'),
+    image: z.string().max(200_000).startsWith('data:image/png;base64,'),
+  }),
+]);
+export type PageMessage = z.infer<typeof pageMessageSchema>;

@@ -1,7 +1,10 @@
 import {connectivity, keyValueStore} from '../../console/browserServices';
 import type {Services} from '../../src/device';
+import {foregroundTicker, type ImageSaver} from '../../src/device/paying';
 import type {PhotoPicker} from '../../src/device/photos';
 import {webSockets} from '../../src/device/socket';
+import {localPush} from './localPush';
+import {WebPage} from './WebPage';
 
 /** Hands files over untouched, so that the server's own checks can be tried from the preview. */
 const photos: PhotoPicker = {
@@ -14,11 +17,16 @@ const photos: PhotoPicker = {
       });
       input.toggleAttribute('capture', source === 'camera');
       input.onchange = input.oncancel = () => {
-        const files = [...(input.files ?? [])].slice(0, most);
+        const files = [...(input.files ?? [])];
         resolve({photos: files.map(file => ({uri: URL.createObjectURL(file), file}))});
       };
       input.click();
     }),
+};
+
+const images: ImageSaver = {
+  save: async (href, name) =>
+    Object.assign(document.createElement('a'), {href, download: `${name}.png`}).click(),
 };
 
 export const browserServices: Services = {
@@ -28,5 +36,10 @@ export const browserServices: Services = {
   connectivity,
   photos,
   sockets: webSockets,
+  WebPage,
+  clipboard: {copy: text => navigator.clipboard.writeText(text)},
+  images,
+  backgroundTicker: foregroundTicker,
+  push: localPush,
   linkBase: 'app',
 };

@@ -12,6 +12,6 @@ export default defineConfig({
     // Left readable, so that an error names our own functions.
     minify: false,
     reportCompressedSize: false,
-    rolldownOptions: {input: ['app.html', 'panel.html', 'enter.html'].map(here)},
+    rolldownOptions: {input: ['app.html', 'panel.html', 'enter.html', 'wallet.html'].map(here)},
   },
 });

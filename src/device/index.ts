@@ -1,4 +1,6 @@
 import type {AxiosAdapter} from 'axios';
+import type {ComponentType} from 'react';
+import type {Clipboard, ImageSaver, Ticker, WebPageProps} from './paying';
 import type {PhotoPicker} from './photos';
 import type {PushService} from './push';
 import type {SocketTransport} from './socket';
@@ -33,6 +35,11 @@ export interface DataServices {
 export interface Services extends DataServices {
   photos: PhotoPicker;
   sockets: SocketTransport;
+  WebPage: ComponentType<WebPageProps>;
+  clipboard: Clipboard;
+  images: ImageSaver;
+  /** Ticks on while the buyer is in their bank's app. */
+  backgroundTicker: Ticker;
   /** Without one, notifications reach the inbox, the open app and e-mail. */
   push?: PushService;
   /** The path that every screen's link sits under, where the app does not own the whole address. */

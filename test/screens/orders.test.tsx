@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {expect, test} from '@jest/globals';
 import {screen} from '@testing-library/react-native';
 import {Linking} from 'react-native';
@@ -46,4 +47,41 @@ test("a declined order shows the factory's reason, and the factory can be called
   expect(screen.getByText('Lò đang bảo trì')).toBeOnTheScreen();
   await press('Gọi xưởng');
   expect(Linking.openURL).toHaveBeenCalledWith('tel:+84912345678');
+});
+
+test('a delivered order has a tracking code to copy, and is completed once the buyer agrees', async () => {
+  const {server, user, order} = ordered();
+  Object.assign(order, {
+    status: 'delivered',
+    trackingCode: 'VN82741906',
+    deliveredAt: order.createdAt,
+  });
+  const {phone} = await renderApp(server, {user, link: `orders/${order.id}`});
+  await press(/Sao chép mã vận đơn/);
+  expect(phone.clipboard.copy).toHaveBeenCalledWith('VN82741906');
+
+  await press('Đã nhận hàng');
+  expect(order.status).toBe('delivered');
+  await press('Đã nhận đủ');
+  expect(await screen.findByText('Hoàn tất')).toBeOnTheScreen();
+  expect(screen.getByRole('button', {name: 'Trả hàng'})).toBeOnTheScreen();
+});
+
+test('a refund that waits for a bank account leads to adding one', async () => {
+  const {server, user, order} = ordered();
+  Object.assign(moveOrder(order, 'declined'), {paymentStatus: 'paid'});
+  order.refunds.push({
+    id: randomUUID(),
+    reason: 'cancelled',
+    amountVnd: order.total,
+    status: 'due',
+    waitingFor: 'account',
+    createdAt: order.createdAt,
+    paidAt: null,
+  });
+  await renderApp(server, {user, link: `orders/${order.id}`});
+  expect(screen.getByText('Chờ hoàn tiền')).toBeOnTheScreen();
+  expect(screen.getByText(/cần thêm tài khoản ngân hàng/)).toBeOnTheScreen();
+  await press('Thêm tài khoản');
+  expect(screen.getByRole('heading', {name: 'Nhận tiền'})).toBeOnTheScreen();
 });

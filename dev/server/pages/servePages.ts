@@ -10,7 +10,12 @@ export interface Pages {
   refresh?(site: Site): Promise<void>;
 }
 
-const previewPages = {'/': 'panel.html', '/app/*': 'app.html', '/dev/enter': 'enter.html'};
+const previewPages = {
+  '/': 'panel.html',
+  '/app/*': 'app.html',
+  '/dev/enter': 'enter.html',
+  '/dev/wallet/:paymentId': 'wallet.html',
+};
 
 function siteOpenedBy({routeOptions, url}: FastifyRequest): Site | undefined {
   if (Object.hasOwn(previewPages, routeOptions.url ?? '')) {

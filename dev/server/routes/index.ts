@@ -4,7 +4,9 @@ import type {Server} from '../../../server/createServer';
 import type {StandIns} from '../../standIns';
 import {controlEndpoints} from './controls';
 import {loginEndpoints} from './logins';
+import {parcelsEndpoint} from './parcels';
 import {partnerEndpoints} from './partners';
+import {paymentEndpoints} from './payments';
 
 const OWN_HOST = /^(localhost|127\.0\.0\.1)(:\d+)?$/;
 
@@ -23,6 +25,8 @@ export async function mountDevRoutes(server: Server, standIns: StandIns): Promis
     ...loginEndpoints,
     ...controlEndpoints(standIns, server),
     ...partnerEndpoints(standIns),
+    parcelsEndpoint,
+    ...paymentEndpoints,
   ];
   await server.http.register(async guarded => {
     guarded.addHook('onRequest', refuseOtherSites);

@@ -5,7 +5,9 @@ import type {Services} from '..';
 import {webSockets} from '../socket';
 import {connectivityTo} from './connectivity';
 import {keychain} from './keychain';
+import {backgroundTicker, clipboard, images} from './paying';
 import {photos} from './photos';
+import {WebPage} from './WebPage';
 
 export function phoneServices(serverUrl: string): Services {
   return {
@@ -15,5 +17,9 @@ export function phoneServices(serverUrl: string): Services {
     connectivity: connectivityTo(serverUrl),
     photos,
     sockets: webSockets,
+    WebPage,
+    clipboard,
+    images,
+    backgroundTicker,
   };
 }

@@ -16,6 +16,10 @@ export const checkout: typeof vi = {
     ewallet: 'Pay in your wallet app',
     cod: 'Pay the courier (COD)',
   },
+  mustPrepay: {
+    title: 'No cash on delivery for now',
+    why: 'Two of your parcels were sent back in the last 90 days, so you need to pay in advance.',
+  },
   place: 'Place order',
   offline: 'You can place your order as soon as you are back online.',
   changeItems: 'Change items',
@@ -36,6 +40,7 @@ export const checkout: typeof vi = {
     oneParcel: 'The factory will accept it and send it to you.',
     manyParcels: '{{stores}} factories will each accept and send their own parcel.',
     cashDue: 'To pay on delivery',
+    paid: 'Paid',
     keepShopping: 'Shop more',
   },
 };

@@ -10,6 +10,10 @@ export const checkout = {
   noteHint: 'Ví dụ: gọi trước khi giao',
   method: 'Cách thanh toán',
   methodHint: {bank: 'Quét mã VietQR', ewallet: 'Mở ví để trả', cod: 'Trả tiền mặt (COD)'},
+  mustPrepay: {
+    title: 'Tạm thời cần trả trước',
+    why: 'Trong 90 ngày qua có hai kiện của bạn bị hoàn về xưởng, nên bạn chưa thể trả khi nhận hàng.',
+  },
   place: 'Đặt hàng',
   offline: 'Bạn có thể đặt hàng ngay khi có mạng trở lại.',
   changeItems: 'Chọn lại hàng',
@@ -30,6 +34,7 @@ export const checkout = {
     oneParcel: 'Xưởng sẽ xác nhận rồi gửi hàng cho bạn.',
     manyParcels: '{{stores}} xưởng sẽ xác nhận rồi gửi riêng từng kiện cho bạn.',
     cashDue: 'Trả khi nhận hàng',
+    paid: 'Đã thanh toán',
     keepShopping: 'Mua tiếp',
   },
 };

@@ -60,6 +60,7 @@ function CheckoutForm({route, navigation}: ScreenProps<'Checkout'>): ReactElemen
   const parcels = (quote ?? attempt?.quote)?.stores ?? known;
   const failure = checkout.quoteError ?? attempt?.error;
   const checkoutId = attempt?.checkoutId;
+  const nextScreen = attempt?.order.paymentMethod === 'cod' ? 'OrderPlaced' : 'Pay';
 
   useEffect(() => {
     if (failure) {
@@ -69,9 +70,9 @@ function CheckoutForm({route, navigation}: ScreenProps<'Checkout'>): ReactElemen
 
   useEffect(() => {
     if (checkoutId) {
-      navigation.replace('OrderPlaced', {checkoutId});
+      navigation.replace(nextScreen, {checkoutId});
     }
-  }, [checkoutId, navigation]);
+  }, [checkoutId, navigation, nextScreen]);
 
   return (
     <AppScreen

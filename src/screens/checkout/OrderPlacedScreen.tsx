@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {formatVnd, sumOf} from '../../../models/money';
+import {awaitsPayment} from '../../../models/orderFlow';
 import type {Order} from '../../../models/orders';
 import {
   BottomBar,
@@ -17,11 +18,11 @@ import {useOpenTab} from '../../hooks/useOpenTab';
 import {AppScreen} from '../../navigations/AppScreen';
 import type {ScreenProps} from '../../navigations/routes';
 import {useCheckoutQuery} from '../../services/checkoutApi';
-import {OrderCard} from '../orders/components/OrderCard';
+import {MyOrderCard} from '../orders/components/MyOrderCard';
 
 const FRESH_SECONDS = 5;
 
-export function OrderPlacedScreen({route, navigation}: ScreenProps<'OrderPlaced'>): ReactElement {
+export function OrderPlacedScreen({route}: ScreenProps<'OrderPlaced'>): ReactElement {
   const {t} = useTranslation();
   const openTab = useOpenTab();
   const query = useCheckoutQuery(
@@ -46,13 +47,11 @@ export function OrderPlacedScreen({route, navigation}: ScreenProps<'OrderPlaced'
       <QueryView query={query}>
         {({orders}) => (
           <ScrollBody onRefresh={query.refetch}>
-            <Thanks orders={orders.filter(order => order.status !== 'cancelled')} />
+            <Thanks
+              orders={orders.filter(order => order.status !== 'cancelled' && !awaitsPayment(order))}
+            />
             {orders.map(order => (
-              <OrderCard
-                key={order.id}
-                order={order}
-                onPress={() => navigation.navigate('Order', {id: order.id})}
-              />
+              <MyOrderCard key={order.id} order={order} />
             ))}
           </ScrollBody>
         )}
@@ -63,7 +62,7 @@ export function OrderPlacedScreen({route, navigation}: ScreenProps<'OrderPlaced'
 
 function Thanks({orders}: {orders: Order[]}): ReactElement | null {
   const {t} = useTranslation();
-  const cashDue = sumOf(orders, order => (order.paymentMethod === 'cod' ? order.total : 0));
+  const cashDue = sumOf(orders, order => (order.paymentStatus === 'unpaid' ? order.total : 0));
   return orders.length > 0 ? (
     <Stack align="center" style={styles.thanks}>
       <IconTile name="check-bold" tone="success" size={72} />
@@ -77,14 +76,12 @@ function Thanks({orders}: {orders: Order[]}): ReactElement | null {
             : t('checkout.placed.oneParcel')}
         </Text>
       </Stack>
-      {cashDue > 0 && (
-        <Stack align="center" gap={0}>
-          <Label>{t('checkout.placed.cashDue')}</Label>
-          <Text center variant="display">
-            {formatVnd(cashDue)}
-          </Text>
-        </Stack>
-      )}
+      <Stack align="center" gap={0}>
+        <Label>{t(cashDue > 0 ? 'checkout.placed.cashDue' : 'checkout.placed.paid')}</Label>
+        <Text center variant="display">
+          {formatVnd(cashDue || sumOf(orders, order => order.total))}
+        </Text>
+      </Stack>
     </Stack>
   ) : null;
 }

@@ -1,32 +1,52 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card, Divider, QueryView, Row, ScrollBody} from '../../components';
+import {useCall} from '../../hooks/useCall';
 import {useRefetchOnReturn} from '../../hooks/useRefetchOnReturn';
+import {useServerNow} from '../../hooks/useServerNow';
 import {AppScreen} from '../../navigations/AppScreen';
 import type {ScreenProps} from '../../navigations/routes';
 import {useOrderQuery} from '../../services/ordersApi';
+import {LineStanding} from '../returns/components/LineStanding';
+import {OrderReturns} from '../returns/components/OrderReturns';
 import {Delivery} from './components/Delivery';
 import {OrderActions} from './components/OrderActions';
 import {OrderLines} from './components/OrderLines';
-import {StatusCard} from './components/OrderStatus';
 import {OrderTotals} from './components/OrderTotals';
+import {Refunds} from './components/Refunds';
+import {PaymentState, Standing} from './components/Standing';
 import {Timeline} from './components/Timeline';
 
 export function OrderScreen({route, navigation}: ScreenProps<'Order'>): ReactElement {
   const {t} = useTranslation();
   const query = useOrderQuery({id: route.params.id});
-  const code = query.currentData?.code;
+  const now = useServerNow(query);
+  const call = useCall();
+  const {code, storePhone} = query.currentData ?? {};
   useRefetchOnReturn(query);
   return (
     <AppScreen
       title={code ? t('orders.named', {code}) : t('orders.title')}
+      menu={
+        storePhone
+          ? [
+              {
+                icon: 'phone-outline',
+                label: t('orders.callFactory'),
+                onPress: () => call(storePhone),
+              },
+            ]
+          : []
+      }
       savedAt={query.fulfilledTimeStamp}>
       <QueryView query={query}>
         {order => (
           <>
             <ScrollBody onRefresh={query.refetch}>
-              <StatusCard status={order.status} meaning={t(`orders.meaning.${order.status}`)} />
-              <Timeline order={order} />
+              <Standing order={order} now={now} />
+              <Refunds refunds={order.refunds} />
+              <OrderReturns order={order} side="buyer" now={now} />
+              <Timeline copyable order={order} />
               <Card>
                 <Row
                   icon="factory"
@@ -36,13 +56,18 @@ export function OrderScreen({route, navigation}: ScreenProps<'Order'>): ReactEle
                 <Divider />
                 <OrderLines
                   items={order.items}
+                  noteOf={line => (
+                    <LineStanding line={line} deliveredAt={order.deliveredAt} now={now} />
+                  )}
                   onPress={line => navigation.navigate('Product', {id: line.productId})}
                 />
               </Card>
-              <OrderTotals order={order} />
+              <OrderTotals order={order}>
+                <PaymentState order={order} />
+              </OrderTotals>
               <Delivery order={order} />
             </ScrollBody>
-            <OrderActions order={order} />
+            <OrderActions order={order} now={now} />
           </>
         )}
       </QueryView>

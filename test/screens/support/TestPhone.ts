@@ -1,5 +1,13 @@
 import {jest} from '@jest/globals';
+import {createElement} from 'react';
+import {View} from 'react-native';
 import type {KeyValueStore, Services} from '../../../src/device';
+import {
+  type Clipboard,
+  foregroundTicker,
+  type ImageSaver,
+  type WebPageProps,
+} from '../../../src/device/paying';
 import type {PhotoPicker} from '../../../src/device/photos';
 import type {MemoryServer} from './MemoryServer';
 
@@ -30,6 +38,12 @@ export class TestPhone implements Services {
       return {photos: [{uri, file: {uri, name: 'photo', type: 'image/jpeg'}}]};
     }),
   };
+  /** A test plays the page through this view's props. */
+  readonly WebPage = (props: WebPageProps) =>
+    createElement(View, {...props, 'aria-label': props.title});
+  readonly clipboard = {copy: jest.fn<Clipboard['copy']>(async () => {})};
+  readonly images = {save: jest.fn<ImageSaver['save']>(async () => {})};
+  readonly backgroundTicker = foregroundTicker;
   readonly connectivity = {
     watch: (listener: (online: boolean) => void) => {
       this.listener = listener;

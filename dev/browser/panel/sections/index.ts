@@ -3,13 +3,21 @@ import type {Phone} from '../usePhone';
 import {Buyers} from './Buyers';
 import {Clock} from './Clock';
 import {Faults} from './Faults';
+import {MailInbox} from './MailInbox';
+import {Parcels} from './Parcels';
+import {Payments} from './Payments';
+import {Push} from './Push';
 import {Sellers} from './Sellers';
 import {SmsInbox} from './SmsInbox';
 
 export const sections: FunctionComponent<{phone: Phone}>[] = [
   Buyers,
   SmsInbox,
+  Payments,
+  Parcels,
   Clock,
   Faults,
   Sellers,
+  MailInbox,
+  Push,
 ];

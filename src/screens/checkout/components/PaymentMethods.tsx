@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {PaymentMethod} from '../../../../models/orderFlow';
-import {Card, type IconName, RadioRow} from '../../../components';
+import {Card, type IconName, RadioRow, Row} from '../../../components';
 import type {Accent} from '../../../utils/theme';
 
 const looks: Record<PaymentMethod, {icon: IconName; tone: Accent}> = {
@@ -32,6 +32,14 @@ export function PaymentMethods({methods, value, disabled, onChange}: Props): Rea
           onPress={() => onChange(method)}
         />
       ))}
+      {!methods.includes('cod') && (
+        <Row
+          icon="cash-off"
+          tone="muted"
+          title={t('checkout.mustPrepay.title')}
+          subtitle={t('checkout.mustPrepay.why')}
+        />
+      )}
     </Card>
   );
 }

@@ -1,9 +1,10 @@
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {formatVnd, sumOf} from '../../../../models/money';
+import {awaitsPayment} from '../../../../models/orderFlow';
 import type {Order} from '../../../../models/orders';
 import {formatMoment} from '../../../../models/time';
-import {Card, Divider, Skeleton, Stack, Text, Touchable} from '../../../components';
+import {Badge, Card, Divider, Skeleton, Stack, Text, Touchable} from '../../../components';
 import {OrderLines} from './OrderLines';
 import {StatusBadge} from './OrderStatus';
 
@@ -37,7 +38,11 @@ export function OrderCard({
                   {title}
                 </Text>
               </Stack>
-              <StatusBadge status={order.status} />
+              {awaitsPayment(order) ? (
+                <Badge label={t('pay.awaited')} tone="gold" />
+              ) : (
+                <StatusBadge status={order.status} />
+              )}
             </Stack>
             <Text variant="caption" tone="muted">
               {order.code} · {formatMoment(order.createdAt)}

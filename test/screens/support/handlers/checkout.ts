@@ -8,9 +8,12 @@ import {
   quoteRoute,
 } from '../../../../models/checkout';
 import {formatVnd, sumOf} from '../../../../models/money';
+import {canPay, TIME_TO_PAY} from '../../../../models/orderFlow';
 import type {OrderDetail} from '../../../../models/orders';
+import {startPaymentRoute} from '../../../../models/payments';
 import {subtotalOf} from '../../../../models/pricing';
 import {found, Refusal} from '../../../../models/refusals';
+import {later} from '../../../../models/time';
 import type {MemoryServer} from '../MemoryServer';
 import {checkStock, priceLines, variantOf} from './cart';
 import {inHanoi} from './catalogue';
@@ -79,15 +82,22 @@ export function addOrders(
 export function serveCheckout(server: MemoryServer) {
   const {db} = server;
 
-  const checkoutOf = (checkoutId: string) => ({
-    checkoutId,
-    orders: db.orders.filter(order => order.checkoutId === checkoutId),
-    dueVnd: 0,
-    receivedVnd: 0,
-    paymentFailed: false,
-    payBy: null,
-    serverTime: new Date().toISOString(),
-  });
+  function checkoutOf(checkoutId: string) {
+    const now = new Date(Date.now() + db.clock.lead);
+    const orders = db.orders.filter(order => order.checkoutId === checkoutId);
+    const payable = orders.filter(order => canPay(order, now));
+    const payments = db.payments.filter(payment => payment.checkoutId === checkoutId);
+    const receivedVnd = payable[0] ? sumOf(payments, payment => payment.receivedVnd) : 0;
+    return {
+      checkoutId,
+      orders,
+      dueVnd: sumOf(payable, order => order.total) - receivedVnd,
+      receivedVnd,
+      paymentFailed: payments[0]?.failed ?? false,
+      payBy: payable[0]?.deadline ?? null,
+      serverTime: now.toISOString(),
+    };
+  }
 
   server.on(paymentMethodsRoute, () => ({methods: ['cod']}));
   server.on(quoteRoute, ({user, body}) => quote(server, user, body.items));
@@ -102,7 +112,9 @@ export function serveCheckout(server: MemoryServer) {
         field: 'expectedTotal',
       });
     }
-    const orders = addOrders(server, user, items, {address, paymentMethod});
+    const deadline =
+      paymentMethod === 'cod' ? null : later(new Date(), db.clock.lead + TIME_TO_PAY).toISOString();
+    const orders = addOrders(server, user, items, {address, paymentMethod, deadline});
     orders.forEach(order => (order.note = body.notes[order.storeId] ?? ''));
     db.cartLines = db.cartLines.filter(
       line =>
@@ -114,4 +126,31 @@ export function serveCheckout(server: MemoryServer) {
   });
 
   server.on(checkoutRoute, ({params}) => checkoutOf(params.id));
+
+  server.on(startPaymentRoute, ({body: {checkoutId}}) => {
+    const {orders, dueVnd, payBy, paymentFailed} = checkoutOf(checkoutId);
+    if (!payBy) {
+      throw new Refusal('nothing_to_pay');
+    }
+    const lines = orders.flatMap(order => order.items);
+    if (paymentFailed && lines.some(line => variantOf(db, line.variantId).stock < line.qty)) {
+      throw new Refusal('out_of_stock');
+    }
+    if (paymentFailed || db.payments[0]?.amount !== dueVnd) {
+      const id = randomUUID();
+      const byBank = orders[0].paymentMethod === 'bank';
+      db.payments.unshift({
+        id,
+        checkoutId,
+        channel: byBank ? 'transfer' : 'gateway',
+        url: byBank ? `https://market.test/payments/${id}/page` : `https://gateway.test/${id}`,
+        amount: dueVnd,
+        reference: 'TX7K4M2QD',
+        expiresAt: payBy,
+        receivedVnd: 0,
+        failed: false,
+      });
+    }
+    return db.payments[0];
+  });
 }

@@ -3,6 +3,7 @@ import {describeOrderEvent, type OrderEventCode} from '../../../../models/orderE
 import {actionsOf, type OrderMove, statusAfter} from '../../../../models/orderFlow';
 import {
   cancelOrderRoute,
+  confirmReceiptRoute,
   orderCountsRoute,
   type OrderDetail,
   orderRoute,
@@ -48,6 +49,9 @@ export function serveOrders(server: MemoryServer) {
   server.on(ordersRoute, ({user, query}) => page(inTab(mine(user), query.tab).map(shown), query));
   server.on(orderCountsRoute, ({user}) => countsOf(mine(user)));
   server.on(orderRoute, ({user, params}) => shown(one(user, params.id)));
+  server.on(confirmReceiptRoute, ({user, params}) =>
+    shown(moveOrder(one(user, params.id), 'receipt_confirmed')),
+  );
   server.on(cancelOrderRoute, ({user, params}) =>
     shown(moveOrder(one(user, params.id), 'cancelled_by_buyer')),
   );

@@ -1,0 +1,76 @@
+import escapeHtml from 'escape-html';
+import type {BankAccount} from '../../../models/bankAccounts';
+import type {Language} from '../../../models/language';
+import {formatVnd} from '../../../models/money';
+import type {Download} from '../../platform/http/downloads';
+import {contentSecurityPolicy, icons, script, style} from './assets';
+import {drawVietQr} from './qr';
+import {type Texts, texts} from './texts';
+
+interface TransferPage {
+  state: 'open' | 'paid' | 'closed';
+  account: BankAccount;
+  amount: number;
+  reference: string;
+  language: Language;
+  theme: 'dark' | 'light';
+}
+
+function copyButton(words: Texts, label: string, value: string, shown = value): string {
+  const spoken = `${words.copy} ${label.toLowerCase()}: ${shown}`;
+  return `<button data-copy="${escapeHtml(value)}" aria-label="${escapeHtml(spoken)}">
+    ${escapeHtml(shown)}${icons.copy}</button>`;
+}
+
+async function openBody(words: Texts, {account, amount, reference}: TransferPage): Promise<string> {
+  const qr = await drawVietQr(account, amount, reference);
+  const image = `data:image/png;base64,${qr.toString('base64')}`;
+  const row = (label: string, value: string, shown?: string): string =>
+    `<div><dt>${label}</dt><dd>${copyButton(words, label, value, shown)}</dd></div>`;
+  return `<main>
+    <section>
+      <h1>${words.amount}</h1>
+      ${copyButton(words, words.amount, String(amount), formatVnd(amount))}
+      <img src="${image}" alt="${words.qr}">
+      <p>${words.scan}</p>
+    </section>
+    <dl>
+      ${row(words.bank, account.bankName)}
+      ${row(words.holder, account.holder)}
+      ${row(words.number, account.number, account.number.replace(/.{4}(?=.)/g, '$& '))}
+      ${row(words.memo, reference)}
+    </dl>
+    <p>${words.exactly}</p>
+  </main>
+  <footer>
+    <a download="${escapeHtml(reference)}.png">${icons.save}${words.save}</a>
+  </footer>
+  <output data-text="${words.copied}"></output>
+  <script>${script}</script>`;
+}
+
+function endedBody(words: Texts, state: 'paid' | 'closed'): string {
+  const {title, hint} = words[state];
+  return `<main class="${state}">${icons[state]}<h1>${title}</h1><p>${hint}</p></main>`;
+}
+
+export async function renderTransferPage(page: TransferPage): Promise<Download> {
+  const {state, language, theme} = page;
+  const words = texts[language];
+  return {
+    mediaType: 'text/html; charset=utf-8',
+    headers: {'content-security-policy': contentSecurityPolicy},
+    content: `<!doctype html>
+<html lang="${language}" class="${theme}">
+<head>
+  <meta charset="utf-8">
+  <meta name="viewport" content="width=device-width, initial-scale=1">
+  <meta name="format-detection" content="telephone=no">
+  <title>${words.title} · Tận Xưởng</title>
+  <link rel="icon" href="data:,">
+  <style>${style}</style>
+</head>
+<body>${state === 'open' ? await openBody(words, page) : endedBody(words, state)}</body>
+</html>`,
+  };
+}

@@ -1,0 +1,82 @@
+import {StackActions, useNavigation} from '@react-navigation/native';
+import type {ComponentProps, ReactElement, ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {Checkout} from '../../../../models/checkout';
+import {TIME_TO_PAY} from '../../../../models/orderFlow';
+import {later} from '../../../../models/time';
+import {BottomBar, Button, EmptyState, ScrollBody} from '../../../components';
+import {useOnline} from '../../../context/ConnectivityContext';
+import {useOpenTab} from '../../../hooks/useOpenTab';
+import {useRetryPaymentMutation} from '../../../services/checkoutApi';
+import {failureText} from '../../../utils/failureText';
+import {refusalOf} from '../../../utils/refusalOf';
+
+interface OutcomeProps extends ComponentProps<typeof EmptyState> {
+  /** Buttons. */
+  children: ReactNode;
+}
+
+/** Takes the place of the payment's page. */
+export function Outcome({children, ...state}: OutcomeProps): ReactElement {
+  return (
+    <>
+      <ScrollBody bleed>
+        <EmptyState {...state} />
+      </ScrollBody>
+      <BottomBar>{children}</BottomBar>
+    </>
+  );
+}
+
+function SeeOrders({checkout}: {checkout: Checkout}): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const openTab = useOpenTab();
+  const [first, second] = checkout.orders;
+  const open = (): void =>
+    first && !second
+      ? navigation.dispatch(StackActions.popTo('Order', {id: first.id}))
+      : openTab('Orders', {tab: 'all'});
+  return <Button fill variant="outline" label={t('pay.seeOrder')} onPress={open} />;
+}
+
+export function Failed({checkout}: {checkout: Checkout}): ReactElement {
+  const {t} = useTranslation();
+  const online = useOnline();
+  const [retry, {error}] = useRetryPaymentMutation();
+  const soldOut = refusalOf(error)?.code === 'out_of_stock';
+  const reason = error ? failureText(error) : t('pay.failed.hint');
+  return (
+    <Outcome
+      tone="danger"
+      icon={soldOut ? 'package-variant-remove' : 'credit-card-remove-outline'}
+      title={soldOut ? reason : t('pay.failed.title')}
+      message={soldOut ? t('pay.soldOut') : reason}>
+      <SeeOrders checkout={checkout} />
+      <Button
+        fill
+        label={t('common.retry')}
+        disabled={!online}
+        onPress={() => retry({checkoutId: checkout.checkoutId})}
+      />
+    </Outcome>
+  );
+}
+
+export function Closed({checkout, now}: {checkout: Checkout; now: Date}): ReactElement {
+  const {t} = useTranslation();
+  const openTab = useOpenTab();
+  const expired = checkout.orders.some(
+    order => order.paymentStatus === 'unpaid' && now > later(order.createdAt, TIME_TO_PAY),
+  );
+  return (
+    <Outcome
+      tone="danger"
+      icon={expired ? 'timer-off-outline' : 'close-circle-outline'}
+      title={t(expired ? 'pay.expired' : 'pay.cancelled')}
+      message={t('pay.sendNoMore')}>
+      <SeeOrders checkout={checkout} />
+      <Button fill label={t('checkout.placed.keepShopping')} onPress={() => openTab('Home')} />
+    </Outcome>
+  );
+}
