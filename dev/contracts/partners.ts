@@ -29,6 +29,29 @@ export const parcelEventRoute = route({
   answer: doneSchema,
 });
 
+const carriedParcelSchema = z.object({
+  trackingCode: z.string(),
+  orderId: idSchema,
+  orderCode: z.string(),
+  isReturn: z.boolean(),
+  from: z.string(),
+  to: z.string(),
+  buyerPhone: z.string(),
+  ownerPhone: z.string(),
+  stage: z.enum(['booked', 'cancelled', ...trackingCodes]),
+  codVnd: z.int(),
+  remittedVnd: z.int(),
+});
+export type CarriedParcel = z.infer<typeof carriedParcelSchema>;
+
+export const parcelsRoute = route({
+  method: 'GET',
+  path: '/dev/carrier/parcels',
+  summary: 'The latest parcels, of orders and of returns, as the carrier knows them',
+  access: 'guest',
+  answer: z.object({items: z.array(carriedParcelSchema)}),
+});
+
 const paymentEventSchema = eventOptions.extend({
   outcome: z.enum(['paid', 'failed']),
   /** What the payer typed in place of a transfer's reference. */

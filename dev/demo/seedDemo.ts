@@ -1,11 +1,17 @@
 import {sql} from '../../server/platform/database';
 import type {Context} from '../../server/usecases/context';
+import {seedBuyers} from './seedBuyers';
 import {seedFactories} from './seedFactories';
 import {seedOrders} from './seedOrders';
+import {seedReturns} from './seedReturns';
+import {seedSales} from './seedSales';
 import {type Ago, stageIn} from './stage';
 
 const seeds: Record<string, (ago: Ago) => Promise<void>> = {
   factories: seedFactories,
+  buyers: seedBuyers,
+  sales: seedSales,
+  returns: seedReturns,
   orders: seedOrders,
 };
 

@@ -1,5 +1,5 @@
 import {signedHeaders} from '../../server/partners/signedHttp';
-import {sql} from '../../server/platform/database';
+import {type Queries, sql} from '../../server/platform/database';
 import type {PartnerSetup} from './signedPartner';
 
 export interface EventOptions {
@@ -8,7 +8,18 @@ export interface EventOptions {
   loseWebhook: boolean;
 }
 
-/** Keeps an event for `status` calls, and posts it to our server's webhook as a partner would. */
+/** Keeps an event for `status` calls. */
+export async function keepEvent(
+  db: Queries,
+  subject: string,
+  event: {eventId: string},
+): Promise<void> {
+  await db.run(sql`
+    INSERT INTO dev.events (subject, event_id, event)
+    VALUES (${subject}, ${event.eventId}, ${JSON.stringify(event)}) ON CONFLICT DO NOTHING`);
+}
+
+/** Keeps an event, and posts it to our server's webhook as a partner would. */
 export async function raiseEvent(
   {database, secret, clock, serverUrl}: PartnerSetup,
   webhook: 'bank' | 'gateway' | 'carrier',
@@ -16,9 +27,7 @@ export async function raiseEvent(
   {loseWebhook, ...event}: EventOptions & Record<string, unknown>,
 ): Promise<void> {
   const body = JSON.stringify(event);
-  await database.run(sql`
-    INSERT INTO dev.events (subject, event_id, event) VALUES (${subject}, ${event.eventId}, ${body})
-    ON CONFLICT DO NOTHING`);
+  await keepEvent(database, subject, event);
   if (!loseWebhook) {
     const headers = signedHeaders(secret, clock.now(), {operation: webhook, body});
     const response = await fetch(`${serverUrl}/webhooks/${webhook}`, {

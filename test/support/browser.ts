@@ -10,6 +10,7 @@ const SCREENSHOTS = process.env.SCREENSHOTS_FOLDER || '.cache/screenshots';
 const HARMLESS = [
   // Chromium logs every refusal and every call made offline, which the app handles.
   /Failed to load resource: .*(status of 4\d\d|ERR_INTERNET_DISCONNECTED)/,
+  /WebSocket connection to .*(ERR_INTERNET_DISCONNECTED|closed before the connection)/,
   // From the ⋮ menu's library, which listens for Android's back button.
   /BackHandler is not supported on web/,
 ];

@@ -138,6 +138,31 @@ time,
   user-select: all;
 }
 
+.message p {
+  overflow-wrap: anywhere;
+  white-space: pre-line;
+}
+
+.parcel .heading {
+  display: flex;
+  align-items: center;
+  gap: 8px;
+}
+
+.parcel small button {
+  padding: 4px 0;
+  border: 0;
+  background: none;
+  color: var(--primary);
+  font: inherit;
+  text-decoration: underline;
+  cursor: pointer;
+}
+
+.parcel .buttons:not(:empty) {
+  margin: 4px 0;
+}
+
 .switch input {
   flex: none;
   width: 44px;

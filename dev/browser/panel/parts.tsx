@@ -1,5 +1,6 @@
 import glyphs from '@react-native-vector-icons/material-design-icons/glyphmaps/MaterialDesignIcons.json';
 import type {ReactElement, ReactNode} from 'react';
+import {formatTime} from '../../../models/time';
 
 type GlyphName = keyof typeof glyphs;
 
@@ -73,5 +74,29 @@ export function Switch({on, onChange, ...caption}: SwitchProps): ReactElement {
       <Caption {...caption} />
       <input type="checkbox" role="switch" checked={on} onChange={() => onChange(!on)} />
     </label>
+  );
+}
+
+interface MessageProps {
+  to: string;
+  subject?: string;
+  text: string;
+  at: string;
+}
+
+/** A code at the start of the text stands out. */
+export function Message({to, subject, text, at}: MessageProps): ReactElement {
+  const [, code, rest] = /^(\d{6})?(.*)$/s.exec(text) ?? [];
+  return (
+    <article className="message">
+      <small>
+        To {to} · {formatTime(at)}
+      </small>
+      {subject && <b>{subject}</b>}
+      <p>
+        {code && <strong>{code}</strong>}
+        {rest}
+      </p>
+    </article>
   );
 }

@@ -17,9 +17,15 @@ export function Faults({phone}: {phone: Phone}): ReactElement {
       />
       <Switch
         title="Carrier down"
-        detail="Checkout gets no shipping quote."
+        detail="Checkout gets no quote, and bookings wait."
         on={faults?.carrier ?? false}
         onChange={carrier => send({carrier})}
+      />
+      <Switch
+        title="Payments down"
+        detail="The wallet gateway gives no page, status or refund."
+        on={faults?.payments ?? false}
+        onChange={payments => send({payments})}
       />
     </Section>
   );

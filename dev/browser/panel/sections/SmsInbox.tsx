@@ -1,22 +1,8 @@
 import type {ReactElement} from 'react';
 import {formatPhone} from '../../../../models/fields';
-import {formatTime} from '../../../../models/time';
-import {type SentSms, smsRoute} from '../../../contracts/controls';
+import {smsRoute} from '../../../contracts/controls';
 import {useLive} from '../devApi';
-import {Section} from '../parts';
-
-function Message({phone, text, at}: SentSms): ReactElement {
-  const [, code, rest] = /^(\d*)(.*)$/s.exec(text) ?? [];
-  return (
-    <article className="message">
-      <small>
-        To {formatPhone(phone)} · {formatTime(at)}
-      </small>
-      <strong>{code}</strong>
-      {rest}
-    </article>
-  );
-}
+import {Message, Section} from '../parts';
 
 export function SmsInbox(): ReactElement {
   const messages = useLive(smsRoute).data?.items;
@@ -26,8 +12,8 @@ export function SmsInbox(): ReactElement {
         {messages?.length === 0 && (
           <p className="empty">Ask the app for a sign-in code and it arrives here.</p>
         )}
-        {messages?.map(message => (
-          <Message key={message.at + message.phone} {...message} />
+        {messages?.map(({phone, ...message}) => (
+          <Message key={message.at + phone} to={formatPhone(phone)} {...message} />
         ))}
       </div>
     </Section>
