@@ -5,7 +5,9 @@ import {SECOND} from '../../models/time';
 import {newId} from './ids';
 
 const CHANNEL = 'broadcast';
+const GAP = 'gap';
 const GATHER_MS = 10;
+const PATIENCE = 10 * SECOND;
 // NOTIFY carries 8,000 bytes, and a character may take four.
 const PIECE = /[^]{1,1900}/gu;
 
@@ -24,9 +26,8 @@ export async function openBroadcast<Message>(
   log: Logger,
 ): Promise<Broadcast<Message>> {
   const topics = new EventEmitter().setMaxListeners(0);
-  const gap = Symbol('gap');
   const self = newId();
-  let outgoing: [string, Message][] = [];
+  let outgoing: [string, Message?][] = [];
   let client: pg.Client;
   let reconnection: NodeJS.Timeout | undefined;
   let closed = false;
@@ -55,9 +56,23 @@ export async function openBroadcast<Message>(
       .catch(err => closed || log.warn({err}, 'Messages did not reach the other servers'));
   }
 
+  function publish(topic: string, message?: Message): void {
+    topics.emit(topic, message);
+    if (outgoing.push([topic, message]) === 1) {
+      setTimeout(flush, GATHER_MS);
+    }
+  }
+
   async function connect(): Promise<void> {
     incoming = '';
-    client = new pg.Client({connectionString: url, keepAlive: true, pipeline: true});
+    client = new pg.Client({
+      connectionString: url,
+      application_name: CHANNEL,
+      connectionTimeoutMillis: PATIENCE,
+      keepAlive: true,
+      keepAliveInitialDelayMillis: PATIENCE,
+      pipeline: true,
+    });
     client.on('notification', receive);
     client.on('error', err => log.warn({err}, 'The broadcast connection was lost'));
     client.once('end', () => {
@@ -69,24 +84,19 @@ export async function openBroadcast<Message>(
 
   function reconnect(): void {
     connect().then(
-      () => topics.emit(gap),
+      () => publish(GAP), // The other servers have missed our messages too.
       () => client.end(), // Its end starts the next try.
     );
   }
 
   await connect();
   return {
-    publish(topic, message) {
-      topics.emit(topic, message);
-      if (outgoing.push([topic, message]) === 1) {
-        setTimeout(flush, GATHER_MS);
-      }
-    },
+    publish,
     listen(topic, listener) {
       topics.on(topic, listener);
       return () => topics.off(topic, listener);
     },
-    onGap: listener => topics.on(gap, listener),
+    onGap: listener => topics.on(GAP, listener),
     async close() {
       closed = true;
       clearTimeout(reconnection);

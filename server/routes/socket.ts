@@ -2,6 +2,7 @@ import websocket, {type WebSocket} from '@fastify/websocket';
 import type {FastifyInstance} from 'fastify';
 import {z} from 'zod';
 import {defaultLanguage, languages} from '../../models/language';
+import {Refusal} from '../../models/refusals';
 import {
   type ServerMessage,
   SOCKET_PATH,
@@ -25,6 +26,7 @@ const querySchema = z.object({
 
 interface Connection {
   socket: WebSocket;
+  sessionId: string;
   expiresAt: number;
   answeredPing: boolean;
 }
@@ -43,11 +45,36 @@ export async function mountSocket(
   http: FastifyInstance,
   context: Context,
 ): Promise<() => Promise<void>> {
-  const {broadcast, tokens, clock, database} = context;
+  const {broadcast, tokens, clock, database, log} = context;
   const byUser = new Map<string, Set<Connection>>();
   const everyConnection = (): Connection[] => [...byUser.values()].flatMap(own => [...own]);
 
-  await http.register(websocket, {options: {maxPayload: LARGEST_FRAME_BYTES}});
+  // A sign-out may be among what this socket has not heard.
+  async function greet({socket, sessionId}: Connection): Promise<void> {
+    try {
+      return (await findUserOfSession(database, sessionId))
+        ? send(socket, {type: 'ready'})
+        : socket.close(SOCKET_SIGNED_OUT);
+    } catch (err) {
+      log.warn({err}, "A socket's session could not be checked");
+      socket.close(TRY_AGAIN);
+    }
+  }
+
+  await http.register(websocket, {
+    options: {maxPayload: LARGEST_FRAME_BYTES},
+    // A broken or oversized frame is the client's fault, and `ws` has already told it which.
+    errorHandler(err, socket) {
+      log.info({err}, 'A socket failed');
+      socket.close();
+    },
+  });
+  // The plugin would log the whole address, token and all, of a socket opened on another route.
+  http.addHook('onRequest', (request, _, done) =>
+    request.ws && request.routeOptions.url !== SOCKET_PATH
+      ? done(new Refusal('not_found'))
+      : done(),
+  );
   http.get(SOCKET_PATH, {websocket: true}, async (socket, request) => {
     const {token, language} = querySchema.parse(request.query);
     const claims = tokens.readAccess(token);
@@ -59,7 +86,12 @@ export async function mountSocket(
       return socket.close(TRY_AGAIN, 'Too many sockets are open for this user');
     }
 
-    const connection = {socket, expiresAt: claims.exp * SECOND, answeredPing: true};
+    const connection = {
+      socket,
+      sessionId: claims.sid,
+      expiresAt: claims.exp * SECOND,
+      answeredPing: true,
+    };
     byUser.set(claims.sub, own.add(connection));
     const subscriptions = [
       broadcast.listen(userTopic(claims.sub), message => send(socket, message[language])),
@@ -74,9 +106,7 @@ export async function mountSocket(
       }
     });
 
-    return (await findUserOfSession(database, claims.sid))
-      ? send(socket, {type: 'ready'})
-      : socket.close(SOCKET_SIGNED_OUT);
+    return greet(connection);
   });
 
   const heartbeat = setInterval(() => {
@@ -91,7 +121,7 @@ export async function mountSocket(
     }
   }, SOCKET_PING_SECONDS * SECOND);
   http.addHook('onClose', async () => clearInterval(heartbeat));
-  broadcast.onGap(() => everyConnection().forEach(({socket}) => send(socket, {type: 'ready'})));
+  broadcast.onGap(() => everyConnection().forEach(greet));
 
   return async function closeExpiredSockets() {
     const now = clock.now().getTime();

@@ -9,7 +9,7 @@ export const parcelsEndpoint = serve(parcelsRoute, async ({context}) => ({
   items: await context.database.rows<CarriedParcel>(sql`
     SELECT p.tracking_code, p.cod_vnd, o.id AS order_id, o.code AS order_code,
       s.id <> o.id AS is_return, buyer.phone AS buyer_phone, owner.phone AS owner_phone,
-      s.parcel #>> '{from,recipient}' AS "from", s.parcel #>> '{to,recipient}' AS "to",
+      stores.name AS store, o.address ->> 'recipient' AS recipient,
       coalesce(
         (SELECT event ->> 'code' FROM dev.events
          WHERE subject = p.tracking_code AND event ->> 'code' <> 'cod_remitted'

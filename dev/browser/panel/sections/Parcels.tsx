@@ -55,7 +55,7 @@ interface ParcelProps {
 
 function Parcel({parcel, loseWebhook, phone}: ParcelProps): ReactElement {
   const {send, busy, failure} = useControl(parcelEventRoute);
-  const {trackingCode, orderId, orderCode, isReturn, from, to, stage} = parcel;
+  const {trackingCode, orderId, orderCode, isReturn, store, recipient, stage} = parcel;
   return (
     <article className="message parcel" aria-label={trackingCode}>
       <div className="heading">
@@ -66,7 +66,7 @@ function Parcel({parcel, loseWebhook, phone}: ParcelProps): ReactElement {
         <span className="badge">{stages[stage].label}</span>
       </div>
       <small>
-        {from} → {to}
+        {isReturn ? `${recipient} → ${store}` : `${store} → ${recipient}`}
         <br />
         {cashOf(parcel)}
         <br />

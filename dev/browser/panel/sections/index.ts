@@ -13,11 +13,11 @@ import {SmsInbox} from './SmsInbox';
 export const sections: FunctionComponent<{phone: Phone}>[] = [
   Buyers,
   SmsInbox,
+  Sellers,
+  MailInbox,
+  Push,
   Payments,
   Parcels,
   Clock,
   Faults,
-  Sellers,
-  MailInbox,
-  Push,
 ];

@@ -1,0 +1,32 @@
+import {WebSocket} from 'undici';
+import {expect, onTestFinished} from 'vitest';
+import {SOCKET_PATH} from '../../models/socket';
+
+const PATIENCE = {timeout: 10_000, interval: 20};
+
+/** Opens a socket that keeps what it hears, and is closed after the test. */
+export function dial(address: string) {
+  const socket = new WebSocket(address);
+  const messages: any[] = [];
+  socket.onmessage = ({data}) => messages.push(...[JSON.parse(data)].flat());
+  onTestFinished(() => socket.close());
+  return {
+    socket,
+    messages,
+    /** Settles with the close code. */
+    closed: new Promise<number>(resolve => (socket.onclose = ({code}) => resolve(code))),
+    hears: (message: object) =>
+      expect.poll(() => messages, PATIENCE).toContainEqual(expect.objectContaining(message)),
+  };
+}
+
+/** A user's socket, once it is ready and with nothing heard yet. */
+export async function listenAs(
+  {url, accessToken}: {url: string; accessToken?: string},
+  language = 'vi',
+) {
+  const line = dial(`${url}${SOCKET_PATH}?token=${accessToken}&language=${language}`);
+  await line.hears({type: 'ready'});
+  line.messages.length = 0;
+  return line;
+}
