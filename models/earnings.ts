@@ -1,8 +1,15 @@
 import {z} from 'zod';
 import {idSchema, momentSchema, vndSchema} from './fields';
+import type {OrderDetail} from './orders';
 import {pageOf, pageQuerySchema} from './paging';
 import {route} from './route';
 import {transferSchema} from './transfers';
+
+/** What the store receives. There is no fee, and a parcel that the carrier lost is still paid for. */
+export function earnedFrom(order: OrderDetail): number {
+  const isOwed = order.status !== 'cancelled' || order.events.some(({code}) => code === 'lost');
+  return isOwed ? order.total - order.shippingFee - order.refundedVnd : 0;
+}
 
 export const earningSchema = z.object({
   /** The order's. */

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {pricedLineSchema} from './cart';
-import {idSchema, momentSchema, reasonSchema, vndSchema} from './fields';
+import {idSchema, lineOfText, momentSchema, reasonSchema, vndSchema} from './fields';
 import {
   orderActions,
   type OrderStatus,
@@ -158,6 +158,10 @@ export const sellerOrdersRoute = route({
   path: '/seller/orders',
   summary: "My store's orders, newest first",
   access: 'seller',
+  query: orderQuerySchema.extend({
+    /** A tracking code, or part of an order's code or of its recipient's phone. */
+    q: lineOfText(0, 100).default(''),
+  }),
 });
 
 export const sellerOrderCountsRoute = route({

@@ -34,6 +34,11 @@ export function formatPlace(place: Place): string {
   return [place.line, place.ward, place.district, place.province].filter(Boolean).join(', ');
 }
 
+/** `Thành phố Hà Nội` as `Hà Nội`. */
+export function withoutKind(area: string): string {
+  return area.replace(/^(Thành phố|Phường|Xã|Đặc khu) /, '');
+}
+
 export const addressInputSchema = placeInputSchema.extend({isDefault: z.boolean().default(false)});
 export type AddressInput = z.output<typeof addressInputSchema>;
 

@@ -1,7 +1,7 @@
 import type {OrderEventCode} from '../../models/orderEvents';
 import type {OrderStatus, Party} from '../../models/orderFlow';
 import type {Order, OrderCounts, OrderEvent} from '../../models/orders';
-import {type Queries, type Sql, sql} from '../platform/database';
+import {empty, type Queries, type Sql, sql} from '../platform/database';
 
 export type OrderRow = Omit<Order, 'items' | 'actions'> & {
   lines: (Omit<Order['items'][number], 'image'> & {imageId: string | null})[];
@@ -38,6 +38,16 @@ export function readOrdersOfCheckout(db: Queries, checkoutId: string): Promise<O
   return readWhere(db, sql`o.checkout_id = ${checkoutId}`);
 }
 
+function matches(typed: string): Sql {
+  const part = typed
+    .replace(/[\s.-]/g, '')
+    .replace(/^\+84/, '0')
+    .toUpperCase();
+  return sql`(
+    strpos(replace(o.code, '-', '') || ' 0' || substr(o.address ->> 'phone', 4), ${part}) > 0
+    OR o.id IN (SELECT id FROM shipments WHERE tracking_code IN (${typed}, ${typed.toUpperCase()})))`;
+}
+
 /** Takes a page from each status's part of the index, so a long history costs nothing. */
 export function readOrdersOf(
   db: Queries,
@@ -45,6 +55,7 @@ export function readOrdersOf(
   statuses: readonly OrderStatus[],
   before: string,
   take: number,
+  typed = '',
 ): Promise<OrderRow[]> {
   return db.rows(sql`
     SELECT ${columns} FROM orders o JOIN stores s ON s.id = o.store_id
@@ -52,6 +63,7 @@ export function readOrdersOf(
       SELECT newest.id FROM unnest(${statuses}::text[]) AS wanted (status), LATERAL (
         SELECT o.id FROM orders o
         WHERE ${belongsTo(party)} AND o.status = wanted.status AND o.id < ${before}
+          ${typed ? sql`AND ${matches(typed)}` : empty}
         ORDER BY o.id DESC LIMIT ${take}) newest
       ORDER BY newest.id DESC LIMIT ${take}))
     ORDER BY o.id DESC`);

@@ -15,7 +15,7 @@ import {useRefreshControl} from './useRefreshControl';
 
 const SKELETONS = 6;
 
-interface PagedQuery<Item> extends Query<{pages: Page<Item>[]}> {
+export interface PagedQuery<Item> extends Query<{pages: Page<Item>[]}> {
   hasNextPage: boolean;
   isFetchingNextPage: boolean;
   isFetchNextPageError: boolean;
@@ -43,7 +43,7 @@ function cellMargins(index: number, columns: number): ViewStyle {
 }
 
 /** An item that moved between two requests can be on two pages; it is shown once. */
-function itemsOf<Item extends {id: string}>(pages: Page<Item>[] = []): Item[] {
+export function itemsOf<Item extends {id: string}>(pages: Page<Item>[] = []): Item[] {
   return [...new Map(pages.flatMap(page => page.items).map(item => [item.id, item])).values()];
 }
 

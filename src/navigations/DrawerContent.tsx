@@ -10,6 +10,7 @@ import {useOpenTab} from '../hooks/useOpenTab';
 import {useMode, useUser} from '../hooks/useStore';
 import {Identity} from '../screens/profile/components/Identity';
 import {SignOutSheet} from '../screens/profile/components/SignOutSheet';
+import {useSellerReviewCountsQuery} from '../services/reviewsApi';
 import {useSellerReturnCountsQuery} from '../services/sellerReturnsApi';
 import {useMyStoreQuery} from '../services/storeApi';
 import {layout, tint} from '../utils/theme';
@@ -28,6 +29,7 @@ export function DrawerContent({navigation, state}: DrawerContentComponentProps):
   const selling = mode === 'seller' && user?.roles.includes('seller');
   const {currentData: store} = useMyStoreQuery(undefined, {skip: !selling});
   const {currentData: returns} = useSellerReturnCountsQuery(undefined, {skip: !selling});
+  const {currentData: reviews} = useSellerReviewCountsQuery(undefined, {skip: !selling});
   const openTab = useOpenTab();
   const [signingOut, setSigningOut] = useState(false);
 
@@ -103,6 +105,14 @@ export function DrawerContent({navigation, state}: DrawerContentComponentProps):
             label={t('returns.title')}
             count={returns?.toAnswer}
             onPress={() => toScreen('SellerReturns')}
+          />
+        )}
+        {selling && (
+          <Item
+            icon="star-outline"
+            label={t('reviews.title')}
+            count={reviews?.unanswered}
+            onPress={() => toScreen('SellerReviews')}
           />
         )}
         <Item

@@ -22,16 +22,21 @@ import {Announcer} from '../screens/notifications/Announcer';
 import {NotificationsScreen} from '../screens/notifications/NotificationsScreen';
 import {OrderScreen} from '../screens/orders/OrderScreen';
 import {PayScreen} from '../screens/pay/PayScreen';
+import {OriginScreen} from '../screens/origin/OriginScreen';
+import {ScanScreen} from '../screens/origin/ScanScreen';
 import {ProductScreen} from '../screens/product/ProductScreen';
 import {ReturnRequestScreen} from '../screens/returns/ReturnRequestScreen';
 import {ReturnScreen} from '../screens/returns/ReturnScreen';
 import {ReturnsScreen} from '../screens/returns/ReturnsScreen';
+import {ReviewScreen} from '../screens/reviews/ReviewScreen';
+import {ReviewsScreen} from '../screens/reviews/ReviewsScreen';
 import {SellerOrderScreen} from '../screens/seller/orders/SellerOrderScreen';
 import {PayoutsScreen} from '../screens/seller/payouts/PayoutsScreen';
 import {ProductFormScreen} from '../screens/seller/products/ProductFormScreen';
 import {ReturnRatesScreen} from '../screens/seller/returns/ReturnRatesScreen';
 import {SellerReturnScreen} from '../screens/seller/returns/SellerReturnScreen';
 import {SellerReturnsScreen} from '../screens/seller/returns/SellerReturnsScreen';
+import {SellerReviewsScreen} from '../screens/seller/reviews/SellerReviewsScreen';
 import {StoreSetupScreen} from '../screens/seller/store/StoreSetupScreen';
 import {afterSignIn, afterStoreSetup, afterWelcome} from './gates';
 import {linksUnder} from './links';
@@ -78,6 +83,10 @@ export function RootStack(): ReactElement {
         <Screen name="SignIn" component={SignInScreen} />
         <Screen name="Product" component={ProductScreen} />
         <Screen name="Factory" component={FactoryScreen} />
+        <Screen name="ProductReviews" component={ReviewsScreen} />
+        <Screen name="FactoryReviews" component={ReviewsScreen} />
+        <Screen name="Scan" component={ScanScreen} />
+        <Screen name="Origin" component={OriginScreen} />
         <Group screenLayout={afterSignIn}>
           <Screen name="Seller" component={SellerDrawer} />
           <Screen name="Cart" component={CartScreen} />
@@ -88,6 +97,7 @@ export function RootStack(): ReactElement {
           <Screen name="ReturnRequest" component={ReturnRequestScreen} />
           <Screen name="Returns" component={ReturnsScreen} />
           <Screen name="Return" component={ReturnScreen} />
+          <Screen name="Review" component={ReviewScreen} />
           <Screen name="BankAccount" component={BankAccountScreen} />
           <Screen name="Notifications" component={NotificationsScreen} />
           <Screen name="Addresses" component={AddressesScreen} />
@@ -101,6 +111,7 @@ export function RootStack(): ReactElement {
           <Screen name="SellerReturns" component={SellerReturnsScreen} />
           <Screen name="SellerReturn" component={SellerReturnScreen} />
           <Screen name="ReturnRates" component={ReturnRatesScreen} />
+          <Screen name="SellerReviews" component={SellerReviewsScreen} />
         </Group>
       </Navigator>
       {ready && <Announcer />}

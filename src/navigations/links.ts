@@ -80,6 +80,12 @@ const screens: PathConfigMap<StackParams> = {
   SellerReturns: 'seller/returns',
   SellerReturn: 'seller/returns/:id',
   ReturnRates: 'seller/return-rates',
+  Review: 'orders/:orderId/reviews/:productId',
+  ProductReviews: 'products/:id/reviews',
+  FactoryReviews: 'factories/:id/reviews',
+  SellerReviews: 'seller/reviews',
+  Scan: 'origin',
+  Origin: 'origin/:code',
 };
 
 /** A link opens its screen on top of its mode's tabs, so Back always leads somewhere. */

@@ -50,6 +50,12 @@ export type StackParams = {
   SellerReturns: undefined;
   SellerReturn: {id: string};
   ReturnRates: undefined;
+  Review: {orderId: string; productId: string};
+  ProductReviews: {id: string};
+  FactoryReviews: {id: string};
+  SellerReviews: undefined;
+  Scan: undefined;
+  Origin: {code: string};
 };
 
 type Params = StackParams & TabParams;

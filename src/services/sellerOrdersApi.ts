@@ -1,10 +1,15 @@
 import {
-  acceptOrderRoute,
   declineOrderRoute,
   sellerOrderCountsRoute,
   sellerOrderRoute,
   sellerOrdersRoute,
 } from '../../models/orders';
+import {
+  acceptOrdersRoute,
+  handOverOrdersRoute,
+  labelLinkRoute,
+  restockOrderRoute,
+} from '../../models/shipping';
 import {api} from '.';
 import {mutation, pagedQuery, query} from './endpoints';
 
@@ -13,8 +18,14 @@ export const sellerOrdersApi = api.injectEndpoints({
     sellerOrders: pagedQuery(build, sellerOrdersRoute, {providesTags: ['Order']}),
     sellerOrderCounts: query(build, sellerOrderCountsRoute, {providesTags: ['Order']}),
     sellerOrder: query(build, sellerOrderRoute, {providesTags: ['Order']}),
-    acceptOrder: mutation(build, acceptOrderRoute, {invalidatesTags: ['Order']}),
-    declineOrder: mutation(build, declineOrderRoute, {invalidatesTags: ['Order', 'Product']}),
+    acceptOrders: mutation(build, acceptOrdersRoute, {invalidatesTags: ['Order']}),
+    // Asking for labels books any parcel that has no tracking code yet.
+    labelLink: mutation(build, labelLinkRoute, {invalidatesTags: ['Order']}),
+    handOverOrders: mutation(build, handOverOrdersRoute, {invalidatesTags: ['Order']}),
+    declineOrder: mutation(build, declineOrderRoute, {
+      invalidatesTags: ['Order', 'Product', 'Money'],
+    }),
+    restockOrder: mutation(build, restockOrderRoute, {invalidatesTags: ['Order', 'Product']}),
   }),
 });
 
@@ -22,6 +33,9 @@ export const {
   useSellerOrdersInfiniteQuery,
   useSellerOrderCountsQuery,
   useSellerOrderQuery,
-  useAcceptOrderMutation,
+  useAcceptOrdersMutation,
+  useLabelLinkMutation,
+  useHandOverOrdersMutation,
   useDeclineOrderMutation,
+  useRestockOrderMutation,
 } = sellerOrdersApi;

@@ -149,12 +149,13 @@ test('a factory accepts one order and declines another, whose stock comes back',
   const product = await seller.list({stock: 5});
   const [kept, dropped] = [await buyer.order(product, 1), await buyer.order(product, 2)];
   const page = await market.openApp('seller/orders', {as: seller});
-  await press(page, `Nhận đơn ${kept.code}`);
+  await page.getByRole('checkbox', {name: kept.code}).click();
+  await press(page, 'Nhận và in nhãn');
   await page.getByRole('tab', {name: 'Chờ lấy hàng · 1'}).waitFor();
 
-  await page.getByText(dropped.code, {exact: true}).click();
+  await press(page, /× 2/);
   await page.getByText('Xưởng nhận').waitFor();
-  await press(page, `Từ chối ${dropped.code}`);
+  await press(page, 'Từ chối');
   await press(page, 'Không kịp giao', 'radio');
   await press(page, 'Từ chối đơn');
   await page.getByText('Xưởng đã từ chối đơn').waitFor();

@@ -1,6 +1,6 @@
 import {formatPhone} from '../../../models/fields';
 import {formatVnd, groupDigits} from '../../../models/money';
-import {formatPlace} from '../../../models/places';
+import {formatPlace, withoutKind} from '../../../models/places';
 import {formatMoment} from '../../../models/time';
 import {drawBarcode} from './barcode';
 import type {Label} from './label';
@@ -20,7 +20,7 @@ import {
 // Each block is given the height at which it starts, and gives the one at which it ends.
 
 const CORNER_SIZE = 26 * MM;
-/** A square at the bottom right that nothing else is drawn in. */
+/** A square at the bottom right that is kept for the origin QR. */
 export const corner = {x: frame.right - CORNER_SIZE, y: frame.bottom - CORNER_SIZE};
 
 export function caption(text: string): Paragraph {
@@ -80,7 +80,7 @@ export function drawRouting(pdf: Pdf, {parcel: {to, grams}}: Label, top: number)
   write(
     pdf,
     {x: inside.x, y: top + 5, width: corner.x - PADDING - inside.x, height: 17},
-    {text: to.province.replace(/^(Tỉnh|Thành phố) /, '').toUpperCase(), size: 13, bold: true},
+    {text: withoutKind(to.province).toUpperCase(), size: 13, bold: true},
   );
   write(
     pdf,

@@ -9,10 +9,10 @@ import {showOrder} from '../steps/showOrders';
 export async function listOrders(
   context: Context,
   party: Party,
-  query: OrderQuery,
+  query: OrderQuery & {q?: string},
 ): Promise<Page<Order>> {
   const page = await newestFirst(query, (before, take) =>
-    readOrdersOf(context.database, party, statusesOfTab[query.tab], before, take),
+    readOrdersOf(context.database, party, statusesOfTab[query.tab], before, take, query.q),
   );
   return mapPage(page, row => showOrder(context, row, party.side));
 }

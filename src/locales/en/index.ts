@@ -20,6 +20,9 @@ import {checkout} from './checkout';
 import {pay, refunds} from './pay';
 import {bankAccount} from './bankAccount';
 import {payouts} from './payouts';
+import {reviews} from './reviews';
+import {origin} from './origin';
+import {reports} from './reports';
 import {common} from './common';
 
 export const en: typeof vi = {
@@ -45,5 +48,8 @@ export const en: typeof vi = {
   refunds,
   bankAccount,
   payouts,
+  reviews,
+  origin,
+  reports,
   common,
 };

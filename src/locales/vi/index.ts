@@ -19,6 +19,9 @@ import {checkout} from './checkout';
 import {pay, refunds} from './pay';
 import {bankAccount} from './bankAccount';
 import {payouts} from './payouts';
+import {reviews} from './reviews';
+import {origin} from './origin';
+import {reports} from './reports';
 import {common} from './common';
 
 export const vi = {
@@ -44,5 +47,8 @@ export const vi = {
   refunds,
   bankAccount,
   payouts,
+  reviews,
+  origin,
+  reports,
   common,
 };

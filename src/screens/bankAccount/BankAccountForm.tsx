@@ -1,25 +1,27 @@
+import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {type BankAccount, bankAccountInputSchema} from '../../../models/bankAccounts';
 import {Button, Notice} from '../../components';
+import {useToast} from '../../context/ToastContext';
 import {useApiForm} from '../../hooks/useApiForm';
 import {useSaveBankAccountMutation} from '../../services/bankAccountApi';
 import {FormBody} from '../forms/FormBody';
 import {BankAccountFields, bankAccountValues} from './BankAccountFields';
 
-interface Props {
-  account: BankAccount | null;
-  onSaved: () => void;
-}
-
-export function BankAccountForm({account, onSaved}: Props): ReactElement {
+export function BankAccountForm({account}: {account: BankAccount | null}): ReactElement {
   const {t} = useTranslation();
+  const navigation = useNavigation();
+  const toast = useToast();
   const [save] = useSaveBankAccountMutation();
   const form = useApiForm({
     schema: bankAccountInputSchema,
     defaultValues: bankAccountValues(account),
     save: values => save(values).unwrap(),
-    onSaved,
+    onSaved() {
+      toast.success(t('bankAccount.saved'));
+      navigation.goBack();
+    },
   });
   return (
     <FormBody

@@ -1,5 +1,6 @@
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {MyBankAccount} from '../../../models/bankAccounts';
 import {formatMoment} from '../../../models/time';
 import {
   BottomBar,
@@ -12,65 +13,56 @@ import {
   Row,
   ScrollBody,
 } from '../../components';
-import {useToast} from '../../context/ToastContext';
 import {AppScreen} from '../../navigations/AppScreen';
-import type {ScreenProps} from '../../navigations/routes';
 import {useBankAccountQuery} from '../../services/bankAccountApi';
 import {FormSkeleton} from '../forms/FormSkeleton';
 import {BankAccountForm} from './BankAccountForm';
 
-export function BankAccountScreen({navigation}: ScreenProps<'BankAccount'>): ReactElement {
+export function BankAccountScreen(): ReactElement {
   const {t} = useTranslation();
-  const toast = useToast();
   const query = useBankAccountQuery();
-  const [changing, setChanging] = useState(false);
-
-  function leave(): void {
-    toast.success(t('bankAccount.saved'));
-    navigation.goBack();
-  }
-
   return (
     <AppScreen title={t('bankAccount.title')} savedAt={query.fulfilledTimeStamp}>
       <QueryView query={query} skeleton={<FormSkeleton />}>
-        {({account, heldUntil}) =>
-          account && !changing ? (
-            <>
-              <ScrollBody onRefresh={query.refetch}>
-                {heldUntil && (
-                  <EventCard
-                    icon="shield-lock-outline"
-                    tone="gold"
-                    title={t('bankAccount.heldUntil', {moment: formatMoment(heldUntil)})}
-                    subtitle={t('bankAccount.heldHint')}
-                  />
-                )}
-                <Card>
-                  <Row
-                    icon="bank-outline"
-                    title={account.bankName}
-                    subtitle={t('bankAccount.purpose')}
-                  />
-                  <Divider />
-                  <KeyValue label={t('bankAccount.number')} value={account.number} />
-                  <KeyValue label={t('bankAccount.holder')} value={account.holder} />
-                </Card>
-              </ScrollBody>
-              <BottomBar>
-                <Button
-                  fill
-                  variant="outline"
-                  icon="pencil-outline"
-                  label={t('bankAccount.change')}
-                  onPress={() => setChanging(true)}
-                />
-              </BottomBar>
-            </>
-          ) : (
-            <BankAccountForm account={account} onSaved={leave} />
-          )
-        }
+        {mine => <Account {...mine} />}
       </QueryView>
     </AppScreen>
+  );
+}
+
+function Account({account, heldUntil}: MyBankAccount): ReactElement {
+  const {t} = useTranslation('translation', {keyPrefix: 'bankAccount'});
+  const [editing, setEditing] = useState(!account);
+  if (editing || !account) {
+    return <BankAccountForm account={account} />;
+  }
+  return (
+    <>
+      <ScrollBody>
+        {heldUntil && (
+          <EventCard
+            icon="shield-lock-outline"
+            tone="gold"
+            title={t('heldUntil', {moment: formatMoment(heldUntil)})}
+            subtitle={t('heldHint')}
+          />
+        )}
+        <Card>
+          <Row icon="bank-outline" title={account.bankName} subtitle={t('purpose')} />
+          <Divider />
+          <KeyValue label={t('number')} value={account.number} />
+          <KeyValue label={t('holder')} value={account.holder} />
+        </Card>
+      </ScrollBody>
+      <BottomBar>
+        <Button
+          fill
+          variant="outline"
+          icon="pencil-outline"
+          label={t('change')}
+          onPress={() => setEditing(true)}
+        />
+      </BottomBar>
+    </>
   );
 }

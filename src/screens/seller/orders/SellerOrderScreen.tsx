@@ -1,33 +1,29 @@
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {formatVnd} from '../../../../models/money';
-import {awaitsPayment} from '../../../../models/orderFlow';
-import {
-  BottomBar,
-  Button,
-  Card,
-  Divider,
-  KeyValue,
-  QueryView,
-  ScrollBody,
-} from '../../../components';
+import {Button, Card, QueryView, ScrollBody} from '../../../components';
 import {useCall} from '../../../hooks/useCall';
 import {AppScreen} from '../../../navigations/AppScreen';
 import type {ScreenProps} from '../../../navigations/routes';
 import {useSellerOrderQuery} from '../../../services/sellerOrdersApi';
 import {Delivery} from '../../orders/components/Delivery';
 import {OrderLines} from '../../orders/components/OrderLines';
-import {StatusCard} from '../../orders/components/OrderStatus';
-import {OrderTotals} from '../../orders/components/OrderTotals';
 import {Timeline} from '../../orders/components/Timeline';
+import {OrderReturns} from '../../returns/components/OrderReturns';
 import {DeclineSheet} from './components/DeclineSheet';
 import {OrderActions} from './components/OrderActions';
+import {Proceeds} from './components/Proceeds';
+import {ReportSheet} from './components/ReportSheet';
+import {RestockSheet} from './components/RestockSheet';
+import {Situation} from './components/Situation';
+import {useFulfilment} from './useFulfilment';
 
 export function SellerOrderScreen({route}: ScreenProps<'SellerOrder'>): ReactElement {
   const {t} = useTranslation();
   const call = useCall();
   const query = useSellerOrderQuery({id: route.params.id});
-  const [declining, setDeclining] = useState(false);
+  const fulfilment = useFulfilment();
+  const [asking, setAsking] = useState<'decline' | 'restock'>();
+  const close = (): void => setAsking(undefined);
   const code = query.currentData?.code;
   return (
     <AppScreen
@@ -37,12 +33,8 @@ export function SellerOrderScreen({route}: ScreenProps<'SellerOrder'>): ReactEle
         {order => (
           <>
             <ScrollBody onRefresh={query.refetch}>
-              <StatusCard
-                status={order.status}
-                meaning={t(
-                  `sellerOrders.meaning.${awaitsPayment(order) ? 'unpaid' : order.status}`,
-                )}
-              />
+              <Situation order={order} />
+              <OrderReturns order={order} side="seller" />
               <Card>
                 <OrderLines items={order.items} />
               </Card>
@@ -54,27 +46,23 @@ export function SellerOrderScreen({route}: ScreenProps<'SellerOrder'>): ReactEle
                 label={t('sellerOrders.callBuyer')}
                 onPress={() => call(order.address.phone)}
               />
-              <OrderTotals order={order}>
-                {order.status !== 'cancelled' && (
-                  <>
-                    <Divider />
-                    <KeyValue
-                      strong
-                      tone="success"
-                      label={t('sellerOrders.receives')}
-                      value={formatVnd(order.total - order.shippingFee)}
-                    />
-                  </>
-                )}
-              </OrderTotals>
-              <Timeline order={order} />
+              <Proceeds order={order} />
+              <Timeline copyable order={order} />
+              {order.actions.includes('printLabel') && (
+                <Button
+                  small
+                  variant="dangerOutline"
+                  label={t('sellerOrders.decline')}
+                  onPress={() => setAsking('decline')}
+                />
+              )}
             </ScrollBody>
             {order.actions.length > 0 && (
-              <BottomBar>
-                <OrderActions order={order} onDecline={() => setDeclining(true)} />
-              </BottomBar>
+              <OrderActions order={order} fulfilment={fulfilment} onAsk={setAsking} />
             )}
-            {declining && <DeclineSheet order={order} onClose={() => setDeclining(false)} />}
+            {asking === 'decline' && <DeclineSheet order={order} onClose={close} />}
+            {asking === 'restock' && <RestockSheet order={order} onClose={close} />}
+            <ReportSheet fulfilment={fulfilment} />
           </>
         )}
       </QueryView>

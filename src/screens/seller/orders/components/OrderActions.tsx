@@ -1,53 +1,53 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import type {Order} from '../../../../../models/orders';
-import {Button} from '../../../../components';
+import {BottomBar, Button} from '../../../../components';
 import {useOnline} from '../../../../context/ConnectivityContext';
-import {useToast} from '../../../../context/ToastContext';
-import {useAcceptOrderMutation} from '../../../../services/sellerOrdersApi';
-import {failureText} from '../../../../utils/failureText';
+import type {Fulfilment} from '../useFulfilment';
 
 interface Props {
   order: Order;
-  small?: boolean;
-  onDecline: () => void;
+  fulfilment: Fulfilment;
+  onAsk: (question: 'decline' | 'restock') => void;
 }
 
-/** A button for each thing that the server says the factory may do with an order. */
-export function OrderActions({order: {id, code, actions}, small, onDecline}: Props): ReactElement {
-  const {t} = useTranslation();
-  const toast = useToast();
-  const [acceptOrder] = useAcceptOrderMutation();
-  const shared = {fill: true, small, disabled: !useOnline()};
-
-  async function accept(): Promise<void> {
-    const {error} = await acceptOrder({id});
-    if (error) {
-      toast.error(failureText(error));
-    } else {
-      toast.success(t('sellerOrders.accepted', {code}));
-    }
-  }
-
+/** The next things that the server says the factory may do with an order. */
+export function OrderActions({order, fulfilment, onAsk}: Props): ReactElement {
+  const {t} = useTranslation('translation', {keyPrefix: 'sellerOrders'});
+  const {actions} = order;
+  const main = {fill: true, disabled: !useOnline()};
+  const second = {...main, variant: 'outline'} as const;
   return (
-    <>
-      {actions.includes('decline') && (
+    <BottomBar>
+      {actions.includes('printLabel') ? (
         <Button
-          {...shared}
-          variant="outline"
-          label={t('sellerOrders.decline')}
-          aria-label={`${t('sellerOrders.decline')} ${code}`}
-          onPress={onDecline}
+          {...second}
+          icon="printer-outline"
+          label={t('print')}
+          onPress={() => fulfilment.print([order])}
         />
+      ) : (
+        actions.includes('decline') && (
+          <Button {...second} label={t('decline')} onPress={() => onAsk('decline')} />
+        )
       )}
       {actions.includes('accept') && (
         <Button
-          {...shared}
-          label={t('sellerOrders.accept')}
-          aria-label={`${t('sellerOrders.accept')} ${code}`}
-          onPress={accept}
+          {...main}
+          label={t('acceptAndPrint')}
+          onPress={() => fulfilment.acceptAndPrint([order])}
+          style={styles.wide}
         />
       )}
-    </>
+      {actions.includes('handOver') && (
+        <Button {...main} label={t('handOver')} onPress={() => fulfilment.handOver([order])} />
+      )}
+      {actions.includes('restock') && (
+        <Button {...main} label={t('restock.action')} onPress={() => onAsk('restock')} />
+      )}
+    </BottomBar>
   );
 }
+
+const styles = StyleSheet.create({wide: {flex: 1.7}});

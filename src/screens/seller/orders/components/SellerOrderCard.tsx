@@ -1,14 +1,29 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {formatVnd} from '../../../../../models/money';
 import type {Order} from '../../../../../models/orders';
-import {Badge, Card, Divider, Stack, Text, Touchable} from '../../../../components';
-import {OrderLines} from '../../../orders/components/OrderLines';
+import {withoutKind} from '../../../../../models/places';
+import {formatMoment} from '../../../../../models/time';
+import {smallPicture} from '../../../../../models/uploads';
+import {
+  Badge,
+  Card,
+  Checkbox,
+  Icon,
+  type IconName,
+  Picture,
+  Stack,
+  Text,
+  Touchable,
+} from '../../../../components';
+import type {Selection} from '../../../../hooks/useSelection';
+import {layout, type Tone} from '../../../../utils/theme';
+import {nameOf} from '../../../orders/components/OrderLines';
 import {StatusBadge} from '../../../orders/components/OrderStatus';
 import {ageOf} from '../ageOf';
-import {OrderActions} from './OrderActions';
+import {type Task, taskOf} from '../situation';
 
-const LINES_SHOWN = 3;
 const paymentTones = {
   cod: 'gold',
   paid: 'success',
@@ -17,57 +32,109 @@ const paymentTones = {
   refunded: 'text',
 } as const;
 
+const taskLooks: Record<Task, {name: IconName; tone: Tone}> = {
+  unpaid: {name: 'timer-sand', tone: 'muted'},
+  pending: {name: 'clock-outline', tone: 'muted'},
+  confirmed: {name: 'clock-outline', tone: 'muted'},
+  handedOver: {name: 'truck-check-outline', tone: 'success'},
+  overdue: {name: 'clock-alert-outline', tone: 'danger'},
+  restock: {name: 'package-variant', tone: 'gold'},
+};
+
 interface Props {
   order: Order;
   /** For a list that mixes statuses. */
   withStatus: boolean;
+  /** For a list whose orders can be ticked. */
+  selection?: Selection<Order>;
   onPress: () => void;
-  onDecline: () => void;
 }
 
-export function SellerOrderCard({order, withStatus, onPress, onDecline}: Props): ReactElement {
+export function SellerOrderCard({order, withStatus, selection, onPress}: Props): ReactElement {
   const {t} = useTranslation();
-  const {items, paymentMethod, paymentStatus} = order;
+  const {code, paymentMethod, paymentStatus, deadline, trackingCode} = order;
   const payment = paymentMethod === 'cod' && paymentStatus === 'unpaid' ? 'cod' : paymentStatus;
+  const task = taskOf(order);
+  const heading = <Text variant="price">{code}</Text>;
   return (
-    <Card>
-      <Touchable onPress={onPress}>
-        <Stack gap={10}>
-          <Stack row wrap gap={6} justify="space-between">
-            <Text variant="price">{order.code}</Text>
-            <Stack row gap={6}>
-              {withStatus && <StatusBadge status={order.status} />}
-              <Badge tone={paymentTones[payment]} label={t(`sellerOrders.payment.${payment}`)} />
-            </Stack>
-          </Stack>
-          <OrderLines items={items.slice(0, LINES_SHOWN)} />
-          {items.length > LINES_SHOWN && (
-            <Text variant="caption" tone="muted">
-              {t('orders.moreLines', {count: items.length - LINES_SHOWN})}
-            </Text>
-          )}
-          <Divider />
-          <Stack row gap={8}>
-            <Stack fill gap={0}>
-              <Text variant="caption" weight={600}>
-                {order.address.province}
-              </Text>
-              <Text variant="caption" tone="muted">
-                {ageOf(order.createdAt, t)}
-              </Text>
-            </Stack>
-            <Text variant="price" tone="primary">
-              {formatVnd(order.total)}
-            </Text>
-          </Stack>
-        </Stack>
+    <Card style={styles.card}>
+      <Stack row wrap gap={0} justify="space-between" style={styles.head}>
+        {selection ? (
+          <Checkbox label={t('sellerOrders.choose', {code})} {...selection.tickOf(order)}>
+            {heading}
+          </Checkbox>
+        ) : (
+          heading
+        )}
+        {withStatus ? (
+          <StatusBadge status={order.status} />
+        ) : (
+          <Badge tone={paymentTones[payment]} label={t(`sellerOrders.payment.${payment}`)} />
+        )}
+      </Stack>
+      <Touchable onPress={onPress} style={styles.body}>
+        <Goods order={order} />
+        {trackingCode && (
+          <Fact name="barcode" tone="muted" text={t('sellerOrders.tracking', {trackingCode})} />
+        )}
+        {task && (
+          <Fact
+            {...taskLooks[task]}
+            text={t(`sellerOrders.tasks.${task}`, {
+              deadline: deadline ? formatMoment(deadline) : '',
+            })}
+          />
+        )}
       </Touchable>
-      {order.actions.length > 0 && (
-        // The key keeps a busy button from being reused for another order.
-        <Stack key={order.id} row gap={8}>
-          <OrderActions small order={order} onDecline={onDecline} />
-        </Stack>
-      )}
     </Card>
   );
 }
+
+function Goods({order}: {order: Order}): ReactElement | null {
+  const {t} = useTranslation();
+  const [first, ...others] = order.items;
+  return first ? (
+    <Stack row style={styles.goods}>
+      <Picture uri={first.image && smallPicture(first.image)} size={60} />
+      <Stack fill gap={2}>
+        <Stack row gap={8} align="flex-start">
+          <Text variant="strong" numberOfLines={2} style={styles.text}>
+            {nameOf(first)}
+          </Text>
+          <Text variant="strong">× {first.qty}</Text>
+        </Stack>
+        {others.length > 0 && (
+          <Text variant="caption">{t('orders.moreLines', {count: others.length})}</Text>
+        )}
+        <Stack row wrap gap={2}>
+          <Text variant="caption" tone="muted">
+            {withoutKind(order.address.province)} · {ageOf(order.createdAt, t)}
+          </Text>
+          <Text variant="price" style={styles.total}>
+            {formatVnd(order.total)}
+          </Text>
+        </Stack>
+      </Stack>
+    </Stack>
+  ) : null;
+}
+
+function Fact({name, tone, text}: {name: IconName; tone: Tone; text: string}): ReactElement {
+  return (
+    <Stack row gap={6}>
+      <Icon name={name} size={16} tone={tone} />
+      <Text variant="caption" tone={tone} style={styles.text}>
+        {text}
+      </Text>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {paddingTop: 4, gap: 0},
+  head: {minHeight: layout.target, alignContent: 'center'},
+  body: {gap: 4},
+  goods: {marginBottom: 4},
+  text: {flex: 1},
+  total: {marginLeft: 'auto'},
+});

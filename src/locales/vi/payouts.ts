@@ -1,0 +1,36 @@
+export const payouts = {
+  title: 'Tiền bán hàng',
+  status: {held: 'Đang giữ', payable: 'Sắp nhận', paid: 'Đã nhận'},
+  fee: 'Phí sàn',
+  orderTotal: 'Tổng đơn',
+  shipping: 'Cước khách trả',
+  views: {earnings: 'Theo đơn', transfers: 'Các lần chuyển'},
+  why: {
+    delivery: 'Giữ đến khi giao xong và hết hạn đổi trả',
+    return_window: 'Giữ đến hết hạn đổi trả: {{moment}}',
+    open_return: 'Giữ đến khi yêu cầu trả hàng được giải quyết',
+    remittance: 'Giữ đến khi đơn vị vận chuyển nộp tiền thu hộ',
+    payable: 'Đã tính vào lần chuyển tiền tới',
+    paid: 'Đã chuyển lúc {{moment}}',
+  },
+  transfer: {
+    due: {name: 'Chờ chuyển', meaning: 'Sẽ đi trong đợt chuyển tiền tới'},
+    sending: {name: 'Đang chuyển', meaning: 'Đang làm lệnh với ngân hàng'},
+    paid: {name: 'Đã chuyển', meaning: '{{moment}}'},
+  },
+  waitingFor: {
+    gateway: 'Chờ cổng thanh toán',
+    balance: 'Tiền hoàn cho khách đang được trừ dần vào các đơn sau',
+    suspension: 'Chờ gian hàng được mở lại',
+    account: 'Chờ bạn thêm tài khoản ngân hàng',
+    account_change: 'Giữ 24 giờ vì bạn vừa đổi tài khoản',
+  },
+  addAccount: 'Thêm tài khoản ngân hàng',
+  addAccountHint: 'Cần có tài khoản để chuyển tiền cho xưởng.',
+  suspended: 'Tiền đang bị tạm giữ',
+  suspendedHint: 'Gian hàng đang bị đình chỉ. Tiền sẽ được chuyển khi gian hàng được mở lại.',
+  none: {earnings: 'Chưa có đơn nào được thanh toán', transfers: 'Chưa có lần chuyển tiền nào'},
+  howItWorks:
+    'Hết hạn đổi trả, xưởng nhận trọn tiền hàng của đơn. Đơn thu khi giao được tính từ lúc giao xong.',
+  toOrders: 'Xem đơn hàng',
+};

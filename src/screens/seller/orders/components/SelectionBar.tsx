@@ -1,0 +1,42 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import type {Order} from '../../../../../models/orders';
+import {Button, FloatingTotal, Stack, useNarrow} from '../../../../components';
+import {useOnline} from '../../../../context/ConnectivityContext';
+import type {Fulfilment} from '../useFulfilment';
+
+interface Props {
+  /** All pending, or all waiting for pickup. */
+  orders: Order[];
+  fulfilment: Fulfilment;
+}
+
+export function SelectionBar({orders, fulfilment}: Props): ReactElement {
+  const {t} = useTranslation('translation', {keyPrefix: 'sellerOrders'});
+  const shared = {disabled: !useOnline(), small: useNarrow(), style: styles.button};
+  return (
+    <FloatingTotal label={t('chosen')} total={t('orders', {count: orders.length})}>
+      {orders[0]?.status === 'pending' ? (
+        <Button
+          {...shared}
+          icon="printer-outline"
+          label={t('acceptAndPrint')}
+          onPress={() => fulfilment.acceptAndPrint(orders)}
+        />
+      ) : (
+        <Stack row gap={6}>
+          <Button
+            {...shared}
+            variant="outline"
+            label={t('print')}
+            onPress={() => fulfilment.print(orders)}
+          />
+          <Button {...shared} label={t('handOver')} onPress={() => fulfilment.handOver(orders)} />
+        </Stack>
+      )}
+    </FloatingTotal>
+  );
+}
+
+const styles = StyleSheet.create({button: {flexGrow: 1, paddingHorizontal: 8}});
