@@ -23,10 +23,9 @@ export type OperatorTransfer = z.infer<typeof operatorTransferSchema>;
 const transferQuerySchema = pageQuerySchema.extend({status: z.enum(transferStatuses).optional()});
 export type TransferQuery = z.output<typeof transferQuerySchema>;
 
-const transferIdsSchema = z
-  .array(idSchema)
-  .min(1)
-  .max(LARGEST_PAGE * 10);
+export const MOST_TRANSFERS_AT_ONCE = LARGEST_PAGE * 10;
+
+const transferIdsSchema = z.array(idSchema).min(1).max(MOST_TRANSFERS_AT_ONCE);
 const transfersSchema = z.object({items: z.array(operatorTransferSchema)});
 export type Transfers = z.infer<typeof transfersSchema>;
 
@@ -151,6 +150,7 @@ const queuesSchema = z.object({
   refunds: z.int(),
   cases: z.int(),
   disputes: z.int(),
+  reports: z.int(),
 });
 export type Queues = z.infer<typeof queuesSchema>;
 

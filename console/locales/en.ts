@@ -1,3 +1,7 @@
+import {cases} from './cases.en';
+import {reports} from './reports.en';
+import {transfers} from './transfers.en';
+import {disputes} from './disputes.en';
 import type {vi} from './vi';
 
 export const en: typeof vi = {
@@ -74,6 +78,10 @@ export const en: typeof vi = {
       done: '{{name}} can sell again',
     },
   },
+  disputes,
+  transfers,
+  cases,
+  reports,
   audit: {
     title: 'Audit log',
     actions: {
@@ -86,6 +94,9 @@ export const en: typeof vi = {
       transfer_paid: 'Transfer recorded as paid',
       transfer_failed: 'Transfer recorded as failed',
       case_resolved: 'Case resolved',
+      report_taken_down: 'Report: content taken down',
+      report_dismissed: 'Report: dismissed',
+      report_restored: 'Report: content restored',
       ruled_return: 'Dispute: return allowed',
       ruled_refund: 'Dispute: buyer refunded',
       ruled_out: 'Dispute: claim dismissed',

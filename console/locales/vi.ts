@@ -1,3 +1,8 @@
+import {cases} from './cases.vi';
+import {reports} from './reports.vi';
+import {transfers} from './transfers.vi';
+import {disputes} from './disputes.vi';
+
 export const vi = {
   name: 'Trang vận hành',
   operator: 'Nhân viên vận hành',
@@ -73,6 +78,10 @@ export const vi = {
       done: 'Đã gỡ đình chỉ {{name}}',
     },
   },
+  disputes,
+  transfers,
+  cases,
+  reports,
   audit: {
     title: 'Nhật ký vận hành',
     actions: {
@@ -85,6 +94,9 @@ export const vi = {
       transfer_paid: 'Ghi nhận đã chuyển tiền',
       transfer_failed: 'Ghi nhận chuyển không thành',
       case_resolved: 'Xử lý vụ việc',
+      report_taken_down: 'Báo cáo: gỡ nội dung',
+      report_dismissed: 'Báo cáo: đóng, không gỡ',
+      report_restored: 'Báo cáo: khôi phục nội dung',
       ruled_return: 'Tranh chấp: cho trả hàng',
       ruled_refund: 'Tranh chấp: hoàn tiền cho người mua',
       ruled_out: 'Tranh chấp: bác yêu cầu',

@@ -3,7 +3,11 @@ import type {ComponentType} from 'react';
 import type {Queues} from '../../models/operatorMoney';
 import type {IconName} from '../../src/components';
 import {AuditLogPage} from './AuditLogPage';
+import {DisputesPage} from './disputes/DisputesPage';
+import {CasesPage} from './cases/CasesPage';
+import {ReportsPage} from './reports/ReportsPage';
 import {StoresPage} from './stores/StoresPage';
+import {PayoutsPage, RefundsPage} from './transfers/TransfersPage';
 
 export interface ConsolePage {
   /** What follows `#/` in the address. */
@@ -23,6 +27,41 @@ export const pages: [ConsolePage, ...ConsolePage[]] = [
     icon: 'factory',
     Body: StoresPage,
     queue: 'stores',
+  },
+  {
+    path: 'payouts',
+    title: 'transfers.payouts.title',
+    icon: 'hand-coin-outline',
+    Body: PayoutsPage,
+    queue: 'payouts',
+  },
+  {
+    path: 'refunds',
+    title: 'transfers.refunds.title',
+    icon: 'cash-refund',
+    Body: RefundsPage,
+    queue: 'refunds',
+  },
+  {
+    path: 'cases',
+    title: 'cases.title',
+    icon: 'clipboard-alert-outline',
+    Body: CasesPage,
+    queue: 'cases',
+  },
+  {
+    path: 'disputes',
+    title: 'disputes.title',
+    icon: 'scale-balance',
+    Body: DisputesPage,
+    queue: 'disputes',
+  },
+  {
+    path: 'reports',
+    title: 'reports.title',
+    icon: 'flag-outline',
+    Body: ReportsPage,
+    queue: 'reports',
   },
   {path: 'audit-log', title: 'audit.title', icon: 'history', Body: AuditLogPage},
 ];

@@ -1,6 +1,6 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {sumOf} from '../../../models/money';
 import type {ReviewedStore} from '../../../models/operator';
 import {storeStatuses} from '../../../models/stores';
@@ -8,12 +8,12 @@ import {ChipTabs, EmptyState, PagedList, SearchBox, Stack} from '../../../src/co
 import {useDebounced} from '../../../src/hooks/useDebounced';
 import {layout} from '../../../src/utils/theme';
 import {goTo, useAddress} from '../../frame/address';
+import {useColumns} from '../../frame/useColumns';
 import type {Decision} from './decisions';
 import {DecisionSheet} from './DecisionSheet';
 import {StoreCard} from './StoreCard';
 import {useReviewedStoresInfiniteQuery, useStoreCountsQuery} from './storesApi';
 
-const WINDOW_PER_COLUMN = 600;
 const tabs = [...storeStatuses, 'all'] as const;
 
 interface Deciding {
@@ -25,7 +25,6 @@ interface Deciding {
 
 export function StoresPage(): ReactElement {
   const {t} = useTranslation('console', {keyPrefix: 'stores'});
-  const {width} = useWindowDimensions();
   const [, named] = useAddress();
   const tab = tabs.find(candidate => candidate === named) ?? 'pending';
   const [search, setSearch] = useState('');
@@ -61,7 +60,7 @@ export function StoresPage(): ReactElement {
       <PagedList
         key={`${tab} ${q}`}
         query={stores}
-        columns={Math.max(1, Math.floor(width / WINDOW_PER_COLUMN))}
+        columns={useColumns()}
         renderItem={store => (
           <StoreCard
             store={store}
