@@ -4,6 +4,9 @@ import {pageOf, pageQuerySchema} from './paging';
 import {reporting} from './problems';
 import {route} from './route';
 
+// Beyond the Latin letters, the Vietnamese ones and common punctuation.
+const NOT_LATIN = /[^ -\u024f\u1e00-\u1eff\u2010-\u201f]/;
+
 export const bankAccountInputSchema = z.object({
   bankBin: z.string().regex(/^\d{6}$/),
   number: z
@@ -11,7 +14,10 @@ export const bankAccountInputSchema = z.object({
     .max(40)
     .overwrite(typed => typed.replace(/[\s.-]/g, '').toUpperCase())
     .refine(number => /^(?=.*\d)[A-Z\d]{6,19}$/.test(number), reporting('accountNumber')),
-  holder: lineOfText(2, 100).refine(name => /^\p{L}/u.test(name), reporting('accountHolder')),
+  holder: lineOfText(2, 100).refine(
+    name => /^\p{L}/u.test(name) && !NOT_LATIN.test(name),
+    reporting('accountHolder'),
+  ),
 });
 export type BankAccountInput = z.output<typeof bankAccountInputSchema>;
 

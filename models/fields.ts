@@ -38,6 +38,16 @@ export function paragraphs(min: number, max: number): z.ZodString {
   return text(min, max, typed => typed.replace(/\r\n?/g, '\n'));
 }
 
+/** A partner's words, cleaned and cut short, because refusing them would lose their event. */
+export function reportedText(max: number): z.ZodType<string, string | null | undefined> {
+  return z
+    .string()
+    .nullish()
+    .transform(words =>
+      (words ?? '').normalize('NFC').slice(0, max).split(unreadable).join(' ').trim(),
+    );
+}
+
 export const reasonSchema = lineOfText(1, 300);
 
 /** A Vietnamese mobile number in E.164, however it was typed. */

@@ -60,7 +60,17 @@ const refusals = {
   already_returned: refusal(409, 'Những sản phẩm này đã nằm trong một yêu cầu trả hàng khác', 'These items are already in another return'),
   return_moved_on: refusal(409, 'Yêu cầu trả hàng đã đổi trạng thái nên không thể làm việc này', 'The return has moved on, so this cannot be done'),
 
+  not_received: refusal(409, 'Bạn đánh giá được sau khi nhận hàng', 'You can review this once it is delivered'),
+  already_reviewed: refusal(409, 'Bạn đã đánh giá sản phẩm này rồi', 'You have already reviewed this product'),
+  already_replied: refusal(409, 'Đánh giá này đã được trả lời', 'This review already has a reply'),
+  unknown_origin_code: refusal(404, 'Tận Xưởng không cấp mã này', 'Tận Xưởng did not issue this code'),
+  origin_code_is_real: refusal(409, 'Mã này do Tận Xưởng cấp. Hãy kiểm tra lại để xem nguồn gốc', 'Tận Xưởng issued this code. Check it again to see its origin'),
+  too_many_reports: refusal(429, 'Bạn đã gửi nhiều báo cáo. Hãy thử lại sau một giờ', 'Too many reports were sent. Try again in an hour'),
+  report_moved_on: refusal(409, 'Không thể xử lý báo cáo này theo cách đó nữa', 'This report can no longer be decided that way'),
+  product_taken_down: refusal(403, 'Sản phẩm đã bị gỡ nên không thể đăng bán. Lý do: {reason}', 'This product was taken down and cannot be published. Reason: {reason}'),
+
   transfer_moved_on: refusal(409, 'Có khoản vừa được xử lý hoặc chưa thể chuyển. Hãy tải lại danh sách', 'A transfer has just been handled or cannot be sent yet. Reload the list'),
+  too_much_to_cover: refusal(409, 'Chỉ bù được tối đa bằng phí vận chuyển của đơn, tức {limit}', "No more than the order's shipping fee, {limit}, can be covered"),
   case_moved_on: refusal(409, 'Vụ việc này vừa thay đổi. Hãy xem lại', 'This case has just changed. Look at it again'),
 };
 

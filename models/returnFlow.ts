@@ -94,13 +94,13 @@ export interface ReturnState {
 }
 
 const actionRules = {
-  withdraw: {side: 'buyer', move: 'withdrawn', evenLate: true},
-  appeal: {side: 'buyer', move: 'appealed', evenLate: false},
-  approve: {side: 'seller', move: 'approved', evenLate: false},
-  reject: {side: 'seller', move: 'rejected', evenLate: false},
-  receive: {side: 'seller', move: 'received', evenLate: true},
-  dispute: {side: 'seller', move: 'disputed', evenLate: false},
-} satisfies Record<string, {side: Side; move: ReturnMove; evenLate: boolean}>;
+  withdraw: {side: 'buyer', move: 'withdrawn'},
+  appeal: {side: 'buyer', move: 'appealed'},
+  approve: {side: 'seller', move: 'approved'},
+  reject: {side: 'seller', move: 'rejected'},
+  receive: {side: 'seller', move: 'received'},
+  dispute: {side: 'seller', move: 'disputed'},
+} satisfies Record<string, {side: Side; move: ReturnMove}>;
 
 export type ReturnAction = keyof typeof actionRules;
 export const returnActions = Object.keys(actionRules) as ReturnAction[];
@@ -109,10 +109,12 @@ export function moveOfAction(action: ReturnAction): ReturnMove {
   return actionRules[action].move;
 }
 
+/** Past the deadline, only what the sweeper's move would still allow. */
 export function returnActionsOf(state: ReturnState, side: Side, now: Date): ReturnAction[] {
+  const missed = isOverdue(state, now) ? moveAtDeadline[state.stage] : undefined;
+  const due = (missed && stageAfter(state.stage, missed)) ?? state.stage;
   return returnActions.filter(action => {
     const rule = actionRules[action];
-    const inTime = rule.evenLate || !isOverdue(state, now);
-    return rule.side === side && inTime && stageAfter(state.stage, rule.move);
+    return rule.side === side && stageAfter(state.stage, rule.move) && stageAfter(due, rule.move);
   });
 }

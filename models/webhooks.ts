@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {doneSchema, idSchema, lineOfText} from './fields';
+import {doneSchema, idSchema, lineOfText, reportedText} from './fields';
 import {route} from './route';
 
 const eventBasics = z.object({
@@ -17,7 +17,7 @@ const moneyEventSchema = z.discriminatedUnion('outcome', [
 ]);
 export type MoneyEvent = z.infer<typeof moneyEventSchema>;
 
-export const bankEventSchema = moneyEventSchema.and(z.object({memo: lineOfText(0, 1000)}));
+export const bankEventSchema = moneyEventSchema.and(z.object({memo: reportedText(1000)}));
 export type BankEvent = z.infer<typeof bankEventSchema>;
 
 export const gatewayEventSchema = moneyEventSchema.and(z.object({paymentId: idSchema}));
@@ -39,7 +39,7 @@ export const trackingCodeSchema = z.string().regex(/^[\w.-]{1,40}$/);
 const parcelEventBasics = eventBasics.extend({trackingCode: trackingCodeSchema});
 const trackingEventSchema = parcelEventBasics.extend({
   code: z.enum(trackingCodes),
-  note: lineOfText(0, 300).default(''),
+  note: reportedText(300),
 });
 export type TrackingEvent = z.infer<typeof trackingEventSchema>;
 

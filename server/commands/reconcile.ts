@@ -2,12 +2,22 @@ import {pino} from 'pino';
 import {formatVnd} from '../../models/money';
 import {systemClock} from '../platform/clock';
 import {openDatabase} from '../platform/database';
-import {databaseSettings, readSettings} from '../platform/settings';
+import {databaseSettings} from '../platform/settings';
 import {reconcile} from '../usecases/money/reconcile';
 
-const {DATABASE_URL: url} = readSettings(databaseSettings);
+function giveUp(why: string): never {
+  const example = 'postgres://postgres:postgres@127.0.0.1:5432/tanxuong';
+  console.error(`${why}. Run it as: DATABASE_URL=${example} npm run reconcile`);
+  process.exit(2);
+}
+
+const url =
+  databaseSettings.shape.DATABASE_URL.safeParse(process.env.DATABASE_URL).data ??
+  giveUp("DATABASE_URL must name the market's database");
 const database = openDatabase({url, connections: 1}, systemClock, pino());
-const {totals, differences} = await reconcile(database).finally(database.close);
+const {totals, differences} = await reconcile(database)
+  .finally(database.close)
+  .catch((error: Error) => giveUp(`The books could not be read (${error.message})`));
 
 for (const {account, total} of totals) {
   console.log(`${account.padEnd(10)} ${formatVnd(total).padStart(24)}`);

@@ -22,6 +22,8 @@ CREATE TABLE payments (
   expires_at timestamptz NOT NULL,
   -- When to ask the gateway next. Null once it has had its last word.
   check_at timestamptz,
+  -- When it was last asked and did not answer.
+  unanswered_at timestamptz,
   created_at timestamptz NOT NULL
 );
 CREATE INDEX ON payments (checkout_id);
@@ -75,6 +77,7 @@ CREATE INDEX ON transfers (receipt_id) WHERE receipt_id IS NOT NULL;
 CREATE INDEX ON transfers (batch_id) WHERE batch_id IS NOT NULL;
 
 ALTER TABLE orders ADD payout_id uuid REFERENCES transfers;
+CREATE INDEX ON orders (payout_id) WHERE payout_id IS NOT NULL;
 CREATE INDEX held_orders ON orders (store_id)
   WHERE payment_status = 'paid' AND status <> 'cancelled' AND payout_id IS NULL;
 CREATE INDEX earning_orders ON orders (store_id, id)
@@ -94,6 +97,7 @@ CREATE TABLE cases (
   closed_at timestamptz
 );
 CREATE UNIQUE INDEX one_open_case ON cases (subject_id, kind) WHERE closed_at IS NULL;
+CREATE INDEX ON cases (order_id) WHERE remedy = 'cover';
 CREATE INDEX ON cases (id) WHERE closed_at IS NULL;
 
 CREATE TABLE bank_accounts (

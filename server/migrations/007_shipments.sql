@@ -6,9 +6,10 @@ CREATE TABLE shipments (
   parcel jsonb NOT NULL,
   tracking_code text UNIQUE,
   outcome text CHECK (outcome IN ('delivered', 'returned_to_sender', 'lost', 'cancelled')),
-  -- When to ask the carrier next, and when it last answered.
+  -- When to ask the carrier next, when it last answered, and when it last did not.
   check_at timestamptz,
   checked_at timestamptz,
+  unanswered_at timestamptz,
   cash_due_at timestamptz
 );
 CREATE INDEX ON shipments (check_at) WHERE check_at IS NOT NULL;

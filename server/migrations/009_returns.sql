@@ -16,12 +16,14 @@ CREATE TABLE returns (
   was_disputed boolean NOT NULL DEFAULT false,
   -- The payout that the refund came off, when the order had already been paid out.
   charged_payout_id uuid REFERENCES transfers,
+  charged_carrier boolean NOT NULL DEFAULT false,
   created_at timestamptz NOT NULL
 );
 CREATE INDEX ON returns (order_id);
 CREATE INDEX ON returns (buyer_id, stage, id);
 CREATE INDEX ON returns (store_id, stage, id);
 CREATE INDEX ON returns (stage, id) WHERE was_disputed;
+CREATE INDEX ON returns (charged_payout_id) WHERE charged_payout_id IS NOT NULL;
 CREATE INDEX ON returns (deadline) WHERE deadline IS NOT NULL;
 
 CREATE TABLE return_lines (

@@ -7,6 +7,9 @@ import {type Queries, queriesOn, runStatement, type Statement, valueTypes} from 
 export {empty, join, raw, type Sql} from 'sql-template-tag';
 export {type Queries, sql};
 
+const DEADLOCK = '40P01';
+const MOST_TRIES = 3;
+
 export interface Transaction extends Queries {
   /** One instant for everything that the transaction does. */
   readonly now: Date;
@@ -15,6 +18,7 @@ export interface Transaction extends Queries {
   afterCommit(effect: () => void): void;
 }
 
+/** `work` runs again after a deadlock, so it must act only through `tx`. */
 export type Transact = <T>(work: (tx: Transaction) => Promise<T>) => Promise<T>;
 
 export interface Database extends Queries {
@@ -83,16 +87,26 @@ export function openDatabase(options: DatabaseOptions, clock: Clock, log: Logger
   pool.on('connect', client => client.on('error', reportLoss));
   pool.on('error', () => {}); // The connection has reported it.
 
-  return {
-    ...queriesOn(statement => runStatement(pool, statement)),
-    async transaction(work) {
-      const client = await pool.connect();
+  async function transact<T>(work: (tx: Transaction) => Promise<T>, tries: number): Promise<T> {
+    const client = await pool.connect();
+    try {
       const {result, effects} = await runTransaction(client, clock.now(), async tx =>
         work(tx),
       ).finally(() => client.release());
       effects.forEach(effect => effect());
       return result;
-    },
+    } catch (err) {
+      if (tries === 1 || !(err instanceof pg.DatabaseError && err.code === DEADLOCK)) {
+        throw err;
+      }
+      log.warn({err}, 'A transaction met a deadlock and is run again');
+      return transact(work, tries - 1);
+    }
+  }
+
+  return {
+    ...queriesOn(statement => runStatement(pool, statement)),
+    transaction: work => transact(work, MOST_TRIES),
     close: () => pool.end(),
   };
 }

@@ -35,6 +35,14 @@ export function closeCase(
     WHERE subject_id = ${subjectId} AND kind = ${kind} AND closed_at IS NULL`);
 }
 
+/** The part of an order's total that the operator paid in its buyer's place. */
+export async function readCovered(db: Queries, orderId: string): Promise<number> {
+  const {covered} = await db.one<{covered: number}>(sql`
+    SELECT coalesce(sum(amount), 0) AS covered FROM cases
+    WHERE order_id = ${orderId} AND kind = 'short_payment' AND remedy = 'cover'`);
+  return covered;
+}
+
 const rowColumns = sql`kind, subject_id, order_id, amount, closed_at`;
 
 export function findCase(db: Queries, id: string): Promise<CaseRow | undefined> {
@@ -72,5 +80,6 @@ export function countQueues(db: Queries): Promise<Queues> {
     SELECT (SELECT count(*) FROM stores WHERE status = 'pending') AS stores,
       (${unpaid} AND is_payout) AS payouts, (${unpaid} AND NOT is_payout) AS refunds,
       (SELECT count(*) FROM cases WHERE closed_at IS NULL) AS cases,
+      (SELECT count(*) FROM reports WHERE status = 'open') AS reports,
       (SELECT count(*) FROM returns WHERE was_disputed AND stage = ANY (${disputedStages})) AS disputes`);
 }

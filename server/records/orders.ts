@@ -24,6 +24,7 @@ export interface NewOrder {
 export type OrderProgress = Omit<OrderState, 'paymentMethod'> & {
   deliveredAt: string | null;
   refusedAt: string | null;
+  /** Set once. Payouts that are joined change it without the checkout's lock. */
   payoutId: string | null;
   refundedVnd: number;
 };
@@ -33,6 +34,7 @@ export type LockedOrder = Readonly<
   Omit<NewOrder, 'lines' | 'note' | 'deadline'> &
     OrderProgress & {
       code: string;
+      firstTitle: string;
       ownerId: string;
       total: number;
       longestReturnDays: number;
@@ -73,7 +75,7 @@ export function insertOrder(tx: Transaction, order: NewOrder): Promise<LockedOrd
       ${order.note}, ${order.weightGrams}, ${order.subtotal}, ${order.shippingFee},
       ${order.paymentMethod}, ${Math.max(...lines.map(line => line.returnDays))},
       ${order.deadline}, ${tx.now})
-    RETURNING ${columns}`);
+    RETURNING ${columns}, ${lines[0]?.title}::text AS first_title`);
   tx.send(sql`
     INSERT INTO order_lines (order_id, variant_id, position, product_id, title, label, image_id,
       price, unit_price, qty, return_days)
@@ -102,7 +104,7 @@ export function updateOrder(
     SET status = ${order.status}, payment_status = ${order.paymentStatus},
       deadline = ${order.deadline}, handed_over_at = ${order.handedOverAt},
       delivered_at = ${order.deliveredAt}, refused_at = ${order.refusedAt},
-      awaits_restock = ${order.awaitsRestock}, payout_id = ${order.payoutId},
+      awaits_restock = ${order.awaitsRestock}, payout_id = coalesce(payout_id, ${order.payoutId}),
       resting_status = ${order.restingStatus}, refunded_vnd = ${order.refundedVnd}
     WHERE id = ${order.id}`);
 }
@@ -120,7 +122,10 @@ export async function lockCheckout(
   const [checkout, [first, ...others]] = await Promise.all([
     tx.row<Omit<LockedCheckout, 'orders'>>(sql`
       SELECT id, buyer_id, payment_failed FROM checkouts WHERE id = ${id} FOR NO KEY UPDATE`),
-    tx.rows<LockedOrder>(sql`SELECT ${columns} FROM orders WHERE checkout_id = ${id} ORDER BY id`),
+    tx.rows<LockedOrder>(sql`
+      SELECT ${columns},
+        (SELECT title FROM order_lines WHERE order_id = orders.id AND position = 0) AS first_title
+      FROM orders WHERE checkout_id = ${id} ORDER BY id`),
   ]);
   return checkout && first && {...checkout, orders: [first, ...others]};
 }

@@ -1,29 +1,31 @@
 import {moveAtDeadline} from '../../models/returnFlow';
-import {DAY, later, MINUTE} from '../../models/time';
-import {type Queries, type Sql, sql} from '../platform/database';
+import {type Queries, raw, sql} from '../platform/database';
 
-// Nothing is ended for a payment or pickup that we may simply not have heard of. The partner is
-// asked first, and one that does not answer is waited for this long.
-const WAIT_FOR_GATEWAY = 45 * MINUTE;
-const WAIT_FOR_CARRIER = DAY;
+// Nothing is ended for a payment or pickup that we may simply not have heard of. The partner must
+// have answered since the deadline, or have failed to long after it. Our own downtime is no failure.
+const awaitsGateway = sql`EXISTS (
+  SELECT FROM payments WHERE checkout_id = due.checkout_id AND check_at IS NOT NULL
+    AND (unanswered_at > due.deadline + interval '45 minutes') IS NOT TRUE)`;
 
-function awaitsGateway(now: Date): Sql {
-  return sql`due.deadline > ${later(now, -WAIT_FOR_GATEWAY)} AND EXISTS (
-    SELECT FROM payments WHERE checkout_id = due.checkout_id AND check_at IS NOT NULL)`;
-}
+const awaitsCarrier = sql`EXISTS (
+  SELECT FROM shipments WHERE id = due.id AND tracking_code IS NOT NULL AND check_at IS NOT NULL
+    AND (checked_at >= due.deadline OR unanswered_at > due.deadline + interval '24 hours') IS NOT TRUE)`;
 
-function awaitsCarrier(now: Date): Sql {
-  return sql`due.deadline > ${later(now, -WAIT_FOR_CARRIER)} AND EXISTS (
-    SELECT FROM shipments
-    WHERE id = due.id AND tracking_code IS NOT NULL AND (checked_at >= due.deadline) IS NOT TRUE)`;
+export async function recordNoAnswer(
+  db: Queries,
+  table: 'payments' | 'shipments',
+  id: string,
+  askedAt: Date,
+): Promise<void> {
+  await db.run(sql`UPDATE ${raw(table)} SET unanswered_at = ${askedAt} WHERE id = ${id}`);
 }
 
 export function readOverdueOrders(db: Queries, now: Date, take: number): Promise<{id: string}[]> {
   return db.rows(sql`
     SELECT id FROM orders due
     WHERE deadline < ${now} AND NOT CASE
-      WHEN status = 'pending' AND payment_status = 'unpaid' THEN ${awaitsGateway(now)}
-      WHEN status = 'confirmed' THEN ${awaitsCarrier(now)}
+      WHEN status = 'pending' AND payment_status = 'unpaid' THEN ${awaitsGateway}
+      WHEN status = 'confirmed' THEN ${awaitsCarrier}
       ELSE false END
     ORDER BY deadline, id LIMIT ${take}`);
 }
@@ -32,6 +34,6 @@ export function readOverdueReturns(db: Queries, now: Date, take: number): Promis
   return db.rows(sql`
     SELECT id FROM returns due
     WHERE deadline < ${now} AND stage = ANY (${Object.keys(moveAtDeadline)})
-      AND NOT (stage = 'to_send' AND ${awaitsCarrier(now)})
+      AND NOT (stage = 'to_send' AND ${awaitsCarrier})
     ORDER BY deadline LIMIT ${take}`);
 }

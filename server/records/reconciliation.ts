@@ -16,19 +16,21 @@ const expectedMovements = sql`
     WHERE outcome = 'lost'
   UNION ALL SELECT fee_vnd, 'operator', id, 'shipping', id FROM shipments
     WHERE id <> order_id AND EXISTS (SELECT FROM carrier_events WHERE shipment_id = id AND amount IS NULL)
-  UNION ALL SELECT amount, 'outside', order_id, 'carrier', order_id
-    FROM carrier_events JOIN shipments ON id = shipment_id WHERE code = 'cod_remitted'
+  UNION ALL SELECT amount, 'outside', shipment_id, 'carrier', shipment_id FROM carrier_events
+    WHERE code = 'cod_remitted'
   UNION ALL SELECT subtotal - refunded_vnd + (
       SELECT coalesce(sum(refund_vnd), 0) FROM returns
       WHERE order_id = o.id AND charged_payout_id IS NOT NULL
     ), 'order', id, 'transfer', payout_id FROM orders o WHERE payout_id IS NOT NULL
   UNION ALL SELECT t.amount,
-      CASE WHEN lost.id IS NOT NULL THEN 'carrier'
+      CASE WHEN r.charged_carrier THEN 'carrier'
         WHEN r.charged_payout_id IS NOT NULL THEN 'transfer' ELSE 'order' END,
-      coalesce(lost.id, r.charged_payout_id, r.order_id), 'transfer', t.id
+      CASE WHEN r.charged_carrier THEN r.id ELSE coalesce(r.charged_payout_id, r.order_id) END,
+      'transfer', t.id
     FROM transfers t JOIN returns r ON r.id = t.return_id
-    LEFT JOIN shipments lost ON lost.id = r.id AND lost.outcome = 'lost'
-      AND EXISTS (SELECT FROM return_events WHERE return_id = r.id AND code = 'lost')
+  UNION ALL SELECT amount, 'order', order_id, 'operator', subject_id
+    FROM cases JOIN orders o ON o.id = order_id
+    WHERE kind = 'short_payment' AND remedy = 'cover' AND o.status = 'cancelled'
   UNION ALL SELECT amount, 'order', order_id, 'transfer', id FROM transfers WHERE reason = 'cancelled'
   UNION ALL SELECT t.amount, 'checkout', o.checkout_id, 'transfer', t.id
     FROM transfers t JOIN orders o ON o.id = t.order_id
@@ -83,6 +85,24 @@ const checks: Record<string, Sql> = {
   'A granted return is refunded once, and no other is': sql`
     SELECT r.id::text, CASE WHEN stage IN ('refund_due', 'refunded') THEN refund_vnd END, sum(amount)
     FROM returns r LEFT JOIN transfers ON return_id = r.id GROUP BY r.id`,
+  "An order's refunded amount is that of the returns charged to its store": sql`
+    SELECT code, granted, refunded_vnd FROM orders LEFT JOIN (
+      SELECT order_id AS id, sum(refund_vnd) AS granted FROM returns
+      WHERE stage IN ('refund_due', 'refunded') AND NOT charged_carrier GROUP BY order_id
+    ) r USING (id)`,
+  'A buyer is refunded no more than they paid': sql`
+    SELECT checkout_id::text, least(sum(refunded), sum(paid)), sum(refunded) FROM (
+      SELECT checkout_id, amount AS paid, 0 AS refunded FROM receipts
+      UNION ALL SELECT checkout_id, total, 0 FROM orders
+        WHERE payment_method = 'cod' AND delivered_at IS NOT NULL
+      UNION ALL SELECT checkout_id, 0, amount FROM transfers JOIN orders o ON o.id = order_id
+    ) money GROUP BY checkout_id`,
+  'Unmatched money, and what the carrier should have settled, is in an open case': sql`
+    SELECT account || ' ' || b.subject_id, CASE account WHEN 'carrier' THEN -balance ELSE balance END,
+      c.amount
+    FROM (${balances}) b LEFT JOIN shipments s ON s.id = b.subject_id
+    LEFT JOIN cases c ON c.subject_id = b.subject_id AND closed_at IS NULL AND c.amount <> 0
+    WHERE account IN ('unmatched', 'carrier') AND s.cash_due_at IS NULL`,
   "A line's claimed units are those of its returns": sql`
     SELECT order_id || ' ' || variant_id, asked, claimed_qty FROM order_lines LEFT JOIN (
       SELECT order_id, variant_id, sum(qty) AS asked FROM returns JOIN return_lines ON return_id = id

@@ -8,14 +8,12 @@ import {type Queries, sql, type Transaction} from '../platform/database';
 interface ReturnProgress extends ReturnState {
   refundVnd: number;
   sellerPhotoIds: string[];
+  refundAccount: BankAccount | null;
   wasDisputed: boolean;
-  chargedPayoutId: string | null;
 }
 
 /** A return under its checkout's lock. `updateReturn` keeps it in step with its row. */
-export type LockedReturn = Readonly<
-  ReturnProgress & {id: string; lines: Line[]; refundAccount: BankAccount | null}
->;
+export type LockedReturn = Readonly<ReturnProgress & {id: string; lines: Line[]}>;
 
 export function insertReturn(
   tx: Transaction,
@@ -44,8 +42,18 @@ export function updateReturn(
     UPDATE returns
     SET stage = ${request.stage}, deadline = ${request.deadline}, refund_vnd = ${request.refundVnd},
       seller_photo_ids = ${request.sellerPhotoIds}, was_disputed = ${request.wasDisputed},
-      charged_payout_id = ${request.chargedPayoutId}
+      refund_account = ${request.refundAccount}
     WHERE id = ${request.id}`);
+}
+
+/** Who bore a refund that did not come out of what its order held. */
+export function recordCharge(
+  tx: Transaction,
+  id: string,
+  {payoutId, carrier = false}: {payoutId?: string; carrier?: boolean},
+): void {
+  tx.send(sql`
+    UPDATE returns SET charged_payout_id = ${payoutId}, charged_carrier = ${carrier} WHERE id = ${id}`);
 }
 
 export function insertReturnEvent(
@@ -65,7 +73,6 @@ export async function findOrderIdOfReturn(db: Queries, id: string): Promise<stri
 export function readLockedReturn(tx: Transaction, id: string): Promise<LockedReturn> {
   return tx.one(sql`
     SELECT id, stage, deadline, refund_vnd, refund_account, seller_photo_ids, was_disputed,
-      charged_payout_id,
       (SELECT json_agg(json_build_object('variantId', variant_id, 'qty', qty))
        FROM return_lines WHERE return_id = id) AS lines
     FROM returns WHERE id = ${id}`);

@@ -79,6 +79,13 @@ export async function insertCarrierEvent(
   return inserted > 0;
 }
 
+export async function wasPickedUp(db: Queries, id: string): Promise<boolean> {
+  const events = await db.run(sql`
+    SELECT FROM carrier_events
+    WHERE shipment_id = ${id} AND code NOT IN ('delivery_failed', 'cod_remitted')`);
+  return events > 0;
+}
+
 export function scheduleCheck(tx: Transaction, id: string, at: Date): void {
   tx.send(sql`UPDATE shipments SET check_at = ${at} WHERE id = ${id}`);
 }
@@ -107,7 +114,9 @@ export async function recordShipmentCheck(
 ): Promise<void> {
   await db.run(sql`
     UPDATE shipments s SET checked_at = ${askedAt},
-      check_at = CASE WHEN outcome IS NULL OR cash_due_at IS NOT NULL THEN least(
+      check_at = CASE WHEN outcome IS NULL OR cash_due_at IS NOT NULL OR EXISTS (
+        SELECT FROM cases WHERE subject_id = s.id AND closed_at IS NULL AND amount > 0
+      ) THEN least(
         ${nextAt},
         (SELECT deadline FROM orders WHERE id = s.id AND deadline > ${askedAt}),
         (SELECT deadline FROM returns WHERE id = s.id AND deadline > ${askedAt})) END

@@ -2,6 +2,7 @@ import type {BankAccount} from '../../models/bankAccounts';
 import type {RefundReason} from '../../models/transfers';
 import {sql, type Transaction} from '../platform/database';
 import {newId} from '../platform/ids';
+import {moveMoney} from './ledger';
 
 export interface NewRefund {
   id: string;
@@ -35,6 +36,22 @@ export async function addToPayout(
     ON CONFLICT (user_id) WHERE collecting DO UPDATE SET amount = t.amount + excluded.amount
     RETURNING id`);
   return {id, isNew: id === fresh};
+}
+
+/**
+ * A payout that the bank did not make is its user's next one again. It takes in the one started
+ * since, and with that any refund that must come off it.
+ */
+export async function collectAgain(tx: Transaction, id: string, userId: string): Promise<void> {
+  const newer = await addToPayout(tx, userId, 0);
+  tx.send(sql`UPDATE orders SET payout_id = ${id} WHERE payout_id = ${newer.id}`);
+  tx.send(sql`UPDATE returns SET charged_payout_id = ${id} WHERE charged_payout_id = ${newer.id}`);
+  const {amount} = await tx.one<{amount: number}>(sql`
+    DELETE FROM transfers WHERE id = ${newer.id} RETURNING amount`);
+  tx.send(
+    sql`UPDATE transfers SET amount = amount + ${amount}, collecting = true WHERE id = ${id}`,
+  );
+  moveMoney(tx, amount, ['transfer', newer.id], ['transfer', id], 'joined');
 }
 
 export function lockTransfers(tx: Transaction, ids: string[]): void {

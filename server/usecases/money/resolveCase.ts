@@ -42,8 +42,11 @@ const applyRemedy: Record<CaseKind, Apply> = {
         reason: 'short',
       });
     }
-    // The operator's money must pay these orders, never be refunded to their buyer.
+    // The operator's money must never be refunded to the buyer, and a return refunds all but shipping.
     mustAllow(order, 'pay', tx.now);
+    if (amount > order.shippingFee) {
+      throw new Refusal('too_much_to_cover', {values: {limit: formatVnd(order.shippingFee)}});
+    }
     await reserveAgain(tx, checkout);
     moveMoney(tx, amount, ['operator', checkout.id], from, remedy);
     return settleCheckout(context, tx, checkout, tx.now, 'short');

@@ -7,7 +7,8 @@ import type {TransferStatus} from '../../../models/transfers';
 import type {Transaction} from '../../platform/database';
 import {newId} from '../../platform/ids';
 import {audit} from '../../records/auditLog';
-import {markDueAgain, markSending} from '../../records/transfers';
+import {readLockedReturn, updateReturn} from '../../records/returns';
+import {collectAgain, markDueAgain, markSending} from '../../records/transfers';
 import {showTransfers, type TransferRow} from '../../records/transferViews';
 import type {Context} from '../context';
 import {notify} from '../steps/announce';
@@ -73,6 +74,25 @@ export function finishTransfers(
   );
 }
 
+async function failTransfer(
+  context: Context,
+  tx: Transaction,
+  transfer: TransferRow,
+  note: string,
+): Promise<void> {
+  markDueAgain(tx, transfer.id, note);
+  if (transfer.reason === 'earnings') {
+    await collectAgain(tx, transfer.id, transfer.userId);
+  } else if (transfer.returnId) {
+    updateReturn(tx, await readLockedReturn(tx, transfer.returnId), {refundAccount: null});
+  }
+  await notify(context, tx, transfer.userId, {
+    kind: 'transfer_failed',
+    values: noticeValuesOf(transfer),
+    link: BANK_ACCOUNT_LINK,
+  });
+}
+
 export function failTransfers(
   context: Context,
   operator: User,
@@ -84,14 +104,7 @@ export function failTransfers(
       operator,
       instruction,
       {from: 'sending', action: 'transfer_failed'},
-      transfer => {
-        markDueAgain(tx, transfer.id, instruction.note);
-        return notify(context, tx, transfer.userId, {
-          kind: 'transfer_failed',
-          values: noticeValuesOf(transfer),
-          link: BANK_ACCOUNT_LINK,
-        });
-      },
+      transfer => failTransfer(context, tx, transfer, instruction.note),
     ),
   );
 }

@@ -1,10 +1,13 @@
+import type {ReturnMove} from '../../../models/returnFlow';
 import type {Transaction} from '../../platform/database';
-import {openCase} from '../../records/cases';
 import type {Account} from '../../records/ledger';
 import {type LockedOrder, markLinesReturned, updateOrder} from '../../records/orders';
-import {type LockedReturn, updateReturn} from '../../records/returns';
+import {type LockedReturn, recordCharge} from '../../records/returns';
+import {readReturnEvents} from '../../records/returnViews';
+import {readShipment, setOutcome} from '../../records/shipments';
 import {addToPayout} from '../../records/transfers';
 import type {Context} from '../context';
+import {reviewCarrierBalance} from '../shipping/carrierBalance';
 import {refundBuyer} from '../steps/refunds';
 
 /** From what the order still holds or, once that has been paid out, off the store's next payout. */
@@ -18,21 +21,17 @@ async function chargeStore(
     return ['order', order.id];
   }
   const {id} = await addToPayout(tx, order.ownerId, -request.refundVnd);
-  updateReturn(tx, request, {chargedPayoutId: id});
+  recordCharge(tx, request.id, {payoutId: id});
   return ['transfer', id];
 }
 
-function chargeCarrier(
-  tx: Transaction,
-  order: LockedOrder,
-  {id, refundVnd}: LockedReturn,
-): Account {
-  openCase(
-    tx,
-    {kind: 'carrier_balance', subjectId: id},
-    {orderId: order.id, amount: refundVnd, detail: 'lost'},
-  );
-  return ['carrier', id];
+/** Refunding a parcel that went silent with the carrier declares it lost. */
+async function isLost(tx: Transaction, id: string, move: ReturnMove): Promise<boolean> {
+  if (move !== 'ruled_refund') {
+    return move === 'lost';
+  }
+  const wentSilent = (await readReturnEvents(tx, id)).some(({code}) => code === 'undelivered');
+  return wentSilent && (await readShipment(tx, id)).outcome === null;
 }
 
 export async function grantRefund(
@@ -40,14 +39,21 @@ export async function grantRefund(
   tx: Transaction,
   order: LockedOrder,
   request: LockedReturn,
-  parcelWasLost: boolean,
+  move: ReturnMove,
 ): Promise<void> {
+  const {id} = request;
+  const lost = await isLost(tx, id, move);
   markLinesReturned(tx, order.id, request.lines);
   await refundBuyer(context, tx, order, {
     amount: request.refundVnd,
-    from: await (parcelWasLost ? chargeCarrier : chargeStore)(tx, order, request),
+    from: lost ? ['carrier', id] : await chargeStore(tx, order, request),
     reason: 'return',
-    returnId: request.id,
+    returnId: id,
     account: request.refundAccount,
   });
+  if (lost) {
+    setOutcome(tx, id, 'lost');
+    recordCharge(tx, id, {carrier: true});
+    await reviewCarrierBalance(tx, id, 'lost');
+  }
 }

@@ -19,7 +19,7 @@ import {
   readLockedReturn,
   updateReturn,
 } from '../../records/returns';
-import {scheduleCheck} from '../../records/shipments';
+import {scheduleCheck, wasPickedUp} from '../../records/shipments';
 import type {Context} from '../context';
 import {notify, push, userTopic} from '../steps/announce';
 import {cancelBookings} from '../steps/cancelOrders';
@@ -64,7 +64,7 @@ export async function announceReturnEvent(
       const link = side === 'buyer' ? `returns/${id}` : `seller/returns/${id}`;
       await notify(context, tx, userId, {
         kind: `return.${code}`,
-        values: {code: order.code, note},
+        values: {code: order.code, goods: order.firstTitle, note},
         link,
       });
     }
@@ -96,11 +96,14 @@ export async function moveReturn(
   }
   if (stage === 'to_send') {
     scheduleCheck(tx, request.id, tx.now);
-  } else if (before === 'to_send' && stage !== 'on_its_way') {
+  } else if (
+    (stage === 'closed' || stage === 'refund_due') &&
+    !(await wasPickedUp(tx, request.id))
+  ) {
     await cancelBookings(context, tx, [request.id]);
   }
   if (stage === 'refund_due') {
-    await grantRefund(context, tx, order, request, move === 'lost');
+    await grantRefund(context, tx, order, request, move);
   }
   if (from !== to) {
     await reflectInOrder(context, tx, order, to);

@@ -1,6 +1,7 @@
 import {isOverdue} from '../../../models/orderFlow';
 import {moveAtDeadline} from '../../../models/returnFlow';
 import {readOverdueReturns} from '../../records/overdue';
+import {readShipment} from '../../records/shipments';
 import type {Context} from '../context';
 import {sweepEach} from '../steps/sweepEach';
 import {lockReturn, moveReturn} from './moveReturn';
@@ -15,7 +16,9 @@ export function passReturnDeadlines(context: Context): Promise<void> {
         const claim = await lockReturn(tx, id);
         const move = moveAtDeadline[claim.request.stage];
         if (move && isOverdue(claim.request, tx.now)) {
-          await moveReturn(context, tx, claim, move);
+          // With no booking the buyer could not have sent it, so an operator decides.
+          const unbooked = move === 'lapsed' && !(await readShipment(tx, id)).trackingCode;
+          await moveReturn(context, tx, claim, unbooked ? 'undelivered' : move);
         }
       }),
   );

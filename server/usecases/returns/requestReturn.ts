@@ -77,7 +77,6 @@ export function requestReturn(
       refundAccount: await accountFor(tx, order, asked.refundAccount),
       sellerPhotoIds: [],
       wasDisputed: false,
-      chargedPayoutId: null,
     };
     const photoIds = await attachPrivatePictures(tx, buyer.id, asked.photos, at => `photos.${at}`);
 

@@ -1,4 +1,9 @@
-import {aboutStage, type ReturnMove, stageAfter} from '../../../models/returnFlow';
+import {
+  aboutStage,
+  type ReturnMove,
+  type ReturnStage,
+  stageAfter,
+} from '../../../models/returnFlow';
 import type {TrackingEvent} from '../../../models/webhooks';
 import type {Transaction} from '../../platform/database';
 import {openCase} from '../../records/cases';
@@ -13,6 +18,15 @@ const moveOfEnding: Record<Ending, ReturnMove> = {
   returned_to_sender: 'undelivered',
   lost: 'lost',
 };
+
+function contradicts(stage: ReturnStage, ended: Ending | undefined, code: string): boolean {
+  if (ended) {
+    return isEnding(code) && code !== ended;
+  }
+  const {status} = aboutStage(stage);
+  const neverArrives = code === 'lost' || code === 'returned_to_sender';
+  return status === 'rejected' || status === 'requested' || (neverArrives && status !== 'approved');
+}
 
 export async function trackReturn(
   context: Context,
@@ -31,14 +45,18 @@ export async function trackReturn(
   // The way back is the operator's cost, once the parcel has moved at all.
   moveMoney(tx, feeVnd - charged, ['operator', id], fees, 'way back');
 
-  const endsTwice = outcome !== null && isEnding(outcome) && isEnding(code);
-  if (endsTwice || aboutStage(request.stage).status === 'rejected') {
+  const ended = outcome && isEnding(outcome) ? outcome : undefined;
+  if (!ended && isEnding(code)) {
+    setOutcome(tx, id, code);
+  }
+
+  if (contradicts(request.stage, ended, code)) {
     openCase(tx, {kind: 'contradicting_event', subjectId: id}, {orderId: order.id, detail: code});
   } else if (isEnding(code)) {
-    setOutcome(tx, id, code);
-    // The seller or an operator may have settled it ahead of the carrier's word.
-    if (stageAfter(request.stage, moveOfEnding[code])) {
-      await moveReturn(context, tx, claim, moveOfEnding[code], event);
+    // The return may have moved ahead of the carrier's word, which then only joins its timeline.
+    const record = stageAfter(request.stage, moveOfEnding[code]) ? moveReturn : announceReturnEvent;
+    if (!ended) {
+      await record(context, tx, claim, moveOfEnding[code], event);
     }
   } else if (request.stage === 'to_send' && code !== 'delivery_failed') {
     await moveReturn(context, tx, claim, 'sent', event);

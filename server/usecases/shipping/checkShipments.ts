@@ -1,7 +1,7 @@
 import {HOUR, later, MINUTE} from '../../../models/time';
 import {claimShipmentsToCheck, recordShipmentCheck} from '../../records/shipments';
 import type {Context} from '../context';
-import {sweepEach} from '../steps/sweepEach';
+import {askAboutEach} from '../steps/sweepEach';
 import {bookShipment} from './bookShipment';
 import {takeCarrierEvent} from './takeCarrierEvent';
 
@@ -10,12 +10,12 @@ const RETRY_AFTER = MINUTE;
 
 /** Makes the bookings that could not be made at once, and asks for events whose webhooks were lost. */
 export function checkShipments(context: Context): Promise<void> {
-  const {database, carrier, clock} = context;
-  return sweepEach(
+  const {database, carrier} = context;
+  return askAboutEach(
     context,
+    'shipments',
     (now, take) => claimShipmentsToCheck(database, now, later(now, RETRY_AFTER), take),
-    async shipment => {
-      const askedAt = clock.now();
+    async (shipment, askedAt) => {
       const trackingCode = await bookShipment(context, shipment);
       if (!trackingCode) {
         throw new Error('The parcel is still not booked.');

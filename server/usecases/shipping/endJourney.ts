@@ -1,16 +1,13 @@
 import {returnWindowEnd} from '../../../models/orderFlow';
-import {DAY, later} from '../../../models/time';
 import type {Transaction} from '../../platform/database';
 import {type Account, balanceOf, moveMoney} from '../../records/ledger';
 import type {LockedOrder} from '../../records/orders';
-import {setCashDue, setOutcome} from '../../records/shipments';
+import {setOutcome} from '../../records/shipments';
 import type {Context} from '../context';
 import {payStore} from '../steps/earnings';
 import {type EventDetails, moveOrder} from '../steps/moveOrders';
 import {refundWhatWasPaid} from '../steps/refunds';
-import {reviewCarrierBalance} from './carrierBalance';
-
-const TIME_TO_REMIT = 7 * DAY;
+import {awaitCarrierBalance, reviewCarrierBalance} from './carrierBalance';
 
 type End = (
   context: Context,
@@ -29,11 +26,11 @@ const deliver: End = async (context, tx, order, event) => {
   const remittedEarly = await balanceOf(tx, carrier);
   if (order.paymentMethod === 'cod') {
     moveMoney(tx, order.total, carrier, held, 'cash collected');
-    setCashDue(tx, order.id, later(event.at, TIME_TO_REMIT));
+    awaitCarrierBalance(tx, order.id, event.at);
   }
   moveMoney(tx, order.shippingFee, held, ['shipping', order.id], 'delivered');
   if (remittedEarly !== 0) {
-    await reviewCarrierBalance(context, tx, order, 'short');
+    await reviewCarrierBalance(tx, order.id, 'short');
   }
 };
 
@@ -42,7 +39,7 @@ const sendBack: End = async (context, tx, order, event) => {
   await moveOrder(context, tx, order, 'returned_to_sender', changes, event);
   await refundWhatWasPaid(context, tx, order);
   moveMoney(tx, order.shippingFee, ['operator', order.id], ['shipping', order.id], 'sent back');
-  await reviewCarrierBalance(context, tx, order, 'short');
+  await reviewCarrierBalance(tx, order.id, 'short');
 };
 
 const lose: End = async (context, tx, order, event) => {
@@ -50,7 +47,7 @@ const lose: End = async (context, tx, order, event) => {
   await refundWhatWasPaid(context, tx, order);
   moveMoney(tx, order.subtotal, ['carrier', order.id], ['order', order.id], 'claim');
   await payStore(context, tx, order);
-  await reviewCarrierBalance(context, tx, order, 'lost');
+  await reviewCarrierBalance(tx, order.id, 'lost');
 };
 
 const endings = {delivered: deliver, returned_to_sender: sendBack, lost: lose};

@@ -9,8 +9,9 @@ import {type LockedOrder, lockOrder, updateOrder} from '../../records/orders';
 import {findShipmentByCode, insertCarrierEvent, readShipment} from '../../records/shipments';
 import type {Context} from '../context';
 import {trackReturn} from '../returns/trackReturn';
+import {finishIfDue} from '../steps/earnings';
 import {announceEvent, moveOrder, recordEvent} from '../steps/moveOrders';
-import {reviewCarrierBalance} from './carrierBalance';
+import {awaitCarrierBalance, reviewCarrierBalance} from './carrierBalance';
 import {endJourney, isEnding} from './endJourney';
 
 const LONGEST_SILENCE = 10 * DAY;
@@ -84,9 +85,12 @@ export async function takeCarrierEvent(context: Context, event: CarrierEvent): P
         : trackReturn(context, tx, id, timed));
       return;
     }
-    moveMoney(tx, event.amountVnd, ['outside', orderId], ['carrier', orderId], 'cash remitted');
-    if (!isUnderWay(order)) {
-      await reviewCarrierBalance(context, tx, order, 'short');
+    moveMoney(tx, event.amountVnd, ['outside', id], ['carrier', id], 'cash remitted');
+    if (isUnderWay(order)) {
+      awaitCarrierBalance(tx, id, tx.now);
+    } else {
+      await reviewCarrierBalance(tx, id, 'short');
+      await finishIfDue(context, tx, order);
     }
   });
   return {};

@@ -1,6 +1,7 @@
 import {formatVnd} from '../../../models/money';
 import type {Transaction} from '../../platform/database';
 import {newId} from '../../platform/ids';
+import {readCovered} from '../../records/cases';
 import {type Account, moveMoney} from '../../records/ledger';
 import type {LockedOrder} from '../../records/orders';
 import {readRefundableReceipts} from '../../records/receipts';
@@ -63,6 +64,12 @@ export async function refundWhatWasPaid(
 ): Promise<void> {
   if (order.paymentStatus === 'paid') {
     const from: Account = ['order', order.id];
-    await refundBuyer(context, tx, order, {amount: order.total, from, reason: 'cancelled'});
+    const covered = await readCovered(tx, order.id);
+    moveMoney(tx, covered, from, ['operator', order.checkoutId], 'cover undone');
+    await refundBuyer(context, tx, order, {
+      amount: order.total - covered,
+      from,
+      reason: 'cancelled',
+    });
   }
 }
