@@ -10,8 +10,6 @@ import {type PartnerSetup, type RunningPartner, startPartner} from './signedPart
 /** What a test may change about the carrier. */
 interface CarrierHabits {
   mostCodVnd: number;
-  /** Runs while the server waits for a quote. */
-  beforeQuote?: () => Promise<unknown>;
 }
 
 export interface CarrierStandIn extends RunningPartner {
@@ -26,10 +24,7 @@ export async function startCarrier(setup: PartnerSetup): Promise<CarrierStandIn>
   const habits: CarrierHabits = {mostCodVnd: Infinity};
 
   const partner = await startPartner(setup, {
-    async quote(payload) {
-      await habits.beforeQuote?.();
-      return quoteByTariff(parcelSchema.parse(payload), habits.mostCodVnd);
-    },
+    quote: payload => quoteByTariff(parcelSchema.parse(payload), habits.mostCodVnd),
     book(payload) {
       const {reference, ...parcel} = parcelSchema.extend(referenceSchema.shape).parse(payload);
       const quote = quoteByTariff(parcel, habits.mostCodVnd);

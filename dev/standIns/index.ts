@@ -38,15 +38,15 @@ export async function startStandIns(
   const {secret} = await openInstallation(database);
   const clock = await openMovableClock(database);
   const faults: Faults = {ai: false, carrier: false, payments: false};
-  const setupOf = (partner: keyof Faults): PartnerSetup => ({
+  const setupOf = (partner: string, fault: keyof Faults): PartnerSetup => ({
     secret: signWith(secret)('stand-in', partner),
     clock,
     database,
     serverUrl,
-    isDown: () => faults[partner],
+    isDown: () => faults[fault],
   });
-  const carrier = await startCarrier(setupOf('carrier'));
-  const gateway = await startGateway(setupOf('payments'));
+  const carrier = await startCarrier(setupOf('carrier', 'carrier'));
+  const gateway = await startGateway(setupOf('gateway', 'payments'));
 
   return {
     secret,
@@ -56,7 +56,7 @@ export async function startStandIns(
     mail: createMailInbox(clock),
     carrier,
     gateway,
-    bank: createBank(setupOf('payments')),
+    bank: createBank(setupOf('bank', 'payments')),
     faults,
     async close() {
       await Promise.all([carrier.close(), gateway.close()]);

@@ -15,13 +15,20 @@ export interface PartnerSetup {
 export interface RunningPartner {
   /** What the production client needs to reach it. */
   link: PartnerLink;
+  /** By operation: what a test does once the work is done, while the server still waits. */
+  beforeAnswering: Map<string, () => unknown>;
   close(): Promise<void>;
 }
 
 /** Each takes a call's JSON and gives its answer. */
 type Operations = Record<string, (payload: unknown) => Promise<object> | object>;
 
-function serveOperations(http: FastifyInstance, setup: PartnerSetup, operations: Operations): void {
+function serveOperations(
+  http: FastifyInstance,
+  setup: PartnerSetup,
+  operations: Operations,
+  beforeAnswering: RunningPartner['beforeAnswering'],
+): void {
   // The signature covers the body as it was sent.
   http.addContentTypeParser('application/json', {parseAs: 'string'}, (_, text, done) =>
     done(null, text),
@@ -31,7 +38,12 @@ function serveOperations(http: FastifyInstance, setup: PartnerSetup, operations:
       if (!isSignedAndFresh(setup.secret, setup.clock.now(), {operation, body}, headers)) {
         return reply.status(401).send();
       }
-      return setup.isDown() ? reply.status(503).send() : answer(JSON.parse(body));
+      if (setup.isDown()) {
+        return reply.status(503).send();
+      }
+      const answered = await answer(JSON.parse(body));
+      await beforeAnswering.get(operation)?.();
+      return answered;
     });
   }
 }
@@ -42,7 +54,12 @@ export async function startPartner(
   operations: Operations,
 ): Promise<RunningPartner> {
   const http = Fastify({forceCloseConnections: true});
-  serveOperations(http, setup, operations);
+  const beforeAnswering: RunningPartner['beforeAnswering'] = new Map();
+  serveOperations(http, setup, operations, beforeAnswering);
   const url = await http.listen({host: '127.0.0.1', port: 0});
-  return {link: {url, secret: setup.secret, clock: setup.clock}, close: () => http.close()};
+  return {
+    link: {url, secret: setup.secret, clock: setup.clock},
+    beforeAnswering,
+    close: () => http.close(),
+  };
 }

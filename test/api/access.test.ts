@@ -4,6 +4,9 @@ import {endpoints} from '../../server/routes';
 import {changingNothing} from '../support/audits';
 import {Client} from '../support/Client';
 import {openMarket} from '../support/market';
+import {atInstant} from '../support/moments';
+import {Partner} from '../support/Partner';
+import {bankAccount} from '../support/samples';
 import {samples} from './access';
 import {nameOf, rightfulCaller, type Sample, setScene} from './access/scene';
 
@@ -17,16 +20,31 @@ const strangers = {
   operator: market.operator,
 };
 
-/** The status for each stranger who must be turned away. */
-function refusalsFor({route: {access}, owned}: Sample) {
+/** Each who must be turned away, with the status that they get. */
+function refusalsFor({route, owned}: Sample): [string, Client, number][] {
+  const {access} = route;
   if (access === 'guest') {
-    return {};
+    return [];
   }
-  const byRole = ['buyer', 'seller', 'operator'].map(role => [
-    role,
-    access === 'buyer' || access === role ? owned && 404 : 403,
-  ]);
-  return {guest: 401, badToken: 401, ...Object.fromEntries(byRole.filter(([, status]) => status))};
+  if (access === 'partner') {
+    return Object.entries({
+      ...strangers,
+      wrongSecret: new Partner(market, {secret: 'a guess'}),
+      otherPartner: Partner.otherThan(market, route),
+      otherBody: new Partner(market, {body: '{}'}),
+      old: new Partner(market, {secondsAhead: -301}),
+      postdated: new Partner(market, {secondsAhead: 600}),
+    }).map(([who, client]) => [who, client, 401]);
+  }
+  const statusFor = (who: string) => {
+    if (who === 'guest' || who === 'badToken') {
+      return 401;
+    }
+    return access === 'buyer' || access === who ? owned && 404 : 403;
+  };
+  return Object.entries(strangers)
+    .filter(([who]) => statusFor(who))
+    .map(([who, client]) => [who, client, statusFor(who)]);
 }
 
 test('every route has a sample in test/api/access', () => {
@@ -46,25 +64,43 @@ test.for(samples.map(one => [nameOf(one.route), one] as const))(
     const {route} = one;
     const scene = await setScene(market);
     const args = await one.args(scene);
-    const expected = refusalsFor(one);
 
-    const statuses = {};
     await changingNothing(market, async () => {
-      for (const who of Object.keys(expected)) {
-        statuses[who] = (await strangers[who].send(route, args)).status;
+      for (const [who, client, status] of refusalsFor(one)) {
+        expect((await client.send(route, args)).status, who).toBe(status);
       }
     });
-
-    expect(statuses).toEqual(expected);
     // Otherwise the refusals above could be the sample's fault.
     expect(await rightfulCaller(scene, route).send(route, args)).toMatchObject({status: 200});
   },
 );
 
-test("nothing that a stranger may read holds another's phone, address or order", async () => {
+test.for(samples.filter(one => one.linked).map(one => [nameOf(one.route), one] as const))(
+  '%s needs its own signature and end',
+  async ([, {route, args}]) => {
+    const scene = await setScene(market);
+    const [own, other] = [await args(scene), await args(scene)];
+    for (const wrong of [
+      {signature: undefined},
+      {signature: other.signature, expires: other.expires},
+      {expires: Number(own.expires) + 1},
+    ]) {
+      expect(await scene.buyer.refusal(route, {...own, ...wrong})).toMatchObject({status: 404});
+    }
+    const ended = atInstant(market, new Date(own.expires * 1000), 0, () =>
+      market.guest.refusal(route, own),
+    );
+    expect(await ended).toMatchObject({status: 404});
+  },
+);
+
+test("nothing that a stranger may read holds another's phone, address, order or account", async () => {
   const scene = await setScene(market);
   const {buyer, seller, order} = scene;
   const secrets = [buyer.id, buyer.phone, buyer.address.id, seller.id, seller.phone, order.id];
+  secrets.push(bankAccount.number);
+  await Promise.all([buyer.saveBankAccount(), market.deliver(seller, order)]);
+  await buyer.requestReturn(order);
   const readable = samples.filter(
     ({route, owned}) => route.method === 'GET' && route.access !== 'operator' && !owned,
   );

@@ -128,7 +128,7 @@ export class Person extends Client {
 
   override async send<R extends Route>(route: R, args?: Args<R>, options?: CallOptions) {
     const reply = await super.send(route, args, options);
-    if (reply.status !== 401) {
+    if (reply.body.code !== 'signed_out') {
       return reply;
     }
     const renewed = await new Client(this.url).call(refreshRoute, {

@@ -1,3 +1,4 @@
+import {pino} from 'pino';
 import {afterAll} from 'vitest';
 import {advanceClockRoute, smsRoute} from '../../dev/contracts/controls';
 import {testSignInRoute} from '../../dev/contracts/logins';
@@ -8,6 +9,7 @@ import {approveStoreRoute} from '../../models/operator';
 import {addAddressRoute} from '../../models/places';
 import {openStoreRoute} from '../../models/stores';
 import {DAY, later, MINUTE, vietnamDay} from '../../models/time';
+import {expectBooksToAgree} from './audits';
 import {Client, Person} from './Client';
 import {migratedDatabaseUrl} from './databases';
 import {Buyer, Seller} from './people';
@@ -17,11 +19,32 @@ import {tradeThrough} from './trade';
 export type MarketOptions = Omit<DevServerOptions, 'databaseUrl'>;
 export type Market = Awaited<ReturnType<typeof openMarket>>;
 
-/** A real server on an empty database of its own. Await it at the top of a test file. */
+/** Keeps warnings and errors, and prints the errors. */
+function openLog() {
+  const logged: {msg: string}[] = [];
+  function write(line: string) {
+    const entry = JSON.parse(line);
+    logged.push(entry);
+    if (entry.level >= pino.levels.values.error) {
+      console.error(line);
+    }
+  }
+  return {logged, log: pino({level: 'warn'}, {write})};
+}
+
+/**
+ * A real server on an empty database of its own. Await it at the top of a test file. Its books must
+ * agree when the file ends.
+ */
 export async function openMarket(options: MarketOptions = {}) {
   const databaseUrl = await migratedDatabaseUrl();
-  const server = await startDevServer({databaseUrl, connections: 5, ...options});
-  afterAll(() => server.close().finally(() => dropDatabase(databaseUrl)));
+  const {log, logged} = openLog();
+  const server = await startDevServer({databaseUrl, connections: 5, log, ...options});
+  afterAll(() =>
+    expectBooksToAgree(server.context)
+      .finally(server.close)
+      .finally(() => dropDatabase(databaseUrl)),
+  );
 
   const {url, standIns, context} = server;
   const guest = new Client(url);
@@ -45,6 +68,7 @@ export async function openMarket(options: MarketOptions = {}) {
     databaseUrl,
     server,
     standIns,
+    logged,
     database: context.database,
     guest,
     operator,

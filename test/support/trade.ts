@@ -1,10 +1,13 @@
 import {parcelEventRoute, paymentEventRoute} from '../../dev/contracts/partners';
 import {
+  type Case,
   casesRoute,
   finishTransfersRoute,
   operatorPayoutsRoute,
   operatorRefundsRoute,
   type OperatorTransfer,
+  type Remedy,
+  resolveCaseRoute,
   startTransfersRoute,
 } from '../../models/operatorMoney';
 import type {Order} from '../../models/orders';
@@ -81,6 +84,8 @@ export function tradeThrough(guest: Client, operator: Person) {
       await operator.call(startTransfersRoute, {ids});
       return (await operator.call(finishTransfersRoute, {ids, note: 'FT27008'})).items;
     },
+    resolve: ({id, amountVnd}: Case, remedy: Remedy, orderCode?: string) =>
+      operator.call(resolveCaseRoute, {id, amountVnd, remedy, orderCode, note: 'Đã kiểm tra'}),
     async casesOf({id}: {id: string}, status: 'open' | 'closed' = 'open') {
       return (await operator.everyItem(casesRoute, {status})).filter(({orderId}) => orderId === id);
     },

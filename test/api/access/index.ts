@@ -1,9 +1,13 @@
 import {healthRoute, openApiRoute} from '../../../models/system';
 import {accountSamples} from './accounts';
 import {catalogueSamples} from './catalogue';
+import {moneySamples} from './money';
+import {notificationSamples} from './notifications';
 import {operatorSamples} from './operator';
 import {orderSamples} from './orders';
+import {returnSamples} from './returns';
 import {sample} from './scene';
+import {shippingSamples} from './shipping';
 
 export const samples = [
   sample(healthRoute),
@@ -11,5 +15,9 @@ export const samples = [
   ...accountSamples,
   ...catalogueSamples,
   ...orderSamples,
+  ...shippingSamples,
+  ...moneySamples,
+  ...returnSamples,
+  ...notificationSamples,
   ...operatorSamples,
 ];

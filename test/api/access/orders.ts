@@ -19,6 +19,9 @@ export const orderSamples = [
   sample(orders.orderCountsRoute),
   ownedSample(orders.orderRoute, theOrder),
   ownedSample(orders.cancelOrderRoute, theOrder),
+  ownedSample(orders.confirmReceiptRoute, async ({market, seller, order}) => ({
+    id: (await market.deliver(seller, order)).id,
+  })),
   sample(orders.sellerOrdersRoute),
   sample(orders.sellerOrderCountsRoute),
   ownedSample(orders.sellerOrderRoute, theOrder),

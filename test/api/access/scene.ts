@@ -2,6 +2,7 @@ import type {Route} from '../../../models/route';
 import {uploadRoute} from '../../../models/uploads';
 import type {Args} from '../../support/Client';
 import type {Market} from '../../support/market';
+import {Partner} from '../../support/Partner';
 import {photoFile} from '../../support/samples';
 
 /** Things that belong to one buyer and one seller. Each route is walked on a scene of its own. */
@@ -21,6 +22,8 @@ export interface Sample {
   args: ArgsIn<Route>;
   /** It names something of the caller's, which anyone else is told does not exist. */
   owned: boolean;
+  /** It is open to whoever has the signature in its link. */
+  linked?: true;
 }
 
 export function sample<R extends Route>(route: R, args?: ArgsIn<R>): Sample {
@@ -31,8 +34,17 @@ export function ownedSample<R extends Route>(route: R, args: ArgsIn<R>): Sample 
   return {route, args, owned: true};
 }
 
+export function linkedSample<R extends Route>(route: R, args: ArgsIn<R>): Sample {
+  return {route, args, owned: true, linked: true};
+}
+
+export function queryOf(link: string) {
+  return Object.fromEntries(new URL(link).searchParams);
+}
+
 export function rightfulCaller({market, buyer, seller}: Scene, {access}: Route) {
-  return {guest: market.guest, buyer, seller, operator: market.operator}[access];
+  const {guest, operator} = market;
+  return {guest, buyer, seller, operator, partner: new Partner(market)}[access];
 }
 
 export function nameOf({method, path}: Route) {

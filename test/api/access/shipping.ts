@@ -1,0 +1,32 @@
+import * as shipping from '../../../models/shipping';
+import {carrierWebhookRoute} from '../../../models/webhooks';
+import {ago} from '../../support/moments';
+import {linkedSample, ownedSample, queryOf, sample, type Scene} from './scene';
+
+const accepted = async ({buyer, seller, product}: Scene) =>
+  seller.accept(await buyer.order(product));
+const oneAccepted = async (scene: Scene) => ({id: (await accepted(scene)).id});
+const allAccepted = async (scene: Scene) => ({ids: [(await accepted(scene)).id]});
+
+export const shippingSamples = [
+  ownedSample(shipping.acceptOrdersRoute, ({order}) => ({ids: [order.id]})),
+  ownedSample(shipping.handOverRoute, oneAccepted),
+  ownedSample(shipping.handOverOrdersRoute, allAccepted),
+  ownedSample(shipping.labelRoute, oneAccepted),
+  ownedSample(shipping.labelLinkRoute, allAccepted),
+  linkedSample(shipping.linkedLabelsRoute, async scene =>
+    queryOf((await scene.seller.call(shipping.labelLinkRoute, await allAccepted(scene))).url),
+  ),
+  ownedSample(shipping.restockOrderRoute, async scene => {
+    const order = await accepted(scene);
+    await scene.market.reportParcel(order, 'returned_to_sender');
+    return {id: order.id, restock: true};
+  }),
+  sample(carrierWebhookRoute, async scene => ({
+    eventId: 'e-1',
+    trackingCode: (await accepted(scene)).trackingCode,
+    code: 'in_transit',
+    note: 'Kho Thủ Đức',
+    at: ago(scene.market, 0),
+  })),
+];

@@ -1,0 +1,92 @@
+import {execa} from 'execa';
+import {expect, onTestFinished, test} from 'vitest';
+import {withConnection} from '../../dev/server/postgres';
+import {DAY} from '../../models/time';
+import {raw} from '../../server/platform/database';
+import {findDifferences} from '../../server/records/reconciliation';
+import {unusedDatabaseUrl} from '../support/databases';
+import {acceptedDeal, claimedDeal} from '../support/deals';
+import {openMarket} from '../support/market';
+import {takeReturnTo} from '../support/returnStages';
+
+const market = await openMarket();
+await takeReturnTo(market, await claimedDeal(market, 'bank'), 'refund_due');
+await market.reportParcel((await acceptedDeal(market)).order, 'lost');
+await market.advance(11 * DAY);
+
+const reconcile = (DATABASE_URL = market.databaseUrl) =>
+  execa({env: {DATABASE_URL}, reject: false})`npm run --silent reconcile`;
+const execute = (statements: string) =>
+  withConnection(market.databaseUrl, client => client.query(statements)).then(() => {});
+
+const ledgerRow = (account: string, amount: number) => `
+  INSERT INTO ledger SELECT id, '${account}', id, ${amount}, 'planted', now()
+  FROM orders ORDER BY id LIMIT 1;`;
+const UNPLANT = `
+  ALTER TABLE ledger DISABLE TRIGGER append_only;
+  DELETE FROM ledger WHERE reason = 'planted';
+  ALTER TABLE ledger ENABLE TRIGGER append_only`;
+
+test('sound books pass, with the total of each account', async () => {
+  const {exitCode, stdout} = await reconcile();
+  expect(exitCode).toBe(0);
+  expect(stdout).toMatch(/^transfer +400\.000\s₫$/m);
+});
+
+test.for([
+  ['a lone ledger row', ledgerRow('operator', 1), UNPLANT, 'Each movement adds up to zero'],
+  [
+    'a balanced pair with no cause',
+    ledgerRow('operator', 1) + ledgerRow('shipping', -1),
+    UNPLANT,
+    'Each balance follows',
+  ],
+  [
+    'a wrong stock level',
+    'UPDATE stock_levels SET available = available + 1',
+    'UPDATE stock_levels SET available = available - 1',
+    "A variant's stock",
+  ],
+  [
+    'a wrong transfer amount',
+    'UPDATE transfers SET amount = amount + 1 WHERE is_payout',
+    'UPDATE transfers SET amount = amount - 1 WHERE is_payout',
+    'A transfer holds its amount',
+  ],
+])('%s makes the command fail', async ([, plant, undo, rule]) => {
+  await execute(plant);
+  onTestFinished(() => execute(undo));
+  expect(await reconcile()).toMatchObject({exitCode: 1, stderr: expect.stringContaining(rule)});
+});
+
+test.for([
+  ['UPDATE receipts SET amount = 1', 'A buyer is refunded no more'],
+  ['UPDATE orders SET refunded_vnd = 0', "An order's refunded amount"],
+  ['UPDATE orders SET payout_id = NULL', 'An order holds what was paid'],
+  ['UPDATE order_lines SET unit_price = 1', "An order's subtotal"],
+  ['UPDATE order_lines SET claimed_qty = qty', "A line's claimed units"],
+  ['UPDATE order_lines SET returned_qty = 0', 'No more is restocked'],
+  ['UPDATE returns SET refund_vnd = 1', 'A granted return is refunded once'],
+  ['UPDATE cases SET closed_at = now()', 'in an open case'],
+  ['DELETE FROM reservations', 'A reservation is'],
+])('%s is found', async ([plant, rule]) => {
+  const rolledBack = market.database.transaction(async tx => {
+    await tx.run(raw(plant));
+    throw new Error(JSON.stringify(await findDifferences(tx, 1)));
+  });
+  await expect(rolledBack).rejects.toThrow(rule);
+});
+
+test.for(['UPDATE ledger SET amount = 1', 'DELETE FROM ledger', 'TRUNCATE ledger'])(
+  '%s is refused',
+  statement => expect(execute(statement)).rejects.toThrow('append-only'),
+);
+
+test.for([
+  ['no address', ''],
+  ['a database that does not exist', unusedDatabaseUrl()],
+])('%s gets one line that says what to set', async ([, url]) => {
+  const {exitCode, stderr} = await reconcile(url);
+  expect(exitCode).toBe(2);
+  expect(stderr).toMatch(/^.*DATABASE_URL=postgres:\S+\/tanxuong npm run reconcile$/);
+});

@@ -1,0 +1,122 @@
+import {expect, test} from 'vitest';
+import {decideDisputeRoute, disputeRoute} from '../../models/disputes';
+import {type ReturnStage, returnStages} from '../../models/returnFlow';
+import {appealReturnRoute, returnRoute, withdrawReturnRoute} from '../../models/returns';
+import * as selling from '../../models/sellerReturns';
+import {DAY} from '../../models/time';
+import {changingNothing} from '../support/audits';
+import {claimedDeal, codesOf} from '../support/deals';
+import {openMarket} from '../support/market';
+import {atInstant} from '../support/moments';
+import {collide, tally} from '../support/races';
+import {takeReturnTo} from '../support/returnStages';
+
+const market = await openMarket();
+const {operator} = market;
+const reason = 'Đã xem ảnh';
+
+const outcomes: Record<ReturnStage, Record<string, ReturnStage>> = {
+  with_seller: {withdraw: 'closed', approve: 'to_send', reject: 'rejected'},
+  with_operator: {
+    withdraw: 'closed',
+    'rule return': 'to_send',
+    'rule refund': 'refund_due',
+    'rule reject': 'closed',
+  },
+  to_send: {withdraw: 'closed', receive: 'refund_due'},
+  on_its_way: {receive: 'refund_due', dispute: 'parcel_disputed'},
+  arrived: {receive: 'refund_due', dispute: 'parcel_disputed'},
+  parcel_disputed: {receive: 'refund_due', 'rule refund': 'refund_due', 'rule reject': 'closed'},
+  refund_due: {},
+  refunded: {},
+  rejected: {appeal: 'with_operator'},
+  closed: {},
+};
+
+async function returnAt(stage: ReturnStage) {
+  const deal = await claimedDeal(market);
+  const {buyer, seller} = deal;
+  const request = await takeReturnTo(market, deal, stage);
+  const {id} = request;
+  const rule = ruling => () => operator.send(decideDisputeRoute, {id, ruling, reason});
+  return {
+    ...deal,
+    request,
+    actions: {
+      withdraw: () => buyer.send(withdrawReturnRoute, {id}),
+      appeal: () => buyer.send(appealReturnRoute, {id, reason}),
+      approve: () => seller.send(selling.approveReturnRoute, {id}),
+      reject: () => seller.send(selling.rejectReturnRoute, {id, reason}),
+      receive: () => seller.send(selling.receiveReturnRoute, {id, restock: true}),
+      dispute: () => seller.send(selling.disputeReturnRoute, {id, reason}),
+      'rule return': rule('return'),
+      'rule refund': rule('refund'),
+      'rule reject': rule('reject'),
+    },
+    offered: async () => [
+      ...(await buyer.call(returnRoute, {id})).actions,
+      ...(await seller.call(selling.sellerReturnRoute, {id})).actions,
+      ...(await operator.call(disputeRoute, {id})).rulings.map(ruling => `rule ${ruling}`),
+    ],
+  };
+}
+
+test.for(returnStages)('at %s, what is offered works and all else is refused', async stage => {
+  const {request, actions, offered} = await returnAt(stage);
+  expect(request.stage).toBe(stage);
+  expect(await offered()).toEqual(Object.keys(outcomes[stage]));
+
+  await changingNothing(market, async () => {
+    for (const name of Object.keys(actions).filter(action => !outcomes[stage][action])) {
+      expect((await actions[name]()).body.code, name).toBe('return_moved_on');
+    }
+  });
+  for (const [name, next] of Object.entries(outcomes[stage])) {
+    expect((await (await returnAt(stage)).actions[name]()).body.stage, name).toBe(next);
+  }
+});
+
+test.for([
+  ['with_seller', 2, 'unanswered', 'with_operator', 'delivered'],
+  ['rejected', 7, 'not_appealed', 'closed', 'delivered'],
+  ['to_send', 7, 'lapsed', 'closed', 'delivered'],
+  ['on_its_way', 10, 'undelivered', 'parcel_disputed', 'returning'],
+  ['arrived', 2, 'undisputed', 'refund_due', 'returning'],
+] as const)(
+  '%s lasts %i days, whenever the sweeper runs',
+  async ([stage, days, event, next, orderStatus]) => {
+    const {buyer, order, request, actions, offered} = await returnAt(stage);
+    const since = Date.parse(request.events.at(-1).at);
+    expect((Date.parse(request.deadline) - since) / DAY).toBeCloseTo(days, 3);
+
+    await atInstant(market, request.deadline, 0, async () => {
+      await market.server.runDueJobs();
+      expect(await offered()).toEqual(Object.keys(outcomes[stage]));
+    });
+    await atInstant(market, request.deadline, 1, async () => {
+      for (const name of Object.keys(outcomes[stage]).filter(action => !outcomes[next][action])) {
+        expect((await actions[name]()).body.code, name).toBe('return_moved_on');
+      }
+      await market.server.runDueJobs();
+    });
+    const after = await buyer.call(returnRoute, {id: request.id});
+    expect([after.stage, codesOf(after).at(-1)]).toEqual([next, event]);
+    expect((await buyer.read(order)).status).toBe(orderStatus);
+  },
+);
+
+test.for([
+  ['arrived', 'receive', 'receive', 1],
+  ['to_send', 'receive', 'withdraw', 1],
+  ['to_send', 'withdraw', 'receive', 0],
+  ['parcel_disputed', 'rule refund', 'receive', 1],
+  ['with_operator', 'rule refund', 'rule refund', 1],
+  ['with_operator', 'rule reject', 'rule refund', 0],
+  ['with_seller', 'reject', 'approve', 0],
+] as const)('at %s, %s and %s at once: one counts', async ([stage, first, second, refunds]) => {
+  const {buyer, order, actions, offered} = await returnAt(stage);
+  expect(await offered()).toEqual(expect.arrayContaining([first, second]));
+  const replies = await collide(market, 'return_events', [actions[first], actions[second]]);
+  expect(tally(replies)).toEqual({ok: 1, return_moved_on: 1});
+  expect((await buyer.read(order)).refunds).toHaveLength(refunds);
+});
