@@ -17,6 +17,14 @@ export const policies: typeof vi = {
         body: 'You pay the total shown when you order: the goods plus shipping. You can cancel until the factory accepts. A factory that declines an order must say why. Each product states its return window, from 7 to 14 days.',
       },
       {
+        heading: 'Returns',
+        body: 'Within each item’s window, counted from delivery, you can ask to return part or all of an order, even after confirming receipt. The factory has 2 days to answer. Once approved, you have 7 days to send it back, free of charge. You get back the price you paid, without shipping. If the two sides disagree, Tận Xưởng makes the marketplace’s final decision.',
+      },
+      {
+        heading: 'Paying and refunds',
+        body: 'A bank or wallet order is cancelled unless it is paid in full within 30 minutes. Tận Xưởng holds the money until the return window ends, then pays the factory. Money paid in excess, twice or for a cancelled order goes back in full to your wallet or to the bank account you add. After two parcels are sent back within 90 days, you must pay in advance.',
+      },
+      {
         heading: 'Selling',
         body: 'A store must be approved before it sells. List only lawful goods that you make yourself, with true pictures and descriptions. A store that breaks these terms may be suspended.',
       },
@@ -34,12 +42,16 @@ export const policies: typeof vi = {
         body: 'A factory you order from sees the recipient’s name, phone and address. The carrier gets the address to price and deliver the parcel. The text message service gets your number to send the code. Our staff see a store’s details to approve it.',
       },
       {
+        heading: 'When you pay',
+        body: 'We keep each payment’s amount, time and memo. We never see your bank’s or wallet’s passwords or codes. We give the payment gateway neither your name nor your phone number.',
+      },
+      {
         heading: 'Your photos',
-        body: 'The app reads only the photos you choose. Location and camera details are removed before a photo is stored.',
+        body: 'The app reads only the photos you choose. Location and camera details are removed before a photo is stored. A return’s photos are seen only by the buyer, that factory and our staff. The factory never sees the account that a refund goes to.',
       },
       {
         heading: 'On this device',
-        body: 'What you viewed lately is saved for reading offline, and erased when you sign out. The app holds no third-party tracking or advertising.',
+        body: 'What you viewed lately and any unsent return request are saved here, and erased when you sign out. The app holds no third-party tracking or advertising.',
       },
     ],
   },

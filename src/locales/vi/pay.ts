@@ -57,7 +57,7 @@ export const refunds = {
     late: 'Tiền về sau khi hủy',
   },
   standing: {
-    due: 'Sẽ được chuyển vào tài khoản ngân hàng của bạn',
+    due: 'Sẽ chuyển vào tài khoản của bạn',
     sending: 'Ngân hàng đang chuyển cho bạn',
     paid: 'Đã hoàn lúc {{at}}',
     gateway: 'Đang hoàn về ví của bạn',

@@ -15,6 +15,14 @@ export const policies = {
         body: 'Bạn trả đúng tổng tiền thấy lúc đặt, gồm tiền hàng và phí vận chuyển. Bạn hủy được đơn cho tới khi xưởng xác nhận. Xưởng từ chối đơn thì phải nêu lý do. Thời hạn đổi trả, từ 7 đến 14 ngày, ghi ở từng sản phẩm.',
       },
       {
+        heading: 'Trả hàng',
+        body: 'Trong thời hạn của từng món, tính từ lúc giao, bạn được yêu cầu trả một phần hoặc cả đơn, kể cả sau khi đã xác nhận nhận hàng. Xưởng có 2 ngày để trả lời; khi được chấp nhận, bạn có 7 ngày để gửi và không mất phí gửi trả. Tiền hoàn theo giá bạn đã trả, không gồm phí giao. Nếu hai bên không thống nhất, Tận Xưởng ra quyết định cuối cùng trên sàn.',
+      },
+      {
+        heading: 'Thanh toán và hoàn tiền',
+        body: 'Đơn chuyển khoản hoặc trả bằng ví sẽ tự hủy nếu chưa trả đủ sau 30 phút. Tận Xưởng giữ tiền đến hết hạn đổi trả rồi mới chuyển cho xưởng. Tiền trả thừa, trả hai lần hoặc trả cho đơn bị hủy được hoàn đủ về ví hoặc tài khoản ngân hàng bạn đã thêm. Nếu có hai kiện bị hoàn về xưởng trong 90 ngày, bạn cần trả trước.',
+      },
+      {
         heading: 'Khi bán',
         body: 'Gian hàng phải được duyệt trước khi bán. Chỉ đăng hàng hợp pháp do chính xưởng làm ra, với ảnh và mô tả đúng sự thật. Gian hàng vi phạm có thể bị tạm ngưng.',
       },
@@ -32,12 +40,16 @@ export const policies = {
         body: 'Xưởng bạn đặt hàng thấy tên, số điện thoại và địa chỉ người nhận. Đơn vị vận chuyển nhận địa chỉ để tính phí và giao hàng. Dịch vụ tin nhắn nhận số của bạn để gửi mã. Nhân viên vận hành xem hồ sơ gian hàng để xét duyệt.',
       },
       {
+        heading: 'Khi bạn trả tiền',
+        body: 'Chúng tôi lưu số tiền, thời điểm và nội dung của mỗi lần trả. Chúng tôi không thấy mật khẩu hay mã xác thực của ngân hàng và ví. Cổng thanh toán không nhận tên hay số điện thoại của bạn từ chúng tôi.',
+      },
+      {
         heading: 'Ảnh của bạn',
-        body: 'Ứng dụng chỉ đọc những ảnh bạn chọn. Vị trí và thông tin máy chụp bị xóa khỏi ảnh trước khi lưu.',
+        body: 'Ứng dụng chỉ đọc những ảnh bạn chọn. Vị trí và thông tin máy chụp bị xóa khỏi ảnh trước khi lưu. Ảnh trong yêu cầu trả hàng chỉ người mua, xưởng đó và nhân viên vận hành xem được; xưởng không thấy tài khoản nhận tiền hoàn.',
       },
       {
         heading: 'Trên máy này',
-        body: 'Nội dung vừa xem được lưu lại để đọc khi mất mạng, và bị xóa khi bạn đăng xuất. Ứng dụng không chứa công cụ theo dõi hay quảng cáo của bên thứ ba.',
+        body: 'Nội dung vừa xem và bản nháp yêu cầu trả hàng được lưu trên máy, và bị xóa khi bạn đăng xuất. Ứng dụng không chứa công cụ theo dõi hay quảng cáo của bên thứ ba.',
       },
     ],
   },
