@@ -1,0 +1,78 @@
+import {PDFiumLibrary} from '@hyzyla/pdfium';
+import {
+  BinaryBitmap,
+  Code128Reader,
+  GlobalHistogramBinarizer,
+  NotFoundException,
+  QRCodeReader,
+  RGBLuminanceSource,
+} from '@zxing/library';
+import sharp from 'sharp';
+
+// As coarse as a thermal printer.
+const DOTS_PER_POINT = 203 / 72;
+const pdfium = await PDFiumLibrary.init();
+
+export function spaced(text: string) {
+  return text.replace(/\s+/g, ' ');
+}
+
+function scan(dots: Uint8Array, width: number, height: number) {
+  const picture = new RGBLuminanceSource(new Uint8ClampedArray(dots), width, height);
+  const topThird = picture.crop(0, 0, width, Math.round(height / 3));
+  try {
+    return new Code128Reader()
+      .decode(new BinaryBitmap(new GlobalHistogramBinarizer(topThird)))
+      .getText();
+  } catch (error) {
+    if (error instanceof NotFoundException) {
+      return undefined;
+    }
+    throw error;
+  }
+}
+
+function scanCorner(dots: Uint8Array, width: number, height: number) {
+  const side = Math.round(width / 3);
+  const corner = new RGBLuminanceSource(new Uint8ClampedArray(dots), width, height).crop(
+    width - side,
+    height - side,
+    side,
+    side,
+  );
+  return new QRCodeReader()
+    .decode(new BinaryBitmap(new GlobalHistogramBinarizer(corner)))
+    .getText();
+}
+
+/** What each page of a PDF would be on paper. */
+export async function print(pdf: Uint8Array) {
+  const document = await pdfium.loadDocument(pdf);
+  const pages = [];
+  for (const page of document.pages()) {
+    const text = spaced(page.getText());
+    const {data, width, height} = await page.render({scale: DOTS_PER_POINT, colorSpace: 'Gray'});
+    pages.push({
+      text,
+      millimetres: [width, height].map(dots => Math.round((dots / 203) * 25.4)),
+      barcode: scan(data, width, height),
+      readQr: () => scanCorner(data, width, height),
+      photo: () =>
+        sharp(data, {raw: {width, height, channels: 1}})
+          .png()
+          .toBuffer(),
+      isBlank(...points: [left: number, top: number, right: number, bottom: number]) {
+        const [left, top, right, bottom] = points.map(point => Math.round(point * DOTS_PER_POINT));
+        return data
+          .subarray(top * width, bottom * width)
+          .every((grey, at) => grey === 255 || at % width < left || at % width >= right);
+      },
+    });
+  }
+  document.destroy();
+  return pages;
+}
+
+export async function fetchPrinted(url: string) {
+  return print(new Uint8Array(await (await fetch(url)).arrayBuffer()));
+}
