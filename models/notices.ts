@@ -41,6 +41,42 @@ const notices = {
     title: {vi: 'Tài khoản nhận tiền đã thay đổi', en: 'Your bank account was changed'},
     body: {vi: 'Sau 24 giờ, tiền sẽ được chuyển vào {account}. Nếu không phải bạn đổi, hãy sửa lại ngay.', en: 'After 24 hours, money will go to {account}. If this was not you, change it back now.'},
   },
+  membership_bought: {
+    title: {vi: 'Thẻ thành viên đã sẵn sàng', en: 'Your member card is ready'},
+    body: {vi: 'Bạn được hưởng giá thành viên đến hết ngày {date}.', en: 'You have member prices through {date}.'},
+  },
+  membership_ending: {
+    title: {vi: 'Thẻ thành viên sắp hết hạn', en: 'Your membership ends soon'},
+    body: {vi: 'Thẻ dùng được đến hết ngày {date}. Gia hạn sớm không mất ngày nào.', en: 'Its last day is {date}. Renewing early loses no days.'},
+  },
+  membership_refunded: {
+    title: {vi: 'Thẻ thành viên được hoàn tiền', en: 'Your membership is refunded'},
+    body: {vi: 'Bạn được hoàn {amount}, và thời hạn của lần mua này bị thu hồi. Lý do: {reason}', en: 'You get {amount} back, and the days that it bought are taken off. Reason: {reason}'},
+  },
+  commission_earned: {
+    title: {vi: 'Có người mua thẻ bằng mã của bạn', en: 'Someone joined with your code'},
+    body: {vi: 'Bạn được nhận {amount} hoa hồng từ ngày {date}.', en: 'Your commission of {amount} is payable from {date}.'},
+  },
+  commission_reversed: {
+    title: {vi: 'Một khoản hoa hồng bị thu hồi', en: 'A commission was taken back'},
+    body: {vi: 'Thẻ mua bằng mã của bạn đã được hoàn tiền, nên bạn bị trừ {amount}.', en: 'A membership bought with your code was refunded, so {amount} comes off your earnings.'},
+  },
+  bank_account_added: {
+    title: {vi: 'Đã thêm tài khoản nhận tiền', en: 'A bank account was added'},
+    body: {vi: 'Tiền của bạn sẽ được chuyển vào {account}. Nếu không phải bạn thêm, hãy sửa lại ngay.', en: 'Your money will go to {account}. If this was not you, change it now.'},
+  },
+  new_sign_in: {
+    title: {vi: 'Có đăng nhập mới', en: 'New sign-in'},
+    body: {vi: '{device}\nNếu không phải bạn, hãy đăng xuất máy đó ngay.', en: '{device}\nIf this was not you, sign that device out now.'},
+  },
+  identity_linked: {
+    title: {vi: 'Đã thêm một cách đăng nhập', en: 'A way to sign in was added'},
+    body: {vi: '{account} giờ đăng nhập được mà không cần mã. Nếu không phải bạn, hãy gỡ ngay.', en: '{account} can now sign in without a code. If this was not you, remove it now.'},
+  },
+  data_exported: {
+    title: {vi: 'Dữ liệu của bạn vừa được tải về', en: 'Your data was downloaded'},
+    body: {vi: 'Nếu không phải bạn, hãy đăng xuất các máy khác ngay.', en: 'If this was not you, sign your other devices out now.'},
+  },
   store_approved: {
     title: {vi: 'Gian hàng đã được duyệt', en: 'Your store is approved'},
     body: {vi: '{store} đã có thể bán hàng.', en: '{store} can sell now.'},
@@ -48,6 +84,30 @@ const notices = {
   store_stopped: {
     title: {vi: 'Gian hàng chưa được phép bán', en: 'Your store cannot sell'},
     body: {vi: 'Lý do: {reason}', en: 'Reason: {reason}'},
+  },
+  review_written: {
+    title: {vi: 'Có đánh giá {stars} sao mới', en: 'New {stars}-star review'},
+    body: {vi: 'Người mua vừa đánh giá “{title}”.', en: 'A buyer has reviewed “{title}”.'},
+  },
+  review_answered: {
+    title: {vi: 'Xưởng đã trả lời đánh giá của bạn', en: 'The factory answered your review'},
+    body: {vi: 'Về “{title}”.', en: 'About “{title}”.'},
+  },
+  review_taken_down: {
+    title: {vi: 'Đánh giá của bạn đã bị gỡ', en: 'Your review was taken down'},
+    body: {vi: 'Về “{title}”. Lý do: {reason}', en: 'About “{title}”. Reason: {reason}'},
+  },
+  review_restored: {
+    title: {vi: 'Đánh giá của bạn đã hiện lại', en: 'Your review is shown again'},
+    body: {vi: 'Về “{title}”.', en: 'About “{title}”.'},
+  },
+  product_taken_down: {
+    title: {vi: 'Sản phẩm của bạn đã bị gỡ', en: 'Your product was taken down'},
+    body: {vi: '“{title}” đã ngừng bán. Lý do: {reason}', en: '“{title}” is off sale. Reason: {reason}'},
+  },
+  product_restored: {
+    title: {vi: 'Sản phẩm được phép bán lại', en: 'Your product may be sold again'},
+    body: {vi: 'Bạn có thể đăng bán lại “{title}”.', en: 'You can publish “{title}” again.'},
   },
 } satisfies Record<string, NoticeWording>;
 
@@ -61,7 +121,8 @@ export interface Notice {
   link: string;
 }
 
-const aboutOrder = {vi: 'Đơn {code}. {note}', en: 'Order {code}. {note}'};
+const aboutOrder = {vi: 'Đơn {code} · {goods}\n{note}', en: 'Order {code} · {goods}\n{note}'};
+const LONG_TITLE = /^(.{48}).{2,}$/su;
 
 const wordings = new Map<string, NoticeWording>(Object.entries(notices));
 for (const [prefix, events] of Object.entries({'': orderEvents, 'return.': returnEvents})) {
@@ -75,5 +136,6 @@ export function wordNotice(
   language: Language,
 ): {title: string; body: string} {
   const {title, body} = wordings.get(kind) as NoticeWording;
-  return {title: say(title, language, values), body: say(body, language, values).trim()};
+  const shown = {...values, goods: String(values.goods ?? '').replace(LONG_TITLE, '$1…')};
+  return {title: say(title, language, shown), body: say(body, language, shown).trim()};
 }

@@ -55,7 +55,7 @@ export async function announceEvent(
   details: EventDetails = {},
 ): Promise<void> {
   recordEvent(context, tx, order, kind, details);
-  const values = {code: order.code, note: details.note ?? ''};
+  const values = {code: order.code, goods: order.firstTitle, note: details.note ?? ''};
   // A store that was never told of an unpaid order need not hear of its end.
   const storeKnows = order.paymentMethod === 'cod' || order.paymentStatus !== 'unpaid';
   await Promise.all(
