@@ -21,9 +21,18 @@ export const auditActions = [
   'transfer_paid',
   'transfer_failed',
   'case_resolved',
+  'plan_offered',
+  'plan_withdrawn',
+  'referrals_on',
+  'referrals_off',
+  'membership_recorded',
+  'membership_refunded',
   'ruled_return',
   'ruled_refund',
   'ruled_out',
+  'report_taken_down',
+  'report_dismissed',
+  'report_restored',
 ] as const;
 export type AuditAction = (typeof auditActions)[number];
 

@@ -22,6 +22,10 @@ const problems = {
     en: 'Enter a Vietnamese mobile number of 10 digits',
   },
   signInCode: {vi: 'Mã gồm 6 chữ số', en: 'The code has 6 digits'},
+  originCode: {
+    vi: 'Mã gồm 12 chữ cái không dấu và chữ số',
+    en: 'The code has 12 letters and digits',
+  },
   amount: {
     vi: 'Hãy nhập số tiền, ví dụ 150.000 hoặc 150k',
     en: 'Enter an amount, such as 150,000 or 150k',
@@ -47,6 +51,7 @@ const problems = {
     vi: 'Giá thành viên phải thấp hơn giá bán',
     en: 'The member price must be below the price',
   },
+  belowYearlyPrice: {vi: 'Tối thiểu 360.000 ₫ cho mỗi năm', en: 'At least 360.000 ₫ for each year'},
   unnamedVariant: {vi: 'Hãy đặt tên cho từng phân loại', en: 'Give each option a name'},
   notYourUpload: {vi: 'Hãy tải ảnh này lên lại', en: 'Upload this picture again'},
   onlyLeft: {vi: 'Chỉ còn {stock} trong kho', en: 'Only {stock} left in stock'},

@@ -2,6 +2,7 @@ import {z} from 'zod';
 import {idSchema, lineOfText, momentSchema, vndSchema} from './fields';
 import {pageOf, pageQuerySchema} from './paging';
 import {provinceCodeSchema} from './places';
+import {ratingSchema} from './reviews';
 import {route} from './route';
 
 export const LONGEST_QUERY = 200;
@@ -45,6 +46,10 @@ export const productSchema = z.object({
   sold: z.int(),
   returnDays: z.int(),
   status: z.enum(['draft', 'active', 'archived']),
+  /** Null until it has a review. */
+  rating: ratingSchema.nullable(),
+  /** Why an operator took it off sale. It cannot be published while this is set. */
+  takenDownFor: z.string().nullable(),
   createdAt: momentSchema,
 });
 export type Product = z.infer<typeof productSchema>;

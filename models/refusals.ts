@@ -23,6 +23,12 @@ const refusals = {
   code_expired: refusal(400, 'Mã này không còn dùng được. Hãy lấy mã mới', 'This code can no longer be used. Ask for a new one'),
   too_many_codes: refusal(429, 'Bạn đã lấy mã nhiều lần. Hãy thử lại sau {minutes} phút', 'Too many codes were asked for. Try again in {minutes} min'),
   code_not_sent: refusal(503, 'Chưa gửi được mã. Vui lòng thử lại', 'The code could not be sent. Please try again'),
+  code_needed: refusal(400, 'Cần mã xác nhận gửi tới điện thoại của bạn', 'This needs the code that we send to your phone'),
+  provider_refused: refusal(400, 'Việc đăng nhập đã bị hủy hoặc bị từ chối', 'The sign-in was cancelled or refused'),
+  provider_answer_stale: refusal(400, 'Lần đăng nhập này không còn dùng được. Hãy bắt đầu lại', 'This sign-in can no longer be used. Please start again'),
+  provider_down: refusal(503, 'Dịch vụ đăng nhập đang gián đoạn. Hãy dùng số điện thoại', 'The sign-in service is not answering. Use your phone number'),
+  account_in_use: refusal(409, 'Chưa xóa được tài khoản. {reasons}', 'Your account cannot be deleted yet. {reasons}'),
+  too_many_exports: refusal(429, 'Bạn đã tải dữ liệu nhiều lần. Hãy thử lại sau một giờ', 'Your data was downloaded too often. Try again in an hour'),
 
   too_many_addresses: refusal(409, 'Bạn chỉ lưu được {limit} địa chỉ. Hãy xóa bớt một địa chỉ', 'You can keep {limit} addresses. Delete one first'),
 
@@ -68,6 +74,16 @@ const refusals = {
   too_many_reports: refusal(429, 'Bạn đã gửi nhiều báo cáo. Hãy thử lại sau một giờ', 'Too many reports were sent. Try again in an hour'),
   report_moved_on: refusal(409, 'Không thể xử lý báo cáo này theo cách đó nữa', 'This report can no longer be decided that way'),
   product_taken_down: refusal(403, 'Sản phẩm đã bị gỡ nên không thể đăng bán. Lý do: {reason}', 'This product was taken down and cannot be published. Reason: {reason}'),
+
+  own_referral_code: refusal(400, 'Không thể dùng mã của chính bạn', 'Cannot use your own code'),
+  unknown_referral_code: refusal(400, 'Không có mã giới thiệu này', 'There is no such referral code'),
+  plan_not_sold: refusal(409, 'Gói này đã ngừng bán', 'This plan is no longer sold'),
+  membership_channel_closed: refusal(409, 'Hiện không thể mua thẻ theo cách này', 'A membership cannot be paid for this way now'),
+  receipt_not_genuine: refusal(400, 'Không xác minh được biên lai này', 'This receipt could not be verified'),
+  payment_already_counted: refusal(409, 'Khoản thanh toán này đã được xử lý rồi', 'This payment has already been handled'),
+  may_be_unmatched_payment: refusal(409, 'Có một khoản {amount} chưa rõ đơn. Hãy xem có phải khoản này không', 'There is an unmatched payment of {amount}. Check whether it is this one'),
+  no_such_account: refusal(404, 'Số này chưa có tài khoản', 'No account has this number'),
+  membership_already_refunded: refusal(409, 'Thẻ này đã được hoàn tiền', 'This membership has already been refunded'),
 
   transfer_moved_on: refusal(409, 'Có khoản vừa được xử lý hoặc chưa thể chuyển. Hãy tải lại danh sách', 'A transfer has just been handled or cannot be sent yet. Reload the list'),
   too_much_to_cover: refusal(409, 'Chỉ bù được tối đa bằng phí vận chuyển của đơn, tức {limit}', "No more than the order's shipping fee, {limit}, can be covered"),

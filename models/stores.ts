@@ -2,6 +2,7 @@ import {z} from 'zod';
 import {idSchema, lineOfText, momentSchema, paragraphs} from './fields';
 import {placeInputSchema, placeSchema} from './places';
 import {reporting} from './problems';
+import {ratingSchema} from './reviews';
 import {route} from './route';
 import {pictureUrlSchema} from './uploads';
 
@@ -64,7 +65,11 @@ export const storeSchema = storeBasics.extend({
 export type Store = z.infer<typeof storeSchema>;
 
 /** An approved store as buyers see it, with a personal number masked. */
-export const factorySchema = storeBasics.extend({province: z.string(), productCount: z.int()});
+export const factorySchema = storeBasics.extend({
+  province: z.string(),
+  productCount: z.int(),
+  rating: ratingSchema.nullable(),
+});
 export type Factory = z.infer<typeof factorySchema>;
 
 export const openStoreRoute = route({

@@ -27,7 +27,9 @@ import {pages, type ConsolePage} from '../pages';
 const ASK_EVERY = 30 * SECOND;
 
 const {useQueuesQuery} = api.injectEndpoints({
-  endpoints: build => ({queues: query(build, queuesRoute, {providesTags: ['Store', 'Money']})}),
+  endpoints: build => ({
+    queues: query(build, queuesRoute, {providesTags: ['Store', 'Money', 'Report']}),
+  }),
 });
 
 interface Props {

@@ -1,4 +1,5 @@
 import {cases} from './cases.en';
+import {memberships} from './memberships.en';
 import {reports} from './reports.en';
 import {transfers} from './transfers.en';
 import {disputes} from './disputes.en';
@@ -81,6 +82,7 @@ export const en: typeof vi = {
   disputes,
   transfers,
   cases,
+  memberships,
   reports,
   audit: {
     title: 'Audit log',
@@ -93,6 +95,12 @@ export const en: typeof vi = {
       transfers_exported: 'Bank workbook downloaded',
       transfer_paid: 'Transfer recorded as paid',
       transfer_failed: 'Transfer recorded as failed',
+      plan_offered: 'Priced a membership plan',
+      plan_withdrawn: 'Withdrew a membership plan',
+      referrals_on: 'Turned referrals on',
+      referrals_off: 'Turned referrals off',
+      membership_recorded: 'Recorded a membership',
+      membership_refunded: 'Refunded a membership',
       case_resolved: 'Case resolved',
       report_taken_down: 'Report: content taken down',
       report_dismissed: 'Report: dismissed',

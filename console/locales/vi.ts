@@ -1,4 +1,5 @@
 import {cases} from './cases.vi';
+import {memberships} from './memberships.vi';
 import {reports} from './reports.vi';
 import {transfers} from './transfers.vi';
 import {disputes} from './disputes.vi';
@@ -81,6 +82,7 @@ export const vi = {
   disputes,
   transfers,
   cases,
+  memberships,
   reports,
   audit: {
     title: 'Nhật ký vận hành',
@@ -93,6 +95,12 @@ export const vi = {
       transfers_exported: 'Tải bảng kê cho ngân hàng',
       transfer_paid: 'Ghi nhận đã chuyển tiền',
       transfer_failed: 'Ghi nhận chuyển không thành',
+      plan_offered: 'Đặt giá gói thành viên',
+      plan_withdrawn: 'Ngừng bán gói thành viên',
+      referrals_on: 'Bật giới thiệu',
+      referrals_off: 'Tắt giới thiệu',
+      membership_recorded: 'Ghi nhận tiền mua thẻ',
+      membership_refunded: 'Hoàn tiền thẻ thành viên',
       case_resolved: 'Xử lý vụ việc',
       report_taken_down: 'Báo cáo: gỡ nội dung',
       report_dismissed: 'Báo cáo: đóng, không gỡ',

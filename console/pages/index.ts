@@ -5,6 +5,7 @@ import type {IconName} from '../../src/components';
 import {AuditLogPage} from './AuditLogPage';
 import {DisputesPage} from './disputes/DisputesPage';
 import {CasesPage} from './cases/CasesPage';
+import {MembershipsPage} from './memberships/MembershipsPage';
 import {ReportsPage} from './reports/ReportsPage';
 import {StoresPage} from './stores/StoresPage';
 import {PayoutsPage, RefundsPage} from './transfers/TransfersPage';
@@ -63,5 +64,6 @@ export const pages: [ConsolePage, ...ConsolePage[]] = [
     Body: ReportsPage,
     queue: 'reports',
   },
+  {path: 'memberships', title: 'memberships.title', icon: 'crown-outline', Body: MembershipsPage},
   {path: 'audit-log', title: 'audit.title', icon: 'history', Body: AuditLogPage},
 ];

@@ -4,6 +4,7 @@ import {foregroundTicker, type ImageSaver} from '../../src/device/paying';
 import type {PhotoPicker} from '../../src/device/photos';
 import {webSockets} from '../../src/device/socket';
 import {localPush} from './localPush';
+import {scanner} from './scanner';
 import {WebPage} from './WebPage';
 
 /** Hands files over untouched, so that the server's own checks can be tried from the preview. */
@@ -35,6 +36,7 @@ export const browserServices: Services = {
   secrets: keyValueStore(localStorage, 'app.secrets.'),
   connectivity,
   photos,
+  scanner,
   sockets: webSockets,
   WebPage,
   clipboard: {copy: text => navigator.clipboard.writeText(text)},

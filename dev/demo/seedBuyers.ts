@@ -1,13 +1,12 @@
 import type {PlaceInput} from '../../models/places';
-import {DAY, later, vietnamDay} from '../../models/time';
+import {DAY} from '../../models/time';
 import {updateProfile} from '../../server/records/users';
 import type {Context} from '../../server/usecases/context';
 import {saveAddress} from '../../server/usecases/places/saveAddress';
 import {demoPhones} from '../contracts/demoPhones';
-import {setMemberUntil} from './setMemberUntil';
 import {type Ago, userWith} from './stage';
 
-async function addBuyer(
+export async function addBuyer(
   context: Context,
   phone: string,
   displayName: string,
@@ -26,12 +25,6 @@ export async function seedBuyers(ago: Ago): Promise<void> {
     wardCode: '26824',
     line: '12 Đường Số 3',
   });
-  const memberUntil = vietnamDay(later(lastMonth.clock.now(), 365 * DAY));
-  await setMemberUntil(
-    lastMonth.database,
-    (await userWith(lastMonth, demoPhones.member)).id,
-    memberUntil,
-  );
   await addBuyer(lastMonth, demoPhones.member, 'Khách thành viên', {
     provinceCode: '01',
     wardCode: '00166',

@@ -2,16 +2,20 @@ import {sql} from '../../server/platform/database';
 import type {Context} from '../../server/usecases/context';
 import {seedBuyers} from './seedBuyers';
 import {seedFactories} from './seedFactories';
+import {seedMemberships} from './seedMemberships';
 import {seedOrders} from './seedOrders';
 import {seedReturns} from './seedReturns';
+import {seedReviews} from './seedReviews';
 import {seedSales} from './seedSales';
 import {type Ago, stageIn} from './stage';
 
 const seeds: Record<string, (ago: Ago) => Promise<void>> = {
   factories: seedFactories,
   buyers: seedBuyers,
+  memberships: seedMemberships,
   sales: seedSales,
   returns: seedReturns,
+  reviews: seedReviews,
   orders: seedOrders,
 };
 

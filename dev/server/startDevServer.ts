@@ -3,6 +3,7 @@ import {type Logger, pino} from 'pino';
 import {createServer, type Server} from '../../server/createServer';
 import {carrierOverHttp} from '../../server/partners/carrier';
 import {gatewayOverHttp} from '../../server/partners/gateway';
+import {openIdProvider} from '../../server/partners/identityProvider';
 import type {ClientLimits, Context, Surroundings} from '../../server/usecases/context';
 import {type StandIns, startStandIns} from '../standIns';
 import {type Pages, servePages} from './pages/servePages';
@@ -13,6 +14,14 @@ import {mountDevRoutes} from './routes';
 const NO_LIMITS: ClientLimits = {
   requestsPerMinute: Number.MAX_SAFE_INTEGER,
   codesPerHour: Number.MAX_SAFE_INTEGER,
+  reportsPerHour: Number.MAX_SAFE_INTEGER,
+};
+
+const contact = {
+  name: 'Đơn vị vận hành mẫu',
+  address: '1 Đường Mẫu, Phường Hoàn Kiếm, Hà Nội',
+  phone: '0900 000 009',
+  email: 'hotro@tanxuong.example',
 };
 
 export interface DevServerOptions {
@@ -56,6 +65,8 @@ export async function startDevServer({
   const server = await createServer({
     database: {url: databaseUrl, connections},
     publicUrl: url,
+    appUrl: `${url}/app/`,
+    contact,
     consoleFolder: pages && join(pages.folder, 'console'),
     limits,
     log,
@@ -66,6 +77,8 @@ export async function startDevServer({
     mail: standIns.mail,
     carrier: carrierOverHttp(carrier.link),
     gateway: gatewayOverHttp(gateway.link),
+    billing: standIns.billing,
+    identityProvider: openIdProvider(standIns.identity.link),
     operatorAccount: bank.account,
     webhookSecrets: {carrier: carrier.link.secret, gateway: gateway.link.secret, bank: bank.secret},
     ...surroundings,

@@ -1,12 +1,13 @@
 -- How good a product is, whatever the query.
-CREATE FUNCTION search_score(in_stock boolean, sold bigint) RETURNS bigint
-  LANGUAGE sql IMMUTABLE RETURN CASE WHEN in_stock THEN sold + 1 ELSE 0 END;
+CREATE FUNCTION search_score(in_stock boolean, sold bigint, favour integer) RETURNS bigint
+  LANGUAGE sql IMMUTABLE RETURN CASE WHEN in_stock THEN (sold + 1) * favour ELSE 0 END;
 
 -- Each sort's keys are cut into bands, so that a common word is read one band at a time.
 CREATE FUNCTION search_band(scale text, key bigint) RETURNS integer
   LANGUAGE sql IMMUTABLE RETURN CASE scale
     WHEN 'position' THEN key / 8192
     WHEN 'price' THEN sign(key) * floor(ln(abs(key) + 1) / ln(2))
+    WHEN 'score' THEN ceil(ln((key + 79) / 80 + 1) / ln(4))
     ELSE ceil(ln(key + 1) / ln(4))
   END;
 
@@ -18,6 +19,8 @@ CREATE TABLE search_entries (
   price bigint NOT NULL,
   sold bigint NOT NULL,
   store_id uuid NOT NULL,
+  -- From 20 for one star to 100 for five. Without reviews a product stands at four.
+  favour integer NOT NULL DEFAULT 80,
   in_stock boolean NOT NULL,
   active boolean NOT NULL,
   on_sale boolean NOT NULL,
@@ -31,7 +34,7 @@ CREATE TABLE search_entries (
     '#position' || search_band('position', position)::text,
     '#price' || search_band('price', price)::text,
     '#sold' || search_band('sold', sold)::text,
-    '#score' || search_band('score', search_score(in_stock, sold))::text
+    '#score' || search_band('score', search_score(in_stock, sold, favour))::text
   ])) STORED
 );
 -- No plan depends on these, and they are slow to gather.
@@ -57,7 +60,7 @@ CREATE FUNCTION search_matches(
 ) RETURNS SETOF search_hit LANGUAGE sql STABLE AS $$
   SELECT after.tier, key, position, product_id
   FROM search_entries, LATERAL (SELECT direction * CASE scale
-    WHEN 'score' THEN search_score(in_stock, sold)
+    WHEN 'score' THEN search_score(in_stock, sold, favour)
     WHEN 'price' THEN price
     WHEN 'sold' THEN sold
     ELSE position
@@ -93,7 +96,7 @@ BEGIN
         greatest(cheapest * direction, dearest * direction)
       INTO lowest, highest FROM search_prices_within(prices);
     ELSE
-      SELECT search_score(true, max(sold)) INTO highest FROM search_entries WHERE on_sale;
+      SELECT search_score(true, max(sold), 100) INTO highest FROM search_entries WHERE on_sale;
   END CASE;
   FOR band IN REVERSE search_band(scale, least(highest, after.key)) .. search_band(scale, lowest) LOOP
     hits := hits || ARRAY(

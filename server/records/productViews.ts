@@ -9,6 +9,7 @@ const columns = sql`
   p.id, p.store_id AS "storeId", s.name AS "storeName", s.province_code AS province, p.title,
   p.description, p.category, p.image_ids AS images, t.price, t.member_price AS "memberPrice",
   t.stock, t.sold, p.return_days AS "returnDays", p.status,
+  rating_of(p.spread) AS rating, p.taken_down_for AS "takenDownFor",
   to_char(p.created_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') AS "createdAt"`;
 
 const totals = sql`

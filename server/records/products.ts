@@ -9,6 +9,8 @@ export type ProductRecord = Pick<
 
 export type VariantRecord = VariantTerms & {id: string; productId: string; position: number};
 
+const columns = sql`id, store_id, title, description, category, image_ids, return_days, status`;
+
 export function putProducts(tx: Transaction, products: ProductRecord[]): void {
   tx.send(sql`
     INSERT INTO products
@@ -43,11 +45,33 @@ export function lockProductOf(
   tx: Transaction,
   storeId: string,
   id: string,
-): Promise<ProductRecord | undefined> {
+): Promise<(ProductRecord & Pick<Product, 'takenDownFor'>) | undefined> {
   return tx.row(sql`
-    SELECT id, store_id, title, description, category, image_ids, return_days, status
+    SELECT ${columns}, taken_down_for
     FROM products WHERE id = ${id} AND store_id = ${storeId} AND status <> 'archived'
     FOR NO KEY UPDATE`);
+}
+
+export async function findStoreIdOf(db: Queries, id: string): Promise<string> {
+  const {storeId} = await db.one<{storeId: string}>(sql`
+    SELECT store_id FROM products WHERE id = ${id}`);
+  return storeId;
+}
+
+/** Leaves it a draft either way. Gives nothing if it is archived or already so. */
+export function setTakenDown(
+  tx: Transaction,
+  id: string,
+  reason: string | null,
+): Promise<ProductRecord | undefined> {
+  return tx.row(sql`
+    UPDATE products SET status = 'draft', taken_down_for = ${reason}
+    WHERE id = ${id} AND status <> 'archived' AND (taken_down_for IS NULL) = ${reason !== null}
+    RETURNING ${columns}`);
+}
+
+export function countProductStars(tx: Transaction, id: string, stars: number, by: number): void {
+  tx.send(sql`UPDATE products SET spread[${stars}] = spread[${stars}] + ${by} WHERE id = ${id}`);
 }
 
 export function findVariant(db: Queries, id: string): Promise<VariantRecord | undefined> {

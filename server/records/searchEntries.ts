@@ -8,7 +8,9 @@ type Indexed = Pick<Product, 'id' | 'storeId' | 'title' | 'category' | 'status'>
 
 const totals = sql`
   SELECT min(v.price) FILTER (WHERE NOT v.archived) AS price, sum(l.sold) AS sold,
-    bool_or(l.available > 0 AND NOT v.archived) AS in_stock
+    bool_or(l.available > 0 AND NOT v.archived) AS in_stock,
+    max((v.price - v.member_price) * 10000 / v.price)
+      FILTER (WHERE l.available > 0 AND NOT v.archived) AS member_discount
   FROM variants v JOIN stock_levels l ON l.variant_id = v.id`;
 
 /** GIN gathers new terms in a list, which makes a batch cheap but which every search must read. */
@@ -26,16 +28,19 @@ export function indexProducts(tx: Transaction, products: Indexed[]): void {
   });
   tx.send(sql`
     INSERT INTO search_entries AS e
-      (product_id, store_id, province_code, sold, price, in_stock, active, on_sale, category, terms)
+      (product_id, store_id, province_code, sold, price, in_stock, active, on_sale, category, terms,
+        member_discount)
     SELECT given.id, s.id, s.province_code, given.sold, t.price, t.in_stock, active,
-      active AND s.status = 'approved', category, array_to_tsvector(string_to_array(terms, ' '))
+      active AND s.status = 'approved', category, array_to_tsvector(string_to_array(terms, ' ')),
+      t.member_discount
     FROM json_to_recordset(${JSON.stringify(entries)})
       AS given (id uuid, "storeId" uuid, category text, sold bigint, active boolean, terms text)
     JOIN stores s ON s.id = given."storeId", LATERAL (${totals} WHERE v.product_id = given.id) t
     ORDER BY given.id
     ON CONFLICT (product_id) DO UPDATE
     SET price = excluded.price, in_stock = excluded.in_stock, active = excluded.active,
-      on_sale = excluded.on_sale, category = excluded.category, terms = excluded.terms`);
+      on_sale = excluded.on_sale, category = excluded.category, terms = excluded.terms,
+      member_discount = excluded.member_discount`);
   mergeNewTerms(tx);
   // In order, so that two sellers who bring the same new words cannot deadlock.
   tx.send(sql`
@@ -66,14 +71,26 @@ export async function rescoreProducts(
     ORDER BY product_id FOR NO KEY UPDATE`);
   const gains = await tx.rows<{category: string; units: number}>(sql`
     WITH changed AS (
-      UPDATE search_entries e SET sold = t.sold, in_stock = t.in_stock
+      UPDATE search_entries e SET sold = t.sold, in_stock = t.in_stock,
+        member_discount = t.member_discount
       FROM search_entries was, LATERAL (${totals} WHERE v.product_id = was.product_id) t
       WHERE was.product_id = ANY (${ids}) AND e.product_id = was.product_id
-        AND (was.sold, was.in_stock) <> (t.sold, t.in_stock)
+        AND (was.sold, was.in_stock, was.member_discount)
+          IS DISTINCT FROM (t.sold, t.in_stock, t.member_discount)
       RETURNING e.category, t.sold - was.sold AS units)
     SELECT category, sum(units) AS units FROM changed GROUP BY category`);
   mergeNewTerms(tx);
   return gains;
+}
+
+/** Five imagined four-star reviews are mixed in, so that one real review cannot swing the order. */
+export function indexRating(tx: Transaction, productId: string): void {
+  tx.send(sql`
+    UPDATE search_entries SET favour = (
+      SELECT 20 * (sum(stars * given) + 5 * 4) / (sum(given) + 5)
+      FROM products, unnest(spread) WITH ORDINALITY AS counted (given, stars) WHERE id = product_id)
+    WHERE product_id = ${productId}`);
+  mergeNewTerms(tx);
 }
 
 export async function readKnownWords(db: Queries, spellings: string[]): Promise<Set<string>> {

@@ -18,6 +18,9 @@ const columns = sql`
   s.id, s.owner_id, s.name, s.reg_number, s.logo_id, s.about, s.pickup,
   s.status, s.status_reason, s.verified_at, s.created_at`;
 
+// A deleted user's store stays for its orders' sake, but nobody can review or reopen it.
+const ownedStores = sql`stores s JOIN users u ON u.id = s.owner_id AND NOT u.deleted`;
+
 export function findStore(db: Queries, id: string): Promise<StoreRow | undefined> {
   return db.row(sql`SELECT ${columns} FROM stores s WHERE id = ${id}`);
 }
@@ -30,7 +33,12 @@ export function holdStores(tx: Transaction, ids: string[]): void {
 /** Waits for every checkout and product edit that holds the store, and keeps new ones out. */
 export function lockStore(tx: Transaction, id: string): Promise<StoreRow | undefined> {
   lockName(tx, `store ${id}`);
-  return findStore(tx, id);
+  return tx.row(sql`SELECT ${columns} FROM ${ownedStores} WHERE s.id = ${id}`);
+}
+
+export async function lockStoreOf(tx: Transaction, ownerId: string): Promise<StoreRow | undefined> {
+  const own = await tx.row<{id: string}>(sql`SELECT id FROM stores WHERE owner_id = ${ownerId}`);
+  return own && lockStore(tx, own.id);
 }
 
 /** Gives nothing when the owner already has a store. */
@@ -57,10 +65,14 @@ export function updateStore(tx: Transaction, store: StoreRow): void {
     WHERE id = ${store.id}`);
 }
 
+export function countStoreStars(tx: Transaction, id: string, stars: number, by: number): void {
+  tx.send(sql`UPDATE stores SET spread[${stars}] = spread[${stars}] + ${by} WHERE id = ${id}`);
+}
+
 const reviewedStores = sql`
   SELECT ${columns}, u.phone AS owner_phone,
     (SELECT count(*) - 1 FROM stores WHERE reg_number = s.reg_number) AS same_reg_number
-  FROM stores s JOIN users u ON u.id = s.owner_id`;
+  FROM ${ownedStores}`;
 
 export function readReviewedStore(db: Queries, id: string): Promise<ReviewedStoreRow> {
   return db.one(sql`${reviewedStores} WHERE s.id = ${id}`);
@@ -88,5 +100,5 @@ export function countStores(db: Queries): Promise<Record<StoreStatus, number>> {
     SELECT count(*) FILTER (WHERE status = 'pending') AS pending,
       count(*) FILTER (WHERE status = 'approved') AS approved,
       count(*) FILTER (WHERE status = 'suspended') AS suspended
-    FROM stores`);
+    FROM ${ownedStores}`);
 }

@@ -37,6 +37,18 @@ export async function attachUploads(
   return rows.map(row => row.id);
 }
 
+/** Makes private those that their owner shows nowhere else. */
+export async function unpublishUploads(tx: Transaction, ids: string[]): Promise<void> {
+  await tx.run(sql`
+    UPDATE uploads u SET visibility = 'private'
+    WHERE id = ANY (${ids})
+      AND NOT EXISTS (
+        SELECT FROM reviews WHERE buyer_id = u.owner_id AND shown AND u.id = ANY (photo_ids))
+      AND NOT EXISTS (
+        SELECT FROM stores s LEFT JOIN products p ON p.store_id = s.id AND p.status <> 'archived'
+        WHERE s.owner_id = u.owner_id AND (u.id = s.logo_id OR u.id = ANY (p.image_ids)))`);
+}
+
 export function discardUnusedBefore(
   db: Queries,
   moment: Date,
@@ -45,7 +57,8 @@ export function discardUnusedBefore(
   return db.rows(sql`
     UPDATE uploads SET visibility = 'discarded'
     WHERE id = ANY (ARRAY(
-      SELECT id FROM uploads WHERE visibility IN ('unused', 'discarded') AND created_at < ${moment}
+      SELECT id FROM uploads
+      WHERE visibility = 'discarded' OR (visibility = 'unused' AND created_at < ${moment})
       LIMIT ${take} FOR NO KEY UPDATE SKIP LOCKED))
     RETURNING id`);
 }

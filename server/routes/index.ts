@@ -1,18 +1,24 @@
-import {healthRoute, openApiRoute} from '../../models/system';
+import {aboutRoute, healthRoute, openApiRoute} from '../../models/system';
 import {sql} from '../platform/database';
 import {accountEndpoints} from './accounts';
 import {catalogueEndpoints} from './catalogue';
 import {checkoutEndpoints} from './checkout';
 import {type Endpoint, serve} from './endpoint';
+import {membershipEndpoints} from './memberships';
 import {moneyEndpoints} from './money';
 import {notificationEndpoints} from './notifications';
 import {openApiOf} from './openApi';
 import {operatorEndpoints} from './operator';
 import {operatorMoneyEndpoints} from './operatorMoney';
 import {orderEndpoints} from './orders';
+import {originEndpoints} from './origin';
 import {paymentEndpoints} from './payments';
 import {placeEndpoints} from './places';
+import {preferenceEndpoints} from './preferences';
+import {reportEndpoints} from './reports';
 import {returnEndpoints} from './returns';
+import {reviewEndpoints} from './reviews';
+import {securityEndpoints} from './security';
 import {sellerProductEndpoints} from './sellerProducts';
 import {shippingEndpoints} from './shipping';
 import {storeEndpoints} from './stores';
@@ -23,6 +29,8 @@ let openApi: Record<string, unknown> | undefined;
 
 export const endpoints: Endpoint[] = [
   ...accountEndpoints,
+  ...securityEndpoints,
+  ...preferenceEndpoints,
   ...placeEndpoints,
   ...uploadEndpoints,
   ...storeEndpoints,
@@ -32,12 +40,20 @@ export const endpoints: Endpoint[] = [
   ...sellerProductEndpoints,
   ...shippingEndpoints,
   ...returnEndpoints,
+  ...reviewEndpoints,
+  ...originEndpoints,
+  ...reportEndpoints,
   ...paymentEndpoints,
   ...moneyEndpoints,
+  ...membershipEndpoints,
   ...notificationEndpoints,
   ...webhookEndpoints,
   ...operatorMoneyEndpoints,
   ...operatorEndpoints,
+  serve(aboutRoute, ({context: {contact, identityProvider}}) => ({
+    contact,
+    identityProvider: identityProvider?.name ?? null,
+  })),
   serve(healthRoute, async ({context}) => {
     await context.database.run(sql`SELECT`);
     return {now: context.clock.now().toISOString()};

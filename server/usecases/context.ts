@@ -4,9 +4,12 @@ import type {BankAccount} from '../../models/bankAccounts';
 import type {Language} from '../../models/language';
 import type {Notice} from '../../models/notices';
 import type {ServerMessage} from '../../models/socket';
+import type {BillingVerifier} from '../partners/billing';
+import type {Contact} from '../../models/system';
 import type {Carrier} from '../partners/carrier';
 import type {Files} from '../partners/files';
 import type {Gateway} from '../partners/gateway';
+import type {IdentityProvider} from '../partners/identityProvider';
 import type {Mail} from '../partners/mail';
 import type {Sms} from '../partners/sms';
 import type {Broadcast} from '../platform/broadcast';
@@ -20,18 +23,27 @@ import type {Tokens} from '../platform/tokens';
 export interface ClientLimits {
   requestsPerMinute: number;
   codesPerHour: number;
+  /** Also the limit on one signed-in user. */
+  reportsPerHour: number;
 }
 
 /** Everything outside the server. An entry point hands it in. */
 export interface Surroundings {
   /** Where clients reach this server, with no slash at the end. */
   publicUrl: string;
+  /** What a link to one of the app's screens starts with. */
+  appUrl: string;
+  /** The operator's own, which the app publishes. */
+  contact: Contact;
   clock: Clock;
   log: Logger;
   sms: Sms;
   mail: Mail;
   carrier: Carrier;
   gateway?: Gateway;
+  identityProvider?: IdentityProvider;
+  /** Without it no billing receipt is believed. */
+  billing?: BillingVerifier;
   /** Where buyers' transfers go. Without it there is no paying by bank. */
   operatorAccount?: BankAccount;
   /** What each partner signs its webhooks with, by the name that its path ends in. */

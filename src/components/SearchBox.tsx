@@ -1,4 +1,4 @@
-import type {ReactElement, Ref} from 'react';
+import type {ReactElement, ReactNode, Ref} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, TextInput, View, type TextInputProps} from 'react-native';
 import {useTheme} from '../context/ThemeContext';
@@ -50,22 +50,29 @@ export function SearchBox(input: Props): ReactElement {
 export function SearchButton({
   placeholder,
   onPress,
+  children,
 }: {
   placeholder: string;
   onPress: () => void;
+  /** A button of its own, at the end of the box. */
+  children?: ReactNode;
 }): ReactElement {
   const field = useFieldStyles();
   return (
-    <Touchable onPress={onPress} style={[field.box, styles.box]}>
-      <Icon name="magnify" size={22} tone="muted" />
-      <Text tone="muted" numberOfLines={1} style={styles.text}>
-        {placeholder}
-      </Text>
-    </Touchable>
+    <View style={[field.box, styles.box]}>
+      <Touchable onPress={onPress} style={styles.lookAlike}>
+        <Icon name="magnify" size={22} tone="muted" />
+        <Text tone="muted" numberOfLines={1} style={styles.text}>
+          {placeholder}
+        </Text>
+      </Touchable>
+      {children}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   box: {minHeight: layout.target + 2, paddingLeft: 12, paddingRight: 0, gap: 8},
+  lookAlike: {flex: 1, alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center', gap: 8},
   text: {flex: 1, fontSize: 14},
 });

@@ -1,8 +1,10 @@
 import type {AxiosAdapter} from 'axios';
 import type {ComponentType} from 'react';
+import type {BillingService} from './billing';
 import type {Clipboard, ImageSaver, Ticker, WebPageProps} from './paying';
 import type {PhotoPicker} from './photos';
 import type {PushService} from './push';
+import type {Scanner} from './scanner';
 import type {SocketTransport} from './socket';
 
 export interface ServerAddress {
@@ -34,6 +36,7 @@ export interface DataServices {
 /** Everything outside the app. An entry point hands it in. */
 export interface Services extends DataServices {
   photos: PhotoPicker;
+  scanner: Scanner;
   sockets: SocketTransport;
   WebPage: ComponentType<WebPageProps>;
   clipboard: Clipboard;
@@ -42,6 +45,8 @@ export interface Services extends DataServices {
   backgroundTicker: Ticker;
   /** Without one, notifications reach the inbox, the open app and e-mail. */
   push?: PushService;
+  /** Without one, a membership is paid for by bank transfer. */
+  billing?: BillingService;
   /** The path that every screen's link sits under, where the app does not own the whole address. */
   linkBase?: string;
 }

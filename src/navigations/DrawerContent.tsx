@@ -40,7 +40,7 @@ export function DrawerContent({navigation, state}: DrawerContentComponentProps):
 
   function toScreen(screen: keyof StackParams): void {
     navigation.closeDrawer();
-    navigation.navigate(screen);
+    navigation.navigate<string>(screen);
   }
 
   return (
@@ -115,6 +115,16 @@ export function DrawerContent({navigation, state}: DrawerContentComponentProps):
             onPress={() => toScreen('SellerReviews')}
           />
         )}
+        <Item
+          icon="crown-outline"
+          label={t('membership.title')}
+          onPress={() => toScreen('Membership')}
+        />
+        <Item
+          icon="account-cash-outline"
+          label={t('referrals.title')}
+          onPress={() => toScreen('Referrals')}
+        />
         <Item
           current={tab === 'Profile'}
           icon="cog-outline"

@@ -18,6 +18,9 @@ import {CartScreen} from '../screens/cart/CartScreen';
 import {CheckoutScreen} from '../screens/checkout/CheckoutScreen';
 import {OrderPlacedScreen} from '../screens/checkout/OrderPlacedScreen';
 import {FactoryScreen} from '../screens/factory/FactoryScreen';
+import {MemberDealsScreen} from '../screens/membership/MemberDealsScreen';
+import {MembershipScreen} from '../screens/membership/MembershipScreen';
+import {PurchaseResumer} from '../screens/membership/PurchaseResumer';
 import {Announcer} from '../screens/notifications/Announcer';
 import {NotificationsScreen} from '../screens/notifications/NotificationsScreen';
 import {OrderScreen} from '../screens/orders/OrderScreen';
@@ -25,6 +28,7 @@ import {PayScreen} from '../screens/pay/PayScreen';
 import {OriginScreen} from '../screens/origin/OriginScreen';
 import {ScanScreen} from '../screens/origin/ScanScreen';
 import {ProductScreen} from '../screens/product/ProductScreen';
+import {ReferralsScreen} from '../screens/referrals/ReferralsScreen';
 import {ReturnRequestScreen} from '../screens/returns/ReturnRequestScreen';
 import {ReturnScreen} from '../screens/returns/ReturnScreen';
 import {ReturnsScreen} from '../screens/returns/ReturnsScreen';
@@ -87,6 +91,8 @@ export function RootStack(): ReactElement {
         <Screen name="FactoryReviews" component={ReviewsScreen} />
         <Screen name="Scan" component={ScanScreen} />
         <Screen name="Origin" component={OriginScreen} />
+        <Screen name="Membership" component={MembershipScreen} />
+        <Screen name="MemberDeals" component={MemberDealsScreen} />
         <Group screenLayout={afterSignIn}>
           <Screen name="Seller" component={SellerDrawer} />
           <Screen name="Cart" component={CartScreen} />
@@ -98,6 +104,7 @@ export function RootStack(): ReactElement {
           <Screen name="Returns" component={ReturnsScreen} />
           <Screen name="Return" component={ReturnScreen} />
           <Screen name="Review" component={ReviewScreen} />
+          <Screen name="Referrals" component={ReferralsScreen} />
           <Screen name="BankAccount" component={BankAccountScreen} />
           <Screen name="Notifications" component={NotificationsScreen} />
           <Screen name="Addresses" component={AddressesScreen} />
@@ -115,6 +122,7 @@ export function RootStack(): ReactElement {
         </Group>
       </Navigator>
       {ready && <Announcer />}
+      <PurchaseResumer />
     </NavigationContainer>
   );
 }

@@ -3,6 +3,7 @@ import {z} from 'zod';
 import {type Line, lineSchema} from '../../models/cart';
 import {orderTabs} from '../../models/orders';
 import {productQuerySchema} from '../../models/products';
+import {referralCodeSchema} from '../../models/referrals';
 import type {StackParams} from './routes';
 
 /** Anyone can write a link, so a value that makes no sense is left out. */
@@ -67,6 +68,9 @@ const screens: PathConfigMap<StackParams> = {
   OrderPlaced: 'placed/:checkoutId',
   Order: 'orders/:id',
   BankAccount: 'bank-account',
+  Membership: {path: 'membership', parse: {code: lenient(referralCodeSchema)}},
+  MemberDeals: 'membership/deals',
+  Referrals: 'referrals',
   Notifications: 'notifications',
   Addresses: 'addresses',
   AddressForm: 'addresses/edit/:id?',

@@ -36,6 +36,9 @@ export type StackParams = {
   Pay: {checkoutId: string};
   OrderPlaced: {checkoutId: string};
   Order: {id: string};
+  Membership: {code?: string} | undefined;
+  MemberDeals: undefined;
+  Referrals: undefined;
   Notifications: undefined;
   Addresses: undefined;
   BankAccount: undefined;

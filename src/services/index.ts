@@ -20,8 +20,11 @@ const tagTypes = [
   'Order',
   'Store',
   'Money',
+  'Plan',
   'Return',
   'Inbox',
+  'Review',
+  'Report',
 ] as const;
 export type Tag = (typeof tagTypes)[number];
 

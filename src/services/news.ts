@@ -12,18 +12,28 @@ export interface News {
   notifications: Notification[];
 }
 
+function subjectsOf({kind}: Notification): Tag[] {
+  if (/^(review|product)_/.test(kind)) {
+    return ['Review', 'Product'];
+  }
+  return ['store_approved', 'store_stopped'].includes(kind)
+    ? ['Store', 'Product', 'Me']
+    : ['Order', 'Money'];
+}
+
 function outdatedBy(message: ServerMessage): Tag[] {
   switch (message.type) {
     case 'ready':
-      return ['Inbox', 'Order', 'Return', 'Money', 'Store', 'Me'];
+      return ['Inbox', 'Order', 'Return', 'Money', 'Review', 'Store', 'Me'];
     case 'order.event':
       return ['Order', 'Money'];
     case 'return.event':
       return ['Return', 'Order', 'Money'];
     case 'notification':
-      return ['store_approved', 'store_stopped'].includes(message.notification.kind)
-        ? ['Inbox', 'Store', 'Product', 'Me']
-        : ['Inbox', 'Order', 'Money'];
+      if (message.notification.link === 'membership') {
+        return ['Inbox', 'Me', 'Cart', 'Money'];
+      }
+      return ['Inbox', ...subjectsOf(message.notification)];
     default:
       // A ping, or a message from a server that is newer than this app.
       return [];

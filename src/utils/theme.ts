@@ -4,13 +4,13 @@ import type {TextStyle} from 'react-native';
 export type Accent = 'primary' | 'danger' | 'success' | 'gold';
 
 /** The colours of text and icons. */
-export type Tone = Accent | 'text' | 'muted' | 'onFill';
+export type Tone = Accent | 'text' | 'muted' | 'onFill' | 'star';
 
 type Ground = 'background' | 'card' | 'raised' | 'primaryFill' | 'primaryDeep' | 'dangerFill';
 
 export interface Theme {
   dark: boolean;
-  colors: Record<Tone | Ground | 'border' | 'skeleton' | 'scrim', string>;
+  colors: Record<Tone | Ground | 'border' | 'skeleton' | 'scrim' | 'noStar', string>;
   shadow: string;
 }
 
@@ -37,6 +37,8 @@ export const darkTheme: Theme = {
     danger: '#FB7185',
     success: '#10B981',
     gold: '#D4AF37',
+    star: '#D4AF37',
+    noStar: '#475569',
   },
   shadow: '0 8px 24px rgba(2, 6, 23, 0.55)',
 };
@@ -56,6 +58,8 @@ export const lightTheme: Theme = {
     danger: '#BE123C',
     success: '#047857',
     gold: '#71551C',
+    star: '#D97706',
+    noStar: '#CBD5E1',
   },
   shadow: '0 6px 20px rgba(15, 23, 42, 0.16)',
 };

@@ -3,7 +3,7 @@ import {sumOf} from '../../../models/money';
 import {inside, type Pdf} from './paper';
 
 // A 203 dpi printer draws even bars only if they are a whole number of its dots wide.
-const DOT = 72 / 203;
+export const DOT = 72 / 203;
 const MOST_DOTS = 4;
 const QUIET_MODULES = 10;
 

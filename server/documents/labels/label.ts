@@ -4,5 +4,6 @@ import type {Parcel} from '../../partners/carrier';
 export interface Label extends Pick<Order, 'code' | 'storeName' | 'note' | 'createdAt'> {
   trackingCode: string;
   parcel: Parcel;
+  origin: {code: string; link: string};
   lines: Pick<OrderLine, 'title' | 'label' | 'qty'>[];
 }

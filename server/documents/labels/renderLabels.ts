@@ -5,6 +5,7 @@ import type {Download} from '../../platform/http/downloads';
 import {fonts} from '../fonts';
 import {drawCash, drawHeading, drawParties, drawRouting, drawTracking} from './blocks';
 import type {Label} from './label';
+import {drawOriginQr} from './originQr';
 import {drawNote, drawPackingList} from './packingList';
 import {addSheet, type Pdf} from './paper';
 
@@ -15,6 +16,7 @@ function drawLabel(pdf: Pdf, label: Label): Promise<void> {
     drawHeading(pdf, label),
   );
   drawCash(pdf, label);
+  drawOriginQr(pdf, label);
   return drawPackingList(pdf, label, top);
 }
 

@@ -3,8 +3,9 @@ import type {BankAccount} from '../../../models/bankAccounts';
 import type {Language} from '../../../models/language';
 import {formatVnd} from '../../../models/money';
 import type {Download} from '../../platform/http/downloads';
-import {contentSecurityPolicy, icons, script, style} from './assets';
-import {drawVietQr} from './qr';
+import {drawVietQr} from '../qr';
+import {webPageBeside} from '../webPage';
+import {icons} from './icons';
 import {type Texts, texts} from './texts';
 
 interface TransferPage {
@@ -16,6 +17,12 @@ interface TransferPage {
   theme: 'dark' | 'light';
 }
 
+const render = webPageBeside(import.meta.url, [
+  'img-src data:',
+  "form-action 'none'",
+  "frame-ancestors 'self'",
+]);
+
 function copyButton(words: Texts, label: string, value: string, shown = value): string {
   const spoken = `${words.copy} ${label.toLowerCase()}: ${shown}`;
   return `<button data-copy="${escapeHtml(value)}" aria-label="${escapeHtml(spoken)}">
@@ -23,8 +30,7 @@ function copyButton(words: Texts, label: string, value: string, shown = value): 
 }
 
 async function openBody(words: Texts, {account, amount, reference}: TransferPage): Promise<string> {
-  const qr = await drawVietQr(account, amount, reference);
-  const image = `data:image/png;base64,${qr.toString('base64')}`;
+  const image = await drawVietQr(account, amount, reference);
   const row = (label: string, value: string, shown?: string): string =>
     `<div><dt>${label}</dt><dd>${copyButton(words, label, value, shown)}</dd></div>`;
   return `<main>
@@ -45,8 +51,7 @@ async function openBody(words: Texts, {account, amount, reference}: TransferPage
   <footer>
     <a download="${escapeHtml(reference)}.png">${icons.save}${words.save}</a>
   </footer>
-  <output data-text="${words.copied}"></output>
-  <script>${script}</script>`;
+  <output data-text="${words.copied}"></output>`;
 }
 
 function endedBody(words: Texts, state: 'paid' | 'closed'): string {
@@ -57,20 +62,6 @@ function endedBody(words: Texts, state: 'paid' | 'closed'): string {
 export async function renderTransferPage(page: TransferPage): Promise<Download> {
   const {state, language, theme} = page;
   const words = texts[language];
-  return {
-    mediaType: 'text/html; charset=utf-8',
-    headers: {'content-security-policy': contentSecurityPolicy},
-    content: `<!doctype html>
-<html lang="${language}" class="${theme}">
-<head>
-  <meta charset="utf-8">
-  <meta name="viewport" content="width=device-width, initial-scale=1">
-  <meta name="format-detection" content="telephone=no">
-  <title>${words.title} · Tận Xưởng</title>
-  <link rel="icon" href="data:,">
-  <style>${style}</style>
-</head>
-<body>${state === 'open' ? await openBody(words, page) : endedBody(words, state)}</body>
-</html>`,
-  };
+  const body = state === 'open' ? await openBody(words, page) : endedBody(words, state);
+  return render({language, theme, title: words.title, body});
 }

@@ -1,27 +1,3 @@
-/* The app's colours, from src/utils/theme.ts. */
-.dark {
-  color-scheme: dark;
-  --background: #0f172a;
-  --card: #1e293b;
-  --border: #1e3a8a;
-  --text: #f1f5f9;
-  --muted: #94a3b8;
-  --primary: #a5b4fc;
-  --success: #10b981;
-  --gold: #d4af37;
-}
-.light {
-  color-scheme: light;
-  --background: #f8fafc;
-  --card: #ffffff;
-  --border: #dbeafe;
-  --text: #0f172a;
-  --muted: #64748b;
-  --primary: #4f46e5;
-  --success: #047857;
-  --gold: #71551c;
-}
-
 * {
   box-sizing: border-box;
   margin: 0;

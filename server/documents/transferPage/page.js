@@ -18,10 +18,11 @@ for (const button of document.querySelectorAll('[data-copy]')) {
   });
 }
 
-const save = document.querySelector('[download]');
-save.href = document.querySelector('img').src;
-save.addEventListener('click', event => {
-  if (askApp({type: 'save', image: save.href})) {
-    event.preventDefault();
-  }
-});
+for (const save of document.querySelectorAll('[download]')) {
+  save.href = document.querySelector('img').src;
+  save.addEventListener('click', event => {
+    if (askApp({type: 'save', image: save.href})) {
+      event.preventDefault();
+    }
+  });
+}

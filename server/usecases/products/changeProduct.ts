@@ -1,4 +1,4 @@
-import {found} from '../../../models/refusals';
+import {found, Refusal} from '../../../models/refusals';
 import type {Transaction} from '../../platform/database';
 import {lockProductOf, type ProductRecord, putProducts} from '../../records/products';
 import {indexProducts} from '../../records/searchEntries';
@@ -15,6 +15,9 @@ export async function changeProduct(
   holdStores(tx, [seller.storeId]);
   const product = found(await lockProductOf(tx, seller.storeId, id));
   const changed = await change(product);
+  if (product.takenDownFor !== null && changed.status === 'active') {
+    throw new Refusal('product_taken_down', {values: {reason: product.takenDownFor}});
+  }
   putProducts(tx, [changed]);
   indexProducts(tx, [changed]);
 }

@@ -1,9 +1,11 @@
 import type {SignedLink} from '../../../models/fields';
+import {originLink} from '../../../models/origin';
 import {found} from '../../../models/refusals';
 import {later, MINUTE} from '../../../models/time';
 import type {Label} from '../../documents/labels/label';
 import type {Download} from '../../platform/http/downloads';
 import {findOrder} from '../../records/orderViews';
+import {issueOriginCode} from '../../records/origins';
 import {readShipment} from '../../records/shipments';
 import type {Context, Seller} from '../context';
 import {checkLink, signLink} from '../steps/signedLinks';
@@ -11,13 +13,24 @@ import {readyToShip} from './readyToShip';
 
 const LINK_LIFETIME = 15 * MINUTE;
 
-async function labelOf({database}: Context, id: string): Promise<Label> {
-  const [order, {parcel, trackingCode}] = await Promise.all([
+async function labelOf({database, clock, publicUrl}: Context, id: string): Promise<Label> {
+  const [order, {parcel, trackingCode}, originCode] = await Promise.all([
     findOrder(database, id),
     readShipment(database, id),
+    issueOriginCode(database, id, clock.now()),
   ]);
   const {code, storeName, note, lines, createdAt} = found(order);
-  return {code, storeName, note, lines, createdAt, parcel, trackingCode: found(trackingCode)};
+  const origin = {code: originCode, link: originLink(publicUrl, originCode)};
+  return {
+    code,
+    storeName,
+    note,
+    lines,
+    createdAt,
+    parcel,
+    origin,
+    trackingCode: found(trackingCode),
+  };
 }
 
 async function labelsOf(context: Context, ids: string[]): Promise<Download> {

@@ -2,6 +2,7 @@ import {found, Refusal} from '../../../models/refusals';
 import {type Factory, publicRegNumber, type Store} from '../../../models/stores';
 import {shortProvinceName} from '../../records/places';
 import {countProductsOnSale} from '../../records/productViews';
+import {findRating} from '../../records/reviews';
 import {findStore} from '../../records/stores';
 import type {Context} from '../context';
 import {showStore} from '../steps/stores';
@@ -23,6 +24,7 @@ export async function readFactory(context: Context, id: string): Promise<Factory
     about,
     province: shortProvinceName(pickup.provinceCode),
     productCount: await countProductsOnSale(context.database, id),
+    rating: found(await findRating(context.database, {storeId: id})).rating,
     createdAt,
   };
 }

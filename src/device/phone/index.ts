@@ -7,6 +7,7 @@ import {connectivityTo} from './connectivity';
 import {keychain} from './keychain';
 import {backgroundTicker, clipboard, images} from './paying';
 import {photos} from './photos';
+import {scanner} from './scanner';
 import {WebPage} from './WebPage';
 
 export function phoneServices(serverUrl: string): Services {
@@ -16,6 +17,7 @@ export function phoneServices(serverUrl: string): Services {
     secrets: keychain,
     connectivity: connectivityTo(serverUrl),
     photos,
+    scanner,
     sockets: webSockets,
     WebPage,
     clipboard,

@@ -1,8 +1,7 @@
-import {Platform} from 'react-native';
 import {launchCamera, launchImageLibrary, type OptionsCommon} from 'react-native-image-picker';
-import {PERMISSIONS, request, RESULTS} from 'react-native-permissions';
 import {PICTURE_SIDE} from '../../../models/uploads';
 import type {PhotoPicker} from '../photos';
+import {requestCamera} from './cameraAccess';
 
 // The server cannot read HEIC. A quality below 1 makes the picker re-encode it as JPEG.
 const asJpeg: OptionsCommon = {
@@ -13,14 +12,10 @@ const asJpeg: OptionsCommon = {
   quality: 0.8,
 };
 
-/** On iOS the picker would open a black camera. Android's camera app needs no permission from us. */
-async function cameraIsDenied(): Promise<boolean> {
-  return Platform.OS === 'ios' && (await request(PERMISSIONS.IOS.CAMERA)) === RESULTS.BLOCKED;
-}
-
 export const photos: PhotoPicker = {
   async pick(source, most) {
-    if (source === 'camera' && (await cameraIsDenied())) {
+    // Without the permission, iOS would open a black camera and Android none.
+    if (source === 'camera' && (await requestCamera()) === 'denied') {
       return {photos: [], problem: 'denied'};
     }
     const {assets = [], errorCode} = await (source === 'camera'

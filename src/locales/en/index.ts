@@ -1,5 +1,6 @@
 import type {vi} from '../vi';
 import {auth} from './auth';
+import {membership, referrals} from './membership';
 import {navigation} from './navigation';
 import {policies} from './policies';
 import {profile} from './profile';
@@ -27,6 +28,8 @@ import {common} from './common';
 
 export const en: typeof vi = {
   auth,
+  membership,
+  referrals,
   navigation,
   policies,
   profile,

@@ -25,8 +25,16 @@ export const policies: typeof vi = {
         body: 'A bank or wallet order is cancelled unless it is paid in full within 30 minutes. Tận Xưởng holds the money until the return window ends, then pays the factory. Money paid in excess, twice or for a cancelled order goes back in full to your wallet or to the bank account you add. After two parcels are sent back within 90 days, you must pay in advance.',
       },
       {
+        heading: 'Reviews and ranking',
+        body: 'Only someone who received a product can review it, once. A factory can reply but not remove a review. We take down what is abusive, false, off topic or private. In search, equally good matches are ordered by stock, sales and rating.',
+      },
+      {
         heading: 'Selling',
         body: 'A store must be approved before it sells. List only lawful goods that you make yourself, with true pictures and descriptions. A store that breaks these terms may be suspended.',
+      },
+      {
+        heading: 'Membership',
+        body: 'A card gives you the member price wherever a factory has set one, through its last day in Vietnam, and does not renew by itself. Anyone can refer without buying a card: the commission is 10% of the price, one level only, payable after 14 days. A referrer sees the last 3 digits of the buyer’s phone. Refunding a card takes back its days and its commission.',
       },
     ],
   },
@@ -40,6 +48,10 @@ export const policies: typeof vi = {
       {
         heading: 'Who sees it',
         body: 'A factory you order from sees the recipient’s name, phone and address. The carrier gets the address to price and deliver the parcel. The text message service gets your number to send the code. Our staff see a store’s details to approve it.',
+      },
+      {
+        heading: 'Reviews and origin codes',
+        body: 'Your reviews and their photos are public, under a shortened name and without your phone number. When you check an origin code we keep the time, a random id of your device and, if you are signed in, your account. Others see only when and how often it was checked.',
       },
       {
         heading: 'When you pay',

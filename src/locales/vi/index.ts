@@ -1,4 +1,5 @@
 import {auth} from './auth';
+import {membership, referrals} from './membership';
 import {navigation} from './navigation';
 import {policies} from './policies';
 import {profile} from './profile';
@@ -26,6 +27,8 @@ import {common} from './common';
 
 export const vi = {
   auth,
+  membership,
+  referrals,
   navigation,
   policies,
   profile,

@@ -23,8 +23,16 @@ export const policies = {
         body: 'Đơn chuyển khoản hoặc trả bằng ví sẽ tự hủy nếu chưa trả đủ sau 30 phút. Tận Xưởng giữ tiền đến hết hạn đổi trả rồi mới chuyển cho xưởng. Tiền trả thừa, trả hai lần hoặc trả cho đơn bị hủy được hoàn đủ về ví hoặc tài khoản ngân hàng bạn đã thêm. Nếu có hai kiện bị hoàn về xưởng trong 90 ngày, bạn cần trả trước.',
       },
       {
+        heading: 'Đánh giá và thứ hạng',
+        body: 'Chỉ người đã nhận hàng mới được đánh giá, mỗi sản phẩm một lần. Xưởng được trả lời nhưng không thể xóa đánh giá. Chúng tôi gỡ nội dung xúc phạm, sai sự thật, không liên quan hoặc lộ thông tin cá nhân. Khi tìm kiếm, các kết quả khớp như nhau được xếp theo tình trạng còn hàng, lượt bán và điểm đánh giá.',
+      },
+      {
         heading: 'Khi bán',
         body: 'Gian hàng phải được duyệt trước khi bán. Chỉ đăng hàng hợp pháp do chính xưởng làm ra, với ảnh và mô tả đúng sự thật. Gian hàng vi phạm có thể bị tạm ngưng.',
+      },
+      {
+        heading: 'Thẻ thành viên',
+        body: 'Thẻ cho bạn giá thành viên ở những sản phẩm mà xưởng có đặt giá đó, đến hết ngày cuối theo giờ Việt Nam, và không tự gia hạn. Ai cũng có thể giới thiệu mà không cần mua thẻ: hoa hồng là 10% giá thẻ, chỉ một cấp, được nhận sau 14 ngày. Người giới thiệu thấy 3 số cuối điện thoại của người mua. Thẻ được hoàn tiền thì thời hạn và hoa hồng của nó bị thu hồi.',
       },
     ],
   },
@@ -38,6 +46,10 @@ export const policies = {
       {
         heading: 'Ai thấy được',
         body: 'Xưởng bạn đặt hàng thấy tên, số điện thoại và địa chỉ người nhận. Đơn vị vận chuyển nhận địa chỉ để tính phí và giao hàng. Dịch vụ tin nhắn nhận số của bạn để gửi mã. Nhân viên vận hành xem hồ sơ gian hàng để xét duyệt.',
+      },
+      {
+        heading: 'Đánh giá và mã nguồn gốc',
+        body: 'Đánh giá và ảnh kèm theo được công khai với tên rút gọn, không kèm số điện thoại. Khi bạn kiểm tra mã nguồn gốc, chúng tôi lưu thời điểm, một mã ngẫu nhiên của thiết bị và tài khoản nếu bạn đã đăng nhập. Người khác chỉ thấy mã được quét lúc nào và bao nhiêu lần.',
       },
       {
         heading: 'Khi bạn trả tiền',

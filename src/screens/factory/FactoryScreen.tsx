@@ -10,6 +10,7 @@ import {refusalOf} from '../../utils/refusalOf';
 import {layout} from '../../utils/theme';
 import {BrowseInstead} from '../product/components/BrowseInstead';
 import {ProductGrid} from '../product/components/ProductGrid';
+import {FactoryRating} from '../reviews/components/FactoryRating';
 import {FactoryCard} from './components/FactoryCard';
 
 export function FactoryScreen({route}: ScreenProps<'Factory'>): ReactElement {
@@ -30,6 +31,7 @@ export function FactoryScreen({route}: ScreenProps<'Factory'>): ReactElement {
               header={
                 <Stack style={styles.header}>
                   <FactoryCard factory={factory} />
+                  <FactoryRating factory={factory} />
                   <SectionHeading
                     title={t('catalogue.factory.products', {
                       count: factory.productCount,

@@ -1,16 +1,19 @@
+import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {EmptyState, SearchButton, SectionHeading, Stack} from '../../components';
+import {EmptyState, IconButton, SearchButton, SectionHeading, Stack} from '../../components';
 import {useOpenTab} from '../../hooks/useOpenTab';
 import {AppScreen} from '../../navigations/AppScreen';
 import {useProductsInfiniteQuery} from '../../services/catalogueApi';
 import {layout} from '../../utils/theme';
+import {DealStrip} from '../membership/components/DealStrip';
 import {ProductGrid} from '../product/components/ProductGrid';
 import {Categories} from './components/Categories';
 
 export function HomeScreen(): ReactElement {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const openTab = useOpenTab();
   const products = useProductsInfiniteQuery({sort: 'newest'});
   return (
@@ -21,14 +24,22 @@ export function HomeScreen(): ReactElement {
       beneathTitle={
         <SearchButton
           placeholder={t('catalogue.searchHint')}
-          onPress={() => openTab('Search', {typing: true})}
-        />
+          onPress={() => openTab('Search', {typing: true})}>
+          <IconButton
+            icon="qrcode-scan"
+            size={20}
+            tone="primary"
+            label={t('origin.title')}
+            onPress={() => navigation.navigate('Scan')}
+          />
+        </SearchButton>
       }>
       <ProductGrid
         query={products}
         header={
           <Stack gap={4} style={styles.header}>
             <Categories />
+            <DealStrip />
             <SectionHeading title={t('catalogue.home.newest')} />
           </Stack>
         }

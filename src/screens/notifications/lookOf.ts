@@ -20,10 +20,16 @@ const looks: (Look & {kinds: NoticeKind[]})[] = [
   {icon: 'cash-clock', tone: 'gold', kinds: ['payment_short', 'refund_due', 'return.ruled_refund']},
   {icon: 'cash-remove', tone: 'danger', kinds: ['payment_failed', 'transfer_failed']},
   {icon: 'bank-outline', tone: 'gold', kinds: ['bank_account_needed', 'bank_account_changed']},
+  {icon: 'crown', tone: 'gold', kinds: ['membership_bought', 'membership_ending']},
+  {icon: 'hand-coin-outline', tone: 'success', kinds: ['commission_earned']},
+  {icon: 'cash-refund', tone: 'danger', kinds: ['membership_refunded', 'commission_reversed']},
   {icon: 'store-check-outline', tone: 'success', kinds: ['store_approved']},
   {icon: 'store-alert-outline', tone: 'danger', kinds: ['store_stopped']},
   {icon: 'keyboard-return', tone: 'gold', kinds: ['return.requested']},
   {icon: 'keyboard-return', tone: 'danger', kinds: ['return.rejected', 'return.ruled_out', 'return.lapsed']},
+  {icon: 'star-outline', tone: 'gold', kinds: ['review_written', 'review_answered']},
+  {icon: 'eye-off-outline', tone: 'danger', kinds: ['review_taken_down', 'product_taken_down']},
+  {icon: 'eye-check-outline', tone: 'success', kinds: ['review_restored', 'product_restored']},
   {icon: 'scale-balance', tone: 'gold', kinds: ['return.unanswered', 'return.appealed', 'return.disputed', 'return.undelivered']},
 ];
 

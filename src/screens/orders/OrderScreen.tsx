@@ -9,6 +9,7 @@ import type {ScreenProps} from '../../navigations/routes';
 import {useOrderQuery} from '../../services/ordersApi';
 import {LineStanding} from '../returns/components/LineStanding';
 import {OrderReturns} from '../returns/components/OrderReturns';
+import {OrderReviews} from '../reviews/components/OrderReviews';
 import {Delivery} from './components/Delivery';
 import {OrderActions} from './components/OrderActions';
 import {OrderLines} from './components/OrderLines';
@@ -46,6 +47,7 @@ export function OrderScreen({route, navigation}: ScreenProps<'Order'>): ReactEle
               <Standing order={order} now={now} />
               <Refunds refunds={order.refunds} />
               <OrderReturns order={order} side="buyer" now={now} />
+              {order.deliveredAt && <OrderReviews order={order} />}
               <Timeline copyable order={order} />
               <Card>
                 <Row
@@ -62,6 +64,16 @@ export function OrderScreen({route, navigation}: ScreenProps<'Order'>): ReactEle
                   onPress={line => navigation.navigate('Product', {id: line.productId})}
                 />
               </Card>
+              {(order.deliveredAt || order.status === 'shipped') && (
+                <Card>
+                  <Row
+                    icon="shield-check-outline"
+                    title={t('origin.title')}
+                    subtitle={t('origin.scanHint')}
+                    onPress={() => navigation.navigate('Scan')}
+                  />
+                </Card>
+              )}
               <OrderTotals order={order}>
                 <PaymentState order={order} />
               </OrderTotals>

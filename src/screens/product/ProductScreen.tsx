@@ -9,6 +9,8 @@ import type {ScreenProps} from '../../navigations/routes';
 import {selectListed, useProductQuery} from '../../services/catalogueApi';
 import {refusalOf} from '../../utils/refusalOf';
 import {layout} from '../../utils/theme';
+import {useReporting} from '../reports/useReporting';
+import {ProductReviews} from '../reviews/components/ProductReviews';
 import {BrowseInstead} from './components/BrowseInstead';
 import {BuyBar} from './components/BuyBar';
 import {Gallery, useGallerySize} from './components/Gallery';
@@ -24,10 +26,19 @@ export function ProductScreen({route}: ScreenProps<'Product'>): ReactElement {
   const detail = query.currentData;
   const known = useAppSelector(state => detail ?? selectListed(state, id));
   const choice = useChoice(detail?.variants);
+  const [report, reportSheet] = useReporting('product');
   useRefetchOnReturn(query);
 
   return (
-    <AppScreen cart title={t('catalogue.product.title')} savedAt={query.fulfilledTimeStamp}>
+    <AppScreen
+      cart
+      menu={
+        detail && [
+          {icon: 'flag-outline', label: t('reports.titles.product'), onPress: () => report(id)},
+        ]
+      }
+      title={t('catalogue.product.title')}
+      savedAt={query.fulfilledTimeStamp}>
       {refusalOf(query.error)?.code === 'not_found' ? (
         <BrowseInstead
           icon="package-variant-remove"
@@ -45,6 +56,7 @@ export function ProductScreen({route}: ScreenProps<'Product'>): ReactElement {
                   {detail && <Options variants={detail.variants} choice={choice} />}
                   {!detail && query.isFetching && <Skeleton height={layout.target} radius={14} />}
                   <ProductFacts product={product} />
+                  <ProductReviews product={product} />
                 </Stack>
               </ScrollBody>
               <BuyBar product={product} line={choice.line} />
@@ -52,6 +64,7 @@ export function ProductScreen({route}: ScreenProps<'Product'>): ReactElement {
           )}
         </QueryView>
       )}
+      {reportSheet}
     </AppScreen>
   );
 }

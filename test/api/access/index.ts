@@ -6,6 +6,7 @@ import {notificationSamples} from './notifications';
 import {operatorSamples} from './operator';
 import {orderSamples} from './orders';
 import {returnSamples} from './returns';
+import {reviewSamples} from './reviews';
 import {sample} from './scene';
 import {shippingSamples} from './shipping';
 
@@ -18,6 +19,7 @@ export const samples = [
   ...shippingSamples,
   ...moneySamples,
   ...returnSamples,
+  ...reviewSamples,
   ...notificationSamples,
   ...operatorSamples,
 ];

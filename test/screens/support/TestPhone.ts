@@ -9,6 +9,7 @@ import {
   type WebPageProps,
 } from '../../../src/device/paying';
 import type {PhotoPicker} from '../../../src/device/photos';
+import type {Scanner, ViewfinderProps} from '../../../src/device/scanner';
 import type {MemoryServer} from './MemoryServer';
 
 function memoryStore(): KeyValueStore & {values: Map<string, string>} {
@@ -44,6 +45,11 @@ export class TestPhone implements Services {
   readonly clipboard = {copy: jest.fn<Clipboard['copy']>(async () => {})};
   readonly images = {save: jest.fn<ImageSaver['save']>(async () => {})};
   readonly backgroundTicker = foregroundTicker;
+  readonly scanner = {
+    requestAccess: jest.fn<Scanner['requestAccess']>(async () => 'granted'),
+    openSettings: jest.fn(async () => {}),
+    Viewfinder: jest.fn((_: ViewfinderProps) => null),
+  };
   readonly connectivity = {
     watch: (listener: (online: boolean) => void) => {
       this.listener = listener;

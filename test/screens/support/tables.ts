@@ -7,6 +7,7 @@ import type {Payment} from '../../../models/payments';
 import type {Address} from '../../../models/places';
 import type {ProductDetail} from '../../../models/products';
 import type {ReturnDetail} from '../../../models/returns';
+import type {Review} from '../../../models/reviews';
 import type {Store} from '../../../models/stores';
 
 export function emptyTables() {
@@ -24,6 +25,7 @@ export function emptyTables() {
     /** How far a checkout's clock is ahead of the phone's. */
     clock: {lead: 0},
     returns: [] as ReturnDetail[],
+    reviews: [] as Review[],
     notifications: [] as (Notification & {userId: string})[],
   };
 }

@@ -1,9 +1,11 @@
 import type {FunctionComponent} from 'react';
 import type {Phone} from '../usePhone';
+import {Billing} from './Billing';
 import {Buyers} from './Buyers';
 import {Clock} from './Clock';
 import {Faults} from './Faults';
 import {MailInbox} from './MailInbox';
+import {Origin} from './Origin';
 import {Parcels} from './Parcels';
 import {Payments} from './Payments';
 import {Push} from './Push';
@@ -14,10 +16,12 @@ export const sections: FunctionComponent<{phone: Phone}>[] = [
   Buyers,
   SmsInbox,
   Sellers,
+  Origin,
   MailInbox,
   Push,
   Payments,
   Parcels,
   Clock,
   Faults,
+  Billing,
 ];

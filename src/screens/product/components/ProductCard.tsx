@@ -7,6 +7,7 @@ import type {Product} from '../../../../models/products';
 import {smallPicture} from '../../../../models/uploads';
 import {Badge, Card, Icon, Picture, Skeleton, Stack, Text} from '../../../components';
 import {shortVnd} from '../../../utils/shortVnd';
+import {Average} from '../../reviews/components/Average';
 
 export function ProductCard({product}: {product: Product}): ReactElement {
   const {t} = useTranslation();
@@ -51,6 +52,7 @@ export function ProductCard({product}: {product: Product}): ReactElement {
             <Text variant="caption" tone="muted" numberOfLines={1} style={styles.origin}>
               {product.province}
             </Text>
+            {product.rating && <Average rating={product.rating} variant="caption" />}
           </Stack>
         </Stack>
       </Stack>

@@ -5,6 +5,7 @@ import {isMember, unitPriceOf} from '../../../../models/pricing';
 import type {Product, Variant} from '../../../../models/products';
 import {Badge, Stack, Text} from '../../../components';
 import {useUser} from '../../../hooks/useStore';
+import {RatingLink} from '../../reviews/components/RatingLink';
 
 const FEW_LEFT = 5;
 
@@ -48,11 +49,14 @@ export function ProductSummary({
         {product.title}
       </Text>
       <Stack row wrap justify="space-between">
-        <Text tone="muted">
-          {product.sold > 0
-            ? t('catalogue.product.sold', {units: groupDigits(product.sold)})
-            : t('catalogue.product.noneSold')}
-        </Text>
+        <Stack row wrap gap={4}>
+          <RatingLink product={product} />
+          <Text tone="muted">
+            {product.sold > 0
+              ? t('catalogue.product.sold', {units: groupDigits(product.sold)})
+              : t('catalogue.product.noneSold')}
+          </Text>
+        </Stack>
         {offer.stock > 0 ? (
           <Badge
             tone={offer.stock > FEW_LEFT ? 'success' : 'gold'}

@@ -81,6 +81,8 @@ export function addProduct(
     sold: 0,
     returnDays: 10,
     status: 'active',
+    rating: null,
+    takenDownFor: null,
     createdAt: new Date().toISOString(),
     variants,
     ...fields,
@@ -124,6 +126,6 @@ export function serveCatalogue(server: MemoryServer) {
   server.on(factoryRoute, ({params}) => {
     const store = storeOf(params.id);
     const productCount = onSale().filter(({storeId}) => storeId === store.id).length;
-    return {...store, province: store.pickup.province, productCount};
+    return {...store, province: store.pickup.province, productCount, rating: null};
   });
 }

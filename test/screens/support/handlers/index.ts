@@ -7,6 +7,7 @@ import {serveNotifications} from './notifications';
 import {serveOrders} from './orders';
 import {servePlaces} from './places';
 import {serveReturns} from './returns';
+import {serveReviews} from './reviews';
 import {serveSellerOrders} from './sellerOrders';
 import {serveSellerProducts} from './sellerProducts';
 import {serveStores} from './stores';
@@ -24,5 +25,6 @@ export function createServer(): MemoryServer {
   serveSellerProducts(server);
   serveSellerOrders(server);
   serveReturns(server);
+  serveReviews(server);
   return server;
 }

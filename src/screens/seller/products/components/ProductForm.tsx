@@ -3,7 +3,7 @@ import {type ReactElement, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ProductDetail} from '../../../../../models/products';
 import {MOST_PICTURES} from '../../../../../models/sellerProducts';
-import {Button, FormField, SectionHeading, Stack, Text} from '../../../../components';
+import {Button, FormField, Notice, SectionHeading, Stack, Text} from '../../../../components';
 import {useToast} from '../../../../context/ToastContext';
 import {useApiForm} from '../../../../hooks/useApiForm';
 import {FormBody} from '../../../forms/FormBody';
@@ -32,7 +32,8 @@ export function ProductForm({product}: {product?: ProductDetail}): ReactElement 
   const saveListing = useSaveListing(product);
   const wanted = useRef<Listing['status']>('draft');
   const onSale = product?.status === 'active';
-  const draftsOnly = !onSale && !!store && store.status !== 'approved';
+  const takenDownFor = product?.takenDownFor;
+  const draftsOnly = !!takenDownFor || (!onSale && !!store && store.status !== 'approved');
 
   const form = useApiForm({
     schema: productFormSchema,
@@ -81,6 +82,13 @@ export function ProductForm({product}: {product?: ProductDetail}): ReactElement 
   return (
     <FormBody form={form} buttons={buttons}>
       <CannotSellNotice store={store} />
+      {takenDownFor ? (
+        <Notice
+          icon="eye-off-outline"
+          tone="danger"
+          text={t('reports.takenDownFor', {reason: takenDownFor})}
+        />
+      ) : null}
       <PhotosField
         withCover
         label={t('productForm.photos')}

@@ -61,6 +61,7 @@ export function ProductRow({product, suspended, onDelete}: Props): ReactElement 
     },
   } satisfies Record<string, MenuAction>;
   const whileActive = suspended ? [unpublish] : [view, unpublish];
+  const whileDraft = product.takenDownFor ? [] : [publish];
 
   // The row follows the pointer, so a swipe ends on it and would count as a tap too.
   function editUnlessSwiped(event: GestureResponderEvent): void {
@@ -84,7 +85,7 @@ export function ProductRow({product, suspended, onDelete}: Props): ReactElement 
         </Touchable>
         <MoreMenu
           label={t('sellerProducts.actionsFor', {title})}
-          actions={[edit, ...(product.status === 'active' ? whileActive : [publish]), remove]}
+          actions={[edit, ...(product.status === 'active' ? whileActive : whileDraft), remove]}
         />
       </Card>
     </SwipeRow>

@@ -37,7 +37,11 @@ export function ProductSummary({
           })}
         </Text>
         <Stack row wrap gap={6}>
-          <Badge tone={tones[status]} label={t(`sellerProducts.status.${status}`)} />
+          {product.takenDownFor ? (
+            <Badge tone="danger" label={t('reports.takenDown')} />
+          ) : (
+            <Badge tone={tones[status]} label={t(`sellerProducts.status.${status}`)} />
+          )}
           {product.stock === 0 && <Badge tone="danger" label={t('sellerProducts.soldOut')} />}
           {product.stock > 0 && product.stock < LOW_STOCK_BELOW && (
             <Badge tone="gold" label={t('sellerProducts.lowStock')} />

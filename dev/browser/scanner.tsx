@@ -1,0 +1,44 @@
+import {BrowserQRCodeReader} from '@zxing/library';
+import {type ReactElement, useEffect, useEffectEvent, useRef} from 'react';
+import type {Scanner, ViewfinderProps} from '../../src/device/scanner';
+
+const fill = {position: 'absolute', width: '100%', height: '100%', objectFit: 'cover'} as const;
+
+function openWebcam(): Promise<MediaStream> {
+  return navigator.mediaDevices.getUserMedia({video: {facingMode: 'environment'}});
+}
+
+function close(stream: MediaStream): void {
+  stream.getTracks().forEach(track => track.stop());
+}
+
+function Viewfinder({onRead}: ViewfinderProps): ReactElement {
+  const video = useRef<HTMLVideoElement>(null);
+  const read = useEffectEvent(onRead);
+  useEffect(() => {
+    const reader = new BrowserQRCodeReader();
+    const opening = openWebcam();
+    void opening.then(
+      stream =>
+        video.current &&
+        reader.decodeFromStream(stream, video.current, result => result && read(result.getText())),
+    );
+    return () => {
+      reader.reset();
+      void opening.then(close);
+    };
+  }, []);
+  return <video ref={video} muted playsInline style={fill} />;
+}
+
+export const scanner: Scanner = {
+  async requestAccess() {
+    try {
+      close(await openWebcam());
+      return 'granted';
+    } catch (error) {
+      return (error as Error).name === 'NotAllowedError' ? 'denied' : 'unavailable';
+    }
+  },
+  Viewfinder,
+};
