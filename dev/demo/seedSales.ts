@@ -1,28 +1,18 @@
 import type {Order} from '../../models/orders';
 import {DAY, HOUR} from '../../models/time';
-import {sql} from '../../server/platform/database';
 import {markAllRead} from '../../server/records/notifications';
 import type {Context} from '../../server/usecases/context';
 import {saveBankAccount} from '../../server/usecases/money/saveBankAccount';
-import {finishTransfers, startTransfers} from '../../server/usecases/money/sendTransfers';
 import {confirmReceipt} from '../../server/usecases/orders/confirmReceipt';
 import {passDeadlines} from '../../server/usecases/orders/passDeadlines';
 import {demoPhones} from '../contracts/demoPhones';
 import {type Ago, ownerOf, userWith} from './stage';
-import {decline, order, report, shipped, transfer} from './trade';
+import {decline, order, payOutTo, report, shipped, transfer} from './trade';
 
 const byBank = {paymentMethod: 'bank'} as const;
 
 function remit(context: Context, parcel: Order, short = 0): Promise<void> {
   return report(context, parcel, {code: 'cod_remitted', amountVnd: parcel.total - short});
-}
-
-async function payOut(context: Context, {id}: Order): Promise<void> {
-  const operator = await userWith(context, demoPhones.operator);
-  const {payoutId} = await context.database.one<{payoutId: string}>(sql`
-    SELECT payout_id FROM orders WHERE id = ${id}`);
-  await startTransfers(context, operator, [payoutId]);
-  await finishTransfers(context, operator, {ids: [payoutId], note: 'FT0000000001'});
 }
 
 /** The pottery's last month, with its money at every stage. Lists go by id, so the oldest is first. */
@@ -41,17 +31,18 @@ export async function seedSales(ago: Ago): Promise<void> {
 
   const payable = await shipped(ago, 18 * DAY, buyer, {'Bộ nậm': 2});
   await passDeadlines(ago(15 * DAY));
-  await payOut(ago(14 * DAY), paidOut);
+  await payOutTo(ago(14 * DAY), pottery.id);
   await remit(ago(13 * DAY), payable);
 
   const remittedShort = await shipped(ago, 10 * DAY, member, {'Chậu đất nung': 8});
   await remit(ago(6 * DAY), remittedShort, 20_000);
-  await ago(6 * DAY).transaction(async tx =>
-    [buyer, member, pottery].forEach(user => markAllRead(tx, user.id)),
-  );
 
   await passDeadlines(ago(4 * DAY));
   await shipped(ago, 4 * DAY + 22 * HOUR, buyer, {'Ấm trà': 2, 'Chén trà': 1}, byBank);
+  await ago(2 * DAY).transaction(async tx =>
+    [buyer, member, pottery].forEach(user => markAllRead(tx, user.id)),
+  );
+
   const refundDue = await order(ago(2 * DAY), buyer, {'Bình gốm': 1}, byBank);
   await decline(ago(47 * HOUR), refundDue, 'Mẻ bình này bị rạn men, xưởng đang nung lại');
   await shipped(ago, 46 * HOUR, buyer, {'Chậu đất nung': 3, 'Đĩa sứ': 1});

@@ -17,7 +17,8 @@ const looks = {
 
 export function ToastHost({inSheet = false}: {inSheet?: boolean}): ReactElement | undefined {
   const message = useHostedToast(inSheet);
-  return message && <Toast key={message.text} {...message} />;
+  const action = inSheet && message?.action?.navigates ? undefined : message?.action;
+  return message && <Toast key={message.text} {...message} action={action} />;
 }
 
 /** Sits under the header, clear of the keyboard and of the buttons at the foot of a screen. */

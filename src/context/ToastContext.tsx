@@ -15,6 +15,8 @@ import {AccessibilityInfo} from 'react-native';
 interface ToastAction {
   label: string;
   onPress: () => void;
+  /** Not offered over a sheet, which would stay in front of the new screen. */
+  navigates?: boolean;
 }
 
 export interface ToastMessage {

@@ -1,9 +1,9 @@
 import {expect, test} from '@jest/globals';
 import {screen} from '@testing-library/react-native';
 import {openStoreRoute, type Store} from '../../models/stores';
-import {SECOND} from '../../models/time';
 import {addUser, createServer, fillIn, press, renderApp, wait} from './support';
 import {addProduct} from './support/handlers/catalogue';
+import {notify} from './support/handlers/notifications';
 import {addSeller, awaitingReview} from './support/handlers/stores';
 
 async function openStore(fields: Partial<Store>) {
@@ -11,7 +11,7 @@ async function openStore(fields: Partial<Store>) {
   const {user, store} = addSeller(server, fields);
   addProduct(server, store);
   await renderApp(server, {user, link: 'seller/store'});
-  return store;
+  return {server, user, store};
 }
 
 test('a wrong registration number never leaves the phone, and a right one opens the store', async () => {
@@ -34,10 +34,11 @@ test('a wrong registration number never leaves the phone, and a right one opens 
 });
 
 test('a waiting store notices its approval', async () => {
-  const store = await openStore(awaitingReview);
+  const {server, user, store} = await openStore(awaitingReview);
   expect(await screen.findByText('Các bước tiếp theo')).toBeOnTheScreen();
   store.status = 'approved';
-  await wait(10 * SECOND);
+  notify(server, user, {kind: 'store_approved', link: 'seller/products'});
+  await wait(300);
   expect(await screen.findByText('Gian hàng đã được duyệt')).toBeOnTheScreen();
 });
 

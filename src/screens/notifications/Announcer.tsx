@@ -37,8 +37,9 @@ function useToasts(): (arrived: Notification[]) => void {
     }
     const count = unseen.length + (Date.now() < burst.current.endsAt ? burst.current.count : 0);
     burst.current = {count, endsAt: Date.now() + BURST_GAP};
-    toast.info(count > 1 ? t('notifications.arrived', {count}) : `${first.title}. ${first.body}`, {
+    toast.info(count > 1 ? t('notifications.arrived', {count}) : `${first.title}\n${first.body}`, {
       label: t('notifications.open'),
+      navigates: true,
       onPress: () => open(count > 1 ? {link: INBOX} : first),
     });
   };

@@ -1,4 +1,4 @@
-import {type ReactElement, useState} from 'react';
+import {type ReactElement, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {MOST_UNREAD_COUNTED} from '../../../models/notifications';
@@ -26,6 +26,9 @@ export function NotificationsScreen(): ReactElement {
   const open = useOpenNotification();
   const query = useNotificationsInfiniteQuery();
   const [editingEmail, setEditingEmail] = useState(false);
+  // The toast that led here would cover the top of the list.
+  const {dismiss} = useToast();
+  useEffect(dismiss, [dismiss]);
   return (
     <AppScreen
       title={t('notifications.title')}

@@ -29,8 +29,12 @@ export async function fillIn(label: string | RegExp, text: string) {
 }
 
 /** Starts the real app on a link such as `products/ID`, as `user` or else as a guest. */
-export async function renderApp(server: MemoryServer, options: {user?: User; link?: string} = {}) {
+export async function renderApp(
+  server: MemoryServer,
+  options: {user?: User; link?: string; push?: TestPhone['push']} = {},
+) {
   const phone = new TestPhone(server);
+  phone.push = options.push;
 
   async function open(link?: string) {
     jest.mocked(Linking.getInitialURL).mockResolvedValue(link ? `tanxuong://${link}` : null);
