@@ -1,5 +1,13 @@
 import {z} from 'zod';
-import {daySchema, doneSchema, idSchema, lineOfText, momentSchema, phoneSchema} from './fields';
+import {
+  daySchema,
+  doneSchema,
+  idSchema,
+  lineOfText,
+  momentSchema,
+  phoneSchema,
+  reportedText,
+} from './fields';
 import {languages} from './language';
 import {reporting} from './problems';
 import {route} from './route';
@@ -29,12 +37,15 @@ export const signInSchema = z.object({
 });
 export type SignIn = z.infer<typeof signInSchema>;
 
-const codeSchema = z
+export const codeSchema = z
   .string()
   .trim()
   .refine(code => code.length === CODE_DIGITS && /^\d+$/.test(code), reporting('signInCode'));
-const codeSentSchema = z.object({expiresInSeconds: z.int(), resendInSeconds: z.int()});
+export const codeSentSchema = z.object({expiresInSeconds: z.int(), resendInSeconds: z.int()});
 export type CodeSent = z.infer<typeof codeSentSchema>;
+
+/** What the list of signed-in devices shows. */
+export const deviceNameSchema = reportedText(60).prefault('');
 
 const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());
 const refreshTokenSchema = z.object({refreshToken: z.string().min(1).max(500)});
@@ -53,7 +64,13 @@ export const verifyCodeRoute = route({
   path: '/auth/otp/verify',
   summary: 'Sign in with a code, creating the account if it is new',
   access: 'guest',
-  body: z.object({phone: phoneSchema, code: codeSchema}),
+  body: z.object({
+    phone: phoneSchema,
+    code: codeSchema,
+    device: deviceNameSchema,
+    /** From a first sign-in with the identity provider, whose account it links to this phone. */
+    ticket: z.string().max(2000).optional(),
+  }),
   answer: signInSchema,
 });
 

@@ -10,6 +10,22 @@ export const healthRoute = route({
   answer: z.object({now: momentSchema}),
 });
 
+const contactSchema = z.object({
+  name: z.string(),
+  address: z.string(),
+  phone: z.string(),
+  email: z.string(),
+});
+export type Contact = z.infer<typeof contactSchema>;
+
+export const aboutRoute = route({
+  method: 'GET',
+  path: '/about',
+  summary: 'Who runs this market, and the name of its identity provider if it has one',
+  access: 'guest',
+  answer: z.object({contact: contactSchema, identityProvider: z.string().nullable()}),
+});
+
 export const openApiRoute = route({
   method: 'GET',
   path: '/openapi.json',

@@ -4,6 +4,7 @@ import {createServer} from './createServer';
 import {carrierOverHttp} from './partners/carrier';
 import {filesInFolder} from './partners/files';
 import {gatewayOverHttp} from './partners/gateway';
+import {openIdProvider} from './partners/identityProvider';
 import {smtpMail} from './partners/mail';
 import {smsByMail} from './partners/sms';
 import {systemClock as clock} from './platform/clock';
@@ -19,12 +20,21 @@ const settings = readSettings(
 );
 const {BANK_BIN: bankBin, BANK_ACCOUNT_NUMBER: number, BANK_ACCOUNT_HOLDER: holder} = settings;
 const {GATEWAY_URL, GATEWAY_SECRET} = settings;
+const {OIDC_NAME: name, OIDC_ISSUER: issuer} = settings;
+const {OIDC_CLIENT_ID: clientId, OIDC_CLIENT_SECRET: clientSecret} = settings;
 const mail = smtpMail(settings.SMTP_URL, settings.MAIL_FROM);
 
 const server = await createServer({
   database: {url: settings.DATABASE_URL, connections: settings.DATABASE_CONNECTIONS},
   secret: settings.SECRET,
   publicUrl: settings.PUBLIC_URL,
+  appUrl: 'tanxuong://',
+  contact: {
+    name: settings.OPERATOR_NAME,
+    address: settings.OPERATOR_ADDRESS,
+    phone: settings.OPERATOR_PHONE,
+    email: settings.OPERATOR_EMAIL,
+  },
   trustedProxies: settings.TRUSTED_PROXIES,
   consoleFolder: settings.CONSOLE_FOLDER,
   clock,
@@ -35,6 +45,10 @@ const server = await createServer({
   gateway:
     GATEWAY_URL && GATEWAY_SECRET
       ? gatewayOverHttp({url: GATEWAY_URL, secret: GATEWAY_SECRET, clock})
+      : undefined,
+  identityProvider:
+    name && issuer && clientId && clientSecret
+      ? openIdProvider({name, issuer, clientId, clientSecret})
       : undefined,
   operatorAccount:
     bankBin && number && holder ? resolveBankAccount({bankBin, number, holder}) : undefined,

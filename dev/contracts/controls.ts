@@ -27,7 +27,12 @@ export const advanceClockRoute = route({
   answer: z.object({now: momentSchema}),
 });
 
-const faultsSchema = z.object({ai: z.boolean(), carrier: z.boolean(), payments: z.boolean()});
+const faultsSchema = z.object({
+  ai: z.boolean(),
+  carrier: z.boolean(),
+  identity: z.boolean(),
+  payments: z.boolean(),
+});
 export type Faults = z.infer<typeof faultsSchema>;
 
 export const faultsRoute = route({

@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {signInSchema} from '../../models/accounts';
+import {deviceNameSchema, signInSchema} from '../../models/accounts';
 import {phoneSchema} from '../../models/fields';
 import {reviewedStoreSchema} from '../../models/operator';
 import {route} from '../../models/route';
@@ -9,7 +9,11 @@ export const testSignInRoute = route({
   path: '/dev/sign-in',
   summary: 'Sign in without a code, creating the account if it is new',
   access: 'guest',
-  body: z.object({phone: phoneSchema, operator: z.boolean().default(false)}),
+  body: z.object({
+    phone: phoneSchema,
+    device: deviceNameSchema,
+    operator: z.boolean().default(false),
+  }),
   answer: signInSchema,
 });
 

@@ -5,10 +5,12 @@ import {openDatabase} from '../../server/platform/database';
 import {signWith} from '../../server/platform/signing';
 import type {Faults} from '../contracts/controls';
 import {type BankStandIn, createBank} from './bank';
+import {type BillingStandIn, createBilling} from './billing';
 import {type CarrierStandIn, startCarrier} from './carrier';
 import {type MovableClock, openMovableClock} from './clock';
 import {filesInDatabase} from './files';
 import {type GatewayStandIn, startGateway} from './gateway';
+import {createIdentityProvider, type IdentityStandIn} from './identity';
 import {openInstallation} from './installation';
 import {createMailInbox, type MailInbox} from './mailInbox';
 import type {PartnerSetup} from './signedPartner';
@@ -24,6 +26,8 @@ export interface StandIns {
   carrier: CarrierStandIn;
   gateway: GatewayStandIn;
   bank: BankStandIn;
+  identity: IdentityStandIn;
+  billing: BillingStandIn;
   faults: Faults;
   close(): Promise<void>;
 }
@@ -37,7 +41,7 @@ export async function startStandIns(
   const database = openDatabase({url: databaseUrl, connections: 2}, systemClock, log);
   const {secret} = await openInstallation(database);
   const clock = await openMovableClock(database);
-  const faults: Faults = {ai: false, carrier: false, payments: false};
+  const faults: Faults = {ai: false, carrier: false, identity: false, payments: false};
   const setupOf = (partner: string, fault: keyof Faults): PartnerSetup => ({
     secret: signWith(secret)('stand-in', partner),
     clock,
@@ -57,6 +61,8 @@ export async function startStandIns(
     carrier,
     gateway,
     bank: createBank(setupOf('bank', 'payments')),
+    billing: createBilling(database, clock),
+    identity: createIdentityProvider(setupOf('identity', 'identity')),
     faults,
     async close() {
       await Promise.all([carrier.close(), gateway.close()]);

@@ -13,6 +13,7 @@ const account = bankAccountInputSchema.shape;
 const allOrNone = [
   ['BANK_BIN', 'BANK_ACCOUNT_NUMBER', 'BANK_ACCOUNT_HOLDER', 'BANK_SECRET'],
   ['GATEWAY_URL', 'GATEWAY_SECRET'],
+  ['OIDC_ISSUER', 'OIDC_NAME', 'OIDC_CLIENT_ID', 'OIDC_CLIENT_SECRET'],
 ] as const;
 
 export const serverSettings = databaseSettings
@@ -35,6 +36,14 @@ export const serverSettings = databaseSettings
     BANK_SECRET: secret.optional(),
     GATEWAY_URL: webAddress.optional(),
     GATEWAY_SECRET: secret.optional(),
+    OPERATOR_NAME: z.string(),
+    OPERATOR_ADDRESS: z.string(),
+    OPERATOR_PHONE: z.string().regex(/^\+?[\d .]{6,20}$/, 'must be a phone number'),
+    OPERATOR_EMAIL: z.email(),
+    OIDC_ISSUER: z.url({protocol: /^https$/}).optional(),
+    OIDC_NAME: z.string().max(30).optional(),
+    OIDC_CLIENT_ID: z.string().optional(),
+    OIDC_CLIENT_SECRET: z.string().optional(),
   })
   .superRefine((settings, context) => {
     for (const group of allOrNone.filter(names => names.some(name => settings[name]))) {

@@ -1,4 +1,5 @@
 import type {Notice} from '../../models/notices';
+import {type Channel, topicOf} from '../../models/noticeTopics';
 import {MOST_UNREAD_COUNTED, type Unread} from '../../models/notifications';
 import {type Queries, sql, type Transaction} from '../platform/database';
 
@@ -9,16 +10,35 @@ export interface NotificationRow {
   createdAt: string;
 }
 
-/** Also says whether the user takes a copy by e-mail. */
-export function insertNotification(
+/**
+ * Gives the channels on which the user takes it. One that is muted in the app is filed as read, and
+ * a deleted user gets nothing.
+ */
+export async function insertNotification(
   tx: Transaction,
   userId: string,
   {id, notice}: NotificationRow,
-): Promise<{byEmail: boolean}> {
-  return tx.one(sql`
-    INSERT INTO notifications (user_id, id, notice, created_at)
-    VALUES (${userId}, ${id}, ${notice}, ${tx.now})
-    RETURNING (SELECT email IS NOT NULL FROM users WHERE users.id = user_id) AS by_email`);
+): Promise<Record<Channel, boolean>> {
+  const muted = sql`
+    SELECT channel FROM muted_notices m WHERE m.user_id = ${userId} AND topic = ${topicOf(notice)}`;
+  const taken = await tx.row<Record<Channel, boolean>>(sql`
+    INSERT INTO notifications (user_id, id, notice, read, created_at)
+    SELECT id, ${id}, ${notice}, 'app' IN (${muted}), ${tx.now} FROM users
+    WHERE id = ${userId} AND NOT deleted FOR KEY SHARE
+    RETURNING NOT read AS app, 'email' NOT IN (${muted})
+      AND (SELECT email IS NOT NULL FROM users WHERE users.id = user_id) AS email`);
+  return taken ?? {app: false, email: false};
+}
+
+export function countNoticesSince(
+  db: Queries,
+  userId: string,
+  kind: Notice['kind'],
+  since: Date,
+): Promise<number> {
+  return db.run(sql`
+    SELECT FROM notifications
+    WHERE user_id = ${userId} AND created_at > ${since} AND notice ->> 'kind' = ${kind}`);
 }
 
 export function readNotifications(

@@ -34,10 +34,11 @@ export function findOpenPayment(db: Queries, checkoutId: string): Promise<Paymen
     SELECT ${columns} FROM payments WHERE checkout_id = ${checkoutId} AND status = 'open'`);
 }
 
+/** Not a deleted buyer's, who has no account left to refund to: that money goes to an operator. */
 export function readPaymentsNamedIn(db: Queries, memo: string): Promise<PaymentRow[]> {
-  return db.rows(
-    sql`SELECT ${columns} FROM payments WHERE reference = ANY (${referencesIn(memo)})`,
-  );
+  return db.rows(sql`
+    SELECT ${columns} FROM payments WHERE reference = ANY (${referencesIn(memo)}) AND NOT (
+      SELECT deleted FROM checkouts c JOIN users u ON u.id = c.buyer_id WHERE c.id = checkout_id)`);
 }
 
 export function markPaymentPaid(tx: Transaction, id: string): void {

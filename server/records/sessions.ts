@@ -1,3 +1,4 @@
+import type {Device} from '../../models/security';
 import {type Queries, sql, type Transaction} from '../platform/database';
 import {newId} from '../platform/ids';
 
@@ -12,10 +13,28 @@ export interface Session {
 
 const columns = sql`id, user_id, generation, previous_generation, rotated_at`;
 
-export function insertSession(tx: Transaction, userId: string): Promise<Session> {
+export function insertSession(tx: Transaction, userId: string, device: string): Promise<Session> {
   return tx.one(sql`
-    INSERT INTO sessions (id, user_id, rotated_at, created_at)
-    VALUES (${newId()}, ${userId}, ${tx.now}, ${tx.now}) RETURNING ${columns}`);
+    INSERT INTO sessions (id, user_id, device, rotated_at, created_at)
+    VALUES (${newId()}, ${userId}, ${device}, ${tx.now}, ${tx.now}) RETURNING ${columns}`);
+}
+
+export function readDevices(
+  db: Queries,
+  userId: string,
+  currentId: string,
+  before: string,
+  take: number,
+): Promise<Device[]> {
+  return db.rows(sql`
+    SELECT id, device AS name, id = ${currentId} AS current, created_at, rotated_at AS seen_at
+    FROM sessions WHERE user_id = ${userId} AND id < ${before} ORDER BY id DESC LIMIT ${take}`);
+}
+
+export async function readSessionIds(db: Queries, userId: string): Promise<string[]> {
+  const rows = await db.rows<{id: string}>(sql`
+    SELECT id FROM sessions WHERE user_id = ${userId} ORDER BY id`);
+  return rows.map(({id}) => id);
 }
 
 export function lockSession(tx: Transaction, id: string): Promise<Session | undefined> {

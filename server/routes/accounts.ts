@@ -18,7 +18,7 @@ import {serve} from './endpoint';
 
 export const accountEndpoints = [
   serve(requestCodeRoute, ({context, body, client}) => requestCode(context, body.phone, client())),
-  serve(verifyCodeRoute, ({context, body}) => verifyCode(context, body.phone, body.code)),
+  serve(verifyCodeRoute, ({context, body}) => verifyCode(context, body)),
   serve(refreshRoute, ({context, body}) => refreshSession(context, body.refreshToken)),
   serve(signOutRoute, ({context, body}) => signOut(context, body.refreshToken)),
   serve(meRoute, ({caller}) => caller),

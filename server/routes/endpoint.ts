@@ -15,7 +15,7 @@ import {
   paramsOf,
   queryOf,
 } from '../platform/http/requests';
-import {authorize} from '../usecases/accounts/authorize';
+import {authorize, onBehalfOf, sessionIdOf} from '../usecases/accounts/authorize';
 import type {Context, Seller} from '../usecases/context';
 
 interface Callers {
@@ -32,9 +32,11 @@ interface Call<R extends Route> {
   caller: Callers[R['access']];
   params: ParamsOf<R>;
   query: Received<R, 'query'>;
-  body: R['upload'] extends true ? Buffer : Received<R, 'body'>;
+  /** For an upload, the path of its file. */
+  body: R['upload'] extends true ? string : Received<R, 'body'>;
   /** The caller's address, or its network for IPv6. */
   client: () => string;
+  sessionId: () => string;
 }
 
 type Answer<R extends Route> = R['download'] extends string ? Download : AnswerOf<R>;
@@ -84,9 +86,11 @@ export function serve<R extends Route>(
           : contract.body && parseOrRefuse(contract.body, request.body ?? {}, language);
 
         const client = (): string => normalizeIP(request.ip);
-        const run = async (transaction: Transact): Promise<unknown> => {
+        const sessionId = (): string => sessionIdOf(context, bearerTokenOf(request));
+        const run = async (plain: Transact): Promise<unknown> => {
+          const transaction = caller ? onBehalfOf(caller, plain) : plain;
           const own = {...context, language, transaction};
-          return handle({context: own, caller, params, query, body, client} as Call<R>);
+          return handle({context: own, caller, params, query, body, client, sessionId} as Call<R>);
         };
 
         if (contract.download) {

@@ -24,6 +24,10 @@ const settings = {
   SMTP_URL: mail.url,
   MAIL_FROM: 'codes@market.example',
   SMS_ADDRESS: '{phone}@sms.example',
+  OPERATOR_NAME: 'Công ty Vận Hành',
+  OPERATOR_ADDRESS: 'Hà Nội',
+  OPERATOR_PHONE: '1900 0000',
+  OPERATOR_EMAIL: 'help@market.example',
   CARRIER_URL: market.standIns.carrier.link.url,
   CARRIER_SECRET: market.standIns.carrier.link.secret,
 };

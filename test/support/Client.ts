@@ -1,4 +1,5 @@
 import {expect} from 'vitest';
+import {smsRoute} from '../../dev/contracts/controls';
 import {refreshRoute, type SignIn} from '../../models/accounts';
 import type {Language} from '../../models/language';
 import {type RefusalBody, refusalSchema} from '../../models/refusals';
@@ -101,6 +102,11 @@ export class Client {
   async everyItem<R extends Route>(route: R, args?: Args<R>, cursor?: string) {
     const {items, nextCursor} = await this.call(route, {...args, cursor});
     return nextCursor ? [...items, ...(await this.everyItem(route, args, nextCursor))] : items;
+  }
+
+  async codeSentTo(phone: string) {
+    const {items} = await this.call(smsRoute, {phone});
+    return items[0].text.match(/\d{6}/)[0];
   }
 
   /** The 4xx refusal. Anything else fails the test. */

@@ -1,8 +1,9 @@
 import {pino} from 'pino';
 import {afterAll} from 'vitest';
-import {advanceClockRoute, smsRoute} from '../../dev/contracts/controls';
+import {advanceClockRoute} from '../../dev/contracts/controls';
 import {testSignInRoute} from '../../dev/contracts/logins';
-import {setMemberUntil} from '../../dev/demo/setMemberUntil';
+import {joinForAYear} from '../../dev/demo/seedMemberships';
+import {stageIn} from '../../dev/demo/stage';
 import {dropDatabase} from '../../dev/server/postgres';
 import {type DevServerOptions, startDevServer} from '../../dev/server/startDevServer';
 import {approveStoreRoute} from '../../models/operator';
@@ -78,7 +79,10 @@ export async function openMarket(options: MarketOptions = {}) {
     buyer,
     async member(until = vietnamDay(later(standIns.clock.now(), 365 * DAY))) {
       const person = await buyer();
-      await setMemberUntil(context.database, person.id, until);
+      await context.transaction(tx => {
+        const age = tx.now.getTime() - Date.parse(until) + 365 * DAY;
+        return joinForAYear(stageIn(tx, context)(age), person.phone);
+      });
       return person;
     },
     pendingSeller,
@@ -90,9 +94,6 @@ export async function openMarket(options: MarketOptions = {}) {
     /** Moves the clock and runs all that is due. */
     advance: (milliseconds: number) =>
       guest.call(advanceClockRoute, {advanceMinutes: milliseconds / MINUTE}),
-    async codeSentTo(phone: string) {
-      const {items} = await guest.call(smsRoute, {phone});
-      return items[0].text.match(/\d{6}/)[0];
-    },
+    codeSentTo: (phone: string) => guest.codeSentTo(phone),
   };
 }

@@ -1,4 +1,9 @@
-import {saveBankAccountRoute} from '../../models/bankAccounts';
+import {
+  bankAccountRoute,
+  redirectsMoney,
+  requestBankCodeRoute,
+  saveBankAccountRoute,
+} from '../../models/bankAccounts';
 import type {Line} from '../../models/cart';
 import {placeOrderRoute, quoteRoute} from '../../models/checkout';
 import {acceptOrderRoute, type Order, orderRoute, sellerOrderRoute} from '../../models/orders';
@@ -31,8 +36,15 @@ export function returnOf({id, items, paymentMethod}: Order, terms: ReturnTerms =
 }
 
 class Trader extends Person {
-  saveBankAccount(terms?: Partial<typeof bankAccount>) {
-    return this.call(saveBankAccountRoute, {...bankAccount, ...terms});
+  /** With a code, if it is a change. */
+  async saveBankAccount(terms?: Partial<typeof bankAccount>) {
+    const next = {...bankAccount, ...terms};
+    const {account} = await this.call(bankAccountRoute);
+    if (!redirectsMoney(account, next)) {
+      return this.call(saveBankAccountRoute, next);
+    }
+    await this.call(requestBankCodeRoute, next);
+    return this.call(saveBankAccountRoute, {...next, code: await this.codeSentTo(this.phone)});
   }
 }
 

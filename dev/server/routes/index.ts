@@ -2,6 +2,7 @@ import type {FastifyRequest} from 'fastify';
 import {Refusal} from '../../../models/refusals';
 import type {Server} from '../../../server/createServer';
 import type {StandIns} from '../../standIns';
+import {billingEndpoints} from './billing';
 import {controlEndpoints} from './controls';
 import {loginEndpoints} from './logins';
 import {parcelsEndpoint} from './parcels';
@@ -27,9 +28,11 @@ export async function mountDevRoutes(server: Server, standIns: StandIns): Promis
     ...partnerEndpoints(standIns),
     parcelsEndpoint,
     ...paymentEndpoints,
+    ...billingEndpoints(standIns),
   ];
   await server.http.register(async guarded => {
     guarded.addHook('onRequest', refuseOtherSites);
+    standIns.identity.mount(guarded);
     endpoints.forEach(endpoint => endpoint.mount(guarded, server.context));
   });
 }

@@ -1,6 +1,6 @@
 import {sql} from '../../../server/platform/database';
 import {shortProvinceName} from '../../../server/records/places';
-import {findUserByPhone} from '../../../server/records/users';
+import {findOrCreateUser, findUserByPhone} from '../../../server/records/users';
 import {serve} from '../../../server/routes/endpoint';
 import {startSession} from '../../../server/usecases/accounts/startSession';
 import type {Context} from '../../../server/usecases/context';
@@ -40,11 +40,13 @@ async function makeOperatorOnce(context: Context, phone: string): Promise<void> 
 }
 
 export const loginEndpoints = [
-  serve(testSignInRoute, async ({context, body: {phone, operator}}) => {
+  serve(testSignInRoute, async ({context, body: {phone, operator, device}}) => {
     if (operator) {
       await makeOperatorOnce(context, phone);
     }
-    return context.transaction(tx => startSession(context, tx, phone));
+    return context.transaction(async tx =>
+      startSession(context, tx, await findOrCreateUser(tx, phone, context.language), device),
+    );
   }),
   serve(storeLoginsRoute, async ({context}) => ({items: await readStoreLogins(context)})),
 ];

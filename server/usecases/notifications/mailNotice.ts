@@ -4,8 +4,8 @@ import {readUser} from '../../records/users';
 import type {Context, Jobs} from '../context';
 
 const letter = {
-  vi: '{body}\n\nMở trong ứng dụng: tanxuong://{link}\n\nĐể ngừng nhận thư, hãy xóa địa chỉ e-mail trong mục Tôi của Tận Xưởng.',
-  en: '{body}\n\nOpen it in the app: tanxuong://{link}\n\nTo stop these letters, remove your e-mail address under Profile in Tận Xưởng.',
+  vi: '{body}\n\nMở trong ứng dụng: tanxuong://{link}\n\nĐể chọn thư muốn nhận hoặc ngừng nhận, hãy vào mục Tôi của Tận Xưởng.',
+  en: '{body}\n\nOpen it in the app: tanxuong://{link}\n\nTo choose or stop these letters, open Profile in Tận Xưởng.',
 };
 
 export async function mailNotice(

@@ -5,6 +5,7 @@ import {Refusal} from '../../../models/refusals';
 import {DAY, later} from '../../../models/time';
 import type {Queries} from '../../platform/database';
 import {countRefusedParcels} from '../../records/orderViews';
+import {readPreferences} from '../../records/preferences';
 import type {Context} from '../context';
 
 const REFUSALS_THAT_END_COD = 2;
@@ -31,11 +32,15 @@ async function canUse(
   return (await countRefusedParcels(db, buyer.id, since)) < REFUSALS_THAT_END_COD;
 }
 
+/** The one that the buyer prefers is first, and a checkout starts from the first. */
 export async function paymentMethodsOf(context: Context, buyer: User): Promise<PaymentMethod[]> {
   const usable = await Promise.all(
     paymentMethods.map(method => canUse(context, context.database, buyer, method)),
   );
-  return paymentMethods.filter((_, index) => usable[index]);
+  const {paymentMethod: preferred} = await readPreferences(context.database, buyer.id);
+  return paymentMethods
+    .filter((_, index) => usable[index])
+    .sort((one, other) => Number(other === preferred) - Number(one === preferred));
 }
 
 export async function checkPaymentMethod(

@@ -32,7 +32,7 @@ export function showNotification(
   return {...row, kind: notice.kind, link: notice.link, ...wordNotice(notice, language)};
 }
 
-/** Puts a notice in a user's inbox, on their open sockets and, if they take it, in their e-mail. */
+/** Puts a notice in a user's inbox and, as their settings allow, on their sockets and in their e-mail. */
 export async function notify(
   context: Context,
   tx: Transaction,
@@ -40,12 +40,14 @@ export async function notify(
   notice: Notice,
 ): Promise<void> {
   const row = {id: newId(), notice, read: false, createdAt: tx.now.toISOString()};
-  push(context, tx, userTopic(userId), language => ({
-    type: 'notification',
-    notification: showNotification(row, language),
-  }));
-  const {byEmail} = await insertNotification(tx, userId, row);
-  if (byEmail) {
+  const {app, email} = await insertNotification(tx, userId, row);
+  if (app) {
+    push(context, tx, userTopic(userId), language => ({
+      type: 'notification',
+      notification: showNotification(row, language),
+    }));
+  }
+  if (email) {
     await context.queue.add(tx, 'mailNotice', {userId, notice});
   }
 }

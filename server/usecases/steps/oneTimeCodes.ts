@@ -26,6 +26,11 @@ export interface Challenge {
   claim: string;
 }
 
+/** Apart from sign-in codes, whose limits anyone who knows the phone can use up. */
+export function confirmationBy(user: {id: string}, claim: string): Challenge {
+  return {holder: `confirmations of ${user.id}`, claim};
+}
+
 /** Keyed, because a plain hash of six digits is undone in a moment. */
 function hashOf(context: Context, {holder, claim}: Challenge, code: string): string {
   return context.sign('one-time code', `${holder} ${claim} ${code}`);

@@ -1,6 +1,7 @@
 import {healthRoute, openApiRoute} from '../../../models/system';
 import {accountSamples} from './accounts';
 import {catalogueSamples} from './catalogue';
+import {membershipSamples} from './memberships';
 import {moneySamples} from './money';
 import {notificationSamples} from './notifications';
 import {operatorSamples} from './operator';
@@ -8,16 +9,19 @@ import {orderSamples} from './orders';
 import {returnSamples} from './returns';
 import {reviewSamples} from './reviews';
 import {sample} from './scene';
+import {securitySamples} from './security';
 import {shippingSamples} from './shipping';
 
 export const samples = [
   sample(healthRoute),
   sample(openApiRoute),
   ...accountSamples,
+  ...securitySamples,
   ...catalogueSamples,
   ...orderSamples,
   ...shippingSamples,
   ...moneySamples,
+  ...membershipSamples,
   ...returnSamples,
   ...reviewSamples,
   ...notificationSamples,

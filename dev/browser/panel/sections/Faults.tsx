@@ -27,6 +27,12 @@ export function Faults({phone}: {phone: Phone}): ReactElement {
         on={faults?.payments ?? false}
         onChange={payments => send({payments})}
       />
+      <Switch
+        title="Identity provider down"
+        detail="Welcome can sign in by phone only."
+        on={faults?.identity ?? false}
+        onChange={identity => send({identity})}
+      />
     </Section>
   );
 }

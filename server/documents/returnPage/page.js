@@ -1,0 +1,1 @@
+window.location.replace(document.querySelector('a').href);

@@ -1,0 +1,49 @@
+import {sql} from '../../platform/database';
+import {type Holding, keptInBooks, me, mine} from './holding';
+
+const myReceipts = sql`
+  SELECT id FROM receipts WHERE checkout_id IN (TABLE my_checkouts)
+  UNION SELECT receipt_id FROM memberships WHERE ${mine}`;
+
+export const aboutMyMoney = sql`(
+  order_id IN (TABLE my_orders) OR subject_id IN (TABLE my_checkouts UNION ${myReceipts}))`;
+
+export const moneyHoldings: Holding[] = [
+  {
+    table: 'payments',
+    where: sql`checkout_id IN (TABLE my_checkouts)`,
+    exported: {as: 'payments'},
+    erased: keptInBooks,
+  },
+  {
+    table: 'receipts',
+    where: sql`id IN (${myReceipts})`,
+    exported: {as: 'receipts'},
+    // A bank writes the payer's name and account into the memo.
+    erased: {set: sql`memo = ''`},
+  },
+  {
+    table: 'transfers',
+    where: mine,
+    exported: {as: 'payouts_and_refunds'},
+    erased: {set: sql`sent_to = NULL, account = NULL`},
+  },
+  {
+    table: 'cases',
+    where: aboutMyMoney,
+    exported: {as: 'cases', without: ['detail', 'note']},
+    erased: {set: sql`detail = ''`},
+  },
+  {
+    table: 'memberships',
+    where: mine,
+    exported: {as: 'memberships', without: ['referrer_id']},
+    erased: keptInBooks,
+  },
+  {
+    table: 'commissions',
+    where: sql`referrer_id = ${me}`,
+    exported: {as: 'commissions'},
+    erased: keptInBooks,
+  },
+];

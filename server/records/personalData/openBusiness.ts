@@ -1,0 +1,47 @@
+import type {Obstacle, ObstacleKind} from '../../../models/security';
+import {join, type Queries, type Sql, sql} from '../../platform/database';
+import {me, mine, withOwnRows} from './holding';
+import {aboutMyMoney} from './money';
+
+const underWay = sql`status IN ('pending', 'confirmed', 'shipped')`;
+const unsent = sql`transfers WHERE ${mine} AND status <> 'paid'`;
+const windowEnd = sql`delivered_at + longest_return_days * interval '24 hours'`;
+
+/** Each gives a row for every open thing: when it ends by itself, or null. */
+function openThings(now: Date): Record<ObstacleKind, Sql> {
+  return {
+    orders: sql`SELECT NULL FROM orders WHERE buyer_id = ${me} AND ${underWay}`,
+    sales: sql`SELECT NULL FROM orders WHERE store_id = (TABLE my_store) AND ${underWay}`,
+    payments: sql`
+      SELECT CASE WHEN expires_at > ${now} THEN expires_at END FROM payments
+      WHERE checkout_id IN (TABLE my_checkouts) AND status <> 'paid'
+        AND (check_at IS NOT NULL OR expires_at > ${now})`,
+    returnWindows: sql`
+      SELECT ${windowEnd} FROM orders
+      WHERE id IN (TABLE my_orders) AND ${windowEnd} >= ${now} AND refunded_vnd < subtotal`,
+    returns: sql`
+      SELECT NULL FROM returns WHERE id IN (TABLE my_returns) AND stage NOT IN ('refunded', 'closed')`,
+    refunds: sql`SELECT NULL FROM ${unsent} AND NOT is_payout`,
+    payouts: sql`
+      SELECT NULL FROM ${unsent} AND is_payout AND amount > 0
+      UNION ALL SELECT NULL FROM orders o WHERE store_id = (TABLE my_store) AND payout_id IS NULL
+        AND (SELECT sum(amount) FROM ledger WHERE subject_id = o.id AND account = 'order') > 0`,
+    debts: sql`SELECT NULL FROM ${unsent} AND amount < 0`,
+    commissions: sql`
+      SELECT NULL FROM commissions
+      WHERE referrer_id = ${me} AND payout_id IS NULL AND reversed_at IS NULL`,
+    cases: sql`SELECT NULL FROM cases WHERE closed_at IS NULL AND ${aboutMyMoney}`,
+    operator: sql`SELECT NULL FROM users WHERE id = ${me} AND 'operator' = ANY (roles)`,
+  };
+}
+
+/** One statement, so that money which moves from one kind to the next is seen in one of them. */
+export async function readObstacles(db: Queries, now: Date, userId: string): Promise<Obstacle[]> {
+  const counts = Object.entries(openThings(now)).map(
+    ([kind, things]) => sql`
+      SELECT ${kind}::text AS kind, count(*), max(ending::timestamptz) AS until
+      FROM (${things}) things (ending)`,
+  );
+  const rows = await db.rows<Obstacle>(sql`${withOwnRows(userId)} ${join(counts, ' UNION ALL ')}`);
+  return rows.filter(({count}) => count > 0);
+}
