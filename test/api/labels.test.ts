@@ -27,7 +27,7 @@ const longest: Label = {
   storeName: words(79),
   note: words(300),
   createdAt: '2027-01-08T03:00:00.000Z',
-  trackingCode: 'GHN-2027.0108_48213',
+  trackingCode: 'GHN-HCM.Quan_1-KienHangDeVo-2027-0108-48',
   origin: {
     code: 'WWWWWWWWWWWW',
     link: 'https://api.tan-xuong.example.com/origin?code=WWWWWWWWWWWW',

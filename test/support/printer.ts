@@ -10,7 +10,8 @@ import {
 import sharp from 'sharp';
 
 // As coarse as a thermal printer.
-const DOTS_PER_POINT = 203 / 72;
+const DPI = 203;
+const inDots = (points: number) => Math.round((points * DPI) / 72);
 const pdfium = await PDFiumLibrary.init();
 
 export function spaced(text: string) {
@@ -51,10 +52,12 @@ export async function print(pdf: Uint8Array) {
   const pages = [];
   for (const page of document.pages()) {
     const text = spaced(page.getText());
-    const {data, width, height} = await page.render({scale: DOTS_PER_POINT, colorSpace: 'Gray'});
+    const {originalWidth, originalHeight} = page.getOriginalSize();
+    const [width, height] = [originalWidth, originalHeight].map(inDots);
+    const {data} = await page.render({width, height, colorSpace: 'Gray'});
     pages.push({
       text,
-      millimetres: [width, height].map(dots => Math.round((dots / 203) * 25.4)),
+      millimetres: [width, height].map(dots => Math.round((dots / DPI) * 25.4)),
       barcode: scan(data, width, height),
       readQr: () => scanCorner(data, width, height),
       photo: () =>
@@ -62,7 +65,7 @@ export async function print(pdf: Uint8Array) {
           .png()
           .toBuffer(),
       isBlank(...points: [left: number, top: number, right: number, bottom: number]) {
-        const [left, top, right, bottom] = points.map(point => Math.round(point * DOTS_PER_POINT));
+        const [left, top, right, bottom] = points.map(inDots);
         return data
           .subarray(top * width, bottom * width)
           .every((grey, at) => grey === 255 || at % width < left || at % width >= right);

@@ -1,4 +1,4 @@
-import bwip from 'bwip-js';
+import bwip from 'bwip-js/node';
 import {sumOf} from '../../../models/money';
 import {inside, type Pdf} from './paper';
 
@@ -6,6 +6,8 @@ import {inside, type Pdf} from './paper';
 export const DOT = 72 / 203;
 const MOST_DOTS = 4;
 const QUIET_MODULES = 10;
+// Printing inks every dot that a bar touches, which would close the gaps between narrow bars.
+const TRIM = DOT / 4;
 
 /** Code 128, as shapes that stay sharp on any printer. */
 export function drawBarcode(pdf: Pdf, text: string, y: number, height: number): void {
@@ -18,7 +20,7 @@ export function drawBarcode(pdf: Pdf, text: string, y: number, height: number): 
   let x = Math.round((inside.x + (inside.width - modules * module) / 2) / DOT) * DOT;
   stripes.forEach((stripe, index) => {
     if (index % 2 === 0) {
-      pdf.rect(x, y, stripe * module, height);
+      pdf.rect(x + TRIM, y, stripe * module - 2 * TRIM, height);
     }
     x += stripe * module;
   });

@@ -1,4 +1,4 @@
-import bwip from 'bwip-js';
+import bwip from 'bwip-js/node';
 import {formatOriginCode} from '../../../models/origin';
 import {DOT} from './barcode';
 import {corner} from './blocks';
