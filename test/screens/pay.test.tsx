@@ -48,7 +48,7 @@ test("a bank order opens its page, counts down by the server's clock and confirm
 
 test('the return link proves nothing, and asking finds a payment that the socket missed', async () => {
   const {order} = await placeBy(/Ví điện tử/);
-  act(() => void page().mayLoad(`tanxuong://pay/${order.checkoutId}?status=paid`));
+  await act(async () => page().mayLoad(`tanxuong://pay/${order.checkoutId}?status=paid`));
   await wait();
   expect(screen.getByText('Đang chờ ví xác nhận')).toBeOnTheScreen();
 
@@ -136,12 +136,13 @@ test('a gateway that is down, or a page that does not load, can be tried again',
 });
 
 test('the page is put away while offline, and for good when time runs out', async () => {
-  const {setOnline} = await placeBy(/Chuyển khoản/);
+  const {server, setOnline} = await placeBy(/Chuyển khoản/);
   await setOnline(false);
   expect(screen.getByText('Cần có mạng để thanh toán')).toBeOnTheScreen();
   expect(screen.queryByLabelText(PAGE)).toBeNull();
   await setOnline(true);
   expect(screen.getByLabelText(PAGE)).toBeOnTheScreen();
+  expect(server.callsTo(startPaymentRoute)).toHaveLength(1);
 
   jest.setSystemTime(Date.now() + 30 * MINUTE);
   await wait(SECOND);

@@ -14,7 +14,8 @@ main {
   flex: 1;
   align-content: start;
   gap: 12px;
-  max-width: 420px;
+  box-sizing: border-box;
+  width: min(100%, 420px);
   margin: 0 auto;
   padding: 20px 16px;
   overflow: auto;

@@ -67,7 +67,7 @@ export const orders: typeof vi = {
     done: 'Order {{code}} is cancelled',
   },
   receipt: {
-    action: 'Confirm receipt',
+    action: 'I received it',
     title: 'Did order {{code}} reach you?',
     message: 'This completes the order. Your time to return it stays the same.',
     confirm: 'Yes, it did',

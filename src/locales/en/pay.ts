@@ -8,7 +8,7 @@ export const pay: typeof viPay = {
   orCancelled: 'Cancelled if time runs out',
   left: '{{time}} left',
   by: 'By {{time}}',
-  together: 'One payment of {{due}} covers {{together}} orders.',
+  together: 'One payment covers {{together}} orders.',
   short: '{{received}} has arrived. Please pay the remaining {{due}}.',
   seeOrder: 'View order',
   failed: {
@@ -56,6 +56,7 @@ export const refunds: typeof viRefunds = {
     short: 'Part payment',
     excess: 'Overpaid',
     double: 'Paid twice',
+    membership: 'Membership',
     late: 'Came after cancelling',
   },
   standing: {

@@ -6,7 +6,7 @@ export const pay = {
   orCancelled: 'Hết giờ, đơn sẽ tự hủy',
   left: 'Còn {{time}}',
   by: 'Trước {{time}}',
-  together: 'Trả một lần {{due}} cho cả {{together}} đơn.',
+  together: 'Trả một lần cho cả {{together}} đơn đặt cùng nhau.',
   short: 'Đã nhận {{received}}. Bạn trả nốt {{due}} nhé.',
   seeOrder: 'Xem đơn',
   failed: {
@@ -54,6 +54,7 @@ export const refunds = {
     short: 'Trả chưa đủ',
     excess: 'Trả thừa',
     double: 'Trả hai lần',
+    membership: 'Thẻ thành viên',
     late: 'Tiền về sau khi hủy',
   },
   standing: {

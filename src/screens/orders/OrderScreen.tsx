@@ -58,7 +58,7 @@ export function OrderScreen({route, navigation}: ScreenProps<'Order'>): ReactEle
                 <Divider />
                 <OrderLines
                   items={order.items}
-                  noteOf={line => (
+                  renderNote={line => (
                     <LineStanding line={line} deliveredAt={order.deliveredAt} now={now} />
                   )}
                   onPress={line => navigation.navigate('Product', {id: line.productId})}

@@ -18,13 +18,13 @@ interface Props<Line> {
   items: Line[];
   onPress?: (line: Line) => void;
   /** Drawn beneath a line's price. */
-  noteOf?: (line: Line) => ReactNode;
+  renderNote?: (line: Line) => ReactNode;
 }
 
 export function OrderLines<Line extends PricedLine>({
   items,
   onPress,
-  noteOf,
+  renderNote,
 }: Props<Line>): ReactElement {
   const Frame = onPress ? Touchable : View;
   return (
@@ -47,7 +47,7 @@ export function OrderLines<Line extends PricedLine>({
                 {formatVnd(subtotalOf([line]))}
               </Text>
             </Stack>
-            {noteOf?.(line)}
+            {renderNote?.(line)}
           </Stack>
         </Frame>
       ))}

@@ -34,7 +34,6 @@ export function CountdownCard({deadline, now, checkout, title}: Props): ReactEle
   const {time, tone} = countdownTo(deadline, now);
   const {orders = [], receivedVnd = 0, dueVnd = 0, paymentFailed} = checkout ?? {};
   const together = orders.filter(awaitsPayment).length;
-  const amounts = {received: formatVnd(receivedVnd), due: formatVnd(dueVnd)};
   return (
     <EventCard
       icon={narrow ? undefined : 'timer-outline'}
@@ -46,12 +45,11 @@ export function CountdownCard({deadline, now, checkout, title}: Props): ReactEle
           {time}
         </Text>
       }>
-      {receivedVnd > 0 ? (
+      {together > 1 && <Text variant="caption">{t('pay.together', {together})}</Text>}
+      {receivedVnd > 0 && (
         <Text role="alert" variant="chip">
-          {t('pay.short', amounts)}
+          {t('pay.short', {received: formatVnd(receivedVnd), due: formatVnd(dueVnd)})}
         </Text>
-      ) : (
-        together > 1 && <Text variant="caption">{t('pay.together', {together, ...amounts})}</Text>
       )}
     </EventCard>
   );

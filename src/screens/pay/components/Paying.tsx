@@ -26,11 +26,13 @@ export function Paying({checkoutId, onReturn}: Props): ReactElement {
     setPayment(data);
   }
 
+  // Asking again on reconnecting would count as a retry, had the payment failed meanwhile.
+  const ready = online || payment !== undefined;
   useEffect(() => {
-    if (online) {
+    if (ready) {
       void start({checkoutId, theme});
     }
-  }, [checkoutId, i18n.language, online, start, theme]);
+  }, [checkoutId, i18n.language, ready, start, theme]);
 
   const meanwhile = error ? (
     <PageUnavailable

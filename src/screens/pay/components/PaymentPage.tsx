@@ -39,7 +39,7 @@ export function PaymentPage({payment, onReturn}: Props): ReactElement {
     );
   }
   return (
-    <View style={[styles.frame, {paddingBottom}]}>
+    <View style={[styles.frame, payment.channel === 'gateway' && styles.apart, {paddingBottom}]}>
       <WebPage
         {...bridge}
         url={payment.url}
@@ -94,6 +94,7 @@ export function PageSkeleton(): ReactElement {
 
 const useStyles = makeStyles(({colors}) => ({
   frame: {flex: 1, backgroundColor: colors.card},
+  apart: {marginTop: layout.gap},
   skeleton: {
     paddingHorizontal: layout.gutter,
     paddingTop: layout.gap,
