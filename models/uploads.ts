@@ -8,6 +8,9 @@ export const LARGEST_UPLOAD_BYTES = LARGEST_UPLOAD_MB * 1024 * 1024;
 /** The longest side of a stored picture, in pixels. */
 export const PICTURE_SIDE = 1600;
 
+/** A private picture's link ends on the last full hour within this time. */
+export const PRIVATE_LINK_LIFETIME = DAY;
+
 /** An upload that nothing has attached by then is removed. */
 export const UNUSED_UPLOAD_LIFETIME = 3 * DAY;
 

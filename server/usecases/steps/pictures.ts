@@ -1,12 +1,11 @@
 import {idSchema, type SignedLink} from '../../../models/fields';
 import {invalidField} from '../../../models/refusals';
-import {DAY, HOUR, later} from '../../../models/time';
+import {HOUR, later} from '../../../models/time';
+import {PRIVATE_LINK_LIFETIME} from '../../../models/uploads';
 import type {Transaction} from '../../platform/database';
 import {attachUploads} from '../../records/uploads';
 import type {Context} from '../context';
 import {checkLink, signLink} from './signedLinks';
-
-const PRIVATE_LINK_LIFETIME = DAY;
 
 export function pictureUrl({publicUrl}: Context, id: string): string {
   return `${publicUrl}/pictures/${id}`;

@@ -22,6 +22,6 @@ export const returnForm: typeof vi = {
   walletHint: 'The money goes back to the wallet that paid',
   terms: 'Pickup from your door is free. You get back the price you paid, without shipping.',
   send: 'Send request',
-  sent: 'Your request is with the factory',
+  discarded: 'Draft discarded',
   backToOrder: 'See the order',
 };

@@ -20,6 +20,6 @@ export const returnForm = {
   walletHint: 'Tiền về đúng ví bạn đã dùng để thanh toán',
   terms: 'Gửi trả miễn phí, lấy hàng tận nhà. Tiền hoàn theo giá bạn đã trả, không gồm phí giao.',
   send: 'Gửi yêu cầu',
-  sent: 'Đã gửi yêu cầu cho xưởng',
+  discarded: 'Đã xóa bản nháp',
   backToOrder: 'Xem đơn hàng',
 };

@@ -2,9 +2,9 @@ import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {EmptyState, QueryView} from '../../components';
 import {useToast} from '../../context/ToastContext';
-import {draftDropped} from '../../features/returnDraftsSlice';
+import {draftChanged, draftDropped} from '../../features/returnDraftsSlice';
 import {useServerNow} from '../../hooks/useServerNow';
-import {useAppDispatch} from '../../hooks/useStore';
+import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import {AppScreen} from '../../navigations/AppScreen';
 import type {ScreenProps} from '../../navigations/routes';
 import {useOrderQuery} from '../../services/ordersApi';
@@ -20,6 +20,7 @@ export function ReturnRequestScreen({
   const dispatch = useAppDispatch();
   const query = useOrderQuery({id: params.orderId});
   const now = useServerNow(query);
+  const draft = useAppSelector(state => state.returnDrafts[params.orderId]);
   const [attempt, setAttempt] = useState(0);
   // Once on show, the form stays when the window ends, and says so.
   const [begun, setBegun] = useState(false);
@@ -29,13 +30,21 @@ export function ReturnRequestScreen({
 
   function startOver(): void {
     dispatch(draftDropped(params.orderId));
-    setAttempt(attempt + 1);
+    setAttempt(count => count + 1);
+    if (draft) {
+      toast.info(t('returnForm.discarded'), {
+        label: t('common.undo'),
+        onPress() {
+          dispatch(draftChanged({orderId: params.orderId, draft}));
+          setAttempt(count => count + 1);
+        },
+      });
+    }
   }
 
   function follow(id: string): void {
     dispatch(draftDropped(params.orderId));
     navigation.replace('Return', {id});
-    toast.success(t('returnForm.sent'));
   }
 
   return (

@@ -1,6 +1,9 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Button} from '../../components';
+import {useCall} from '../../hooks/useCall';
 import type {ScreenProps} from '../../navigations/routes';
+import {useOrderQuery} from '../../services/ordersApi';
 import {
   useAppealReturnMutation,
   useReturnQuery,
@@ -14,9 +17,26 @@ export function ReturnScreen({route}: ScreenProps<'Return'>): ReactElement {
   return (
     <ReturnFrame side="buyer" query={useReturnQuery({id: route.params.id})}>
       {request => (
-        <ReturnActions request={request} sheets={{withdraw: WithdrawSheet, appeal: AppealSheet}} />
+        <ReturnActions request={request} sheets={{withdraw: WithdrawSheet, appeal: AppealSheet}}>
+          {request.actions.includes('withdraw') && <CallFactory orderId={request.orderId} />}
+        </ReturnActions>
       )}
     </ReturnFrame>
+  );
+}
+
+function CallFactory({orderId}: {orderId: string}): ReactElement {
+  const {t} = useTranslation();
+  const call = useCall();
+  const phone = useOrderQuery({id: orderId}, {refetchOnMountOrArgChange: false}).data?.storePhone;
+  return (
+    <Button
+      fill
+      variant="outline"
+      label={t('orders.callFactory')}
+      disabled={!phone}
+      onPress={() => phone && call(phone)}
+    />
   );
 }
 

@@ -22,9 +22,9 @@ export function ParcelGuide({request}: {request: ReturnDetail}): ReactElement {
         </Text>
       </Stack>
       <Divider />
-      <Row icon="numeric-1" title={t('pack')} subtitle={t('packHint')} />
-      <Row icon="numeric-2" title={t('label')} subtitle={t('labelHint')} />
-      <Row icon="numeric-3" title={t('handOver')} subtitle={formatPlace(request.pickup)} />
+      <Row icon="package-variant-closed" title={t('pack')} subtitle={t('packHint')} />
+      <Row icon="pencil-outline" title={t('label')} subtitle={t('labelHint')} />
+      <Row icon="truck-outline" title={t('handOver')} subtitle={formatPlace(request.pickup)} />
     </Card>
   );
 }

@@ -1,4 +1,4 @@
-import {type ComponentType, type ReactElement, useState} from 'react';
+import {type ComponentType, type ReactElement, type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {formatVnd} from '../../../../models/money';
 import type {ReturnAction} from '../../../../models/returnFlow';
@@ -38,10 +38,12 @@ export interface ActionProps {
 interface Props {
   request: ReturnRequest;
   sheets: Partial<Record<ReturnAction, ComponentType<ActionProps>>>;
+  /** A button to follow those of the actions. */
+  children?: ReactNode;
 }
 
 /** A button for each thing that can be done now. Sheets stay mounted, so closing one loses nothing. */
-export function ReturnActions({request, sheets}: Props): ReactElement | null {
+export function ReturnActions({request, sheets, children}: Props): ReactElement | null {
   const {t} = useTranslation();
   const toast = useToast();
   const sayIfMovedOn = useMovedOnToast();
@@ -86,6 +88,7 @@ export function ReturnActions({request, sheets}: Props): ReactElement | null {
           onPress={() => setAsking(action)}
         />
       ))}
+      {children}
       {offered.map(action => {
         const ActionSheet = sheets[action];
         return ActionSheet && <ActionSheet key={action} {...propsOf(action)} />;

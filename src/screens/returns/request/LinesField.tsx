@@ -6,7 +6,16 @@ import {formatVnd} from '../../../../models/money';
 import {returnableQty} from '../../../../models/orderFlow';
 import type {Order} from '../../../../models/orders';
 import {smallPicture} from '../../../../models/uploads';
-import {Card, Divider, FieldError, Picture, Stack, Stepper, Text} from '../../../components';
+import {
+  Card,
+  Divider,
+  FieldError,
+  Picture,
+  Stack,
+  Stepper,
+  Text,
+  useNarrow,
+} from '../../../components';
 import {FieldAnchor} from '../../forms/FieldAnchor';
 import {nameOf} from '../../orders/components/OrderLines';
 import {LineStanding} from '../components/LineStanding';
@@ -47,28 +56,33 @@ interface PickerProps extends Props {
 
 function LinePicker({order, now, line, qty, onChange}: PickerProps): ReactElement {
   const {t} = useTranslation();
+  const narrow = useNarrow();
   const [typedTooMany, setTypedTooMany] = useState(false);
   const most = returnableQty(order.deliveredAt, line, now);
   const tooMany = most > 0 && (qty > most || (typedTooMany && qty === most));
   const standsApart =
     line.claimedQty > 0 || order.items.some(other => other.returnDays !== line.returnDays);
-  const bought = t('returnForm.bought', {qty: line.qty});
   return (
     <Stack gap={8} role="group" aria-label={nameOf(line)}>
       <Stack row align="flex-start">
         <Picture
           uri={line.image && smallPicture(line.image)}
-          size={60}
+          size={narrow ? 44 : 60}
           style={most === 0 && styles.faded}
         />
-        <Stack fill gap={4}>
+        <Stack fill gap={2}>
           <Text variant="strong" tone={most > 0 ? 'text' : 'muted'} numberOfLines={2}>
             {line.title}
           </Text>
-          <Stack row wrap gap={6}>
+          {line.label ? (
+            <Text variant="caption" tone="muted">
+              {line.label}
+            </Text>
+          ) : null}
+          <Stack row wrap gap={2}>
             <View style={styles.facts}>
               <Text variant="caption" tone="muted">
-                {line.label ? `${line.label} · ${bought}` : bought}
+                {t('returnForm.bought', {qty: line.qty})}
               </Text>
               <Text variant="chip">{formatVnd(line.unitPrice)}</Text>
             </View>
@@ -92,6 +106,6 @@ function LinePicker({order, now, line, qty, onChange}: PickerProps): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  facts: {flexGrow: 1, flexShrink: 1, flexBasis: 90},
+  facts: {flexGrow: 1},
   faded: {opacity: 0.5},
 });

@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {returnReasons} from '../../../../models/returns';
-import {Chip, FieldFrame, Stack} from '../../../components';
+import {Chip, FieldFrame} from '../../../components';
 import {FieldAnchor} from '../../forms/FieldAnchor';
 import type {Values} from './values';
 
@@ -14,7 +14,7 @@ export function ReasonField(): ReactElement {
   return (
     <FieldAnchor ref={field.ref}>
       <FieldFrame label={label} error={fieldState.error?.message}>
-        <Stack row wrap gap={0} role="radiogroup" aria-label={label} style={styles.chips}>
+        <View role="radiogroup" aria-label={label} style={styles.chips}>
           {returnReasons.map(code => (
             <Chip
               key={code}
@@ -24,10 +24,10 @@ export function ReasonField(): ReactElement {
               onPress={() => field.onChange(code)}
             />
           ))}
-        </Stack>
+        </View>
       </FieldFrame>
     </FieldAnchor>
   );
 }
 
-const styles = StyleSheet.create({chips: {columnGap: 8}});
+const styles = StyleSheet.create({chips: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 8}});

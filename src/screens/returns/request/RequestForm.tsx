@@ -4,6 +4,8 @@ import {formatVnd} from '../../../../models/money';
 import type {OrderDetail} from '../../../../models/orders';
 import {subtotalOf} from '../../../../models/pricing';
 import {MOST_RETURN_PHOTOS} from '../../../../models/returns';
+import {HOUR, later} from '../../../../models/time';
+import {PRIVATE_LINK_LIFETIME} from '../../../../models/uploads';
 import {Button, EventCard, FormField, Meter, Notice} from '../../../components';
 import {useOnline} from '../../../context/ConnectivityContext';
 import {useAppSelector} from '../../../hooks/useStore';
@@ -35,7 +37,10 @@ export function RequestForm({order, now, onSent, onStartOver}: Props): ReactElem
   const {quantities, images} = form.watch();
   const {share, ...timeToAsk} = describeWindow(t, order, now);
   const isOpen = share !== undefined;
-  const hasRestoredPhoto = images.some(uri => !uploads.states[uri]);
+  const lacksPreviews = start.photos.some(
+    ({url, uploadedAt}) =>
+      images.includes(url) && now > later(uploadedAt, PRIVATE_LINK_LIFETIME - HOUR),
+  );
   // The draft holds everything but a photo that has not reached the server.
   const unsaved = images.some(uri => uploads.states[uri] && !uploads.states[uri].url);
 
@@ -74,7 +79,7 @@ export function RequestForm({order, now, onSent, onStartOver}: Props): ReactElem
       />
       <PhotosField
         label={t('returns.photos')}
-        hint={t(hasRestoredPhoto ? 'returnForm.photosHidden' : 'returnForm.photosHint')}
+        hint={t(lacksPreviews ? 'returnForm.photosHidden' : 'returnForm.photosHint')}
         most={MOST_RETURN_PHOTOS}
         uploads={uploads}
       />
