@@ -20,6 +20,10 @@ export function vietnamDay(moment: Date | string): string {
   return later(moment, VIETNAM_OFFSET).toISOString().slice(0, 10);
 }
 
+export function addDays(day: string, days: number): string {
+  return vietnamDay(later(day, days * DAY));
+}
+
 /** `08/01/2027`, in Vietnam. */
 export function formatDate(moment: Date | string): string {
   return vietnamDay(moment).split('-').reverse().join('/');

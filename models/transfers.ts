@@ -7,7 +7,16 @@ export type TransferStatus = (typeof transferStatuses)[number];
 /** Money that the market owes to a user: a payout of earnings, or a refund. */
 export const transferSchema = z.object({
   id: idSchema,
-  reason: z.enum(['earnings', 'cancelled', 'return', 'short', 'excess', 'double', 'late']),
+  reason: z.enum([
+    'earnings',
+    'cancelled',
+    'return',
+    'short',
+    'excess',
+    'double',
+    'late',
+    'membership',
+  ]),
   /** Below zero while refunds exceed what a store has earned since its last payout. */
   amountVnd: z.int(),
   /** `sending`: an operator has taken it to the bank, so its amount and account are fixed. */

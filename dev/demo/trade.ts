@@ -10,15 +10,17 @@ import {readAddresses} from '../../server/records/addresses';
 import {placeOrders} from '../../server/usecases/checkout/placeOrders';
 import {quoteBasket} from '../../server/usecases/checkout/quoteBasket';
 import type {Context} from '../../server/usecases/context';
+import {finishTransfers, startTransfers} from '../../server/usecases/money/sendTransfers';
 import {declineOrder} from '../../server/usecases/orders/cancelOrder';
 import {startPayment} from '../../server/usecases/payments/startPayment';
 import {takeBankEvent} from '../../server/usecases/payments/takePaymentEvent';
 import {acceptOrder} from '../../server/usecases/shipping/acceptOrder';
 import {takeCarrierEvent} from '../../server/usecases/shipping/takeCarrierEvent';
+import {demoPhones} from '../contracts/demoPhones';
 import type {ParcelEvent} from '../contracts/partners';
 import {keepEvent} from '../standIns/partnerEvents';
 import {factories} from './factories';
-import {type Ago, ownerOf} from './stage';
+import {type Ago, ownerOf, userWith} from './stage';
 
 /** Quantities of demo products' first variants, by how their titles start. */
 type Wanted = Record<string, number>;
@@ -112,4 +114,12 @@ export async function shipped(
     await report(ago(age - hours * HOUR), accepted, event);
   }
   return accepted;
+}
+
+export async function payOutTo(context: Context, userId: string): Promise<void> {
+  const operator = await userWith(context, demoPhones.operator);
+  const {id} = await context.database.one<{id: string}>(sql`
+    SELECT id FROM transfers WHERE user_id = ${userId} AND collecting`);
+  await startTransfers(context, operator, [id]);
+  await finishTransfers(context, operator, {ids: [id], note: 'FT0000000001'});
 }

@@ -12,6 +12,13 @@ const tables = [
     cod_vnd bigint NOT NULL,
     cancelled boolean NOT NULL DEFAULT false)`,
   sql`dev.events (subject text, event_id text, event json NOT NULL, PRIMARY KEY (subject, event_id))`,
+  sql`dev.purchases (
+    receipt text PRIMARY KEY,
+    number integer GENERATED ALWAYS AS IDENTITY (START 100001),
+    user_id uuid NOT NULL,
+    plan text NOT NULL,
+    price bigint NOT NULL,
+    paid_at timestamptz NOT NULL)`,
   sql`dev.wallet_payments (id uuid PRIMARY KEY, payment json NOT NULL)`,
   sql`dev.wallet_refunds (id uuid PRIMARY KEY, payment_id uuid NOT NULL, amount bigint NOT NULL)`,
 ];

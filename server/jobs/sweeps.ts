@@ -3,6 +3,8 @@ import type {Sweep} from '../platform/schedule';
 import {forgetExpired} from '../usecases/accounts/forgetExpired';
 import {countSales} from '../usecases/catalogue/countSales';
 import type {Context} from '../usecases/context';
+import {releaseCommissions} from '../usecases/memberships/commissions';
+import {remindMembers} from '../usecases/memberships/memberDays';
 import {passDeadlines} from '../usecases/orders/passDeadlines';
 import {checkPayments} from '../usecases/payments/checkPayments';
 import {passReturnDeadlines} from '../usecases/returns/passReturnDeadlines';
@@ -17,6 +19,8 @@ export const sweeps: Sweep<Context>[] = [
   {run: passReturnDeadlines, everyMs: 10 * SECOND},
   {run: removeUnusedUploads, everyMs: HOUR},
   {run: reportOverdueCash, everyMs: MINUTE},
+  {run: releaseCommissions, everyMs: MINUTE},
+  {run: remindMembers, everyMs: MINUTE},
   {run: forgetExpired, everyMs: HOUR},
   {run: countSales, everyMs: MINUTE},
 ];

@@ -17,6 +17,10 @@ type AccountKind =
   | 'carrier'
   /** Below zero by what the operator has borne. */
   | 'operator'
+  /** What the operator has earned from a membership. */
+  | 'membership'
+  /** Held for a referrer until it is payable. */
+  | 'commission'
   /** A payout or refund that has not been paid. */
   | 'transfer';
 

@@ -35,6 +35,19 @@ const expectedMovements = sql`
   UNION ALL SELECT t.amount, 'checkout', o.checkout_id, 'transfer', t.id
     FROM transfers t JOIN orders o ON o.id = t.order_id
     WHERE t.reason IN ('short', 'excess', 'double', 'late')
+  UNION ALL SELECT price, 'outside', id, 'membership', id FROM memberships
+  UNION ALL SELECT r.amount, CASE c.remedy WHEN 'keep' THEN 'operator' ELSE 'unmatched' END, r.id,
+      'outside', m.id
+    FROM memberships m JOIN receipts r ON r.id = m.receipt_id JOIN cases c ON c.subject_id = r.id
+  UNION ALL SELECT price, 'membership', id,
+      CASE WHEN refund_id IS NULL THEN 'outside' ELSE 'transfer' END, coalesce(refund_id, id)
+    FROM memberships WHERE refunded_at IS NOT NULL
+  UNION ALL SELECT amount, 'membership', id, 'commission', id FROM commissions
+    WHERE payout_id IS NULL AND reversed_at IS NULL
+  UNION ALL SELECT amount, 'membership', id, 'transfer', payout_id FROM commissions
+    WHERE payout_id IS NOT NULL
+  UNION ALL SELECT amount, 'transfer', charged_payout_id, 'membership', id FROM commissions
+    WHERE payout_id IS NOT NULL AND reversed_at IS NOT NULL
   UNION ALL SELECT amount, 'transfer', id, 'outside', id FROM transfers WHERE status = 'paid'
   UNION ALL SELECT amount, source, subject_id, target, subject_id FROM cases JOIN (VALUES
     ('short_payment', 'cover', 'operator', 'checkout'),
@@ -103,6 +116,19 @@ const checks: Record<string, Sql> = {
     FROM (${balances}) b LEFT JOIN shipments s ON s.id = b.subject_id
     LEFT JOIN cases c ON c.subject_id = b.subject_id AND closed_at IS NULL AND c.amount <> 0
     WHERE account IN ('unmatched', 'carrier') AND s.cash_due_at IS NULL`,
+  'A referred membership earns a tenth of its price, unless it is refunded': sql`
+    SELECT id::text, CASE WHEN m.referrer_id IS NOT NULL AND refunded_at IS NULL THEN price / 10 END,
+      CASE WHEN reversed_at IS NULL THEN amount END
+    FROM memberships m LEFT JOIN commissions USING (id)`,
+  "A member's last day, counted from 2000, follows from what they bought": sql`
+    SELECT id::text, last_day - date '2000-01-01', member_until - date '2000-01-01'
+    FROM users LEFT JOIN (
+      SELECT id, max(reach) AS last_day FROM (
+        SELECT user_id AS id, (created_at AT TIME ZONE 'Asia/Ho_Chi_Minh')::date
+          + 365 * (sum(years) OVER (PARTITION BY user_id ORDER BY m.id DESC))::integer AS reach
+        FROM memberships m JOIN membership_plans p ON p.id = plan WHERE refunded_at IS NULL
+      ) purchases GROUP BY id
+    ) members USING (id)`,
   "A line's claimed units are those of its returns": sql`
     SELECT order_id || ' ' || variant_id, asked, claimed_qty FROM order_lines LEFT JOIN (
       SELECT order_id, variant_id, sum(qty) AS asked FROM returns JOIN return_lines ON return_id = id

@@ -83,3 +83,8 @@ export function readRefundsOf(
     ${select(now)} WHERE t.order_id = ${orderId}
     ${returnId ? sql`AND t.return_id = ${returnId}` : empty} ORDER BY t.id`);
 }
+
+export function readMembershipRefunds(db: Queries, now: Date, userId: string): Promise<Transfer[]> {
+  return db.rows(sql`
+    ${select(now)} WHERE t.user_id = ${userId} AND t.reason = 'membership' ORDER BY t.id`);
+}

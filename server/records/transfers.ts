@@ -7,7 +7,7 @@ import {moveMoney} from './ledger';
 export interface NewRefund {
   id: string;
   userId: string;
-  orderId: string;
+  orderId: string | null;
   reason: RefundReason;
   amount: number;
   receiptId: string | null;
@@ -46,6 +46,9 @@ export async function collectAgain(tx: Transaction, id: string, userId: string):
   const newer = await addToPayout(tx, userId, 0);
   tx.send(sql`UPDATE orders SET payout_id = ${id} WHERE payout_id = ${newer.id}`);
   tx.send(sql`UPDATE returns SET charged_payout_id = ${id} WHERE charged_payout_id = ${newer.id}`);
+  tx.send(sql`UPDATE commissions SET payout_id = ${id} WHERE payout_id = ${newer.id}`);
+  tx.send(sql`
+    UPDATE commissions SET charged_payout_id = ${id} WHERE charged_payout_id = ${newer.id}`);
   const {amount} = await tx.one<{amount: number}>(sql`
     DELETE FROM transfers WHERE id = ${newer.id} RETURNING amount`);
   tx.send(

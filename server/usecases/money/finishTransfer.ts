@@ -41,7 +41,9 @@ export async function finishTransfer(
   markTransferPaid(tx, id, note);
   moveMoney(tx, transfer.amountVnd, ['transfer', id], ['outside', id], 'sent');
   if (!orderId) {
-    return notify(context, tx, userId, {kind: 'payout_paid', values, link: 'payouts'});
+    const earnings = transfer.storeName === null ? 'referrals' : 'payouts';
+    const link = transfer.reason === 'membership' ? 'membership' : earnings;
+    return notify(context, tx, userId, {kind: 'payout_paid', values, link});
   }
 
   const {order} = found(await lockOrder(tx, orderId));

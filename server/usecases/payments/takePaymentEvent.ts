@@ -17,6 +17,7 @@ import {
 import {insertReceipt, type Receipt} from '../../records/receipts';
 import {releaseStock} from '../../records/stock';
 import type {Context} from '../context';
+import {matchRecordedMembership} from '../memberships/looseTransfers';
 import {expireUnpaid} from '../steps/cancelOrders';
 import {announceEvent, recordEvent} from '../steps/moveOrders';
 import {settleCheckout} from '../steps/settleCheckout';
@@ -84,6 +85,7 @@ function takeEvent(
       const {id, amount} = receipt;
       moveMoney(tx, amount, ['outside', id], ['unmatched', id], 'received');
       openCase(tx, {kind: 'unmatched_payment', subjectId: id}, {amount, detail: memo});
+      await matchRecordedMembership(tx, receipt);
     }
     return {};
   });
