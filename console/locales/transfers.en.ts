@@ -21,6 +21,7 @@ export const transfers: typeof vi = {
     short: 'Paid too little',
     excess: 'Paid too much',
     double: 'Paid twice',
+    membership: 'Membership',
     late: 'Paid after cancellation',
   },
   waitingFor: {

@@ -19,6 +19,7 @@ export const transfers = {
     short: 'Chuyển thiếu',
     excess: 'Chuyển thừa',
     double: 'Trả hai lần',
+    membership: 'Thẻ thành viên',
     late: 'Tiền về sau khi đơn hủy',
   },
   waitingFor: {

@@ -1,6 +1,7 @@
 import type {AxiosAdapter} from 'axios';
 import type {ComponentType} from 'react';
 import type {BillingService} from './billing';
+import type {Biometrics} from './biometrics';
 import type {Clipboard, ImageSaver, Ticker, WebPageProps} from './paying';
 import type {PhotoPicker} from './photos';
 import type {PushService} from './push';
@@ -31,12 +32,17 @@ export interface DataServices {
   /** Encrypted, and left out of backups. */
   secrets: KeyValueStore;
   connectivity: Connectivity;
+  /** What the list of signed-in devices calls this one. */
+  deviceName: string;
 }
 
 /** Everything outside the app. An entry point hands it in. */
 export interface Services extends DataServices {
   photos: PhotoPicker;
   scanner: Scanner;
+  biometrics: Biometrics;
+  /** Leaves for the system's browser. */
+  openBrowser(url: string): Promise<void>;
   sockets: SocketTransport;
   WebPage: ComponentType<WebPageProps>;
   clipboard: Clipboard;

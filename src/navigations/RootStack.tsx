@@ -12,6 +12,7 @@ import {useLanguageOnServer} from '../hooks/useLanguageOnServer';
 import {useMode, useUser} from '../hooks/useStore';
 import {AddressesScreen} from '../screens/addresses/AddressesScreen';
 import {AddressFormScreen} from '../screens/addresses/AddressFormScreen';
+import {ProviderReturnScreen} from '../screens/auth/ProviderReturnScreen';
 import {SignInScreen} from '../screens/auth/SignInScreen';
 import {BankAccountScreen} from '../screens/bankAccount/BankAccountScreen';
 import {CartScreen} from '../screens/cart/CartScreen';
@@ -29,11 +30,15 @@ import {OriginScreen} from '../screens/origin/OriginScreen';
 import {ScanScreen} from '../screens/origin/ScanScreen';
 import {ProductScreen} from '../screens/product/ProductScreen';
 import {ReferralsScreen} from '../screens/referrals/ReferralsScreen';
+import {NotificationSettingsScreen} from '../screens/profile/NotificationSettingsScreen';
 import {ReturnRequestScreen} from '../screens/returns/ReturnRequestScreen';
 import {ReturnScreen} from '../screens/returns/ReturnScreen';
 import {ReturnsScreen} from '../screens/returns/ReturnsScreen';
 import {ReviewScreen} from '../screens/reviews/ReviewScreen';
 import {ReviewsScreen} from '../screens/reviews/ReviewsScreen';
+import {DeleteAccountScreen} from '../screens/security/DeleteAccountScreen';
+import {DevicesScreen} from '../screens/security/DevicesScreen';
+import {SecurityScreen} from '../screens/security/SecurityScreen';
 import {SellerOrderScreen} from '../screens/seller/orders/SellerOrderScreen';
 import {PayoutsScreen} from '../screens/seller/payouts/PayoutsScreen';
 import {ProductFormScreen} from '../screens/seller/products/ProductFormScreen';
@@ -85,6 +90,7 @@ export function RootStack(): ReactElement {
       <Navigator initialRouteName={rootOfMode[mode]} screenOptions={{headerShown: false}}>
         <Screen name="Buyer" component={BuyerDrawer} layout={afterWelcome} />
         <Screen name="SignIn" component={SignInScreen} />
+        <Screen name="ProviderReturn" component={ProviderReturnScreen} />
         <Screen name="Product" component={ProductScreen} />
         <Screen name="Factory" component={FactoryScreen} />
         <Screen name="ProductReviews" component={ReviewsScreen} />
@@ -107,6 +113,10 @@ export function RootStack(): ReactElement {
           <Screen name="Referrals" component={ReferralsScreen} />
           <Screen name="BankAccount" component={BankAccountScreen} />
           <Screen name="Notifications" component={NotificationsScreen} />
+          <Screen name="NotificationSettings" component={NotificationSettingsScreen} />
+          <Screen name="Security" component={SecurityScreen} />
+          <Screen name="Devices" component={DevicesScreen} />
+          <Screen name="DeleteAccount" component={DeleteAccountScreen} />
           <Screen name="Addresses" component={AddressesScreen} />
           <Screen name="AddressForm" component={AddressFormScreen} />
           <Screen name="StoreSetup" component={StoreSetupScreen} />

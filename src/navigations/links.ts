@@ -1,6 +1,12 @@
-import {getStateFromPath, type LinkingOptions, type PathConfigMap} from '@react-navigation/native';
+import {
+  findFocusedRoute,
+  getStateFromPath,
+  type LinkingOptions,
+  type PathConfigMap,
+} from '@react-navigation/native';
 import {z} from 'zod';
 import {type Line, lineSchema} from '../../models/cart';
+import {PROVIDER_RETURN_LINK} from '../../models/identities';
 import {orderTabs} from '../../models/orders';
 import {productQuerySchema} from '../../models/products';
 import {referralCodeSchema} from '../../models/referrals';
@@ -54,6 +60,11 @@ const screens: PathConfigMap<StackParams> = {
     },
   },
   SignIn: 'sign-in',
+  ProviderReturn: PROVIDER_RETURN_LINK,
+  NotificationSettings: 'notifications/settings',
+  Security: 'security',
+  Devices: 'security/devices',
+  DeleteAccount: 'security/delete',
   Product: 'products/:id',
   Factory: 'factories/:id',
   Cart: 'cart',
@@ -105,6 +116,10 @@ export function linksUnder(base = ''): LinkingOptions<StackParams> {
         initialRouteName: sellerPath.test(path) ? 'Seller' : 'Buyer',
       }),
     // With no action to run, a link that arrives later replaces the stack, as the first one does.
-    getActionFromState: () => undefined,
+    // The identity provider's opens on top instead, so the user carries on where they were.
+    getActionFromState(state) {
+      const {name, params} = findFocusedRoute(state) ?? {};
+      return name === 'ProviderReturn' ? {type: 'NAVIGATE', payload: {name, params}} : undefined;
+    },
   };
 }

@@ -1,6 +1,7 @@
 import type {NavigatorScreenParams, RouteProp} from '@react-navigation/native';
 import type {NativeStackNavigationProp} from '@react-navigation/native-stack';
 import type {Line} from '../../models/cart';
+import type {ProviderAnswer} from '../../models/identities';
 import type {OrderTab} from '../../models/orders';
 import type {ProductQuery} from '../../models/products';
 import type {Mode} from '../features/sessionSlice';
@@ -29,7 +30,12 @@ export type StackParams = {
   Buyer: InDrawer<BuyerTabParams> | undefined;
   Seller: InDrawer<SellerTabParams> | undefined;
   SignIn: undefined;
-  Product: {id: string};
+  ProviderReturn: ProviderAnswer | undefined;
+  NotificationSettings: undefined;
+  Security: undefined;
+  Devices: undefined;
+  DeleteAccount: undefined;
+  Product: {id: string; variantId?: string};
   Factory: {id: string};
   Cart: undefined;
   Checkout: {lines: Line[]; buyNow?: boolean; addressId?: string};

@@ -13,6 +13,8 @@ const baseQuery: BaseQuery = ({route, request}, {extra, signal, type}) =>
 
 const tagTypes = [
   'Me',
+  'Preferences',
+  'Security',
   'Product',
   'Cart',
   'Quote',

@@ -13,6 +13,9 @@ export interface News {
 }
 
 function subjectsOf({kind}: Notification): Tag[] {
+  if (kind === 'new_sign_in') {
+    return ['Security'];
+  }
   if (/^(review|product)_/.test(kind)) {
     return ['Review', 'Product'];
   }

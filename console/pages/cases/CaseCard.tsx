@@ -16,6 +16,7 @@ import {
   Text,
 } from '../../../src/components';
 import type {Accent} from '../../../src/utils/theme';
+import {MembershipHint} from '../memberships/MembershipHint';
 import {useCaseWords} from './useCaseWords';
 
 const looks: Record<CaseKind, {icon: IconName; tone: Accent}> = {
@@ -58,6 +59,7 @@ export function CaseCard({
           value ? <KeyValue key={name} label={t(`facts.${name}`)} value={value} /> : null,
         )}
       </Stack>
+      {!closedAt && kind === 'unmatched_payment' && <MembershipHint memo={subject.detail} />}
       {closedAt ? (
         <Notice
           icon="check-circle-outline"

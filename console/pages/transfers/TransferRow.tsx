@@ -29,7 +29,9 @@ export function TransferRow({transfer, selection}: Props): ReactElement {
               {payee}
             </Text>
             <Text selectable variant="caption" tone="muted">
-              {reason === 'earnings' ? phone : `${transfer.orderCode} · ${t(`reasons.${reason}`)}`}
+              {reason === 'earnings'
+                ? phone
+                : [transfer.orderCode, t(`reasons.${reason}`)].filter(Boolean).join(' · ')}
             </Text>
           </Stack>
           <Stack gap={2} style={styles.column}>

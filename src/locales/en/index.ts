@@ -4,6 +4,7 @@ import {membership, referrals} from './membership';
 import {navigation} from './navigation';
 import {policies} from './policies';
 import {profile} from './profile';
+import {security} from './security';
 import {notifications} from './notifications';
 import {orders} from './orders';
 import {addresses} from './addresses';
@@ -33,6 +34,7 @@ export const en: typeof vi = {
   navigation,
   policies,
   profile,
+  security,
   notifications,
   orders,
   addresses,

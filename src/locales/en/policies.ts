@@ -10,23 +10,11 @@ export const policies: typeof vi = {
       },
       {
         heading: 'Your account',
-        body: 'Your phone number is your account. Anyone who has your sign-in code can sign in, so never share it.',
+        body: 'Your phone number is your account. Anyone who has your sign-in code can sign in, so never share it. We tell you of each new sign-in, and you can sign any device out under Security and data.',
       },
       {
         heading: 'Buying',
         body: 'You pay the total shown when you order: the goods plus shipping. You can cancel until the factory accepts. A factory that declines an order must say why. Each product states its return window, from 7 to 14 days.',
-      },
-      {
-        heading: 'Returns',
-        body: 'Within each item’s window, counted from delivery, you can ask to return part or all of an order, even after confirming receipt. The factory has 2 days to answer. Once approved, you have 7 days to send it back, free of charge. You get back the price you paid, without shipping. If the two sides disagree, Tận Xưởng makes the marketplace’s final decision.',
-      },
-      {
-        heading: 'Paying and refunds',
-        body: 'A bank or wallet order is cancelled unless it is paid in full within 30 minutes. Tận Xưởng holds the money until the return window ends, then pays the factory. Money paid in excess, twice or for a cancelled order goes back in full to your wallet or to the bank account you add. After two parcels are sent back within 90 days, you must pay in advance.',
-      },
-      {
-        heading: 'Reviews and ranking',
-        body: 'Only someone who received a product can review it, once. A factory can reply but not remove a review. We take down what is abusive, false, off topic or private. In search, equally good matches are ordered by stock, sales and rating.',
       },
       {
         heading: 'Selling',
@@ -38,16 +26,58 @@ export const policies: typeof vi = {
       },
     ],
   },
+  money: {
+    title: 'Payments and Returns',
+    sections: [
+      {
+        heading: 'Paying and refunds',
+        body: 'A bank or wallet order is cancelled unless it is paid in full within 30 minutes. Tận Xưởng holds the money until the return window ends, then pays the factory. Money paid in excess, twice or for a cancelled order goes back in full to your wallet or to the bank account you add. After two parcels are sent back within 90 days, you must pay in advance.',
+      },
+      {
+        heading: 'Returns',
+        body: 'Within each item’s window, counted from delivery, you can ask to return part or all of an order, even after confirming receipt. The factory has 2 days to answer. Once approved, you have 7 days to send it back, free of charge. You get back the price you paid, without shipping. If the two sides disagree, Tận Xưởng makes the marketplace’s final decision.',
+      },
+      {
+        heading: 'Paying factories',
+        body: 'A factory receives the order’s total less shipping and refunds, with no fee. Cash on delivery is paid out once the carrier has remitted it.',
+      },
+      {
+        heading: 'Your bank account',
+        body: 'Changing it takes a code sent to your phone. We tell you of the change and send nothing there for 24 hours.',
+      },
+    ],
+  },
+  ranking: {
+    title: 'How Ranking Works',
+    sections: [
+      {
+        heading: 'Search',
+        body: 'Titles that match your words best come first, and repeating a word gains nothing. Equally good matches are ordered by stock, sales and rating.',
+      },
+      {
+        heading: 'Browsing',
+        body: 'Without search words, the newest come first. You can sort by price or sales instead. Member deals are ordered by the size of the saving.',
+      },
+      {
+        heading: 'Nobody pays for a place',
+        body: 'We take no money from factories to move a product up.',
+      },
+      {
+        heading: 'Reviews',
+        body: 'Only someone who received a product can review it, once. A factory can reply but not remove a review. We take down what is abusive, false, off topic or private.',
+      },
+    ],
+  },
   privacy: {
     title: 'Privacy Policy',
     sections: [
       {
         heading: 'What we keep',
-        body: 'Your phone number, name, addresses, cart, orders and the pictures you upload. For sellers, also the registration number and pickup address. Your IP address is used to stop abuse.',
+        body: 'Your phone number, name, e-mail, addresses, bank account, cart, orders, returns, membership, notifications and settings, the pictures you upload, the names of your signed-in devices and any account you link for signing in. For sellers, also the registration number and pickup address. Your IP address is used to stop abuse.',
       },
       {
         heading: 'Who sees it',
-        body: 'A factory you order from sees the recipient’s name, phone and address. The carrier gets the address to price and deliver the parcel. The text message service gets your number to send the code. Our staff see a store’s details to approve it.',
+        body: 'A factory you order from sees the recipient’s name, phone and address. The carrier gets the address to price and deliver the parcel. The text message service gets your number to send the code. Our staff see a store’s details to approve it, and your phone number and bank account to send you money.',
       },
       {
         heading: 'Reviews and origin codes',
@@ -62,8 +92,12 @@ export const policies: typeof vi = {
         body: 'The app reads only the photos you choose. Location and camera details are removed before a photo is stored. A return’s photos are seen only by the buyer, that factory and our staff. The factory never sees the account that a refund goes to.',
       },
       {
+        heading: 'Downloading and deleting',
+        body: 'Under Security and data you can download all of it, or delete your account once no order or money is open. Deleting erases your personal data. We keep the amounts, goods, province and stars of past orders, a store’s name, company tax code and listings, and the log of our staff’s decisions. Carriers and banks keep their own records.',
+      },
+      {
         heading: 'On this device',
-        body: 'What you viewed lately and any unsent return request are saved here, and erased when you sign out. The app holds no third-party tracking or advertising.',
+        body: 'What you viewed lately and any unsent return request are saved here, and erased when you sign out. Your fingerprint or face never leaves the device. The app holds no third-party tracking or advertising.',
       },
     ],
   },

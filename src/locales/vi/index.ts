@@ -3,6 +3,7 @@ import {membership, referrals} from './membership';
 import {navigation} from './navigation';
 import {policies} from './policies';
 import {profile} from './profile';
+import {security} from './security';
 import {notifications} from './notifications';
 import {orders} from './orders';
 import {addresses} from './addresses';
@@ -32,6 +33,7 @@ export const vi = {
   navigation,
   policies,
   profile,
+  security,
   notifications,
   orders,
   addresses,

@@ -8,23 +8,11 @@ export const policies = {
       },
       {
         heading: 'Tài khoản',
-        body: 'Số điện thoại là tài khoản của bạn. Ai có mã xác nhận đều đăng nhập được, vì vậy đừng đưa mã cho bất kỳ ai.',
+        body: 'Số điện thoại là tài khoản của bạn. Ai có mã xác nhận đều đăng nhập được, vì vậy đừng đưa mã cho bất kỳ ai. Chúng tôi báo cho bạn mỗi lần có đăng nhập mới, và bạn đăng xuất được từng máy trong mục Bảo mật và dữ liệu.',
       },
       {
         heading: 'Khi mua',
         body: 'Bạn trả đúng tổng tiền thấy lúc đặt, gồm tiền hàng và phí vận chuyển. Bạn hủy được đơn cho tới khi xưởng xác nhận. Xưởng từ chối đơn thì phải nêu lý do. Thời hạn đổi trả, từ 7 đến 14 ngày, ghi ở từng sản phẩm.',
-      },
-      {
-        heading: 'Trả hàng',
-        body: 'Trong thời hạn của từng món, tính từ lúc giao, bạn được yêu cầu trả một phần hoặc cả đơn, kể cả sau khi đã xác nhận nhận hàng. Xưởng có 2 ngày để trả lời; khi được chấp nhận, bạn có 7 ngày để gửi và không mất phí gửi trả. Tiền hoàn theo giá bạn đã trả, không gồm phí giao. Nếu hai bên không thống nhất, Tận Xưởng ra quyết định cuối cùng trên sàn.',
-      },
-      {
-        heading: 'Thanh toán và hoàn tiền',
-        body: 'Đơn chuyển khoản hoặc trả bằng ví sẽ tự hủy nếu chưa trả đủ sau 30 phút. Tận Xưởng giữ tiền đến hết hạn đổi trả rồi mới chuyển cho xưởng. Tiền trả thừa, trả hai lần hoặc trả cho đơn bị hủy được hoàn đủ về ví hoặc tài khoản ngân hàng bạn đã thêm. Nếu có hai kiện bị hoàn về xưởng trong 90 ngày, bạn cần trả trước.',
-      },
-      {
-        heading: 'Đánh giá và thứ hạng',
-        body: 'Chỉ người đã nhận hàng mới được đánh giá, mỗi sản phẩm một lần. Xưởng được trả lời nhưng không thể xóa đánh giá. Chúng tôi gỡ nội dung xúc phạm, sai sự thật, không liên quan hoặc lộ thông tin cá nhân. Khi tìm kiếm, các kết quả khớp như nhau được xếp theo tình trạng còn hàng, lượt bán và điểm đánh giá.',
       },
       {
         heading: 'Khi bán',
@@ -36,16 +24,58 @@ export const policies = {
       },
     ],
   },
+  money: {
+    title: 'Thanh toán và đổi trả',
+    sections: [
+      {
+        heading: 'Thanh toán và hoàn tiền',
+        body: 'Đơn chuyển khoản hoặc trả bằng ví sẽ tự hủy nếu chưa trả đủ sau 30 phút. Tận Xưởng giữ tiền đến hết hạn đổi trả rồi mới chuyển cho xưởng. Tiền trả thừa, trả hai lần hoặc trả cho đơn bị hủy được hoàn đủ về ví hoặc tài khoản ngân hàng bạn đã thêm. Nếu có hai kiện bị hoàn về xưởng trong 90 ngày, bạn cần trả trước.',
+      },
+      {
+        heading: 'Trả hàng',
+        body: 'Trong thời hạn của từng món, tính từ lúc giao, bạn được yêu cầu trả một phần hoặc cả đơn, kể cả sau khi đã xác nhận nhận hàng. Xưởng có 2 ngày để trả lời; khi được chấp nhận, bạn có 7 ngày để gửi và không mất phí gửi trả. Tiền hoàn theo giá bạn đã trả, không gồm phí giao. Nếu hai bên không thống nhất, Tận Xưởng ra quyết định cuối cùng trên sàn.',
+      },
+      {
+        heading: 'Trả tiền cho xưởng',
+        body: 'Xưởng nhận tổng tiền của đơn trừ phí vận chuyển và tiền đã hoàn, không mất phí nào. Đơn thu hộ được trả sau khi đơn vị vận chuyển nộp tiền.',
+      },
+      {
+        heading: 'Tài khoản ngân hàng của bạn',
+        body: 'Muốn đổi, bạn cần mã gửi tới điện thoại. Chúng tôi báo cho bạn và không chuyển tiền vào đó trong 24 giờ đầu.',
+      },
+    ],
+  },
+  ranking: {
+    title: 'Cách xếp hạng sản phẩm',
+    sections: [
+      {
+        heading: 'Khi tìm kiếm',
+        body: 'Tên sản phẩm khớp với từ khóa nhất được xếp trước; lặp lại từ khóa không giúp lên hạng. Các kết quả khớp như nhau được xếp theo tình trạng còn hàng, lượt bán và điểm đánh giá.',
+      },
+      {
+        heading: 'Khi xem hàng',
+        body: 'Khi không có từ khóa, hàng mới nhất đứng trước. Bạn có thể xếp theo giá hoặc lượt bán. Ưu đãi thành viên được xếp theo mức giảm.',
+      },
+      {
+        heading: 'Không ai mua được thứ hạng',
+        body: 'Chúng tôi không nhận tiền của xưởng để đẩy sản phẩm lên.',
+      },
+      {
+        heading: 'Đánh giá',
+        body: 'Chỉ người đã nhận hàng mới được đánh giá, mỗi sản phẩm một lần. Xưởng được trả lời nhưng không thể xóa đánh giá. Chúng tôi gỡ nội dung xúc phạm, sai sự thật, không liên quan hoặc lộ thông tin cá nhân.',
+      },
+    ],
+  },
   privacy: {
     title: 'Chính sách quyền riêng tư',
     sections: [
       {
         heading: 'Chúng tôi lưu gì',
-        body: 'Số điện thoại, tên, địa chỉ, giỏ hàng, đơn hàng và ảnh bạn tải lên. Với người bán, có thêm mã số đăng ký và địa chỉ lấy hàng. Địa chỉ IP được dùng để chặn lạm dụng.',
+        body: 'Số điện thoại, tên, e-mail, địa chỉ, tài khoản ngân hàng, giỏ hàng, đơn hàng, yêu cầu trả hàng, thẻ thành viên, thông báo và cài đặt, ảnh bạn tải lên, tên các máy đã đăng nhập và tài khoản bạn liên kết để đăng nhập. Với người bán, có thêm mã số đăng ký và địa chỉ lấy hàng. Địa chỉ IP được dùng để chặn lạm dụng.',
       },
       {
         heading: 'Ai thấy được',
-        body: 'Xưởng bạn đặt hàng thấy tên, số điện thoại và địa chỉ người nhận. Đơn vị vận chuyển nhận địa chỉ để tính phí và giao hàng. Dịch vụ tin nhắn nhận số của bạn để gửi mã. Nhân viên vận hành xem hồ sơ gian hàng để xét duyệt.',
+        body: 'Xưởng bạn đặt hàng thấy tên, số điện thoại và địa chỉ người nhận. Đơn vị vận chuyển nhận địa chỉ để tính phí và giao hàng. Dịch vụ tin nhắn nhận số của bạn để gửi mã. Nhân viên vận hành xem hồ sơ gian hàng để xét duyệt, xem số điện thoại và tài khoản ngân hàng để chuyển tiền cho bạn.',
       },
       {
         heading: 'Đánh giá và mã nguồn gốc',
@@ -60,8 +90,12 @@ export const policies = {
         body: 'Ứng dụng chỉ đọc những ảnh bạn chọn. Vị trí và thông tin máy chụp bị xóa khỏi ảnh trước khi lưu. Ảnh trong yêu cầu trả hàng chỉ người mua, xưởng đó và nhân viên vận hành xem được; xưởng không thấy tài khoản nhận tiền hoàn.',
       },
       {
+        heading: 'Tải về và xóa',
+        body: 'Trong mục Bảo mật và dữ liệu, bạn tải được toàn bộ dữ liệu, hoặc xóa tài khoản khi không còn đơn hay khoản tiền nào dang dở. Khi đó dữ liệu cá nhân bị xóa. Chúng tôi giữ số tiền, mặt hàng, tỉnh thành và số sao của các đơn cũ; tên, mã số thuế doanh nghiệp và tin đăng của gian hàng; cùng nhật ký quyết định của nhân viên. Đơn vị vận chuyển và ngân hàng có hồ sơ riêng của họ.',
+      },
+      {
         heading: 'Trên máy này',
-        body: 'Nội dung vừa xem và bản nháp yêu cầu trả hàng được lưu trên máy, và bị xóa khi bạn đăng xuất. Ứng dụng không chứa công cụ theo dõi hay quảng cáo của bên thứ ba.',
+        body: 'Nội dung vừa xem và bản nháp yêu cầu trả hàng được lưu trên máy, và bị xóa khi bạn đăng xuất. Vân tay và khuôn mặt của bạn không rời khỏi máy. Ứng dụng không chứa công cụ theo dõi hay quảng cáo của bên thứ ba.',
       },
     ],
   },

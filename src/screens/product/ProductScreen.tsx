@@ -25,7 +25,7 @@ export function ProductScreen({route}: ScreenProps<'Product'>): ReactElement {
   const query = useProductQuery({id});
   const detail = query.currentData;
   const known = useAppSelector(state => detail ?? selectListed(state, id));
-  const choice = useChoice(detail?.variants);
+  const choice = useChoice(detail?.variants, route.params.variantId);
   const [report, reportSheet] = useReporting('product');
   useRefetchOnReturn(query);
 

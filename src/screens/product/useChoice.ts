@@ -11,9 +11,9 @@ export interface Choice {
   setQty: (qty: number) => void;
 }
 
-/** Starts on the cheapest variant in stock, since lists show the lowest price. */
-export function useChoice(variants: Variant[] = []): Choice {
-  const [variantId, setVariantId] = useState<string>();
+/** Starts on `firstId`, or the cheapest variant in stock, since lists show the lowest price. */
+export function useChoice(variants: Variant[] = [], firstId?: string): Choice {
+  const [variantId, setVariantId] = useState(firstId);
   const [qty, setQty] = useState(1);
   const [cheapest] = variants.filter(({stock}) => stock > 0).sort((a, b) => a.price - b.price);
   const variant = variants.find(({id}) => id === variantId) ?? cheapest;

@@ -2,6 +2,7 @@ import {jest} from '@jest/globals';
 import {createElement} from 'react';
 import {View} from 'react-native';
 import type {KeyValueStore, Services} from '../../../src/device';
+import type {Biometrics} from '../../../src/device/biometrics';
 import {
   type Clipboard,
   foregroundTicker,
@@ -31,6 +32,7 @@ export class TestPhone implements Services {
   readonly server;
   readonly sockets;
   push?: Services['push'];
+  billing?: Services['billing'];
   readonly storage = memoryStore();
   readonly secrets = memoryStore();
   readonly photos = {
@@ -49,6 +51,13 @@ export class TestPhone implements Services {
     requestAccess: jest.fn<Scanner['requestAccess']>(async () => 'granted'),
     openSettings: jest.fn(async () => {}),
     Viewfinder: jest.fn((_: ViewfinderProps) => null),
+  };
+  readonly deviceName = 'Test phone';
+  readonly openBrowser = jest.fn<Services['openBrowser']>(async () => {});
+  readonly biometrics = {
+    kind: jest.fn<Biometrics['kind']>(async () => 'fingerprint'),
+    enrol: jest.fn<Biometrics['enrol']>(async () => true),
+    recognise: jest.fn<Biometrics['recognise']>(async () => true),
   };
   readonly connectivity = {
     watch: (listener: (online: boolean) => void) => {

@@ -1,10 +1,13 @@
+import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {formatVnd, groupDigits} from '../../../../models/money';
 import {isMember, unitPriceOf} from '../../../../models/pricing';
 import type {Product, Variant} from '../../../../models/products';
-import {Badge, Stack, Text} from '../../../components';
+import {Badge, Stack, Text, Touchable} from '../../../components';
 import {useUser} from '../../../hooks/useStore';
+import {layout} from '../../../utils/theme';
 import {RatingLink} from '../../reviews/components/RatingLink';
 
 const FEW_LEFT = 5;
@@ -18,6 +21,7 @@ export function ProductSummary({
 }): ReactElement {
   const {t} = useTranslation();
   const user = useUser();
+  const navigation = useNavigation();
   const offer = variant ?? product;
   const unitPrice = unitPriceOf(offer, !!user && isMember(user, new Date()));
   const reduced = unitPrice < offer.price;
@@ -33,16 +37,18 @@ export function ProductSummary({
           </Text>
         )}
         {offer.memberPrice !== null && (
-          <Badge
-            sentence
-            icon="crown"
-            tone="gold"
-            label={
-              reduced
-                ? t('catalogue.product.yourMemberPrice')
-                : t('catalogue.product.memberPrice', {amount: formatVnd(offer.memberPrice)})
-            }
-          />
+          <Touchable style={styles.toMembership} onPress={() => navigation.navigate('Membership')}>
+            <Badge
+              sentence
+              icon="crown"
+              tone="gold"
+              label={
+                reduced
+                  ? t('catalogue.product.yourMemberPrice')
+                  : t('catalogue.product.memberPrice', {amount: formatVnd(offer.memberPrice)})
+              }
+            />
+          </Touchable>
         )}
       </Stack>
       <Text selectable role="heading" variant="heading">
@@ -69,3 +75,7 @@ export function ProductSummary({
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  toMembership: {minHeight: layout.target, justifyContent: 'center'},
+});

@@ -3,6 +3,7 @@ import {serveAccounts} from './accounts';
 import {serveCart} from './cart';
 import {serveCatalogue} from './catalogue';
 import {serveCheckout} from './checkout';
+import {serveMemberships} from './memberships';
 import {serveNotifications} from './notifications';
 import {serveOrders} from './orders';
 import {servePlaces} from './places';
@@ -18,6 +19,7 @@ export function createServer(): MemoryServer {
   serveCatalogue(server);
   serveCart(server);
   serveCheckout(server);
+  serveMemberships(server);
   serveNotifications(server);
   serveOrders(server);
   servePlaces(server);

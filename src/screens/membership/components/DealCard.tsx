@@ -1,0 +1,54 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import type {MemberDeal} from '../../../../models/memberships';
+import {formatVnd} from '../../../../models/money';
+import {smallPicture} from '../../../../models/uploads';
+import {Badge, Card, Picture, Stack, Text} from '../../../components';
+
+/** `compact` is for a row that scrolls sideways. */
+export function DealCard({deal, compact}: {deal: MemberDeal; compact?: boolean}): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {id, variantId, image, label, price, memberPrice} = deal;
+  return (
+    <Card
+      style={[styles.card, compact && styles.compact]}
+      onPress={() => navigation.navigate('Product', {id, variantId})}>
+      <Picture uri={image && smallPicture(image)} size={compact ? 60 : 96} />
+      <Stack fill gap={2}>
+        <Text variant="strong" numberOfLines={compact ? 1 : 2}>
+          {deal.title}
+        </Text>
+        {!compact && (
+          <Text variant="caption" tone="muted" numberOfLines={1}>
+            {[label, deal.storeName].filter(Boolean).join(' · ')}
+          </Text>
+        )}
+        <Stack row wrap gap={0} align="baseline">
+          <Text variant="price" tone="gold" style={styles.price}>
+            {formatVnd(memberPrice)}
+          </Text>
+          <Text struck variant="caption" tone="muted">
+            {formatVnd(price)}
+          </Text>
+        </Stack>
+        {!compact && (
+          <Badge
+            sentence
+            icon="crown"
+            tone="gold"
+            label={t('membership.deals.saving', {amount: formatVnd(price - memberPrice)})}
+          />
+        )}
+      </Stack>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {flexDirection: 'row', alignItems: 'center', padding: 10, gap: 12},
+  compact: {width: 272, padding: 8, gap: 10, borderRadius: 16},
+  price: {marginRight: 6},
+});
