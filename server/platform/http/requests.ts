@@ -44,11 +44,12 @@ export function paramsOf(request: FastifyRequest): Record<string, string> {
   return params;
 }
 
-export async function fileOf(request: FastifyRequest): Promise<Buffer> {
+/** A temporary file, gone when the request ends, so that uploads that wait hold no memory. */
+export async function fileOf(request: FastifyRequest): Promise<string> {
   try {
-    const part = request.isMultipart() ? await request.file() : undefined;
+    const [part] = request.isMultipart() ? (await request.saveRequestFiles()).files : [];
     if (part?.fieldname === 'file') {
-      return await part.toBuffer();
+      return part.filepath;
     }
   } catch (error) {
     throw error instanceof request.server.multipartErrors.RequestFileTooLargeError

@@ -1,3 +1,4 @@
+import {readFile} from 'node:fs/promises';
 import limitConcurrency from 'p-limit';
 import sharp from 'sharp';
 import {Refusal} from '../../../models/refusals';
@@ -28,7 +29,11 @@ sharp.unblock({
 // Decoded pictures are large, so few are held at a time.
 const inTurn = limitConcurrency(2);
 
-async function render(bytes: Buffer): Promise<Record<Size, Buffer>> {
+/** Bytes, or the path of a file. */
+export type Original = Buffer | string;
+
+async function render(original: Original): Promise<Record<Size, Buffer>> {
+  const bytes = typeof original === 'string' ? await readFile(original) : original;
   const {format, width, height} = await sharp(bytes, {limitInputPixels: false}).metadata();
   if (format === 'heif') {
     throw new Refusal('heic_picture', {field: 'file'});
@@ -50,8 +55,8 @@ async function render(bytes: Buffer): Promise<Record<Size, Buffer>> {
 }
 
 /** The picture upright, resized and without its metadata, whatever its file was called. */
-export function renderPicture(bytes: Buffer): Promise<Record<Size, Buffer>> {
-  return inTurn(render, bytes).catch((error: unknown) => {
+export function renderPicture(original: Original): Promise<Record<Size, Buffer>> {
+  return inTurn(render, original).catch((error: unknown) => {
     throw error instanceof Refusal ? error : new Refusal('not_a_picture', {field: 'file'});
   });
 }

@@ -5,21 +5,21 @@ import {newId} from '../../platform/ids';
 import {countUnusedSince, insertUpload} from '../../records/uploads';
 import type {Context} from '../context';
 import {privatePictureUrl} from '../steps/pictures';
-import {fileNameOf, renderPicture} from './renditions';
+import {fileNameOf, type Original, renderPicture} from './renditions';
 
 const UNUSED_PER_HOUR = 100;
 
 export async function uploadPicture(
   context: Context,
   owner: User,
-  bytes: Buffer,
+  original: Original,
 ): Promise<{url: string}> {
   const anHourAgo = later(context.clock.now(), -HOUR);
   if ((await countUnusedSince(context.database, owner.id, anHourAgo)) >= UNUSED_PER_HOUR) {
     throw new Refusal('too_many_uploads', {retryAfterSeconds: HOUR / SECOND});
   }
   const id = newId();
-  const {full, small} = await renderPicture(bytes);
+  const {full, small} = await renderPicture(original);
   await Promise.all([
     context.files.put(fileNameOf(id, 'full'), full),
     context.files.put(fileNameOf(id, 'small'), small),
