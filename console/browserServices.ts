@@ -1,3 +1,4 @@
+import Bowser from 'bowser';
 import type {Connectivity, KeyValueStore} from '../src/device';
 
 /** The prefix keeps apart the pages that share an origin. */
@@ -19,3 +20,6 @@ export const connectivity: Connectivity = {
     return () => watching.abort();
   },
 };
+
+const {browser, os} = Bowser.parse(navigator.userAgent);
+export const deviceName = [browser.name, os.name].filter(Boolean).join(' · ');

@@ -3,7 +3,7 @@ import './locales';
 import {createRoot} from 'react-dom/client';
 import {AppProviders} from '../src/context/AppProviders';
 import type {DataServices} from '../src/device';
-import {connectivity, keyValueStore} from './browserServices';
+import {connectivity, deviceName, keyValueStore} from './browserServices';
 import {Console} from './Console';
 
 // The sign-in, and the owners' details that were fetched with it, end when the tab closes.
@@ -13,6 +13,7 @@ const services: DataServices = {
   storage: tab,
   secrets: tab,
   connectivity,
+  deviceName,
 };
 
 createRoot(document.getElementById('root') as HTMLElement).render(

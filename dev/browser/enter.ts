@@ -25,7 +25,8 @@ if (signOut) {
   await client.signOut();
 }
 if (phone) {
-  await client.signIn((await axios.post(testSignInRoute.path, {phone, operator})).data);
+  const login = {phone, operator, device: services.deviceName};
+  await client.signIn((await axios.post(testSignInRoute.path, login)).data);
 }
 await persistor.flush();
 window.location.replace(to);

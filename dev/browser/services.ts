@@ -1,8 +1,9 @@
-import {connectivity, keyValueStore} from '../../console/browserServices';
+import {connectivity, deviceName, keyValueStore} from '../../console/browserServices';
 import type {Services} from '../../src/device';
 import {foregroundTicker, type ImageSaver} from '../../src/device/paying';
 import type {PhotoPicker} from '../../src/device/photos';
 import {webSockets} from '../../src/device/socket';
+import {biometrics} from './biometrics';
 import {localPush} from './localPush';
 import {scanner} from './scanner';
 import {WebPage} from './WebPage';
@@ -37,6 +38,9 @@ export const browserServices: Services = {
   connectivity,
   photos,
   scanner,
+  biometrics,
+  deviceName,
+  openBrowser: async url => window.location.assign(url),
   sockets: webSockets,
   WebPage,
   clipboard: {copy: text => navigator.clipboard.writeText(text)},

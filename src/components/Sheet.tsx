@@ -1,4 +1,4 @@
-import {useRef, type ReactElement, type ReactNode} from 'react';
+import {useContext, useRef, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   Animated,
@@ -12,6 +12,7 @@ import {
   type GestureResponderHandlers,
 } from 'react-native';
 import {SafeAreaProvider, useSafeAreaInsets} from 'react-native-safe-area-context';
+import {CoveredContext} from '../context/CoveredContext';
 import {makeStyles} from '../context/ThemeContext';
 import {layout} from '../utils/theme';
 import {IconButton} from './IconButton';
@@ -36,8 +37,9 @@ interface Props {
 }
 
 export function Sheet({visible, ...panel}: Props): ReactElement | null {
+  const covered = useContext(CoveredContext);
   // It leaves without an animation: iOS can't present a sheet or a picker while another is leaving.
-  return visible ? (
+  return visible && !covered ? (
     <Modal
       transparent
       statusBarTranslucent

@@ -1,4 +1,11 @@
-import {type ReactElement, type ReactNode, useEffect, useState} from 'react';
+import {
+  type ComponentType,
+  Fragment,
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useState,
+} from 'react';
 import {AppState} from 'react-native';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
@@ -15,11 +22,13 @@ import {ThemeProvider} from './ThemeContext';
 
 interface Props {
   services: DataServices;
+  /** Wraps all that is drawn, toasts and menus included. */
+  Frame?: ComponentType<{children: ReactNode}>;
   children: ReactNode;
 }
 
 /** The store, and the theme, connection state and overlays that follow it. The console uses it too. */
-export function AppProviders({services, children}: Props): ReactElement {
+export function AppProviders({services, ...drawn}: Props): ReactElement {
   const [{store, persistor}] = useState(() => createAppStore(services));
 
   useEffect(
@@ -41,13 +50,13 @@ export function AppProviders({services, children}: Props): ReactElement {
   return (
     <Provider store={store}>
       <PersistGate persistor={persistor}>
-        <FollowingStore>{children}</FollowingStore>
+        <FollowingStore {...drawn} />
       </PersistGate>
     </Provider>
   );
 }
 
-function FollowingStore({children}: {children: ReactNode}): ReactElement {
+function FollowingStore({Frame = Fragment, children}: Omit<Props, 'services'>): ReactElement {
   const [{theme}] = useSettings();
   const online = useAppSelector(state => state.connection.online);
   // Keeps the saved user's roles and membership up to date.
@@ -56,7 +65,9 @@ function FollowingStore({children}: {children: ReactNode}): ReactElement {
     <SafeAreaProvider>
       <ThemeProvider preference={theme}>
         <ConnectivityProvider online={online}>
-          <Overlays>{children}</Overlays>
+          <Frame>
+            <Overlays>{children}</Overlays>
+          </Frame>
         </ConnectivityProvider>
       </ThemeProvider>
     </SafeAreaProvider>

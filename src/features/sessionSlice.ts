@@ -11,9 +11,17 @@ interface SessionState {
   welcomed: boolean;
   /** The server ended the last sign-in; the user did not. */
   expired: boolean;
+  /** The biometric lock is on. It ends with the sign-in. */
+  lock: boolean;
 }
 
-const initialState: SessionState = {user: null, mode: 'buyer', welcomed: false, expired: false};
+const initialState: SessionState = {
+  user: null,
+  mode: 'buyer',
+  welcomed: false,
+  expired: false,
+  lock: false,
+};
 
 export const sessionSlice = createSlice({
   name: 'session',
@@ -27,6 +35,7 @@ export const sessionSlice = createSlice({
     }),
     signedOut: (_, {payload}: PayloadAction<{expired: boolean}>) => ({...initialState, ...payload}),
     welcomeSkipped: state => ({...state, welcomed: true, expired: false}),
+    lockSwitched: (state, {payload: lock}: PayloadAction<boolean>) => ({...state, lock}),
     modeEntered(state, {payload}: PayloadAction<Mode>) {
       state.mode = payload;
     },
@@ -47,4 +56,5 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const {userReceived, signedOut, welcomeSkipped, modeEntered} = sessionSlice.actions;
+export const {userReceived, signedOut, welcomeSkipped, lockSwitched, modeEntered} =
+  sessionSlice.actions;

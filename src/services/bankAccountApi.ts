@@ -1,13 +1,22 @@
-import {bankAccountRoute, banksRoute, saveBankAccountRoute} from '../../models/bankAccounts';
+import {
+  bankAccountRoute,
+  banksRoute,
+  requestBankCodeRoute,
+  saveBankAccountRoute,
+} from '../../models/bankAccounts';
 import {api} from '.';
 import {mutation, query} from './endpoints';
 
-export const {useBanksQuery, useBankAccountQuery, useSaveBankAccountMutation} = api.injectEndpoints(
-  {
-    endpoints: build => ({
-      banks: query(build, banksRoute),
-      bankAccount: query(build, bankAccountRoute, {providesTags: ['Money']}),
-      saveBankAccount: mutation(build, saveBankAccountRoute, {invalidatesTags: ['Money', 'Order']}),
-    }),
-  },
-);
+export const {
+  useBanksQuery,
+  useBankAccountQuery,
+  useRequestBankCodeMutation,
+  useSaveBankAccountMutation,
+} = api.injectEndpoints({
+  endpoints: build => ({
+    banks: query(build, banksRoute),
+    bankAccount: query(build, bankAccountRoute, {providesTags: ['Money']}),
+    requestBankCode: mutation(build, requestBankCodeRoute),
+    saveBankAccount: mutation(build, saveBankAccountRoute, {invalidatesTags: ['Money', 'Order']}),
+  }),
+});

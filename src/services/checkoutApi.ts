@@ -10,7 +10,7 @@ import {mutation, query} from './endpoints';
 
 export const checkoutApi = api.injectEndpoints({
   endpoints: build => ({
-    paymentMethods: query(build, paymentMethodsRoute, {providesTags: ['Order']}),
+    paymentMethods: query(build, paymentMethodsRoute, {providesTags: ['Order', 'Preferences']}),
     quote: query(build, quoteRoute, {providesTags: ['Quote'], keepUnusedDataFor: 0}),
     checkout: query(build, checkoutRoute, {providesTags: ['Order']}),
     placeOrder: mutation(build, placeOrderRoute, {invalidatesTags: ['Cart', 'Order', 'Product']}),

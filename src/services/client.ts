@@ -17,6 +17,7 @@ interface SessionHolder {
 
 /** Sends calls as whoever is signed in, and keeps that sign-in alive. */
 export class ApiClient {
+  readonly deviceName: string;
   private readonly http: Http;
   private readonly tokens: Tokens;
   private readonly unanswered: UnansweredCalls;
@@ -28,6 +29,7 @@ export class ApiClient {
     services: DataServices,
     private readonly session: SessionHolder,
   ) {
+    this.deviceName = services.deviceName;
     this.http = createHttp(services.server, session.language);
     this.tokens = new Tokens(services.secrets);
     this.unanswered = new UnansweredCalls(services.storage);

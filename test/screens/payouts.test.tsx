@@ -5,6 +5,7 @@ import {
   bankAccountRoute,
   banksRoute,
   type MyBankAccount,
+  requestBankCodeRoute,
   saveBankAccountRoute,
 } from '../../models/bankAccounts';
 import {balanceRoute, type Earning, earningsRoute, payoutsRoute} from '../../models/earnings';
@@ -51,8 +52,9 @@ async function open(link: string, saved: MyBankAccount['account'], store?: Parti
   const mine: MyBankAccount = {account: saved, heldUntil: null};
   server.on(banksRoute, ({query}) => page([bank], query));
   server.on(bankAccountRoute, () => mine);
+  server.on(requestBankCodeRoute, () => ({expiresInSeconds: 300, resendInSeconds: 30}));
   server.on(saveBankAccountRoute, ({body}) =>
-    Object.assign(mine, {account: {...account, ...body}, heldUntil: saved && moment}),
+    Object.assign(mine, {account: {...account, number: body.number}, heldUntil: saved && moment}),
   );
   server.on(balanceRoute, () => ({
     heldVnd: 219_000,
@@ -96,13 +98,19 @@ test('a missing account is asked for, and a wrong number never reaches the serve
   expect(await screen.findByText('Vietcombank •••• 4567')).toBeOnTheScreen();
 });
 
-test('changing the account warns of the hold, then shows when it ends', async () => {
-  await open('profile', account);
+test('changing the account takes a code, and shows when the hold ends', async () => {
+  const server = await open('profile', account);
   await press(/Tài khoản ngân hàng/);
   await press('Đổi tài khoản');
   expect(screen.getByText(/giữ lại 24 giờ/)).toBeOnTheScreen();
   await fillIn('Số tài khoản', '0071009999999');
   await press('Lưu tài khoản');
+  await press('Đóng');
+  expect(screen.getByLabelText('Số tài khoản')).toHaveDisplayValue('0071009999999');
+  await press('Lưu tài khoản');
+  expect(server.callsTo(requestBankCodeRoute)).toHaveLength(1);
+  expect(server.callsTo(saveBankAccountRoute)).toEqual([]);
+  await fillIn('Mã xác nhận', '123456');
   await press(/Tài khoản ngân hàng/);
   expect(await screen.findByText('Tiền tạm giữ đến 10:42 · 16/01/2027')).toBeOnTheScreen();
 });

@@ -1,9 +1,12 @@
 // Hermes has no `crypto.getRandomValues`, which uuid needs.
 import 'react-native-get-random-values';
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import {Linking} from 'react-native';
 import type {Services} from '..';
 import {webSockets} from '../socket';
+import {biometrics} from './biometrics';
 import {connectivityTo} from './connectivity';
+import {deviceName} from './deviceName';
 import {keychain} from './keychain';
 import {backgroundTicker, clipboard, images} from './paying';
 import {photos} from './photos';
@@ -18,6 +21,9 @@ export function phoneServices(serverUrl: string): Services {
     connectivity: connectivityTo(serverUrl),
     photos,
     scanner,
+    biometrics,
+    deviceName: deviceName(),
+    openBrowser: url => Linking.openURL(url),
     sockets: webSockets,
     WebPage,
     clipboard,

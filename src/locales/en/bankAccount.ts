@@ -13,6 +13,7 @@ export const bankAccount: typeof vi = {
   save: 'Save account',
   saved: 'Bank account saved',
   change: 'Change account',
+  confirmChange: 'Confirm the change',
   changeHolds: 'To protect you, nothing is sent for 24 hours after the bank or the number changes.',
   heldUntil: 'Money is held until {{moment}}',
   heldHint: 'The account has just been changed. If that was not you, change it back now.',

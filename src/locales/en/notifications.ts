@@ -17,7 +17,7 @@ export const notifications: typeof vi = {
   email: {
     title: 'Notifications by e-mail',
     off: 'No address yet',
-    explanation: 'A copy of each notification goes to your mailbox. No advertising.',
+    explanation: 'The notifications you choose also go to your mailbox. No advertising.',
     address: 'E-mail address',
     codeSentTo: 'We sent a code to {{email}}. If it is not there, look in your spam folder.',
     change: 'Change address',

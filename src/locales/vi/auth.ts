@@ -18,6 +18,12 @@ export const auth = {
   agreement: 'Khi tiếp tục, bạn đồng ý với',
   and: 'và',
   expired: 'Phiên đăng nhập đã kết thúc. Hãy đăng nhập lại.',
+  provider: {
+    or: 'hoặc',
+    continue: 'Tiếp tục với {{name}}',
+    confirmPhone: 'Hãy xác nhận số điện thoại một lần. Lần sau bạn không cần mã nữa.',
+    down: 'Cách đăng nhập này đang gián đoạn. Hãy thử lại hoặc dùng số điện thoại.',
+  },
   guestOrders: {
     title: 'Đơn hàng của bạn ở đây',
     message: 'Đăng nhập để theo dõi các đơn đã đặt.',

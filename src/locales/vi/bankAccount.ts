@@ -11,6 +11,7 @@ export const bankAccount = {
   save: 'Lưu tài khoản',
   saved: 'Đã lưu tài khoản ngân hàng',
   change: 'Đổi tài khoản',
+  confirmChange: 'Xác nhận đổi tài khoản',
   changeHolds:
     'Để bảo vệ bạn, sau khi đổi ngân hàng hoặc số tài khoản, tiền được giữ lại 24 giờ rồi mới chuyển.',
   heldUntil: 'Tiền tạm giữ đến {{moment}}',

@@ -15,7 +15,8 @@ export const notifications = {
   email: {
     title: 'Nhận thông báo qua e-mail',
     off: 'Chưa có địa chỉ',
-    explanation: 'Mỗi thông báo sẽ được gửi thêm vào hộp thư của bạn. Không có quảng cáo.',
+    explanation:
+      'Những thông báo bạn chọn sẽ được gửi thêm vào hộp thư của bạn. Không có quảng cáo.',
     address: 'Địa chỉ e-mail',
     codeSentTo: 'Đã gửi mã đến {{email}}. Nếu chưa thấy, hãy xem trong mục thư rác.',
     change: 'Đổi địa chỉ',

@@ -1,5 +1,5 @@
 import {useNavigation, useRoute} from '@react-navigation/native';
-import {type ReactElement, useEffect, useRef} from 'react';
+import {type ReactElement, type ReactNode, useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -9,9 +9,11 @@ import {welcomeSkipped} from '../../features/sessionSlice';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import {Agreement} from './components/Agreement';
 import {Hero, Promises} from './components/Hero';
+import {ProviderButton} from './components/ProviderButton';
 import {SignInForm} from './components/SignInForm';
 
-export function WelcomeScreen(): ReactElement {
+/** `children` take the place of the usual ways to sign in. */
+export function WelcomeScreen({children}: {children?: ReactNode}): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
   const {top, bottom} = useSafeAreaInsets();
@@ -53,7 +55,7 @@ export function WelcomeScreen(): ReactElement {
           onLayout={({nativeEvent}) => (formTop.current = nativeEvent.layout.y)}
           style={[styles.form, {paddingBottom: bottom + 8}]}>
           {expired && <Notice icon="clock-alert-outline" tone="gold" text={t('auth.expired')} />}
-          <SignInForm />
+          {children ?? <SignInForm alternative={<ProviderButton />} />}
           <Button variant="link" label={t('auth.browseFirst')} onPress={browse} />
           <Agreement />
         </View>

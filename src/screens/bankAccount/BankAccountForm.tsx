@@ -1,12 +1,21 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {type BankAccount, bankAccountInputSchema} from '../../../models/bankAccounts';
+import {
+  type BankAccount,
+  type BankAccountInput,
+  bankAccountInputSchema,
+  redirectsMoney,
+} from '../../../models/bankAccounts';
 import {Button, Notice} from '../../components';
 import {useToast} from '../../context/ToastContext';
 import {useApiForm} from '../../hooks/useApiForm';
-import {useSaveBankAccountMutation} from '../../services/bankAccountApi';
+import {
+  useRequestBankCodeMutation,
+  useSaveBankAccountMutation,
+} from '../../services/bankAccountApi';
 import {FormBody} from '../forms/FormBody';
+import {useCodeSheet} from '../security/useCodeSheet';
 import {BankAccountFields, bankAccountValues} from './BankAccountFields';
 
 export function BankAccountForm({account}: {account: BankAccount | null}): ReactElement {
@@ -14,10 +23,17 @@ export function BankAccountForm({account}: {account: BankAccount | null}): React
   const navigation = useNavigation();
   const toast = useToast();
   const [save] = useSaveBankAccountMutation();
+  const [requestCode] = useRequestBankCodeMutation();
+  const {confirm, sheet} = useCodeSheet<BankAccountInput>({
+    title: t('bankAccount.confirmChange'),
+    request: values => requestCode(values).unwrap(),
+    act: values => save(values).unwrap(),
+  });
   const form = useApiForm({
     schema: bankAccountInputSchema,
     defaultValues: bankAccountValues(account),
-    save: values => save(values).unwrap(),
+    save: (values): Promise<unknown> =>
+      redirectsMoney(account, values) ? confirm(values) : save(values).unwrap(),
     onSaved() {
       toast.success(t('bankAccount.saved'));
       navigation.goBack();
@@ -33,6 +49,7 @@ export function BankAccountForm({account}: {account: BankAccount | null}): React
         <Notice icon="bank-outline" text={t('bankAccount.purpose')} />
       )}
       <BankAccountFields />
+      {sheet}
     </FormBody>
   );
 }

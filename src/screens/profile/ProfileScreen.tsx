@@ -5,10 +5,11 @@ import {useOpenTab} from '../../hooks/useOpenTab';
 import {useUser} from '../../hooks/useStore';
 import {AppScreen} from '../../navigations/AppScreen';
 import {homeOfMode, type ScreenProps} from '../../navigations/routes';
-import {type Policy, PolicySheet} from '../auth/components/PolicySheet';
+import {About} from './components/About';
 import {Identity} from './components/Identity';
 import {NameSheet} from './components/NameSheet';
 import {NotificationSettings} from './components/NotificationSettings';
+import {PaymentPreference} from './components/PaymentPreference';
 import {Preferences} from './components/Preferences';
 import {SignOutSheet} from './components/SignOutSheet';
 
@@ -17,7 +18,6 @@ export function ProfileScreen({navigation}: ScreenProps<'Profile'>): ReactElemen
   const user = useUser();
   const openTab = useOpenTab();
   const [sheet, setSheet] = useState<'name' | 'signOut'>();
-  const [policy, setPolicy] = useState<Policy>();
   const close = (): void => setSheet(undefined);
   const selling = user?.roles.includes('seller') ? 'sellerMode' : 'openStore';
 
@@ -43,8 +43,23 @@ export function ProfileScreen({navigation}: ScreenProps<'Profile'>): ReactElemen
               <Button label={t('auth.signIn')} onPress={() => navigation.navigate('SignIn')} />
             </>
           )}
+          <Divider />
+          <Row
+            icon="factory"
+            tone="success"
+            title={t(`profile.${selling}`)}
+            subtitle={t(`profile.${selling}Hint`)}
+            onPress={() => openTab(homeOfMode.seller)}
+          />
+          <Divider />
+          <Row
+            icon="shield-lock-outline"
+            title={t('security.name')}
+            subtitle={t('security.hint')}
+            onPress={() => navigation.navigate('Security')}
+          />
         </Card>
-        <Card>
+        <Card label={t('profile.buying')}>
           <Row
             icon="map-marker-outline"
             title={t('profile.addresses')}
@@ -58,30 +73,16 @@ export function ProfileScreen({navigation}: ScreenProps<'Profile'>): ReactElemen
             subtitle={t('bankAccount.hint')}
             onPress={() => navigation.navigate('BankAccount')}
           />
-          <Divider />
-          <Row
-            icon="factory"
-            tone="success"
-            title={t(`profile.${selling}`)}
-            subtitle={t(`profile.${selling}Hint`)}
-            onPress={() => openTab(homeOfMode.seller)}
-          />
+          {user && (
+            <>
+              <Divider />
+              <PaymentPreference />
+            </>
+          )}
         </Card>
-        {user && <NotificationSettings email={user.email} />}
+        {user && <NotificationSettings />}
         <Preferences />
-        <Card>
-          <Row
-            icon="file-document-outline"
-            title={t('policies.terms.title')}
-            onPress={() => setPolicy('terms')}
-          />
-          <Divider />
-          <Row
-            icon="shield-lock-outline"
-            title={t('policies.privacy.title')}
-            onPress={() => setPolicy('privacy')}
-          />
-        </Card>
+        <About />
         {user && (
           <Button
             variant="dangerOutline"
@@ -95,7 +96,6 @@ export function ProfileScreen({navigation}: ScreenProps<'Profile'>): ReactElemen
         <NameSheet displayName={user.displayName} visible={sheet === 'name'} onClose={close} />
       )}
       <SignOutSheet visible={sheet === 'signOut'} onClose={close} />
-      <PolicySheet policy={policy} onClose={() => setPolicy(undefined)} />
     </AppScreen>
   );
 }

@@ -13,10 +13,12 @@ const schema = verifyCodeRoute.body.pick({code: true});
 interface Props extends SentCode {
   send: (to: string) => Promise<void>;
   confirm: (code: string) => Promise<unknown>;
+  /** Names the button of an act that cannot be undone. The code then waits for a press. */
+  danger?: string;
 }
 
 /** Takes a one-time code, and sends it as soon as it is whole. */
-export function CodeForm({to, resendAt, send, confirm}: Props): ReactElement {
+export function CodeForm({to, resendAt, send, confirm, danger}: Props): ReactElement {
   const {t} = useTranslation();
   const toast = useToast();
   const form = useApiForm({schema, defaultValues: {code: ''}, save: ({code}) => confirm(code)});
@@ -25,7 +27,7 @@ export function CodeForm({to, resendAt, send, confirm}: Props): ReactElement {
   function type(code: string): void {
     const changed = code !== field.value;
     field.onChange(code);
-    if (changed && code.length === CODE_DIGITS) {
+    if (changed && code.length === CODE_DIGITS && !danger) {
       void form.submit();
     }
   }
@@ -54,7 +56,12 @@ export function CodeForm({to, resendAt, send, confirm}: Props): ReactElement {
         onResend={resend}
       />
       <ErrorNotice {...form.failure} />
-      <Button label={t('auth.confirm')} busy={form.formState.isSubmitting} onPress={form.submit} />
+      <Button
+        variant={danger ? 'danger' : 'main'}
+        label={danger ?? t('auth.confirm')}
+        busy={form.formState.isSubmitting}
+        onPress={form.submit}
+      />
     </>
   );
 }

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Sheet, Stack, Text} from '../../../components';
 
-export type Policy = 'terms' | 'privacy';
+export type Policy = 'terms' | 'money' | 'ranking' | 'privacy';
 
 interface Props {
   policy: Policy | undefined;

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {requestCodeRoute} from '../../../../models/accounts';
 import {formatPhone} from '../../../../models/fields';
@@ -8,8 +8,15 @@ import {useSentCode} from '../../../hooks/useSentCode';
 import {useRequestCodeMutation, useVerifyCodeMutation} from '../../../services/authApi';
 import {CodeForm} from './CodeForm';
 
+interface Props {
+  /** Links an identity provider's account to the phone. */
+  ticket?: string;
+  /** Another way in, offered until a code is sent. */
+  alternative?: ReactNode;
+}
+
 /** A phone number, then the code that was sent to it. The console signs in with it too. */
-export function SignInForm(): ReactElement {
+export function SignInForm({ticket, alternative}: Props): ReactElement {
   const {t} = useTranslation();
   const [requestCode] = useRequestCodeMutation();
   const [verifyCode] = useVerifyCodeMutation();
@@ -18,7 +25,12 @@ export function SignInForm(): ReactElement {
   );
 
   if (!awaited) {
-    return <PhoneStep phone={lastTo} sendCode={send} />;
+    return (
+      <>
+        <PhoneStep phone={lastTo} sendCode={send} />
+        {alternative}
+      </>
+    );
   }
   const phone = awaited.to;
   return (
@@ -32,7 +44,11 @@ export function SignInForm(): ReactElement {
           <Button variant="link" label={t('auth.changePhone')} onPress={changeAddress} />
         </Stack>
       </Stack>
-      <CodeForm {...awaited} send={send} confirm={code => verifyCode({phone, code}).unwrap()} />
+      <CodeForm
+        {...awaited}
+        send={send}
+        confirm={code => verifyCode({phone, code, ticket}).unwrap()}
+      />
     </Stack>
   );
 }

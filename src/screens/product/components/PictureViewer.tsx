@@ -1,4 +1,4 @@
-import {type ReactElement, useRef, useState} from 'react';
+import {type ReactElement, useContext, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Image, Modal, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {
@@ -14,6 +14,7 @@ import {
 } from 'react-native-reanimated-carousel';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {IconButton, Stack, Text} from '../../../components';
+import {CoveredContext} from '../../../context/CoveredContext';
 import {swiping} from './swiping';
 
 interface Props {
@@ -36,6 +37,7 @@ export function PictureViewer({images, first, onClose}: Props): ReactElement {
   const [shown, setShown] = useState(first);
   return (
     <Modal
+      visible={!useContext(CoveredContext)}
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"

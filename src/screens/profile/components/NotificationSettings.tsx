@@ -1,15 +1,14 @@
 import {useNavigation} from '@react-navigation/native';
-import {type ReactElement, useState} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card, Divider, Row} from '../../../components';
-import {EmailSheet} from './EmailSheet';
+import {EmailRow} from './EmailRow';
 
-export function NotificationSettings({email}: {email: string | null}): ReactElement {
+export function NotificationSettings(): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const [editing, setEditing] = useState(false);
   return (
-    <Card>
+    <Card label={t('notifications.title')}>
       <Row
         icon="bell-outline"
         title={t('notifications.inbox')}
@@ -17,13 +16,14 @@ export function NotificationSettings({email}: {email: string | null}): ReactElem
         onPress={() => navigation.navigate('Notifications')}
       />
       <Divider />
+      <EmailRow />
+      <Divider />
       <Row
-        icon={email ? 'email-check-outline' : 'email-outline'}
-        title={t('notifications.email.title')}
-        subtitle={email ?? t('notifications.email.off')}
-        onPress={() => setEditing(true)}
+        icon="tune-variant"
+        title={t('profile.notices.name')}
+        subtitle={t('profile.notices.hint')}
+        onPress={() => navigation.navigate('NotificationSettings')}
       />
-      <EmailSheet visible={editing} onClose={() => setEditing(false)} />
     </Card>
   );
 }

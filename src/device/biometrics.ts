@@ -1,0 +1,15 @@
+export type BiometricKind = 'face' | 'fingerprint';
+
+/** The words of the system's own dialog. */
+export interface BiometricPrompt {
+  title: string;
+  cancel: string;
+}
+
+export interface Biometrics {
+  /** Null when the device has none, or none is set up. */
+  kind(): Promise<BiometricKind | null>;
+  /** Ties the lock to the faces or fingers that the device knows now. False unless one is shown. */
+  enrol(prompt: BiometricPrompt): Promise<boolean>;
+  recognise(prompt: BiometricPrompt): Promise<boolean>;
+}
