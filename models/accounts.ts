@@ -22,7 +22,7 @@ export const userSchema = z.object({
   roles: z.array(z.enum(['buyer', 'seller', 'operator'])),
   memberUntil: daySchema.nullable(),
   referralCode: z.string(),
-  /** Confirmed, and sent a copy of each notification. */
+  /** Confirmed, and sent the notifications that are not turned off. */
   email: z.string().nullable(),
   /** The language of what the server sends unasked. */
   language: z.enum(languages),

@@ -44,10 +44,17 @@ export const contentHoldings: Holding[] = [
     erased: {set: sql`exhibit = exhibit || '{"text": "", "pictures": []}'`},
   },
   {
+    table: 'reports',
+    where: sql`kind = 'review'
+      AND subject IN (SELECT id::text FROM reviews WHERE store_id = (TABLE my_store))`,
+    exported: {not: 'Copies of replies to those reviews'},
+    erased: {set: sql`exhibit = exhibit || '{"reply": null}'`},
+  },
+  {
     table: 'complaints',
     where: mine,
     exported: {as: 'reports_made'},
-    erased: 'rows',
+    erased: {set: sql`user_id = NULL, reporter = gen_random_uuid(), note = ''`},
   },
   {
     table: 'origin_scans',

@@ -29,6 +29,12 @@ export const moneyHoldings: Holding[] = [
     erased: {set: sql`sent_to = NULL, account = NULL`},
   },
   {
+    table: 'ledger',
+    where: sql`account = 'transfer' AND subject_id IN (SELECT id FROM transfers WHERE ${mine})`,
+    exported: {as: 'ledger'},
+    erased: keptInBooks,
+  },
+  {
     table: 'cases',
     where: aboutMyMoney,
     exported: {as: 'cases', without: ['detail', 'note']},
