@@ -20,7 +20,7 @@ export const orders: typeof vi = {
     delivered: 'Check the goods as soon as you can.',
     completed: 'Thank you for buying from the maker.',
     cancelled: 'This order will not be delivered.',
-    returning: 'The factory is waiting for the goods to come back.',
+    returning: 'A return has been approved and is under way.',
     returned: 'What you returned has been refunded.',
   },
   next: {

@@ -91,7 +91,7 @@ export const returns: typeof vi = {
       with_operator: 'Tận Xưởng is weighing both sides’ words and photos. Its decision is final.',
       to_send: 'A pickup is booked at the buyer’s address, at no cost to you.',
       on_its_way: 'When the parcel arrives, take photos as you open it.',
-      arrived: 'Open and check the parcel. After the deadline it counts as received, unstocked.',
+      arrived: 'Check the parcel. After the deadline it counts as received, with no restock.',
       parcel_disputed: 'Tận Xưởng is looking into the return parcel. Its decision is final.',
       refund_due: 'Tận Xưởng will send the refund, and take it off your earnings.',
       refunded: 'The buyer has been refunded out of your earnings.',
@@ -116,11 +116,11 @@ export const returns: typeof vi = {
   },
   actions: {
     withdraw: {
-      label: 'Withdraw request',
+      label: 'Withdraw',
       title: 'Withdraw this return?',
       message:
         'You keep the goods, and {{amount}} is not refunded. You can ask again only while the return window is open.',
-      confirm: 'Withdraw',
+      confirm: 'Confirm',
       done: 'Request withdrawn',
     },
     appeal: {

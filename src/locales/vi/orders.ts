@@ -18,7 +18,7 @@ export const orders = {
     delivered: 'Hãy kiểm tra hàng ngay sau khi nhận.',
     completed: 'Cảm ơn bạn đã mua tận xưởng.',
     cancelled: 'Đơn này sẽ không được giao.',
-    returning: 'Xưởng đang chờ nhận lại hàng.',
+    returning: 'Yêu cầu trả hàng đã được chấp nhận và đang xử lý.',
     returned: 'Hàng trả lại đã được hoàn tiền.',
   },
   next: {

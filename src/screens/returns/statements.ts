@@ -21,6 +21,13 @@ const speakers: Partial<Record<string, ReturnActor>> = {
   ruled_out: 'operator',
 } satisfies Partial<Record<ReturnMove, ReturnActor>>;
 
+/** The timeline, without the words that the statements already show. */
+export function bareEventsOf({events}: ReturnDetail): ReturnDetail['events'] {
+  return events.map(event =>
+    event.code === 'requested' || speakers[event.code] ? {...event, note: ''} : event,
+  );
+}
+
 /** The request, then each answer to it. */
 export function statementsOf(t: TFunction, request: ReturnDetail): Statement[] {
   const {note, photos, createdAt, events, sellerPhotos} = request;

@@ -3,8 +3,9 @@ import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Side} from '../../../../models/orderFlow';
 import type {ReturnDetail} from '../../../../models/returns';
-import {Card, Divider, QueryView, Row, ScrollBody} from '../../../components';
+import {Card, Divider, type MenuAction, QueryView, Row, ScrollBody} from '../../../components';
 import type {Query} from '../../../components/QueryView';
+import {useCall} from '../../../hooks/useCall';
 import {useRefetchOnReturn} from '../../../hooks/useRefetchOnReturn';
 import {AppScreen} from '../../../navigations/AppScreen';
 import {OrderLines} from '../../orders/components/OrderLines';
@@ -27,9 +28,14 @@ export function ReturnFrame({side, query, children: actions}: Props): ReactEleme
   const {t} = useTranslation();
   const navigation = useNavigation();
   const isBuyer = side === 'buyer';
+  const call = useCall();
+  const phone = isBuyer ? undefined : query.currentData?.pickup.phone;
+  const menu: MenuAction[] = phone
+    ? [{icon: 'phone-outline', label: t('sellerOrders.callBuyer'), onPress: () => call(phone)}]
+    : [];
   useRefetchOnReturn(query);
   return (
-    <AppScreen title={t('returns.one')} savedAt={query.fulfilledTimeStamp}>
+    <AppScreen menu={menu} title={t('returns.one')} savedAt={query.fulfilledTimeStamp}>
       <QueryView query={query}>
         {request => (
           <>

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import type {ReturnDetail} from '../../../../models/returns';
 import {EventList} from '../../orders/components/Timeline';
+import {bareEventsOf} from '../statements';
 import {stageLooks} from './ReturnStatus';
 
 export function ReturnTimeline({
@@ -10,11 +11,11 @@ export function ReturnTimeline({
   request: ReturnDetail;
   copyable?: boolean;
 }): ReactElement {
-  const {events, trackingCode, stage} = request;
+  const {trackingCode, stage} = request;
   return (
     <EventList
       copyable={copyable}
-      events={events}
+      events={bareEventsOf(request)}
       trackingCode={trackingCode}
       tone={stageLooks[stage].tone}
     />
