@@ -56,7 +56,7 @@ export function PickerSheet<Value extends string>({
           <SearchBox placeholder={t('common.search')} value={search} onChangeText={setSearch} />
         )
       }>
-      <Stack role="radiogroup" aria-label={title} gap={4}>
+      <Stack role="radiogroup" aria-label={title} gap={options[0]?.detail ? 12 : 4}>
         {matches.map(option => (
           <RadioRow
             key={option.value}

@@ -14,7 +14,7 @@ export const payouts = {
     paid: 'Đã chuyển lúc {{moment}}',
   },
   transfer: {
-    due: {name: 'Chờ chuyển', meaning: 'Sẽ đi trong đợt chuyển tiền tới'},
+    due: {name: 'Chờ chuyển', meaning: 'Sẽ đi trong đợt tới'},
     sending: {name: 'Đang chuyển', meaning: 'Đang làm lệnh với ngân hàng'},
     paid: {name: 'Đã chuyển', meaning: '{{moment}}'},
   },
