@@ -47,7 +47,7 @@ const round = fc.record({
     fc.tuple(
       weighted([
         ['onSubject', 24],
-        ['order', 2],
+        ['order', 1],
         ['sweep', 3],
         ['transfer', 3],
         ['resolve', 3],
@@ -68,7 +68,11 @@ test('random trade loses no đồng and counts none twice', {timeout: numRuns * 
     await placeOrders(world, picker(first));
     for (const {jump, subject, atOnce, moves} of played) {
       await market.standIns.clock.advance(jump);
-      const order = picker(subject)(world.orders);
+      const live = world.orders.filter(({status}) => status !== 'cancelled');
+      if (live.length === 0) {
+        await placeOrders(world, picker(subject));
+      }
+      const order = picker(subject)([...live, ...live, ...world.orders.slice(-2)]);
       await Promise.all(
         moves
           .slice(0, atOnce)

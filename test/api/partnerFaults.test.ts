@@ -97,7 +97,9 @@ test('a booking whose answer is lost is finished in the background, as one booki
 test('a booking that the carrier refuses leaves the order pending, and says why', async () => {
   const {seller, order} = await placedDeal(market);
   carrier.habits.mostCodVnd = 1000;
-  onTestFinished(() => void (carrier.habits.mostCodVnd = Infinity));
+  onTestFinished(() => {
+    carrier.habits.mostCodVnd = Infinity;
+  });
   expect((await seller.refusal(acceptOrderRoute, {id: order.id})).code).toBe('cod_too_high');
   expect((await seller.read(order)).status).toBe('pending');
 });

@@ -169,7 +169,9 @@ describe.for(['bank', 'ewallet'] as const)('by %s', method => {
 test('a wallet that will not take a refund makes it a bank transfer', async () => {
   const {habits} = market.standIns.gateway;
   habits.refunds = false;
-  onTestFinished(() => void (habits.refunds = true));
+  onTestFinished(() => {
+    habits.refunds = true;
+  });
   const {buyer, order} = await placedDeal(market, 'ewallet');
   await market.pay(buyer, order);
   await buyer.call(cancelOrderRoute, {id: order.id});

@@ -4,7 +4,9 @@ import type {Market} from './market';
 
 /** Makes a partner answer 503 until the test ends, or until the function it gives is called. */
 export function takeDown({standIns: {faults}}: Market, partner: 'carrier' | 'payments') {
-  const restore = () => void (faults[partner] = false);
+  const restore = () => {
+    faults[partner] = false;
+  };
   faults[partner] = true;
   onTestFinished(restore);
   return restore;
@@ -12,7 +14,9 @@ export function takeDown({standIns: {faults}}: Market, partner: 'carrier' | 'pay
 
 /** Runs `meanwhile` once the partner has done an operation, while the server waits for its answer. */
 export function during(partner: RunningPartner, operation: string, meanwhile: () => unknown) {
-  const restore = () => void partner.beforeAnswering.delete(operation);
+  const restore = () => {
+    partner.beforeAnswering.delete(operation);
+  };
   partner.beforeAnswering.set(operation, meanwhile);
   onTestFinished(restore);
   return restore;

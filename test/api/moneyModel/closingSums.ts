@@ -3,8 +3,9 @@ import {decideDisputeRoute, disputesRoute} from '../../../models/disputes';
 import {balanceRoute} from '../../../models/earnings';
 import {sumOf} from '../../../models/money';
 import {casesRoute} from '../../../models/operatorMoney';
-import {returnRoute} from '../../../models/returns';
-import {DAY} from '../../../models/time';
+import {appealReturnRoute, returnRoute} from '../../../models/returns';
+import {rejectReturnRoute, sellerReturnsRoute} from '../../../models/sellerReturns';
+import {DAY, HOUR} from '../../../models/time';
 import {sql} from '../../../server/platform/database';
 import {codesOf} from '../../support/deals';
 import {sendTransfers} from './moves';
@@ -17,6 +18,25 @@ const lastRemedy = {
   contradicting_event: 'noted',
 };
 
+const reason = 'Lý do';
+
+/** Appeals at the last moment, so that some refunds are granted after their orders' payouts. */
+async function appealLate(world: World) {
+  const {market, attempt, sellers} = world;
+  const lists = await Promise.all(sellers.map(seller => seller.everyItem(sellerReturnsRoute)));
+  const requests = lists
+    .flat()
+    .filter(({stage}) => stage === 'with_seller' || stage === 'rejected');
+  for (const request of requests) {
+    await attempt(world.sellerOf(request), rejectReturnRoute, {id: request.id, reason});
+  }
+  await market.advance(7 * DAY - HOUR);
+  await sendTransfers(world, 'start');
+  for (const request of requests) {
+    await attempt(world.buyerOf(request), appealReturnRoute, {id: request.id, reason});
+  }
+}
+
 /** Every webhook comes once more, every deadline passes and the operator empties every queue. */
 export async function windDown(world: World) {
   const {market, orders} = world;
@@ -24,13 +44,14 @@ export async function windDown(world: World) {
   for (const report of world.webhooks.toReversed()) {
     await report();
   }
+  await Promise.all([...world.buyers, ...world.sellers].map(person => person.saveBankAccount()));
+  await appealLate(world);
   for (let waiting = 1, round = 0; waiting > 0 || round < 2; round += 1) {
-    expect(round, 'rounds of winding down').toBeLessThan(6);
-    await Promise.all([...world.buyers, ...world.sellers].map(person => person.saveBankAccount()));
+    expect(round, 'rounds of winding down').toBeLessThan(5);
     await market.advance(15 * DAY);
     const disputes = await operator.everyItem(disputesRoute);
     for (const {id} of disputes) {
-      await operator.call(decideDisputeRoute, {id, ruling: 'refund', reason: 'Lý do'});
+      await operator.call(decideDisputeRoute, {id, ruling: 'refund', reason});
     }
     const cases = await operator.everyItem(casesRoute);
     for (const open of cases) {
@@ -38,6 +59,7 @@ export async function windDown(world: World) {
     }
     waiting = disputes.length + cases.length;
   }
+  await sendTransfers(world, orders.length % 2 ? 'failed' : 'paid');
   await sendTransfers(world, 'start');
   await sendTransfers(world, 'paid');
 }

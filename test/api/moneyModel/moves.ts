@@ -51,6 +51,12 @@ export async function sendTransfers(
   }
 }
 
+async function resolveCase(world: World, pick: Pick, matched: ordering.Order) {
+  const {items} = await world.market.operator.call(money.casesRoute);
+  const open = pick([items[0], items[0], ...items]);
+  await (open && world.resolve(open, pick(money.remediesOfCase[open.kind]), matched));
+}
+
 export function marketMoves(world: World, pick: Pick) {
   const {market, attempt} = world;
   return {
@@ -74,11 +80,7 @@ export function marketMoves(world: World, pick: Pick) {
         {id, reason},
       );
     },
-    async resolve() {
-      const open: money.Case = pick(await market.operator.everyItem(money.casesRoute));
-      await (open &&
-        world.resolve(open, pick(money.remediesOfCase[open.kind]), pick(world.orders)));
-    },
+    resolve: () => resolveCase(world, pick, pick(world.orders)),
   };
 }
 
@@ -97,16 +99,18 @@ function orderMoves(world: World, order: ordering.OrderDetail, pick: Pick) {
   });
   return {
     pay: () => pay(),
-    payOddly: () =>
-      pay(due =>
+    async payOddly() {
+      await pay(due =>
         pick([
           {amount: Math.max(1, due - 3300)},
-          {amount: Math.ceil(due / 2)},
+          {amount: Math.ceil(due * 0.9)},
           {amount: due + 777},
           {outcome: 'failed'},
           {astray: true},
         ]),
-      ),
+      );
+      await (pick([true, true, false]) && resolveCase(world, pick, order));
+    },
     payOldPage: () => world.payments.length > 0 && world.pay(pick(world.payments)),
     cancel: () => attempt(buyer, ordering.cancelOrderRoute, {id}),
     accept: () => attempt(seller, ordering.acceptOrderRoute, {id}),
@@ -144,7 +148,7 @@ function returnMoves(world: World, request: returning.ReturnDetail, pick: Pick) 
 
 // What is likely next, so that runs get as far as refunds and payouts. Repeats are weights.
 const likely = {
-  unpaid: 'pay pay pay pay payOddly payOddly payOddly cancel',
+  unpaid: 'pay pay pay payOddly payOddly payOddly payOddly payOddly cancel',
   pending: 'accept',
   confirmed: 'deliver deliver deliver track',
   shipped: 'deliver deliver track',
@@ -165,6 +169,7 @@ const likely = {
 export async function moveOrder(world: World, placed: ordering.Order, pick: Pick) {
   const buyer = world.buyerOf(placed);
   const order = await buyer.read(placed);
+  placed.status = order.status;
   const claim = pick([
     undefined,
     ...order.returns,
