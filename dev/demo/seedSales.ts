@@ -24,7 +24,11 @@ export async function seedSales(ago: Ago): Promise<void> {
   const pottery = await ownerOf(ago(0), paidOut.storeId);
   // No bank issues these numbers.
   for (const [at, user] of [pottery, buyer].entries()) {
-    const account = {bankBin: '970436', number: `000000000${at + 1}`, holder: user.displayName};
+    const account = {
+      bankBin: '970436',
+      number: `000000000${at + 1}`,
+      holder: user.displayName || paidOut.storeName,
+    };
     await saveBankAccount(ago(26 * DAY), user, account);
   }
   await confirmReceipt(ago(25 * DAY), buyer, paidOut.id);

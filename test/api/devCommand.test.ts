@@ -3,6 +3,7 @@ import {advanceClockRoute} from '../../dev/contracts/controls';
 import {demoPhones} from '../../dev/contracts/demoPhones';
 import {storeLoginsRoute, testSignInRoute} from '../../dev/contracts/logins';
 import {holdPort} from '../../dev/server/ports';
+import {casesRoute, operatorPayoutsRoute, operatorRefundsRoute} from '../../models/operatorMoney';
 import {ordersRoute} from '../../models/orders';
 import {productsRoute} from '../../models/products';
 import {healthRoute} from '../../models/system';
@@ -51,8 +52,29 @@ test(
     expect((await fetch(products[0].images[0])).headers.get('content-type')).toBe('image/jpeg');
     expect(stores.filter(({status}) => status === 'pending')).toHaveLength(1);
     expect(orders.map(({status}) => status)).toEqual(
-      expect.arrayContaining(['pending', 'confirmed', 'cancelled']),
+      expect.arrayContaining([
+        'pending',
+        'confirmed',
+        'shipped',
+        'delivered',
+        'completed',
+        'cancelled',
+      ]),
     );
+    const operator = new Person(
+      guest.url,
+      await guest.call(testSignInRoute, {phone: demoPhones.operator}),
+    );
+    for (const [route, status] of [
+      [operatorPayoutsRoute, 'paid'],
+      [operatorPayoutsRoute, 'due'],
+      [operatorRefundsRoute, 'due'],
+      [casesRoute, 'open'],
+    ] as const) {
+      expect(await operator.everyItem(route, {status}), `${route.path} ${status}`).not.toEqual([]);
+    }
+    const books = await runProgram('server/commands/reconcile.ts', [], settings);
+    expect([books.stderr, books.exitCode]).toEqual(['', 0]);
     expect(Date.parse((await guest.call(healthRoute)).now)).toBeGreaterThan(Date.parse(moved.now));
   },
 );

@@ -20,5 +20,6 @@ export const parcelsEndpoint = serve(parcelsRoute, async ({context}) => ({
     FROM dev.parcels p JOIN shipments s USING (tracking_code) JOIN orders o ON o.id = s.order_id
       JOIN users buyer ON buyer.id = o.buyer_id
       JOIN stores ON stores.id = o.store_id JOIN users owner ON owner.id = stores.owner_id
-    ORDER BY p.number DESC LIMIT ${MOST_SHOWN}`),
+    ORDER BY coalesce((SELECT r.created_at FROM returns r WHERE r.id = s.id), o.created_at) DESC
+    LIMIT ${MOST_SHOWN}`),
 }));
