@@ -11,7 +11,8 @@ const LONGEST_SHOWN_NAME = 12;
 /** `Nguyễn Thị Lan` is shown as `Lan N.`. A phone or an address typed as a name is left out. */
 export function shortName(displayName: string): string {
   const words = displayName.split(' ').filter(word => /^[\p{L}\p{M}'’-]+$/u.test(word));
-  const given = [...(words.pop() ?? '')].slice(0, LONGEST_SHOWN_NAME).join('');
+  const [capital = '', ...letters] = [...(words.pop() ?? '')].slice(0, LONGEST_SHOWN_NAME);
+  const given = capital.toUpperCase() + letters.join('');
   const [initial] = words[0] ?? '';
   return initial ? `${given} ${initial.toUpperCase()}.` : given;
 }

@@ -2,7 +2,7 @@ import type {Page} from 'playwright-core';
 import {expect, test} from 'vitest';
 import {originLink} from '../../models/origin';
 import {labelRoute} from '../../models/shipping';
-import {openMarketInBrowser, screenshot} from '../support/browser';
+import {openMarketInBrowser} from '../support/browser';
 import {print} from '../support/printer';
 import {photoFile} from '../support/samples';
 
@@ -104,7 +104,6 @@ test('a printed label is scanned in the app, a copy of it in a browser, and a fo
   await sees(app, 'Đúng là kiện hàng gửi cho bạn.');
   await app.reload();
   await sees(app, 'Chưa ai quét mã này trước bạn');
-  await screenshot(app, 'origin');
 
   const stranger = await market.openPage(`${label.readQr()}&lang=en`);
   const settled = stranger.locator('#history:not([aria-busy])');

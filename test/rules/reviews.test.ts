@@ -4,7 +4,7 @@ import {shortName} from '../../models/reviews';
 
 test.for([
   ['Nguyễn Thị Lan', 'Lan N.'],
-  ['đỗ Ánh', 'Ánh Đ.'],
+  ['đỗ ánh', 'Ánh Đ.'],
   ['Lan', 'Lan'],
   ['Lan 0912 345 678', 'Lan'],
   ['lan@example.com', ''],

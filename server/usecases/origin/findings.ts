@@ -5,7 +5,7 @@ import type {Finding} from '../../../models/origin';
 const findings = {
   genuine: {
     tone: 'success',
-    title: {vi: 'Hàng gửi thẳng từ xưởng', en: 'Sent straight from the factory'},
+    title: {vi: 'Mã thật, từ xưởng đã xác minh', en: 'A real code from a verified factory'},
     hint: {vi: 'Mã do Tận Xưởng cấp. Hãy so hàng bạn nhận với danh sách bên dưới.', en: 'Tận Xưởng issued this code. Compare what you received with the list below.'},
   },
   undelivered: {

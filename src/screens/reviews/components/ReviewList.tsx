@@ -17,7 +17,7 @@ interface Props<Filter> {
   onFilter: (filter: Filter | 'all') => void;
   unanswered?: number;
   namesProducts?: boolean;
-  actionOf?: (review: Review) => ReactNode;
+  renderAction?: (review: Review) => ReactNode;
 }
 
 export function ReviewList<Filter extends SellerReviewFilter>({
@@ -27,7 +27,7 @@ export function ReviewList<Filter extends SellerReviewFilter>({
   onFilter,
   unanswered,
   namesProducts,
-  actionOf,
+  renderAction,
 }: Props<Filter>): ReactElement {
   const {t} = useTranslation();
   const [actions, overlays] = useReviewActions();
@@ -72,7 +72,7 @@ export function ReviewList<Filter extends SellerReviewFilter>({
         }
         renderItem={review => (
           <ReviewCard review={review} namesProduct={namesProducts} {...actions}>
-            {actionOf?.(review)}
+            {renderAction?.(review)}
           </ReviewCard>
         )}
         empty={

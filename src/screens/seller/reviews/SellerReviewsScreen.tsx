@@ -29,7 +29,7 @@ export function SellerReviewsScreen(): ReactElement {
         filter={filter}
         onFilter={setFilter}
         unanswered={counts.data?.unanswered}
-        actionOf={review =>
+        renderAction={review =>
           review.reply === null && (
             <Button
               small
