@@ -58,6 +58,10 @@ export const transfers: typeof vi = {
     consequences:
       'Whoever started it may have given it to the bank already. Giving it again pays everyone twice. First check the statement and the orders awaiting approval at the bank.',
   },
+  movedOn: {
+    title: 'This batch has just changed',
+    message: 'A transfer that you selected has already been recorded. Look at the list again.',
+  },
   record: 'Record',
   paid: {
     action: 'Mark paid',

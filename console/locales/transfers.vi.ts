@@ -56,6 +56,10 @@ export const transfers = {
     consequences:
       'Người tạo lô có thể đã nộp bảng kê này. Nộp lần nữa là trả tiền hai lần. Hãy xem sao kê và các lệnh đang chờ duyệt ở ngân hàng trước.',
   },
+  movedOn: {
+    title: 'Lô này vừa thay đổi',
+    message: 'Có khoản bạn chọn đã được ghi nhận. Hãy xem lại danh sách.',
+  },
   record: 'Ghi nhận',
   paid: {
     action: 'Đã chuyển xong',

@@ -46,7 +46,9 @@ export function Batches({query, empty}: Props): ReactElement {
           )
         }
       </QueryView>
-      {recording && <OutcomeSheet {...recording} onClose={() => setRecording(undefined)} />}
+      {recording && (
+        <OutcomeSheet {...recording} current={transfers} onClose={() => setRecording(undefined)} />
+      )}
     </>
   );
 }

@@ -9,6 +9,7 @@ import {
   ErrorNotice,
   FieldError,
   FormField,
+  Sheet,
   Stack,
   Text,
 } from '../../../src/components';
@@ -22,16 +23,21 @@ export interface Recording {
   transfers: OperatorTransfer[];
 }
 
-export function OutcomeSheet({
-  outcome,
-  transfers,
-  onClose,
-}: Recording & {onClose: () => void}): ReactElement {
+interface Props extends Recording {
+  /** All that is being sent now. */
+  current: OperatorTransfer[];
+  onClose: () => void;
+}
+
+export function OutcomeSheet({current, outcome, transfers, onClose}: Props): ReactElement {
   const {t} = useTranslation('console', {keyPrefix: 'transfers'});
   const toast = useToast();
   const [finish] = useFinishTransfersMutation();
   const [fail] = useFailTransfersMutation();
   const failed = outcome === 'failed';
+  const movedOn = !transfers.every(({id, batchId}) =>
+    current.some(now => now.id === id && now.batchId === batchId),
+  );
   const totals = totalsOf(transfers);
   const form = useApiForm({
     schema: finishTransfersRoute.body.pick({note: true}).extend({
@@ -45,6 +51,13 @@ export function OutcomeSheet({
       toast.success(t(`${outcome}.done`, totals));
     },
   });
+  if (movedOn && !form.formState.isSubmitting) {
+    return (
+      <Sheet visible title={t('movedOn.title')} onClose={onClose}>
+        <Text tone="muted">{t('movedOn.message')}</Text>
+      </Sheet>
+    );
+  }
   return (
     <ConfirmSheet
       visible
