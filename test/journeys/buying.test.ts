@@ -48,6 +48,7 @@ test('COD checkout: two units and 30,000 ₫ of shipping make a pending order, a
   await button(page, 'Giỏ hàng, 1').click();
   await button(page, 'Tăng số lượng').click();
   await button(page, 'Mua hàng').click();
+  await page.getByRole('radio', {name: /Khi nhận hàng/}).click();
   await see(page, '4.930.000 ₫');
   await button(page, 'Đặt hàng').click();
   await see(page, 'Đặt hàng thành công');
@@ -69,7 +70,7 @@ test('Offline checkout: Place Order is disabled and the banner is shown', async 
 
   await page.context().setOffline(false);
   await button(page, 'Place order').click();
-  await see(page, 'Thank you for your order');
+  await see(page, 'Holding your goods');
   expect(await orders()).toHaveLength(1);
 });
 
@@ -86,7 +87,7 @@ test('an answer lost after the last unit was taken is retried, and gives one ord
   await button(page, 'Check out').click();
   await button(page, 'Place order').click();
   await button(page, 'Try again').click();
-  await see(page, 'Thank you for your order');
+  await see(page, 'Holding your goods');
   expect(await orders()).toHaveLength(1);
 });
 
@@ -106,7 +107,7 @@ test('a failed quote and then a changed price each stop the order until the buye
   await see(page, '44.000.000 ₫ → 45.000.000 ₫');
   expect(await orders()).toEqual([]);
   await button(page, 'Place order').click();
-  await see(page, 'Thank you for your order');
+  await see(page, 'Holding your goods');
   expect(await orders()).toMatchObject([{subtotal: 2_250_000_000}]);
 });
 
@@ -125,7 +126,7 @@ test('an address added from Checkout is the one ordered to, and the note is kept
   await page.getByRole('radio', {name: /Ba Đình/}).click();
   await button(page, 'Save address').click();
   await button(page, 'Place order').click();
-  await see(page, 'Thank you for your order');
+  await see(page, 'Holding your goods');
   expect(await orders()).toMatchObject([
     {address: {recipient: 'Văn phòng'}, note: 'Gọi trước khi giao'},
   ]);
