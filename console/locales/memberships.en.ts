@@ -26,7 +26,7 @@ export const memberships: typeof vi = {
     plan: 'Plan',
     code: 'Referral code (optional)',
     confirm: 'Start the card',
-    done: 'Recorded the card of {{phone}}',
+    done: 'Recorded the card of {{phone}}, valid through {{date}}',
   },
   refund: {
     action: 'Refund',

@@ -24,7 +24,7 @@ export const memberships = {
     plan: 'Gói',
     code: 'Mã giới thiệu (nếu có)',
     confirm: 'Kích hoạt thẻ',
-    done: 'Đã ghi nhận thẻ của {{phone}}',
+    done: 'Đã ghi nhận thẻ của {{phone}}, dùng đến hết {{date}}',
   },
   refund: {
     action: 'Hoàn tiền',

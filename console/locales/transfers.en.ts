@@ -3,7 +3,8 @@ import type {transfers as vi} from './transfers.vi';
 export const transfers: typeof vi = {
   payouts: {
     title: 'Payouts',
-    source: 'An order’s money is due to its factory when its return window ends.',
+    source:
+      'An order’s money is due to its factory when its return window ends. A referral commission is due after 14 days.',
   },
   refunds: {
     title: 'Refunds',
@@ -16,6 +17,7 @@ export const transfers: typeof vi = {
     paid: 'Nothing has been paid yet',
   },
   reasons: {
+    earnings: 'Referral commission',
     cancelled: 'Order cancelled',
     return: 'Return',
     short: 'Paid too little',

@@ -1,7 +1,8 @@
 export const transfers = {
   payouts: {
     title: 'Trả tiền xưởng',
-    source: 'Tiền của một đơn đến hạn trả cho xưởng khi hết thời gian đổi trả.',
+    source:
+      'Tiền của một đơn đến hạn trả cho xưởng khi hết thời gian đổi trả. Hoa hồng giới thiệu đến hạn sau 14 ngày.',
   },
   refunds: {
     title: 'Hoàn tiền',
@@ -14,6 +15,7 @@ export const transfers = {
     paid: 'Chưa có khoản nào được chuyển',
   },
   reasons: {
+    earnings: 'Hoa hồng giới thiệu',
     cancelled: 'Đơn bị hủy',
     return: 'Trả hàng',
     short: 'Chuyển thiếu',
@@ -24,7 +26,7 @@ export const transfers = {
   },
   waitingFor: {
     gateway: 'Cổng thanh toán đang tự hoàn về ví. Không chuyển khoản.',
-    balance: 'Tiền hoàn cho khách đã trừ hết số dư. Chờ xưởng có đơn mới.',
+    balance: 'Tiền hoàn cho khách đã trừ hết số dư. Chờ có khoản thu mới.',
     suspension: 'Gian hàng bị đình chỉ. Tiền được giữ đến khi gỡ đình chỉ.',
     account: 'Người nhận chưa có tài khoản ngân hàng. Ứng dụng đã nhắc họ.',
     account_change: 'Người nhận vừa đổi tài khoản. Tiền được giữ 24 giờ.',

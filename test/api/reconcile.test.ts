@@ -7,12 +7,14 @@ import {findDifferences} from '../../server/records/reconciliation';
 import {unusedDatabaseUrl} from '../support/databases';
 import {acceptedDeal, claimedDeal} from '../support/deals';
 import {openMarket} from '../support/market';
+import {join} from '../support/members';
 import {takeReturnTo} from '../support/returnStages';
 
 const market = await openMarket();
 await takeReturnTo(market, await claimedDeal(market, 'bank'), 'refund_due');
 await market.reportParcel((await acceptedDeal(market)).order, 'lost');
 await market.advance(11 * DAY);
+await join(await market.newcomer(), await market.newcomer());
 
 const reconcile = (DATABASE_URL = market.databaseUrl) =>
   execa({env: {DATABASE_URL}, reject: false})`npm run --silent reconcile`;
@@ -69,6 +71,8 @@ test.for([
   ['UPDATE returns SET refund_vnd = 1', 'A granted return is refunded once'],
   ['UPDATE cases SET closed_at = now()', 'in an open case'],
   ['DELETE FROM reservations', 'A reservation is'],
+  ['UPDATE commissions SET amount = 1', 'earns a tenth'],
+  ['UPDATE users SET member_until = member_until + 1', "A member's last day"],
 ])('%s is found', async ([plant, rule]) => {
   const rolledBack = market.database.transaction(async tx => {
     await tx.run(raw(plant));

@@ -9,7 +9,7 @@ import {
   recordMembershipRoute,
 } from '../../../models/operatorMemberships';
 import {LARGEST_PAGE} from '../../../models/paging';
-import {formatMoment} from '../../../models/time';
+import {formatDate, formatMoment} from '../../../models/time';
 import {
   Card,
   ConfirmSheet,
@@ -40,16 +40,16 @@ export function RecordSheet({onClose}: {onClose: () => void}): ReactElement {
     schema: recordMembershipRoute.body,
     defaultValues: {
       phone: '',
-      plan: '',
+      plan: '1-year',
       referralCode: '',
       reference: '',
       transferId: null,
       ruledOut: [],
     },
     save: typed => record(typed).unwrap(),
-    onSaved({userPhone}) {
+    onSaved({userPhone, endsAt}) {
       onClose();
-      toast.success(t('record.done', {phone: formatPhone(userPhone)}));
+      toast.success(t('record.done', {phone: formatPhone(userPhone), date: formatDate(endsAt)}));
     },
   });
   const {control} = form;

@@ -29,7 +29,7 @@ export function TransferRow({transfer, selection}: Props): ReactElement {
               {payee}
             </Text>
             <Text selectable variant="caption" tone="muted">
-              {reason === 'earnings'
+              {transfer.storeName
                 ? phone
                 : [transfer.orderCode, t(`reasons.${reason}`)].filter(Boolean).join(' · ')}
             </Text>

@@ -4,7 +4,7 @@ import {buildSite, repository, type Site} from './buildSite';
 import type {Pages} from './servePages';
 
 const SOURCE_FILES = ['App.tsx', 'store.ts', 'package-lock.json'];
-const SOURCE_FOLDERS = ['src', 'models', 'console', 'dev/browser', 'dev/contracts'];
+const SOURCE_FOLDERS = ['src', 'models', 'console', 'dev/browser', 'dev/contracts', 'dev/device'];
 
 function lastChange(): number {
   const nested = SOURCE_FOLDERS.flatMap(folder =>

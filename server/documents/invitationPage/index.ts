@@ -26,7 +26,7 @@ const texts = {
   },
 };
 
-const page = webPageBeside(import.meta.url, []);
+const page = webPageBeside(import.meta.url, ['img-src data:']);
 
 /** `code` is one that we issued, so it is only letters and digits. */
 export function renderInvitationPage(code: string, language: Language): Download {

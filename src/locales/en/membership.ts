@@ -7,7 +7,7 @@ export const membership: typeof vi.membership = {
     until: 'Valid through',
     ended: 'Ended',
     saved: 'Saved so far',
-    pitch: 'Lower prices from the factory, all year',
+    pitch: 'Lower factory prices, all year',
   },
   buy: 'Join',
   renew: 'Renew',
@@ -66,6 +66,7 @@ export const membership: typeof vi.membership = {
 
 export const referrals: typeof vi.referrals = {
   title: 'Referral earnings',
+  shortTitle: 'Referrals',
   yourCode: 'Your referral code',
   copyCode: 'Copy the code',
   share: 'Share',

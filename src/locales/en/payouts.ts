@@ -22,7 +22,7 @@ export const payouts: typeof vi = {
   },
   waitingFor: {
     gateway: 'Waiting for the payment gateway',
-    balance: 'Refunds to buyers are being taken off your next orders',
+    balance: 'Refunds to buyers are being taken off what you earn next',
     suspension: 'Waiting for the suspension to be lifted',
     account: 'Waiting for your bank account',
     account_change: 'Held for 24 hours because your account changed',

@@ -64,13 +64,14 @@ export const membership = {
 
 export const referrals = {
   title: 'Hoa hồng giới thiệu',
+  shortTitle: 'Hoa hồng',
   yourCode: 'Mã giới thiệu của bạn',
   copyCode: 'Sao chép mã',
   share: 'Chia sẻ',
   reward: 'Bạn nhận {{percent}}% mỗi khi có người mua thẻ bằng mã này.',
   cards: 'Số thẻ',
   status: {pending: 'Đang chờ', payable: 'Được nhận', paid: 'Đã nhận', reversed: 'Bị thu hồi'},
-  bought: 'Số đuôi {{digits}} mua thẻ ngày {{date}}',
+  bought: 'Số đuôi {{digits}} mua ngày {{date}}',
   when: {
     pending: 'Được nhận từ {{date}}',
     payable: 'Chờ chuyển khoản từ {{date}}',

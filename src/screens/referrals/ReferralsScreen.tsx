@@ -2,7 +2,15 @@ import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {COMMISSION_PERCENT, COMMISSION_WAIT_DAYS} from '../../../models/referrals';
-import {EmptyState, ErrorNotice, Notice, PagedList, Segments, Stack} from '../../components';
+import {
+  EmptyState,
+  ErrorNotice,
+  Notice,
+  PagedList,
+  Segments,
+  Stack,
+  useNarrow,
+} from '../../components';
 import {useUser} from '../../hooks/useStore';
 import {AppScreen} from '../../navigations/AppScreen';
 import {
@@ -23,6 +31,7 @@ export function ReferralsScreen(): ReactElement {
   const {t} = useTranslation('translation', {keyPrefix: 'referrals'});
   const [view, setView] = useState<(typeof views)[number]>('commissions');
   const user = useUser();
+  const narrow = useNarrow();
   const paused = useMembershipOfferQuery().currentData?.referralsOn === false;
   const totals = useCommissionTotalsQuery();
   const commissions = useCommissionsInfiniteQuery();
@@ -69,7 +78,7 @@ export function ReferralsScreen(): ReactElement {
     ),
   };
   return (
-    <AppScreen title={t('title')} savedAt={totals.fulfilledTimeStamp}>
+    <AppScreen title={t(narrow ? 'shortTitle' : 'title')} savedAt={totals.fulfilledTimeStamp}>
       {view === 'commissions' ? (
         <PagedList
           {...list}

@@ -35,6 +35,6 @@ export function DealStrip(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  strip: {marginHorizontal: -layout.gutter},
+  strip: {marginHorizontal: -layout.gutter, marginBottom: 10},
   row: {paddingHorizontal: layout.gutter, gap: 8},
 });

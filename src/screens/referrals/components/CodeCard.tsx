@@ -2,7 +2,7 @@ import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {COMMISSION_PERCENT} from '../../../../models/referrals';
-import {Button, Card, IconButton, Sheet, Stack, Text} from '../../../components';
+import {Button, Card, IconButton, Sheet, Stack, Text, useNarrow} from '../../../components';
 import {makeStyles} from '../../../context/ThemeContext';
 import {useCopy} from '../../../hooks/useCopy';
 import {tint} from '../../../utils/theme';
@@ -12,11 +12,12 @@ export function CodeCard({code}: {code: string}): ReactElement {
   const {t} = useTranslation('translation', {keyPrefix: 'referrals'});
   const styles = useStyles();
   const copy = useCopy();
+  const narrow = useNarrow();
   const [sharing, setSharing] = useState(false);
   return (
     <Card label={t('yourCode')}>
       <Stack row wrap gap={8}>
-        <Text selectable variant="total" style={styles.code}>
+        <Text selectable variant={narrow ? 'heading' : 'total'} style={styles.code}>
           {code}
         </Text>
         <View style={styles.copy}>
@@ -41,6 +42,6 @@ export function CodeCard({code}: {code: string}): ReactElement {
 }
 
 const useStyles = makeStyles(theme => ({
-  code: {flexGrow: 1, letterSpacing: 2},
+  code: {flexGrow: 1, letterSpacing: 1.5},
   copy: {borderRadius: 14, backgroundColor: tint(theme, 'primary')},
 }));
