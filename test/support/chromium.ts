@@ -2,7 +2,7 @@ import {existsSync} from 'node:fs';
 import {delimiter, join} from 'node:path';
 import {chromium} from 'playwright-core';
 
-// The headless shell opens a page several times faster than the whole browser.
+// The headless shell opens a page at under half the cost of the whole browser.
 const NAMES = [
   'chromium-headless-shell',
   'chromium',
