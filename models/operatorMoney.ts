@@ -67,7 +67,12 @@ export const finishTransfersRoute = route({
   path: '/operator/transfers/paid',
   summary: "Record that the bank made these transfers. The note is the bank's reference",
   access: 'operator',
-  body: z.object({ids: transferIdsSchema, note: reasonSchema}),
+  body: z.object({
+    ids: transferIdsSchema,
+    note: reasonSchema,
+    /** The batch that the operator saw them in. If any is now in another, nothing is done. */
+    batchId: idSchema.nullish(),
+  }),
   answer: transfersSchema,
 });
 

@@ -45,7 +45,12 @@ export function OutcomeSheet({current, outcome, transfers, onClose}: Props): Rea
       checked: z.boolean().refine(checked => checked || !failed, t('failed.mustCheck')),
     }),
     defaultValues: {note: '', checked: false},
-    save: ({note}) => (failed ? fail : finish)({ids: transfers.map(({id}) => id), note}).unwrap(),
+    save: ({note}) =>
+      (failed ? fail : finish)({
+        ids: transfers.map(({id}) => id),
+        batchId: transfers[0]?.batchId,
+        note,
+      }).unwrap(),
     onSaved() {
       onClose();
       toast.success(t(`${outcome}.done`, totals));

@@ -18,13 +18,14 @@ import {finishTransfer, noticeValuesOf, takeTransfers} from './finishTransfer';
 interface Instruction {
   ids: string[];
   note: string;
+  batchId?: string | null;
 }
 
 /** All of them or none, so that two operators can never send the same money. */
 async function actOnTransfers(
   tx: Transaction,
   operator: User,
-  {ids, note}: Instruction,
+  {ids, note, batchId}: Instruction,
   {from, action}: {from: TransferStatus; action: AuditAction},
   act: (transfer: TransferRow) => Promise<void> | void,
 ): Promise<Transfers> {
@@ -32,7 +33,8 @@ async function actOnTransfers(
   if (transfers.length < new Set(ids).size) {
     throw new Refusal('not_found', {field: 'ids'});
   }
-  if (transfers.some(transfer => transfer.status !== from || transfer.waitingFor)) {
+  const rebatched = batchId && transfers.some(transfer => transfer.batchId !== batchId);
+  if (rebatched || transfers.some(transfer => transfer.status !== from || transfer.waitingFor)) {
     throw new Refusal('transfer_moved_on');
   }
   for (const transfer of transfers) {
