@@ -3,7 +3,6 @@ import {type Logger, pino} from 'pino';
 import {createServer, type Server} from '../../server/createServer';
 import {carrierOverHttp} from '../../server/partners/carrier';
 import {gatewayOverHttp} from '../../server/partners/gateway';
-import {openIdProvider} from '../../server/partners/identityProvider';
 import type {ClientLimits, Context, Surroundings} from '../../server/usecases/context';
 import {type StandIns, startStandIns} from '../standIns';
 import {type Pages, servePages} from './pages/servePages';
@@ -78,7 +77,7 @@ export async function startDevServer({
     carrier: carrierOverHttp(carrier.link),
     gateway: gatewayOverHttp(gateway.link),
     billing: standIns.billing,
-    identityProvider: openIdProvider(standIns.identity.link),
+    identityProvider: standIns.identity.client,
     operatorAccount: bank.account,
     webhookSecrets: {carrier: carrier.link.secret, gateway: gateway.link.secret, bank: bank.secret},
     ...surroundings,

@@ -19,9 +19,8 @@ import {
 import {newestFirst} from '../platform/cursors';
 import {deleteIdentity, readIdentities} from '../records/identities';
 import {readObstacles} from '../records/personalData/openBusiness';
-import {readDevices} from '../records/sessions';
 import {deleteAccount, requestDeletionCode} from '../usecases/accounts/deleteAccount';
-import {signOutDevice, signOutOthers} from '../usecases/accounts/devices';
+import {listDevices, signOutDevice, signOutOthers} from '../usecases/accounts/devices';
 import {exportData, linkToExport} from '../usecases/accounts/exportData';
 import {
   finishProviderSignIn,
@@ -32,9 +31,7 @@ import {serve} from './endpoint';
 
 export const securityEndpoints = [
   serve(devicesRoute, ({context, caller, query, sessionId}) =>
-    newestFirst(query, (before, take) =>
-      readDevices(context.database, caller.id, sessionId(), before, take),
-    ),
+    listDevices(context, caller.id, sessionId(), query),
   ),
   serve(signOutDeviceRoute, ({context, caller, params}) =>
     signOutDevice(context, caller.id, params.id),

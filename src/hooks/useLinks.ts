@@ -10,8 +10,14 @@ import {useOpenTab} from './useOpenTab';
 
 const IN_EITHER_MODE = /^(notifications|security|bank-account|membership|referrals)\b/;
 
+export interface Shown {
+  name: string;
+  params?: object;
+}
+
 interface Links {
-  isOpen(link: string): boolean;
+  /** Whether it leads to `shown`, which by default is the screen in view. */
+  isOpen(link: string, shown?: Shown): boolean;
   /** Changes mode if need be. A screen opens over those that are open, so Back returns to them. */
   open(link: string): void;
 }
@@ -29,9 +35,8 @@ export function useLinks(): Links {
   const container = useContext(NavigationContainerRefContext);
   const openTab = useOpenTab();
 
-  function isOpen(link: string): boolean {
+  function isOpen(link: string, shown: Shown | undefined = container?.getCurrentRoute()): boolean {
     const wanted = destinationOf(link);
-    const shown = container?.getCurrentRoute();
     const shownParams: Record<string, unknown> = {...shown?.params};
     return (
       wanted?.name === shown?.name &&

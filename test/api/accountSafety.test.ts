@@ -39,7 +39,7 @@ describe('devices', () => {
   test('are listed with their first and last use, and each but the first is announced', async () => {
     const [phone] = await signInOn('Pixel', `iPad\u0000${'x'.repeat(100)}`);
     await market.advance(HOUR);
-    const [tablet, own] = await phone.everyItem(devicesRoute);
+    const [own, tablet] = await phone.everyItem(devicesRoute);
     expect(tablet).toMatchObject({
       name: `iPad ${'x'.repeat(55)}`,
       current: false,
@@ -55,7 +55,7 @@ describe('devices', () => {
   test('one, and then all others, lose the API, the socket and their refresh token at once', async () => {
     const [kept, ...others] = await signInOn('kept', 'second', 'third');
     const lines = await Promise.all(others.map(device => listenAs(device)));
-    const [{id}] = await kept.everyItem(devicesRoute);
+    const [, {id}] = await kept.everyItem(devicesRoute);
     await kept.call(signOutDeviceRoute, {id});
     expect(await lines[1].closed).toBe(4401);
     expect(await others[0].everyItem(devicesRoute)).toMatchObject([

@@ -1,11 +1,18 @@
 import {describe, expect, jest, test} from '@jest/globals';
 import {act, screen} from '@testing-library/react-native';
 import {AppState, type AppStateStatus, Linking} from 'react-native';
+import {paymentMethodsRoute} from '../../models/checkout';
 import {finishProviderSignInRoute, startProviderSignInRoute} from '../../models/identities';
-import {type Preferences, preferencesRoute, switchNoticesRoute} from '../../models/preferences';
+import {
+  type Preferences,
+  preferencesRoute,
+  preferPaymentRoute,
+  switchNoticesRoute,
+} from '../../models/preferences';
 import {aboutRoute} from '../../models/system';
 import {HOUR, MINUTE, SECOND} from '../../models/time';
 import {addUser, createServer, fillIn, press, pressInSheet, renderApp, wait} from './support';
+import {notify} from './support/handlers/notifications';
 
 describe('the lock', () => {
   const lockScreen = () => screen.queryByRole('button', {name: 'Mở khóa'});
@@ -141,4 +148,29 @@ test('a notification setting shows only what the server has saved', async () => 
   server.heal(switchNoticesRoute);
   await press('Đơn mua, App', 'checkbox');
   expect(box('Đơn mua, App')).not.toBeChecked();
+});
+
+test('a preferred payment method is saved and shown on Profile', async () => {
+  const server = createServer();
+  server.on(paymentMethodsRoute, () => ({methods: ['bank', 'cod']}));
+  server.on(preferPaymentRoute, ({body: {paymentMethod}}) => {
+    server.on(paymentMethodsRoute, () => ({methods: [paymentMethod, 'bank']}));
+    return {paymentMethod, muted: []};
+  });
+  await renderApp(server, {user: addUser(server), link: 'profile'});
+  await press(/Cách thanh toán ưu tiên/);
+  await press(/Khi nhận hàng/, 'radio');
+  expect(screen.getByRole('button', {name: /ưu tiên/})).toHaveTextContent(/Khi nhận hàng/);
+});
+
+test('a notice about the screen just left raises no alarm, and a later one does', async () => {
+  const server = createServer();
+  const user = addUser(server);
+  await renderApp(server, {user, link: 'security'});
+  await press('Quay lại');
+  for (const expected of [0, 1]) {
+    notify(server, user, {title: 'Vừa đổi', link: 'security'});
+    await wait(SECOND);
+    expect(screen.queryAllByText(/Vừa đổi/)).toHaveLength(expected);
+  }
 });

@@ -2,13 +2,14 @@ import type {RequestListener} from 'node:http';
 import type {FastifyInstance} from 'fastify';
 import {allowInsecureRequests} from 'openid-client';
 import {providerReturnRoute} from '../../../models/identities';
-import type {ProviderLink} from '../../../server/partners/identityProvider';
+import {type IdentityProvider, openIdProvider} from '../../../server/partners/identityProvider';
 import type {PartnerSetup} from '../signedPartner';
 
 const PATH = '/dev/identity';
 
 export interface IdentityStandIn {
-  link: ProviderLink;
+  /** The production client. */
+  client: IdentityProvider;
   mount(http: FastifyInstance): void;
 }
 
@@ -22,9 +23,16 @@ export function createIdentityProvider({serverUrl, secret, isDown}: PartnerSetup
     execute: [allowInsecureRequests],
   };
   let listener: Promise<RequestListener> | undefined;
+  // Loaded on first use, which spares every test and benchmark that never signs in here.
+  const open = (): Promise<RequestListener> =>
+    (listener ??= import('./provider').then(({openProvider}) =>
+      openProvider(link, serverUrl + providerReturnRoute.path),
+    ));
+  const client = openIdProvider(link);
 
   return {
-    link,
+    // Loading must not count against the client's time-out.
+    client: {...client, pageFor: (...asked) => open().then(() => client.pageFor(...asked))},
     mount(http) {
       http.register(async scope => {
         // The provider reads the body itself.
@@ -36,11 +44,7 @@ export function createIdentityProvider({serverUrl, secret, isDown}: PartnerSetup
             if (isDown()) {
               return reply.status(503).send();
             }
-            // Loaded on first use, which spares every test and benchmark that never signs in here.
-            listener ??= import('./provider').then(({openProvider}) =>
-              openProvider(link, serverUrl + providerReturnRoute.path),
-            );
-            const answer = await listener;
+            const answer = await open();
             answer(
               Object.assign(raw, {originalUrl: url, url: url.slice(PATH.length)}),
               reply.hijack().raw,

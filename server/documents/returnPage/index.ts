@@ -3,7 +3,7 @@ import type {Language} from '../../../models/language';
 import type {Download} from '../../platform/http/downloads';
 import {webPageBeside} from '../webPage';
 
-const renderPage = webPageBeside(import.meta.url, []);
+const renderPage = webPageBeside(import.meta.url, ['img-src data:']);
 
 const texts = {
   vi: {title: 'Tiếp tục trong ứng dụng', open: 'Mở Tận Xưởng'},

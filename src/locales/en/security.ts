@@ -9,6 +9,7 @@ export const security: typeof vi = {
   access: 'Access',
   data: 'Your data',
   codeSentTo: 'To show that this is you, enter the code just sent to {{phone}}.',
+  deletedBuyer: 'The buyer deleted their account',
   devices: {
     title: 'Devices',
     name: 'Signed-in devices',

@@ -22,11 +22,11 @@ export const profile = {
     noMailApp: 'Máy chưa có ứng dụng thư. Hãy gửi tới {{email}}',
   },
   notices: {
-    title: 'Chọn tin nhận',
+    title: 'Nhận thông báo',
     name: 'Cài đặt thông báo',
     hint: 'Chọn loại tin và nơi nhận',
     channels: {app: 'App', email: 'E-mail'},
-    quietHint: 'Tin đã tắt vẫn nằm trong hộp thông báo, chỉ không báo cho bạn.',
+    quietHint: 'Tin đã tắt vẫn được lưu trong hộp thông báo.',
     topics: {
       orders: {title: 'Đơn mua', subtitle: 'Thanh toán, giao hàng, hủy đơn'},
       sales: {title: 'Đơn bán', subtitle: 'Đơn mới và tình trạng giao'},

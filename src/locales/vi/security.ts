@@ -7,6 +7,7 @@ export const security = {
   access: 'Truy cập',
   data: 'Dữ liệu của bạn',
   codeSentTo: 'Để chắc chắn đây là bạn, hãy nhập mã vừa gửi tới {{phone}}.',
+  deletedBuyer: 'Người mua đã xóa tài khoản',
   devices: {
     title: 'Thiết bị',
     name: 'Thiết bị đã đăng nhập',

@@ -9,6 +9,7 @@ import {useLinks} from '../../hooks/useLinks';
 import {useSocket} from '../../hooks/useSocket';
 import {useAppDispatch, useUser} from '../../hooks/useStore';
 import {refetchShown} from '../../services/shown';
+import {useJustLeft} from './useJustLeft';
 import {useOpenNotification} from './useOpenNotification';
 
 const INBOX = 'notifications';
@@ -26,11 +27,12 @@ function useToasts(): (arrived: Notification[]) => void {
   const {t} = useTranslation();
   const toast = useToast();
   const {isOpen} = useLinks();
+  const justLeft = useJustLeft();
   const open = useOpenNotification();
   const burst = useRef({count: 0, endsAt: 0});
 
   return arrived => {
-    const unseen = arrived.filter(({link}) => !isOpen(link) && !isOpen(INBOX));
+    const unseen = arrived.filter(({link}) => !isOpen(link) && !justLeft(link) && !isOpen(INBOX));
     const [first] = unseen;
     if (!first) {
       return;

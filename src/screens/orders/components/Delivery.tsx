@@ -15,7 +15,11 @@ export function Delivery({order}: {order: Order}): ReactElement {
   const {t} = useTranslation();
   return (
     <Card label={t('orders.deliverTo')}>
-      <Row icon="map-marker-outline" {...placeTexts(order.address)} />
+      <Row
+        icon="map-marker-outline"
+        {...placeTexts(order.address)}
+        {...(!order.address.phone && {title: t('security.deletedBuyer')})}
+      />
       {order.note ? (
         <Row
           icon="message-text-outline"

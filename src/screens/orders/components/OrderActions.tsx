@@ -64,6 +64,7 @@ export function OrderActions({order, now}: {order: Order; now: Date}): ReactElem
           variant="outline"
           icon={narrow ? undefined : 'phone-outline'}
           label={t('orders.callFactory')}
+          disabled={!order.storePhone}
           onPress={() => call(order.storePhone)}
         />
       )}

@@ -44,6 +44,7 @@ export function SellerOrderScreen({route}: ScreenProps<'SellerOrder'>): ReactEle
                 variant="outline"
                 icon="phone-outline"
                 label={t('sellerOrders.callBuyer')}
+                disabled={!order.address.phone}
                 onPress={() => call(order.address.phone)}
               />
               <Proceeds order={order} />
