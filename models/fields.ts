@@ -63,6 +63,11 @@ export function formatPhone(phone: string): string {
   return phone.replace(/^\+84(\d{3})(\d{3})(\d{3})$/, '0$1 $2 $3');
 }
 
+/** `•••• 678`, for the audit log, which nothing can be erased from. */
+export function maskedPhone(phone: string): string {
+  return `•••• ${phone.slice(-3)}`;
+}
+
 export const phoneSchema = z
   .string()
   .max(32)

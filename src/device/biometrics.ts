@@ -9,7 +9,7 @@ export interface BiometricPrompt {
 export interface Biometrics {
   /** Null when the device has none, or none is set up. */
   kind(): Promise<BiometricKind | null>;
-  /** Ties the lock to the faces or fingers that the device knows now. False unless one is shown. */
+  /** Sets the lock up. False unless a known face or finger is shown. */
   enrol(prompt: BiometricPrompt): Promise<boolean>;
   recognise(prompt: BiometricPrompt): Promise<boolean>;
 }

@@ -1,6 +1,7 @@
 import {describe, expect, test} from 'vitest';
 import {meRoute, requestCodeRoute} from '../../models/accounts';
 import {placeOrderRoute} from '../../models/checkout';
+import {formatPhone} from '../../models/fields';
 import {checkPlanChoiceRoute} from '../../models/memberships';
 import {approveStoreRoute} from '../../models/operator';
 import {casesRoute} from '../../models/operatorMoney';
@@ -74,7 +75,8 @@ test.for([
     const line = await listenAs(person);
     await person.call(deleteAccountRoute, code, {key: 'once'});
 
-    expect(await whereabouts(traces)).toEqual({});
+    const spellings = {spaced: formatPhone(person.phone), bare: person.phone.slice(3)};
+    expect(await whereabouts({...traces, ...spellings})).toEqual({});
     expect(await line.closed).toBe(4401);
     expect(await new Client(market.url, person.accessToken).refusal(meRoute)).toMatchObject({
       status: 401,

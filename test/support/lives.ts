@@ -2,6 +2,7 @@ import {randomInt, randomUUID} from 'node:crypto';
 import {confirmEmailRoute, editMeRoute, requestEmailCodeRoute} from '../../models/accounts';
 import {acceptOrderRoute} from '../../models/orders';
 import {approveStoreRoute} from '../../models/operator';
+import {recordMembershipRoute} from '../../models/operatorMemberships';
 import {checkOriginAsUserRoute} from '../../models/origin';
 import {addAddressRoute} from '../../models/places';
 import {reportContentRoute} from '../../models/reports';
@@ -11,6 +12,7 @@ import {uploadRoute} from '../../models/uploads';
 import type {Person} from './Client';
 import {signInByCode, ticketFrom} from './identity';
 import type {Market} from './market';
+import {bankReports, recordOf} from './members';
 import {takeReturnTo} from './returnStages';
 import {fromNewDevice, originCodeOf, reported} from './reviews';
 import {bankAccount, inHanoi, inSaigon, newPhone, photoFile} from './samples';
@@ -70,6 +72,10 @@ export async function livedIn(market: Market) {
     const ticket = await ticketFrom(market, {email: own.linked});
     await signInByCode(market, {phone: own.phone, device: own.device, ticket});
   }
+
+  const record = recordOf(buyer);
+  await bankReports(market, ofBuyer.memo, record.reference);
+  await market.operator.call(recordMembershipRoute, record, {key: randomUUID()});
 
   const photos = {
     buyer: [await upload(buyer), await upload(buyer)],

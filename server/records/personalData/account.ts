@@ -46,7 +46,8 @@ export const accountHoldings: Holding[] = [
   },
   {
     table: 'audit_log',
-    where: sql`subject_id IN (TABLE me UNION TABLE my_store)`,
+    where: sql`subject_id IN (TABLE me UNION TABLE my_store UNION TABLE my_returns
+      UNION SELECT id FROM memberships WHERE ${mine})`,
     exported: {as: 'operator_decisions', without: ['operator_id']},
     erased: {not: 'What operators did must stay provable'},
   },

@@ -1,5 +1,5 @@
 import type {User} from '../../../models/accounts';
-import {formatPhone} from '../../../models/fields';
+import {maskedPhone} from '../../../models/fields';
 import {formatVnd} from '../../../models/money';
 import {
   type LooseTransfer,
@@ -69,7 +69,7 @@ export function recordMembership(
     if (transfer) {
       await countOnce(tx, transfer, id);
     }
-    const subject = `${formatPhone(phone)} · ${formatVnd(amountVnd)}`;
+    const subject = `${maskedPhone(phone)} · ${formatVnd(amountVnd)}`;
     audit(tx, operator, {action: 'membership_recorded', subjectId: id, subject, note: reference});
     return found(await findSoldMembership(tx, id));
   });

@@ -1,5 +1,5 @@
 import type {User} from '../../../models/accounts';
-import {formatPhone} from '../../../models/fields';
+import {maskedPhone} from '../../../models/fields';
 import type {Membership} from '../../../models/memberships';
 import {formatVnd} from '../../../models/money';
 import type {RefundOrder, SoldMembership} from '../../../models/operatorMemberships';
@@ -65,7 +65,7 @@ export function refundMembership(
 
     const values = {amount: formatVnd(priceVnd), reason};
     await notify(context, tx, userId, {kind: 'membership_refunded', values, link: MEMBERSHIP_LINK});
-    const subject = `${formatPhone(userPhone)} · ${values.amount}`;
+    const subject = `${maskedPhone(userPhone)} · ${values.amount}`;
     audit(tx, operator, {action: 'membership_refunded', subjectId: id, subject, note: reason});
     return read();
   });
