@@ -1,4 +1,4 @@
-import bwip from 'bwip-js';
+import bwip from 'bwip-js/node';
 import {QRPay} from 'vietnam-qr-pay';
 import type {BankAccount} from '../../models/bankAccounts';
 

@@ -1,4 +1,4 @@
-import type {Page} from 'playwright-core';
+import type {FrameLocator, Page} from 'playwright-core';
 import {expect, onTestFinished, test} from 'vitest';
 import {casesRoute} from '../../models/operatorMoney';
 import {membershipMemo} from '../../models/operatorMemberships';
@@ -9,9 +9,9 @@ import {bankReports, codeOf, lastDayOf} from '../support/members';
 
 const market = await openMarketInBrowser();
 
-const press = (page: Page, name: string | RegExp) =>
+const press = (page: Page | FrameLocator, name: string | RegExp) =>
   page.getByRole('button', {name}).last().click();
-const see = (page: Page, text: string | RegExp) =>
+const see = (page: Page | FrameLocator, text: string | RegExp) =>
   page.getByText(text).filter({visible: true}).first().waitFor();
 const timesBilled = ({id}: {id: string}) =>
   market.database.run(sql`SELECT FROM dev.purchases WHERE user_id = ${id}`);
@@ -71,17 +71,24 @@ test('Self-referral', async () => {
   expect(await timesBilled(person)).toBe(0);
 });
 
-test('a purchase that is cut off after billing is there after a restart', async () => {
+test('a purchase that the panel interrupts is there after a restart', async () => {
   const person = await market.newcomer();
-  market.standIns.billing.outcome = 'interrupted';
-  onTestFinished(() => void (market.standIns.billing.outcome = 'paid'));
-  const page = await market.openApp('membership', {as: person});
-  await press(page, /^Mua thẻ/);
-  await press(page, /^Thanh toán/);
-  await page.waitForFunction(() => JSON.stringify(localStorage).includes('localBilling'));
+  const panel = await market.openApp('membership', {as: person});
+  await see(panel, 'Mã giới thiệu của bạn');
+  await panel.goto(`${market.url}/#/membership`);
+  onTestFinished(() => {
+    market.standIns.billing.outcome = 'paid';
+  });
+  await panel.getByRole('switch', {name: 'Interrupt purchases'}).click();
+  await expect.poll(() => market.standIns.billing.outcome).toBe('interrupted');
+  const app = panel.frameLocator('iframe');
+  await press(app, /^Mua thẻ/);
+  await press(app, /^Thanh toán/);
+  await panel.waitForFunction(() => JSON.stringify(localStorage).includes('localBilling'));
+  expect(await lastDayOf(person)).toBe(null);
 
-  await page.reload();
-  await see(page, 'Hạn dùng');
+  await press(panel, 'Restart the app');
+  await see(app, 'Hạn dùng');
   expect(await timesBilled(person)).toBe(1);
 });
 
@@ -102,4 +109,22 @@ test('the operator turns an unmatched transfer into a membership, and refunds it
   await see(page, 'Đã thu hồi thẻ');
   expect(await lastDayOf(person)).toBe(null);
   expect(await referrer.everyItem(commissionsRoute)).toMatchObject([{status: 'reversed'}]);
+});
+
+test('the operator adds a plan, but not under 360,000 ₫ a year, and a buyer chooses it', async () => {
+  const desk = await market.openConsole('#/memberships/plans', {as: market.operator});
+  await press(desk, 'Gói 2 năm');
+  await desk.getByLabel('Giá cả gói').fill('700k');
+  await press(desk, 'Lưu gói');
+  await see(desk, 'cho mỗi năm');
+  await desk.getByLabel('Giá cả gói').fill('750k');
+  await press(desk, 'Lưu gói');
+  await see(desk, /750\.000/);
+
+  const page = await market.openApp('membership', {as: await market.newcomer()});
+  await press(page, /^Mua thẻ/);
+  await page.getByRole('radio', {name: 'Gói 2 năm'}).click();
+  await press(page, /^Thanh toán 750\.000/);
+  await see(page, 'Các lần mua thẻ');
+  await see(page, /^Gói 2 năm$/);
 });

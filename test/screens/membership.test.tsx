@@ -22,7 +22,9 @@ function billingThat(answer = async (purchase: Purchase) => purchase) {
       return answer(purchase);
     }),
     unfinished: async () => [...queue],
-    finish: async (purchase: Purchase) => void queue.delete(purchase),
+    async finish(purchase: Purchase) {
+      queue.delete(purchase);
+    },
   };
 }
 
