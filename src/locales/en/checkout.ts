@@ -32,6 +32,10 @@ export const checkout: typeof vi = {
     title: 'We can’t tell yet if your order went through',
     hint: 'It is safe to try again: it will not be placed twice.',
   },
+  earlier: {
+    text: 'You already ordered this in {{code}} ({{age}}). Going on places another order.',
+    open: 'View order',
+  },
   myOrders: 'My orders',
   nothing: 'Nothing to check out',
   placed: {

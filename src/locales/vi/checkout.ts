@@ -26,6 +26,10 @@ export const checkout = {
     title: 'Chưa rõ đơn đã được đặt chưa',
     hint: 'Bạn cứ yên tâm thử lại: đơn sẽ không bị đặt hai lần.',
   },
+  earlier: {
+    text: 'Bạn đã đặt món này trong đơn {{code}} ({{age}}). Đặt tiếp sẽ thành đơn mới.',
+    open: 'Xem đơn',
+  },
   myOrders: 'Đơn của tôi',
   nothing: 'Chưa có gì để thanh toán',
   placed: {

@@ -14,6 +14,7 @@ import {OrderTotals} from '../orders/components/OrderTotals';
 import {BrowseInstead} from '../product/components/BrowseInstead';
 import {AddressCard, AddressSheet} from './components/Address';
 import {Awaited} from './components/Awaited';
+import {EarlierOrder} from './components/EarlierOrder';
 import {Obstacle} from './components/Obstacle';
 import {ParcelCard} from './components/ParcelCard';
 import {PaymentMethods} from './components/PaymentMethods';
@@ -97,6 +98,7 @@ function CheckoutForm({route, navigation}: ScreenProps<'Checkout'>): ReactElemen
           parcels={parcels}
           onChangeAddress={() => setPickingAddress(true)}
         />
+        {!locked && <EarlierOrder lines={lines} />}
         {addressAwaited ? (
           <Awaited query={addressQuery} />
         ) : (
