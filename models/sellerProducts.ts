@@ -7,6 +7,7 @@ import {
   LONGEST_QUERY,
   productDetailSchema,
   productSchema,
+  type Variant,
   variantSchema,
 } from './products';
 import {route} from './route';
@@ -68,6 +69,19 @@ export const newProductSchema = productTerms.extend({
 });
 export type NewProduct = z.output<typeof newProductSchema>;
 
+const savedTermsSchema = variantSchema.omit({productId: true, stock: true});
+
+/** All that a seller decides about these variants but their stock, which sales change too. */
+export function savedTermsOf(variants: Variant[]): z.output<typeof savedTermsSchema>[] {
+  return variants.map(({id, label, price, memberPrice, weightGrams}) => ({
+    id,
+    label,
+    price,
+    memberPrice,
+    weightGrams,
+  }));
+}
+
 export const productChangesSchema = productTerms
   .extend({
     /** The whole list. One without an `id` is new; one left out is archived. */
@@ -79,6 +93,8 @@ export const productChangesSchema = productTerms
         stockChange: z.int().min(-MOST_STOCK).max(MOST_STOCK).default(0),
       }),
     ).superRefine(withoutRepeats('id')),
+    /** The variants that the seller saw. If they have changed since, nothing is saved. */
+    expectedVariants: z.array(savedTermsSchema).max(MOST_VARIANTS),
   })
   .partial()
   .strict();

@@ -5,6 +5,7 @@ import {
   editProductRoute,
   editVariantRoute,
   myProductsRoute,
+  savedTermsOf,
 } from '../../models/sellerProducts';
 import {changingNothing} from '../support/audits';
 import {openMarket} from '../support/market';
@@ -64,4 +65,19 @@ test('a deleted product is gone for buyers and its seller, and cannot be revived
   expect((await owner.call(myProductsRoute)).items).toMatchObject([{id: draft.id}]);
   expect((await market.guest.send(productRoute, {id})).status).toBe(404);
   expect((await owner.send(editProductRoute, {id, status: 'active'})).status).toBe(404);
+});
+
+test("a form opened before another device's change cannot undo it, though a sale is no change", async () => {
+  const product = await seller.list({price: 100_000});
+  const expectedVariants = savedTermsOf(product.variants);
+  const changeTo = (price: number) => ({
+    id: product.id,
+    expectedVariants,
+    variants: [{...expectedVariants[0], price}],
+  });
+  await (await market.buyer()).order(product, 1);
+  expect(await seller.call(editProductRoute, changeTo(120_000))).toMatchObject({price: 120_000});
+  expect(
+    await changingNothing(market, () => seller.refusal(editProductRoute, changeTo(90_000))),
+  ).toMatchObject({status: 409, code: 'variants_changed'});
 });

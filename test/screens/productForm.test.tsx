@@ -1,11 +1,13 @@
 import {expect, test} from '@jest/globals';
 import {screen} from '@testing-library/react-native';
+import {randomUUID} from 'node:crypto';
 import {Linking} from 'react-native';
 import {invalidField, Refusal} from '../../models/refusals';
 import {createProductRoute} from '../../models/sellerProducts';
 import type {Store} from '../../models/stores';
 import {uploadRoute} from '../../models/uploads';
 import {createServer, fillIn, press, renderApp, wait} from './support';
+import {addProduct} from './support/handlers/catalogue';
 import {addSeller, awaitingReview} from './support/handlers/stores';
 
 async function openFilledForm(store?: Partial<Store>) {
@@ -146,4 +148,32 @@ test('leaving with unsaved changes asks first', async () => {
   await press('Quay lại');
   await press('Rời đi');
   expect(await screen.findByText('Xưởng chưa có sản phẩm nào')).toBeOnTheScreen();
+});
+
+test("another device's changes to the options are shown beside the seller's own, and both are kept", async () => {
+  const server = createServer();
+  const {user, store} = addSeller(server);
+  const product = addProduct(server, store, {
+    variants: [{label: 'Nhỏ'}, {label: 'Vừa'}, {label: 'Lớn'}],
+  });
+  await renderApp(server, {user, link: `seller/products/edit/${product.id}`});
+  await fillIn('Tên phân loại 1', 'Bé');
+  const [small, , large] = product.variants;
+  product.variants = [
+    {...small, price: 123_000, stock: 2},
+    large,
+    {...large, id: randomUUID(), label: 'Đại'},
+  ];
+
+  await press('Lưu');
+  expect(await screen.findByText(/vừa được sửa ở máy khác/)).toBeOnTheScreen();
+  ['Bé', '123.000', 'Đại'].forEach(value =>
+    expect(screen.getByDisplayValue(value)).toBeOnTheScreen(),
+  );
+  await press('Lưu');
+  expect(product.variants).toMatchObject([
+    {id: small.id, label: 'Bé', price: 123_000, stock: 2},
+    {label: 'Lớn'},
+    {label: 'Đại', stock: large.stock},
+  ]);
 });

@@ -5,6 +5,7 @@ import {
   newProductSchema,
   type ProductChanges,
   RETURN_DAYS,
+  savedTermsOf,
 } from '../../../../models/sellerProducts';
 
 export interface VariantValues {
@@ -40,7 +41,7 @@ export const productFormSchema = z.preprocess(
   newProductSchema.omit({status: true}),
 );
 
-function variantValues(variant?: Variant): VariantValues {
+export function variantValues(variant?: Variant): VariantValues {
   return {
     ...(variant && {variantId: variant.id}),
     label: variant?.label ?? '',
@@ -79,9 +80,10 @@ export function changesFrom(before: ProductDetail, {variants, ...terms}: Listing
     }));
   const was: Record<string, unknown> = {...before, variants: asChanges(before.variants)};
   const wanted: ProductChanges = {...terms, variants: asChanges(variants)};
-  return Object.fromEntries(
+  const changes: ProductChanges = Object.fromEntries(
     Object.entries(wanted).filter(([name, value]) => !isSame(value, was[name])),
   );
+  return changes.variants ? {...changes, expectedVariants: savedTermsOf(before.variants)} : changes;
 }
 
 /** The product with some of its variants' stock counted anew. */

@@ -1,5 +1,5 @@
 import {useRef} from 'react';
-import type {ProductDetail} from '../../../../models/products';
+import type {ProductDetail, Variant} from '../../../../models/products';
 import type {RefusalBody} from '../../../../models/refusals';
 import {
   useCreateProductMutation,
@@ -11,7 +11,8 @@ import {changesFrom, isSame, type Listing, recounted} from './listing';
 
 /** Saves a new product, or the difference from the one that the form `opened` with. */
 export function useSaveListing(
-  opened?: ProductDetail,
+  opened: ProductDetail | undefined,
+  onChangedElsewhere: (before: Variant[], now: Variant[]) => void,
 ): (listing: Listing) => Promise<ProductDetail> {
   const [create] = useCreateProductMutation();
   const [edit] = useEditProductMutation();
@@ -33,6 +34,13 @@ export function useSaveListing(
     );
   }
 
+  /** Stock is still measured from the counts that the form opened with. */
+  async function catchUp(before: ProductDetail): Promise<void> {
+    const {variants} = recounted(await read({id: before.id}).unwrap(), before.variants);
+    baseline.current = {...before, variants};
+    onChangedElsewhere(before.variants, variants);
+  }
+
   async function send(listing: Listing): Promise<ProductDetail> {
     const before = baseline.current;
     const {data, error} = await (before
@@ -42,6 +50,9 @@ export function useSaveListing(
     unanswered.current = data || refusal ? undefined : listing;
     if (before && refusal?.code === 'stock_below_zero') {
       await recountShortages(before, listing, refusal);
+    }
+    if (before && refusal?.code === 'variants_changed') {
+      await catchUp(before);
     }
     if (!data) {
       throw error;

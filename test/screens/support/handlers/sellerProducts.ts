@@ -10,7 +10,9 @@ import {
   myProductRoute,
   myProductsRoute,
   type ProductChanges,
+  savedTermsOf,
 } from '../../../../models/sellerProducts';
+import {isSame} from '../../../../src/screens/seller/products/listing';
 import type {MemoryServer} from '../MemoryServer';
 import {page} from '../tables';
 import {addProduct} from './catalogue';
@@ -51,7 +53,12 @@ export function serveSellerProducts(server: MemoryServer) {
   });
   server.on(editProductRoute, ({user, params, body}) => {
     const product = one(user, params.id);
-    return Object.assign(product, body, {
+    const {expectedVariants, ...changes} = body;
+    const saved = savedTermsOf(product.variants);
+    if (changes.variants && !isSame(expectedVariants ?? saved, saved)) {
+      throw new Refusal('variants_changed');
+    }
+    return Object.assign(product, changes, {
       variants: variantsAfter(product, body) ?? product.variants,
     });
   });

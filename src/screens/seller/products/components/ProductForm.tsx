@@ -13,6 +13,7 @@ import {usePhotoUploads} from '../../../forms/usePhotoUploads';
 import {CannotSellNotice} from '../../store/components/CannotSellNotice';
 import {useMyStore} from '../../store/useMyStore';
 import {type Listing, productFormSchema, productValues} from '../listing';
+import {mergeVariants} from '../mergeVariants';
 import {useSaveListing} from '../useSaveListing';
 import {CategoryField} from './CategoryField';
 import {ReturnDaysField} from './ReturnDaysField';
@@ -29,7 +30,10 @@ export function ProductForm({product}: {product?: ProductDetail}): ReactElement 
   const toast = useToast();
   const store = useMyStore().currentData;
   const uploads = usePhotoUploads();
-  const saveListing = useSaveListing(product);
+  const saveListing = useSaveListing(product, (before, now): void => {
+    const variants = mergeVariants(form.getValues('variants'), before, now);
+    form.reset({...form.getValues(), variants}, {keepDefaultValues: true});
+  });
   const wanted = useRef<Listing['status']>('draft');
   const onSale = product?.status === 'active';
   const takenDownFor = product?.takenDownFor;
