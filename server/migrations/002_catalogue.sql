@@ -30,7 +30,7 @@ INSERT INTO categories (id, icon, vi, en) VALUES
   ('clothing', 'tshirt-crew-outline', 'Quần áo', 'Clothing'),
   ('shoes', 'shoe-sneaker', 'Giày dép', 'Shoes'),
   ('appliances', 'fridge-outline', 'Điện gia dụng', 'Appliances'),
-  ('crafts', 'pot-outline', 'Gốm sứ, thủ công', 'Ceramics and crafts'),
+  ('crafts', 'kettle-outline', 'Gốm sứ, thủ công', 'Ceramics and crafts'),
   ('beauty', 'lipstick', 'Làm đẹp', 'Beauty'),
   ('bags', 'bag-personal-outline', 'Túi, ví, balo', 'Bags and wallets'),
   ('baby', 'baby-carriage', 'Mẹ và bé', 'Mother and baby'),

@@ -1,6 +1,7 @@
 import {expect, test} from '@jest/globals';
-import {screen} from '@testing-library/react-native';
-import {productsRoute} from '../../models/products';
+import {fireEvent, screen} from '@testing-library/react-native';
+import {RefreshControl} from 'react-native';
+import {categoriesRoute, productsRoute} from '../../models/products';
 import {addUser, createServer, fillIn, press, renderApp, wait} from './support';
 import {addProduct, addStore} from './support/handlers/catalogue';
 import {openShop} from './support/shop';
@@ -27,6 +28,16 @@ test('Home offers a retry after a failure, and shows what it saved when reopened
   await app.reopen();
   expect(screen.getByText('Bạn đang ngoại tuyến')).toBeOnTheScreen();
   expect(screen.getByText('Ấm trà')).toBeOnTheScreen();
+});
+
+test('pulling Home refreshes its categories too', async () => {
+  const {server, user} = openShop();
+  await renderApp(server, {user});
+  const items = [{id: 'pets', name: 'Thú cưng', icon: 'paw'}];
+  server.on(categoriesRoute, () => ({items, nextCursor: null}));
+  fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+  await wait();
+  expect(screen.getByRole('button', {name: 'Thú cưng'})).toBeOnTheScreen();
 });
 
 test('a category on Home opens Search on it, without the words of an earlier search', async () => {

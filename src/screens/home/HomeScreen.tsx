@@ -4,8 +4,10 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {EmptyState, IconButton, SearchButton, SectionHeading, Stack} from '../../components';
 import {useOpenTab} from '../../hooks/useOpenTab';
+import {useAppDispatch} from '../../hooks/useStore';
 import {AppScreen} from '../../navigations/AppScreen';
 import {useProductsInfiniteQuery} from '../../services/catalogueApi';
+import {refetchShown} from '../../services/shown';
 import {layout} from '../../utils/theme';
 import {DealStrip} from '../membership/components/DealStrip';
 import {ProductGrid} from '../product/components/ProductGrid';
@@ -16,6 +18,14 @@ export function HomeScreen(): ReactElement {
   const navigation = useNavigation();
   const openTab = useOpenTab();
   const products = useProductsInfiniteQuery({sort: 'newest'});
+  const dispatch = useAppDispatch();
+
+  /** Every section of Home has a query of its own. */
+  function refetch(): unknown {
+    dispatch(refetchShown());
+    return products.refetch();
+  }
+
   return (
     <AppScreen
       cart
@@ -35,7 +45,7 @@ export function HomeScreen(): ReactElement {
         </SearchButton>
       }>
       <ProductGrid
-        query={products}
+        query={{...products, refetch}}
         header={
           <Stack gap={4} style={styles.header}>
             <Categories />
