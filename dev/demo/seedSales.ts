@@ -15,7 +15,7 @@ function remit(context: Context, parcel: Order, short = 0): Promise<void> {
   return report(context, parcel, {code: 'cod_remitted', amountVnd: parcel.total - short});
 }
 
-/** The pottery's last month, with its money at every stage. Lists go by id, so the oldest is first. */
+/** The pottery's last month, with its money at every stage. */
 export async function seedSales(ago: Ago): Promise<void> {
   const buyer = await userWith(ago(0), demoPhones.buyer);
   const member = await userWith(ago(0), demoPhones.member);

@@ -6,6 +6,13 @@ export function newId(): string {
   return v7();
 }
 
+let made = 0;
+
+/** The same, for a row whose list shows its date: the id follows the clock that dated it. */
+export function newIdAt(moment: Date): string {
+  return v7({msecs: moment.getTime(), seq: made++});
+}
+
 // No 0, O, 1 or I, which people mistake for each other.
 const READABLE = '23456789ABCDEFGHJKLMNPQRSTUVWXYZ';
 

@@ -1,7 +1,9 @@
 import {expect, test} from 'vitest';
 import * as routes from '../../models/orders';
+import {DAY} from '../../models/time';
 import {changingNothing} from '../support/audits';
 import {openMarket} from '../support/market';
+import {atInstant} from '../support/moments';
 import {collide} from '../support/races';
 import {setScene} from './access/scene';
 
@@ -61,4 +63,15 @@ test('orders are listed newest first, by page and by tab, and counted', async ()
   const counts = {pending: 1, confirmed: 1, shipped: 0};
   expect(await buyer.call(routes.orderCountsRoute)).toMatchObject(counts);
   expect(await seller.call(routes.sellerOrderCountsRoute)).toMatchObject(counts);
+});
+
+test('orders are listed by the dates that they show', async () => {
+  const buyer = await market.buyer();
+  const product = await (await market.seller()).list();
+  const newer = await buyer.order(product, 1);
+  const older = await atInstant(market, newer.createdAt, -DAY, () => buyer.order(product, 1));
+  expect((await buyer.call(routes.ordersRoute)).items).toMatchObject([
+    {id: newer.id},
+    {id: older.id},
+  ]);
 });

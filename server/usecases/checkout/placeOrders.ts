@@ -6,7 +6,7 @@ import {TIME_TO_ACCEPT, TIME_TO_PAY} from '../../../models/orderFlow';
 import {found, Refusal} from '../../../models/refusals';
 import {later} from '../../../models/time';
 import type {Transaction} from '../../platform/database';
-import {newId} from '../../platform/ids';
+import {newId, newIdAt} from '../../platform/ids';
 import {lockCart, putCartLine} from '../../records/carts';
 import {insertCheckout, insertOrder, type NewOrder} from '../../records/orders';
 import {readOrdersOfCheckout} from '../../records/orderViews';
@@ -64,7 +64,7 @@ export async function placeOrders(
     ]);
     const orders = priced.map(share => ({
       ...share,
-      id: newId(),
+      id: newIdAt(tx.now),
       checkoutId,
       buyerId: buyer.id,
       address,

@@ -3,7 +3,7 @@ import {type Notice, wordNotice} from '../../../models/notices';
 import type {Notification} from '../../../models/notifications';
 import type {ServerMessage} from '../../../models/socket';
 import type {Transaction} from '../../platform/database';
-import {newId} from '../../platform/ids';
+import {newIdAt} from '../../platform/ids';
 import {insertNotification, type NotificationRow} from '../../records/notifications';
 import type {Context} from '../context';
 
@@ -39,7 +39,7 @@ export async function notify(
   userId: string,
   notice: Notice,
 ): Promise<void> {
-  const row = {id: newId(), notice, read: false, createdAt: tx.now.toISOString()};
+  const row = {id: newIdAt(tx.now), notice, read: false, createdAt: tx.now.toISOString()};
   const {app, email} = await insertNotification(tx, userId, row);
   if (app) {
     push(context, tx, userTopic(userId), language => ({
