@@ -23,15 +23,15 @@ export function ContactSheet(sheet: {visible: boolean; onClose: () => void}): Re
             <Row
               icon="phone-outline"
               tone="success"
-              title={phone}
-              subtitle={t('call')}
+              title={t('call')}
+              subtitle={phone}
               onPress={() => call(phone.replace(/[ .]/g, ''))}
             />
             <Divider />
             <Row
               icon="email-outline"
-              title={email}
-              subtitle={t('write')}
+              title={t('write')}
+              subtitle={email}
               onPress={() => write(email)}
             />
           </Card>
