@@ -2,7 +2,6 @@ import type {BankAccount} from '../../models/bankAccounts';
 import type {RefundReason} from '../../models/transfers';
 import {sql, type Transaction} from '../platform/database';
 import {newId} from '../platform/ids';
-import {moveMoney} from './ledger';
 
 export interface NewRefund {
   id: string;
@@ -40,9 +39,13 @@ export async function addToPayout(
 
 /**
  * A payout that the bank did not make is its user's next one again. It takes in the one started
- * since, and with that any refund that must come off it.
+ * since, and with that any refund that must come off it. Gives the one taken in.
  */
-export async function collectAgain(tx: Transaction, id: string, userId: string): Promise<void> {
+export async function collectAgain(
+  tx: Transaction,
+  id: string,
+  userId: string,
+): Promise<{id: string; amount: number}> {
   const newer = await addToPayout(tx, userId, 0);
   tx.send(sql`UPDATE orders SET payout_id = ${id} WHERE payout_id = ${newer.id}`);
   tx.send(sql`UPDATE returns SET charged_payout_id = ${id} WHERE charged_payout_id = ${newer.id}`);
@@ -54,7 +57,7 @@ export async function collectAgain(tx: Transaction, id: string, userId: string):
   tx.send(
     sql`UPDATE transfers SET amount = amount + ${amount}, collecting = true WHERE id = ${id}`,
   );
-  moveMoney(tx, amount, ['transfer', newer.id], ['transfer', id], 'joined');
+  return {id: newer.id, amount};
 }
 
 export function lockTransfers(tx: Transaction, ids: string[]): void {

@@ -7,6 +7,7 @@ import type {TransferStatus} from '../../../models/transfers';
 import type {Transaction} from '../../platform/database';
 import {newId} from '../../platform/ids';
 import {audit} from '../../records/auditLog';
+import {moveMoney} from '../../records/ledger';
 import {readLockedReturn, updateReturn} from '../../records/returns';
 import {collectAgain, markDueAgain, markSending} from '../../records/transfers';
 import {showTransfers, type TransferRow} from '../../records/transferViews';
@@ -84,7 +85,8 @@ async function failTransfer(
 ): Promise<void> {
   markDueAgain(tx, transfer.id, note);
   if (transfer.reason === 'earnings') {
-    await collectAgain(tx, transfer.id, transfer.userId);
+    const newer = await collectAgain(tx, transfer.id, transfer.userId);
+    moveMoney(tx, newer.amount, ['transfer', newer.id], ['transfer', transfer.id], 'joined');
   } else if (transfer.returnId) {
     updateReturn(tx, await readLockedReturn(tx, transfer.returnId), {refundAccount: null});
   }
