@@ -9,6 +9,7 @@ export const optionalTopics = [
   'money',
   'reviews',
   'membership',
+  'community',
 ] as const;
 export type OptionalTopic = (typeof optionalTopics)[number];
 export type Topic = OptionalTopic | 'security';
@@ -33,6 +34,9 @@ const topics: Record<OwnKind, Topic> = {
   membership_refunded: 'membership',
   commission_earned: 'membership',
   commission_reversed: 'membership',
+  post_replied: 'community',
+  post_replied_by: 'community',
+  support_answered: 'community',
   new_sign_in: 'security',
   identity_linked: 'security',
   data_exported: 'security',
@@ -45,6 +49,8 @@ const topics: Record<OwnKind, Topic> = {
   review_restored: 'security',
   product_taken_down: 'security',
   product_restored: 'security',
+  post_taken_down: 'security',
+  post_restored: 'security',
 };
 
 export function topicOf({kind, link}: Pick<Notice, 'kind' | 'link'>): Topic {

@@ -109,6 +109,26 @@ const notices = {
     title: {vi: 'Sản phẩm được phép bán lại', en: 'Your product may be sold again'},
     body: {vi: 'Bạn có thể đăng bán lại “{title}”.', en: 'You can publish “{title}” again.'},
   },
+  post_replied: {
+    title: {vi: 'Bài của bạn có trả lời mới', en: 'A new reply to your post'},
+    body: {vi: 'Có người đã trả lời “{title}”.', en: 'Someone replied to “{title}”.'},
+  },
+  post_replied_by: {
+    title: {vi: 'Bài của bạn có trả lời mới', en: 'A new reply to your post'},
+    body: {vi: '{name} đã trả lời “{title}”.', en: '{name} replied to “{title}”.'},
+  },
+  post_taken_down: {
+    title: {vi: 'Nội dung bạn viết trong nhóm đã bị gỡ', en: 'What you wrote in a group was taken down'},
+    body: {vi: '“{title}”. Lý do: {reason}', en: '“{title}”. Reason: {reason}'},
+  },
+  post_restored: {
+    title: {vi: 'Nội dung bạn viết trong nhóm đã hiện lại', en: 'What you wrote in a group is shown again'},
+    body: {vi: '“{title}”', en: '“{title}”'},
+  },
+  support_answered: {
+    title: {vi: 'Yêu cầu hỗ trợ đã có hồi âm', en: 'Your support request was answered'},
+    body: {vi: 'Tận Xưởng đã trả lời yêu cầu {code}.', en: 'Tận Xưởng has answered request {code}.'},
+  },
 } satisfies Record<string, NoticeWording>;
 
 export type NoticeKind = keyof typeof notices | OrderEventCode | `return.${ReturnEventCode}`;

@@ -33,6 +33,13 @@ export const auditActions = [
   'report_taken_down',
   'report_dismissed',
   'report_restored',
+  'course_published',
+  'course_hidden',
+  'course_moved',
+  'lesson_published',
+  'lesson_hidden',
+  'lesson_moved',
+  'support_answered',
 ] as const;
 export type AuditAction = (typeof auditActions)[number];
 

@@ -156,6 +156,7 @@ const queuesSchema = z.object({
   cases: z.int(),
   disputes: z.int(),
   reports: z.int(),
+  support: z.int(),
 });
 export type Queues = z.infer<typeof queuesSchema>;
 

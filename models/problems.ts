@@ -34,6 +34,10 @@ const problems = {
     vi: 'Hãy kiểm tra lại: mã số thuế có 10 hoặc 13 số, số định danh cá nhân có 12 số',
     en: 'Check the number: a tax code has 10 or 13 digits, a personal number 12',
   },
+  httpsAddress: {
+    vi: 'Hãy nhập địa chỉ bắt đầu bằng https://',
+    en: 'Enter an address that starts with https://',
+  },
   email: {vi: 'Hãy nhập một địa chỉ e-mail', en: 'Enter an e-mail address'},
   accountNumber: {
     vi: 'Số tài khoản có từ 6 đến 19 chữ số',

@@ -4,6 +4,7 @@ import type {ReportReason} from './reports';
 const vi = {
   reason: 'Lý do',
   reasons: {
+    scam: 'Có dấu hiệu lừa đảo',
     offensive: 'Xúc phạm hoặc phản cảm',
     spam: 'Quảng cáo, không liên quan',
     private: 'Lộ thông tin cá nhân',
@@ -23,6 +24,7 @@ const vi = {
 const en: typeof vi = {
   reason: 'Reason',
   reasons: {
+    scam: 'It looks like a scam',
     offensive: 'Abusive or indecent',
     spam: 'Advertising or off topic',
     private: 'Shows personal information',

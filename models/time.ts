@@ -20,6 +20,10 @@ export function vietnamDay(moment: Date | string): string {
   return later(moment, VIETNAM_OFFSET).toISOString().slice(0, 10);
 }
 
+export function startOfVietnamDay(moment: Date): Date {
+  return later(vietnamDay(moment), -VIETNAM_OFFSET);
+}
+
 export function addDays(day: string, days: number): string {
   return vietnamDay(later(day, days * DAY));
 }

@@ -1,12 +1,14 @@
 import {sql} from '../../server/platform/database';
 import type {Context} from '../../server/usecases/context';
 import {seedBuyers} from './seedBuyers';
+import {seedCommunity} from './seedCommunity';
 import {seedFactories} from './seedFactories';
 import {seedMemberships} from './seedMemberships';
 import {seedOrders} from './seedOrders';
 import {seedReturns} from './seedReturns';
 import {seedReviews} from './seedReviews';
 import {seedSales} from './seedSales';
+import {readdressVideo, seedVideoLesson} from './seedVideoLesson';
 import {type Ago, stageIn} from './stage';
 
 const seeds: Record<string, (ago: Ago) => Promise<void>> = {
@@ -16,6 +18,8 @@ const seeds: Record<string, (ago: Ago) => Promise<void>> = {
   sales: seedSales,
   returns: seedReturns,
   reviews: seedReviews,
+  lessons: seedVideoLesson,
+  community: seedCommunity,
   orders: seedOrders,
 };
 
@@ -23,6 +27,7 @@ const seeds: Record<string, (ago: Ago) => Promise<void>> = {
 export async function seedDemo(context: Context): Promise<void> {
   await context.transaction(async tx => {
     tx.send(sql`SET LOCAL idle_in_transaction_session_timeout = 0`); // Drawing takes a while.
+    readdressVideo(tx, context);
     for (const [name, seed] of Object.entries(seeds)) {
       if (await tx.run(sql`INSERT INTO dev.seeds VALUES (${name}) ON CONFLICT DO NOTHING`)) {
         console.log(`Adding demo ${name}…`);

@@ -42,6 +42,15 @@ export async function newestFirst<Row extends {id: string}>(
   return pageFrom(rows, query, row => row.id);
 }
 
+const FIRST_ID = '00000000-0000-0000-0000-000000000000';
+
+export function oldestFirst<Row extends {id: string}>(
+  query: PageQuery,
+  fetch: (after: string, take: number) => Promise<Row[]>,
+): Promise<Page<Row>> {
+  return newestFirst({...query, cursor: query.cursor ?? writeCursor(FIRST_ID)}, fetch);
+}
+
 const offsetSchema = z.int().min(0);
 
 /** Pages a ranking that is worked out anew for each page, and so has no key to go on from. */

@@ -81,5 +81,6 @@ export function countQueues(db: Queries): Promise<Queues> {
       (${unpaid} AND is_payout) AS payouts, (${unpaid} AND NOT is_payout) AS refunds,
       (SELECT count(*) FROM cases WHERE closed_at IS NULL) AS cases,
       (SELECT count(*) FROM reports WHERE status = 'open') AS reports,
+      (SELECT count(*) FROM support_requests WHERE status = 'open') AS support,
       (SELECT count(*) FROM returns WHERE was_disputed AND stage = ANY (${disputedStages})) AS disputes`);
 }

@@ -27,6 +27,10 @@ export function readUser(db: Queries, id: string): Promise<User> {
   return db.one(sql`SELECT ${columns} FROM users u WHERE id = ${id}`);
 }
 
+export function findUser(db: Queries, id: string): Promise<User | undefined> {
+  return db.row(sql`SELECT ${columns} FROM users u WHERE id = ${id}`);
+}
+
 export function findUserByPhone(db: Queries, phone: string): Promise<User | undefined> {
   return db.row(sql`SELECT ${columns} FROM users u WHERE phone = ${phone} AND ${living}`);
 }

@@ -3,12 +3,15 @@ import {sql} from '../platform/database';
 import {accountEndpoints} from './accounts';
 import {catalogueEndpoints} from './catalogue';
 import {checkoutEndpoints} from './checkout';
+import {communityEndpoints} from './community';
+import {courseEndpoints} from './courses';
 import {type Endpoint, serve} from './endpoint';
 import {membershipEndpoints} from './memberships';
 import {moneyEndpoints} from './money';
 import {notificationEndpoints} from './notifications';
 import {openApiOf} from './openApi';
 import {operatorEndpoints} from './operator';
+import {operatorDeskEndpoints} from './operatorDesk';
 import {operatorMoneyEndpoints} from './operatorMoney';
 import {orderEndpoints} from './orders';
 import {originEndpoints} from './origin';
@@ -46,9 +49,12 @@ export const endpoints: Endpoint[] = [
   ...paymentEndpoints,
   ...moneyEndpoints,
   ...membershipEndpoints,
+  ...courseEndpoints,
+  ...communityEndpoints,
   ...notificationEndpoints,
   ...webhookEndpoints,
   ...operatorMoneyEndpoints,
+  ...operatorDeskEndpoints,
   ...operatorEndpoints,
   serve(aboutRoute, ({context: {contact, identityProvider}}) => ({
     contact,

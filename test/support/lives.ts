@@ -10,6 +10,7 @@ import {replyToReviewRoute, writeReviewRoute} from '../../models/reviews';
 import {DAY} from '../../models/time';
 import {uploadRoute} from '../../models/uploads';
 import type {Person} from './Client';
+import {askedForSupport, posted, replied} from './community';
 import {signInByCode, ticketFrom} from './identity';
 import type {Market} from './market';
 import {bankReports, recordOf} from './members';
@@ -49,10 +50,13 @@ export async function addEmail({standIns}: Market, person: Person, email: string
 /** A buyer and a seller who have used most of the product together, with nothing left open. */
 export async function livedIn(market: Market) {
   const ofBuyer = {
-    ...tracesOf('note', 'memo', 'reason', 'review', 'complaint'),
+    ...tracesOf('note', 'memo', 'reason', 'review', 'complaint', 'post', 'supportRequest'),
     refundNumber: digits(),
   };
-  const ofSeller = {...tracesOf('about', 'reply'), regNumber: `001${digits().slice(3)}`};
+  const ofSeller = {
+    ...tracesOf('about', 'reply', 'groupReply'),
+    regNumber: `001${digits().slice(3)}`,
+  };
   const {about, regNumber} = ofSeller;
   const seller = await market.pendingSeller({about, regNumber, pickup: placeOf(inHanoi, ofSeller)});
   // With a key, an answer is stored under the one who asked.
@@ -107,6 +111,12 @@ export async function livedIn(market: Market) {
     reason: 'other',
     note: ofBuyer.complaint,
   });
+
+  const post = await posted(buyer, ofBuyer.post);
+  await reported(market, 'post', post);
+  await reported(market, 'reply', await replied(seller, post, ofSeller.groupReply));
+  await replied(buyer, await posted(await market.newcomer()));
+  await askedForSupport(buyer, ofBuyer.supportRequest);
 
   const request = await buyer.requestReturn(order, {
     qty: 1,

@@ -1,6 +1,9 @@
+import {fileURLToPath} from 'node:url';
+import staticFiles from '@fastify/static';
 import type {FastifyRequest} from 'fastify';
 import {Refusal} from '../../../models/refusals';
 import type {Server} from '../../../server/createServer';
+import {DEMO_VIDEOS} from '../../contracts/demoVideo';
 import type {StandIns} from '../../standIns';
 import {billingEndpoints} from './billing';
 import {controlEndpoints} from './controls';
@@ -30,6 +33,8 @@ export async function mountDevRoutes(server: Server, standIns: StandIns): Promis
     ...paymentEndpoints,
     ...billingEndpoints(standIns),
   ];
+  const root = fileURLToPath(new URL('../../demo/videos', import.meta.url));
+  await server.http.register(staticFiles, {root, prefix: DEMO_VIDEOS, decorateReply: false});
   await server.http.register(async guarded => {
     guarded.addHook('onRequest', refuseOtherSites);
     standIns.identity.mount(guarded);

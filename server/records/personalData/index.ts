@@ -1,5 +1,6 @@
 import {type Queries, raw, sql, type Transaction} from '../../platform/database';
 import {accountHoldings} from './account';
+import {communityHoldings} from './community';
 import {contentHoldings} from './content';
 import {type Holding, withOwnRows} from './holding';
 import {moneyHoldings} from './money';
@@ -10,6 +11,7 @@ export const holdings: Holding[] = [
   ...tradeHoldings,
   ...moneyHoldings,
   ...contentHoldings,
+  ...communityHoldings,
   ...accountHoldings,
 ];
 

@@ -1,6 +1,10 @@
+import {kindOf, type PostKind} from '../../../models/community';
+import {defaultLanguage} from '../../../models/language';
 import {found} from '../../../models/refusals';
 import type {ContentKind, Exhibit} from '../../../models/reports';
 import type {Queries, Transaction} from '../../platform/database';
+import {findGroup} from '../../records/groups';
+import {findPost, setPostTakenDown} from '../../records/posts';
 import {findStoreIdOf, setTakenDown} from '../../records/products';
 import {findProductOnSale} from '../../records/productViews';
 import {findReview, lockReview, updateReview} from '../../records/reviews';
@@ -9,6 +13,7 @@ import {findStore, holdStores} from '../../records/stores';
 import {attachUploads, unpublishUploads} from '../../records/uploads';
 import type {Context} from '../context';
 import {notify} from '../steps/announce';
+import {authorNameOf, openingOf} from '../steps/posts';
 import {recountStars} from '../steps/reviews';
 
 /** What a kind of content must offer to be reported. */
@@ -78,4 +83,33 @@ const product: Reportable = {
   },
 };
 
-export const contents: Record<ContentKind, Reportable> = {review, product};
+function writtenInGroup(kind: PostKind): Reportable {
+  return {
+    async exhibit(db, id) {
+      const row = await findPost(db, null, id);
+      if (!row || kindOf(row) !== kind) {
+        return undefined;
+      }
+      const group = found(await findGroup(db, row.authorId, defaultLanguage, row.groupId));
+      return {title: group.name, author: authorNameOf(row), text: row.body, pictures: []};
+    },
+
+    async moderate(context, tx, id, reason) {
+      const changed = await setPostTakenDown(tx, id, reason !== null);
+      if (changed) {
+        await notify(context, tx, changed.authorId, {
+          kind: reason === null ? 'post_restored' : 'post_taken_down',
+          values: {title: openingOf(changed), reason: reason ?? ''},
+          link: reason === null ? `posts/${changed.parentId ?? id}` : `groups/${changed.groupId}`,
+        });
+      }
+    },
+  };
+}
+
+export const contents: Record<ContentKind, Reportable> = {
+  review,
+  product,
+  post: writtenInGroup('post'),
+  reply: writtenInGroup('reply'),
+};

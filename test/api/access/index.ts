@@ -1,6 +1,7 @@
 import {healthRoute, openApiRoute} from '../../../models/system';
 import {accountSamples} from './accounts';
 import {catalogueSamples} from './catalogue';
+import {communitySamples, courseSamples, deskSamples} from './community';
 import {membershipSamples} from './memberships';
 import {moneySamples} from './money';
 import {notificationSamples} from './notifications';
@@ -25,5 +26,8 @@ export const samples = [
   ...returnSamples,
   ...reviewSamples,
   ...notificationSamples,
+  ...courseSamples,
+  ...communitySamples,
+  ...deskSamples,
   ...operatorSamples,
 ];

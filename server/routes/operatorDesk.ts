@@ -1,0 +1,21 @@
+import * as desk from '../../models/operatorDesk';
+import {findMatch} from '../records/deskViews';
+import {
+  listUserOrders,
+  readOrderFile,
+  readToday,
+  readUserFile,
+} from '../usecases/operator/readDesk';
+import {serve} from './endpoint';
+
+export const operatorDeskEndpoints = [
+  serve(desk.todayRoute, ({context}) => readToday(context)),
+  serve(desk.lookUpRoute, async ({context, query}) => ({
+    match: (await findMatch(context.database, query.q)) ?? null,
+  })),
+  serve(desk.userFileRoute, ({context, params}) => readUserFile(context, params.id)),
+  serve(desk.userOrdersRoute, ({context, params, query}) =>
+    listUserOrders(context, params.id, query),
+  ),
+  serve(desk.orderFileRoute, ({context, params}) => readOrderFile(context, params.id)),
+];
