@@ -16,6 +16,7 @@ import {
 } from 'redux-persist';
 import type {DataServices} from './src/device';
 import {connectionSlice} from './src/features/connectionSlice';
+import {learningSlice} from './src/features/learningSlice';
 import {returnDraftsSlice} from './src/features/returnDraftsSlice';
 import {sessionSlice, signedOut, userReceived} from './src/features/sessionSlice';
 import {settingsSlice} from './src/features/settingsSlice';
@@ -31,7 +32,14 @@ const migrations: MigrationManifest = {};
 /** The cache is large and changes often, so it is written at most this often, in milliseconds. */
 const SAVE_EVERY = 1000;
 
-const reducer = combineSlices(settingsSlice, sessionSlice, connectionSlice, returnDraftsSlice, api);
+const reducer = combineSlices(
+  settingsSlice,
+  sessionSlice,
+  connectionSlice,
+  returnDraftsSlice,
+  learningSlice,
+  api,
+);
 
 export type RootState = ReturnType<typeof reducer>;
 export type AppDispatch = ThunkDispatch<RootState, ApiClient, UnknownAction>;
@@ -58,7 +66,7 @@ export function createAppStore(services: DataServices): AppStore {
     {
       key: 'root',
       storage: services.storage,
-      whitelist: ['settings', 'session', 'returnDrafts', 'api'],
+      whitelist: ['settings', 'session', 'returnDrafts', 'learning', 'api'],
       transforms: [
         createTransform(
           (cache: Cache) => trimCache(cache, key => store.dispatch(isShown(key))),
@@ -88,6 +96,7 @@ export function createAppStore(services: DataServices): AppStore {
     predicate: (_, now, before) =>
       now.session !== before.session ||
       now.settings !== before.settings ||
+      now.learning.unsent !== before.learning.unsent ||
       Object.keys(now.returnDrafts).length < Object.keys(before.returnDrafts).length,
     effect: () => persistor.flush(),
   });

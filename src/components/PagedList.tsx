@@ -47,6 +47,11 @@ export function itemsOf<Item extends {id: string}>(pages: Page<Item>[] = []): It
   return [...new Map(pages.flatMap(page => page.items).map(item => [item.id, item])).values()];
 }
 
+/** Gives a list's `header` the margins of its items. */
+export function ListTop({children}: {children: ReactNode}): ReactElement {
+  return <View style={styles.top}>{children}</View>;
+}
+
 export function PagedList<Item extends {id: string}>({
   query,
   renderItem,
@@ -123,5 +128,6 @@ export function PagedList<Item extends {id: string}>({
 
 const styles = StyleSheet.create({
   grid: {flexDirection: 'row', flexWrap: 'wrap'},
+  top: {paddingHorizontal: layout.gutter, paddingTop: layout.gutter, gap: layout.gap},
   cell: {flexGrow: 1},
 });

@@ -46,6 +46,8 @@ export function DrawerContent({navigation, state}: DrawerContentComponentProps):
   return (
     <ScrollView
       aria-hidden={closed}
+      // Keeps a browser's Tab key out. React Native's types do not list it.
+      {...{inert: closed}}
       bounces={false}
       style={styles.drawer}
       contentContainerStyle={styles.content}>
@@ -124,6 +126,12 @@ export function DrawerContent({navigation, state}: DrawerContentComponentProps):
           icon="account-cash-outline"
           label={t('referrals.title')}
           onPress={() => toScreen('Referrals')}
+        />
+        <Item icon="school-outline" label={t('learn.title')} onPress={() => toScreen('Learn')} />
+        <Item
+          icon="account-group-outline"
+          label={t('community.title')}
+          onPress={() => toScreen('Community')}
         />
         <Item
           current={tab === 'Profile'}

@@ -18,7 +18,16 @@ import {BankAccountScreen} from '../screens/bankAccount/BankAccountScreen';
 import {CartScreen} from '../screens/cart/CartScreen';
 import {CheckoutScreen} from '../screens/checkout/CheckoutScreen';
 import {OrderPlacedScreen} from '../screens/checkout/OrderPlacedScreen';
+import {BlockedScreen} from '../screens/community/BlockedScreen';
+import {CommunityScreen} from '../screens/community/CommunityScreen';
+import {GroupScreen} from '../screens/community/GroupScreen';
+import {PostScreen} from '../screens/community/PostScreen';
+import {PostFormScreen} from '../screens/community/PostFormScreen';
 import {FactoryScreen} from '../screens/factory/FactoryScreen';
+import {CourseScreen} from '../screens/learn/CourseScreen';
+import {LearnScreen} from '../screens/learn/LearnScreen';
+import {LessonScreen} from '../screens/learn/LessonScreen';
+import {ProgressSender} from '../screens/learn/ProgressSender';
 import {MemberDealsScreen} from '../screens/membership/MemberDealsScreen';
 import {MembershipScreen} from '../screens/membership/MembershipScreen';
 import {PurchaseResumer} from '../screens/membership/PurchaseResumer';
@@ -47,6 +56,8 @@ import {SellerReturnScreen} from '../screens/seller/returns/SellerReturnScreen';
 import {SellerReturnsScreen} from '../screens/seller/returns/SellerReturnsScreen';
 import {SellerReviewsScreen} from '../screens/seller/reviews/SellerReviewsScreen';
 import {StoreSetupScreen} from '../screens/seller/store/StoreSetupScreen';
+import {SupportFormScreen} from '../screens/supportRequests/SupportFormScreen';
+import {SupportRequestsScreen} from '../screens/supportRequests/SupportRequestsScreen';
 import {afterSignIn, afterStoreSetup, afterWelcome} from './gates';
 import {linksUnder} from './links';
 import {BuyerDrawer, SellerDrawer} from './ModeDrawer';
@@ -111,6 +122,16 @@ export function RootStack(): ReactElement {
           <Screen name="Return" component={ReturnScreen} />
           <Screen name="Review" component={ReviewScreen} />
           <Screen name="Referrals" component={ReferralsScreen} />
+          <Screen name="Learn" component={LearnScreen} />
+          <Screen name="Course" component={CourseScreen} />
+          <Screen name="Lesson" component={LessonScreen} />
+          <Screen name="Community" component={CommunityScreen} />
+          <Screen name="Group" component={GroupScreen} />
+          <Screen name="PostForm" component={PostFormScreen} />
+          <Screen name="Post" component={PostScreen} />
+          <Screen name="Blocked" component={BlockedScreen} />
+          <Screen name="SupportRequests" component={SupportRequestsScreen} />
+          <Screen name="SupportForm" component={SupportFormScreen} />
           <Screen name="BankAccount" component={BankAccountScreen} />
           <Screen name="Notifications" component={NotificationsScreen} />
           <Screen name="NotificationSettings" component={NotificationSettingsScreen} />
@@ -133,6 +154,7 @@ export function RootStack(): ReactElement {
       </Navigator>
       {ready && <Announcer />}
       <PurchaseResumer />
+      <ProgressSender />
     </NavigationContainer>
   );
 }

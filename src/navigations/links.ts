@@ -101,6 +101,16 @@ const screens: PathConfigMap<StackParams> = {
   SellerReviews: 'seller/reviews',
   Scan: 'origin',
   Origin: 'origin/:code',
+  Learn: 'learn',
+  Course: 'learn/:id',
+  Lesson: 'learn/:courseId/:id',
+  Community: 'community',
+  Group: 'groups/:id',
+  PostForm: 'groups/:groupId/write',
+  Post: 'posts/:id',
+  Blocked: 'community/blocked',
+  SupportRequests: 'community/support',
+  SupportForm: 'community/support/new',
 };
 
 /** A link opens its screen on top of its mode's tabs, so Back always leads somewhere. */

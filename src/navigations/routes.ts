@@ -65,6 +65,16 @@ export type StackParams = {
   SellerReviews: undefined;
   Scan: undefined;
   Origin: {code: string};
+  Learn: undefined;
+  Course: {id: string};
+  Lesson: {courseId: string; id: string};
+  Community: undefined;
+  Group: {id: string};
+  PostForm: {groupId: string};
+  Post: {id: string};
+  Blocked: undefined;
+  SupportRequests: undefined;
+  SupportForm: undefined;
 };
 
 type Params = StackParams & TabParams;

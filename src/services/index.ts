@@ -27,6 +27,10 @@ const tagTypes = [
   'Inbox',
   'Review',
   'Report',
+  'Course',
+  'Group',
+  'Post',
+  'SupportRequest',
 ] as const;
 export type Tag = (typeof tagTypes)[number];
 

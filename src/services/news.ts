@@ -16,6 +16,12 @@ function subjectsOf({kind}: Notification): Tag[] {
   if (kind === 'new_sign_in') {
     return ['Security'];
   }
+  if (kind.startsWith('post_')) {
+    return ['Post'];
+  }
+  if (kind === 'support_answered') {
+    return ['SupportRequest'];
+  }
   if (/^(review|product)_/.test(kind)) {
     return ['Review', 'Product'];
   }
@@ -27,7 +33,17 @@ function subjectsOf({kind}: Notification): Tag[] {
 function outdatedBy(message: ServerMessage): Tag[] {
   switch (message.type) {
     case 'ready':
-      return ['Inbox', 'Order', 'Return', 'Money', 'Review', 'Store', 'Me'];
+      return [
+        'Inbox',
+        'Order',
+        'Return',
+        'Money',
+        'Review',
+        'Post',
+        'SupportRequest',
+        'Store',
+        'Me',
+      ];
     case 'order.event':
       return ['Order', 'Money'];
     case 'return.event':

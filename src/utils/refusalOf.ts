@@ -5,3 +5,7 @@ import {isFailure} from './failureText';
 export function refusalOf(error: unknown): Extract<Failure, {kind: 'refused'}> | undefined {
   return isFailure(error) && error.kind === 'refused' ? error : undefined;
 }
+
+export function isGone(error: unknown): boolean {
+  return refusalOf(error)?.code === 'not_found';
+}

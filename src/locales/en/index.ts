@@ -25,6 +25,8 @@ import {payouts} from './payouts';
 import {reviews} from './reviews';
 import {origin} from './origin';
 import {reports} from './reports';
+import {learn} from './learn';
+import {community, supportRequests} from './community';
 import {common} from './common';
 
 export const en: typeof vi = {
@@ -56,5 +58,8 @@ export const en: typeof vi = {
   reviews,
   origin,
   reports,
+  learn,
+  community,
+  supportRequests,
   common,
 };

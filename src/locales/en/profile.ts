@@ -36,6 +36,7 @@ export const profile: typeof vi = {
       money: {title: 'Money', subtitle: 'Refunds and payouts'},
       reviews: {title: 'Reviews', subtitle: 'New reviews and replies'},
       membership: {title: 'Membership', subtitle: 'Renewal and commission'},
+      community: {title: 'Community', subtitle: 'Replies and support answers'},
       security: {
         title: 'Security notices are always on',
         subtitle:

@@ -24,6 +24,8 @@ import {payouts} from './payouts';
 import {reviews} from './reviews';
 import {origin} from './origin';
 import {reports} from './reports';
+import {learn} from './learn';
+import {community, supportRequests} from './community';
 import {common} from './common';
 
 export const vi = {
@@ -55,5 +57,8 @@ export const vi = {
   reviews,
   origin,
   reports,
+  learn,
+  community,
+  supportRequests,
   common,
 };

@@ -34,6 +34,7 @@ export const profile = {
       money: {title: 'Tiền về', subtitle: 'Tiền hoàn và tiền bán hàng'},
       reviews: {title: 'Đánh giá', subtitle: 'Đánh giá mới và lời đáp'},
       membership: {title: 'Thành viên', subtitle: 'Hạn thẻ và hoa hồng'},
+      community: {title: 'Cộng đồng', subtitle: 'Trả lời bài viết, hồi âm hỗ trợ'},
       security: {
         title: 'Tin bảo mật luôn bật',
         subtitle:

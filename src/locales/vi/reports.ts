@@ -2,7 +2,13 @@ import {reportTexts} from '../../../models/reportTexts';
 
 export const reports = {
   ...reportTexts.vi,
-  titles: {review: 'Báo cáo đánh giá', product: 'Báo cáo sản phẩm', code: 'Báo cáo mã lạ'},
+  titles: {
+    review: 'Báo cáo đánh giá',
+    product: 'Báo cáo sản phẩm',
+    post: 'Báo cáo bài viết',
+    reply: 'Báo cáo câu trả lời',
+    code: 'Báo cáo mã lạ',
+  },
   consequences: 'Chỉ nhân viên Tận Xưởng đọc được báo cáo của bạn.',
   chooseReason: 'Hãy chọn một lý do',
   takenDown: 'Bị gỡ',

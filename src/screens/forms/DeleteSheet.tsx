@@ -6,6 +6,7 @@ import {useToast} from '../../context/ToastContext';
 interface Props {
   title: string;
   message: string;
+  confirmLabel?: string;
   /** Said once it is deleted. */
   done: string;
   onDelete: () => Promise<{error?: unknown}>;
@@ -28,7 +29,7 @@ export function DeleteSheet({done, onDelete, ...sheet}: Props): ReactElement {
   }
 
   return (
-    <ConfirmSheet {...sheet} visible danger confirmLabel={t('common.delete')} onConfirm={confirm}>
+    <ConfirmSheet visible danger confirmLabel={t('common.delete')} {...sheet} onConfirm={confirm}>
       <ErrorNotice error={failure} />
     </ConfirmSheet>
   );

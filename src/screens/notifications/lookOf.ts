@@ -29,8 +29,10 @@ const looks: (Look & {kinds: NoticeKind[]})[] = [
   {icon: 'keyboard-return', tone: 'gold', kinds: ['return.requested']},
   {icon: 'keyboard-return', tone: 'danger', kinds: ['return.rejected', 'return.ruled_out', 'return.lapsed']},
   {icon: 'star-outline', tone: 'gold', kinds: ['review_written', 'review_answered']},
-  {icon: 'eye-off-outline', tone: 'danger', kinds: ['review_taken_down', 'product_taken_down']},
-  {icon: 'eye-check-outline', tone: 'success', kinds: ['review_restored', 'product_restored']},
+  {icon: 'eye-off-outline', tone: 'danger', kinds: ['review_taken_down', 'product_taken_down', 'post_taken_down']},
+  {icon: 'eye-check-outline', tone: 'success', kinds: ['review_restored', 'product_restored', 'post_restored']},
+  {icon: 'forum-outline', tone: 'primary', kinds: ['post_replied', 'post_replied_by']},
+  {icon: 'handshake-outline', tone: 'success', kinds: ['support_answered']},
   {icon: 'scale-balance', tone: 'gold', kinds: ['return.unanswered', 'return.appealed', 'return.disputed', 'return.undelivered']},
 ];
 

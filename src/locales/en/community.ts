@@ -1,0 +1,101 @@
+import type * as vi from '../vi/community';
+
+export const community: typeof vi.community = {
+  title: 'Community',
+  groups: 'Groups',
+  group: 'Group',
+  noGroups: 'There are no groups yet',
+  seeGroups: 'See the groups',
+  members_one: '{{number}} person',
+  members_other: '{{number}} people',
+  noMembers: 'Be the first to join',
+  join: 'Join group',
+  joined: 'Joined',
+  leave: 'Leave group',
+  left: 'You have left the group',
+  latest: 'Latest posts',
+  noPosts: 'Nobody has posted yet',
+  noPostsHint: 'Start with a question, or with something that you have learned.',
+  nameless: 'No name yet',
+  rename: 'Edit name',
+  verified: 'Verified factory',
+  replies_one: '{{count}} reply',
+  replies_other: '{{count}} replies',
+  manyReplies: '{{count}}+ replies',
+  post: {
+    title: 'Post',
+    write: 'Write a post',
+    label: 'Your post',
+    example: 'What would you like to ask or share?',
+    rules:
+      'Anyone who is signed in can read this. Don’t advertise, and don’t post other people’s phones or addresses.',
+    send: 'Post',
+    options: 'Post options',
+    gone: 'This post is no longer shown',
+    goneHint: 'It was deleted or taken down, or you have blocked its author.',
+    deleting: {
+      title: 'Delete this post?',
+      message: 'Its replies go with it. This cannot be undone.',
+      done: 'Post deleted',
+    },
+  },
+  reply: {
+    heading: 'Replies',
+    action: 'Reply',
+    label: 'Your reply',
+    send: 'Send reply',
+    sent: 'Reply sent',
+    none: 'Nobody has replied yet.',
+    options: 'Reply options',
+    deleting: {
+      title: 'Delete this reply?',
+      message: 'This cannot be undone.',
+      done: 'Reply deleted',
+    },
+  },
+  block: {
+    action: 'Block this person',
+    title: 'Block {{name}}?',
+    thisPerson: 'this person',
+    message:
+      'You won’t see their posts or replies in any group, or be notified of them. They are not told. To undo it, open the menu and choose Blocked people.',
+    confirm: 'Block',
+    done: 'Blocked',
+  },
+  blocked: {
+    title: 'Blocked people',
+    since: 'Since {{date}}',
+    lift: 'Unblock',
+    lifted: 'Unblocked',
+    empty: 'You have blocked nobody',
+    emptyHint: 'To block someone, open the menu on their post.',
+  },
+};
+
+export const supportRequests: typeof vi.supportRequests = {
+  title: 'Support requests',
+  invitation: 'Media and finance support',
+  invitationHint: 'Ask Tận Xưởng in private',
+  new: 'New request',
+  empty: 'You have sent no request',
+  emptyHint:
+    'Need help with publicity or funding? Tell Tận Xưởng, and the answer will appear here.',
+  kind: 'You need help with',
+  kinds: {
+    media: {
+      title: 'Media',
+      about: 'Photos, video, your factory’s story',
+      example: 'What do you make, and where? Which product do you want to promote, and when?',
+    },
+    finance: {
+      title: 'Finance',
+      about: 'Funding, loan papers, cash flow',
+      example: 'About how much do you need, what for, and when? How long have you been trading?',
+    },
+  },
+  note: 'What you need',
+  private: 'Only Tận Xưởng’s staff can read this, with your name and phone.',
+  send: 'Send request',
+  sent: 'Sent. You will be notified of the answer.',
+  status: {open: 'Waiting', closed: 'Answered'},
+};
