@@ -2,8 +2,6 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {User} from '../../models/accounts';
 import {formatPhone} from '../../models/fields';
-import {queuesRoute} from '../../models/operatorMoney';
-import {SECOND} from '../../models/time';
 import {
   Avatar,
   Badge,
@@ -18,19 +16,11 @@ import {
 import {makeStyles} from '../../src/context/ThemeContext';
 import {useAppDispatch} from '../../src/hooks/useStore';
 import {Preferences} from '../../src/screens/profile/components/Preferences';
-import {api} from '../../src/services';
 import {signOut} from '../../src/services/authApi';
-import {query} from '../../src/services/endpoints';
 import {tint} from '../../src/utils/theme';
-import {pages, type ConsolePage} from '../pages';
-
-const ASK_EVERY = 30 * SECOND;
-
-const {useQueuesQuery} = api.injectEndpoints({
-  endpoints: build => ({
-    queues: query(build, queuesRoute, {providesTags: ['Store', 'Money', 'Report']}),
-  }),
-});
+import {pages} from '../pages';
+import type {ConsolePage} from '../pages/queuePages';
+import {useQueues} from './useQueues';
 
 interface Props {
   operator: User;
@@ -42,11 +32,11 @@ export function Sidebar({operator, current, onOpen}: Props): ReactElement {
   const {t} = useTranslation(['console', 'translation']);
   const styles = useStyles();
   const dispatch = useAppDispatch();
-  const {data: queues} = useQueuesQuery(undefined, {pollingInterval: ASK_EVERY});
+  const {currentData: queues} = useQueues();
   return (
     <>
       <Label>{t('name')}</Label>
-      <Stack role="navigation" gap={4} style={styles.links}>
+      <Stack role="navigation" gap={0} style={styles.links}>
         {pages.map(page => {
           const open = page === current;
           const waiting = page.queue && queues?.[page.queue];
@@ -86,7 +76,7 @@ export function Sidebar({operator, current, onOpen}: Props): ReactElement {
 const useStyles = makeStyles(theme => ({
   links: {flexGrow: 1},
   link: {
-    minHeight: 48,
+    minHeight: 44,
     paddingHorizontal: 14,
     borderRadius: 12,
     flexDirection: 'row',

@@ -1,4 +1,6 @@
 import {cases} from './cases.en';
+import {courses} from './courses.en';
+import {find, supportRequests, today} from './desk.en';
 import {memberships} from './memberships.en';
 import {reports} from './reports.en';
 import {transfers} from './transfers.en';
@@ -84,6 +86,10 @@ export const en: typeof vi = {
   cases,
   memberships,
   reports,
+  today,
+  find,
+  supportRequests,
+  courses,
   audit: {
     title: 'Audit log',
     actions: {
@@ -105,6 +111,13 @@ export const en: typeof vi = {
       report_taken_down: 'Report: content taken down',
       report_dismissed: 'Report: dismissed',
       report_restored: 'Report: content restored',
+      course_published: 'Course saved as shown',
+      course_hidden: 'Course saved as hidden',
+      course_moved: 'Course moved',
+      lesson_published: 'Lesson saved as shown',
+      lesson_hidden: 'Lesson saved as hidden',
+      lesson_moved: 'Lesson moved',
+      support_answered: 'Support request answered',
       ruled_return: 'Dispute: return allowed',
       ruled_refund: 'Dispute: buyer refunded',
       ruled_out: 'Dispute: claim dismissed',

@@ -1,4 +1,6 @@
 import {cases} from './cases.vi';
+import {courses} from './courses.vi';
+import {find, supportRequests, today} from './desk.vi';
 import {memberships} from './memberships.vi';
 import {reports} from './reports.vi';
 import {transfers} from './transfers.vi';
@@ -84,6 +86,10 @@ export const vi = {
   cases,
   memberships,
   reports,
+  today,
+  find,
+  supportRequests,
+  courses,
   audit: {
     title: 'Nhật ký vận hành',
     actions: {
@@ -105,6 +111,13 @@ export const vi = {
       report_taken_down: 'Báo cáo: gỡ nội dung',
       report_dismissed: 'Báo cáo: đóng, không gỡ',
       report_restored: 'Báo cáo: khôi phục nội dung',
+      course_published: 'Lưu khóa học, cho hiện',
+      course_hidden: 'Lưu khóa học, để ẩn',
+      course_moved: 'Đổi thứ tự khóa học',
+      lesson_published: 'Lưu bài học, cho hiện',
+      lesson_hidden: 'Lưu bài học, để ẩn',
+      lesson_moved: 'Đổi thứ tự bài học',
+      support_answered: 'Trả lời yêu cầu hỗ trợ',
       ruled_return: 'Tranh chấp: cho trả hàng',
       ruled_refund: 'Tranh chấp: hoàn tiền cho người mua',
       ruled_out: 'Tranh chấp: bác yêu cầu',

@@ -11,7 +11,7 @@ const market = await openMarketInBrowser();
 const press = (within: Page | Locator, name: string) =>
   within.getByRole('button', {name, exact: true}).click();
 const cardOf = (page: Page, {store}) => page.getByRole('article', {name: store.name});
-const openAsOperator = (link = '', visit = {}) =>
+const openAsOperator = (link = '#/stores', visit = {}) =>
   market.openConsole(link, {as: market.operator, ...visit});
 
 async function signInWithCode(phone: string) {
@@ -27,6 +27,7 @@ async function signInWithCode(phone: string) {
 test('an operator signs in, approves a store, finds it in the audit log and signs out', async () => {
   const seller = await market.pendingSeller({name: 'Xưởng mây tre Phú Vinh'});
   const page = await signInWithCode(market.operator.phone);
+  await page.getByRole('button', {name: /Gian hàng.*1 đang chờ/}).click();
   const card = cardOf(page, seller);
   for (const fact of [
     seller.store.regNumber,
@@ -106,7 +107,7 @@ test('a store that changes its name while being reviewed is not approved', async
 test('on a small phone, an operator changes language, searches and turns a store down', async () => {
   const seller = await market.pendingSeller({name: 'Xưởng nón Làng Chuông'});
   await market.pendingSeller({name: 'Lò rèn Đa Sỹ'});
-  const page = await openAsOperator('', {width: 320, height: 640, theme: 'light'});
+  const page = await openAsOperator('#/stores', {width: 320, height: 640, theme: 'light'});
   await press(page, 'Mở menu');
   await page.getByRole('radio', {name: 'English'}).click();
   await screenshot(page, 'console phone menu');

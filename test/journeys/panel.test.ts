@@ -43,6 +43,7 @@ test('the console opens already signed in as an operator', async () => {
   const opening = panel.context().waitForEvent('page');
   await panel.getByRole('link', {name: 'Console, as operator'}).click();
   const tab = await opening;
+  await tab.getByRole('button', {name: /Gian hàng.*đang chờ/}).click();
   await tab.getByText('Xưởng chờ duyệt').waitFor();
   expect(tab.url()).toContain('/console/');
 });

@@ -28,6 +28,8 @@ import {Stars} from '../../../src/screens/reviews/components/Stars';
 const icons: Record<ReportKind, IconName> = {
   review: 'comment-text-outline',
   product: 'package-variant-closed',
+  post: 'forum-outline',
+  reply: 'reply-outline',
   code: 'qrcode-remove',
 };
 
@@ -90,7 +92,15 @@ export function ReportCard({report, onDecide}: Props): ReactElement {
   );
 }
 
-function ExhibitView({title, storeName, stars, text, pictures, reply}: Exhibit): ReactElement {
+function ExhibitView({
+  title,
+  storeName,
+  author = storeName,
+  stars,
+  text,
+  pictures,
+  reply,
+}: Exhibit): ReactElement {
   const {t} = useTranslation('console', {keyPrefix: 'reports'});
   return (
     <Stack gap={6} style={useStyles().exhibit}>
@@ -98,9 +108,9 @@ function ExhibitView({title, storeName, stars, text, pictures, reply}: Exhibit):
         <Text selectable variant="strong">
           {title}
         </Text>
-        {storeName ? (
+        {author ? (
           <Text variant="caption" tone="primary">
-            {storeName}
+            {author}
           </Text>
         ) : null}
       </Stack>
