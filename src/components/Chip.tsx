@@ -30,7 +30,8 @@ export function withCount(label: string, count?: number): string {
 }
 
 interface ChipProps {
-  label: string;
+  /** Without one, the chip needs an `icon` and an `aria-label`. */
+  label?: string;
   onPress: () => void;
   selected?: boolean;
   count?: number;
@@ -65,9 +66,11 @@ export function Chip({
       style={styles.target}>
       <View style={[styles.chip, selected && styles.selected]}>
         {icon && <Icon name={icon} size={16} tone={tone} />}
-        <Text variant="chip" tone={tone} struck={unavailable} style={styles.label}>
-          {withCount(label, count)}
-        </Text>
+        {label !== undefined && (
+          <Text variant="chip" tone={tone} struck={unavailable} style={styles.label}>
+            {withCount(label, count)}
+          </Text>
+        )}
         {iconAfter && <Icon name={iconAfter} size={16} tone={tone} />}
       </View>
     </Touchable>

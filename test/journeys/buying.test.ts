@@ -186,3 +186,9 @@ test("a factory's products keep coming as the buyer scrolls", async () => {
     })
     .toBe(1);
 });
+
+test('every filter of Search is in view on a phone', async () => {
+  const page = await market.openApp('search', {as: await market.newcomer(), width: 390});
+  const last = await button(page, 'Nơi gửi').boundingBox();
+  expect(last.x + last.width).toBeLessThan(390);
+});

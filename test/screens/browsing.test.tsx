@@ -81,7 +81,7 @@ test('a slow answer to an earlier search does not replace a later one', async ()
 test('a price range is read as people type it, and one that cannot be is explained', async () => {
   const {server, user} = openShop();
   await renderApp(server, {user, link: 'search'});
-  await press('Khoảng giá');
+  await press('Giá');
   await fillIn('Giá từ', '150k');
   await fillIn('Giá đến', '90.000');
   await press('Áp dụng');

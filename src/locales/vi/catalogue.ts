@@ -10,7 +10,7 @@ export const catalogue = {
   },
   search: {
     category: 'Danh mục',
-    price: 'Khoảng giá',
+    price: 'Giá',
     province: 'Nơi gửi',
     sort: 'Sắp xếp',
     sorts: {
@@ -24,7 +24,7 @@ export const catalogue = {
     minPrice: 'Giá từ',
     maxPrice: 'Giá đến',
     from: 'Từ {{amount}}',
-    upTo: 'Đến {{amount}}',
+    upTo: 'Tối đa {{amount}}',
     reversed: 'Giá cao nhất phải từ {{amount}} trở lên',
     anyPrice: 'Mọi giá',
     apply: 'Áp dụng',

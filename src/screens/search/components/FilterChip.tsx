@@ -1,24 +1,27 @@
 import {type ReactElement, type ReactNode, useState} from 'react';
 import {Keyboard} from 'react-native';
-import {Chip, type Option, PickerSheet} from '../../../components';
+import {Chip, type IconName, type Option, PickerSheet} from '../../../components';
 
 interface Props {
   title: string;
+  /** Stands for the title, to leave room for the other filters. */
+  icon?: IconName;
   /** What the filter is set to, if anything. */
   chosen?: string;
   /** Its sheet. */
   children: (close: () => void) => ReactElement;
 }
 
-export function FilterChip({title, chosen, children}: Props): ReactElement {
+export function FilterChip({title, icon, chosen, children}: Props): ReactElement {
   const [open, setOpen] = useState(false);
   return (
     <>
       <Chip
-        label={chosen ?? title}
+        icon={icon}
+        label={icon ? chosen : (chosen ?? title)}
         aria-label={chosen ? `${title}: ${chosen}` : title}
         selected={!!chosen}
-        iconAfter="chevron-down"
+        iconAfter={icon ? undefined : 'chevron-down'}
         onPress={() => {
           Keyboard.dismiss();
           setOpen(true);
@@ -29,8 +32,7 @@ export function FilterChip({title, chosen, children}: Props): ReactElement {
   );
 }
 
-interface PickerProps<Value> {
-  title: string;
+interface PickerProps<Value> extends Pick<Props, 'title' | 'icon'> {
   /** The name of the first option, which unsets the filter. */
   unsetLabel: string;
   /** Missing until they have loaded; `waiting` is shown in their place. */
@@ -42,6 +44,7 @@ interface PickerProps<Value> {
 
 export function PickerChip<Value extends string>({
   title,
+  icon,
   unsetLabel,
   options,
   waiting,
@@ -51,6 +54,7 @@ export function PickerChip<Value extends string>({
   return (
     <FilterChip
       title={title}
+      icon={icon}
       chosen={value && (options?.find(option => option.value === value)?.label ?? title)}>
       {close => (
         <PickerSheet<Value | ''>

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {LARGEST_PAGE} from '../../../../models/paging';
+import {withoutKind} from '../../../../models/places';
 import {productSorts} from '../../../../models/products';
 import {Chip, ChipRow, QueryView} from '../../../components';
 import type {SearchFilters} from '../../../navigations/routes';
@@ -42,6 +43,7 @@ export function Filters({filters, onChange}: Props): ReactElement {
         />
       )}
       <PickerChip
+        icon="swap-vertical"
         title={t('catalogue.search.sort')}
         unsetLabel={t(`catalogue.search.sorts.${usualSort}`)}
         options={otherSorts.map(value => ({value, label: t(`catalogue.search.sorts.${value}`)}))}
@@ -62,7 +64,10 @@ export function Filters({filters, onChange}: Props): ReactElement {
       <PickerChip
         title={t('catalogue.search.province')}
         unsetLabel={t('common.all')}
-        options={provinces.data?.items.map(({code, name}) => ({value: code, label: name}))}
+        options={provinces.data?.items.map(({code, name}) => ({
+          value: code,
+          label: withoutKind(name),
+        }))}
         waiting={<QueryView query={provinces}>{() => null}</QueryView>}
         value={filters.province}
         onChange={province => onChange({province})}
