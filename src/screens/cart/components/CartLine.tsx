@@ -32,7 +32,7 @@ interface Props {
 export function CartLine({item, ticked, onTick, onQty}: Props): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const pictureSize = useNarrow() ? 56 : 72;
+  const pictureSize = useNarrow() ? 56 : 64;
   const flag = flagOf(item);
   const {stock} = item;
   const name = nameOf(item);
