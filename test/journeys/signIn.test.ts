@@ -78,3 +78,10 @@ test('the drawer switches to selling, and signing out there leaves nothing of th
   await page.waitForURL('**/app/home');
   expect(await saved()).not.toMatch(new RegExp(`${seller.id}|refreshToken`));
 });
+
+test('the Tab key passes over the closed drawer', async () => {
+  const page = await market.openApp('home', {as: await market.newcomer()});
+  await page.getByRole('button', {name: 'Mở menu'}).waitFor();
+  await page.keyboard.press('Tab');
+  expect(await page.locator(':focus').getAttribute('aria-label')).toBe('Mở menu');
+});
