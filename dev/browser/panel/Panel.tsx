@@ -5,7 +5,7 @@ import {demoPhones} from '../../contracts/demoPhones';
 import {entranceLink} from '../../contracts/entrance';
 import {useLive} from './devApi';
 import {Glyph} from './parts';
-import {sections} from './sections';
+import {columns} from './sections';
 import {usePhone} from './usePhone';
 
 const consoleLink = entranceLink({to: '/console/', phone: demoPhones.operator});
@@ -36,8 +36,12 @@ export function Panel(): ReactElement {
           <p role="alert">The server is not answering. Start it with npm run dev.</p>
         )}
         <div className="sections">
-          {sections.map(Section => (
-            <Section key={Section.name} phone={phone} />
+          {columns.map((sections, at) => (
+            <div key={at}>
+              {sections.map(Section => (
+                <Section key={Section.name} phone={phone} />
+              ))}
+            </div>
           ))}
         </div>
       </main>

@@ -76,7 +76,8 @@ header + [role='alert'] {
 }
 
 .sections {
-  columns: 340px;
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(min(340px, 100%), 1fr));
   column-gap: 14px;
 }
 

@@ -6,7 +6,6 @@ section {
   border: 1px solid var(--border);
   border-radius: 20px;
   background: var(--card);
-  break-inside: avoid;
 }
 
 h2 {

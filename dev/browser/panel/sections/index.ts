@@ -12,16 +12,8 @@ import {Push} from './Push';
 import {Sellers} from './Sellers';
 import {SmsInbox} from './SmsInbox';
 
-export const sections: FunctionComponent<{phone: Phone}>[] = [
-  Buyers,
-  SmsInbox,
-  Sellers,
-  Origin,
-  MailInbox,
-  Push,
-  Payments,
-  Parcels,
-  Clock,
-  Faults,
-  Billing,
+/** What is used most comes first in each, so that it is in view without scrolling. */
+export const columns: FunctionComponent<{phone: Phone}>[][] = [
+  [Buyers, SmsInbox, Sellers, Origin, MailInbox, Push],
+  [Clock, Faults, Payments, Parcels, Billing],
 ];
