@@ -2,6 +2,7 @@ import pg from 'pg';
 import type {Logger} from 'pino';
 import sql, {type Sql} from 'sql-template-tag';
 import type {Clock} from './clock';
+import {GatheringSocket} from './GatheringSocket';
 import {type Queries, queriesOn, runStatement, type Statement, valueTypes} from './queries';
 
 export {empty, join, raw, type Sql} from 'sql-template-tag';
@@ -81,6 +82,7 @@ export function openDatabase(options: DatabaseOptions, clock: Clock, log: Logger
     // Compiling a plan takes longer than any of our statements.
     options: '-c jit=off',
     pipeline: true,
+    stream: () => new GatheringSocket(),
     types: valueTypes,
   });
   const reportLoss = (err: Error): void => log.warn({err}, 'A database connection was lost');

@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import cors from '@fastify/cors';
 import multipart from '@fastify/multipart';
 import rateLimit from '@fastify/rate-limit';
@@ -6,7 +7,6 @@ import helmet from 'helmet';
 import {Refusal} from '../../../models/refusals';
 import {MINUTE, SECOND} from '../../../models/time';
 import {LARGEST_UPLOAD_BYTES} from '../../../models/uploads';
-import {newId} from '../ids';
 import {LARGEST_BODY_KB, sendFailure} from './failures';
 
 declare module 'fastify' {
@@ -34,7 +34,7 @@ export async function createHttp(options: HttpOptions): Promise<FastifyInstance>
     loggerInstance: options.log,
     // Addresses hold tokens and signatures, so only failures are logged, by their route.
     logController: new LogController({disableRequestLogging: true}),
-    genReqId: newId,
+    genReqId: () => randomUUID(),
     trustProxy: options.trustedProxies,
     bodyLimit: LARGEST_BODY_KB * 1024,
     requestTimeout: 2 * MINUTE,

@@ -31,8 +31,7 @@ export async function cancelOrders(
     await moveOrder(context, tx, order, move, {deadline: null}, {note});
     await refundWhatWasPaid(context, tx, order);
   }
-  await cancelBookings(context, tx, ids);
-  await releaseStock(tx, ids);
+  await Promise.all([cancelBookings(context, tx, ids), releaseStock(tx, ids)]);
 
   const owingLess = deals.filter(
     ({order}) => order.paymentMethod !== 'cod' && order.paymentStatus === 'unpaid',
