@@ -133,14 +133,14 @@ test('going offline disables Place Order until the network is back', async () =>
 
 test('after a lost answer and a restart, Checkout names the order that already exists', async () => {
   const {server, app, product} = await checkOut();
-  expect(screen.queryByText(/Bạn đã đặt món này/)).toBeNull();
+  expect(screen.queryByText(/đã có món này/)).toBeNull();
   server.loseAnswer(placeOrderRoute);
   await press('Đặt hàng');
 
   await app.reopen(`products/${product.id}`);
   await press('Mua ngay');
   const [order] = server.db.orders;
-  expect(await screen.findByText(new RegExp(`đã đặt món này.*${order.code}`))).toBeOnTheScreen();
+  expect(await screen.findByText(new RegExp(`${order.code}.*đã có món này`))).toBeOnTheScreen();
   await press('Xem đơn');
   expect(await screen.findByRole('button', {name: 'Hủy đơn'})).toBeOnTheScreen();
 });
