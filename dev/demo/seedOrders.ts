@@ -1,8 +1,9 @@
 import {HOUR, MINUTE} from '../../models/time';
+import {markAllRead} from '../../server/records/notifications';
 import {changeCart} from '../../server/usecases/cart/changeCart';
 import {cancelOrder} from '../../server/usecases/orders/cancelOrder';
 import {demoPhones} from '../contracts/demoPhones';
-import {type Ago, userWith} from './stage';
+import {type Ago, ownerOf, userWith} from './stage';
 import {accept, linesOf, order} from './trade';
 
 /** Orders that have not left their factories, and the member's cart. */
@@ -13,7 +14,13 @@ export async function seedOrders(ago: Ago): Promise<void> {
   const jeans = await order(ago(30 * HOUR), buyer, {'Quần jean': 1});
   await cancelOrder(ago(29 * HOUR), buyer, jeans.id);
   await accept(ago(20 * HOUR), await order(ago(22 * HOUR), buyer, {'Mật ong': 1, 'Cà phê': 2}));
-  await accept(ago(5 * HOUR), await order(ago(7 * HOUR), member, {'Bát canh': 4, 'Đĩa sứ': 4}));
+  const dishes = await order(ago(7 * HOUR), member, {'Bát canh': 4, 'Đĩa sứ': 4});
+  const pottery = await ownerOf(ago(0), dishes.storeId);
+  await ago(0).transaction(async tx =>
+    [buyer, member, pottery].forEach(user => markAllRead(tx, user.id)),
+  );
+
+  await accept(ago(5 * HOUR), dishes);
   await order(ago(3 * HOUR), member, {'Giày chạy bộ': 1});
   await order(ago(2 * HOUR), buyer, {'Bộ nậm': 1}, {paymentMethod: 'bank'});
   const note = 'Hàng biếu, xưởng gói kỹ giúp mình';

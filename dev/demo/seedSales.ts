@@ -1,6 +1,5 @@
 import type {Order} from '../../models/orders';
 import {DAY, HOUR} from '../../models/time';
-import {markAllRead} from '../../server/records/notifications';
 import type {Context} from '../../server/usecases/context';
 import {saveBankAccount} from '../../server/usecases/money/saveBankAccount';
 import {confirmReceipt} from '../../server/usecases/orders/confirmReceipt';
@@ -43,9 +42,6 @@ export async function seedSales(ago: Ago): Promise<void> {
 
   await passDeadlines(ago(4 * DAY));
   await shipped(ago, 4 * DAY + 22 * HOUR, buyer, {'Ấm trà': 2, 'Chén trà': 1}, byBank);
-  await ago(2 * DAY).transaction(async tx =>
-    [buyer, member, pottery].forEach(user => markAllRead(tx, user.id)),
-  );
 
   const refundDue = await order(ago(2 * DAY), buyer, {'Bình gốm': 1}, byBank);
   await decline(ago(47 * HOUR), refundDue, 'Mẻ bình này bị rạn men, xưởng đang nung lại');
