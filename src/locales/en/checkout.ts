@@ -33,7 +33,7 @@ export const checkout: typeof vi = {
     hint: 'It is safe to try again: it will not be placed twice.',
   },
   earlier: {
-    text: 'Order {{code}} ({{age}}) already has this item. Going on places another order.',
+    text: 'Order {{code}} ({{age}}) already has this item. Check it before ordering again.',
     open: 'View order',
   },
   myOrders: 'My orders',

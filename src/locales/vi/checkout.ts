@@ -27,7 +27,7 @@ export const checkout = {
     hint: 'Bạn cứ yên tâm thử lại: đơn sẽ không bị đặt hai lần.',
   },
   earlier: {
-    text: 'Đơn {{code}} của bạn ({{age}}) đã có món này. Đặt tiếp sẽ thành đơn mới.',
+    text: 'Đơn {{code}} của bạn ({{age}}) đã có món này. Hãy xem lại để khỏi đặt trùng.',
     open: 'Xem đơn',
   },
   myOrders: 'Đơn của tôi',
