@@ -26,7 +26,7 @@ export type Dispute = z.infer<typeof disputeSchema>;
 export const disputesRoute = route({
   method: 'GET',
   path: '/operator/disputes',
-  summary: 'Returns that have come to an operator, newest first',
+  summary: 'Returns that have come to an operator: open ones by deadline, the others newest first',
   access: 'operator',
   query: pageQuerySchema.extend({status: z.enum(['open', 'closed']).default('open')}),
   answer: pageOf(returnSchema),

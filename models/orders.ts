@@ -31,10 +31,12 @@ export const orderSchema = z.object({
   note: z.string(),
   items: z.array(
     orderLineSchema.extend({
-      /** In returns that have not been rejected. */
+      /** Cannot be asked for again: in an open return, returned or refused. */
       claimedQty: z.int(),
       /** Those of them whose refund has been granted. */
       returnedQty: z.int(),
+      /** Those of them that an operator turned down. */
+      refusedQty: z.int(),
     }),
   ),
   subtotal: vndSchema,

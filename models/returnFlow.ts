@@ -102,18 +102,29 @@ const actionRules = {
   dispute: {side: 'seller', move: 'disputed'},
 } satisfies Record<string, {side: Side; move: ReturnMove}>;
 
-export type ReturnAction = keyof typeof actionRules;
-export const returnActions = Object.keys(actionRules) as ReturnAction[];
+export type MovingAction = keyof typeof actionRules;
+const movingActions = Object.keys(actionRules) as MovingAction[];
 
-export function moveOfAction(action: ReturnAction): ReturnMove {
+/** `restock` is for goods that are back at the factory though the seller never marked them so. */
+export type ReturnAction = MovingAction | 'restock';
+export const returnActions: ReturnAction[] = [...movingActions, 'restock'];
+
+export function moveOfAction(action: MovingAction): ReturnMove {
   return actionRules[action].move;
 }
 
 /** Past the deadline, only what the sweeper's move would still allow. */
-export function returnActionsOf(state: ReturnState, side: Side, now: Date): ReturnAction[] {
+export function returnActionsOf(
+  state: ReturnState & {awaitsRestock: boolean},
+  side: Side,
+  now: Date,
+): ReturnAction[] {
+  if (state.awaitsRestock && side === 'seller') {
+    return ['restock'];
+  }
   const missed = isOverdue(state, now) ? moveAtDeadline[state.stage] : undefined;
   const due = (missed && stageAfter(state.stage, missed)) ?? state.stage;
-  return returnActions.filter(action => {
+  return movingActions.filter(action => {
     const rule = actionRules[action];
     return rule.side === side && stageAfter(state.stage, rule.move) && stageAfter(due, rule.move);
   });

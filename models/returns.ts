@@ -52,6 +52,9 @@ export const returnSchema = z.object({
   /** Who must act next, by the `deadline`. */
   waitsFor: z.enum(returnActors).nullable(),
   deadline: momentSchema.nullable(),
+  overdue: z.boolean(),
+  /** The seller can still say whether the goods go back into stock. */
+  awaitsRestock: z.boolean(),
   /** Of the way back. */
   trackingCode: z.string().nullable(),
   createdAt: momentSchema,

@@ -14,7 +14,7 @@ import {route} from './route';
 export const sellerReturnsRoute = route({
   ...returnsRoute,
   path: '/seller/returns',
-  summary: "My store's returns, newest first",
+  summary: "My store's returns: those to answer by deadline, the others newest first",
   access: 'seller',
 });
 
@@ -53,6 +53,12 @@ export const receiveReturnRoute = route({
   path: '/seller/returns/:id/receive',
   summary: 'Say that the goods are back, which makes the refund due',
   body: z.object({restock: z.boolean()}),
+});
+
+export const restockReturnRoute = route({
+  ...receiveReturnRoute,
+  path: '/seller/returns/:id/restock',
+  summary: 'Say whether to restock goods that came back and were refunded without my word',
 });
 
 export const disputeReturnRoute = route({

@@ -28,12 +28,12 @@ export const disputes: typeof vi = {
   refund: {
     action: 'Refund now',
     question: 'Refund the buyer now?',
-    consequences:
-      'The buyer sends nothing more. The refund comes off the factory’s earnings, and nothing is restocked.',
+    consequences: 'The buyer sends nothing more. The refund comes off the factory’s earnings.',
   },
   reject: {
     action: 'Turn down',
     question: 'Turn the return down?',
-    consequences: 'The return closes. The buyer gets no refund, and the factory keeps {{amount}}.',
+    consequences:
+      'The return closes, and these items cannot be asked for again. The buyer gets no refund, and the factory keeps {{amount}}.',
   },
 };

@@ -26,12 +26,12 @@ export const disputes = {
   refund: {
     action: 'Hoàn tiền ngay',
     question: 'Hoàn tiền ngay cho người mua?',
-    consequences:
-      'Người mua không phải gửi thêm gì. Khoản hoàn trừ vào tiền hàng của xưởng, và hàng không nhập lại kho.',
+    consequences: 'Người mua không phải gửi thêm gì. Khoản hoàn trừ vào tiền hàng của xưởng.',
   },
   reject: {
     action: 'Bác yêu cầu',
     question: 'Bác yêu cầu trả hàng?',
-    consequences: 'Yêu cầu đóng lại. Người mua không được hoàn tiền và xưởng giữ {{amount}}.',
+    consequences:
+      'Yêu cầu đóng lại và những món này không thể xin trả nữa. Người mua không được hoàn tiền và xưởng giữ {{amount}}.',
   },
 };

@@ -14,6 +14,7 @@ CREATE TABLE returns (
   stage text NOT NULL,
   deadline timestamptz,
   was_disputed boolean NOT NULL DEFAULT false,
+  awaits_restock boolean NOT NULL DEFAULT false,
   -- The payout that the refund came off, when the order had already been paid out.
   charged_payout_id uuid REFERENCES transfers,
   charged_carrier boolean NOT NULL DEFAULT false,
@@ -42,11 +43,13 @@ CREATE TABLE return_events (
   PRIMARY KEY (return_id, position)
 );
 
--- Claimed: in a return that has not been rejected. Returned: its refund has been granted.
+-- Claimed: cannot be asked for again. Of those, returned have had their refund granted, refused
+-- were turned down by an operator, and the rest are in an open return.
 ALTER TABLE order_lines
   ADD claimed_qty integer NOT NULL DEFAULT 0,
   ADD returned_qty integer NOT NULL DEFAULT 0,
-  ADD CHECK (0 <= returned_qty AND returned_qty <= claimed_qty AND claimed_qty <= qty);
+  ADD refused_qty integer NOT NULL DEFAULT 0 CHECK (refused_qty >= 0),
+  ADD CHECK (0 <= returned_qty AND claimed_qty BETWEEN returned_qty + refused_qty AND qty);
 
 ALTER TABLE orders
   ADD resting_status text,

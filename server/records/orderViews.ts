@@ -20,7 +20,8 @@ const columns = sql`
   (SELECT json_agg(json_build_object(
      'variantId', l.variant_id, 'productId', l.product_id, 'title', l.title, 'label', l.label,
      'imageId', l.image_id, 'price', l.price, 'unitPrice', l.unit_price, 'qty', l.qty,
-     'returnDays', l.return_days, 'claimedQty', l.claimed_qty, 'returnedQty', l.returned_qty
+     'returnDays', l.return_days, 'claimedQty', l.claimed_qty, 'returnedQty', l.returned_qty,
+     'refusedQty', l.refused_qty
    ) ORDER BY l.position)
    FROM order_lines l WHERE l.order_id = o.id) AS lines`;
 

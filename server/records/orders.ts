@@ -182,6 +182,11 @@ export function markLinesReturned(tx: Transaction, orderId: string, lines: Line[
     UPDATE order_lines l SET returned_qty = returned_qty + given.qty ${matching(orderId, lines)}`);
 }
 
+export function markLinesRefused(tx: Transaction, orderId: string, lines: Line[]): void {
+  tx.send(sql`
+    UPDATE order_lines l SET refused_qty = refused_qty + given.qty ${matching(orderId, lines)}`);
+}
+
 function matching(orderId: string, lines: Line[]): Sql {
   return sql`
     FROM json_to_recordset(${JSON.stringify(lines)}) AS given ("variantId" uuid, qty integer)

@@ -130,7 +130,7 @@ const checks: Record<string, Sql> = {
       ) purchases GROUP BY id
     ) members USING (id)`,
   "A line's claimed units are those of its returns": sql`
-    SELECT order_id || ' ' || variant_id, asked, claimed_qty FROM order_lines LEFT JOIN (
+    SELECT order_id || ' ' || variant_id, asked, claimed_qty - refused_qty FROM order_lines LEFT JOIN (
       SELECT order_id, variant_id, sum(qty) AS asked FROM returns JOIN return_lines ON return_id = id
       WHERE stage NOT IN ('rejected', 'closed') GROUP BY order_id, variant_id
     ) r USING (order_id, variant_id)`,

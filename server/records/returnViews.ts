@@ -9,7 +9,7 @@ type WithImageId<Shown> = Omit<Shown, 'image'> & {imageId: string | null};
 
 export type ReturnRow = Omit<
   ReturnRequest,
-  'items' | 'photos' | 'status' | 'waitsFor' | 'actions'
+  'items' | 'photos' | 'status' | 'waitsFor' | 'overdue' | 'actions'
 > & {
   lines: WithImageId<ReturnRequest['items'][number]>[];
   photoIds: string[];
@@ -22,6 +22,7 @@ function select(moreColumns: Sql = empty): Sql {
   return sql`
     SELECT r.id, r.order_id, o.code AS order_code, r.buyer_id, r.store_id, s.name AS store_name,
       r.reason, r.reason_code, r.note, r.photo_ids, r.refund_vnd, r.stage, r.deadline, r.created_at,
+      r.awaits_restock,
       (SELECT tracking_code FROM shipments
        WHERE id = r.id AND outcome IS DISTINCT FROM 'cancelled') AS tracking_code,
       (SELECT json_agg(json_build_object(
@@ -60,6 +61,21 @@ export function readReturnsOf(
         ORDER BY id DESC LIMIT ${take}) newest
       ORDER BY newest.id DESC LIMIT ${take}))
     ORDER BY r.id DESC`);
+}
+
+export function readReturnsByDeadline(
+  db: Queries,
+  viewer: Party | 'operator',
+  stages: ReturnStage[],
+  after: {deadline: string; id: string} | undefined,
+  take: number,
+): Promise<ReturnRow[]> {
+  return db.rows(sql`
+    ${select()} WHERE r.id = ANY (ARRAY(
+      SELECT id FROM returns WHERE ${seenBy(viewer)} AND stage = ANY (${stages})
+        ${after ? sql`AND (deadline, id) > (${after.deadline}, ${after.id})` : empty}
+      ORDER BY deadline, id LIMIT ${take}))
+    ORDER BY r.deadline, r.id`);
 }
 
 export async function countReturnsOf(

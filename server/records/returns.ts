@@ -10,6 +10,7 @@ interface ReturnProgress extends ReturnState {
   sellerPhotoIds: string[];
   refundAccount: BankAccount | null;
   wasDisputed: boolean;
+  awaitsRestock: boolean;
 }
 
 /** A return under its checkout's lock. `updateReturn` keeps it in step with its row. */
@@ -42,7 +43,7 @@ export function updateReturn(
     UPDATE returns
     SET stage = ${request.stage}, deadline = ${request.deadline}, refund_vnd = ${request.refundVnd},
       seller_photo_ids = ${request.sellerPhotoIds}, was_disputed = ${request.wasDisputed},
-      refund_account = ${request.refundAccount}
+      refund_account = ${request.refundAccount}, awaits_restock = ${request.awaitsRestock}
     WHERE id = ${request.id}`);
 }
 
@@ -73,6 +74,7 @@ export async function findOrderIdOfReturn(db: Queries, id: string): Promise<stri
 export function readLockedReturn(tx: Transaction, id: string): Promise<LockedReturn> {
   return tx.one(sql`
     SELECT id, stage, deadline, refund_vnd, refund_account, seller_photo_ids, was_disputed,
+      awaits_restock,
       (SELECT json_agg(json_build_object('variantId', variant_id, 'qty', qty))
        FROM return_lines WHERE return_id = id) AS lines
     FROM returns WHERE id = ${id}`);

@@ -13,6 +13,7 @@ import {
   disputeReturnRoute,
   receiveReturnRoute,
   rejectReturnRoute,
+  restockReturnRoute,
   returnRatesRoute,
   sellerReturnCountsRoute,
   sellerReturnRoute,
@@ -21,9 +22,14 @@ import {
 import {byOffset, mapPage} from '../platform/cursors';
 import {countReturnsOf, readReturnRates} from '../records/returnViews';
 import {actOnReturn} from '../usecases/returns/actOnReturn';
-import {approveReturn, disputeReturn, receiveReturn} from '../usecases/returns/answerReturn';
+import {
+  approveReturn,
+  disputeReturn,
+  receiveReturn,
+  restockReturn,
+} from '../usecases/returns/answerReturn';
 import {decideDispute, readDispute} from '../usecases/returns/decideDispute';
-import {listReturns, readReturn} from '../usecases/returns/readReturn';
+import {listQueue, listReturns, readReturn} from '../usecases/returns/readReturn';
 import {requestReturn} from '../usecases/returns/requestReturn';
 import {asBuyer, asSeller} from '../usecases/steps/parties';
 import {withPicture} from '../usecases/steps/pictures';
@@ -46,9 +52,10 @@ export const returnEndpoints = [
     actOnReturn(context, asBuyer(caller), params.id, 'appeal', {note: body.reason}),
   ),
 
-  serve(sellerReturnsRoute, ({context, caller, query}) =>
-    listReturns(context, asSeller(caller), stagesOfTab[query.tab], query),
-  ),
+  serve(sellerReturnsRoute, ({context, caller, query}) => {
+    const list = query.tab === 'toAnswer' ? listQueue : listReturns;
+    return list(context, asSeller(caller), stagesOfTab[query.tab], query);
+  }),
   serve(sellerReturnCountsRoute, async ({context, caller}) => ({
     toAnswer: await countReturnsOf(context.database, asSeller(caller), stagesOfTab.toAnswer),
   })),
@@ -64,6 +71,9 @@ export const returnEndpoints = [
   serve(receiveReturnRoute, ({context, caller, params, body}) =>
     receiveReturn(context, caller, params.id, body.restock),
   ),
+  serve(restockReturnRoute, ({context, caller, params, body}) =>
+    restockReturn(context, caller, params.id, body.restock),
+  ),
   serve(disputeReturnRoute, ({context, caller, params, body}) =>
     disputeReturn(context, caller, params.id, body),
   ),
@@ -78,7 +88,8 @@ export const returnEndpoints = [
     const stages = returnStages.filter(
       stage => disputedStages.includes(stage) === (query.status === 'open'),
     );
-    return listReturns(context, 'operator', stages, query);
+    const list = query.status === 'open' ? listQueue : listReturns;
+    return list(context, 'operator', stages, query);
   }),
   serve(disputeRoute, ({context, params}) => readDispute(context, context.database, params.id)),
   serve(decideDisputeRoute, ({context, caller, params, body}) =>

@@ -3,6 +3,7 @@ import {
   disputeReturnRoute,
   receiveReturnRoute,
   rejectReturnRoute,
+  restockReturnRoute,
   returnRatesRoute,
   sellerReturnCountsRoute,
   sellerReturnRoute,
@@ -19,6 +20,7 @@ export const {
   useApproveReturnMutation,
   useRejectReturnMutation,
   useReceiveReturnMutation,
+  useRestockReturnMutation,
   useDisputeReturnMutation,
 } = api.injectEndpoints({
   endpoints: build => ({
@@ -31,6 +33,7 @@ export const {
     receiveReturn: mutation(build, receiveReturnRoute, {
       invalidatesTags: ['Return', 'Order', 'Product', 'Money'],
     }),
+    restockReturn: mutation(build, restockReturnRoute, {invalidatesTags: ['Return', 'Product']}),
     disputeReturn: mutation(build, disputeReturnRoute, {invalidatesTags: ['Return', 'Order']}),
   }),
 });

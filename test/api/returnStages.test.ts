@@ -1,13 +1,19 @@
 import {expect, test} from 'vitest';
-import {decideDisputeRoute, disputeRoute} from '../../models/disputes';
+import {decideDisputeRoute, disputeRoute, disputesRoute} from '../../models/disputes';
 import {type ReturnStage, returnStages} from '../../models/returnFlow';
-import {appealReturnRoute, returnRoute, withdrawReturnRoute} from '../../models/returns';
+import {
+  appealReturnRoute,
+  requestReturnRoute,
+  returnRoute,
+  withdrawReturnRoute,
+} from '../../models/returns';
 import * as selling from '../../models/sellerReturns';
 import {DAY} from '../../models/time';
 import {changingNothing} from '../support/audits';
 import {claimedDeal, codesOf} from '../support/deals';
 import {openMarket} from '../support/market';
 import {atInstant} from '../support/moments';
+import {returnOf} from '../support/people';
 import {collide, tally} from '../support/races';
 import {takeReturnTo} from '../support/returnStages';
 
@@ -119,4 +125,62 @@ test.for([
   const replies = await collide(market, 'return_events', [actions[first], actions[second]]);
   expect(tally(replies)).toEqual({ok: 1, return_moved_on: 1});
   expect((await buyer.read(order)).refunds).toHaveLength(refunds);
+});
+
+test('a unit that an operator turned down cannot be asked for again, and the other can', async () => {
+  const {buyer, order, actions} = await returnAt('with_operator');
+  await actions['rule reject']();
+  const second = await buyer.requestReturn(order, {qty: 1});
+  expect((await buyer.refusal(requestReturnRoute, returnOf(order, {qty: 1}))).code).toBe(
+    'too_many_to_return',
+  );
+  await buyer.call(withdrawReturnRoute, {id: second.id});
+  expect((await buyer.read(order)).items).toMatchObject([{claimedQty: 1, refusedQty: 1}]);
+});
+
+test.for([
+  ['arrived', true],
+  ['arrived', false],
+  ['parcel_disputed', true],
+] as const)(
+  'refunded at %s without the seller, restock=%s counts once',
+  async ([stage, restock]) => {
+    const {seller, product, request, actions, offered} = await returnAt(stage);
+    const before = await seller.stockOf(product);
+    const answer = () => seller.send(selling.restockReturnRoute, {id: request.id, restock});
+    expect((await answer()).body.code).toBe('return_moved_on');
+    await (stage === 'arrived' ? market.advance(3 * DAY) : actions['rule refund']());
+    expect(await offered()).toEqual(['restock']);
+
+    expect(tally(await collide(market, 'returns', [answer, answer]))).toEqual({
+      ok: 1,
+      return_moved_on: 1,
+    });
+    expect(await seller.stockOf(product)).toBe(before + Number(restock));
+    expect(await offered()).toEqual([]);
+  },
+);
+
+test('goods that stayed with the buyer cannot be restocked', async () => {
+  const {actions, offered} = await returnAt('with_operator');
+  await actions['rule refund']();
+  expect(await offered()).toEqual([]);
+});
+
+test('a queue starts with the nearest deadline, and says what is overdue', async () => {
+  const deal = await claimedDeal(market);
+  const [older, newer] = [deal.request, await deal.buyer.requestReturn(deal.order, {qty: 1})];
+  expect(
+    await deal.seller.everyItem(selling.sellerReturnsRoute, {tab: 'toAnswer', limit: 1}),
+  ).toMatchObject([{id: older.id}, {id: newer.id}]);
+
+  for (const request of [newer, older]) {
+    await takeReturnTo(market, {...deal, request}, 'with_operator');
+    await market.advance(1.75 * DAY);
+  }
+  const disputes = await operator.everyItem(disputesRoute);
+  expect(disputes.filter(({orderId}) => orderId === deal.order.id)).toMatchObject([
+    {id: newer.id, overdue: true},
+    {id: older.id, overdue: false},
+  ]);
 });

@@ -1,5 +1,6 @@
 import {expect, test} from '@jest/globals';
 import {screen, within} from '@testing-library/react-native';
+import {Linking} from 'react-native';
 import {bankAccountRoute} from '../../models/bankAccounts';
 import {actionsOf, type PaymentMethod} from '../../models/orderFlow';
 import {orderRoute} from '../../models/orders';
@@ -53,6 +54,13 @@ test('the days left follow the server’s clock, line by line', async () => {
   expect(screen.getByLabelText('Số lượng trả: Bình')).toBeOnTheScreen();
 });
 
+test('with mixed windows, the countdown is that of the first to end', async () => {
+  const {server, user, order} = delivered(5 * DAY);
+  await renderApp(server, {user, link: `orders/${order.id}`});
+  expect(screen.getByText('Còn 2 ngày để trả hàng')).toBeOnTheScreen();
+  expect(screen.getByText(/Có món trả được đến/)).toBeOnTheScreen();
+});
+
 test('the Return button goes when the window ends on an open screen', async () => {
   const {server, user, order} = delivered(14 * DAY - 5 * SECOND);
   await renderApp(server, {user, link: `orders/${order.id}`});
@@ -93,6 +101,22 @@ test('a refused quantity and a failed photo leave the form as it was', async () 
   expect(screen.getByLabelText('Mô tả thêm')).toHaveDisplayValue('Vòi bị rỉ');
   expect(screen.getByText('Ảnh · 1 / 5')).toBeOnTheScreen();
 });
+
+test.each([/Chụp ảnh mới/, /Chọn từ thư viện/])(
+  'a denied %s leads to the settings and leaves the form as it was',
+  async source => {
+    const {server, user, link} = delivered(DAY);
+    const {phone} = await renderApp(server, {user, link});
+    await fillInRequest();
+    phone.photos.pick.mockResolvedValueOnce({photos: [], problem: 'denied'});
+    await press(/Thêm ảnh/);
+    await press(source);
+    await press('Mở cài đặt');
+    expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+    expect(screen.getByLabelText('Mô tả thêm')).toHaveDisplayValue('Vòi bị rỉ');
+    expect(screen.getByText('Ảnh · 1 / 5')).toBeOnTheScreen();
+  },
+);
 
 test('a draft survives closing the app, and is gone once sent', async () => {
   const {server, user, link} = delivered(DAY);

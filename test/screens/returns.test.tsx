@@ -1,6 +1,11 @@
 import {expect, test} from '@jest/globals';
 import {screen} from '@testing-library/react-native';
-import {receiveReturnRoute, rejectReturnRoute, returnRatesRoute} from '../../models/sellerReturns';
+import {
+  receiveReturnRoute,
+  rejectReturnRoute,
+  restockReturnRoute,
+  returnRatesRoute,
+} from '../../models/sellerReturns';
 import {fillIn, press, renderApp, wait} from './support';
 import {addOrders} from './support/handlers/checkout';
 import {addReturn, moveReturn} from './support/handlers/returns';
@@ -67,6 +72,19 @@ test('goods are not received until the seller says whether to restock', async ()
   await press(/Không nhập kho/, 'radio');
   await press('Xác nhận');
   expect(server.callsTo(receiveReturnRoute)).toMatchObject([{body: {restock: false}}]);
+});
+
+test('goods that counted as received can still be restocked', async () => {
+  const {server, user, request} = requested();
+  moveReturn(moveReturn(moveReturn(request, 'approved'), 'arrived'), 'undisputed');
+  request.awaitsRestock = true;
+  await renderApp(server, {user, link: `seller/returns/${request.id}`});
+  await press('Kiểm hàng trả về');
+  await press(/Hàng còn tốt/, 'radio');
+  await press('Xác nhận');
+  await wait();
+  expect(server.callsTo(restockReturnRoute)).toMatchObject([{body: {restock: true}}]);
+  expect(screen.queryByRole('button', {name: 'Kiểm hàng trả về'})).toBeNull();
 });
 
 test('a product’s return rate counts what came back, and its reasons every request', async () => {

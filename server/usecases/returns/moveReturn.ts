@@ -11,7 +11,7 @@ import {
 } from '../../../models/returnFlow';
 import {later} from '../../../models/time';
 import type {Transaction} from '../../platform/database';
-import {claimLines, type LockedOrder, lockOrder} from '../../records/orders';
+import {claimLines, type LockedOrder, lockOrder, markLinesRefused} from '../../records/orders';
 import {
   findOrderIdOfReturn,
   insertReturnEvent,
@@ -19,6 +19,7 @@ import {
   readLockedReturn,
   updateReturn,
 } from '../../records/returns';
+import {readReturnEvents} from '../../records/returnViews';
 import {scheduleCheck, wasPickedUp} from '../../records/shipments';
 import type {Context} from '../context';
 import {notify, push, userTopic} from '../steps/announce';
@@ -71,6 +72,12 @@ export async function announceReturnEvent(
   }
 }
 
+async function reachedFactory(tx: Transaction, id: string): Promise<boolean> {
+  return (await readReturnEvents(tx, id)).some(
+    ({code}) => code === 'arrived' || code === 'disputed',
+  );
+}
+
 /** The only way that a return moves. All that follows from its new stage is done here. */
 export async function moveReturn(
   context: Context,
@@ -91,7 +98,9 @@ export async function moveReturn(
 
   const [from, to] = [aboutStage(before).status, aboutStage(stage).status];
   const claims = Number(to !== 'rejected') - Number(from !== 'rejected');
-  if (claims !== 0 && !(await claimLines(tx, order.id, request.lines, claims))) {
+  if (move === 'ruled_out') {
+    markLinesRefused(tx, order.id, request.lines);
+  } else if (claims !== 0 && !(await claimLines(tx, order.id, request.lines, claims))) {
     throw new Refusal('already_returned');
   }
   if (stage === 'to_send') {
@@ -104,6 +113,9 @@ export async function moveReturn(
   }
   if (stage === 'refund_due') {
     await grantRefund(context, tx, order, request, move);
+    if (move !== 'received' && (await reachedFactory(tx, request.id))) {
+      updateReturn(tx, request, {awaitsRestock: true});
+    }
   }
   if (from !== to) {
     await reflectInOrder(context, tx, order, to);

@@ -1,14 +1,17 @@
-import type {Party} from '../../../models/orderFlow';
+import {z} from 'zod';
+import {idSchema, momentSchema} from '../../../models/fields';
+import {isOverdue, type Party} from '../../../models/orderFlow';
 import type {Page, PageQuery} from '../../../models/paging';
 import {found} from '../../../models/refusals';
 import {returnEvents} from '../../../models/returnEvents';
 import {aboutStage, returnActionsOf, type ReturnStage} from '../../../models/returnFlow';
 import type {ReturnDetail, ReturnRequest} from '../../../models/returns';
-import {mapPage, newestFirst} from '../../platform/cursors';
+import {mapPage, newestFirst, pageFrom, readCursor} from '../../platform/cursors';
 import type {Queries} from '../../platform/database';
 import {
   findReturn,
   readReturnEvents,
+  readReturnsByDeadline,
   readReturnsOf,
   type ReturnRow,
 } from '../../records/returnViews';
@@ -25,13 +28,15 @@ function showReturn(
   viewer: Viewer,
 ): ReturnRequest {
   const {status, waitsFor = null} = aboutStage(row.stage);
+  const now = context.clock.now();
   return {
     ...row,
     status,
     waitsFor,
+    overdue: isOverdue(row, now),
     items: lines.map(line => withPicture(context, line)),
     photos: photoIds.map(id => privatePictureUrl(context, id)),
-    actions: viewer === 'operator' ? [] : returnActionsOf(row, viewer.side, context.clock.now()),
+    actions: viewer === 'operator' ? [] : returnActionsOf(row, viewer.side, now),
   };
 }
 
@@ -69,5 +74,26 @@ export async function listReturns(
   const page = await newestFirst(query, (before, take) =>
     readReturnsOf(context.database, viewer, stages, before, take),
   );
+  return mapPage(page, row => showReturn(context, row, viewer));
+}
+
+const queuePositionSchema = z.object({deadline: momentSchema, id: idSchema});
+
+/** Returns that wait for the viewer, the most urgent first. */
+export async function listQueue(
+  context: Context,
+  viewer: Viewer,
+  stages: ReturnStage[],
+  query: PageQuery,
+): Promise<Page<ReturnRequest>> {
+  const after = readCursor(query, queuePositionSchema);
+  const rows = await readReturnsByDeadline(
+    context.database,
+    viewer,
+    stages,
+    after,
+    query.limit + 1,
+  );
+  const page = pageFrom(rows, query, ({deadline, id}) => ({deadline, id}));
   return mapPage(page, row => showReturn(context, row, viewer));
 }

@@ -77,6 +77,7 @@ export function requestReturn(
       refundAccount: await accountFor(tx, order, asked.refundAccount),
       sellerPhotoIds: [],
       wasDisputed: false,
+      awaitsRestock: false,
     };
     const photoIds = await attachPrivatePictures(tx, buyer.id, asked.photos, at => `photos.${at}`);
 

@@ -41,6 +41,7 @@ export const returns: typeof vi = {
   window: {
     open: '{{left}} to return',
     until: 'Until {{time}} on {{date}}',
+    someUntil: 'Until {{time}} on {{date}}. Some items have until {{last}}.',
     ended: 'The return window has ended',
     endedAt: 'The {{days}} days from delivery ran out at {{time}} on {{date}}.',
     allClaimed: 'Nothing is left to return',
@@ -51,6 +52,7 @@ export const returns: typeof vi = {
   line: {
     returned: '{{qty}} returned',
     underWay: '{{qty}} in a return',
+    refused: '{{qty}} turned down',
     ended: 'Ended {{date}}',
   },
   stage: {
@@ -72,6 +74,7 @@ export const returns: typeof vi = {
     seller: 'The factory’s turn',
     operator: 'Tận Xưởng’s turn',
     carrier: 'The carrier’s turn',
+    overdue: 'Overdue since {{time}} on {{date}}',
     by: 'By {{time}} on {{date}}',
   },
   meaning: {
@@ -91,7 +94,7 @@ export const returns: typeof vi = {
       with_operator: 'Tận Xưởng is weighing both sides’ words and photos. Its decision is final.',
       to_send: 'A pickup is booked at the buyer’s address, at no cost to you.',
       on_its_way: 'When the parcel arrives, take photos as you open it.',
-      arrived: 'Check the parcel. After the deadline it counts as received, with no restock.',
+      arrived: 'Check the parcel. After the deadline it counts as received and is refunded.',
       parcel_disputed: 'Tận Xưởng is looking into the return parcel. Its decision is final.',
       refund_due: 'Tận Xưởng will send the refund, and take it off your earnings.',
       refunded: 'The buyer has been refunded out of your earnings.',
@@ -154,6 +157,14 @@ export const returns: typeof vi = {
       message: 'The buyer will be refunded {{amount}}. You cannot dispute the parcel afterwards.',
       confirm: 'Confirm',
       done: 'Marked as received',
+    },
+    restock: {
+      label: 'Check the goods',
+      title: 'Can the goods be sold again?',
+      message:
+        'They are back at the factory but not yet in stock. Your answer does not change the refund.',
+      confirm: 'Confirm',
+      done: 'Your check is recorded',
     },
     dispute: {
       label: 'Dispute',

@@ -39,6 +39,7 @@ export const returns = {
   window: {
     open: '{{left}} để trả hàng',
     until: 'Hạn cuối {{time}}, ngày {{date}}',
+    someUntil: 'Hạn sớm nhất {{time}}, ngày {{date}}. Có món trả được đến {{last}}.',
     ended: 'Đã hết hạn trả hàng',
     endedAt: 'Hạn {{days}} ngày kể từ khi giao đã hết lúc {{time}}, ngày {{date}}.',
     allClaimed: 'Không còn món nào để trả',
@@ -49,6 +50,7 @@ export const returns = {
   line: {
     returned: 'Đã trả lại {{qty}}',
     underWay: 'Đang trả {{qty}}',
+    refused: 'Không được trả {{qty}}',
     ended: 'Hết hạn trả {{date}}',
   },
   stage: {
@@ -70,6 +72,7 @@ export const returns = {
     seller: 'Đến lượt xưởng',
     operator: 'Đến lượt Tận Xưởng',
     carrier: 'Đến lượt bên vận chuyển',
+    overdue: 'Quá hạn từ {{time}}, ngày {{date}}',
     by: 'Trước {{time}}, ngày {{date}}',
   },
   meaning: {
@@ -89,7 +92,8 @@ export const returns = {
       with_operator: 'Tận Xưởng đang xem lý do và ảnh của hai bên để ra quyết định cuối cùng.',
       to_send: 'Đã đặt lấy hàng tại nhà người mua. Xưởng không mất phí vận chuyển.',
       on_its_way: 'Khi hàng đến, hãy chụp ảnh lúc mở kiện.',
-      arrived: 'Hãy mở kiện và kiểm tra. Hết hạn, hàng được tính là đã nhận và không nhập kho.',
+      arrived:
+        'Hãy mở kiện và kiểm tra. Hết hạn, hàng được tính là đã nhận và người mua được hoàn tiền.',
       parcel_disputed: 'Tận Xưởng đang xem xét kiện hàng gửi trả để ra quyết định cuối cùng.',
       refund_due: 'Tận Xưởng sẽ chuyển tiền cho người mua và trừ vào tiền hàng của xưởng.',
       refunded: 'Người mua đã được hoàn tiền. Khoản này trừ vào tiền hàng của xưởng.',
@@ -152,6 +156,13 @@ export const returns = {
       message: 'Người mua sẽ được hoàn {{amount}}. Sau bước này, bạn không khiếu nại được nữa.',
       confirm: 'Xác nhận',
       done: 'Đã ghi nhận hàng về xưởng',
+    },
+    restock: {
+      label: 'Kiểm hàng trả về',
+      title: 'Hàng còn bán được không?',
+      message: 'Hàng đã về xưởng nhưng chưa được cộng vào kho. Lựa chọn này không đổi tiền hoàn.',
+      confirm: 'Xác nhận',
+      done: 'Đã ghi nhận kết quả kiểm hàng',
     },
     dispute: {
       label: 'Khiếu nại',

@@ -27,7 +27,7 @@ interface ReturnWindow {
   subtitle: string;
 }
 
-/** How long is left to return the last of these lines, or why none of them can be. */
+/** How long is left until the next of these lines' windows ends, or why none can be returned. */
 export function describeWindow(
   t: TFunction,
   {deliveredAt, items}: Pick<Order, 'deliveredAt' | 'items'>,
@@ -39,7 +39,13 @@ export function describeWindow(
     const [title, subtitle] = [t(`returns.window.${why}`), t(`returns.window.${why}Hint`)];
     return {icon: 'package-variant-closed', title, subtitle};
   }
-  const days = Math.max(...unclaimed.map(line => line.returnDays));
+  const windows = unclaimed.map(line => line.returnDays);
+  const longest = Math.max(...windows);
+  const days = Math.min(
+    longest,
+    ...windows.filter(each => now <= returnWindowEnd(deliveredAt, each)),
+  );
+  const last = formatDate(returnWindowEnd(deliveredAt, longest));
   const end = returnWindowEnd(deliveredAt, days);
   return now > end
     ? {
@@ -51,6 +57,9 @@ export function describeWindow(
         share: (end.getTime() - now.getTime()) / (days * DAY),
         icon: 'calendar-clock-outline',
         title: t('returns.window.open', {left: timeLeft(t, end, now)}),
-        subtitle: t('returns.window.until', timeAndDate(end)),
+        subtitle:
+          days < longest
+            ? t('returns.window.someUntil', {...timeAndDate(end), last})
+            : t('returns.window.until', timeAndDate(end)),
       };
 }

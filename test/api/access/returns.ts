@@ -31,6 +31,11 @@ export const returnSamples = [
   ownedSample(selling.approveReturnRoute, aReturn('with_seller')),
   ownedSample(selling.rejectReturnRoute, aReturn('with_seller', {reason})),
   ownedSample(selling.receiveReturnRoute, aReturn('arrived', {restock: true})),
+  ownedSample(selling.restockReturnRoute, async scene => {
+    const {id} = await aReturn('parcel_disputed')(scene);
+    await scene.market.operator.call(disputes.decideDisputeRoute, {id, reason, ruling: 'refund'});
+    return {id, restock: true};
+  }),
   ownedSample(selling.disputeReturnRoute, aReturn('arrived', {reason, photos: []})),
   sample(disputes.disputesRoute),
   sample(disputes.disputeRoute, aReturn('with_operator')),

@@ -19,7 +19,7 @@ export function LineStanding({line, deliveredAt, now}: Props): ReactElement | nu
     return null;
   }
   const end = returnWindowEnd(deliveredAt, line.returnDays);
-  const underWay = line.claimedQty - line.returnedQty;
+  const underWay = line.claimedQty - line.returnedQty - line.refusedQty;
   const window =
     now > end ? t('returns.line.ended', {date: formatDate(end)}) : timeLeft(t, end, now);
   return (
@@ -33,6 +33,9 @@ export function LineStanding({line, deliveredAt, now}: Props): ReactElement | nu
       )}
       {underWay > 0 && (
         <Badge sentence tone="gold" label={t('returns.line.underWay', {qty: underWay})} />
+      )}
+      {line.refusedQty > 0 && (
+        <Badge sentence tone="danger" label={t('returns.line.refused', {qty: line.refusedQty})} />
       )}
       {line.claimedQty < line.qty && (
         <Badge sentence tone="text" icon="backup-restore" label={window} />

@@ -16,6 +16,7 @@ const variants = {
   appeal: 'main',
   approve: 'main',
   receive: 'main',
+  restock: 'main',
 } as const satisfies Record<ReturnAction, string>;
 
 /** What an action's own sheet is given. */

@@ -46,7 +46,7 @@ export function ReturnCard({request, reader, onPress}: Props): ReactElement {
             {turn?.who ?? t('returns.refund.title')}
           </Text>
           {turn && (
-            <Text variant="caption" tone="muted">
+            <Text variant="caption" tone={request.overdue ? 'danger' : 'muted'}>
               {turn.by}
             </Text>
           )}

@@ -33,7 +33,7 @@ export function reasonText(t: TFunction, {reasonCode, reason}: ReturnRequest): s
 /** Who must act next and by when, as told to `reader`. Nothing once the return has ended. */
 export function turnOf(
   t: TFunction,
-  {waitsFor, deadline}: ReturnRequest,
+  {waitsFor, deadline, overdue}: ReturnRequest,
   reader: ReturnActor,
 ): {who: string; by: string; deadline: string; isMine: boolean} | undefined {
   if (!waitsFor || !deadline) {
@@ -41,5 +41,6 @@ export function turnOf(
   }
   const isMine = waitsFor === reader;
   const who = t(`returns.turn.${isMine ? 'yours' : waitsFor}`);
-  return {who, by: t('returns.turn.by', timeAndDate(deadline)), deadline, isMine};
+  const by = t(overdue ? 'returns.turn.overdue' : 'returns.turn.by', timeAndDate(deadline));
+  return {who, by, deadline, isMine};
 }

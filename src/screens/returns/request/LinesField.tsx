@@ -70,7 +70,7 @@ function LinePicker({order, now, line, qty, onChange}: PickerProps): ReactElemen
           size={narrow ? 44 : 60}
           style={most === 0 && styles.faded}
         />
-        <Stack fill gap={2}>
+        <Stack fill gap={4}>
           <Text variant="strong" tone={most > 0 ? 'text' : 'muted'} numberOfLines={2}>
             {line.title}
           </Text>
@@ -79,8 +79,8 @@ function LinePicker({order, now, line, qty, onChange}: PickerProps): ReactElemen
               {line.label}
             </Text>
           ) : null}
-          <Stack row wrap gap={2}>
-            <View style={styles.facts}>
+          <Stack row wrap gap={4}>
+            <View style={narrow ? styles.factsAbove : styles.facts}>
               <Text variant="caption" tone="muted">
                 {t('returnForm.bought', {qty: line.qty})}
               </Text>
@@ -107,5 +107,11 @@ function LinePicker({order, now, line, qty, onChange}: PickerProps): ReactElemen
 
 const styles = StyleSheet.create({
   facts: {flexGrow: 1},
+  factsAbove: {
+    width: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+  },
   faded: {opacity: 0.5},
 });

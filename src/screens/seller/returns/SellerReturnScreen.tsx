@@ -10,12 +10,13 @@ import {PlainSheet, ReasonSheet} from '../../returns/components/actionSheets';
 import {type ActionProps, ReturnActions} from '../../returns/components/ReturnActions';
 import {ReturnFrame} from '../../returns/components/ReturnFrame';
 import {DisputeSheet} from './components/DisputeSheet';
-import {ReceiveSheet} from './components/ReceiveSheet';
+import {ReceiveSheet, RestockSheet} from './components/ReceiveSheet';
 
 const sheets = {
   approve: ApproveSheet,
   reject: RejectSheet,
   receive: ReceiveSheet,
+  restock: RestockSheet,
   dispute: DisputeSheet,
 };
 

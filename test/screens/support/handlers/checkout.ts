@@ -58,7 +58,7 @@ export function addOrders(
       paymentMethod: 'cod',
       paymentStatus: 'unpaid',
       status: 'pending',
-      items: store.items.map(line => ({...line, claimedQty: 0, returnedQty: 0})),
+      items: store.items.map(line => ({...line, claimedQty: 0, returnedQty: 0, refusedQty: 0})),
       refundedVnd: 0,
       trackingCode: null,
       deadline: null,

@@ -25,6 +25,7 @@ import {
   approveReturnRoute,
   receiveReturnRoute,
   rejectReturnRoute,
+  restockReturnRoute,
   sellerReturnCountsRoute,
   sellerReturnRoute,
   sellerReturnsRoute,
@@ -78,6 +79,8 @@ export function addReturn({db}: MemoryServer, order: OrderDetail, asked: Partial
     orderCode: order.code,
     items,
     refundVnd: subtotalOf(items),
+    overdue: false,
+    awaitsRestock: false,
     actions: [],
     events: [],
     sellerPhotos: [],
@@ -117,4 +120,7 @@ export function serveReturns(server: MemoryServer) {
     moveReturn(one(params.id), 'rejected', body.reason),
   );
   server.on(receiveReturnRoute, ({params}) => moveReturn(one(params.id), 'received'));
+  server.on(restockReturnRoute, ({params}) =>
+    Object.assign(one(params.id), {awaitsRestock: false}),
+  );
 }

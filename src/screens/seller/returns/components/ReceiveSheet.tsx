@@ -4,7 +4,10 @@ import {useTranslation} from 'react-i18next';
 import {receiveReturnRoute} from '../../../../../models/sellerReturns';
 import {Card, ConfirmSheet, ErrorNotice, FieldFrame, RadioRow} from '../../../../components';
 import {useApiForm} from '../../../../hooks/useApiForm';
-import {useReceiveReturnMutation} from '../../../../services/sellerReturnsApi';
+import {
+  useReceiveReturnMutation,
+  useRestockReturnMutation,
+} from '../../../../services/sellerReturnsApi';
 import type {ActionProps} from '../../../returns/components/ReturnActions';
 
 const answers = [
@@ -12,14 +15,27 @@ const answers = [
   {name: 'no', restock: false, icon: 'archive-off-outline', tone: 'danger'},
 ] as const;
 
-/** Neither answer is chosen beforehand: a broken item must not go on sale by a slip. */
 export function ReceiveSheet({id, sheet, follow}: ActionProps): ReactElement {
-  const {t} = useTranslation('translation', {keyPrefix: 'sellerReturns.restock'});
   const [receive] = useReceiveReturnMutation();
+  return <StockQuestion sheet={sheet} send={restock => follow(receive({id, restock}))} />;
+}
+
+export function RestockSheet({id, sheet, follow}: ActionProps): ReactElement {
+  const [answer] = useRestockReturnMutation();
+  return <StockQuestion sheet={sheet} send={restock => follow(answer({id, restock}))} />;
+}
+
+interface QuestionProps extends Pick<ActionProps, 'sheet'> {
+  send: (restock: boolean) => Promise<void>;
+}
+
+/** Neither answer is chosen beforehand: a broken item must not go on sale by a slip. */
+function StockQuestion({sheet, send}: QuestionProps): ReactElement {
+  const {t} = useTranslation('translation', {keyPrefix: 'sellerReturns.restock'});
   const form = useApiForm({
     schema: receiveReturnRoute.body,
     defaultValues: {},
-    save: ({restock}) => follow(receive({id, restock})),
+    save: ({restock}) => send(restock),
   });
   const {field, fieldState} = useController({control: form.control, name: 'restock'});
   return (
