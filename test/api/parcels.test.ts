@@ -61,7 +61,17 @@ test('a failed attempt changes nothing but the timeline', async () => {
   expect(shown.events.at(-1)).toMatchObject({code: 'delivery_failed', note: 'Không gọi được'});
 });
 
-test('a delivery counts whatever its note holds, and never later than now', async () => {
+test("events keep their own order when the carrier's clock is ahead", async () => {
+  const {buyer, order} = await acceptedDeal(market);
+  const at = ago(market, -2 * HOUR);
+  await reportParcel(order, 'delivered', {at});
+  await reportParcel(order, 'in_transit', {at: ago(market, -HOUR)});
+  const shown = await buyer.read(order);
+  expect(codesOf(shown).slice(-2)).toEqual(['in_transit', 'delivered']);
+  expect(shown.deliveredAt).toBe(at);
+});
+
+test('a delivery counts whatever its note holds, and as of now if it is dated tomorrow', async () => {
   const {buyer, order} = await acceptedDeal(market);
   const event = {eventId: 'e-1', code: 'delivered', at: ago(market, -DAY)} as const;
   const carrier = new Partner(market);

@@ -1,6 +1,6 @@
 import type {Done} from '../../../models/fields';
 import {found} from '../../../models/refusals';
-import {DAY, later, notAfter} from '../../../models/time';
+import {DAY, HOUR, later} from '../../../models/time';
 import type {CarrierEvent, TrackingEvent} from '../../../models/webhooks';
 import type {Transaction} from '../../platform/database';
 import {closeCase, openCase} from '../../records/cases';
@@ -15,6 +15,13 @@ import {awaitCarrierBalance, reviewCarrierBalance} from './carrierBalance';
 import {endJourney, isEnding} from './endJourney';
 
 const LONGEST_SILENCE = 10 * DAY;
+const FURTHEST_AHEAD = 12 * HOUR;
+
+/** A carrier's clock may run ahead of ours and still put its events in the right order. */
+function timeOf({at}: TrackingEvent, now: Date): string {
+  const own = new Date(at);
+  return (own > later(now, FURTHEST_AHEAD) ? now : own).toISOString();
+}
 
 export function watchForSilence(tx: Transaction, order: LockedOrder): void {
   if (order.status === 'shipped') {
@@ -79,7 +86,7 @@ export async function takeCarrierEvent(context: Context, event: CarrierEvent): P
       return;
     }
     if (event.code !== 'cod_remitted') {
-      const timed = {...event, at: notAfter(event.at, tx.now)};
+      const timed = {...event, at: timeOf(event, tx.now)};
       await (id === orderId
         ? (isUnderWay(order) ? track : trackClosed)(context, tx, order, timed)
         : trackReturn(context, tx, id, timed));
