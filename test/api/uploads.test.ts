@@ -1,5 +1,8 @@
+import {randomUUID} from 'node:crypto';
+import {tmpdir} from 'node:os';
+import {join} from 'node:path';
 import sharp from 'sharp';
-import {expect, test} from 'vitest';
+import {expect, test, vi} from 'vitest';
 import {createProductRoute} from '../../models/sellerProducts';
 import {editStoreRoute} from '../../models/stores';
 import {DAY} from '../../models/time';
@@ -75,6 +78,7 @@ test.for([
 ] as const)('%s is refused as %s', async ([, code, bytes]) => {
   const refusal = await changingNothing(market, () => seller.refusal(uploadRoute, asPhoto(bytes)));
   expect(refusal).toMatchObject({code, fields: {file: refusal.message}});
+  expect(market.logged).toEqual([]);
 });
 
 test('a form with no file, or one that is cut short, is refused by name', async () => {
@@ -85,6 +89,14 @@ test('a form with no file, or one that is cut short, is refused by name', async 
   for (const options of [{}, cutShort]) {
     expect(Object.keys((await seller.refusal(uploadRoute, {}, options)).fields)).toEqual(['file']);
   }
+  expect(market.logged).toEqual([]);
+});
+
+test("a disk that cannot be written to is the server's failure, and is logged", async () => {
+  vi.stubEnv('TMPDIR', join(tmpdir(), randomUUID()));
+  const {status} = await seller.send(uploadRoute, asPhoto(jpeg)).finally(vi.unstubAllEnvs);
+  expect(status).toBe(500);
+  expect(market.logged[0].msg).toBe('A request failed');
 });
 
 test('an upload opens only by its signed link, for a day, until it is attached', async () => {

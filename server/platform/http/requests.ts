@@ -44,14 +44,26 @@ export function paramsOf(request: FastifyRequest): Record<string, string> {
   return params;
 }
 
+function isDiskFailure(error: unknown): boolean {
+  return error instanceof Error && 'syscall' in error;
+}
+
 /** A temporary file, gone when the request ends, so that uploads that wait hold no memory. */
 export async function fileOf(request: FastifyRequest): Promise<string> {
+  const {log} = request;
+  // The plugin logs a sender's mistake as an error, now and again when the request ends.
+  request.log = log.child({}, {level: 'silent'});
   try {
     const [part] = request.isMultipart() ? (await request.saveRequestFiles()).files : [];
     if (part?.fieldname === 'file') {
+      request.log = log;
       return part.filepath;
     }
   } catch (error) {
+    if (isDiskFailure(error)) {
+      request.log = log;
+      throw error;
+    }
     throw error instanceof request.server.multipartErrors.RequestFileTooLargeError
       ? new Refusal('too_large', {values: {limit: `${LARGEST_UPLOAD_MB} MB`}, field: 'file'})
       : new Refusal('unreadable_request', {field: 'file'});
