@@ -54,7 +54,7 @@ const refusals = {
   cod_too_high: refusal(422, 'Đơn của {store} vượt mức thu hộ của đơn vị vận chuyển', 'The order from {store} is more than the carrier collects in cash'),
   payment_method_unavailable: refusal(422, 'Cách thanh toán này hiện không dùng được', 'This payment method is not available'),
   total_changed: refusal(409, 'Tổng tiền đã đổi thành {total}. Đơn hàng chưa được đặt', 'The total is now {total}. Nothing was ordered'),
-  order_moved_on: refusal(409, 'Đơn hàng đã đổi trạng thái nên không thể làm việc này', 'The order has moved on, so this cannot be done'),
+  order_moved_on: refusal(409, 'Đơn hàng đã đổi trạng thái hoặc chưa tới bước này', 'The order has moved on, or has not reached this step'),
   order_unpaid: refusal(409, 'Người mua chưa thanh toán đơn này', 'The buyer has not paid for this order yet'),
   must_prepay: refusal(422, 'Gần đây có hai kiện hàng của bạn bị hoàn, nên bạn cần trả trước', 'Two of your recent parcels were sent back, so you must pay in advance'),
   nothing_to_pay: refusal(409, 'Đơn hàng này không còn chờ thanh toán', 'This order is not waiting for payment'),
@@ -65,7 +65,7 @@ const refusals = {
   return_window_ended: refusal(409, 'Hạn đổi trả đã hết lúc {end}', 'The return window ended at {end}'),
   too_many_to_return: refusal(409, 'Bạn chỉ còn trả được {left} sản phẩm này', 'You can return only {left} more of this item'),
   already_returned: refusal(409, 'Những sản phẩm này đã nằm trong một yêu cầu trả hàng khác', 'These items are already in another return'),
-  return_moved_on: refusal(409, 'Yêu cầu trả hàng đã đổi trạng thái nên không thể làm việc này', 'The return has moved on, so this cannot be done'),
+  return_moved_on: refusal(409, 'Yêu cầu trả hàng đã đổi trạng thái hoặc chưa tới bước này', 'The return has moved on, or has not reached this step'),
 
   not_received: refusal(409, 'Bạn đánh giá được sau khi nhận hàng', 'You can review this once it is delivered'),
   already_reviewed: refusal(409, 'Bạn đã đánh giá sản phẩm này rồi', 'You have already reviewed this product'),

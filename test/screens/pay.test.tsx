@@ -6,7 +6,7 @@ import {startPaymentRoute} from '../../models/payments';
 import {DAY, MINUTE, SECOND} from '../../models/time';
 import type {WebPageProps} from '../../src/device/paying';
 import {press, renderApp, wait} from './support';
-import {pushOrderEvent} from './support/handlers/notifications';
+import {notify, pushOrderEvent} from './support/handlers/notifications';
 import {record} from './support/handlers/orders';
 import {openShop} from './support/shop';
 
@@ -44,6 +44,15 @@ test("a bank order opens its page, counts down by the server's clock and confirm
   await hear('paid');
   expect(await screen.findByText('Đặt hàng thành công')).toBeOnTheScreen();
   expect(screen.getByText('Đã thanh toán')).toBeOnTheScreen();
+});
+
+test('while paying, only news of other things raises a toast', async () => {
+  const {server, user, order} = await placeBy(/Chuyển khoản/);
+  notify(server, user, {kind: 'payment_failed', link: `orders/${order.id}`});
+  await wait(300);
+  expect(screen.queryByRole('button', {name: 'Xem'})).toBeNull();
+  notify(server, user, {kind: 'delivered', link: 'orders'});
+  expect(await screen.findByRole('button', {name: 'Xem'})).toBeOnTheScreen();
 });
 
 test('the return link proves nothing, and asking finds a payment that the socket missed', async () => {

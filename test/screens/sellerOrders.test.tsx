@@ -51,7 +51,7 @@ test('an order cancelled meanwhile is named, and the others still get their labe
   moveOrder(orders[1], 'cancelled_by_buyer');
   await press('Nhận và in nhãn');
   expect(await screen.findByText('Đã nhận 2 đơn')).toBeOnTheScreen();
-  expect(screen.getByText(`${orders[1].code} không nhận được`)).toBeOnTheScreen();
+  expect(screen.getByText(`${orders[1].code} chưa xác nhận được`)).toBeOnTheScreen();
   await press('Mở 2 nhãn');
   expect(Linking.openURL).toHaveBeenLastCalledWith(labelsOf([orders[0].id, orders[2].id]));
 });
@@ -85,7 +85,7 @@ test('an unpaid order cannot be ticked and says why; nothing is accepted offline
   const {order, openList} = shopWith({paymentMethod: 'bank'}, {});
   const {setOnline} = await openList();
   await press('Chọn tất cả', 'checkbox');
-  expect(screen.getByText(/chờ người mua thanh toán/)).toBeOnTheScreen();
+  expect(screen.getByText('Chờ người mua thanh toán')).toBeOnTheScreen();
   expect(screen.getByRole('checkbox', {name: `Chọn đơn ${order.code}`})).toBeDisabled();
   expect(screen.getByText('1 đơn')).toBeOnTheScreen();
   await setOnline(false);

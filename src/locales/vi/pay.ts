@@ -28,7 +28,7 @@ export const pay = {
   },
   checking: {
     title: 'Đang chờ ví xác nhận',
-    hint: 'Nếu bạn đã trả, màn hình sẽ tự cập nhật. Bạn không cần trả lại.',
+    hint: 'Nếu bạn đã trả, màn hình sẽ tự cập nhật. Bạn không cần trả lần nữa.',
     reopen: 'Mở lại trang thanh toán',
   },
   state: {

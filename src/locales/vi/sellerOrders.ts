@@ -22,7 +22,7 @@ export const sellerOrders = {
   handedOver_other: 'Đã bàn giao {{count}} đơn',
   nothingDone: 'Chưa thực hiện được',
   setbacks: {
-    accept: '{{code}} không nhận được',
+    accept: '{{code}} chưa xác nhận được',
     print: '{{code}} chưa có nhãn',
     handOver: '{{code}} chưa bàn giao được',
   },
@@ -31,7 +31,7 @@ export const sellerOrders = {
   understood: 'Đã hiểu',
   tracking: 'Mã vận đơn {{trackingCode}}',
   tasks: {
-    unpaid: 'Chưa nhận được: chờ người mua thanh toán',
+    unpaid: 'Chờ người mua thanh toán',
     pending: 'Xác nhận trước {{deadline}}',
     confirmed: 'Bàn giao trước {{deadline}}',
     handedOver: 'Đã bàn giao, chờ bên vận chuyển quét mã',

@@ -1,4 +1,5 @@
-import {useEffect, useEffectEvent, useRef} from 'react';
+import {NavigationContainerRefContext} from '@react-navigation/native';
+import {useContext, useEffect, useEffectEvent, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Notification} from '../../../models/notifications';
 import {SECOND} from '../../../models/time';
@@ -14,6 +15,9 @@ import {useOpenNotification} from './useOpenNotification';
 
 const INBOX = 'notifications';
 const BURST_GAP = 3 * SECOND;
+// These screens tell this news themselves, and a toast would cover their countdown.
+const PAYING_SCREENS = ['Pay', 'OrderPlaced'];
+const PAYING_NEWS = ['paid', 'payment_failed', 'payment_short', 'payment_expired'];
 
 /** Brings in what the server says unasked. It is mounted once the navigator is ready. */
 export function Announcer(): null {
@@ -29,10 +33,14 @@ function useToasts(): (arrived: Notification[]) => void {
   const {isOpen} = useLinks();
   const justLeft = useJustLeft();
   const open = useOpenNotification();
+  const container = useContext(NavigationContainerRefContext);
   const burst = useRef({count: 0, endsAt: 0});
 
   return arrived => {
-    const unseen = arrived.filter(({link}) => !isOpen(link) && !justLeft(link) && !isOpen(INBOX));
+    const paying = PAYING_SCREENS.includes(container?.getCurrentRoute()?.name ?? '');
+    const unseen = arrived
+      .filter(({kind}) => !(paying && PAYING_NEWS.includes(kind)))
+      .filter(({link}) => !isOpen(link) && !justLeft(link) && !isOpen(INBOX));
     const [first] = unseen;
     if (!first) {
       return;
