@@ -1,10 +1,14 @@
+import {readFileSync} from 'node:fs';
 import {userInfo} from 'node:os';
+import {parseEnv} from 'node:util';
 import pg from 'pg';
 import {SECOND} from '../../models/time';
 import {SetupProblem} from './SetupProblem';
 
 const DEFAULT_NAME = 'tanxuong';
-const DEFAULT_URL = `postgres://postgres:postgres@127.0.0.1:5432/${DEFAULT_NAME}`;
+const {DATABASE_URL: DEFAULT_URL = ''}: {DATABASE_URL?: string} = parseEnv(
+  readFileSync(new URL('../database.env', import.meta.url), 'utf8'),
+);
 const SETTING = `DATABASE_URL=postgres://USER:PASSWORD@HOST:5432/${DEFAULT_NAME}`;
 
 const NO_SUCH_DATABASE = '3D000';

@@ -6,7 +6,7 @@ import {databaseSettings} from '../platform/settings';
 import {reconcile} from '../usecases/money/reconcile';
 
 function giveUp(why: string): never {
-  const example = 'postgres://postgres:postgres@127.0.0.1:5432/tanxuong';
+  const example = 'postgres://USER:PASSWORD@HOST:5432/tanxuong';
   console.error(`${why}. Run it as: DATABASE_URL=${example} npm run reconcile`);
   process.exit(2);
 }

@@ -94,3 +94,12 @@ test.for([
   expect(exitCode).toBe(2);
   expect(stderr).toMatch(/^.*DATABASE_URL=postgres:\S+\/tanxuong npm run reconcile$/);
 });
+
+test('with nothing set, the command is handed the address that `npm run dev` uses', async () => {
+  // Stops before connecting, since that database may be a developer's own.
+  const probe =
+    "if (process.argv[1].endsWith('reconcile.ts')) {console.log(process.env.DATABASE_URL); process.exit()}";
+  const env = {DATABASE_URL: undefined, NODE_OPTIONS: `--import="data:text/javascript,${probe}"`};
+  const {stdout} = await execa({env})`npm run --silent reconcile`;
+  expect(stdout).toBe('postgres://postgres:postgres@127.0.0.1:5432/tanxuong');
+});
