@@ -3,14 +3,11 @@ import {expect, test} from 'vitest';
 import {originLink} from '../../models/origin';
 import {labelRoute} from '../../models/shipping';
 import {openMarketInBrowser} from '../support/browser';
+import {press, sees} from '../support/gestures';
 import {print} from '../support/printer';
 import {photoFile} from '../support/samples';
 
 const market = await openMarketInBrowser();
-const press = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', {name, exact: true}).last().click();
-const sees = (page: Page, text: string) =>
-  page.getByText(text).filter({visible: true}).first().waitFor();
 
 /** Holds a picture up to the page's webcam. */
 async function holdUp(page: Page, png: Buffer) {

@@ -31,7 +31,7 @@ export function PostScreen({route, navigation}: ScreenProps<'Post'>): ReactEleme
       title={t('community.post.title')}
       menu={useBlockedMenu()}
       savedAt={query.fulfilledTimeStamp}>
-      {isGone(query.error) ? (
+      {isGone(query.error) || isGone(replies.error) ? (
         <EmptyState
           icon="comment-off-outline"
           title={t('community.post.gone')}

@@ -2,7 +2,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {SupportRequest} from '../../../models/supportRequests';
 import {formatDate, formatMoment} from '../../../models/time';
-import {Badge, Card, type IconName, Mark, Row, Stack, Text} from '../../components';
+import {Badge, Card, type IconName, Mark, Row, Stack, Text, useNarrow} from '../../components';
 import {makeStyles} from '../../context/ThemeContext';
 import type {Accent} from '../../utils/theme';
 import {LongText} from '../product/components/LongText';
@@ -21,13 +21,14 @@ export function RequestCard({
 }): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
+  const narrow = useNarrow();
   const {id, code, kind, status, answeredAt} = request;
   return (
     <Card role="article" aria-label={code} style={styles.card}>
       <Row
         {...kindLooks[kind]}
         title={t(`supportRequests.kinds.${kind}.title`)}
-        subtitle={`${code} · ${formatDate(request.createdAt)}`}
+        subtitle={[code, formatDate(request.createdAt)].join(narrow ? '\n' : ' · ')}
         trailing={
           <Badge
             tone={status === 'open' ? 'gold' : 'success'}

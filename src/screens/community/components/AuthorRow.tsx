@@ -30,7 +30,7 @@ export function AuthorRow({
         <Avatar name={name} uri={logoUrl} size={40} />
         <Stack fill gap={0}>
           <Stack row gap={4}>
-            <Text variant="strong" numberOfLines={1} style={styles.name}>
+            <Text variant="strong" numberOfLines={2} style={styles.name}>
               {name || t('community.nameless')}
             </Text>
             {storeId ? (

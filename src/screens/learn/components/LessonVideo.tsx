@@ -69,6 +69,7 @@ function Player({
   // A new source would start the video again.
   const [source] = useState({uri, startPosition: seconds * SECOND});
   const reached = useRef(seconds);
+  const length = useRef(LONGEST_VIDEO_SECONDS);
 
   function save(): void {
     if (reached.current !== seconds) {
@@ -85,8 +86,13 @@ function Player({
       paused={!focused || covered}
       resizeMode="contain"
       ignoreSilentSwitch="ignore"
+      onLoad={({duration}) => {
+        length.current = Math.min(duration, LONGEST_VIDEO_SECONDS);
+      }}
       onProgress={({currentTime}) => {
-        reached.current = Math.max(0, Math.min(Math.floor(currentTime), LONGEST_VIDEO_SECONDS));
+        // There is nothing to resume in the last second.
+        reached.current =
+          currentTime < length.current - 1 ? Math.max(0, Math.floor(currentTime)) : 0;
         if (Math.abs(reached.current - seconds) >= SAVE_EVERY_SECONDS) {
           save();
         }
