@@ -63,6 +63,10 @@ export const policies: typeof vi = {
         body: 'We take no money from factories to move a product up.',
       },
       {
+        heading: 'Groups',
+        body: 'We take down posts and replies that are scams, abusive, false, advertising or private, and tell their author why. You can report any of them, and block its author.',
+      },
+      {
         heading: 'Reviews',
         body: 'Only someone who received a product can review it, once. A factory can reply but not remove a review. We take down what is abusive, false, off topic or private.',
       },
@@ -78,6 +82,10 @@ export const policies: typeof vi = {
       {
         heading: 'Who sees it',
         body: 'A factory you order from sees the recipient’s name, phone and address. The carrier gets the address to price and deliver the parcel. The text message service gets your number to send the code. Our staff see a store’s details to approve it, and your phone number and bank account to send you money.',
+      },
+      {
+        heading: 'Learn and Community',
+        body: 'Anyone signed in can read your posts and replies, under your name or your verified store’s and without your phone number. Only our staff read your support requests. We keep your progress in courses so that you can continue on any phone.',
       },
       {
         heading: 'Reviews and origin codes',

@@ -66,7 +66,7 @@ export const security: typeof vi = {
       erased: {
         title: 'Personal data is erased',
         subtitle:
-          'Your phone number, name, e-mail, addresses, bank account, photos, review texts and notifications.',
+          'Your phone number, name, e-mail, addresses, bank account, photos, review texts, posts, support requests and notifications.',
       },
       store: {
         title: 'Your store closes for good',

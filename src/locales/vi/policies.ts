@@ -61,6 +61,10 @@ export const policies = {
         body: 'Chúng tôi không nhận tiền của xưởng để đẩy sản phẩm lên.',
       },
       {
+        heading: 'Nhóm cộng đồng',
+        body: 'Chúng tôi gỡ bài viết và câu trả lời lừa đảo, xúc phạm, sai sự thật, rao bán hoặc lộ thông tin cá nhân, và báo lý do cho người viết. Bạn có thể báo cáo nội dung và chặn người viết.',
+      },
+      {
         heading: 'Đánh giá',
         body: 'Chỉ người đã nhận hàng mới được đánh giá, mỗi sản phẩm một lần. Xưởng được trả lời nhưng không thể xóa đánh giá. Chúng tôi gỡ nội dung xúc phạm, sai sự thật, không liên quan hoặc lộ thông tin cá nhân.',
       },
@@ -76,6 +80,10 @@ export const policies = {
       {
         heading: 'Ai thấy được',
         body: 'Xưởng bạn đặt hàng thấy tên, số điện thoại và địa chỉ người nhận. Đơn vị vận chuyển nhận địa chỉ để tính phí và giao hàng. Dịch vụ tin nhắn nhận số của bạn để gửi mã. Nhân viên vận hành xem hồ sơ gian hàng để xét duyệt, xem số điện thoại và tài khoản ngân hàng để chuyển tiền cho bạn.',
+      },
+      {
+        heading: 'Khóa học và cộng đồng',
+        body: 'Ai đăng nhập cũng đọc được bài viết và câu trả lời của bạn, với tên bạn hoặc tên xưởng đã xác minh, không kèm số điện thoại. Chỉ nhân viên của chúng tôi đọc yêu cầu hỗ trợ. Tiến độ học được lưu để bạn học tiếp trên máy khác.',
       },
       {
         heading: 'Đánh giá và mã nguồn gốc',

@@ -64,7 +64,7 @@ export const security = {
       erased: {
         title: 'Dữ liệu cá nhân bị xóa',
         subtitle:
-          'Số điện thoại, tên, e-mail, địa chỉ, tài khoản ngân hàng, ảnh, lời đánh giá và thông báo.',
+          'Số điện thoại, tên, e-mail, địa chỉ, tài khoản ngân hàng, ảnh, lời đánh giá, bài viết, yêu cầu hỗ trợ và thông báo.',
       },
       store: {title: 'Gian hàng đóng hẳn', subtitle: 'Mọi sản phẩm rời khỏi sàn ngay.'},
       membership: {
