@@ -51,6 +51,9 @@ test('a guest who follows a link to an order signs in and sees that order', asyn
 test('an expired access token is renewed without the user noticing', async () => {
   const buyer = await market.buyer();
   const page = await market.openApp('profile', {as: buyer});
+  // Otherwise the socket may notice first, and renew the token before any call is refused.
+  await page.routeWebSocket(/token=/, () => {});
+  await page.reload();
   const language = async () => (await buyer.call(meRoute)).language;
   await press(page, 'English', 'radio');
   await expect.poll(language).toBe('en');
