@@ -38,8 +38,27 @@ interface Props<Item> {
 /** Shares the margins and gaps of a row so that its items are equally wide. */
 function cellMargins(index: number, columns: number): ViewStyle {
   const share = (2 * layout.gutter + (columns - 1) * layout.gap) / columns;
-  const paddingLeft = layout.gutter + (index % columns) * (layout.gap - share);
+  const paddingLeft = layout.gutter + index * (layout.gap - share);
   return {paddingLeft, paddingRight: share - paddingLeft, paddingTop: layout.gap};
+}
+
+/** FlashList's own `numColumns` lets rows overlap when an item gives way to a shorter one. */
+function rowsOf<Item>(items: Item[], columns: number): Item[][] {
+  return Array.from({length: Math.ceil(items.length / columns)}, (_, row) =>
+    items.slice(row * columns, (row + 1) * columns),
+  );
+}
+
+function GridRow({cells, columns}: {cells: ReactElement[]; columns: number}): ReactElement {
+  return (
+    <View style={styles.row}>
+      {cells.map((cell, index) => (
+        <View key={index} style={[cellMargins(index, columns), {width: `${100 / columns}%`}]}>
+          {cell}
+        </View>
+      ))}
+    </View>
+  );
 }
 
 /** An item that moved between two requests can be on two pages; it is shown once. */
@@ -65,27 +84,27 @@ export function PagedList<Item extends {id: string}>({
   const {colors} = useTheme();
   const online = useOnline();
   const {bottom} = useSafeAreaInsets();
-  const items = useMemo(() => itemsOf(query.currentData?.pages), [query.currentData]);
-  const failed = Boolean(query.error) && !query.isFetching && items.length > 0;
+  const rows = useMemo(
+    () => rowsOf(itemsOf(query.currentData?.pages), columns),
+    [query.currentData, columns],
+  );
+  const failed = Boolean(query.error) && !query.isFetching && rows.length > 0;
   const paddingBottom = bottom + layout.gutter + (underAddButton ? ADD_BUTTON_SIZE : 0);
 
   const skeletons = (
-    <View style={styles.grid}>
-      {Array.from({length: SKELETONS}, (_, index) => (
-        <View key={index} style={[cellMargins(index, columns), {width: `${100 / columns}%`}]}>
-          {skeleton}
-        </View>
+    <View>
+      {rowsOf(Array<ReactElement>(SKELETONS).fill(skeleton), columns).map((cells, index) => (
+        <GridRow key={index} cells={cells} columns={columns} />
       ))}
     </View>
   );
 
   return (
     <FlashList
-      data={items}
-      numColumns={columns}
-      keyExtractor={item => item.id}
-      renderItem={({item, index}) => (
-        <View style={[styles.cell, cellMargins(index, columns)]}>{renderItem(item)}</View>
+      data={rows}
+      keyExtractor={row => row.map(item => item.id).join()}
+      renderItem={({item: row}) => (
+        <GridRow cells={row.map(item => renderItem(item))} columns={columns} />
       )}
       // New items at the top should come into view, not be scrolled past.
       maintainVisibleContentPosition={{disabled: true}}
@@ -127,7 +146,6 @@ export function PagedList<Item extends {id: string}>({
 }
 
 const styles = StyleSheet.create({
-  grid: {flexDirection: 'row', flexWrap: 'wrap'},
+  row: {flexDirection: 'row'},
   top: {paddingHorizontal: layout.gutter, paddingTop: layout.gutter, gap: layout.gap},
-  cell: {flexGrow: 1},
 });

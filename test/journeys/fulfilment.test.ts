@@ -156,3 +156,26 @@ test('a short payment is covered, and an unmatched one is matched to its order',
     .filter({hasText: /Xử lý vụ việc.*Lệch ít/})
     .waitFor();
 });
+
+test('as cases of different heights are closed, no card covers another', async () => {
+  const [seller, buyer] = [await market.seller(), await market.buyer()];
+  const product = await seller.list({stock: 5});
+  const tall = async () =>
+    market.reportParcel(await market.delivered(buyer, seller, product), 'lost');
+  const low = async () =>
+    market.pay(buyer, await buyer.order(product, 1, {paymentMethod: 'bank'}), {memo: 'mua hang'});
+  for (const openCase of [tall, low, tall, tall, low]) {
+    await openCase();
+  }
+
+  const desk = await openConsole('cases');
+  const first = desk.getByRole('article').first();
+  for (const left of [4, 3, 2]) {
+    await press(first, 'Xử lý');
+    await desk.getByRole('dialog').getByRole('radio').last().click();
+    await fillIn(desk, 'Căn cứ', 'Đã gọi');
+    await press(desk, 'Đóng vụ việc');
+    await desk.getByRole('dialog').waitFor({state: 'hidden'});
+    await expect.poll(() => desk.getByRole('article').count()).toBe(left);
+  }
+});
