@@ -13,6 +13,7 @@ export type ReturnRow = Omit<
 > & {
   lines: WithImageId<ReturnRequest['items'][number]>[];
   photoIds: string[];
+  lacksAccount: boolean;
 };
 
 export type ReturnDetailRow = ReturnRow &
@@ -23,6 +24,9 @@ function select(moreColumns: Sql = empty): Sql {
     SELECT r.id, r.order_id, o.code AS order_code, r.buyer_id, r.store_id, s.name AS store_name,
       r.reason, r.reason_code, r.note, r.photo_ids, r.refund_vnd, r.stage, r.deadline, r.created_at,
       r.awaits_restock,
+      EXISTS (SELECT FROM transfers t LEFT JOIN bank_accounts b USING (user_id)
+        WHERE t.order_id = r.order_id AND t.return_id = r.id AND t.status = 'due'
+          AND t.receipt_id IS NULL AND coalesce(t.account, b.account) IS NULL) AS lacks_account,
       (SELECT tracking_code FROM shipments
        WHERE id = r.id AND outcome IS DISTINCT FROM 'cancelled') AS tracking_code,
       (SELECT json_agg(json_build_object(

@@ -17,6 +17,8 @@ export const {
     banks: query(build, banksRoute),
     bankAccount: query(build, bankAccountRoute, {providesTags: ['Money']}),
     requestBankCode: mutation(build, requestBankCodeRoute),
-    saveBankAccount: mutation(build, saveBankAccountRoute, {invalidatesTags: ['Money', 'Order']}),
+    saveBankAccount: mutation(build, saveBankAccountRoute, {
+      invalidatesTags: ['Money', 'Order', 'Return'],
+    }),
   }),
 });

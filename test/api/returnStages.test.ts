@@ -184,3 +184,11 @@ test('a queue starts with the nearest deadline, and says what is overdue', async
     {id: older.id, overdue: false},
   ]);
 });
+
+test("a refund with no account to go to is the buyer's turn", async () => {
+  const deal = await claimedDeal(market, 'bank');
+  const {id, waitsFor} = await takeReturnTo(market, deal, 'refund_due');
+  expect(waitsFor).toBe('buyer');
+  await deal.buyer.saveBankAccount();
+  expect((await deal.buyer.call(returnRoute, {id})).waitsFor).toBe('operator');
+});

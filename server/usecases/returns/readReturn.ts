@@ -24,7 +24,7 @@ type Viewer = Party | 'operator';
 
 function showReturn(
   context: Context,
-  {lines, photoIds, ...row}: ReturnRow,
+  {lines, photoIds, lacksAccount, ...row}: ReturnRow,
   viewer: Viewer,
 ): ReturnRequest {
   const {status, waitsFor = null} = aboutStage(row.stage);
@@ -32,7 +32,7 @@ function showReturn(
   return {
     ...row,
     status,
-    waitsFor,
+    waitsFor: lacksAccount ? 'buyer' : waitsFor,
     overdue: isOverdue(row, now),
     items: lines.map(line => withPicture(context, line)),
     photos: photoIds.map(id => privatePictureUrl(context, id)),

@@ -77,6 +77,7 @@ export const returns: typeof vi = {
     overdue: 'Overdue since {{time}} on {{date}}',
     by: 'By {{time}} on {{date}}',
   },
+  needsAccount: 'Add a bank account to get your refund. If you add it late, you still get it all.',
   meaning: {
     buyer: {
       with_seller: 'Keep the goods and their box. If the factory is silent, Tận Xưởng steps in.',

@@ -50,7 +50,7 @@ export const returns = {
   line: {
     returned: 'Đã trả lại {{qty}}',
     underWay: 'Đang trả {{qty}}',
-    refused: 'Không được trả {{qty}}',
+    refused: 'Bị từ chối {{qty}}',
     ended: 'Hết hạn trả {{date}}',
   },
   stage: {
@@ -75,6 +75,7 @@ export const returns = {
     overdue: 'Quá hạn từ {{time}}, ngày {{date}}',
     by: 'Trước {{time}}, ngày {{date}}',
   },
+  needsAccount: 'Hãy thêm tài khoản ngân hàng để nhận tiền. Thêm muộn, bạn vẫn được hoàn đủ.',
   meaning: {
     buyer: {
       with_seller: 'Hãy giữ nguyên hàng và hộp. Nếu xưởng không trả lời kịp, Tận Xưởng sẽ xử lý.',

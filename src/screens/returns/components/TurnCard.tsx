@@ -36,13 +36,13 @@ export function TurnCard({request, side, query}: Props): ReactElement {
   const look = stageLooks[stage];
   const done = stepsDone[stage];
   const turn = turnOf(t, request, side);
+  const meaning =
+    stage === 'closed' ? events.at(-1)?.description : t(`returns.meaning.${side}.${stage}`);
   return (
     <EventCard
       {...look}
       title={t(`returns.stage.${stage}`)}
-      subtitle={
-        stage === 'closed' ? events.at(-1)?.description : t(`returns.meaning.${side}.${stage}`)
-      }>
+      subtitle={stage === 'refund_due' && turn?.isMine ? t('returns.needsAccount') : meaning}>
       {done !== undefined && (
         <Stack row gap={4} align="flex-start" aria-hidden>
           {steps.map((step, index) => (
