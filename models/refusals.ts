@@ -85,6 +85,8 @@ const refusals = {
   no_such_account: refusal(404, 'Số này chưa có tài khoản', 'No account has this number'),
   membership_already_refunded: refusal(409, 'Thẻ này đã được hoàn tiền', 'This membership has already been refunded'),
 
+  assistant_unavailable: refusal(503, 'Trợ lý đang gián đoạn. Bạn có thể gặp nhân viên hỗ trợ', 'The assistant is not answering. You can talk to a person'),
+
   transfer_moved_on: refusal(409, 'Có khoản vừa được xử lý hoặc chưa thể chuyển. Hãy tải lại danh sách', 'A transfer has just been handled or cannot be sent yet. Reload the list'),
   too_much_to_cover: refusal(409, 'Chỉ bù được tối đa bằng phí vận chuyển của đơn, tức {limit}', "No more than the order's shipping fee, {limit}, can be covered"),
   case_moved_on: refusal(409, 'Vụ việc này vừa thay đổi. Hãy xem lại', 'This case has just changed. Look at it again'),
