@@ -9,6 +9,7 @@ export const optionalTopics = [
   'money',
   'reviews',
   'membership',
+  'support',
 ] as const;
 export type OptionalTopic = (typeof optionalTopics)[number];
 export type Topic = OptionalTopic | 'security';
@@ -33,6 +34,7 @@ const topics: Record<OwnKind, Topic> = {
   membership_refunded: 'membership',
   commission_earned: 'membership',
   commission_reversed: 'membership',
+  support_answered: 'support',
   new_sign_in: 'security',
   identity_linked: 'security',
   data_exported: 'security',

@@ -65,6 +65,10 @@ const notices = {
     title: {vi: 'Đã thêm tài khoản nhận tiền', en: 'A bank account was added'},
     body: {vi: 'Tiền của bạn sẽ được chuyển vào {account}. Nếu không phải bạn thêm, hãy sửa lại ngay.', en: 'Your money will go to {account}. If this was not you, change it now.'},
   },
+  support_answered: {
+    title: {vi: 'Nhân viên hỗ trợ đã trả lời bạn', en: 'Support has answered you'},
+    body: {vi: 'Mở cuộc trò chuyện để đọc.', en: 'Open the chat to read it.'},
+  },
   new_sign_in: {
     title: {vi: 'Có đăng nhập mới', en: 'New sign-in'},
     body: {vi: '{device}\nNếu không phải bạn, hãy đăng xuất máy đó ngay.', en: '{device}\nIf this was not you, sign that device out now.'},

@@ -21,6 +21,8 @@ export const auditActions = [
   'transfer_paid',
   'transfer_failed',
   'case_resolved',
+  'chat_joined',
+  'chat_handed_back',
   'plan_offered',
   'plan_withdrawn',
   'referrals_on',

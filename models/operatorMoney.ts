@@ -149,6 +149,7 @@ const queuesSchema = z.object({
   payouts: z.int(),
   refunds: z.int(),
   cases: z.int(),
+  chats: z.int(),
   disputes: z.int(),
   reports: z.int(),
 });

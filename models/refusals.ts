@@ -85,6 +85,9 @@ const refusals = {
   no_such_account: refusal(404, 'Số này chưa có tài khoản', 'No account has this number'),
   membership_already_refunded: refusal(409, 'Thẻ này đã được hoàn tiền', 'This membership has already been refunded'),
 
+  too_many_messages: refusal(429, 'Bạn nhắn nhanh quá. Hãy gửi lại sau {seconds} giây', 'You are writing too fast. Send it again in {seconds} s'),
+  handoff_ended: refusal(409, 'Cuộc trò chuyện này đã về lại với trợ lý', 'This thread is back with the assistant'),
+  chat_moved_on: refusal(409, 'Vừa có tin nhắn mới. Hãy đọc trước khi kết thúc', 'A message has just arrived. Read it before handing back'),
   assistant_unavailable: refusal(503, 'Trợ lý đang gián đoạn. Bạn có thể gặp nhân viên hỗ trợ', 'The assistant is not answering. You can talk to a person'),
 
   transfer_moved_on: refusal(409, 'Có khoản vừa được xử lý hoặc chưa thể chuyển. Hãy tải lại danh sách', 'A transfer has just been handled or cannot be sent yet. Reload the list'),

@@ -1,3 +1,4 @@
+import type {ChatEvent} from './chat';
 import type {Notification} from './notifications';
 import type {OrderStatus} from './orderFlow';
 import type {OrderEvent} from './orders';
@@ -15,6 +16,7 @@ export type ServerMessage =
   /** From here on nothing is missed, so this is the moment to refetch. */
   | {type: 'ready'}
   | {type: 'ping'}
+  | ChatEvent
   | ({type: 'order.event'; checkoutId: string; status: OrderStatus} & OrderEvent)
   | {type: 'return.event'; returnId: string; orderId: string; code: string}
   | {type: 'notification'; notification: Notification};

@@ -40,7 +40,7 @@ export interface Server {
 export async function createServer({
   database: databaseOptions,
   secret,
-  limits = {requestsPerMinute: 3000, codesPerHour: 30, reportsPerHour: 20},
+  limits = {requestsPerMinute: 3000, codesPerHour: 30, reportsPerHour: 20, messagesPerMinute: 20},
   trustedProxies,
   consoleFolder,
   ...surroundings

@@ -102,6 +102,8 @@ export const en: typeof vi = {
       membership_recorded: 'Recorded a membership',
       membership_refunded: 'Refunded a membership',
       case_resolved: 'Case resolved',
+      chat_joined: 'Support: began answering',
+      chat_handed_back: 'Support: handed back to the assistant',
       report_taken_down: 'Report: content taken down',
       report_dismissed: 'Report: dismissed',
       report_restored: 'Report: content restored',

@@ -102,6 +102,8 @@ export const vi = {
       membership_recorded: 'Ghi nhận tiền mua thẻ',
       membership_refunded: 'Hoàn tiền thẻ thành viên',
       case_resolved: 'Xử lý vụ việc',
+      chat_joined: 'Hỗ trợ: nhận trả lời',
+      chat_handed_back: 'Hỗ trợ: giao lại cho trợ lý',
       report_taken_down: 'Báo cáo: gỡ nội dung',
       report_dismissed: 'Báo cáo: đóng, không gỡ',
       report_restored: 'Báo cáo: khôi phục nội dung',

@@ -37,6 +37,8 @@ const looks: Record<AuditAction, {name: IconName; tone: Accent}> = {
   membership_recorded: {name: 'crown', tone: 'gold'},
   membership_refunded: {name: 'cash-refund', tone: 'danger'},
   case_resolved: {name: 'clipboard-check-outline', tone: 'success'},
+  chat_joined: {name: 'headset', tone: 'primary'},
+  chat_handed_back: {name: 'message-check-outline', tone: 'success'},
   report_taken_down: {name: 'eye-off-outline', tone: 'danger'},
   report_dismissed: {name: 'flag-off-outline', tone: 'primary'},
   report_restored: {name: 'eye-check-outline', tone: 'success'},

@@ -15,6 +15,7 @@ const NO_LIMITS: ClientLimits = {
   requestsPerMinute: Number.MAX_SAFE_INTEGER,
   codesPerHour: Number.MAX_SAFE_INTEGER,
   reportsPerHour: Number.MAX_SAFE_INTEGER,
+  messagesPerMinute: Number.MAX_SAFE_INTEGER,
 };
 
 const contact = {

@@ -10,6 +10,7 @@ import {checkPayments} from '../usecases/payments/checkPayments';
 import {passReturnDeadlines} from '../usecases/returns/passReturnDeadlines';
 import {reportOverdueCash} from '../usecases/shipping/carrierBalance';
 import {checkShipments} from '../usecases/shipping/checkShipments';
+import {notifyOfUnseenReplies} from '../usecases/support/handOff';
 import {removeUnusedUploads} from '../usecases/uploads/removeUnusedUploads';
 
 export const sweeps: Sweep<Context>[] = [
@@ -17,6 +18,7 @@ export const sweeps: Sweep<Context>[] = [
   {run: checkShipments, everyMs: 10 * SECOND},
   {run: passDeadlines, everyMs: 2 * SECOND},
   {run: passReturnDeadlines, everyMs: 10 * SECOND},
+  {run: notifyOfUnseenReplies, everyMs: 2 * SECOND},
   {run: removeUnusedUploads, everyMs: HOUR},
   {run: reportOverdueCash, everyMs: MINUTE},
   {run: releaseCommissions, everyMs: MINUTE},

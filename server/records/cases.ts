@@ -80,6 +80,7 @@ export function countQueues(db: Queries): Promise<Queues> {
     SELECT (SELECT count(*) FROM stores WHERE status = 'pending') AS stores,
       (${unpaid} AND is_payout) AS payouts, (${unpaid} AND NOT is_payout) AS refunds,
       (SELECT count(*) FROM cases WHERE closed_at IS NULL) AS cases,
+      (SELECT count(*) FROM chat_threads WHERE waiting_since IS NOT NULL) AS chats,
       (SELECT count(*) FROM reports WHERE status = 'open') AS reports,
       (SELECT count(*) FROM returns WHERE was_disputed AND stage = ANY (${disputedStages})) AS disputes`);
 }

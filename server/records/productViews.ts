@@ -39,6 +39,13 @@ export function findProductOnSale(db: Queries, id: string): Promise<ProductDetai
   return findDetail(db, sql`p.id = ${id} AND p.status = 'active' AND s.status = 'approved'`);
 }
 
+export function readProductsOnSale(db: Queries, ids: string[]): Promise<ProductRow[]> {
+  return db.rows(sql`
+    SELECT ${columns} FROM products p JOIN stores s ON s.id = p.store_id,
+    LATERAL (SELECT ${totals} ${itsVariants}) t
+    WHERE p.id = ANY (${ids}) AND p.status = 'active' AND s.status = 'approved'`);
+}
+
 export function findProductOf(
   db: Queries,
   storeId: string,

@@ -37,6 +37,7 @@ interface Call<R extends Route> {
   /** The caller's address, or its network for IPv6. */
   client: () => string;
   sessionId: () => string;
+  idempotencyKey: () => string | undefined;
 }
 
 type Answer<R extends Route> = R['download'] extends string ? Download : AnswerOf<R>;
@@ -87,16 +88,18 @@ export function serve<R extends Route>(
 
         const client = (): string => normalizeIP(request.ip);
         const sessionId = (): string => sessionIdOf(context, bearerTokenOf(request));
+        const idempotencyKey = (): string | undefined => idempotencyKeyOf(request);
+        const call = {caller, params, query, body, client, sessionId, idempotencyKey};
         const run = async (plain: Transact): Promise<unknown> => {
           const transaction = caller ? onBehalfOf(caller, plain) : plain;
           const own = {...context, language, transaction};
-          return handle({context: own, caller, params, query, body, client, sessionId} as Call<R>);
+          return handle({...call, context: own} as Call<R>);
         };
 
         if (contract.download) {
           return sendDownload(reply, (await run(context.transaction)) as Download);
         }
-        const key = method === 'GET' ? undefined : idempotencyKeyOf(request);
+        const key = method === 'GET' ? undefined : idempotencyKey();
         if (!caller || !key) {
           return run(context.transaction);
         }

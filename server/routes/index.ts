@@ -22,6 +22,7 @@ import {securityEndpoints} from './security';
 import {sellerProductEndpoints} from './sellerProducts';
 import {shippingEndpoints} from './shipping';
 import {storeEndpoints} from './stores';
+import {supportEndpoints} from './support';
 import {uploadEndpoints} from './uploads';
 import {webhookEndpoints} from './webhooks';
 
@@ -47,6 +48,7 @@ export const endpoints: Endpoint[] = [
   ...moneyEndpoints,
   ...membershipEndpoints,
   ...notificationEndpoints,
+  ...supportEndpoints,
   ...webhookEndpoints,
   ...operatorMoneyEndpoints,
   ...operatorEndpoints,

@@ -13,6 +13,7 @@ import {SECOND} from '../../models/time';
 import {findUserOfSession} from '../records/users';
 import type {Context} from '../usecases/context';
 import {sessionTopic, userTopic} from '../usecases/steps/announce';
+import {takeChatFrames} from './chatFrames';
 
 const LARGEST_FRAME_BYTES = 16 * 1024;
 const MOST_UNSENT_BYTES = 256 * 1024;
@@ -97,6 +98,8 @@ export async function mountSocket(
       broadcast.listen(userTopic(claims.sub), message => send(socket, message[language])),
       broadcast.listen(sessionTopic(claims.sid), () => socket.close(SOCKET_SIGNED_OUT)),
     ];
+    const takeChat = takeChatFrames({...context, language}, token, event => send(socket, event));
+    socket.on('message', takeChat);
     socket.on('pong', () => (connection.answeredPing = true));
     socket.once('close', () => {
       subscriptions.forEach(stop => stop());

@@ -25,6 +25,8 @@ export interface ClientLimits {
   codesPerHour: number;
   /** Also the limit on one signed-in user. */
   reportsPerHour: number;
+  /** To support, from one user. */
+  messagesPerMinute: number;
 }
 
 /** Everything outside the server. An entry point hands it in. */

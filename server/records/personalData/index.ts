@@ -3,12 +3,14 @@ import {accountHoldings} from './account';
 import {contentHoldings} from './content';
 import {type Holding, withOwnRows} from './holding';
 import {moneyHoldings} from './money';
+import {supportHoldings} from './support';
 import {tradeHoldings} from './trade';
 
 /** In the order of erasure. The account is last, because the rest is found through it. */
 export const holdings: Holding[] = [
   ...tradeHoldings,
   ...moneyHoldings,
+  ...supportHoldings,
   ...contentHoldings,
   ...accountHoldings,
 ];

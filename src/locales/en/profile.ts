@@ -36,6 +36,7 @@ export const profile: typeof vi = {
       money: {title: 'Money', subtitle: 'Refunds and payouts'},
       reviews: {title: 'Reviews', subtitle: 'New reviews and replies'},
       membership: {title: 'Membership', subtitle: 'Renewal and commission'},
+      support: {title: 'Support', subtitle: 'Answers from our staff'},
       security: {
         title: 'Security notices are always on',
         subtitle:

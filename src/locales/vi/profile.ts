@@ -34,6 +34,7 @@ export const profile = {
       money: {title: 'Tiền về', subtitle: 'Tiền hoàn và tiền bán hàng'},
       reviews: {title: 'Đánh giá', subtitle: 'Đánh giá mới và lời đáp'},
       membership: {title: 'Thành viên', subtitle: 'Hạn thẻ và hoa hồng'},
+      support: {title: 'Hỗ trợ', subtitle: 'Nhân viên trả lời bạn'},
       security: {
         title: 'Tin bảo mật luôn bật',
         subtitle:

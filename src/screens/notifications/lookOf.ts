@@ -21,6 +21,7 @@ const looks: (Look & {kinds: NoticeKind[]})[] = [
   {icon: 'cash-remove', tone: 'danger', kinds: ['payment_failed', 'transfer_failed']},
   {icon: 'bank-outline', tone: 'gold', kinds: ['bank_account_needed', 'bank_account_added', 'bank_account_changed']},
   {icon: 'shield-alert-outline', tone: 'gold', kinds: ['new_sign_in', 'identity_linked', 'data_exported']},
+  {icon: 'headset', tone: 'success', kinds: ['support_answered']},
   {icon: 'crown', tone: 'gold', kinds: ['membership_bought', 'membership_ending']},
   {icon: 'hand-coin-outline', tone: 'success', kinds: ['commission_earned']},
   {icon: 'cash-refund', tone: 'danger', kinds: ['membership_refunded', 'commission_reversed']},

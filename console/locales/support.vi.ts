@@ -1,0 +1,16 @@
+export const support = {
+  title: 'Hỗ trợ',
+  tabs: {open: 'Đang mở', closed: 'Đã xong'},
+  empty: {open: 'Không có ai đang chờ', closed: 'Chưa có lượt hỗ trợ nào đã xong'},
+  emptyHint: 'Khách bấm “Gặp nhân viên” sẽ hiện ở đây ngay.',
+  waiting: 'Chờ từ {{moment}}',
+  answeredBy: '{{phone}} đã trả lời',
+  withAssistant: 'Đã về với trợ lý',
+  nothingWritten: 'Khách chưa nhắn gì.',
+  back: 'Về hộp thư',
+  handBack: 'Giao lại cho trợ lý',
+  handedBack: 'Đã giao lại cho trợ lý',
+  ended: 'Lượt hỗ trợ đã kết thúc. Những gì khách nhắn với trợ lý sau đó không hiện ở đây.',
+  orders: 'Đơn của khách',
+  noOrders: 'Khách chưa có đơn nào',
+};
