@@ -19,6 +19,7 @@ import {connectionSlice} from './src/features/connectionSlice';
 import {returnDraftsSlice} from './src/features/returnDraftsSlice';
 import {sessionSlice, signedOut, userReceived} from './src/features/sessionSlice';
 import {settingsSlice} from './src/features/settingsSlice';
+import {supportSlice} from './src/features/supportSlice';
 import {i18n} from './src/locales';
 import {api} from './src/services';
 import {ApiClient} from './src/services/client';
@@ -31,7 +32,14 @@ const migrations: MigrationManifest = {};
 /** The cache is large and changes often, so it is written at most this often, in milliseconds. */
 const SAVE_EVERY = 1000;
 
-const reducer = combineSlices(settingsSlice, sessionSlice, connectionSlice, returnDraftsSlice, api);
+const reducer = combineSlices(
+  settingsSlice,
+  sessionSlice,
+  connectionSlice,
+  returnDraftsSlice,
+  supportSlice,
+  api,
+);
 
 export type RootState = ReturnType<typeof reducer>;
 export type AppDispatch = ThunkDispatch<RootState, ApiClient, UnknownAction>;
@@ -58,7 +66,7 @@ export function createAppStore(services: DataServices): AppStore {
     {
       key: 'root',
       storage: services.storage,
-      whitelist: ['settings', 'session', 'returnDrafts', 'api'],
+      whitelist: ['settings', 'session', 'returnDrafts', 'support', 'api'],
       transforms: [
         createTransform(
           (cache: Cache) => trimCache(cache, key => store.dispatch(isShown(key))),
@@ -88,6 +96,7 @@ export function createAppStore(services: DataServices): AppStore {
     predicate: (_, now, before) =>
       now.session !== before.session ||
       now.settings !== before.settings ||
+      now.support.outbox !== before.support.outbox ||
       Object.keys(now.returnDrafts).length < Object.keys(before.returnDrafts).length,
     effect: () => persistor.flush(),
   });

@@ -28,7 +28,7 @@ const ASK_EVERY = 30 * SECOND;
 
 const {useQueuesQuery} = api.injectEndpoints({
   endpoints: build => ({
-    queues: query(build, queuesRoute, {providesTags: ['Store', 'Money', 'Report']}),
+    queues: query(build, queuesRoute, {providesTags: ['Store', 'Money', 'Report', 'Chat']}),
   }),
 });
 

@@ -4,6 +4,8 @@ import {useWindowDimensions, View} from 'react-native';
 import type {User} from '../../models/accounts';
 import {Header, Mark, Screen, ScrollBody, Sheet, Stack, Text} from '../../src/components';
 import {makeStyles} from '../../src/context/ThemeContext';
+import {webSockets} from '../../src/device/socket';
+import {useSocket} from '../../src/hooks/useSocket';
 import {useAppDispatch} from '../../src/hooks/useStore';
 import {refetchShown} from '../../src/services/shown';
 import {layout} from '../../src/utils/theme';
@@ -22,6 +24,7 @@ export function Workspace({operator}: {operator: User}): ReactElement {
   const [menuOpen, setMenuOpen] = useState(false);
   const [path] = useAddress();
   const page = pages.find(candidate => candidate.path === path) ?? pages[0];
+  useSocket({sockets: webSockets, server: {url: window.location.origin}});
 
   const sidebar = (
     <Sidebar

@@ -1,6 +1,7 @@
 import {cases} from './cases.en';
 import {memberships} from './memberships.en';
 import {reports} from './reports.en';
+import {support} from './support.en';
 import {transfers} from './transfers.en';
 import {disputes} from './disputes.en';
 import type {vi} from './vi';
@@ -82,6 +83,7 @@ export const en: typeof vi = {
   disputes,
   transfers,
   cases,
+  support,
   memberships,
   reports,
   audit: {

@@ -14,5 +14,9 @@ export const support: typeof vi = {
   handedBack: 'Handed back to the assistant',
   ended: 'This handoff has ended. What they tell the assistant afterwards is not shown here.',
   orders: 'Their orders',
+  payment: 'Payment status',
+  payments: {unpaid: 'Unpaid', paid: 'Paid', refunded: 'Refunded', failed: 'Failed'},
+  refundSent: 'Refund sent',
+  refundOwed: 'Refund still owed',
   noOrders: 'They have no orders',
 };

@@ -12,5 +12,9 @@ export const support = {
   handedBack: 'Đã giao lại cho trợ lý',
   ended: 'Lượt hỗ trợ đã kết thúc. Những gì khách nhắn với trợ lý sau đó không hiện ở đây.',
   orders: 'Đơn của khách',
+  payment: 'Tình trạng tiền',
+  payments: {unpaid: 'Chưa trả', paid: 'Đã trả', refunded: 'Đã hoàn', failed: 'Trả không thành'},
+  refundSent: 'Đã hoàn cho khách',
+  refundOwed: 'Chờ hoàn cho khách',
   noOrders: 'Khách chưa có đơn nào',
 };

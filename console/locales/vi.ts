@@ -1,6 +1,7 @@
 import {cases} from './cases.vi';
 import {memberships} from './memberships.vi';
 import {reports} from './reports.vi';
+import {support} from './support.vi';
 import {transfers} from './transfers.vi';
 import {disputes} from './disputes.vi';
 
@@ -82,6 +83,7 @@ export const vi = {
   disputes,
   transfers,
   cases,
+  support,
   memberships,
   reports,
   audit: {

@@ -8,6 +8,7 @@ import {CasesPage} from './cases/CasesPage';
 import {MembershipsPage} from './memberships/MembershipsPage';
 import {ReportsPage} from './reports/ReportsPage';
 import {StoresPage} from './stores/StoresPage';
+import {SupportPage} from './support/SupportPage';
 import {PayoutsPage, RefundsPage} from './transfers/TransfersPage';
 
 export interface ConsolePage {
@@ -29,6 +30,7 @@ export const pages: [ConsolePage, ...ConsolePage[]] = [
     Body: StoresPage,
     queue: 'stores',
   },
+  {path: 'support', title: 'support.title', icon: 'headset', Body: SupportPage, queue: 'chats'},
   {
     path: 'payouts',
     title: 'transfers.payouts.title',

@@ -6,6 +6,7 @@ import {webSockets} from '../../src/device/socket';
 import {biometrics} from './biometrics';
 import {localPush} from './localPush';
 import {scanner} from './scanner';
+import {callAudio, speech} from './speech';
 import {WebPage} from './WebPage';
 
 /** Hands files over untouched, so that the server's own checks can be tried from the preview. */
@@ -39,6 +40,8 @@ export const browserServices: Services = {
   photos,
   scanner,
   biometrics,
+  speech,
+  callAudio,
   deviceName,
   openBrowser: async url => window.location.assign(url),
   sockets: webSockets,

@@ -1,9 +1,9 @@
-import {useEffect, useState, type ReactElement, type ReactNode} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Animated, Easing, StyleSheet, View, type DimensionValue} from 'react-native';
+import {Animated, StyleSheet, View, type DimensionValue} from 'react-native';
 import {useTheme} from '../context/ThemeContext';
 import {Card} from './Card';
-import {driver} from './motion';
+import {useLoop} from './motion';
 import {Stack} from './Stack';
 
 interface Props {
@@ -48,14 +48,7 @@ export function CardSkeleton(): ReactElement {
 /** Makes the skeletons inside it pulse together, and says "Loading" once for all of them. */
 export function Loading({children}: {children: ReactNode}): ReactElement {
   const {t} = useTranslation();
-  const [phase] = useState(() => new Animated.Value(0));
-  useEffect(() => {
-    const pulse = Animated.loop(
-      Animated.timing(phase, {toValue: 1, duration: 1400, easing: Easing.linear, ...driver}),
-    );
-    pulse.start();
-    return () => pulse.stop();
-  }, [phase]);
+  const phase = useLoop(1400);
   const opacity = phase.interpolate({inputRange: [0, 0.5, 1], outputRange: [1, 0.5, 1]});
   return (
     <Animated.View

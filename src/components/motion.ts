@@ -18,3 +18,16 @@ export function useEntrance(distance: number): Animated.Value {
   }, [offset]);
   return offset;
 }
+
+/** A phase that runs from 0 to 1, over and over. */
+export function useLoop(duration: number): Animated.Value {
+  const [phase] = useState(() => new Animated.Value(0));
+  useEffect(() => {
+    const loop = Animated.loop(
+      Animated.timing(phase, {toValue: 1, duration, easing: Easing.linear, ...driver}),
+    );
+    loop.start();
+    return () => loop.stop();
+  }, [duration, phase]);
+  return phase;
+}

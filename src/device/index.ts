@@ -7,6 +7,7 @@ import type {PhotoPicker} from './photos';
 import type {PushService} from './push';
 import type {Scanner} from './scanner';
 import type {SocketTransport} from './socket';
+import type {CallAudio, Speech} from './speech';
 
 export interface ServerAddress {
   url: string;
@@ -41,6 +42,8 @@ export interface Services extends DataServices {
   photos: PhotoPicker;
   scanner: Scanner;
   biometrics: Biometrics;
+  speech: Speech;
+  callAudio: CallAudio;
   /** Leaves for the system's browser. */
   openBrowser(url: string): Promise<void>;
   sockets: SocketTransport;

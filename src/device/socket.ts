@@ -5,6 +5,7 @@ export interface SocketEvents {
 }
 
 export interface SocketLine {
+  send(text: string): void;
   close(): void;
 }
 

@@ -8,7 +8,7 @@ import {linksUnder} from '../navigations/links';
 import {modeOfTab, type TabParams} from '../navigations/routes';
 import {useOpenTab} from './useOpenTab';
 
-const IN_EITHER_MODE = /^(notifications|security|bank-account|membership|referrals)\b/;
+const IN_EITHER_MODE = /^(notifications|support|security|bank-account|membership|referrals)\b/;
 
 interface Links {
   isOpen(link: string): boolean;

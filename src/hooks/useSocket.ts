@@ -2,14 +2,14 @@ import {useEffect, useEffectEvent, useState} from 'react';
 import {AppState} from 'react-native';
 import type {Notification} from '../../models/notifications';
 import {useOnline} from '../context/ConnectivityContext';
-import {useServices} from '../context/ServicesContext';
+import type {Services} from '../device';
 import {gatherNews, type News} from '../services/news';
 import {refetchShown} from '../services/shown';
 import {keepConnected} from '../services/socket';
 import {useAppDispatch, useSettings, useUser} from './useStore';
 
 /** An app that is `inactive`, as under a system dialog, is still in view. */
-function useInForeground(): boolean {
+export function useInForeground(): boolean {
   const [state, setState] = useState(AppState.currentState);
   useEffect(() => {
     const subscription = AppState.addEventListener('change', setState);
@@ -19,8 +19,10 @@ function useInForeground(): boolean {
 }
 
 /** Keeps open screens in step with the server. The app mounts it once. */
-export function useSocket(onNotifications: (arrived: Notification[]) => void): void {
-  const {sockets: transport, server} = useServices();
+export function useSocket(
+  {sockets: transport, server}: Pick<Services, 'sockets' | 'server'>,
+  onNotifications?: (arrived: Notification[]) => void,
+): void {
   const dispatch = useAppDispatch();
   const [{language}] = useSettings();
   const userId = useUser()?.id;
@@ -29,7 +31,7 @@ export function useSocket(onNotifications: (arrived: Notification[]) => void): v
 
   const take = useEffectEvent(({outdated, notifications}: News) => {
     dispatch(refetchShown(outdated));
-    onNotifications(notifications);
+    onNotifications?.(notifications);
   });
 
   useEffect(() => {
@@ -37,12 +39,17 @@ export function useSocket(onNotifications: (arrived: Notification[]) => void): v
       return;
     }
     const news = gatherNews(gathered => take(gathered));
+    const {chatLine} = dispatch((_dispatch, _getState, client) => client);
     const disconnect = keepConnected({
       transport,
       serverUrl: server.url,
       language,
       token: refused => dispatch((_dispatch, _getState, client) => client.socketToken(refused)),
-      onMessage: news.add,
+      onMessage(message, line) {
+        chatLine.hear(message, line);
+        news.add(message);
+      },
+      onHangUp: () => chatLine.lose(),
     });
     return () => {
       disconnect();

@@ -125,6 +125,7 @@ export function DrawerContent({navigation, state}: DrawerContentComponentProps):
           label={t('referrals.title')}
           onPress={() => toScreen('Referrals')}
         />
+        <Item icon="headset" label={t('support.title')} onPress={() => toScreen('Support')} />
         <Item
           current={tab === 'Profile'}
           icon="cog-outline"

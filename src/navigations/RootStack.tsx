@@ -47,6 +47,8 @@ import {SellerReturnScreen} from '../screens/seller/returns/SellerReturnScreen';
 import {SellerReturnsScreen} from '../screens/seller/returns/SellerReturnsScreen';
 import {SellerReviewsScreen} from '../screens/seller/reviews/SellerReviewsScreen';
 import {StoreSetupScreen} from '../screens/seller/store/StoreSetupScreen';
+import {CallScreen} from '../screens/support/CallScreen';
+import {SupportScreen} from '../screens/support/SupportScreen';
 import {afterSignIn, afterStoreSetup, afterWelcome} from './gates';
 import {linksUnder} from './links';
 import {BuyerDrawer, SellerDrawer} from './ModeDrawer';
@@ -114,6 +116,8 @@ export function RootStack(): ReactElement {
           <Screen name="BankAccount" component={BankAccountScreen} />
           <Screen name="Notifications" component={NotificationsScreen} />
           <Screen name="NotificationSettings" component={NotificationSettingsScreen} />
+          <Screen name="Support" component={SupportScreen} />
+          <Screen name="SupportCall" component={CallScreen} />
           <Screen name="Security" component={SecurityScreen} />
           <Screen name="Devices" component={DevicesScreen} />
           <Screen name="DeleteAccount" component={DeleteAccountScreen} />

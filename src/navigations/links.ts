@@ -6,6 +6,7 @@ import {
 } from '@react-navigation/native';
 import {z} from 'zod';
 import {type Line, lineSchema} from '../../models/cart';
+import {idSchema} from '../../models/fields';
 import {PROVIDER_RETURN_LINK} from '../../models/identities';
 import {orderTabs} from '../../models/orders';
 import {productQuerySchema} from '../../models/products';
@@ -83,6 +84,8 @@ const screens: PathConfigMap<StackParams> = {
   MemberDeals: 'membership/deals',
   Referrals: 'referrals',
   Notifications: 'notifications',
+  Support: {path: 'support', parse: {productId: lenient(idSchema), orderId: lenient(idSchema)}},
+  SupportCall: 'support/call',
   Addresses: 'addresses',
   AddressForm: 'addresses/edit/:id?',
   StoreSetup: 'seller/store/edit',

@@ -1,5 +1,6 @@
 import type {NavigatorScreenParams, RouteProp} from '@react-navigation/native';
 import type {NativeStackNavigationProp} from '@react-navigation/native-stack';
+import type {Subject} from '../../models/assistant';
 import type {Line} from '../../models/cart';
 import type {ProviderAnswer} from '../../models/identities';
 import type {OrderTab} from '../../models/orders';
@@ -46,6 +47,8 @@ export type StackParams = {
   MemberDeals: undefined;
   Referrals: undefined;
   Notifications: undefined;
+  Support: Subject | undefined;
+  SupportCall: undefined;
   Addresses: undefined;
   BankAccount: undefined;
   AddressForm: {id?: string} | undefined;

@@ -24,6 +24,7 @@ export const allCategories = {limit: LARGEST_PAGE};
 
 export const {useCategoriesQuery, useProductsInfiniteQuery, useProductQuery, useFactoryQuery} =
   catalogueApi;
+export const {useLazyProductQuery} = catalogueApi;
 
 /** A product as the latest list to show it knew it. */
 export function selectListed(state: RootState, id: string): Product | undefined {

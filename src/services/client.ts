@@ -3,6 +3,7 @@ import type {Language} from '../../models/language';
 import {Refusal} from '../../models/refusals';
 import type {DataServices} from '../device';
 import {type Call, callTo} from './calls';
+import {ChatLine} from './ChatLine';
 import {createHttp, type Http, isRefusal, type Outcome, type Request, withHeader} from './http';
 import {UnansweredCalls} from './idempotency';
 import {Tokens} from './tokens';
@@ -18,6 +19,7 @@ interface SessionHolder {
 /** Sends calls as whoever is signed in, and keeps that sign-in alive. */
 export class ApiClient {
   readonly deviceName: string;
+  readonly chatLine = new ChatLine();
   private readonly http: Http;
   private readonly tokens: Tokens;
   private readonly unanswered: UnansweredCalls;

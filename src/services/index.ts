@@ -25,6 +25,7 @@ const tagTypes = [
   'Plan',
   'Return',
   'Inbox',
+  'Chat',
   'Review',
   'Report',
 ] as const;

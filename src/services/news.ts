@@ -27,9 +27,12 @@ function subjectsOf({kind}: Notification): Tag[] {
 function outdatedBy(message: ServerMessage): Tag[] {
   switch (message.type) {
     case 'ready':
-      return ['Inbox', 'Order', 'Return', 'Money', 'Review', 'Store', 'Me'];
+      return ['Inbox', 'Chat', 'Order', 'Return', 'Money', 'Review', 'Store', 'Me'];
     case 'order.event':
       return ['Order', 'Money'];
+    case 'chat.message':
+    case 'chat.inbox':
+      return ['Chat'];
     case 'return.event':
       return ['Return', 'Order', 'Money'];
     case 'notification':

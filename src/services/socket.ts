@@ -19,7 +19,8 @@ interface SocketOptions {
   language: Language;
   /** A good token other than the refused one, or nothing if none can be had now. */
   token(refused?: string): Promise<string | undefined>;
-  onMessage(message: ServerMessage): void;
+  onMessage(message: ServerMessage, line: SocketLine): void;
+  onHangUp(): void;
 }
 
 /** Keeps a connection to the server open until the returned function is called. */
@@ -41,6 +42,7 @@ export function keepConnected(options: SocketOptions): () => void {
     line = undefined;
     clearTimeout(timer);
     old?.close();
+    options.onHangUp();
   }
 
   // The pause is partly random, so that phones do not all come back at once after a restart.
@@ -50,10 +52,12 @@ export function keepConnected(options: SocketOptions): () => void {
     after((pause * (1 + Math.random())) / 2, connect);
   }
 
-  function receive(frame: string): void {
+  function receive(frame: string, from: SocketLine): void {
     failures = 0;
     after(LONGEST_SILENCE, tryAgain);
-    [JSON.parse(frame) as ServerMessage | ServerMessage[]].flat().forEach(options.onMessage);
+    [JSON.parse(frame) as ServerMessage | ServerMessage[]]
+      .flat()
+      .forEach(message => options.onMessage(message, from));
   }
 
   async function connect(): Promise<void> {
@@ -67,7 +71,7 @@ export function keepConnected(options: SocketOptions): () => void {
     const opened: SocketLine = options.transport.open(
       `${address}?token=${token}&language=${options.language}`,
       {
-        onFrame: frame => line === opened && receive(frame),
+        onFrame: frame => line === opened && receive(frame, opened),
         onClose(code) {
           if (line === opened) {
             refusedToken = code === SOCKET_SIGNED_OUT ? token : undefined;

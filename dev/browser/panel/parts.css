@@ -77,6 +77,18 @@ time,
   white-space: nowrap;
 }
 
+.field {
+  flex: 3 1 150px;
+  min-width: 0;
+  min-height: 44px;
+  padding: 0 12px;
+  border: 1px solid var(--border);
+  border-radius: 12px;
+  background: var(--background);
+  color: inherit;
+  font: inherit;
+}
+
 .button.primary {
   background: var(--primaryFill);
   color: var(--onFill);

@@ -11,6 +11,7 @@ import {keychain} from './keychain';
 import {backgroundTicker, clipboard, images} from './paying';
 import {photos} from './photos';
 import {scanner} from './scanner';
+import {callAudio, speech} from './speech';
 import {WebPage} from './WebPage';
 
 export function phoneServices(serverUrl: string): Services {
@@ -22,6 +23,8 @@ export function phoneServices(serverUrl: string): Services {
     photos,
     scanner,
     biometrics,
+    speech,
+    callAudio,
     deviceName: deviceName(),
     openBrowser: url => Linking.openURL(url),
     sockets: webSockets,

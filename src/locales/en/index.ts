@@ -6,6 +6,7 @@ import {policies} from './policies';
 import {profile} from './profile';
 import {security} from './security';
 import {notifications} from './notifications';
+import {support} from './support';
 import {orders} from './orders';
 import {addresses} from './addresses';
 import {photos} from './photos';
@@ -36,6 +37,7 @@ export const en: typeof vi = {
   profile,
   security,
   notifications,
+  support,
   orders,
   addresses,
   photos,

@@ -5,6 +5,7 @@ import {policies} from './policies';
 import {profile} from './profile';
 import {security} from './security';
 import {notifications} from './notifications';
+import {support} from './support';
 import {orders} from './orders';
 import {addresses} from './addresses';
 import {photos} from './photos';
@@ -35,6 +36,7 @@ export const vi = {
   profile,
   security,
   notifications,
+  support,
   orders,
   addresses,
   photos,

@@ -9,14 +9,16 @@ import {useLinks} from '../../hooks/useLinks';
 import {useSocket} from '../../hooks/useSocket';
 import {useAppDispatch, useUser} from '../../hooks/useStore';
 import {refetchShown} from '../../services/shown';
+import {useOutbox} from '../support/useOutbox';
 import {useOpenNotification} from './useOpenNotification';
 
 const INBOX = 'notifications';
 const BURST_GAP = 3 * SECOND;
 
-/** Brings in what the server says unasked. It is mounted once the navigator is ready. */
+/** Talks with the server behind the screens. It is mounted once the navigator is ready. */
 export function Announcer(): null {
-  useSocket(useToasts());
+  useSocket(useServices(), useToasts());
+  useOutbox();
   usePush();
   return null;
 }

@@ -10,6 +10,7 @@ import {useOrderQuery} from '../../services/ordersApi';
 import {LineStanding} from '../returns/components/LineStanding';
 import {OrderReturns} from '../returns/components/OrderReturns';
 import {OrderReviews} from '../reviews/components/OrderReviews';
+import {AskCard} from '../support/components/AskCard';
 import {Delivery} from './components/Delivery';
 import {OrderActions} from './components/OrderActions';
 import {OrderLines} from './components/OrderLines';
@@ -49,6 +50,7 @@ export function OrderScreen({route, navigation}: ScreenProps<'Order'>): ReactEle
               <OrderReturns order={order} side="buyer" now={now} />
               {order.deliveredAt && <OrderReviews order={order} />}
               <Timeline copyable order={order} />
+              <AskCard orderId={order.id} />
               <Card>
                 <Row
                   icon="factory"

@@ -11,6 +11,7 @@ import {refusalOf} from '../../utils/refusalOf';
 import {layout} from '../../utils/theme';
 import {useReporting} from '../reports/useReporting';
 import {ProductReviews} from '../reviews/components/ProductReviews';
+import {AskCard} from '../support/components/AskCard';
 import {BrowseInstead} from './components/BrowseInstead';
 import {BuyBar} from './components/BuyBar';
 import {Gallery, useGallerySize} from './components/Gallery';
@@ -56,6 +57,7 @@ export function ProductScreen({route}: ScreenProps<'Product'>): ReactElement {
                   {detail && <Options variants={detail.variants} choice={choice} />}
                   {!detail && query.isFetching && <Skeleton height={layout.target} radius={14} />}
                   <ProductFacts product={product} />
+                  <AskCard productId={id} />
                   <ProductReviews product={product} />
                 </Stack>
               </ScrollBody>

@@ -11,6 +11,8 @@ export class SocketEmitter implements SocketTransport {
   /** `silent` is a dead connection: nothing arrives, not even its end. */
   state: 'up' | 'down' | 'silent' = 'up';
   readonly attempts: {url: string; at: number}[] = [];
+  /** Takes what the app sends. */
+  onSent?: (frame: unknown) => void;
   private readonly emitter = new EventEmitter();
 
   constructor(private readonly userOf: (token: string) => User | undefined) {}
@@ -42,6 +44,7 @@ export class SocketEmitter implements SocketTransport {
     }, 0);
     this.emitter.on(userId, send).on('drop', onClose);
     return {
+      send: (text: string) => void setTimeout(() => this.onSent?.(JSON.parse(text)), 0),
       close: () => {
         clearTimeout(handshake);
         clearInterval(pings);

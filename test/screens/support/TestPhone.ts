@@ -12,6 +12,7 @@ import {
 import type {PhotoPicker} from '../../../src/device/photos';
 import type {Scanner, ViewfinderProps} from '../../../src/device/scanner';
 import type {MemoryServer} from './MemoryServer';
+import {TestSpeech} from './TestSpeech';
 
 function memoryStore(): KeyValueStore & {values: Map<string, string>} {
   const values = new Map<string, string>();
@@ -58,6 +59,15 @@ export class TestPhone implements Services {
     kind: jest.fn<Biometrics['kind']>(async () => 'fingerprint'),
     enrol: jest.fn<Biometrics['enrol']>(async () => true),
     recognise: jest.fn<Biometrics['recognise']>(async () => true),
+  };
+  readonly speech = new TestSpeech();
+  readonly callAudio = {
+    held: false,
+    hold() {
+      this.held = true;
+      return () => void (this.held = false);
+    },
+    setSpeaker: jest.fn(),
   };
   readonly connectivity = {
     watch: (listener: (online: boolean) => void) => {

@@ -2,6 +2,7 @@ import type {FunctionComponent} from 'react';
 import type {Phone} from '../usePhone';
 import {Billing} from './Billing';
 import {Buyers} from './Buyers';
+import {Call} from './Call';
 import {Clock} from './Clock';
 import {Faults} from './Faults';
 import {MailInbox} from './MailInbox';
@@ -19,6 +20,7 @@ export const sections: FunctionComponent<{phone: Phone}>[] = [
   Origin,
   MailInbox,
   Push,
+  Call,
   Payments,
   Parcels,
   Clock,

@@ -5,14 +5,14 @@ import {StyleSheet, View} from 'react-native';
 import {originCodeIn} from '../../../../models/origin';
 import {Button, EventCard, Notice, Text} from '../../../components';
 import {useServices} from '../../../context/ServicesContext';
-import {useCameraAccess} from '../useCameraAccess';
+import {useDeviceAccess} from '../../../hooks/useDeviceAccess';
 
 /** Reads our own labels. Whatever another QR holds is neither shown nor followed. */
 export function CameraBox({onCode}: {onCode: (code: string) => void}): ReactElement {
   const {t} = useTranslation();
   const {scanner, server} = useServices();
   const focused = useIsFocused();
-  const {access, openSettings} = useCameraAccess();
+  const {access, openSettings} = useDeviceAccess(scanner);
   const [sawForeignQr, setSawForeignQr] = useState(false);
 
   function read(text: string): void {

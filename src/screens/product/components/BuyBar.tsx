@@ -4,13 +4,11 @@ import {useTranslation} from 'react-i18next';
 import type {Line} from '../../../../models/cart';
 import type {Product} from '../../../../models/products';
 import {type Action, BottomBar, Button, Stack, Text} from '../../../components';
-import {useToast} from '../../../context/ToastContext';
 import {useOpenTab} from '../../../hooks/useOpenTab';
-import {useAppDispatch, useUser} from '../../../hooks/useStore';
+import {useUser} from '../../../hooks/useStore';
 import {useWhenSignedIn} from '../../../hooks/useWhenSignedIn';
-import {changeCart} from '../../../services/cartApi';
 import {useMyStoreQuery} from '../../../services/storeApi';
-import {cartFailureText} from '../../cart/cartFailureText';
+import {useAddToCart} from '../../cart/useAddToCart';
 
 interface Props {
   product: Product;
@@ -20,26 +18,13 @@ interface Props {
 export function BuyBar({product, line}: Props): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const dispatch = useAppDispatch();
   const openTab = useOpenTab();
-  const toast = useToast();
+  const add = useAddToCart();
   const whenSignedIn = useWhenSignedIn();
   const {currentData: myStore} = useMyStoreQuery(undefined, {
     skip: !useUser()?.roles.includes('seller'),
     refetchOnMountOrArgChange: false,
   });
-
-  async function add(wanted: Line): Promise<void> {
-    try {
-      await dispatch(changeCart('addToCart', wanted));
-      toast.success(t('catalogue.product.added'), {
-        label: t('catalogue.product.viewCart'),
-        onPress: () => navigation.navigate('Cart'),
-      });
-    } catch (error) {
-      toast.error(cartFailureText(error));
-    }
-  }
 
   if (myStore?.id === product.storeId) {
     return (

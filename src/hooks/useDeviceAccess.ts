@@ -1,24 +1,25 @@
 import {useEffect, useState} from 'react';
 import {AppState} from 'react-native';
-import {useServices} from '../../context/ServicesContext';
-import type {CameraAccess} from '../../device/scanner';
+import type {DeviceAccess, Guarded} from '../device/access';
 
-/** Asks for the camera, and again on coming back from the settings. */
-export function useCameraAccess(): {access?: CameraAccess; openSettings?: () => Promise<void>} {
-  const {scanner} = useServices();
-  const {openSettings} = scanner;
-  const [access, setAccess] = useState<CameraAccess>();
+/** Asks for a part of the device, and again on coming back from the settings. */
+export function useDeviceAccess(part: Guarded): {
+  access?: DeviceAccess;
+  openSettings?: () => Promise<void>;
+} {
+  const {openSettings} = part;
+  const [access, setAccess] = useState<DeviceAccess>();
   const [inSettings, setInSettings] = useState(false);
 
   // Not on every return: Android's own question leaves the foreground too, and would loop.
   useEffect(() => {
     if (!inSettings) {
-      void scanner.requestAccess().then(setAccess);
+      void part.requestAccess().then(setAccess);
       return undefined;
     }
     const watch = AppState.addEventListener('change', state => setInSettings(state !== 'active'));
     return () => watch.remove();
-  }, [scanner, inSettings]);
+  }, [part, inSettings]);
 
   return {
     access,
