@@ -23,6 +23,7 @@ export const skillNames = [
   'openStore',
   'authenticity',
   'privacy',
+  'ranking',
 ] as const;
 export type SkillName = (typeof skillNames)[number];
 

@@ -5,6 +5,7 @@ import {carrierOverHttp} from './partners/carrier';
 import {filesInFolder} from './partners/files';
 import {gatewayOverHttp} from './partners/gateway';
 import {openIdProvider} from './partners/identityProvider';
+import {modelOverHttp} from './partners/languageModel';
 import {smtpMail} from './partners/mail';
 import {smsByMail} from './partners/sms';
 import {systemClock as clock} from './platform/clock';
@@ -19,7 +20,7 @@ const settings = readSettings(
   }),
 );
 const {BANK_BIN: bankBin, BANK_ACCOUNT_NUMBER: number, BANK_ACCOUNT_HOLDER: holder} = settings;
-const {GATEWAY_URL, GATEWAY_SECRET} = settings;
+const {GATEWAY_URL, GATEWAY_SECRET, MODEL_URL, MODEL_NAME} = settings;
 const {OIDC_NAME: name, OIDC_ISSUER: issuer} = settings;
 const {OIDC_CLIENT_ID: clientId, OIDC_CLIENT_SECRET: clientSecret} = settings;
 const mail = smtpMail(settings.SMTP_URL, settings.MAIL_FROM);
@@ -49,6 +50,10 @@ const server = await createServer({
   identityProvider:
     name && issuer && clientId && clientSecret
       ? openIdProvider({name, issuer, clientId, clientSecret})
+      : undefined,
+  languageModel:
+    MODEL_URL && MODEL_NAME
+      ? modelOverHttp({url: MODEL_URL, model: MODEL_NAME, key: settings.MODEL_KEY})
       : undefined,
   operatorAccount:
     bankBin && number && holder ? resolveBankAccount({bankBin, number, holder}) : undefined,

@@ -4,6 +4,7 @@ import {createServer, type Server} from '../../server/createServer';
 import {carrierOverHttp} from '../../server/partners/carrier';
 import {gatewayOverHttp} from '../../server/partners/gateway';
 import {openIdProvider} from '../../server/partners/identityProvider';
+import {modelOverHttp} from '../../server/partners/languageModel';
 import type {ClientLimits, Context, Surroundings} from '../../server/usecases/context';
 import {type StandIns, startStandIns} from '../standIns';
 import {type Pages, servePages} from './pages/servePages';
@@ -80,6 +81,7 @@ export async function startDevServer({
     gateway: gatewayOverHttp(gateway.link),
     billing: standIns.billing,
     identityProvider: openIdProvider(standIns.identity.link),
+    languageModel: modelOverHttp(standIns.languageModel.link),
     operatorAccount: bank.account,
     webhookSecrets: {carrier: carrier.link.secret, gateway: gateway.link.secret, bank: bank.secret},
     ...surroundings,

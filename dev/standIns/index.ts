@@ -12,6 +12,7 @@ import {filesInDatabase} from './files';
 import {type GatewayStandIn, startGateway} from './gateway';
 import {createIdentityProvider, type IdentityStandIn} from './identity';
 import {openInstallation} from './installation';
+import {type ModelStandIn, startLanguageModel} from './languageModel';
 import {createMailInbox, type MailInbox} from './mailInbox';
 import type {PartnerSetup} from './signedPartner';
 import {createSmsInbox, type SmsInbox} from './smsInbox';
@@ -28,6 +29,7 @@ export interface StandIns {
   bank: BankStandIn;
   identity: IdentityStandIn;
   billing: BillingStandIn;
+  languageModel: ModelStandIn;
   faults: Faults;
   close(): Promise<void>;
 }
@@ -51,6 +53,7 @@ export async function startStandIns(
   });
   const carrier = await startCarrier(setupOf('carrier', 'carrier'));
   const gateway = await startGateway(setupOf('gateway', 'payments'));
+  const languageModel = await startLanguageModel(() => faults.ai);
 
   return {
     secret,
@@ -63,9 +66,10 @@ export async function startStandIns(
     bank: createBank(setupOf('bank', 'payments')),
     billing: createBilling(database, clock),
     identity: createIdentityProvider(setupOf('identity', 'identity')),
+    languageModel,
     faults,
     async close() {
-      await Promise.all([carrier.close(), gateway.close()]);
+      await Promise.all([carrier.close(), gateway.close(), languageModel.close()]);
       await database.close();
     },
   };

@@ -14,6 +14,7 @@ const allOrNone = [
   ['BANK_BIN', 'BANK_ACCOUNT_NUMBER', 'BANK_ACCOUNT_HOLDER', 'BANK_SECRET'],
   ['GATEWAY_URL', 'GATEWAY_SECRET'],
   ['OIDC_ISSUER', 'OIDC_NAME', 'OIDC_CLIENT_ID', 'OIDC_CLIENT_SECRET'],
+  ['MODEL_URL', 'MODEL_NAME'],
 ] as const;
 
 export const serverSettings = databaseSettings
@@ -44,6 +45,9 @@ export const serverSettings = databaseSettings
     OIDC_NAME: z.string().max(30).optional(),
     OIDC_CLIENT_ID: z.string().optional(),
     OIDC_CLIENT_SECRET: z.string().optional(),
+    MODEL_URL: webAddress.transform(url => url.replace(/\/chat\/completions$/, '')).optional(),
+    MODEL_NAME: z.string().optional(),
+    MODEL_KEY: z.string().optional(),
   })
   .superRefine((settings, context) => {
     for (const group of allOrNone.filter(names => names.some(name => settings[name]))) {

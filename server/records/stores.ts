@@ -25,6 +25,10 @@ export function findStore(db: Queries, id: string): Promise<StoreRow | undefined
   return db.row(sql`SELECT ${columns} FROM stores s WHERE id = ${id}`);
 }
 
+export function findStoreOf(db: Queries, ownerId: string): Promise<StoreRow | undefined> {
+  return db.row(sql`SELECT ${columns} FROM stores s WHERE owner_id = ${ownerId}`);
+}
+
 /** Until this transaction ends, these stores keep their status. It is the first lock taken. */
 export function holdStores(tx: Transaction, ids: string[]): void {
   ids.toSorted().forEach(id => shareName(tx, `store ${id}`));

@@ -88,3 +88,14 @@ export function readMembershipRefunds(db: Queries, now: Date, userId: string): P
   return db.rows(sql`
     ${select(now)} WHERE t.user_id = ${userId} AND t.reason = 'membership' ORDER BY t.id`);
 }
+
+export function readLatestRefundsTo(
+  db: Queries,
+  now: Date,
+  userId: string,
+  take: number,
+): Promise<(Transfer & {orderCode: string | null})[]> {
+  return db.rows(sql`
+    ${select(now, sql`, o.code AS order_code`)} WHERE t.user_id = ${userId} AND NOT t.is_payout
+    ORDER BY t.id DESC LIMIT ${take}`);
+}

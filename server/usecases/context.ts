@@ -10,6 +10,7 @@ import type {Carrier} from '../partners/carrier';
 import type {Files} from '../partners/files';
 import type {Gateway} from '../partners/gateway';
 import type {IdentityProvider} from '../partners/identityProvider';
+import type {LanguageModel} from '../partners/languageModel';
 import type {Mail} from '../partners/mail';
 import type {Sms} from '../partners/sms';
 import type {Broadcast} from '../platform/broadcast';
@@ -44,6 +45,8 @@ export interface Surroundings {
   carrier: Carrier;
   gateway?: Gateway;
   identityProvider?: IdentityProvider;
+  /** Without it the built-in assistant answers alone. */
+  languageModel?: LanguageModel;
   /** Without it no billing receipt is believed. */
   billing?: BillingVerifier;
   /** Where buyers' transfers go. Without it there is no paying by bank. */

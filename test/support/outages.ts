@@ -3,7 +3,7 @@ import type {RunningPartner} from '../../dev/standIns/signedPartner';
 import type {Market} from './market';
 
 /** Makes a partner answer 503 until the test ends, or until the function it gives is called. */
-export function takeDown({standIns: {faults}}: Market, partner: 'carrier' | 'payments') {
+export function takeDown({standIns: {faults}}: Market, partner: 'ai' | 'carrier' | 'payments') {
   const restore = () => {
     faults[partner] = false;
   };

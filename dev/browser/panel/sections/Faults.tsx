@@ -33,6 +33,12 @@ export function Faults({phone}: {phone: Phone}): ReactElement {
         on={faults?.identity ?? false}
         onChange={identity => send({identity})}
       />
+      <Switch
+        title="AI down"
+        detail="The assistant gives no answer, and the chat offers a person."
+        on={faults?.ai ?? false}
+        onChange={ai => send({ai})}
+      />
     </Section>
   );
 }

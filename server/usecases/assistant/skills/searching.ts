@@ -1,0 +1,59 @@
+import {LONGEST_QUERY, type Product, type ProductQuery} from '../../../../models/products';
+import {isTitleOf, isWhole, type Name, namesIn, spell} from '../../../language/assistant/names';
+import {withoutOptions} from '../../../language/assistant/options';
+import {all, any, type Condition, sideBySide, startsWith} from '../../../language/conditions';
+import {wordingsOf} from '../../../language/dialects';
+import {anywhere} from '../../../language/tiers';
+import {isSyllable, type Word, wordsOf} from '../../../language/words';
+import {readMet} from '../../../records/searchHits';
+import {correctSpelling} from '../../catalogue/correctSpelling';
+import {searchProducts} from '../../catalogue/searchProducts';
+import type {Context} from '../../context';
+
+const LONGEST_NAME_CORRECTED = 3;
+
+/** What a question calls some goods, and the nearest to it that is on sale. */
+export interface Goods {
+  asked: Word[];
+  onSale?: Word[];
+  /** `onSale` is all that was asked for, not just its start. */
+  exact: boolean;
+}
+
+/** One syllable in the middle of a title says too little. */
+function namedBy({words}: Name): Condition {
+  return any(
+    ...wordingsOf(words).map(wording => {
+      const isTelling = wording.length > 1 || !wording.every(word => isSyllable(word.plain));
+      const start = any(startsWith(wording, 1), isTelling ? sideBySide(wording.slice(0, 2)) : '');
+      return all(start, anywhere(wording));
+    }),
+  );
+}
+
+export async function recogniseGoods({database}: Context, text = ''): Promise<Goods | undefined> {
+  const names = namesIn(withoutOptions(text));
+  const met = (await readMet(database, names, namedBy)).map(({candidate}) => candidate);
+  const known = names.find(name => met.includes(name));
+  const asked = (known ?? names[0])?.asked;
+  if (!asked || (known && isWhole(known))) {
+    return asked && {asked, onSale: known?.words, exact: true};
+  }
+  // Words that are all good syllables more likely name something else than hide a slip.
+  const mayBeSlip =
+    asked.length <= LONGEST_NAME_CORRECTED &&
+    asked.some(word => /^\D+$/.test(word.plain) && !isSyllable(word.plain));
+  const corrected = mayBeSlip && (await correctSpelling(database, spell(asked)));
+  return {asked, onSale: corrected ? wordsOf(corrected) : known?.words, exact: false};
+}
+
+/** The ordinary search, less the accessories when the thing itself is on sale. */
+export async function searchGoods(
+  context: Context,
+  name: Word[],
+  query: Omit<ProductQuery, 'q'>,
+): Promise<Product[]> {
+  const {items} = await searchProducts(context, {...query, q: spell(name).slice(0, LONGEST_QUERY)});
+  const itself = items.filter(({title}) => isTitleOf(title, name));
+  return itself.length > 0 ? itself : items;
+}
