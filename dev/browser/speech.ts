@@ -36,6 +36,12 @@ export const speech: Speech = {
   requestAccess: async () =>
     (localStorage.getItem(SPEECH_ACCESS) as DeviceAccess | null) ?? 'granted',
 
+  // As on iOS, changing the permission restarts the app.
+  async openSettings() {
+    localStorage.removeItem(SPEECH_ACCESS);
+    window.location.reload();
+  },
+
   listen(language, listener) {
     const hear = (event: Event): void => listener.onSentence((event as CustomEvent<string>).detail);
     const stop = recognise(speechLocales[language], listener);

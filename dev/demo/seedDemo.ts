@@ -7,6 +7,7 @@ import {seedOrders} from './seedOrders';
 import {seedReturns} from './seedReturns';
 import {seedReviews} from './seedReviews';
 import {seedSales} from './seedSales';
+import {seedSupport} from './seedSupport';
 import {type Ago, stageIn} from './stage';
 
 const seeds: Record<string, (ago: Ago) => Promise<void>> = {
@@ -17,6 +18,7 @@ const seeds: Record<string, (ago: Ago) => Promise<void>> = {
   returns: seedReturns,
   reviews: seedReviews,
   orders: seedOrders,
+  support: seedSupport,
 };
 
 /** Runs each seed once in a database's life. One that is interrupted leaves nothing behind. */

@@ -72,6 +72,7 @@ export function Header({
 const useStyles = makeStyles(({colors}) => ({
   header: {backgroundColor: colors.primaryFill},
   bar: {minHeight: layout.header, paddingHorizontal: 6, flexDirection: 'row', alignItems: 'center'},
-  title: {flex: 1, marginLeft: 10},
+  // The top of a capital such as Ỗ rises above its line, where it would be cut off.
+  title: {flex: 1, marginLeft: 10, marginTop: -4, paddingTop: 4},
   beneath: {paddingHorizontal: layout.gutter, paddingBottom: 14},
 }));

@@ -26,6 +26,12 @@ function drop(state: Support, clientId: string | null): void {
   state.outbox = state.outbox.filter(({question}) => question.clientId !== clientId);
 }
 
+function keep(state: Support, message: ChatMessage | null): void {
+  if (message && !state.recent.some(({id}) => id === message.id)) {
+    state.recent = [...state.recent, message].slice(-MOST_RECENT);
+  }
+}
+
 export const supportSlice = createSlice({
   name: 'support',
   initialState,
@@ -45,8 +51,10 @@ export const supportSlice = createSlice({
     messageDropped: (state, {payload}: PayloadAction<string>) => drop(state, payload),
     messageAnswered(state, {payload: {question, reply}}: PayloadAction<ChatAnswer>) {
       drop(state, question.clientId);
-      state.recent = [...state.recent, question, ...(reply ? [reply] : [])].slice(-MOST_RECENT);
+      keep(state, question);
+      keep(state, reply);
     },
+    messageArrived: (state, {payload}: PayloadAction<ChatMessage>) => keep(state, payload),
   },
   extraReducers: builder =>
     builder
@@ -60,5 +68,11 @@ export const supportSlice = createSlice({
       }),
 });
 
-export const {messageTyped, messageQueued, messageFailed, messageDropped, messageAnswered} =
-  supportSlice.actions;
+export const {
+  messageTyped,
+  messageQueued,
+  messageFailed,
+  messageDropped,
+  messageAnswered,
+  messageArrived,
+} = supportSlice.actions;

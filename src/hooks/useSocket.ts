@@ -3,6 +3,7 @@ import {AppState} from 'react-native';
 import type {Notification} from '../../models/notifications';
 import {useOnline} from '../context/ConnectivityContext';
 import type {Services} from '../device';
+import {messageArrived} from '../features/supportSlice';
 import {gatherNews, type News} from '../services/news';
 import {refetchShown} from '../services/shown';
 import {keepConnected} from '../services/socket';
@@ -46,6 +47,9 @@ export function useSocket(
       language,
       token: refused => dispatch((_dispatch, _getState, client) => client.socketToken(refused)),
       onMessage(message, line) {
+        if (message.type === 'chat.message') {
+          dispatch(messageArrived(message));
+        }
         chatLine.hear(message, line);
         news.add(message);
       },

@@ -15,7 +15,7 @@ import {originCodeOf, reported, reviewable, reviewed} from '../support/reviews';
 import {photoFile} from '../support/samples';
 
 const market = await openMarket({
-  limits: {requestsPerMinute: 9999, codesPerHour: 99, reportsPerHour: 3},
+  limits: {requestsPerMinute: 9999, codesPerHour: 99, reportsPerHour: 3, messagesPerMinute: 99},
 });
 const {guest, operator} = market;
 const reason = 'Sai sự thật';

@@ -1,5 +1,5 @@
 import {expect, test} from '@jest/globals';
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {askRoute} from '../../models/chat';
 import {Refusal} from '../../models/refusals';
 import {fillIn, press, renderApp, wait} from './support';
@@ -109,7 +109,7 @@ test('a person’s answer arrives and is marked seen, and the user can go back',
   await renderApp(server, {user, link});
   await press('Gặp nhân viên');
   expect(await screen.findByText(/Đang chờ nhân viên/)).toBeOnTheScreen();
-  desk.post({author: 'operator', text: 'Mình nghe đây'});
+  act(() => void desk.post({author: 'operator', text: 'Mình nghe đây'}));
   await wait(300);
   await wait();
   expect(screen.getByText('Mình nghe đây')).toBeOnTheScreen();

@@ -8,6 +8,7 @@ import {reportContentRoute} from '../../models/reports';
 import {replyToReviewRoute, writeReviewRoute} from '../../models/reviews';
 import {DAY} from '../../models/time';
 import {uploadRoute} from '../../models/uploads';
+import {handedOff} from './chats';
 import type {Person} from './Client';
 import {signInByCode, ticketFrom} from './identity';
 import type {Market} from './market';
@@ -47,7 +48,7 @@ export async function addEmail({standIns}: Market, person: Person, email: string
 /** A buyer and a seller who have used most of the product together, with nothing left open. */
 export async function livedIn(market: Market) {
   const ofBuyer = {
-    ...tracesOf('note', 'memo', 'reason', 'review', 'complaint'),
+    ...tracesOf('chat', 'note', 'memo', 'reason', 'review', 'complaint'),
     refundNumber: digits(),
   };
   const ofSeller = {...tracesOf('about', 'reply'), regNumber: `001${digits().slice(3)}`};
@@ -101,6 +102,8 @@ export async function livedIn(market: Market) {
     reason: 'other',
     note: ofBuyer.complaint,
   });
+
+  await handedOff(buyer, ofBuyer.chat);
 
   const request = await buyer.requestReturn(order, {
     qty: 1,

@@ -106,6 +106,7 @@ async function recall(
   return {
     memory: thread.memory as Asked['memory'],
     history: earlier
+      .filter(({position}) => position > thread.modePosition)
       .toReversed()
       .flatMap(({author: from, text}) =>
         from === 'user' || from === 'assistant' ? {from, text} : [],

@@ -84,6 +84,10 @@ export const policies: typeof vi = {
         body: 'Your reviews and their photos are public, under a shortened name and without your phone number. When you check an origin code we keep the time, a random id of your device and, if you are signed in, your account. Others see only when and how often it was checked.',
       },
       {
+        heading: 'Support chats and calls',
+        body: 'We keep what you write or say to support, as text. Our staff can read the conversation and your orders once you ask for a person. In a call, your phone turns speech into text, and may send the sound to Apple or Google to do so. We never receive it.',
+      },
+      {
         heading: 'When you pay',
         body: 'We keep each payment’s amount, time and memo. We never see your bank’s or wallet’s passwords or codes. We give the payment gateway neither your name nor your phone number.',
       },

@@ -82,6 +82,10 @@ export const policies = {
         body: 'Đánh giá và ảnh kèm theo được công khai với tên rút gọn, không kèm số điện thoại. Khi bạn kiểm tra mã nguồn gốc, chúng tôi lưu thời điểm, một mã ngẫu nhiên của thiết bị và tài khoản nếu bạn đã đăng nhập. Người khác chỉ thấy mã được quét lúc nào và bao nhiêu lần.',
       },
       {
+        heading: 'Nhắn tin và gọi hỗ trợ',
+        body: 'Chúng tôi lưu dưới dạng chữ những gì bạn nhắn hoặc nói với bộ phận hỗ trợ. Khi bạn chọn gặp nhân viên, họ xem được cuộc trò chuyện và các đơn của bạn. Trong cuộc gọi, điện thoại chuyển lời nói thành chữ và có thể gửi âm thanh tới Apple hoặc Google để làm việc đó. Chúng tôi không nhận âm thanh này.',
+      },
+      {
         heading: 'Khi bạn trả tiền',
         body: 'Chúng tôi lưu số tiền, thời điểm và nội dung của mỗi lần trả. Chúng tôi không thấy mật khẩu hay mã xác thực của ngân hàng và ví. Cổng thanh toán không nhận tên hay số điện thoại của bạn từ chúng tôi.',
       },

@@ -11,6 +11,7 @@ import {reviewSamples} from './reviews';
 import {sample} from './scene';
 import {securitySamples} from './security';
 import {shippingSamples} from './shipping';
+import {supportSamples} from './support';
 
 export const samples = [
   sample(healthRoute),
@@ -25,5 +26,6 @@ export const samples = [
   ...returnSamples,
   ...reviewSamples,
   ...notificationSamples,
+  ...supportSamples,
   ...operatorSamples,
 ];

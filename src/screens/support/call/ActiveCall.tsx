@@ -4,6 +4,7 @@ import {StyleSheet, useWindowDimensions} from 'react-native';
 import type {ChatMessage} from '../../../../models/chat';
 import {SECOND} from '../../../../models/time';
 import {BottomBar, Button, ScrollBody, Stack, Text} from '../../../components';
+import {layout} from '../../../utils/theme';
 import {Bubble} from '../components/Bubble';
 import {CancelButton} from '../components/CancelButton';
 import {MyMessage} from '../components/MyMessage';
@@ -67,6 +68,8 @@ export function ActiveCall({messages, onEnd}: Props): ReactElement {
           ) : (
             <Bubble author="assistant" text={saying.text} />
           ))}
+      </ScrollBody>
+      <Stack gap={8} style={styles.offers}>
         {reply && <CancelButton message={reply} />}
         {saying?.offerHandoff && (
           <Button
@@ -76,7 +79,7 @@ export function ActiveCall({messages, onEnd}: Props): ReactElement {
             onPress={() => chooseMode('human', onEnd)}
           />
         )}
-      </ScrollBody>
+      </Stack>
       <BottomBar>
         <CallButton
           icon="microphone-off"
@@ -102,4 +105,8 @@ export function ActiveCall({messages, onEnd}: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({alone: {flexGrow: 1}, figures: {fontVariant: ['tabular-nums']}});
+const styles = StyleSheet.create({
+  offers: {paddingHorizontal: layout.gutter, paddingBottom: 8},
+  alone: {flexGrow: 1},
+  figures: {fontVariant: ['tabular-nums']},
+});

@@ -32,6 +32,11 @@ export function ProductRow({product, onPress, action}: ProductProps): ReactEleme
           <Text variant="price" tone="primary">
             {formatVnd(product.price)}
           </Text>
+          {product.memberPrice !== null && (
+            <Text variant="caption" weight={600} tone="gold">
+              {t('catalogue.product.memberPrice', {amount: formatVnd(product.memberPrice)})}
+            </Text>
+          )}
           {product.stock === 0 && (
             <Text variant="caption" tone="danger">
               {t('catalogue.product.soldOut')}
