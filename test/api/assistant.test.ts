@@ -29,6 +29,8 @@ const boots = await factory.list({
 const runners = await factory.list({title: 'Giày chạy bộ đế êm', price: 450_000});
 const flats = await factory.list({title: 'Giày búp bê da mềm', price: 250_000});
 await factory.list({title: 'Xi đánh giày', price: 30_000});
+await factory.list({title: 'Ốp lưng iPhone 15'});
+const soap = await factory.list({title: 'Xà phòng dầu dừa hương hoa hồng'});
 const draft = await factory.list({title: 'Nón lá bài thơ', status: 'draft'});
 
 describe('products', () => {
@@ -39,6 +41,9 @@ describe('products', () => {
     ['find running shoes under 500k', [runners]],
     ['giày leo núi', [boots]],
     ['tìm nón lá', []],
+    ['em muốn mua một đôi giày để chạy bộ buổi sáng, tầm 500k đổ lại thôi ạ', [runners]],
+    ['tìm xà phòng hoa hồng', [soap]],
+    ['tìm iphone 15', []],
   ])('%s', async (text, products) => {
     const reply = await conversation(shopper)(text);
     expect(reply).toMatchObject({skill: 'findProducts', offerHandoff: false});

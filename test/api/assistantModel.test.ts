@@ -53,6 +53,8 @@ test('the model calls a skill and words its answer', async () => {
   expect(reply).toMatchObject({text: 'Ấm này 100.000 ₫ ạ.', skill: 'productPrice'});
   expect(idsOf(reply.products)).toEqual([product.id]);
   expect(requests[0]).toMatchObject({authorization: 'Bearer own-key', body: {model: 'own-model'}});
+  const search = requests[0].body.tools.find(tool => tool.function.name === 'findProducts');
+  expect(search.function.parameters.properties.query.description).toContain('Vietnamese');
   expect(requests[0].body.messages[0].content).toContain(product.id);
   expect(requests[1].body.messages.at(-1)).toMatchObject({role: 'tool', tool_call_id: 'call-0'});
 

@@ -132,6 +132,7 @@ test.each([
 test.each([
   ['cái thứ hai', [1]],
   ['so sánh cái 1 với cái cuối', [0, -1]],
+  ['so sánh 2 cái đầu', [0, 1]],
   ['đơn đâu', []],
   ['lấy 2 cái', []],
 ])('%s picks %j', (text, places) => {

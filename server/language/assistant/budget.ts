@@ -28,6 +28,7 @@ const AT_MOST =
   /\b(duoi|khong qua|ko qua|toi da|(re|it|thap|nho) hon|under|below|(less|cheaper) than|up to|max)$/;
 const AT_LEAST = /\b(tren|hon|tu|it nhat|toi thieu|over|above|more than|from|at least)$/;
 const ABOUT = /\b(tam|khoang|co|chung|quanh|around|about)( gia)?$/;
+const BEFORE_AMOUNT = /\b(tam|tu|co)( gia)? ,/gi;
 const LEEWAY = 0.2;
 
 const SPOKEN_DIGITS = 'một hai ba bốn năm sáu bảy tám chín mười'.split(' ');
@@ -75,7 +76,7 @@ export function readBudget(message: string): {budget?: Budget; rest: string} {
   const [range, ...ends] = RANGE.exec(text) ?? [];
   if (range) {
     const [from = '', to = ''] = ends.filter(Boolean);
-    return {budget: rangeOf(from, to), rest: text.replace(range, ',')};
+    return {budget: rangeOf(from, to), rest: text.replace(range, ',').replace(BEFORE_AMOUNT, ',')};
   }
   const bounds = Array.from(text.matchAll(MONEY)).flatMap(({0: typed, index}) => {
     const amount = amountOf(typed);
@@ -87,6 +88,6 @@ export function readBudget(message: string): {budget?: Budget; rest: string} {
   });
   return {
     budget: bounds.length > 0 ? Object.assign({}, ...bounds) : undefined,
-    rest: text.replace(MONEY, ','),
+    rest: text.replace(MONEY, ',').replace(BEFORE_AMOUNT, ','),
   };
 }

@@ -1,6 +1,6 @@
 import {wordingsOf} from '../dialects';
 import {fold} from '../fold';
-import {headsOf} from '../titleHeads';
+import {headsOf, isAccessory} from '../titleHeads';
 import {hasAccents, type Word, wordsOf} from '../words';
 import {withVietnameseNames} from './glossary';
 import {rolesOf} from './smallWords';
@@ -14,6 +14,8 @@ export interface Name {
 
 const LONGEST_NAME = 6;
 const MOST_NAMES = 12;
+/** No name ends in these: "áo sơ mi" cut short would find "áo sơ sinh". */
+const FIRST_HALVES = new Set(['sơ', 'so', 'cà', 'xà', 'sô', 'thể', 'chống', 'cao']);
 const CLAUSE_END = /[,;?!\n]|\.(?!\d)| (?:và|va|hay|hoặc|hoac|với|voi|vs|and|or) /iu;
 
 export function clausesOf(text: string): string[] {
@@ -31,6 +33,8 @@ export function isWhole({words, asked}: Name): boolean {
 function namesInClause(clause: string): Name[] {
   const words = wordsOf(clause);
   const roles = rolesOf(words);
+  const belongs = (at: number): boolean =>
+    roles[at] === 'naming' || (roles[at] === 'doubtful' && roles[at - 1] !== 'small');
   return words.flatMap((_, first) => {
     if (roles[first] !== 'naming' || roles[first - 1] === 'naming') {
       return [];
@@ -43,7 +47,7 @@ function namesInClause(clause: string): Name[] {
       ...(asked.length > 2 ? [first + 1] : []),
     ];
     return starts.flatMap(start => {
-      const kept = words.filter((__, at) => at >= start && roles[at] !== 'small');
+      const kept = words.filter((__, at) => at === start || (at > start && belongs(at)));
       return kept
         .slice(0, LONGEST_NAME)
         .map((__, last) => ({words: kept.slice(0, last + 1), asked}))
@@ -58,6 +62,7 @@ export function namesIn(text: string): Name[] {
   return clausesOf(withVietnameseNames(text))
     .flatMap(namesInClause)
     .filter(({words}) => words.some(word => /^\D/.test(word.plain)))
+    .filter(name => isWhole(name) || !FIRST_HALVES.has(name.words.at(-1)?.text ?? ''))
     .slice(0, MOST_NAMES)
     .sort((one, other) => weightOf(other) - weightOf(one));
 }
@@ -89,9 +94,41 @@ export function isIn(text: string): (word: Word) => boolean {
   return word => written.some(other => isSameWord(word, other));
 }
 
-/** Whether a title is of the thing itself, and not of something that goes with it. */
-export function isTitleOf(title: string, name: Word[]): boolean {
-  return headsOf(title, wordsOf(title)).some(([head]) =>
-    wordingsOf(name).some(([first]) => head && first && isSameWord(head, first)),
+/** Whether a title starts with this many words of a name, and so is of the thing itself. */
+export function isTitleOf(title: string, name: Word[], length = 1): boolean {
+  return headsOf(title, wordsOf(title)).some(head =>
+    wordingsOf(name).some(wording =>
+      wording.slice(0, length).every((word, at) => head[at] && isSameWord(head[at], word)),
+    ),
+  );
+}
+
+/** Of what a search found, the closest kind of match. It drops accessories and half-typed words. */
+export function closestTo<Hit extends {title: string}>(name: Word[], hits: Hit[]): Hit[] {
+  const phrase = new RegExp(`(^| )${name.map(word => word.plain).join(' ?')}( |$)`);
+  const hasAll = (title: string): boolean =>
+    wordingsOf(name).some(wording => wording.every(isIn(title)));
+  const kinds: ((title: string) => boolean)[] = [
+    title => isTitleOf(title, name, 2),
+    title => isTitleOf(title, name) && hasAll(title),
+    title =>
+      !headsOf(title, wordsOf(title)).some(isAccessory) &&
+      (phrase.test(fold(title)) || (name.length > 2 && hasAll(title))),
+  ];
+  return (
+    kinds
+      .map(isOfKind => hits.filter(({title}) => isOfKind(title)))
+      .find(kind => kind.length > 0) ?? []
+  );
+}
+
+/** `mat ong` as `mật ong`. */
+export function spellAsIn(title: string, name: Word[]): string {
+  const written = wordsOf(title);
+  return spell(
+    name.map(word => ({
+      ...word,
+      text: written.find(other => hasAccents(other) && isSameWord(word, other))?.text ?? word.text,
+    })),
   );
 }

@@ -3,7 +3,7 @@ import {phrasesOf, saysAt, type Word} from '../words';
 /** Ways of saying one thing, so that what is learned of one carries over to the rest. */
 const NOTIONS = `
   còn hàng, hết hàng, có hàng, có sẵn, sẵn hàng, tồn kho, cháy hàng, tạm hết, còn không, về hàng, hàng về, nhập hàng, stock, available, sold out;
-  có bán, còn bán, ngừng bán, mở bán, bán chưa, kinh doanh, lên kệ, ra mắt, you sell;
+  có bán, còn bán, ngừng bán, mở bán, bán chưa, kinh doanh, lên kệ, ra mắt, you sell, you have;
   màu, size, cỡ, phiên bản, colour, color, colours, colors, sizes, đen, trắng, xanh, gb;
   giá, bao nhiêu tiền, nhiêu tiền, bao tiền, mấy tiền, price, cost, costs, how much;
   nhiêu, mấy, how many, how much;
@@ -17,6 +17,7 @@ const NOTIONS = `
   đã đặt, vừa đặt, mới đặt, đã mua, vừa mua, mới mua, mua được 0, hôm qua, hôm kia, hôm trước, bữa trước, tuần trước, tháng trước, hồi nãy, ordered, bought;
   ship, giao, vận chuyển, freeship, chuyển phát, cước, gửi về, gửi ra, gửi vào, tận nhà, tận nơi, shipping, deliver, delivery;
   hủy, không lấy nữa, không mua nữa, bỏ đơn, cancel, cancellation;
+  đừng hủy, không hủy, không muốn hủy, khỏi hủy, giữ đơn, not cancel, keep;
   đổi trả, trả hàng, trả lại, hoàn hàng, hoàn trả, đổi hàng, đổi lại, gửi trả, trả được, 0 đổi 0, return, returns, exchange;
   hoàn tiền, tiền hoàn, hoàn lại, lại tiền, được hoàn, refund, refunds, refunded, money back;
   bảo hành, warranty, guarantee;

@@ -21,6 +21,9 @@ const PLACES_IN_LIST = [
 export function readOrdinals(text: string): number[] {
   // "Đơn đâu" asks where it is, and folds to the same letters as "đơn đầu".
   const plain = fold(text.replace(/đâu/giu, ''));
+  if (new RegExp(`\\b((hai|2) ${THING} dau|first two)\\b`).test(plain)) {
+    return [0, 1];
+  }
   return PLACES_IN_LIST.filter(([at, words]) =>
     new RegExp(`\\b(${words}|(${THING}|thu|so|number) ${at + 1})\\b|^${at + 1}$`).test(plain),
   ).map(([at]) => at);
@@ -55,4 +58,14 @@ export function wantsAnything(text: string): boolean {
 
 export function asksAboutFee(text: string): boolean {
   return /\b(phi|tien|cuoc|fee|cost|much)\b/.test(fold(text));
+}
+
+/** What follows "tìm" or "find" at the start of a message. */
+export function soughtIn(text: string): string | undefined {
+  return /^(?:tìm|tim|kiếm|kiem|find) (.+)/iu.exec(text)?.[1];
+}
+
+/** What stands inside "có … không". */
+export function askedForIn(text: string): string | undefined {
+  return /^(?:shop )?c[oó] (.+) (?:không|khong|ko|k|hok)\b/iu.exec(text)?.[1];
 }

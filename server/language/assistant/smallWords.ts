@@ -8,7 +8,7 @@ const SMALL_WORDS = wordsOf(`
   mình tôi em anh chị bạn shop xưởng bên ơi ạ à á ừ dạ vâng nhé nha nhỉ hả hở chứ đi với vậy thế sao thì mà
   của cho hỏi xin giúp giùm dùm hộ muốn cần định tính đang đã sẽ vừa mới vẫn cũng rồi chưa không có còn hết
   được bị phải nên để mua bán đặt lấy tìm kiếm xem coi chọn biết thấy gửi giao ship nhận hủy đổi trả hoàn
-  cái chiếc món mẫu loại con hàng đơn này đó kia ấy nó nào gì đâu đây mấy nhiêu nhiều ít các những vài một
+  cái chiếc đôi món mẫu loại con hàng đơn này đó kia ấy nó nào gì đâu đây mấy nhiêu nhiều ít các những vài một
   hai thứ tiền phí rẻ đắt mắc tốt đẹp bền ngon ổn nhất hơn quá lắm nữa lại luôn thôi khác thêm sẵn chút kho
   dưới trên từ tới tầm khoảng chừng về ở tại ra vào trong giữa khi lúc giờ ngày nay lâu nếu nhưng như làm
   dùng xài quà tặng hợp chào alo ok nhờ cách chốt online giá là đến riêng đủ đúng thật cả chỉ rất lên xuống
@@ -26,7 +26,8 @@ const SMALL_PHRASES = phrasesOf(`
   bán chạy, phù hợp, vận chuyển, thanh toán, thành viên, chính sách, bảo hành, báo giá, ưu đãi, sinh nhật, tân gia,
   tặng mẹ, tặng bố, cho mẹ, cho bố, bạn gái, bạn trai, người yêu, đầu tiên, cuối cùng, thứ ba, ra mắt, tận xưởng,
   kinh doanh, chất lượng, đáng mua, lựa chọn, có bán, còn bán, ở đâu, đến đâu, màu gì, màu nào, màu khác,
-  chính xác, kế hoạch, dự kiến, địa điểm, cơ sở, số lượng, tình trạng, toàn quốc, thị trường, niêm yết`);
+  chính xác, kế hoạch, dự kiến, địa điểm, cơ sở, số lượng, tình trạng, toàn quốc, thị trường, niêm yết,
+  giá bao, giá bn, giá nhiêu, giá sao, giá rẻ, có không, có ko, có k, có sẵn, có hàng, nên mua, nên lấy, nên chọn`);
 
 const NAMING_PHRASES = phrasesOf(`
   không dây, có dây, không đường, không dầu, giá đỡ, giá treo, máy tính, bàn tính, bàn là, để bàn, đi học,
@@ -34,12 +35,13 @@ const NAMING_PHRASES = phrasesOf(`
 
 const DOUBTFUL = new Set(
   `ban vay den dau tra tui gia co da la len tai may doi can chi bao toi mau vi ca do dung kho moi
+  dep tu tinh hop nen nhan chua day gio tam
   máy đồ bộ bản màu size cỡ đen trắng đỏ xanh vàng hồng tím nâu xám cam bạc đầu cuối`.split(/\s+/),
 );
 
 const smallWords = new Set(SMALL_WORDS.flatMap(({text, plain}) => [text, plain]));
 const SEEKING = new Set(['tim', 'kiem', 'mua']);
-const GOODS_WHEN_SOUGHT = new Set(['ban', 'vay', 'den', 'dau', 'tra', 'tui', 'vi']);
+const GOODS_WHEN_SOUGHT = new Set(['ban', 'vay', 'den', 'dau', 'tra', 'tui', 'vi', 'dep', 'nen']);
 
 function roleOf(word: Word, before?: Word): Role {
   if (GOODS_WHEN_SOUGHT.has(word.text) && SEEKING.has(before?.text ?? '')) {
@@ -70,9 +72,4 @@ export function namingWordsOf(text: string): Word[] {
   const words = wordsOf(text);
   const roles = rolesOf(words);
   return words.filter((_, at) => roles[at] === 'naming');
-}
-
-export function startsWithName(text: string): boolean {
-  const [first, second] = rolesOf(wordsOf(text));
-  return first === 'naming' && second === 'naming';
 }

@@ -1,3 +1,5 @@
+import type {Intent} from '../../language/assistant/examples';
+import {askedForIn, soughtIn} from '../../language/assistant/references';
 import type {Understanding} from '../../language/assistant/understand';
 import {wordsOf} from '../../language/words';
 import {chooseSkill} from './chooseSkill';
@@ -6,19 +8,40 @@ import type {Memory, Turn} from './memory';
 import {doubt, notUnderstood, remarks} from './remarks';
 import {type Asker, lines, sentences} from './skill';
 import {inputSchemaOf, skills} from './skills';
+import {isOnlyGoods} from './skills/searching';
 
-const LONGEST_BARE_NAME = 6;
+const LONGEST_FOLLOW_UP = 6;
+
+/** The classifier does not know the catalogue: "xà phòng hoa hồng" is soap, and no commission. */
+async function reconsider(
+  {context}: Asker,
+  text: string,
+  guess: Understanding,
+): Promise<Understanding> {
+  if (wordsOf(text).length > LONGEST_FOLLOW_UP) {
+    return guess;
+  }
+  const readings: [Intent, string | false | undefined][] = [
+    ['findProducts', (!guess.sure || guess.intent !== 'findProducts') && soughtIn(text)],
+    ['productStock', !guess.sure && askedForIn(text)],
+    ['followUp', !guess.sure && text],
+  ];
+  for (const [intent, goods] of readings) {
+    if (goods && (await isOnlyGoods(context, goods))) {
+      return {intent, sure: true};
+    }
+  }
+  return {intent: guess.intent ?? 'followUp', sure: guess.sure || guess.intent === 'followUp'};
+}
 
 export async function answerBuiltIn(
   asker: Asker,
   text: string,
-  understood: Understanding,
+  guess: Understanding,
   memory: Memory,
 ): Promise<Turn> {
   const {language} = asker.context;
-  // A few unfamiliar words may be the name of goods, which the catalogue can tell.
-  const intent =
-    understood.intent ?? (wordsOf(text).length <= LONGEST_BARE_NAME ? 'followUp' : undefined);
+  const {intent, sure} = await reconsider(asker, text, guess);
   const remark = intent && remarks[intent];
   const chosen = intent && (await chooseSkill(asker, intent, readClues(text, memory), memory));
   if (!chosen) {
@@ -26,7 +49,7 @@ export async function answerBuiltIn(
       offerHandoff,
       suggestions,
       [language]: said,
-    } = remark && (understood.sure || remark.offerHandoff) ? remark : notUnderstood;
+    } = remark && (sure || remark.offerHandoff) ? remark : notUnderstood;
     return {reply: {text: said, offerHandoff, suggestions}};
   }
 
@@ -34,7 +57,7 @@ export async function answerBuiltIn(
   const reply = await skills[call.skill].answer(asker, call.input);
   const caveat = remark?.offerHandoff && remark[language];
   const offersPerson = Boolean(caveat || reply.offerHandoff);
-  const isDoubtful = !understood.sure && understood.intent !== 'followUp' && !offersPerson;
+  const isDoubtful = !sure && !offersPerson;
   return {
     call,
     reply: {

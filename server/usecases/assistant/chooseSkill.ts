@@ -1,8 +1,7 @@
 import {type SkillName, skillNames} from '../../../models/assistant';
 import type {Intent} from '../../language/assistant/examples';
-import {spell} from '../../language/assistant/names';
+import {namesIn, spell} from '../../language/assistant/names';
 import {asksAboutFee, wantsAnything} from '../../language/assistant/references';
-import {startsWithName} from '../../language/assistant/smallWords';
 import {headsOf} from '../../language/titleHeads';
 import {wordsOf} from '../../language/words';
 import type {Clues} from './clues';
@@ -121,9 +120,11 @@ export async function chooseSkill(
     return {skill: asksAboutFee(input.question ?? '') ? 'paymentStatus' : 'trackOrder', input};
   }
   const skill = nearestSkills[intent] ?? skillNames.find(name => name === intent);
-  // What is asked about a product, such as "pin sạc", may well be the name of another.
+  // One word that is asked about a product, such as "pin", may well be the name of another.
   const asksOfFeature =
-    skill === 'productDetails' && input.productId && !startsWithName(input.query ?? '');
+    skill === 'productDetails' &&
+    input.productId &&
+    namesIn(input.query ?? '').every(({asked}) => asked.length < 2);
   const keepsProduct = asksOfFeature || (clues.pointsBack && skill !== 'compareProducts');
   const policyOnly = intent === 'returnPolicy' || intent === 'warranty';
   return skill && {skill, input: {...input, policyOnly, query: keepsProduct ? '' : input.query}};

@@ -39,7 +39,8 @@ export const english = {
     how much do I owe; when must I pay; my payment failed; what is the total of my order; I just paid`,
   refundStatus: `
     where is my refund; refund status; when will I get my money back; has {c} been refunded; refund policy;
-    how long do refunds take; how much will be refunded; where does the refund go`,
+    how long do refunds take; how much will be refunded; where does the refund go;
+    I want my money back; I want a refund`,
   returns: `
     I want to return this; can I return my order; can I still return {c}; until when can I return it; return {g};
     it arrived broken; wrong item delivered; it does not fit; I want an exchange; how is my return going;

@@ -13,7 +13,8 @@ export const aboutOrders = {
     đơn hàng của em tới đâu rồi; xem giúp đơn mình đang ở đâu; hàng mình đặt khi nào tới; đơn mình giao chưa;
     đơn của tôi bao giờ đến; đơn hàng sao chưa thấy tới; mấy ngày nữa đơn mình tới; đơn đâu; hàng của tôi đâu;
     mình đặt {t} rồi khi nào mới có hàng; đã đặt mua {g} mà chưa ai gọi xác nhận; đơn {c} giao chưa; xem đơn {c};
-    đơn {c} khi nào giao; trạng thái đơn {c}; gói hàng của mình đi tới đâu; đơn mình ship chưa; shop gửi đơn em chưa`,
+    đơn {c} khi nào giao; trạng thái đơn {c}; gói hàng của mình đi tới đâu; đơn mình ship chưa; shop gửi đơn em chưa;
+    sao chưa thấy hàng; chưa thấy hàng tới; sao mình vẫn chưa thấy hàng về`,
   paymentStatus: `
     đơn của tôi thanh toán chưa; đơn {c} đã thanh toán chưa; đã nhận được tiền chưa; tiền vào chưa;
     mình chuyển khoản rồi nhận được chưa; vừa chuyển tiền xong kiểm tra giúp; thanh toán thành công chưa;
@@ -43,7 +44,8 @@ export const aboutOrders = {
     mới dùng vài hôm thấy không hợp muốn đổi mẫu khác;
     {g} vừa mua {t} bị lỗi có đổi được không; trả lại {g} mua {t} có bị trừ phí không;
     mình trả lại đơn này được không; đơn này được trả đến bao giờ; cho em trả hàng đơn {c}; tôi còn trả hàng được không;
-    hết hạn trả hàng chưa; {g} mình mua còn đổi trả được không; hàng nhận bị hỏng giờ làm sao; trả món này thế nào`,
+    hết hạn trả hàng chưa; {g} mình mua còn đổi trả được không; hàng nhận bị hỏng giờ làm sao; trả món này thế nào;
+    hàng lỗi thì làm sao; hàng bị hư`,
   returnPolicy: `
     chính sách đổi trả; quy định trả hàng thế nào; có được đổi trả không; đổi trả trong bao nhiêu ngày;
     {p} có được đổi trả không; {p} được trả trong mấy ngày; không vừa có được đổi không; thủ tục đổi trả;
@@ -65,7 +67,8 @@ export const aboutOrders = {
     mình không lấy nữa; đổi ý rồi đừng giao nữa; làm sao để hủy đơn; đơn này hủy được không; bỏ đơn đó đi;
     còn kịp hủy không; xóa đơn giúp mình; hủy đơn có mất phí không; đang giao có hủy được không;
     chờ lâu quá hủy luôn đi; hủy hết các đơn; dừng đơn {c} lại; hủy cái {g} mình đặt {t};
-    giúp mình hủy đơn hàng; em cần hủy đơn mới đặt; hủy giùm cái đơn {t}; đơn {c} hủy được không; thôi không mua nữa hủy nhé`,
+    giúp mình hủy đơn hàng; em cần hủy đơn mới đặt; hủy giùm cái đơn {t}; đơn {c} hủy được không; thôi không mua nữa hủy nhé;
+    muốn hủy; mình muốn hủy; cho mình hủy; hủy giúp mình; xin hủy; hủy luôn`,
   changeOrder: `
     đổi địa chỉ nhận hàng; mình ghi sai địa chỉ; sửa số điện thoại người nhận; đổi địa chỉ đơn {c};
     đặt nhầm size muốn sửa đơn; đổi màu trong đơn vừa đặt; thêm món vào đơn được không; sửa số lượng;

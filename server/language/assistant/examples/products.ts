@@ -102,7 +102,8 @@ export const aboutProducts = {
     liệt kê {g} không quá {m}; {g} giá từ {m} trở lên; có mẫu {g} nào mới không; mình muốn tìm sản phẩm;
     muốn mua {g}; em định mua {g} tầm {m} nhờ tư vấn; cần máy khoảng {m} để giải trí thì nên chọn con gì;
     tầm {m} đến {m} có máy nào đáng mua; mình có {m} muốn sắm {g}; {g} nào chơi game ổn mà giá phải chăng;
-    tư vấn giúp mình với; loại nào dùng ổn nhất hiện giờ; với số tiền {m} thì nên lấy hãng nào`,
+    tư vấn giúp mình với; loại nào dùng ổn nhất hiện giờ; với số tiền {m} thì nên lấy hãng nào;
+    mua đồ cho con; muốn mua đồ dùng nhà bếp`,
   compareProducts: `
     so sánh {g} và {g}; so sánh {p} với {g}; so sánh giúp mình; so sánh hai cái này; so sánh các món này;
     {g} hay {g} tốt hơn; nên mua {g} hay {g}; nên lấy {p} hay {g}; chọn {g} hay là {g}; {g} vs {g};
@@ -149,5 +150,6 @@ export const aboutProducts = {
     mua của nhiều xưởng một lần được không; thủ tục đặt mua ra sao; bán cho mình một chiếc;
     muốn mua {g} thì làm thế nào; giờ muốn đặt {g} phải làm sao;
     {p} có đặt online được không; muốn sở hữu {p} thì đăng ký ở đâu;
-    mình muốn đặt một cái {g} {o}; em mua {p} nhé; đặt trước {p} thế nào`,
+    mình muốn đặt một cái {g} {o}; em mua {p} nhé; đặt trước {p} thế nào;
+    lấy cái đầu; mua cái thứ hai; chốt cái cuối; mình chọn mua món đầu tiên`,
 };

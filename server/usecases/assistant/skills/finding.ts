@@ -1,7 +1,8 @@
 import {formatVnd, groupDigits} from '../../../../models/money';
 import type {Product} from '../../../../models/products';
-import {clausesOf, spell} from '../../../language/assistant/names';
+import {clausesOf, spell, spellAsIn} from '../../../language/assistant/names';
 import {shortTitle} from '../../../language/assistant/passages';
+import {wantsAnything} from '../../../language/assistant/references';
 import {fold} from '../../../language/fold';
 import {readCategories} from '../../../records/categories';
 import {
@@ -42,7 +43,8 @@ async function categoryNamed({context}: Asker, {asked}: Goods): Promise<string |
 async function find(asker: Asker, input: SkillInput): Promise<Reply> {
   const {context, t} = asker;
   const {minPrice, maxPrice, exceptIds = []} = input;
-  const named = await recogniseGoods(context, input.query);
+  const recognised = await recogniseGoods(context, input.query);
+  const named = recognised?.onSale || !wantsAnything(input.query ?? '') ? recognised : undefined;
   const category = named && (await categoryNamed(asker, named));
   const goods = category ? undefined : named;
   if (goods && !goods.onSale) {
@@ -67,12 +69,12 @@ async function find(asker: Asker, input: SkillInput): Promise<Reply> {
   const anything = input.cheapestFirst
     ? t('hàng giá thấp', 'low-priced goods')
     : t('hàng bán chạy', 'best sellers');
-  const wanted = `${named ? `“${spell(goods ? name : named.asked)}”` : anything}${sayBudget(asker, input)}`;
+  const wanted = `${named ? `“${spellAsIn(hits[0]?.title ?? '', goods ? name : named.asked)}”` : anything}${sayBudget(asker, input)}`;
   if (products.length === 0) {
     const isMore = exceptIds.length > 0;
     return {
       text: t(
-        `Mình không thấy ${isMore ? 'thêm ' : ''}${wanted} nào đang còn hàng.`,
+        `Mình chưa tìm được ${isMore ? 'thêm ' : ''}${wanted}.`,
         `I found no ${isMore ? 'more ' : ''}${wanted} in stock.`,
       ),
       suggestions: [named ? suggest.bestSellers : suggest.track],
@@ -82,7 +84,10 @@ async function find(asker: Asker, input: SkillInput): Promise<Reply> {
     text: lines(
       sentences(
         goods && !goods.exact && sayNotFound(asker, goods),
-        t(`Đây là ${wanted}:`, `Here is what I found for ${wanted}:`),
+        t(
+          named ? `Mình gợi ý ${products.length} món ${wanted}:` : `Đây là ${wanted}:`,
+          `Here is what I found for ${wanted}:`,
+        ),
       ),
       ...listProducts(asker, products),
       !named &&
@@ -107,8 +112,8 @@ export const findProducts: Skill = {
 async function bestMatchOf({context}: Asker, clause: string): Promise<string[]> {
   const goods = await recogniseGoods(context, clause);
   const name = goods?.exact && goods.onSale;
-  const hits = name ? await searchGoods(context, name, {sort: 'relevance', limit: 1}) : [];
-  return hits.map(({id}) => id);
+  const hits = name ? await searchGoods(context, name, {sort: 'relevance', limit: MOST_CARDS}) : [];
+  return hits.slice(0, 1).map(({id}) => id);
 }
 
 /** The one product that beats all the others, if any does. */

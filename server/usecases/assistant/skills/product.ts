@@ -118,7 +118,9 @@ function tellDetails(asker: Asker, product: ProductDetail, question: string): Re
     text: sentences(
       `${shortTitle(title)} ${t('của', 'by')} ${storeName}, ${province}:`,
       `${sayPrices(asker, variants, false)}, ${sayRating(asker, product)}.`,
-      quoted && t(`Xưởng mô tả: “${quoted}”`, `The factory says: “${quoted}”`),
+      description !== title &&
+        quoted &&
+        t(`Xưởng mô tả: “${quoted}”`, `The factory says: “${quoted}”`),
       topic.length === 0 &&
         variants.length > 1 &&
         `${t('Lựa chọn:', 'Options:')} ${listOptions(asker, variants)}`,

@@ -1,5 +1,5 @@
 import {LONGEST_QUERY, type Product, type ProductQuery} from '../../../../models/products';
-import {isTitleOf, isWhole, type Name, namesIn, spell} from '../../../language/assistant/names';
+import {closestTo, isWhole, type Name, namesIn, spell} from '../../../language/assistant/names';
 import {withoutOptions} from '../../../language/assistant/options';
 import {all, any, type Condition, sideBySide, startsWith} from '../../../language/conditions';
 import {wordingsOf} from '../../../language/dialects';
@@ -35,7 +35,8 @@ export async function recogniseGoods({database}: Context, text = ''): Promise<Go
   const names = namesIn(withoutOptions(text));
   const met = (await readMet(database, names, namedBy)).map(({candidate}) => candidate);
   const known = names.find(name => met.includes(name));
-  const asked = (known ?? names[0])?.asked;
+  const lead = known?.words.slice(0, 1).filter(word => !known.asked.includes(word)) ?? [];
+  const asked = known ? [...lead, ...known.asked] : names[0]?.asked;
   if (!asked || (known && isWhole(known))) {
     return asked && {asked, onSale: known?.words, exact: true};
   }
@@ -47,13 +48,17 @@ export async function recogniseGoods({database}: Context, text = ''): Promise<Go
   return {asked, onSale: corrected ? wordsOf(corrected) : known?.words, exact: false};
 }
 
-/** The ordinary search, less the accessories when the thing itself is on sale. */
 export async function searchGoods(
   context: Context,
   name: Word[],
   query: Omit<ProductQuery, 'q'>,
 ): Promise<Product[]> {
   const {items} = await searchProducts(context, {...query, q: spell(name).slice(0, LONGEST_QUERY)});
-  const itself = items.filter(({title}) => isTitleOf(title, name));
-  return itself.length > 0 ? itself : items;
+  return name.length > 0 ? closestTo(name, items) : items;
+}
+
+/** Whether a message is the name of goods on sale and nothing else. */
+export async function isOnlyGoods(context: Context, text: string): Promise<boolean> {
+  const goods = await recogniseGoods(context, text);
+  return goods?.exact === true && goods.onSale?.length === wordsOf(withoutOptions(text)).length;
 }

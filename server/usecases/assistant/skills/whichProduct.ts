@@ -92,7 +92,9 @@ export async function aboutProduct(
     ({title}) => needsName || (goods?.exact && isTitleOf(title, name ?? [])),
   );
 
-  const discussed = current ? [current] : await findEach(asker, productIds);
+  const discussed = current
+    ? [current]
+    : await findEach(asker, goods && needsName ? [] : productIds);
   const candidates =
     found.length > 0
       ? await findEach(
@@ -109,7 +111,7 @@ export async function aboutProduct(
           ...(product ? await answer(product) : (inGeneral ?? askForName(asker))),
         };
   const isMissing = ({exact, asked}: Goods): boolean =>
-    needsName ? !exact : found.length === 0 && isAskedFor(asked, query ?? '');
+    needsName ? !exact || found.length === 0 : found.length === 0 && isAskedFor(asked, query ?? '');
   const isGone = productId !== undefined && !product;
   return {
     ...reply,
