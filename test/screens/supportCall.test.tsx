@@ -13,7 +13,9 @@ async function call(access: 'granted' | 'denied' | 'unavailable' = 'granted') {
   await press('Gọi hỗ trợ');
   async function say(sentence: string) {
     act(() => speech.saying.end());
-    act(() => void speech.listener.onSentence(sentence));
+    act(() => {
+      speech.listener.onSentence(sentence);
+    });
     await wait(300);
   }
   return {desk, speech, callAudio, say};

@@ -109,7 +109,7 @@ test('a person’s answer arrives and is marked seen, and the user can go back',
   await renderApp(server, {user, link});
   await press('Gặp nhân viên');
   expect(await screen.findByText(/Đang chờ nhân viên/)).toBeOnTheScreen();
-  act(() => void desk.post({author: 'operator', text: 'Mình nghe đây'}));
+  act(() => desk.post({author: 'operator', text: 'Mình nghe đây'}));
   await wait(300);
   await wait();
   expect(screen.getByText('Mình nghe đây')).toBeOnTheScreen();

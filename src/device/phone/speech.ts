@@ -54,7 +54,11 @@ export const speech: Speech = {
 
   speak(text, language, onEnd) {
     let stopped = false;
-    const end = (): void => void (stopped || onEnd());
+    const end = (): void => {
+      if (!stopped) {
+        onEnd();
+      }
+    };
     const watches = [Voice.onFinish(end), Voice.onError(end)];
     Voice.speak(text, {language: speechLocales[language]}).catch(end);
     return () => {

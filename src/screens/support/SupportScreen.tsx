@@ -27,9 +27,11 @@ export function SupportScreen({route, navigation}: ScreenProps<'Support'>): Reac
   const {query, thread, messages, unsent, unanswered} = useThread();
   const {productId, orderId} = route.params ?? {};
   const withAssistant = thread?.mode !== 'human';
-  const outgoing = unanswered ? [unanswered, ...unsent] : unsent;
-  const latest = outgoing.length === 0 ? messages[0] : undefined;
+  const outgoing = unanswered ? [...unsent, unanswered] : unsent;
   const sending = outgoing.some(({failure}) => !failure);
+  const awaited = sending || unanswered !== undefined;
+  const latest = awaited ? undefined : messages[0];
+  const suggested = latest?.suggestions.length ? latest.suggestions : undefined;
   const failure = outgoing.at(-1)?.failure;
   const down = unanswered?.failure ?? (failure?.kind === 'server' || failure?.kind === 'timeout');
 
@@ -84,13 +86,7 @@ export function SupportScreen({route, navigation}: ScreenProps<'Support'>): Reac
             <ChatFooter
               thread={thread}
               subject={{productId, orderId}}
-              suggestions={
-                outgoing.length > 0
-                  ? []
-                  : latest?.suggestions.length
-                    ? latest.suggestions
-                    : undefined
-              }
+              suggestions={awaited ? [] : suggested}
               onClearSubject={() => navigation.setParams(NO_SUBJECT)}
               onSend={send}
             />

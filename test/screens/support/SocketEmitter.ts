@@ -44,7 +44,7 @@ export class SocketEmitter implements SocketTransport {
     }, 0);
     this.emitter.on(userId, send).on('drop', onClose);
     return {
-      send: (text: string) => void setTimeout(() => this.onSent?.(JSON.parse(text)), 0),
+      send: (text: string) => setTimeout(() => this.onSent?.(JSON.parse(text)), 0),
       close: () => {
         clearTimeout(handshake);
         clearInterval(pings);

@@ -65,7 +65,7 @@ export class TestPhone implements Services {
     held: false,
     hold() {
       this.held = true;
-      return () => void (this.held = false);
+      return () => (this.held = false);
     },
     setSpeaker: jest.fn(),
   };

@@ -10,11 +10,11 @@ export class TestSpeech implements Speech {
 
   listen(language: string, listener: Listener) {
     this.listener = {...listener, language};
-    return () => void (this.listener = undefined);
+    return () => (this.listener = undefined);
   }
 
   speak(text: string, language: string, end: () => void) {
     this.saying = {text, language, end};
-    return () => void (this.saying = undefined);
+    return () => (this.saying = undefined);
   }
 }

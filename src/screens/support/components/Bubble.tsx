@@ -21,11 +21,12 @@ interface Props {
   children?: ReactNode;
 }
 
-export function Bubble({author, own, wide, text, children}: Props): ReactElement {
+export function Bubble({author, own, wide, text = '', children}: Props): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
   const filled = own && !!text;
   const tone = filled ? 'onFill' : 'text';
+  const paragraphs = author === 'assistant' ? text.split('\n') : [text];
   return (
     <View
       style={[
@@ -37,9 +38,9 @@ export function Bubble({author, own, wide, text, children}: Props): ReactElement
       {!own && author !== 'user' && (
         <Badge {...badges[author]} label={t(`support.authors.${author}`)} />
       )}
-      {text ? (
-        <Text selectable tone={tone}>
-          {text.split(ORDER_CODE).map((part, at) =>
+      {paragraphs.filter(Boolean).map((paragraph, line) => (
+        <Text key={line} selectable tone={tone}>
+          {paragraph.split(ORDER_CODE).map((part, at) =>
             at % 2 ? (
               <Text key={at} tone={tone} weight={700}>
                 {part}
@@ -49,7 +50,7 @@ export function Bubble({author, own, wide, text, children}: Props): ReactElement
             ),
           )}
         </Text>
-      ) : null}
+      ))}
       {children}
     </View>
   );

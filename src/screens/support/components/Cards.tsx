@@ -57,7 +57,7 @@ export function OrderRow({order, onPress}: {order: ChatOrder; onPress: () => voi
       <IconTile name={icon} tone={tone} />
       <Stack fill gap={0}>
         <Text variant="strong">{t(`orders.status.${order.status}`)}</Text>
-        <Text variant="caption" tone="muted" numberOfLines={1}>
+        <Text variant="caption" tone="muted" numberOfLines={1} style={styles.roomForAccents}>
           {order.code} · {order.title}
         </Text>
         <Text variant="caption" tone="muted">
@@ -72,4 +72,5 @@ export function OrderRow({order, onPress}: {order: ChatOrder; onPress: () => voi
 const styles = StyleSheet.create({
   row: {minHeight: layout.target, flexDirection: 'row', alignItems: 'center', gap: 10},
   fill: {flex: 1},
+  roomForAccents: {paddingTop: 2},
 });
