@@ -1,7 +1,9 @@
+import fc from 'fast-check';
 import {describe, expect, test} from 'vitest';
 import {askRoute} from '../../models/chat';
 import {cancelOrderRoute} from '../../models/orders';
 import {DAY, formatDate, later} from '../../models/time';
+import {recogniseGoods} from '../../server/usecases/assistant/skills/searching';
 import {conversation, idsOf} from '../support/assistant';
 import {acceptedDeal, claimedDeal, deliveredDeal, placedDeal} from '../support/deals';
 import {openMarket} from '../support/market';
@@ -224,6 +226,17 @@ test.each([
   'ship về quận 1 ½ ㍿ İstanbul ſock',
 ])('odd text %# gets an answer', async text => {
   expect((await conversation(shopper, {productId: shirt.id})(text)).text).not.toBe('');
+});
+
+test('any run of words can be looked for in the catalogue', async () => {
+  const piece = fc.constantFrom(...'giày|x|9|giá|bao|có|size|ー|ﾞ|ª|½|đen| | | |.'.split('|'));
+  await fc.assert(
+    fc.asyncProperty(fc.array(piece, {minLength: 4}), async pieces => {
+      const goods = await recogniseGoods(market.server.context, pieces.join(''));
+      expect(goods?.asked[0].glued).toBeFalsy();
+    }),
+    {seed: 6, numRuns: 150, examples: [[['x9 pro siêu nhẹ']]]},
+  );
 });
 
 test('the AI fault is a 503 until it is lifted', async () => {

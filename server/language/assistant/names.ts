@@ -45,7 +45,7 @@ function namesInClause(clause: string): Name[] {
       ...(roles[first - 1] === 'doubtful' ? [first - 1] : []),
       first,
       ...(asked.length > 2 ? [first + 1] : []),
-    ];
+    ].filter(start => !words[start]?.glued);
     return starts.flatMap(start => {
       const kept = words.filter((__, at) => at === start || (at > start && belongs(at)));
       return kept

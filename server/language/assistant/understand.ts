@@ -3,6 +3,7 @@ import {sumOf} from '../../../models/money';
 import {hasAccents, wordsOf} from '../words';
 import {type Classifier, seededRandom, train} from './classifier';
 import {examples, type Intent, intents} from './examples';
+import {outsideOurScope} from './examples/outside';
 import {featuresOf, tellingWordsOf} from './features';
 import {lessonsFrom} from './lessons';
 
@@ -15,6 +16,7 @@ export interface Understanding {
 
 const LIKELY = 0.27;
 const SURE = 0.6;
+const MAYBE_OUTSIDE = 0.15;
 /** Missing a report of lost money costs more than fetching a person for nothing. */
 const ALARMING = 0.2;
 
@@ -47,7 +49,10 @@ export async function understand(text: string): Promise<Understanding> {
   const best =
     pooled.find(({label, chance}) => label === 'lostMoney' && chance >= ALARMING) ??
     pooled.sort((one, other) => other.chance - one.chance).find(({chance}) => chance >= LIKELY);
-  return {intent: best?.label, sure: (best?.chance ?? 0) >= SURE};
+  const outside = sumOf(guesses, ({label, chance}) =>
+    label in outsideOurScope && label !== best?.label ? chance : 0,
+  );
+  return {intent: best?.label, sure: (best?.chance ?? 0) >= SURE && outside < MAYBE_OUTSIDE};
 }
 
 function vocabularyOf(language: Language): Set<string> {

@@ -86,7 +86,7 @@ async function find(asker: Asker, input: SkillInput): Promise<Reply> {
         goods && !goods.exact && sayNotFound(asker, goods),
         t(
           named ? `Mình gợi ý ${products.length} món ${wanted}:` : `Đây là ${wanted}:`,
-          `Here is what I found for ${wanted}:`,
+          named ? `Here is what I found for ${wanted}:` : `Here are some ${wanted}:`,
         ),
       ),
       ...listProducts(asker, products),
