@@ -20,6 +20,7 @@ import {learningSlice} from './src/features/learningSlice';
 import {returnDraftsSlice} from './src/features/returnDraftsSlice';
 import {sessionSlice, signedOut, userReceived} from './src/features/sessionSlice';
 import {settingsSlice} from './src/features/settingsSlice';
+import {supportSlice} from './src/features/supportSlice';
 import {i18n} from './src/locales';
 import {api} from './src/services';
 import {ApiClient} from './src/services/client';
@@ -38,6 +39,7 @@ const reducer = combineSlices(
   connectionSlice,
   returnDraftsSlice,
   learningSlice,
+  supportSlice,
   api,
 );
 
@@ -66,7 +68,7 @@ export function createAppStore(services: DataServices): AppStore {
     {
       key: 'root',
       storage: services.storage,
-      whitelist: ['settings', 'session', 'returnDrafts', 'learning', 'api'],
+      whitelist: ['settings', 'session', 'returnDrafts', 'learning', 'support', 'api'],
       transforms: [
         createTransform(
           (cache: Cache) => trimCache(cache, key => store.dispatch(isShown(key))),
@@ -97,6 +99,7 @@ export function createAppStore(services: DataServices): AppStore {
       now.session !== before.session ||
       now.settings !== before.settings ||
       now.learning.unsent !== before.learning.unsent ||
+      now.support.outbox !== before.support.outbox ||
       Object.keys(now.returnDrafts).length < Object.keys(before.returnDrafts).length,
     effect: () => persistor.flush(),
   });

@@ -10,6 +10,7 @@ export const optionalTopics = [
   'reviews',
   'membership',
   'community',
+  'support',
 ] as const;
 export type OptionalTopic = (typeof optionalTopics)[number];
 export type Topic = OptionalTopic | 'security';
@@ -37,6 +38,7 @@ const topics: Record<OwnKind, Topic> = {
   post_replied: 'community',
   post_replied_by: 'community',
   support_answered: 'community',
+  chat_answered: 'support',
   new_sign_in: 'security',
   identity_linked: 'security',
   data_exported: 'security',

@@ -154,6 +154,7 @@ const queuesSchema = z.object({
   payouts: z.int(),
   refunds: z.int(),
   cases: z.int(),
+  chats: z.int(),
   disputes: z.int(),
   reports: z.int(),
   support: z.int(),

@@ -9,7 +9,7 @@ export const keptFresh = {pollingInterval: 30 * SECOND};
 const {useQueuesQuery} = api.injectEndpoints({
   endpoints: build => ({
     queues: query(build, queuesRoute, {
-      providesTags: ['Store', 'Money', 'Report', 'SupportRequest'],
+      providesTags: ['Store', 'Money', 'Report', 'SupportRequest', 'Chat'],
     }),
   }),
 });

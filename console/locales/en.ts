@@ -3,6 +3,7 @@ import {courses} from './courses.en';
 import {find, supportRequests, today} from './desk.en';
 import {memberships} from './memberships.en';
 import {reports} from './reports.en';
+import {support} from './support.en';
 import {transfers} from './transfers.en';
 import {disputes} from './disputes.en';
 import type {vi} from './vi';
@@ -84,6 +85,7 @@ export const en: typeof vi = {
   disputes,
   transfers,
   cases,
+  support,
   memberships,
   reports,
   today,
@@ -108,6 +110,8 @@ export const en: typeof vi = {
       membership_recorded: 'Recorded a membership',
       membership_refunded: 'Refunded a membership',
       case_resolved: 'Case resolved',
+      chat_joined: 'Support: began answering',
+      chat_handed_back: 'Support: handed back to the assistant',
       report_taken_down: 'Report: content taken down',
       report_dismissed: 'Report: dismissed',
       report_restored: 'Report: content restored',

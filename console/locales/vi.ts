@@ -3,6 +3,7 @@ import {courses} from './courses.vi';
 import {find, supportRequests, today} from './desk.vi';
 import {memberships} from './memberships.vi';
 import {reports} from './reports.vi';
+import {support} from './support.vi';
 import {transfers} from './transfers.vi';
 import {disputes} from './disputes.vi';
 
@@ -84,6 +85,7 @@ export const vi = {
   disputes,
   transfers,
   cases,
+  support,
   memberships,
   reports,
   today,
@@ -108,6 +110,8 @@ export const vi = {
       membership_recorded: 'Ghi nhận tiền mua thẻ',
       membership_refunded: 'Hoàn tiền thẻ thành viên',
       case_resolved: 'Xử lý vụ việc',
+      chat_joined: 'Hỗ trợ: nhận trả lời',
+      chat_handed_back: 'Hỗ trợ: giao lại cho trợ lý',
       report_taken_down: 'Báo cáo: gỡ nội dung',
       report_dismissed: 'Báo cáo: đóng, không gỡ',
       report_restored: 'Báo cáo: khôi phục nội dung',

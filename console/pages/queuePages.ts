@@ -6,6 +6,7 @@ import {DisputesPage} from './disputes/DisputesPage';
 import {CasesPage} from './cases/CasesPage';
 import {ReportsPage} from './reports/ReportsPage';
 import {StoresPage} from './stores/StoresPage';
+import {SupportPage} from './support/SupportPage';
 import {SupportRequestsPage} from './SupportRequestsPage';
 import {PayoutsPage, RefundsPage} from './transfers/TransfersPage';
 
@@ -28,6 +29,7 @@ export const queuePages: Required<ConsolePage>[] = [
     Body: StoresPage,
     queue: 'stores',
   },
+  {path: 'support', title: 'support.title', icon: 'headset', Body: SupportPage, queue: 'chats'},
   {
     path: 'payouts',
     title: 'transfers.payouts.title',

@@ -9,6 +9,7 @@ import {seedReturns} from './seedReturns';
 import {seedReviews} from './seedReviews';
 import {seedSales} from './seedSales';
 import {readdressVideo, seedVideoLesson} from './seedVideoLesson';
+import {seedSupport} from './seedSupport';
 import {type Ago, stageIn} from './stage';
 
 const seeds: Record<string, (ago: Ago) => Promise<void>> = {
@@ -21,6 +22,7 @@ const seeds: Record<string, (ago: Ago) => Promise<void>> = {
   lessons: seedVideoLesson,
   community: seedCommunity,
   orders: seedOrders,
+  support: seedSupport,
 };
 
 /** Runs each seed once in a database's life. One that is interrupted leaves nothing behind. */

@@ -3,6 +3,7 @@ import {type Logger, pino} from 'pino';
 import {createServer, type Server} from '../../server/createServer';
 import {carrierOverHttp} from '../../server/partners/carrier';
 import {gatewayOverHttp} from '../../server/partners/gateway';
+import {modelOverHttp} from '../../server/partners/languageModel';
 import type {ClientLimits, Context, Surroundings} from '../../server/usecases/context';
 import {type StandIns, startStandIns} from '../standIns';
 import {type Pages, servePages} from './pages/servePages';
@@ -14,6 +15,7 @@ const NO_LIMITS: ClientLimits = {
   requestsPerMinute: Number.MAX_SAFE_INTEGER,
   codesPerHour: Number.MAX_SAFE_INTEGER,
   reportsPerHour: Number.MAX_SAFE_INTEGER,
+  messagesPerMinute: Number.MAX_SAFE_INTEGER,
 };
 
 const contact = {
@@ -78,6 +80,7 @@ export async function startDevServer({
     gateway: gatewayOverHttp(gateway.link),
     billing: standIns.billing,
     identityProvider: standIns.identity.client,
+    languageModel: modelOverHttp(standIns.languageModel.link),
     operatorAccount: bank.account,
     webhookSecrets: {carrier: carrier.link.secret, gateway: gateway.link.secret, bank: bank.secret},
     ...surroundings,

@@ -25,6 +25,7 @@ import {securityEndpoints} from './security';
 import {sellerProductEndpoints} from './sellerProducts';
 import {shippingEndpoints} from './shipping';
 import {storeEndpoints} from './stores';
+import {supportEndpoints} from './support';
 import {uploadEndpoints} from './uploads';
 import {webhookEndpoints} from './webhooks';
 
@@ -52,6 +53,7 @@ export const endpoints: Endpoint[] = [
   ...courseEndpoints,
   ...communityEndpoints,
   ...notificationEndpoints,
+  ...supportEndpoints,
   ...webhookEndpoints,
   ...operatorMoneyEndpoints,
   ...operatorDeskEndpoints,

@@ -133,6 +133,7 @@ export function DrawerContent({navigation, state}: DrawerContentComponentProps):
           label={t('community.title')}
           onPress={() => toScreen('Community')}
         />
+        <Item icon="headset" label={t('support.title')} onPress={() => toScreen('Support')} />
         <Item
           current={tab === 'Profile'}
           icon="cog-outline"

@@ -35,6 +35,7 @@ function outdatedBy(message: ServerMessage): Tag[] {
     case 'ready':
       return [
         'Inbox',
+        'Chat',
         'Order',
         'Return',
         'Money',
@@ -46,6 +47,9 @@ function outdatedBy(message: ServerMessage): Tag[] {
       ];
     case 'order.event':
       return ['Order', 'Money'];
+    case 'chat.message':
+    case 'chat.inbox':
+      return ['Chat'];
     case 'return.event':
       return ['Return', 'Order', 'Money'];
     case 'notification':

@@ -49,6 +49,7 @@ test('faults are set one at a time, and a misspelt one is refused', async () => 
   expect(await guest.call(setFaultsRoute, {payments: true})).toEqual({
     ai: true,
     carrier: false,
+    identity: false,
     payments: true,
   });
   expect(Object.keys((await guest.refusal(setFaultsRoute, {carier: true})).fields)).toEqual([

@@ -9,6 +9,7 @@ import {reportContentRoute} from '../../models/reports';
 import {replyToReviewRoute, writeReviewRoute} from '../../models/reviews';
 import {DAY} from '../../models/time';
 import {uploadRoute} from '../../models/uploads';
+import {handedOff} from './chats';
 import type {Person} from './Client';
 import {askedForSupport, posted, replied} from './community';
 import {signInByCode, ticketFrom} from './identity';
@@ -50,7 +51,7 @@ export async function addEmail({standIns}: Market, person: Person, email: string
 /** A buyer and a seller who have used most of the product together, with nothing left open. */
 export async function livedIn(market: Market) {
   const ofBuyer = {
-    ...tracesOf('note', 'memo', 'reason', 'review', 'complaint', 'post', 'supportRequest'),
+    ...tracesOf('chat', 'note', 'memo', 'reason', 'review', 'complaint', 'post', 'supportRequest'),
     refundNumber: digits(),
   };
   const ofSeller = {
@@ -117,6 +118,7 @@ export async function livedIn(market: Market) {
   await reported(market, 'reply', await replied(seller, post, ofSeller.groupReply));
   await replied(buyer, await posted(await market.newcomer()));
   await askedForSupport(buyer, ofBuyer.supportRequest);
+  await handedOff(buyer, ofBuyer.chat);
 
   const request = await buyer.requestReturn(order, {
     qty: 1,

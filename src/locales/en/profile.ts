@@ -37,6 +37,7 @@ export const profile: typeof vi = {
       reviews: {title: 'Reviews', subtitle: 'New reviews and replies'},
       membership: {title: 'Membership', subtitle: 'Renewal and commission'},
       community: {title: 'Community', subtitle: 'Replies and support answers'},
+      support: {title: 'Support', subtitle: 'Answers from our staff'},
       security: {
         title: 'Security notices are always on',
         subtitle:

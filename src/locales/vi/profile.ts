@@ -35,6 +35,7 @@ export const profile = {
       reviews: {title: 'Đánh giá', subtitle: 'Đánh giá mới và lời đáp'},
       membership: {title: 'Thành viên', subtitle: 'Hạn thẻ và hoa hồng'},
       community: {title: 'Cộng đồng', subtitle: 'Trả lời bài viết, hồi âm hỗ trợ'},
+      support: {title: 'Hỗ trợ', subtitle: 'Nhân viên trả lời bạn'},
       security: {
         title: 'Tin bảo mật luôn bật',
         subtitle:

@@ -11,6 +11,7 @@ import {useSocket} from '../../hooks/useSocket';
 import {useAppDispatch, useUser} from '../../hooks/useStore';
 import {refetchShown} from '../../services/shown';
 import {useJustLeft} from './useJustLeft';
+import {useOutbox} from '../support/useOutbox';
 import {useOpenNotification} from './useOpenNotification';
 
 const INBOX = 'notifications';
@@ -19,9 +20,10 @@ const BURST_GAP = 3 * SECOND;
 const PAYING_SCREENS = ['Pay', 'OrderPlaced'];
 const PAYING_NEWS = ['paid', 'payment_failed', 'payment_short', 'payment_expired'];
 
-/** Brings in what the server says unasked. It is mounted once the navigator is ready. */
+/** Talks with the server behind the screens. It is mounted once the navigator is ready. */
 export function Announcer(): null {
-  useSocket(useToasts());
+  useSocket(useServices(), useToasts());
+  useOutbox();
   usePush();
   return null;
 }

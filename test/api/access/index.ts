@@ -12,6 +12,7 @@ import {reviewSamples} from './reviews';
 import {sample} from './scene';
 import {securitySamples} from './security';
 import {shippingSamples} from './shipping';
+import {supportSamples} from './support';
 
 export const samples = [
   sample(healthRoute),
@@ -29,5 +30,6 @@ export const samples = [
   ...courseSamples,
   ...communitySamples,
   ...deskSamples,
+  ...supportSamples,
   ...operatorSamples,
 ];

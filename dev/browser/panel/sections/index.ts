@@ -2,6 +2,7 @@ import type {FunctionComponent} from 'react';
 import type {Phone} from '../usePhone';
 import {Billing} from './Billing';
 import {Buyers} from './Buyers';
+import {Call} from './Call';
 import {Clock} from './Clock';
 import {Faults} from './Faults';
 import {MailInbox} from './MailInbox';
@@ -14,6 +15,6 @@ import {SmsInbox} from './SmsInbox';
 
 /** What is used most comes first in each, so that it is in view without scrolling. */
 export const columns: FunctionComponent<{phone: Phone}>[][] = [
-  [Buyers, SmsInbox, Sellers, Origin, MailInbox, Push],
+  [Buyers, SmsInbox, Sellers, Origin, MailInbox, Push, Call],
   [Clock, Faults, Payments, Parcels, Billing],
 ];
