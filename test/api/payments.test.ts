@@ -44,6 +44,16 @@ describe.for(['bank', 'ewallet'] as const)('by %s', method => {
     expect(await seller.stockOf(product)).toBe(3);
   });
 
+  test('an event id that another payment has used still pays this one', async () => {
+    for (const {buyer, order} of [
+      await placedDeal(market, method),
+      await placedDeal(market, method),
+    ]) {
+      await market.reportPayment(await buyer.startPayment(order), {eventId: 'e1'});
+      expect((await buyer.read(order)).paymentStatus).toBe('paid');
+    }
+  });
+
   test('a failure frees the stock, a retry takes it again, and the 30 minutes run on', async () => {
     const {buyer, seller, product, order} = await placedDeal(market, method);
     const failed = await market.failPayment(buyer, order);

@@ -1,3 +1,4 @@
+import {v5} from 'uuid';
 import {found} from '../../../models/refusals';
 import {pageOfAll} from '../../../server/platform/cursors';
 import {findPayment} from '../../../server/records/payments';
@@ -13,7 +14,9 @@ export function partnerEndpoints({carrier, gateway, bank, mail}: StandIns): Endp
     }),
     serve(paymentEventRoute, async ({context, body: {paymentId, ...event}}) => {
       const payment = found(await findPayment(context.database, paymentId), 'paymentId');
-      await (payment.channel === 'gateway' ? gateway : bank).raise(payment, event);
+      // A bank never gives two transfers one id, though a caller may give two payments' events one.
+      const eventId = v5(event.eventId, paymentId);
+      await (payment.channel === 'gateway' ? gateway : bank).raise(payment, {...event, eventId});
       return {};
     }),
     serve(mailRoute, ({query}) => pageOfAll(mail.letters, query)),
