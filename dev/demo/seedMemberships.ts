@@ -4,10 +4,9 @@ import {markAllRead} from '../../server/records/notifications';
 import type {Context} from '../../server/usecases/context';
 import {releaseCommissions} from '../../server/usecases/memberships/commissions';
 import {grantMembership} from '../../server/usecases/memberships/grantMembership';
-import {saveBankAccount} from '../../server/usecases/money/saveBankAccount';
 import {demoPhones} from '../contracts/demoPhones';
 import {type Ago, userWith} from './stage';
-import {payOutTo, transfer} from './trade';
+import {addBankAccount, payOutTo, transfer} from './trade';
 
 const PRICE = 360_000;
 
@@ -45,7 +44,7 @@ export async function seedMemberships(ago: Ago): Promise<void> {
 
   // No bank issues this number.
   const account = {bankBin: '970436', number: '0000000003', holder: member.displayName};
-  await saveBankAccount(ago(28 * DAY), member, account);
+  await addBankAccount(ago(28 * DAY), member, account);
   await releaseCommissions(ago(12 * DAY));
   await payOutTo(ago(11 * DAY), member.id);
   await releaseCommissions(ago(0));

@@ -1,12 +1,11 @@
 import type {Order} from '../../models/orders';
 import {DAY, HOUR} from '../../models/time';
 import type {Context} from '../../server/usecases/context';
-import {saveBankAccount} from '../../server/usecases/money/saveBankAccount';
 import {confirmReceipt} from '../../server/usecases/orders/confirmReceipt';
 import {passDeadlines} from '../../server/usecases/orders/passDeadlines';
 import {demoPhones} from '../contracts/demoPhones';
 import {type Ago, ownerOf, userWith} from './stage';
-import {decline, order, payOutTo, report, shipped, transfer} from './trade';
+import {addBankAccount, decline, order, payOutTo, report, shipped, transfer} from './trade';
 
 const byBank = {paymentMethod: 'bank'} as const;
 
@@ -28,7 +27,7 @@ export async function seedSales(ago: Ago): Promise<void> {
       number: `000000000${at + 1}`,
       holder: user.displayName || paidOut.storeName,
     };
-    await saveBankAccount(ago(26 * DAY), user, account);
+    await addBankAccount(ago(26 * DAY), user, account);
   }
   await confirmReceipt(ago(25 * DAY), buyer, paidOut.id);
 

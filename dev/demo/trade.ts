@@ -1,5 +1,6 @@
 import {v4} from 'uuid';
 import type {User} from '../../models/accounts';
+import type {BankAccountInput} from '../../models/bankAccounts';
 import type {Line} from '../../models/cart';
 import type {Order} from '../../models/orders';
 import {found} from '../../models/refusals';
@@ -7,6 +8,7 @@ import {HOUR, MINUTE} from '../../models/time';
 import {carrierEventSchema} from '../../models/webhooks';
 import {sql} from '../../server/platform/database';
 import {readAddresses} from '../../server/records/addresses';
+import {putBankAccount} from '../../server/records/bankAccounts';
 import {placeOrders} from '../../server/usecases/checkout/placeOrders';
 import {quoteBasket} from '../../server/usecases/checkout/quoteBasket';
 import type {Context} from '../../server/usecases/context';
@@ -16,6 +18,7 @@ import {startPayment} from '../../server/usecases/payments/startPayment';
 import {takeBankEvent} from '../../server/usecases/payments/takePaymentEvent';
 import {acceptOrder} from '../../server/usecases/shipping/acceptOrder';
 import {takeCarrierEvent} from '../../server/usecases/shipping/takeCarrierEvent';
+import {resolveBankAccount} from '../../server/usecases/steps/bankAccounts';
 import {demoPhones} from '../contracts/demoPhones';
 import type {ParcelEvent} from '../contracts/partners';
 import {keepEvent} from '../standIns/partnerEvents';
@@ -122,4 +125,14 @@ export async function payOutTo(context: Context, userId: string): Promise<void> 
     SELECT id FROM transfers WHERE user_id = ${userId} AND collecting`);
   await startTransfers(context, operator, [id]);
   await finishTransfers(context, operator, {ids: [id], note: 'FT0000000001'});
+}
+
+export function addBankAccount(
+  context: Context,
+  user: User,
+  input: BankAccountInput,
+): Promise<void> {
+  return context.transaction(async tx =>
+    putBankAccount(tx, user.id, resolveBankAccount(input), null),
+  );
 }

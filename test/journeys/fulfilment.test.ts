@@ -72,6 +72,8 @@ test('a delivered order is held, paid out from the console, and shown to its sel
   await fillIn(app, 'Số tài khoản', '0071 0012 34567');
   await fillIn(app, 'Chủ tài khoản', 'Xưởng gốm Lò Lam');
   await press(app, 'Lưu tài khoản');
+  await app.getByLabel('Mã xác nhận').waitFor();
+  await app.getByLabel('Mã xác nhận').fill(await market.codeSentTo(seller.phone));
   await app.getByText('Vietcombank •••• 4567').waitFor();
 
   await press(desk, 'Làm mới');

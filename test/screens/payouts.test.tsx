@@ -95,6 +95,7 @@ test('a missing account is asked for, and a wrong number never reaches the serve
   expect(server.callsTo(saveBankAccountRoute)).toEqual([]);
   await fillIn('Số tài khoản', '0071 0012 34567');
   await press('Lưu tài khoản');
+  await fillIn('Mã xác nhận', '123456');
   expect(await screen.findByText('Vietcombank •••• 4567')).toBeOnTheScreen();
 });
 

@@ -36,7 +36,7 @@ export function returnOf({id, items, paymentMethod}: Order, terms: ReturnTerms =
 }
 
 class Trader extends Person {
-  /** With a code, if it is a change. */
+  /** With a code, unless it is the saved one. */
   async saveBankAccount(terms?: Partial<typeof bankAccount>) {
     const next = {...bankAccount, ...terms};
     const {account} = await this.call(bankAccountRoute);

@@ -1,8 +1,8 @@
 export const bankAccount = {
   title: 'Nhận tiền',
   name: 'Tài khoản ngân hàng',
-  hint: 'Nơi nhận tiền hoàn và tiền bán hàng',
-  purpose: 'Tiền hoàn và tiền bán hàng của bạn được chuyển vào tài khoản này.',
+  hint: 'Nhận tiền hoàn, hoa hồng, tiền bán hàng',
+  purpose: 'Tiền hoàn, hoa hồng và tiền bán hàng được chuyển vào tài khoản này.',
   bank: 'Ngân hàng',
   number: 'Số tài khoản',
   numberHint: 'Không phải số in trên thẻ.',
@@ -11,7 +11,7 @@ export const bankAccount = {
   save: 'Lưu tài khoản',
   saved: 'Đã lưu tài khoản ngân hàng',
   change: 'Đổi tài khoản',
-  confirmChange: 'Xác nhận đổi tài khoản',
+  confirm: 'Xác nhận nơi nhận tiền',
   changeHolds:
     'Để bảo vệ bạn, sau khi đổi ngân hàng hoặc số tài khoản, tiền được giữ lại 24 giờ rồi mới chuyển.',
   heldUntil: 'Tiền tạm giữ đến {{moment}}',

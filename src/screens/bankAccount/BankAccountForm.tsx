@@ -25,7 +25,7 @@ export function BankAccountForm({account}: {account: BankAccount | null}): React
   const [save] = useSaveBankAccountMutation();
   const [requestCode] = useRequestBankCodeMutation();
   const {confirm, sheet} = useCodeSheet<BankAccountInput>({
-    title: t('bankAccount.confirmChange'),
+    title: t('bankAccount.confirm'),
     request: values => requestCode(values).unwrap(),
     act: values => save(values).unwrap(),
   });

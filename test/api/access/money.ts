@@ -45,7 +45,10 @@ export const moneySamples = [
   sample(gatewayWebhookRoute, scene => paymentEvent(scene, 'ewallet')),
   sample(accounts.banksRoute),
   sample(accounts.bankAccountRoute),
-  sample(accounts.saveBankAccountRoute, () => bankAccount),
+  sample(accounts.saveBankAccountRoute, async ({buyer}) => {
+    await buyer.call(accounts.requestBankCodeRoute, bankAccount);
+    return {...bankAccount, code: await buyer.codeSentTo(buyer.phone)};
+  }),
   sample(earnings.balanceRoute),
   sample(earnings.earningsRoute),
   sample(earnings.payoutsRoute),
