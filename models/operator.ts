@@ -42,6 +42,8 @@ export const auditActions = [
   'lesson_hidden',
   'lesson_moved',
   'support_answered',
+  'user_viewed',
+  'order_viewed',
 ] as const;
 export type AuditAction = (typeof auditActions)[number];
 

@@ -122,6 +122,8 @@ export const en: typeof vi = {
       lesson_hidden: 'Lesson saved as hidden',
       lesson_moved: 'Lesson moved',
       support_answered: 'Support request answered',
+      user_viewed: 'User looked up',
+      order_viewed: 'Order looked up',
       ruled_return: 'Dispute: return allowed',
       ruled_refund: 'Dispute: buyer refunded',
       ruled_out: 'Dispute: claim dismissed',

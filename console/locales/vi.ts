@@ -122,6 +122,8 @@ export const vi = {
       lesson_hidden: 'Lưu bài học, để ẩn',
       lesson_moved: 'Đổi thứ tự bài học',
       support_answered: 'Trả lời yêu cầu hỗ trợ',
+      user_viewed: 'Xem hồ sơ người dùng',
+      order_viewed: 'Xem đơn hàng',
       ruled_return: 'Tranh chấp: cho trả hàng',
       ruled_refund: 'Tranh chấp: hoàn tiền cho người mua',
       ruled_out: 'Tranh chấp: bác yêu cầu',

@@ -49,6 +49,8 @@ const looks: Record<AuditAction, {name: IconName; tone: Accent}> = {
   lesson_hidden: {name: 'eye-off-outline', tone: 'gold'},
   lesson_moved: {name: 'swap-vertical', tone: 'primary'},
   support_answered: {name: 'handshake-outline', tone: 'success'},
+  user_viewed: {name: 'account-search-outline', tone: 'primary'},
+  order_viewed: {name: 'text-box-search-outline', tone: 'primary'},
   ruled_return: {name: 'backup-restore', tone: 'primary'},
   ruled_refund: {name: 'cash-refund', tone: 'gold'},
   ruled_out: {name: 'gavel', tone: 'danger'},

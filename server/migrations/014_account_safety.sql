@@ -31,3 +31,5 @@ CREATE INDEX ON uploads (owner_id);
 CREATE INDEX ON shipments (order_id);
 CREATE INDEX ON origin_scans (user_id) WHERE user_id IS NOT NULL;
 CREATE INDEX ON users (id) WHERE 'operator' = ANY (roles);
+
+CREATE INDEX ON audit_log (subject_id, at);

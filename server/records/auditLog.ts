@@ -1,6 +1,6 @@
 import type {AuditEntry} from '../../models/operator';
 import {type Queries, sql, type Transaction} from '../platform/database';
-import {newId} from '../platform/ids';
+import {newIdAt} from '../platform/ids';
 
 /** `operator` is null for a command run on the server. */
 export function audit(
@@ -10,7 +10,20 @@ export function audit(
 ): void {
   tx.send(sql`
     INSERT INTO audit_log (id, operator_id, action, subject_id, subject, note, at)
-    VALUES (${newId()}, ${operator?.id}, ${action}, ${subjectId}, ${subject}, ${note}, ${tx.now})`);
+    VALUES (${newIdAt(tx.now)}, ${operator?.id}, ${action}, ${subjectId}, ${subject}, ${note}, ${tx.now})`);
+}
+
+export async function wasAuditedSince(
+  db: Queries,
+  operator: {id: string},
+  {action, subjectId}: Pick<AuditEntry, 'action' | 'subjectId'>,
+  since: Date,
+): Promise<boolean> {
+  const entries = await db.run(sql`
+    SELECT FROM audit_log
+    WHERE subject_id = ${subjectId} AND operator_id = ${operator.id} AND action = ${action}
+      AND at > ${since}`);
+  return entries > 0;
 }
 
 export function readAuditLog(db: Queries, before: string, take: number): Promise<AuditEntry[]> {

@@ -13,9 +13,13 @@ export const operatorDeskEndpoints = [
   serve(desk.lookUpRoute, async ({context, query}) => ({
     match: (await findMatch(context.database, query.q)) ?? null,
   })),
-  serve(desk.userFileRoute, ({context, params}) => readUserFile(context, params.id)),
+  serve(desk.userFileRoute, ({context, caller, params}) =>
+    readUserFile(context, caller, params.id),
+  ),
   serve(desk.userOrdersRoute, ({context, params, query}) =>
     listUserOrders(context, params.id, query),
   ),
-  serve(desk.orderFileRoute, ({context, params}) => readOrderFile(context, params.id)),
+  serve(desk.orderFileRoute, ({context, caller, params}) =>
+    readOrderFile(context, caller, params.id),
+  ),
 ];

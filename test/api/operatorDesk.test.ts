@@ -1,8 +1,9 @@
 import {expect, test} from 'vitest';
 import {formatPhone} from '../../models/fields';
+import {auditLogRoute} from '../../models/operator';
 import * as desk from '../../models/operatorDesk';
 import {cancelOrderRoute} from '../../models/orders';
-import {addDays, vietnamDay} from '../../models/time';
+import {addDays, HOUR, vietnamDay} from '../../models/time';
 import {posted} from '../support/community';
 import {acceptedDeal, claimedDeal} from '../support/deals';
 import {openMarket} from '../support/market';
@@ -37,6 +38,24 @@ test('an order is found by any of its codes, with its payments, returns and refu
     returns: [{stage: 'refund_due'}],
     refunds: [{amountVnd: 100_000, status: 'due'}],
   });
+});
+
+test('opening a user or an order is logged, once an hour and without the phone', async () => {
+  const {buyer, order} = await acceptedDeal(market);
+  const openUser = () => operator.call(desk.userFileRoute, {id: buyer.id});
+  await openUser();
+  await openUser();
+  await operator.call(desk.orderFileRoute, {id: order.id});
+  await market.advance(HOUR);
+  await openUser();
+
+  const log = await operator.everyItem(auditLogRoute);
+  const ofUser = {action: 'user_viewed', subject: `•••• ${buyer.phone.slice(-3)}`};
+  expect(log.filter(({subjectId}) => [buyer.id, order.id].includes(subjectId))).toMatchObject([
+    ofUser,
+    {action: 'order_viewed', subject: order.code, operatorPhone: operator.phone},
+    ofUser,
+  ]);
 });
 
 test('a user is found by phone however it is typed, with their store, membership and orders', async () => {
