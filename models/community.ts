@@ -44,6 +44,7 @@ const postSchema = z.object({
   groupId: idSchema,
   /** For a reply, the post that it answers. */
   parentId: idSchema.nullable(),
+  authorId: idSchema,
   author: authorSchema,
   mine: z.boolean(),
   body: z.string(),

@@ -13,7 +13,8 @@ export function commissionOn(priceVnd: number): number {
 /** In any case or spacing. Empty means none. */
 export const referralCodeSchema = lineOfText(0, 40)
   .overwrite(typed => typed.replace(/[\s-]/g, '').toUpperCase())
-  .default('');
+  .nullish()
+  .transform(code => code ?? '');
 
 /** `reversed`: its membership was refunded. */
 const commissionStatusSchema = z.enum(['pending', 'payable', 'paid', 'reversed']);

@@ -8,7 +8,7 @@ export interface AuthorColumns {
   storeName: string | null;
   logoId: string | null;
 }
-export type PostRow = Omit<Post, 'author'> & AuthorColumns & {authorId: string};
+export type PostRow = Omit<Post, 'author'> & AuthorColumns;
 export type Written = Pick<PostRow, 'groupId' | 'parentId' | 'authorId' | 'body'>;
 
 const authorColumns = sql`u.display_name, s.id AS store_id, s.name AS store_name, s.logo_id`;

@@ -60,6 +60,7 @@ test("posts page newest first and replies oldest first, and others' replies noti
   ).toEqual([post.id, older.id]);
   expect(await repliesOf(other, post)).toEqual(idsOf(replies));
   expect(await other.call(community.postRoute, {id: post.id})).toMatchObject({
+    authorId: author.id,
     replies: 3,
     mine: false,
   });

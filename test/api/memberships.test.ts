@@ -99,6 +99,12 @@ test("a receipt that is invented, someone else's, for another plan or reused buy
   expect(await codeFor(payer, paid)).toBe('payment_already_counted');
 });
 
+test('a null referral code is no code', async () => {
+  const person = await market.newcomer();
+  const purchase = {...(await billed(person)), referralCode: null};
+  expect(await person.call(buyMembershipRoute, purchase)).toMatchObject({referrerId: null});
+});
+
 test('with no verifier, the server refuses before billing and after', async () => {
   const person = await unverified.newcomer();
   const closed = {code: 'membership_channel_closed'};

@@ -26,6 +26,7 @@ function openGroup() {
       id: randomUUID(),
       groupId: group.id,
       parentId,
+      authorId: randomUUID(),
       author,
       mine: true,
       body,

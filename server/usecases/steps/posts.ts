@@ -22,8 +22,9 @@ export function authorOf(context: Context, row: AuthorColumns): Author {
 }
 
 export function showPost(context: Context, row: PostRow): Post {
-  const {id, groupId, parentId, mine, body, replies, createdAt} = row;
-  return {id, groupId, parentId, author: authorOf(context, row), mine, body, replies, createdAt};
+  const {id, groupId, parentId, authorId, mine, body, replies, createdAt} = row;
+  const author = authorOf(context, row);
+  return {id, groupId, parentId, authorId, author, mine, body, replies, createdAt};
 }
 
 /** A post that this reader can see, and that is not itself a reply. */
