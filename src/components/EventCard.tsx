@@ -1,5 +1,5 @@
 import type {ReactElement, ReactNode} from 'react';
-import {StyleSheet, type ViewStyle} from 'react-native';
+import {StyleSheet, View, type ViewStyle} from 'react-native';
 import {useTheme} from '../context/ThemeContext';
 import {layout, type Tone} from '../utils/theme';
 import {Button, type Action} from './Button';
@@ -28,6 +28,7 @@ export function EventCard({tone = 'primary', children, ...row}: EventProps): Rea
 }
 
 interface NoticeProps {
+  title?: string;
   text: string;
   icon: IconName;
   tone?: Tone;
@@ -36,15 +37,25 @@ interface NoticeProps {
 }
 
 /** The event card's one-line form. */
-export function Notice({text, icon, tone = 'primary', action, style}: NoticeProps): ReactElement {
+export function Notice({
+  title,
+  text,
+  icon,
+  tone = 'primary',
+  action,
+  style,
+}: NoticeProps): ReactElement {
   return (
     <Card
       role={tone === 'danger' ? 'alert' : 'status'}
       style={[useStrip(tone), styles.notice, style]}>
       <Icon name={icon} tone={tone} />
-      <Text variant="chip" weight={400} style={styles.text}>
-        {text}
-      </Text>
+      <View style={styles.text}>
+        {!!title && <Text variant="strong">{title}</Text>}
+        <Text variant="chip" weight={400}>
+          {text}
+        </Text>
+      </View>
       {action && <Button small variant="link" {...action} style={styles.action} />}
     </Card>
   );
@@ -58,6 +69,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
   },
-  text: {flex: 1, paddingVertical: 10},
+  text: {flex: 1, gap: 2, paddingVertical: 10},
   action: {maxWidth: '40%'},
 });

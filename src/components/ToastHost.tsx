@@ -22,7 +22,7 @@ export function ToastHost({inSheet = false}: {inSheet?: boolean}): ReactElement 
 }
 
 /** Sits under the header, clear of the keyboard and of the buttons at the foot of a screen. */
-function Toast({kind, text, action}: ToastMessage): ReactElement {
+function Toast({kind, title, text, action}: ToastMessage): ReactElement {
   const styles = useStyles();
   const {dismiss} = useToast();
   const top = useSafeAreaInsets().top + layout.header + layout.gap;
@@ -40,6 +40,7 @@ function Toast({kind, text, action}: ToastMessage): ReactElement {
       <Notice
         style={styles.raised}
         {...looks[kind]}
+        title={title}
         text={text}
         action={action && {label: action.label, onPress: act}}
       />

@@ -21,11 +21,13 @@ interface ToastAction {
 
 export interface ToastMessage {
   kind: 'success' | 'error' | 'info';
+  title?: string;
   text: string;
   action?: ToastAction;
 }
 
 type Toaster = Record<ToastMessage['kind'], (text: string, action?: ToastAction) => void> & {
+  show: (message: ToastMessage) => void;
   dismiss: () => void;
 };
 
@@ -50,6 +52,7 @@ export function ToastProvider({children}: {children: ReactNode}): ReactElement {
       success: (text, action) => setMessage({kind: 'success', text, action}),
       error: (text, action) => setMessage({kind: 'error', text, action}),
       info: (text, action) => setMessage({kind: 'info', text, action}),
+      show: setMessage,
       dismiss: () => setMessage(undefined),
     }),
     [],
@@ -59,7 +62,7 @@ export function ToastProvider({children}: {children: ReactNode}): ReactElement {
     if (!message) {
       return;
     }
-    AccessibilityInfo.announceForAccessibility(message.text);
+    AccessibilityInfo.announceForAccessibility([message.title, message.text].join('\n').trim());
     const needsReading = message.action || message.kind === 'error';
     const timer = setTimeout(toaster.dismiss, needsReading ? READ_MS : GLANCE_MS);
     return () => clearTimeout(timer);

@@ -62,7 +62,7 @@ test('a parcel is lost along with its webhook, and its buyer learns of it in the
   await expect.poll(() => panel.url()).toMatch(/#\/orders$/);
 
   await app.getByRole('button', {name: 'Thông báo, 1'}).click();
-  await app.getByRole('button', {name: 'Nhận thông báo qua e-mail'}).click();
+  await app.getByRole('button', {name: 'E-mail nhận thông báo'}).click();
   await app.getByRole('textbox', {name: 'Địa chỉ e-mail'}).fill('khach@market.test');
   await app.getByRole('button', {name: 'Nhận mã'}).click();
   const code = await mail.locator('strong').innerText();

@@ -82,9 +82,9 @@ test('a toast opens its screen, where further news of it raises none', async () 
 test('over a sheet, a toast tells the news and leads nowhere', async () => {
   const {server, user} = openShop();
   await renderApp(server, {user, link: 'profile'});
-  await press(/Nhận thông báo qua e-mail/);
+  await press(/E-mail nhận thông báo/);
   notify(server, user);
-  expect(await screen.findByText(/Giao thành công/)).toBeOnTheScreen();
+  expect(await screen.findByText('Giao thành công')).toBeOnTheScreen();
   expect(screen.queryByRole('button', {name: 'Xem'})).toBeNull();
 });
 
@@ -117,7 +117,7 @@ test('the app registers for push, and opens a notification only when it is press
 test('an e-mail address is checked, confirmed after the sheet was closed meanwhile, and removed', async () => {
   const {server, user} = openShop();
   await renderApp(server, {user, link: 'profile'});
-  await press(/Nhận thông báo qua e-mail/);
+  await press(/E-mail nhận thông báo/);
   await fillIn('Địa chỉ e-mail', 'khach@');
   await press('Nhận mã');
   expect(screen.getByText('Hãy nhập một địa chỉ e-mail')).toBeOnTheScreen();

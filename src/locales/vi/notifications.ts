@@ -13,7 +13,7 @@ export const notifications = {
   emptyHint: 'Khi đơn hàng hay khoản tiền của bạn có tin mới, bạn sẽ thấy ở đây.',
   nextStep: {buyer: 'Xem hàng', seller: 'Xem sản phẩm của xưởng'},
   email: {
-    title: 'Nhận thông báo qua e-mail',
+    title: 'E-mail nhận thông báo',
     off: 'Chưa có địa chỉ',
     explanation:
       'Những thông báo bạn chọn sẽ được gửi thêm vào hộp thư của bạn. Không có quảng cáo.',

@@ -49,11 +49,16 @@ function useToasts(): (arrived: Notification[]) => void {
     }
     const count = unseen.length + (Date.now() < burst.current.endsAt ? burst.current.count : 0);
     burst.current = {count, endsAt: Date.now() + BURST_GAP};
-    toast.info(count > 1 ? t('notifications.arrived', {count}) : `${first.title}\n${first.body}`, {
+    const words =
+      count > 1
+        ? {text: t('notifications.arrived', {count})}
+        : {title: first.title, text: first.body};
+    const action = {
       label: t('notifications.open'),
       navigates: true,
       onPress: () => open(count > 1 ? {link: INBOX} : first),
-    });
+    };
+    toast.show({kind: 'info', ...words, action});
   };
 }
 
