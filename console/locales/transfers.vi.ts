@@ -1,6 +1,6 @@
 export const transfers = {
   payouts: {
-    title: 'Trả tiền xưởng',
+    title: 'Chi trả',
     source:
       'Tiền của một đơn đến hạn trả cho xưởng khi hết thời gian đổi trả. Hoa hồng giới thiệu đến hạn sau 14 ngày.',
   },

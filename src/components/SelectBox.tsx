@@ -29,8 +29,9 @@ export function SelectBox({
 }: Props): ReactElement {
   const {t} = useTranslation();
   const field = useFieldStyles();
+  const error = texts.error && !chosen ? t('common.chooseOne') : texts.error;
   return (
-    <FieldFrame {...texts}>
+    <FieldFrame {...texts} error={error}>
       <Touchable
         aria-label={chosen ? `${texts.label}: ${chosen}` : texts.label}
         aria-expanded={open}
@@ -39,7 +40,7 @@ export function SelectBox({
           Keyboard.dismiss();
           onOpen();
         }}
-        style={[field.box, !!texts.error && field.wrong, disabled && styles.disabled]}>
+        style={[field.box, !!error && field.wrong, disabled && styles.disabled]}>
         <Text tone={chosen ? 'text' : 'muted'} numberOfLines={2} style={styles.value}>
           {chosen ?? placeholder ?? t('common.choose')}
         </Text>

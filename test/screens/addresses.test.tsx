@@ -42,7 +42,7 @@ test('provinces that failed to load can be retried, and another one asks for its
   await press('Thử lại');
   await press(/Hồ Chí Minh/, 'radio');
   await press('Lưu địa chỉ');
-  expect(screen.getByText('Vui lòng điền mục này')).toBeOnTheScreen();
+  expect(screen.getByText('Vui lòng chọn mục này')).toBeOnTheScreen();
 
   await press('Phường, xã');
   await press(/Vũng Tàu/, 'radio');

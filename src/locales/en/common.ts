@@ -20,6 +20,7 @@ export const common: typeof vi = {
   clearSearch: 'Clear search',
   noMatches: 'Nothing matches. Try another word.',
   choose: 'Choose',
+  chooseOne: 'Please choose one',
   quantity: 'Quantity',
   decrease: 'Decrease quantity',
   increase: 'Increase quantity',

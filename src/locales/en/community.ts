@@ -16,7 +16,7 @@ export const community: typeof vi.community = {
   latest: 'Latest posts',
   noPosts: 'Nobody has posted yet',
   noPostsHint: 'Start with a question, or with something that you have learned.',
-  nameless: 'No name yet',
+  nameless: 'Unnamed member',
   rename: 'Edit name',
   verified: 'Verified factory',
   replies_one: '{{count}} reply',
@@ -67,7 +67,7 @@ export const community: typeof vi.community = {
     since: 'Since {{date}}',
     lift: 'Unblock',
     lifted: 'Unblocked',
-    empty: 'You have blocked nobody',
+    empty: 'Nobody is blocked',
     emptyHint: 'To block someone, open the menu on their post.',
   },
 };
@@ -77,7 +77,7 @@ export const supportRequests: typeof vi.supportRequests = {
   invitation: 'Media and finance support',
   invitationHint: 'Ask Tận Xưởng in private',
   new: 'New request',
-  empty: 'You have sent no request',
+  empty: 'No requests yet',
   emptyHint:
     'Need help with publicity or funding? Tell Tận Xưởng, and the answer will appear here.',
   kind: 'You need help with',

@@ -73,7 +73,7 @@ export const referrals: typeof vi.referrals = {
   reward: 'You earn {{percent}}% whenever someone buys a card with this code.',
   cards: 'Cards',
   status: {pending: 'Pending', payable: 'Payable', paid: 'Paid', reversed: 'Taken back'},
-  bought: 'Number ending {{digits}} bought on {{date}}',
+  bought: 'Bought {{date}}, phone …{{digits}}',
   when: {
     pending: 'Payable from {{date}}',
     payable: 'Awaiting transfer since {{date}}',

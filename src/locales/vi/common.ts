@@ -18,6 +18,7 @@ export const common = {
   clearSearch: 'Xóa nội dung tìm kiếm',
   noMatches: 'Không có kết quả phù hợp. Hãy thử từ khác.',
   choose: 'Chọn',
+  chooseOne: 'Vui lòng chọn mục này',
   quantity: 'Số lượng',
   decrease: 'Giảm số lượng',
   increase: 'Tăng số lượng',

@@ -27,7 +27,7 @@ export const security = {
   lock: {
     fingerprint: 'Khóa bằng vân tay',
     face: 'Khóa bằng khuôn mặt',
-    hint: 'Khi mở ứng dụng và sau 1 phút rời đi',
+    hint: 'Tự khóa khi bạn rời ứng dụng quá 1 phút',
     prompt: 'Xác nhận đây là bạn',
     locked: 'Ứng dụng đang khóa',
     refused: 'Chưa nhận ra bạn. Hãy thử lại, hoặc đăng xuất rồi đăng nhập bằng số điện thoại.',
