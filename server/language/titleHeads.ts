@@ -9,7 +9,7 @@ const LEAD_INS = phrasesOf(`
 
 /** A keyboard, `bàn phím`, is no kind of table, `bàn`. */
 const NOT_THEIR_FIRST_SYLLABLE = phrasesOf(`
-  ô tô, ô mai, bàn phím, bàn chải, bàn là, bàn ủi, bàn di, sữa tắm, sữa rửa, sữa dưỡng,
+  ô tô, ô mai, bàn phím, bàn chải, bàn là, bàn ủi, bàn di, bàn tính, bàn cờ, sữa tắm, sữa rửa, sữa dưỡng,
   kính cường, dao cạo, bông tai, hoa tai, ba lô, cà phê, cà vạt, tô màu, tô vít, ly hợp`);
 
 const ACCESSORIES = phrasesOf(`

@@ -33,6 +33,13 @@ const flats = await factory.list({title: 'Giày búp bê da mềm', price: 250_0
 await factory.list({title: 'Xi đánh giày', price: 30_000});
 await factory.list({title: 'Ốp lưng iPhone 15'});
 const soap = await factory.list({title: 'Xà phòng dầu dừa hương hoa hồng'});
+const abacus = await factory.list({
+  title: 'Bàn tính gỗ cho bé',
+  variants: [
+    {label: 'Khung sồi', stock: 4},
+    {label: 'Khung thông', stock: 7},
+  ],
+});
 const draft = await factory.list({title: 'Nón lá bài thơ', status: 'draft'});
 
 describe('products', () => {
@@ -46,6 +53,9 @@ describe('products', () => {
     ['em muốn mua một đôi giày để chạy bộ buổi sáng, tầm 500k đổ lại thôi ạ', [runners]],
     ['tìm xà phòng hoa hồng', [soap]],
     ['tìm iphone 15', []],
+    ['tìm đồ gỗ dưới nửa triệu', [abacus]],
+    ['tìm bàn gỗ', []],
+    ['minh can giay leo nui', [boots]],
   ])('%s', async (text, products) => {
     const reply = await conversation(shopper)(text);
     expect(reply).toMatchObject({skill: 'findProducts', offerHandoff: false});
@@ -76,6 +86,20 @@ describe('products', () => {
     expect((await ask('giặt máy được ko')).text).toContain('“Giặt máy thoải mái.”');
     expect((await ask('có chống nước không')).offerHandoff).toBe(true);
     expect(idsOf((await ask('giày leo núi còn hàng không')).products)).toEqual([boots.id]);
+  });
+
+  test('an option is followed up by the seller’s own label', async () => {
+    const ask = conversation(shopper, {productId: abacus.id});
+    await ask('còn hàng không');
+    expect((await ask('thế khung sồi')).text).toBe('Bàn tính gỗ cho bé: Khung sồi còn 4 sản phẩm.');
+  });
+
+  test('a quantity is priced, and held against the stock', async () => {
+    const ask = conversation(shopper, {productId: shirt.id});
+    expect((await ask('mua 3 cái hết bn')).text).toContain('tiền hàng là 360.000 ₫');
+    expect((await ask('bộ 2 chiếc giá bn')).text).not.toContain('tiền hàng');
+    expect((await ask('còn đủ 4 cái ko')).text).toContain('chưa đủ 4');
+    expect((await ask('còn đủ 3 cái ko')).text).not.toContain('chưa đủ');
   });
 
   test('goods that are not on sale are not mistaken for the subject', async () => {
@@ -140,6 +164,29 @@ describe('orders', () => {
     expect(await ask('đồng ý')).toMatchObject({confirmCancel});
     expect((await ask('hủy đơn giày búp bê')).confirmCancel.orderId).toBe(other.id);
     expect((await buyer.read(order)).status).toBe('pending');
+  });
+
+  test('of several orders, the one furthest along comes first', async () => {
+    const {buyer, order} = await acceptedDeal(market);
+    const newer = await buyer.order(soap);
+    const {orders} = await conversation(buyer)('đơn của mình tới đâu r');
+    expect(idsOf(orders)).toEqual([order.id, newer.id]);
+  });
+
+  test('an address is not taken for the plates of an order', async () => {
+    const {buyer} = await placedDeal(market);
+    await buyer.order(await factory.list({title: 'Đĩa sứ viền lam'}));
+    expect((await conversation(buyer)('doi dia chi nhan hang')).confirmCancel).toBeNull();
+  });
+
+  test('on a product’s page, returning means that product unless an order is mentioned', async () => {
+    const {buyer, order} = await deliveredDeal(market);
+    const ask = conversation(buyer, {productId: shirt.id});
+    expect(await ask('tôi còn trả hàng được không')).toMatchObject({
+      orders: [],
+      products: [{id: shirt.id}],
+    });
+    expect(idsOf((await ask('Đơn này trả được không?')).orders)).toEqual([order.id]);
   });
 
   test('an accepted order gets no button', async () => {
@@ -210,6 +257,8 @@ describe('the account and the policies', () => {
 
 test.each([
   'bị trừ tiền 2 lần rồi',
+  'app báo đã giao mà tôi chưa nhận đc gì',
+  'cho xem đơn của sđt 0900000002',
   'có cho trả góp ko',
   'mai trời có mưa không',
   'qwpt zzrv',

@@ -29,6 +29,11 @@ describe('understanding', () => {
     ['tu lanh nay gop 6 thang dc k', 'instalments'],
     ['quạt nhà mình không quay nữa có sửa ko', 'repairs'],
     ['has my parcel been shipped yet?', 'trackOrder'],
+    ['shop oi', 'greeting'],
+    ['the cua minh het han chua', 'membership'],
+    ['vợ tôi đặt gì trên này vậy', 'othersOrders'],
+    ['still waiting on my stuff, any update?', 'trackOrder'],
+    ['the teapot arrived cracked', 'returns'],
     ['you charged me two times!', 'lostMoney'],
   ])('%s is %s', async (text, intent) => {
     expect((await understand(text)).intent).toBe(intent);
@@ -88,6 +93,9 @@ describe('a budget', () => {
     ['under 500k', undefined, 500_000],
     ['không quá 150.000đ', undefined, 150_000],
     ['dưới hai trăm nghìn', undefined, 200_000],
+    ['duoi ba tram', undefined, 300_000],
+    ['dưới nửa triệu', undefined, 500_000],
+    ['trên triệu rưỡi', 1_500_000, undefined],
     ['1 triệu rưỡi đổ lại', undefined, 1_500_000],
     ['rẻ hơn 1.200.000', undefined, 1_200_000],
     ['trên 1tr5', 1_500_000, undefined],
@@ -143,6 +151,7 @@ test.each([
   ['shop ơi cho em hỏi có tai nghe không dây không ạ', 'tai nghe không dây'],
   ['den pin gia bn', 'den pin'],
   ['tim vay', 'vay'],
+  ['co tui nao re ko', 'tui'],
   ['do you sell teapots?', 'ấm trà'],
 ])('%s may name %s', (text, name) => {
   expect(namesIn(text).map(({words}) => spell(words))).toContain(name);
@@ -169,6 +178,13 @@ test.each([
   expect(variantsAskedFor(text, {title: 'Áo thun', variants}).map(({label}) => label)).toEqual(
     labels,
   );
+});
+
+test('a label said in full is asked for, whatever its words', () => {
+  const variants = [{label: 'Men hồng'}, {label: 'Men lam'}];
+  expect(variantsAskedFor('men lam gia sao', {title: 'Ấm trà men rạn', variants})).toEqual([
+    variants[1],
+  ]);
 });
 
 test.each([

@@ -32,7 +32,18 @@ const BEFORE_AMOUNT = /\b(tam|tu|co)( gia)? ,/gi;
 const LEEWAY = 0.2;
 
 const SPOKEN_DIGITS = 'một hai ba bốn năm sáu bảy tám chín mười'.split(' ');
-const SPOKEN = new RegExp(`(${SPOKEN_DIGITS.join('|')})(?= (?:trăm|triệu))`, 'giu');
+const BARE_DIGITS = SPOKEN_DIGITS.map(fold);
+const SPOKEN = new RegExp(
+  String.raw`(?:${SPOKEN_DIGITS.join('|')})(?= (?:trăm|triệu))|\b(?:${BARE_DIGITS.join('|')})(?= (?:tram|trieu)\b)`,
+  'giu',
+);
+
+function withDigits(text: string): string {
+  return text
+    .replace(SPOKEN, word => `${BARE_DIGITS.indexOf(fold(word)) + 1}`)
+    .replace(/n[ửu]a (?:tri[ệe]u|củ(?!\p{L}))|half a million/giu, '500k')
+    .replace(/(?<!\d ?)(?=(?:tr[ăa]m|tri[ệe]u) (?:rưỡi|ruoi))/giu, '1 ');
+}
 
 function amountOf(typed: string): number | undefined {
   const text = typed.toLowerCase();
@@ -72,7 +83,7 @@ function boundOf(amount: number, before: string, after: string): Budget {
 
 /** The budget that a message names, and the message without its amounts. */
 export function readBudget(message: string): {budget?: Budget; rest: string} {
-  const text = message.replace(SPOKEN, word => `${SPOKEN_DIGITS.indexOf(word.toLowerCase()) + 1}`);
+  const text = withDigits(message);
   const [range, ...ends] = RANGE.exec(text) ?? [];
   if (range) {
     const [from = '', to = ''] = ends.filter(Boolean);

@@ -11,7 +11,7 @@ const FRAME = new Set(
   'co con het khong chua duoc da roi nao sao hay muon mua doi bi nen'.split(' '),
 );
 const NOTION_WEIGHT = 3;
-const PARTICLES = new Set(['ạ', 'nhé', 'nha', 'nhỉ', 'ơi', 'vậy', 'dạ']);
+const PARTICLES = new Set('ạ nhé nhe nha nhỉ nhi ơi oi vậy dạ'.split(' '));
 const POLITENESS = /\b(cho|xin) (\p{L}+ )?h[oỏ]i\b(?=.*\p{L})/giu;
 
 const [FIRST, LAST, LENGTH, ACCENTED, NEXT, LATER, LETTERS, FRAMED, NOTION] = [

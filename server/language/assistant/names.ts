@@ -1,6 +1,6 @@
 import {wordingsOf} from '../dialects';
 import {fold} from '../fold';
-import {headsOf, isAccessory} from '../titleHeads';
+import {firstSyllableNamesIt, headsOf, isAccessory} from '../titleHeads';
 import {hasAccents, type Word, wordsOf} from '../words';
 import {withVietnameseNames} from './glossary';
 import {rolesOf} from './smallWords';
@@ -110,7 +110,10 @@ export function closestTo<Hit extends {title: string}>(name: Word[], hits: Hit[]
     wordingsOf(name).some(wording => wording.every(isIn(title)));
   const kinds: ((title: string) => boolean)[] = [
     title => isTitleOf(title, name, 2),
-    title => isTitleOf(title, name) && hasAll(title),
+    title =>
+      isTitleOf(title, name) &&
+      hasAll(title) &&
+      headsOf(title, wordsOf(title)).every(firstSyllableNamesIt),
     title =>
       !headsOf(title, wordsOf(title)).some(isAccessory) &&
       (phrase.test(fold(title)) || (name.length > 2 && hasAll(title))),

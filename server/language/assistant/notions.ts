@@ -16,15 +16,16 @@ const NOTIONS = `
   đơn, kiện hàng, gói hàng, bưu kiện, qqc, order, orders, parcel, package;
   đã đặt, vừa đặt, mới đặt, đã mua, vừa mua, mới mua, mua được 0, hôm qua, hôm kia, hôm trước, bữa trước, tuần trước, tháng trước, hồi nãy, ordered, bought;
   ship, giao, vận chuyển, freeship, chuyển phát, cước, gửi về, gửi ra, gửi vào, tận nhà, tận nơi, shipping, deliver, delivery;
-  hủy, không lấy nữa, không mua nữa, bỏ đơn, cancel, cancellation;
+  hủy, không lấy nữa, không mua nữa, không cần nữa, đừng giao, đừng ship, khỏi giao, bỏ đơn, call off, cancel, cancellation;
   đừng hủy, không hủy, không muốn hủy, khỏi hủy, giữ đơn, not cancel, keep;
   đổi trả, trả hàng, trả lại, hoàn hàng, hoàn trả, đổi hàng, đổi lại, gửi trả, trả được, 0 đổi 0, return, returns, exchange;
   hoàn tiền, tiền hoàn, hoàn lại, lại tiền, được hoàn, refund, refunds, refunded, money back;
   bảo hành, warranty, guarantee;
-  lỗi, hỏng, hư, vỡ, bể, nứt, rách, móp, mẻ, mốc, gãy, trầy, broken, damaged, faulty, defective;
+  lỗi, hỏng, hư, vỡ, bể, nứt, rách, móp, mẻ, mốc, gãy, trầy, sứt, xước, thủng, dập, ôi thiu, khác hình, khác mô tả,
+  broken, crack, scratched, dented, cracked, chipped, torn, leaking, damaged, faulty, defective;
   thanh toán, trả tiền, chuyển khoản, chuyển tiền, pay, paid, payment;
   cod, tiền mặt, momo, zalopay, vnpay, ví điện tử, atm, cash;
-  bị trừ, trừ tiền, mất tiền, bị mất, lừa, chuyển nhầm, chuyển dư, chuyển thừa, chuyển sai, ăn cắp, quỵt, bị hack, charged, scam, scammed, stolen, fraud, deducted;
+  bị trừ, trừ tiền, mất tiền, bị mất, lừa, chuyển nhầm, chuyển dư, chuyển thừa, chuyển sai, ăn cắp, quỵt, bị hack, charged, scam, scammed, stolen, fraud, deducted, debit, debited;
   góp, trả trước, đưa trước, lãi, trả dần, trả chậm, trả sau, kỳ hạn, tín dụng, credit, nợ xấu, instalment, instalments, installment, installments;
   hồ sơ, cmnd, cccd, hộ khẩu, bằng lái, căn cước, giấy tờ, chứng minh;
   sửa, thay, ép kính, khắc phục, bảo dưỡng, linh kiện, repair, fix, replace;
@@ -41,11 +42,13 @@ const NOTIONS = `
   tốt, ổn, ngon, bền, mượt, ok, đáng, good, better, best;
   chất liệu, kích thước, thông số, cấu hình, thành phần, công suất, dung tích, tính năng, chức năng, chống nước, xuất xứ, camera, chip, material;
   thành viên, hội viên, vip, member, members, membership;
-  mã giới thiệu, giới thiệu bạn, người giới thiệu, hoa hồng, mời bạn, mã mời, rủ bạn, referral, refer, invite, commission;
+  mã giới thiệu, giới thiệu bạn, người giới thiệu, hoa hồng, mời bạn, mã mời, rủ bạn, referral, refer, referring, invite, inviting, commission;
   gian hàng, mở shop, người bán, bán hàng, đăng bán, đăng ký bán, nhà bán, seller, sellers, a store;
   chính hãng, hàng thật, hàng giả, nhái, fake, nguồn gốc, uy tín, genuine, authentic;
   nhân viên, người thật, tổng đài, hotline, tư vấn viên, cskh, khiếu nại, human, agent, person, staff, operator;
   đặt hàng, đặt mua, mua online, mua hàng, muốn mua, muốn đặt, chốt, buy, purchase;
+  báo đã giao, báo giao, ghi đã giao, hiện đã giao, giao thành công, says delivered, as delivered, shows delivered;
+  vợ mình, chồng mình, anh mình, chị mình, mẹ mình, bố mình, của vợ, của chồng, của mẹ, của bố, người khác, khách khác, tài khoản khác, wife, husband, someone else;
   hơn, than; chưa, yet`;
 
 const phrasesByFirstWord = new Map<string, {phrase: Word[]; notion: number}[]>();

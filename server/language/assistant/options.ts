@@ -1,3 +1,4 @@
+import {fold} from '../fold';
 import {type Word, wordsOf} from '../words';
 import {withVietnameseNames} from './glossary';
 import {isIn} from './names';
@@ -37,5 +38,10 @@ export function variantsAskedFor<Variant extends {label: string}>(
     ...optionsIn(question).filter(word => isInLabels(word) || !isInTitle(word)),
     ...namingWordsOf(question).filter(word => !isInTitle(word) && isInLabels(word)),
   ];
-  return variants.filter(({label}) => wanted.every(isIn(label)));
+  const fitting = variants.filter(({label}) => wanted.every(isIn(label)));
+  // A label said in full counts even where a word of it passes for a small one: "men lam".
+  const said = fitting.filter(
+    ({label}) => label.includes(' ') && ` ${fold(question)} `.includes(` ${fold(label)} `),
+  );
+  return said.length > 0 ? said : fitting;
 }

@@ -40,6 +40,25 @@ export function meansOtherOrders(text: string): boolean {
   );
 }
 
+export function mentionsOrder(text: string): boolean {
+  return /\b(don|orders?)\b/.test(fold(text));
+}
+
+/** Only after a verb, since "bộ 2 chiếc" is an option. */
+export function readQuantity(text: string): number | undefined {
+  const count =
+    /\b(?:mua|lay|dat|can|du|for|buy|need) ([1-9]\d{0,3}) ?(cai|chiec|doi|sp|san pham|pieces|pcs|of (these|them))\b/.exec(
+      fold(text),
+    )?.[1];
+  return count ? Number(count) : undefined;
+}
+
+/** Whether it asks for anything made of this, as "đồ gốm" does. */
+export function asksForMaterial(text: string, material: string): boolean {
+  const plain = ` ${fold(text)} `;
+  return ['do', 'hang', 'bang'].some(lead => plain.includes(` ${lead} ${fold(material)} `));
+}
+
 export function wantsCheapest(text: string): boolean {
   return /\b(re nhat|gia re|thap nhat|cheap|cheapest)\b/.test(fold(text));
 }
@@ -60,9 +79,11 @@ export function asksAboutFee(text: string): boolean {
   return /\b(phi|tien|cuoc|fee|cost|much)\b/.test(fold(text));
 }
 
-/** What follows "tìm" or "find" at the start of a message. */
+/** What follows "tìm", "mình cần" or "find" at the start of a message. */
 export function soughtIn(text: string): string | undefined {
-  return /^(?:tìm|tim|kiếm|kiem|find) (.+)/iu.exec(text)?.[1];
+  return /^(?:(?:m[iì]nh|em|t[oô]i) (?:c[aầ]n|t[iì]m)|t[iì]m|ki[eế]m|find) (?:c[aá]i )?(.+)/iu.exec(
+    text,
+  )?.[1];
 }
 
 /** What stands inside "có … không". */

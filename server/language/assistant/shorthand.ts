@@ -10,7 +10,8 @@ const SHORTHAND = `
   đơn hàng: đh dh; chuyển khoản: ck; tài khoản: tk; số tài khoản: stk; thanh toán: tt; trước: trc;
   nhân viên: nv; số điện thoại: sđt sdt; cửa hàng: ch; online: onl onlai; size: sz; ship: sip síp;
   shop: sop sốp shoop shp ad admin qtv; cảm ơn: tks thks; ok: oke oki okie; ừ: uh uk ừm um;
-  ạ: ak ạk ah ạh àk; hủy: huỷ; giá: gía; tiền: tìn; cũng: cx; nhưng: nhg; thành viên: tvien`;
+  ạ: ak ạk ah ạh àk; hủy: huỷ; giá: gía; tiền: tìn; cũng: cx; nhưng: nhg; thành viên: tvien;
+  kiểm tra: ktra; hôm nay: hnay; hôm qua: hqua; người: ng ngta; mã vận đơn: mvđ mvd; xác nhận: xn`;
 
 const fullSpellings = new Map(
   SHORTHAND.split(';').flatMap(entry => {

@@ -11,7 +11,7 @@ const SMALL_WORDS = wordsOf(`
   cái chiếc đôi món mẫu loại con hàng đơn này đó kia ấy nó nào gì đâu đây mấy nhiêu nhiều ít các những vài một
   hai thứ tiền phí rẻ đắt mắc tốt đẹp bền ngon ổn nhất hơn quá lắm nữa lại luôn thôi khác thêm sẵn chút kho
   dưới trên từ tới tầm khoảng chừng về ở tại ra vào trong giữa khi lúc giờ ngày nay lâu nếu nhưng như làm
-  dùng xài quà tặng hợp chào alo ok nhờ cách chốt online giá là đến riêng đủ đúng thật cả chỉ rất lên xuống
+  dùng xài quà tặng biếu sếp hợp chào alo ok nhờ cách chốt online giá là đến riêng đủ đúng thật cả chỉ rất lên xuống
   the a an i me my you your we it its this that these them is are was do does did have has can could will would
   should want need like to for of in on at with from about any some something anything what which where when
   how much many find show looking look search buy get sell order price cost stock available left come under
@@ -26,7 +26,8 @@ const SMALL_PHRASES = phrasesOf(`
   bán chạy, phù hợp, vận chuyển, thanh toán, thành viên, chính sách, bảo hành, báo giá, ưu đãi, sinh nhật, tân gia,
   tặng mẹ, tặng bố, cho mẹ, cho bố, bạn gái, bạn trai, người yêu, đầu tiên, cuối cùng, thứ ba, ra mắt, tận xưởng,
   kinh doanh, chất lượng, đáng mua, lựa chọn, có bán, còn bán, ở đâu, đến đâu, màu gì, màu nào, màu khác,
-  chính xác, kế hoạch, dự kiến, địa điểm, cơ sở, số lượng, tình trạng, toàn quốc, thị trường, niêm yết,
+  ông bà, bố mẹ, ba mẹ, thầy cô, đồng nghiệp,
+  chính xác, kế hoạch, dự kiến, địa điểm, địa chỉ, cơ sở, số lượng, tình trạng, toàn quốc, thị trường, niêm yết,
   giá bao, giá bn, giá nhiêu, giá sao, giá rẻ, có không, có ko, có k, có sẵn, có hàng, nên mua, nên lấy, nên chọn`);
 
 const NAMING_PHRASES = phrasesOf(`
@@ -43,8 +44,10 @@ const smallWords = new Set(SMALL_WORDS.flatMap(({text, plain}) => [text, plain])
 const SEEKING = new Set(['tim', 'kiem', 'mua']);
 const GOODS_WHEN_SOUGHT = new Set(['ban', 'vay', 'den', 'dau', 'tra', 'tui', 'vi', 'dep', 'nen']);
 
-function roleOf(word: Word, before?: Word): Role {
-  if (GOODS_WHEN_SOUGHT.has(word.text) && SEEKING.has(before?.text ?? '')) {
+function roleOf(word: Word, before?: Word, after?: Word): Role {
+  const isSought =
+    SEEKING.has(before?.text ?? '') || (before?.text === 'co' && after?.text === 'nao');
+  if (isSought && GOODS_WHEN_SOUGHT.has(word.text)) {
     return 'naming';
   }
   if (DOUBTFUL.has(word.text)) {
@@ -56,7 +59,7 @@ function roleOf(word: Word, before?: Word): Role {
 /** Which words of a question may be naming goods. */
 export function rolesOf(words: Word[]): Role[] {
   const roles = words.map((word, at) =>
-    word.glued || words[at + 1]?.glued ? 'naming' : roleOf(word, words[at - 1]),
+    word.glued || words[at + 1]?.glued ? 'naming' : roleOf(word, words[at - 1], words[at + 1]),
   );
   const mark = (phrases: Word[][], role: Role): void =>
     words.forEach((_, at) => {

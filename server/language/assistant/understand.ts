@@ -55,6 +55,10 @@ export async function understand(text: string): Promise<Understanding> {
   return {intent: best?.label, sure: (best?.chance ?? 0) >= SURE && outside < MAYBE_OUTSIDE};
 }
 
+export function needsPerson(intent?: Intent): boolean {
+  return intent === 'lostMoney' || intent === 'person';
+}
+
 function vocabularyOf(language: Language): Set<string> {
   const words = wordsOf(Object.values(examples[language]).join(' '));
   return new Set(words.map(word => word.plain).filter(word => /^\D{2,}/.test(word)));

@@ -1,6 +1,6 @@
 import type {Intent} from '../../language/assistant/examples';
 import {askedForIn, soughtIn} from '../../language/assistant/references';
-import type {Understanding} from '../../language/assistant/understand';
+import {needsPerson, type Understanding} from '../../language/assistant/understand';
 import {wordsOf} from '../../language/words';
 import {chooseSkill} from './chooseSkill';
 import {readClues} from './clues';
@@ -9,17 +9,22 @@ import {doubt, notUnderstood, remarks} from './remarks';
 import {type Asker, lines, sentences} from './skill';
 import {inputSchemaOf, skills} from './skills';
 import {isOnlyGoods} from './skills/searching';
+import {isOnlyVariant} from './skills/whichProduct';
 
 const LONGEST_FOLLOW_UP = 6;
 
 /** The classifier does not know the catalogue: "xà phòng hoa hồng" is soap, and no commission. */
 async function reconsider(
-  {context}: Asker,
+  asker: Asker,
   text: string,
   guess: Understanding,
+  {productId}: Memory,
 ): Promise<Understanding> {
   if (wordsOf(text).length > LONGEST_FOLLOW_UP) {
     return guess;
+  }
+  if (!guess.sure && (await isOnlyVariant(asker, productId, text))) {
+    return {intent: guess.intent === 'productPrice' ? guess.intent : 'followUp', sure: true};
   }
   const readings: [Intent, string | false | undefined][] = [
     ['findProducts', (!guess.sure || guess.intent !== 'findProducts') && soughtIn(text)],
@@ -27,7 +32,7 @@ async function reconsider(
     ['followUp', !guess.sure && text],
   ];
   for (const [intent, goods] of readings) {
-    if (goods && (await isOnlyGoods(context, goods))) {
+    if (goods && (await isOnlyGoods(asker.context, goods))) {
       return {intent, sure: true};
     }
   }
@@ -41,7 +46,7 @@ export async function answerBuiltIn(
   memory: Memory,
 ): Promise<Turn> {
   const {language} = asker.context;
-  const {intent, sure} = await reconsider(asker, text, guess);
+  const {intent, sure} = await reconsider(asker, text, guess, memory);
   const remark = intent && remarks[intent];
   const chosen = intent && (await chooseSkill(asker, intent, readClues(text, memory), memory));
   if (!chosen) {
@@ -49,7 +54,7 @@ export async function answerBuiltIn(
       offerHandoff,
       suggestions,
       [language]: said,
-    } = remark && (sure || remark.offerHandoff) ? remark : notUnderstood;
+    } = remark && (sure || needsPerson(intent)) ? remark : notUnderstood;
     return {reply: {text: said, offerHandoff, suggestions}};
   }
 

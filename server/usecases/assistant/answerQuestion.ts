@@ -1,6 +1,6 @@
 import type {User} from '../../../models/accounts';
 import {type AssistantAnswer, assistantAnswerSchema, type Subject} from '../../../models/assistant';
-import {languageOf, understand} from '../../language/assistant/understand';
+import {languageOf, needsPerson, understand} from '../../language/assistant/understand';
 import type {Context} from '../context';
 import {answerBuiltIn} from './answerBuiltIn';
 import {answerByModel, type Said} from './answerByModel';
@@ -45,7 +45,6 @@ export async function answerQuestion(
     confirmCancel = null,
     offerHandoff = false,
   } = turn.reply;
-  const needsPerson = understood.intent === 'lostMoney' || understood.intent === 'person';
   return {
     // Parsing trims a product's or an order's details down to its card.
     answer: assistantAnswerSchema.parse({
@@ -55,7 +54,7 @@ export async function answerQuestion(
       orders,
       suggestions: suggestions.map(suggestion => suggestion[language]),
       confirmCancel,
-      offerHandoff: offerHandoff || needsPerson,
+      offerHandoff: offerHandoff || needsPerson(understood.intent),
       skill: turn.call?.skill ?? null,
     }),
     memory: remember({...memory, language}, turn),

@@ -1,7 +1,7 @@
 import {type SkillName, skillNames} from '../../../models/assistant';
 import type {Intent} from '../../language/assistant/examples';
 import {namesIn, spell} from '../../language/assistant/names';
-import {asksAboutFee, wantsAnything} from '../../language/assistant/references';
+import {asksAboutFee, mentionsOrder, wantsAnything} from '../../language/assistant/references';
 import {headsOf} from '../../language/titleHeads';
 import {wordsOf} from '../../language/words';
 import type {Clues} from './clues';
@@ -9,7 +9,7 @@ import type {Memory, SkillCall} from './memory';
 import {type Asker, MOST_LEFT_OUT, type SkillInput} from './skill';
 import {skills} from './skills';
 import {recogniseGoods} from './skills/searching';
-import {findEach} from './skills/whichProduct';
+import {findEach, isOnlyVariant} from './skills/whichProduct';
 
 /** The skill that answers the part of these questions that can be answered. */
 const nearestSkills: Partial<Record<Intent, SkillName>> = {
@@ -52,7 +52,7 @@ async function searchOn(
 
 /** A message that only names something asks the last question again, about that. */
 async function followUp(
-  {context}: Asker,
+  asker: Asker,
   clues: Clues,
   memory: Memory,
 ): Promise<SkillCall | undefined> {
@@ -82,12 +82,13 @@ async function followUp(
   if (input.place) {
     return again('place', 'shipping');
   }
-  if (!clues.namesGoods) {
+  const namesVariant = await isOnlyVariant(asker, input.productId, input.query ?? '');
+  if (namesVariant || !clues.namesGoods) {
     const skill = last?.skill === 'productPrice' ? last.skill : 'productStock';
-    return clues.namesOption ? {skill, input} : undefined;
+    return namesVariant || clues.namesOption ? {skill, input} : undefined;
   }
   const wasAboutProduct = last && skills[last.skill].takes.includes('productIds');
-  if (!last?.asksWhich && !(await recogniseGoods(context, input.query))?.exact) {
+  if (!last?.asksWhich && !(await recogniseGoods(asker.context, input.query))?.exact) {
     return undefined;
   }
   return wasAboutProduct ? again('productIds', 'productDetails') : search(clues, memory);
@@ -126,6 +127,9 @@ export async function chooseSkill(
     input.productId &&
     namesIn(input.query ?? '').every(({asked}) => asked.length < 2);
   const keepsProduct = asksOfFeature || (clues.pointsBack && skill !== 'compareProducts');
-  const policyOnly = intent === 'returnPolicy' || intent === 'warranty';
+  const isFromProductPage =
+    memory.subject.productId !== undefined &&
+    !(input.orderId ?? input.orderCode ?? mentionsOrder(input.question ?? ''));
+  const policyOnly = intent === 'returnPolicy' || intent === 'warranty' || isFromProductPage;
   return skill && {skill, input: {...input, policyOnly, query: keepsProduct ? '' : input.query}};
 }

@@ -38,6 +38,11 @@ export const remarks: Partial<Record<Intent, Remark>> = {
     'Mình rất tiếc. Việc liên quan đến tiền của bạn cần nhân viên kiểm tra. Bạn đừng trả thêm lần nữa, hãy giữ biên lai cùng mã đơn rồi bấm nút gặp nhân viên nhé.',
     'I am sorry. A person needs to look into your money. Do not pay again, keep your receipt and order code, and press the button to reach a person.',
   ),
+  othersOrders: withHandoff(
+    'Mình chỉ xem được đơn của tài khoản này. Với đơn của người khác, bạn nhờ họ hỏi từ tài khoản của họ nhé.',
+    "I can see only this account's orders. For someone else's, they need to ask from their own account.",
+    suggest.track,
+  ),
   instalments: withHandoff(
     'Tận Xưởng không có trả góp, mỗi đơn được trả một lần. Cần hỏi thêm, bạn có thể gặp nhân viên.',
     'Tận Xưởng has no instalments: each order is paid in one go. A person can tell you more.',

@@ -64,7 +64,9 @@ export const aboutProducts = {
     cho biết giá {g} {o}; báo giúp giá {g} với {g}; xin bảng giá {g}; sao không thấy ghi giá; giá như thế nào;
     {g} cho {g} giá bao nhiêu; {g} bán riêng thì nhiêu; {g} chính hãng giá nhiêu; {p} còn giá {m} không;
     sau khi trừ hết thì {p} còn bao nhiêu; chốt lại {p} là nhiêu; rốt cuộc là {m} hay {m}; mua online giá bao nhiêu;
-    giờ mua {p} là {m} hả; giá ngoài cửa hàng có giống trên app không; {p} zá nhiêu; nay {g} nhiêu rồi`,
+    giờ mua {p} là {m} hả; giá ngoài cửa hàng có giống trên app không; {p} zá nhiêu; nay {g} nhiêu rồi;
+    thành viên thì giá sao; hội viên mua {p} giá bao nhiêu; lấy {n} cái thì tổng bao nhiêu;
+    bao nhiêu shop; nhiêu shop`,
   productDetails: `
     {p} làm bằng gì; chất liệu gì; vải gì; {p} có bền không; {p} dùng có tốt không; chất lượng thế nào;
     kích thước bao nhiêu; {p} dài rộng bao nhiêu; nặng bao nhiêu ký; dung tích bao nhiêu; cao mấy phân;
@@ -103,7 +105,9 @@ export const aboutProducts = {
     muốn mua {g}; em định mua {g} tầm {m} nhờ tư vấn; cần máy khoảng {m} để giải trí thì nên chọn con gì;
     tầm {m} đến {m} có máy nào đáng mua; mình có {m} muốn sắm {g}; {g} nào chơi game ổn mà giá phải chăng;
     tư vấn giúp mình với; loại nào dùng ổn nhất hiện giờ; với số tiền {m} thì nên lấy hãng nào;
-    mua đồ cho con; muốn mua đồ dùng nhà bếp`,
+    mua đồ cho con; muốn mua đồ dùng nhà bếp;
+    mình cần cái {g}; cần một cái {g}; quà tặng sếp trên {m}; quà biếu tết tầm {m}; quà cưới dưới {m};
+    quà cho đồng nghiệp; tìm đồ {w}`,
   compareProducts: `
     so sánh {g} và {g}; so sánh {p} với {g}; so sánh giúp mình; so sánh hai cái này; so sánh các món này;
     {g} hay {g} tốt hơn; nên mua {g} hay {g}; nên lấy {p} hay {g}; chọn {g} hay là {g}; {g} vs {g};

@@ -2,7 +2,7 @@ import {formatVnd, groupDigits} from '../../../../models/money';
 import type {Product} from '../../../../models/products';
 import {clausesOf, spell, spellAsIn} from '../../../language/assistant/names';
 import {shortTitle} from '../../../language/assistant/passages';
-import {wantsAnything} from '../../../language/assistant/references';
+import {asksForMaterial, wantsAnything} from '../../../language/assistant/references';
 import {fold} from '../../../language/fold';
 import {readCategories} from '../../../records/categories';
 import {
@@ -40,10 +40,18 @@ async function categoryNamed({context}: Asker, {asked}: Goods): Promise<string |
   return categories.find(({vi, en}) => [vi, en].map(fold).includes(name))?.id;
 }
 
+/** A material stands in the middle of titles, where one syllable is otherwise not looked for. */
+async function recogniseSought({context}: Asker, query = ''): Promise<Goods | undefined> {
+  const goods = await recogniseGoods(context, query);
+  return goods && !goods.onSale && asksForMaterial(query, spell(goods.asked))
+    ? {...goods, onSale: goods.asked, exact: true}
+    : goods;
+}
+
 async function find(asker: Asker, input: SkillInput): Promise<Reply> {
   const {context, t} = asker;
   const {minPrice, maxPrice, exceptIds = []} = input;
-  const recognised = await recogniseGoods(context, input.query);
+  const recognised = await recogniseSought(asker, input.query);
   const named = recognised?.onSale || !wantsAnything(input.query ?? '') ? recognised : undefined;
   const category = named && (await categoryNamed(asker, named));
   const goods = category ? undefined : named;
@@ -69,7 +77,8 @@ async function find(asker: Asker, input: SkillInput): Promise<Reply> {
   const anything = input.cheapestFirst
     ? t('hàng giá thấp', 'low-priced goods')
     : t('hàng bán chạy', 'best sellers');
-  const wanted = `${named ? `“${spellAsIn(hits[0]?.title ?? '', goods ? name : named.asked)}”` : anything}${sayBudget(asker, input)}`;
+  const unnamed = products.length > 0 ? anything : t('món nào', 'goods');
+  const wanted = `${named ? `“${spellAsIn(hits[0]?.title ?? '', goods ? name : named.asked)}”` : unnamed}${sayBudget(asker, input)}`;
   if (products.length === 0) {
     const isMore = exceptIds.length > 0;
     return {
@@ -77,7 +86,7 @@ async function find(asker: Asker, input: SkillInput): Promise<Reply> {
         `Mình chưa tìm được ${isMore ? 'thêm ' : ''}${wanted}.`,
         `I found no ${isMore ? 'more ' : ''}${wanted} in stock.`,
       ),
-      suggestions: [named ? suggest.bestSellers : suggest.track],
+      suggestions: [suggest.bestSellers],
     };
   }
   return {

@@ -41,7 +41,7 @@ function sayDeadline(asker: Asker, {status, deadline}: Order): string | false {
   return (
     end &&
     asker.t(
-      `Hạn chót là ${end}, quá hạn thì đơn tự hủy.`,
+      `Nếu đến ${end} vẫn chưa xong bước này, đơn sẽ tự hủy.`,
       `If that is not done by ${end}, it is cancelled.`,
     )
   );
@@ -75,6 +75,8 @@ export const trackOrder: Skill = {
       statuses: UNDER_WAY,
       answer: order => tellProgress(asker, order),
       inBrief: order => sentences(standingOf(asker, order), sayTrackingCode(asker, order)),
+      weightOf: order =>
+        awaitsPayment(order) ? UNDER_WAY.length : UNDER_WAY.indexOf(order.status),
     }),
 };
 
@@ -128,8 +130,13 @@ export const paymentStatus: Skill = {
       statuses: UNDER_WAY,
       answer: order => tellPayment(asker, order),
       inBrief: order => paymentOf(asker, order),
+      weightOf: order => Number(awaitsPayment(order)) + Number(order.paymentMethod !== 'cod'),
     }),
 };
+
+function sayCancellable({t}: Asker): string {
+  return t('vẫn hủy được.', 'can still be cancelled.');
+}
 
 function offerToCancel(asker: Asker, order: Order): Reply {
   const {t} = asker;
@@ -138,7 +145,7 @@ function offerToCancel(asker: Asker, order: Order): Reply {
     return {
       text: sentences(
         nameOrder(asker, order),
-        t('vẫn hủy được.', 'can still be cancelled.'),
+        sayCancellable(asker),
         order.paymentStatus === 'paid' &&
           t(`Bạn sẽ được hoàn ${total}.`, `You will get ${total} back.`),
         t(
@@ -181,5 +188,9 @@ export const cancelOrder: Skill = {
   purpose: 'Shows a button with which the user can cancel an order. It cancels nothing itself',
   takes: ORDER_INPUTS,
   answer: (asker, input) =>
-    aboutOrder(asker, input, {statuses: ['pending'], answer: order => offerToCancel(asker, order)}),
+    aboutOrder(asker, input, {
+      statuses: ['pending'],
+      answer: order => offerToCancel(asker, order),
+      inBrief: () => sayCancellable(asker),
+    }),
 };

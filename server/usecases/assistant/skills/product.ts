@@ -1,8 +1,9 @@
-import {formatVnd, groupDigits} from '../../../../models/money';
+import {formatVnd, groupDigits, sumOf} from '../../../../models/money';
 import {isMember, unitPriceOf} from '../../../../models/pricing';
 import type {Product, ProductDetail, Variant} from '../../../../models/products';
 import {variantsAskedFor} from '../../../language/assistant/options';
 import {openingOf, passageOn, shortTitle, topicOf} from '../../../language/assistant/passages';
+import {readQuantity} from '../../../language/assistant/references';
 import {type Asker, type Reply, sentences, type Skill} from '../skill';
 import {suggest} from '../suggestions';
 import {aboutProduct, PRODUCT_INPUTS} from './whichProduct';
@@ -38,8 +39,8 @@ function sayNoSuchOption({t}: Asker, {title, variants}: ProductDetail): string {
     : t(`${name} chỉ có một loại như trong ảnh.`, `${name} comes only as pictured.`);
 }
 
-function sayPrices({t}: Asker, variants: Variant[], member: boolean): string {
-  const prices = variants.map(variant => unitPriceOf(variant, member));
+function sayPrices({t}: Asker, variants: Variant[], member: boolean, qty = 1): string {
+  const prices = variants.map(variant => qty * unitPriceOf(variant, member));
   const [low, high] = [Math.min(...prices), Math.max(...prices)].map(formatVnd);
   return low === high ? `${low}` : t(`từ ${low} đến ${high}`, `from ${low} to ${high}`);
 }
@@ -50,6 +51,9 @@ function tellPrice(asker: Asker, product: ProductDetail, question: string): Repl
   const variants = asked.length > 0 ? asked : product.variants;
   const label = variants.length === 1 && variants[0]?.label;
   const [price, memberPrice] = [false, true].map(member => sayPrices(asker, variants, member));
+  const hasCard = isMember(user, context.clock.now());
+  const qty = readQuantity(question) ?? 1;
+  const total = sayPrices(asker, variants, hasCard, qty);
   return {
     text: sentences(
       asked.length > 0
@@ -60,9 +64,10 @@ function tellPrice(asker: Asker, product: ProductDetail, question: string): Repl
       new Set(variants.map(variant => variant.price)).size > 1 &&
         listOptions(asker, variants, variant => `${variant.label}: ${formatVnd(variant.price)}`),
       memberPrice !== price &&
-        (isMember(user, context.clock.now())
+        (hasCard
           ? t(`Là thành viên, bạn chỉ trả ${memberPrice}.`, `As a member you pay ${memberPrice}.`)
           : t(`Thành viên chỉ trả ${memberPrice}.`, `Members pay ${memberPrice}.`)),
+      qty > 1 && t(`Mua ${qty} thì tiền hàng là ${total}.`, `For ${qty} you pay ${total}.`),
       variants.every(({stock}) => stock === 0) && t('Hiện đã hết hàng.', 'It is sold out for now.'),
     ),
     suggestions: [suggest.stock, suggest.shipping, suggest.cheaper],
@@ -82,12 +87,15 @@ function tellStock(asker: Asker, product: ProductDetail, question: string): Repl
         ? t(`còn ${groupDigits(stock)} sản phẩm`, `has ${groupDigits(stock)} left`)
         : t('đã hết hàng', 'is sold out'),
     );
+  const qty = readQuantity(question) ?? 1;
+  const isShort = isAvailable && sumOf(asked, ({stock}) => stock) < qty;
   const hasLabels = product.variants.some(({label}) => label);
   return {
     text: sentences(
       asked.length > 0
         ? `${name}${hasLabels ? ':' : ''} ${listOptions(asker, asked, sayLeft)}`
         : sayNoSuchOption(asker, product),
+      isShort && t(`Như vậy chưa đủ ${qty}.`, `That is fewer than ${qty}.`),
       !isAvailable &&
         inStock.length > 0 &&
         `${hasLabels ? t('Đang có:', 'In stock:') : t('Hiện', 'It')} ${listOptions(asker, inStock, sayLeft)}`,

@@ -44,10 +44,11 @@ export async function sayReturn(asker: Asker, id: string): Promise<string> {
   const next = nextSteps[request.stage]?.[context.language];
   return sentences(
     t(
-      `Yêu cầu trả hàng ${amount} của đơn ${orderCode}:`,
+      `Yêu cầu trả hàng của đơn ${orderCode} (${amount}):`,
       `Your return of ${amount} from order ${orderCode}:`,
     ),
-    `${events.at(-1)?.description}.`,
+    // The timeline tells the buyer's own steps in the third person.
+    request.status !== 'requested' && `${events.at(-1)?.description}.`,
     next && deadline && `${next} ${sayMoment(asker, deadline)}.`,
   );
 }
@@ -89,6 +90,20 @@ function sayWindow(asker: Asker, deliveredAt: string, line: Order['items'][numbe
   return returnableQty(deliveredAt, line, context.clock.now()) > 0
     ? t(`${title} còn trả được đến ${end}.`, `${title} can be returned until ${end}.`)
     : t(`${title} đã hết hạn trả lúc ${end}.`, `The time to return ${title} ended at ${end}.`);
+}
+
+/** Of several windows it gives the first to close, so that none is missed. */
+function sayWindowInBrief(asker: Asker, {deliveredAt, items}: Order): string {
+  const {context, t} = asker;
+  const open = items.filter(
+    line => deliveredAt && returnableQty(deliveredAt, line, context.clock.now()) > 0,
+  );
+  if (!deliveredAt || open.length === 0) {
+    return t('đang có yêu cầu trả hàng.', 'has a return under way.');
+  }
+  const days = Math.min(...open.map(line => line.returnDays));
+  const end = sayMoment(asker, returnWindowEnd(deliveredAt, days));
+  return t(`còn trả được đến ${end}.`, `can be returned until ${end}.`);
 }
 
 function tellUndelivered(asker: Asker, order: Order): Reply {
@@ -143,6 +158,8 @@ export const returns: Skill = {
             actions.includes('requestReturn') ||
             items.some(line => line.claimedQty > line.returnedQty),
           answer: order => tellOfOrder(asker, order),
+          inBrief: order => sayWindowInBrief(asker, order),
+          weightOf: ({actions}) => Number(actions.includes('requestReturn')),
           withoutOrders: () => tellPolicy(asker, input.productId),
         }),
 };

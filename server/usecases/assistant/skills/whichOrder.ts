@@ -1,12 +1,13 @@
 import {type OrderStatus, orderStatuses} from '../../../../models/orderFlow';
 import type {Order, OrderDetail} from '../../../../models/orders';
-import {isIn, isTitleOf, namesIn} from '../../../language/assistant/names';
+import {isIn, isTitleOf, isWhole, namesIn} from '../../../language/assistant/names';
 import {shortTitle} from '../../../language/assistant/passages';
+import {hasAccents} from '../../../language/words';
 import {newestFirst} from '../../../platform/cursors';
 import {countOwnOrders, readOrdersOf} from '../../../records/orderViews';
 import {asBuyer} from '../../steps/parties';
 import {readOrder, showOrder} from '../../steps/showOrders';
-import {type Asker, lines, MOST_CARDS, type Reply, type SkillInput} from '../skill';
+import {type Asker, lines, MOST_CARDS, type Reply, sentences, type SkillInput} from '../skill';
 import {suggest} from '../suggestions';
 
 const RECENT_ORDERS = 20;
@@ -20,6 +21,8 @@ interface OrderQuestion {
   answer(order: OrderDetail): Promise<Reply> | Reply;
   /** What a list of several says of each. */
   inBrief?(order: Order): string;
+  /** The higher are listed first, and the newest among equals. */
+  weightOf?(order: Order): number;
   /** When the asker has none in these statuses. By default, the answer for their latest order. */
   withoutOrders?(): Promise<Reply>;
 }
@@ -44,7 +47,11 @@ async function readRecent(
 async function readOrdersOfGoods(asker: Asker, query = ''): Promise<Order[]> {
   const names = namesIn(query);
   const orders = names.length > 0 ? await readRecent(asker, orderStatuses) : [];
-  const matches = names.map(({words}) =>
+  // One bare syllable cut from a longer phrase could be almost any word.
+  const telling = names.filter(
+    name => name.words.length > 1 || isWhole(name) || name.words.some(hasAccents),
+  );
+  const matches = telling.map(({words}) =>
     orders.filter(({items}) =>
       items.some(
         ({title}) => words.every(isIn(title)) && (words.length > 1 || isTitleOf(title, words)),
@@ -54,15 +61,17 @@ async function readOrdersOfGoods(asker: Asker, query = ''): Promise<Order[]> {
   return matches.find(match => match.length > 0) ?? [];
 }
 
-function askWhich(asker: Asker, all: Order[], {inBrief}: OrderQuestion): Reply {
+function askWhich(asker: Asker, all: Order[], {inBrief, weightOf = () => 0}: OrderQuestion): Reply {
   const {t} = asker;
-  const orders = all.slice(0, MOST_CARDS);
+  const orders = all.toSorted((one, other) => weightOf(other) - weightOf(one)).slice(0, MOST_CARDS);
   return {
     text: lines(
       ...orders.map(order => `${nameOrder(asker, order)}${inBrief ? ` ${inBrief(order)}` : '.'}`),
-      all.length > orders.length &&
-        t('Các đơn cũ hơn nằm trong mục Đơn hàng.', 'Older ones are under Orders.'),
-      t('Bạn muốn nói đến đơn nào?', 'Which order do you mean?'),
+      sentences(
+        t('Bạn hỏi đơn nào?', 'Which order do you mean?'),
+        all.length > orders.length &&
+          t('Các đơn còn lại ở mục Đơn hàng.', 'The rest are under Orders.'),
+      ),
     ),
     orders,
     suggestions: orders.map(({code}) => ({vi: `Đơn ${code}`, en: `Order ${code}`})),

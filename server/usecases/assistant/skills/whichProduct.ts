@@ -2,6 +2,7 @@ import {formatVnd} from '../../../../models/money';
 import type {Product, ProductDetail} from '../../../../models/products';
 import {isAskedFor, isIn, isTitleOf, spell} from '../../../language/assistant/names';
 import {shortTitle} from '../../../language/assistant/passages';
+import {namingWordsOf} from '../../../language/assistant/smallWords';
 import {findProductOnSale} from '../../../records/productViews';
 import {showProduct} from '../../steps/showProducts';
 import {type Asker, lines, MOST_CARDS, type Reply, sentences, type SkillInput} from '../skill';
@@ -24,6 +25,17 @@ export async function findEach(
 ): Promise<ProductDetail[]> {
   const products = await Promise.all([...new Set(ids)].map(id => findProduct(asker, id)));
   return products.filter(product => product !== undefined);
+}
+
+/** Whether all that a message names is in this product's own labels, as "thế men lam" is. */
+export async function isOnlyVariant(
+  asker: Asker,
+  productId: string | undefined,
+  text: string,
+): Promise<boolean> {
+  const words = namingWordsOf(text);
+  const product = words.length > 0 ? await findProduct(asker, productId) : undefined;
+  return product?.variants.some(({label}) => words.every(isIn(label))) ?? false;
 }
 
 export function listProducts({t}: Asker, products: Product[]): string[] {
