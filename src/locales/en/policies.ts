@@ -81,7 +81,7 @@ export const policies: typeof vi = {
       },
       {
         heading: 'Who sees it',
-        body: 'A factory you order from sees the recipient’s name, phone and address. The carrier gets the address to price and deliver the parcel. The text message service gets your number to send the code. Our staff see a store’s details to approve it, and your phone number and bank account to send you money.',
+        body: 'A factory you order from sees the recipient’s name, phone and address. The carrier gets the address to price and deliver the parcel. The text message service gets your number to send the code. Our staff see a store’s details to approve it, and your phone number and bank account to send you money. They can also look up your profile and orders to help you, and that is logged.',
       },
       {
         heading: 'Learn and Community',

@@ -79,7 +79,7 @@ export const policies = {
       },
       {
         heading: 'Ai thấy được',
-        body: 'Xưởng bạn đặt hàng thấy tên, số điện thoại và địa chỉ người nhận. Đơn vị vận chuyển nhận địa chỉ để tính phí và giao hàng. Dịch vụ tin nhắn nhận số của bạn để gửi mã. Nhân viên vận hành xem hồ sơ gian hàng để xét duyệt, xem số điện thoại và tài khoản ngân hàng để chuyển tiền cho bạn.',
+        body: 'Xưởng bạn đặt hàng thấy tên, số điện thoại và địa chỉ người nhận. Đơn vị vận chuyển nhận địa chỉ để tính phí và giao hàng. Dịch vụ tin nhắn nhận số của bạn để gửi mã. Nhân viên vận hành xem hồ sơ gian hàng để xét duyệt, xem số điện thoại và tài khoản ngân hàng để chuyển tiền cho bạn. Họ cũng có thể tra cứu hồ sơ và đơn hàng để hỗ trợ bạn; việc tra cứu được ghi lại.',
       },
       {
         heading: 'Khóa học và cộng đồng',
