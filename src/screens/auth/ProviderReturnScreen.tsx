@@ -41,7 +41,8 @@ export function ProviderReturnScreen({
         <Notice
           icon="check-decagram"
           tone="success"
-          text={`${firstTime.label}\n${t('auth.provider.confirmPhone')}`.trim()}
+          title={firstTime.label}
+          text={t('auth.provider.confirmPhone')}
         />
         <SignInForm ticket={firstTime.ticket} />
       </WelcomeScreen>
