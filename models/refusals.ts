@@ -98,6 +98,18 @@ const refusals = {
   chat_moved_on: refusal(409, 'Vừa có tin nhắn mới. Hãy đọc trước khi kết thúc', 'A message has just arrived. Read it before handing back'),
   assistant_unavailable: refusal(503, 'Trợ lý đang gián đoạn. Bạn có thể gặp nhân viên hỗ trợ', 'The assistant is not answering. You can talk to a person'),
 
+  live_unavailable: refusal(409, 'Sàn này không có tính năng phát trực tiếp', 'This market has no live streams'),
+  already_on_air: refusal(409, 'Gian hàng đang phát một buổi khác. Hãy kết thúc buổi đó trước', 'Your store is already on air. End that stream first'),
+  too_many_lives: refusal(409, 'Bạn chỉ hẹn trước được {limit} buổi phát', 'You can schedule {limit} streams at most'),
+  live_time_out_of_range: refusal(400, 'Hãy chọn một thời điểm trong {days} ngày tới', 'Choose a time within the next {days} days'),
+  live_not_started: refusal(409, 'Buổi phát chưa bắt đầu', 'This stream has not started'),
+  live_started: refusal(409, 'Buổi phát đã bắt đầu', 'This stream has already started'),
+  live_ended: refusal(409, 'Buổi phát đã kết thúc', 'This stream has ended'),
+  no_such_pin: refusal(404, 'Buổi phát không ghim sản phẩm này', 'That product is not pinned in this stream'),
+  banned_from_live: refusal(403, 'Xưởng đã tắt bình luận của bạn trong buổi phát này', 'The factory has turned off your comments in this stream'),
+  too_many_comments: refusal(429, 'Bạn bình luận nhanh quá. Hãy gửi lại sau {seconds} giây', 'You are commenting too fast. Send it again in {seconds} s'),
+  wrong_stream_key: refusal(401, 'Khóa phát không đúng hoặc buổi phát đã đóng', 'The stream key is wrong or the stream is closed'),
+
   transfer_moved_on: refusal(409, 'Có khoản vừa được xử lý hoặc chưa thể chuyển. Hãy tải lại danh sách', 'A transfer has just been handled or cannot be sent yet. Reload the list'),
   too_much_to_cover: refusal(409, 'Chỉ bù được tối đa bằng phí vận chuyển của đơn, tức {limit}', "No more than the order's shipping fee, {limit}, can be covered"),
   case_moved_on: refusal(409, 'Vụ việc này vừa thay đổi. Hãy xem lại', 'This case has just changed. Look at it again'),

@@ -1,4 +1,5 @@
 import type {ChatEvent} from './chat';
+import type {LiveEvent} from './liveComments';
 import type {Notification} from './notifications';
 import type {OrderStatus} from './orderFlow';
 import type {OrderEvent} from './orders';
@@ -17,6 +18,7 @@ export type ServerMessage =
   | {type: 'ready'}
   | {type: 'ping'}
   | ChatEvent
+  | LiveEvent
   | ({type: 'order.event'; checkoutId: string; status: OrderStatus} & OrderEvent)
   | {type: 'return.event'; returnId: string; orderId: string; code: string}
   | {type: 'notification'; notification: Notification};

@@ -21,9 +21,13 @@ export type Contact = z.infer<typeof contactSchema>;
 export const aboutRoute = route({
   method: 'GET',
   path: '/about',
-  summary: 'Who runs this market, and the name of its identity provider if it has one',
+  summary: 'Who runs this market, its identity provider if it has one, and whether it has streams',
   access: 'guest',
-  answer: z.object({contact: contactSchema, identityProvider: z.string().nullable()}),
+  answer: z.object({
+    contact: contactSchema,
+    identityProvider: z.string().nullable(),
+    live: z.boolean(),
+  }),
 });
 
 export const openApiRoute = route({

@@ -58,9 +58,10 @@ export const endpoints: Endpoint[] = [
   ...operatorMoneyEndpoints,
   ...operatorDeskEndpoints,
   ...operatorEndpoints,
-  serve(aboutRoute, ({context: {contact, identityProvider}}) => ({
+  serve(aboutRoute, ({context: {contact, identityProvider, media}}) => ({
     contact,
     identityProvider: identityProvider?.name ?? null,
+    live: media !== undefined,
   })),
   serve(healthRoute, async ({context}) => {
     await context.database.run(sql`SELECT`);

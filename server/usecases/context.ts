@@ -12,6 +12,7 @@ import type {Gateway} from '../partners/gateway';
 import type {IdentityProvider} from '../partners/identityProvider';
 import type {LanguageModel} from '../partners/languageModel';
 import type {Mail} from '../partners/mail';
+import type {MediaServer} from '../partners/mediaServer';
 import type {Sms} from '../partners/sms';
 import type {Broadcast} from '../platform/broadcast';
 import type {Clock} from '../platform/clock';
@@ -47,6 +48,8 @@ export interface Surroundings {
   identityProvider?: IdentityProvider;
   /** Without it the built-in assistant answers alone. */
   languageModel?: LanguageModel;
+  /** Without it there are no streams. */
+  media?: MediaServer;
   /** Without it no billing receipt is believed. */
   billing?: BillingVerifier;
   /** Where buyers' transfers go. Without it there is no paying by bank. */
