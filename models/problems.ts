@@ -59,6 +59,9 @@ const problems = {
   unnamedVariant: {vi: 'Hãy đặt tên cho từng phân loại', en: 'Give each option a name'},
   notYourUpload: {vi: 'Hãy tải ảnh này lên lại', en: 'Upload this picture again'},
   onlyLeft: {vi: 'Chỉ còn {stock} trong kho', en: 'Only {stock} left in stock'},
+  pastDay: {vi: 'Ngày này đã qua', en: 'This day has passed'},
+  endsBeforeStart: {vi: 'Không thể trước ngày bắt đầu', en: 'This is before the first day'},
+  adTooLong: {vi: 'Một quảng cáo chạy tối đa 90 ngày', en: 'An ad runs for at most 90 days'},
   notSold: {vi: 'Sản phẩm này đã ngừng bán', en: 'This is no longer sold'},
 } satisfies Record<string, Wording>;
 

@@ -44,6 +44,22 @@ const refusals = {
   variants_changed: refusal(409, 'Giá hoặc phân loại vừa được sửa ở máy khác. Hãy xem lại rồi lưu lần nữa', 'Prices or options were just changed on another device. Check them and save again'),
   stock_below_zero: refusal(409, 'Hàng vừa được bán nên không thể giảm kho nhiều như vậy', 'Some were just sold, so the stock cannot go down that far'),
 
+  ad_started: refusal(409, 'Quảng cáo đã chạy nên không sửa hay xóa được nữa', 'An ad that has started cannot be changed or deleted'),
+  ad_not_running: refusal(409, 'Quảng cáo này không còn chạy', 'This ad is not running'),
+  ad_overlaps: refusal(409, 'Sản phẩm này đã có quảng cáo trong những ngày đó', 'This product already has an ad on those days'),
+  too_many_ads: refusal(409, 'Mỗi xưởng chạy tối đa {limit} quảng cáo. Hãy kết thúc bớt một quảng cáo', 'A store can run {limit} ads. End one first'),
+  nothing_to_advertise: refusal(409, 'Chỉ quảng cáo được sản phẩm đang bán và còn hàng', 'Only a product that is on sale and in stock can be advertised'),
+  drafts_unavailable: refusal(503, 'AI chưa viết được lúc này. Bạn thử lại hoặc tự viết nhé', 'The AI could not draft it just now. Try again, or write your own'),
+
+  not_a_sheet: refusal(400, 'Không đọc được tệp này. Hãy lưu thành XLSX không có mật khẩu, hoặc CSV UTF-8', 'This file cannot be read. Save it as XLSX without a password, or as CSV UTF-8'),
+  workbook_too_large: refusal(413, 'Tệp này chứa quá nhiều dữ liệu. Hãy chia thành nhiều tệp', 'This file unpacks to too much data. Split it into several'),
+  too_many_rows: refusal(413, 'Tệp có hơn {limit} dòng. Hãy chia thành nhiều tệp', 'This file has more than {limit} rows. Split it into several'),
+  columns_missing: refusal(400, 'Không tìm thấy cột {columns} trong dòng tiêu đề', 'The header row lacks {columns}'),
+  columns_ambiguous: refusal(400, 'Hai cột “{first}” và “{second}” có cùng ý nghĩa. Hãy xóa hoặc đổi tên một cột', 'The columns “{first}” and “{second}” mean the same. Delete or rename one'),
+  quote_unclosed: refusal(400, 'Dòng {row} quá dài hoặc có dấu ngoặc kép chưa đóng', 'Row {row} is too long, or has a quotation mark that is not closed'),
+  import_running: refusal(409, 'Một tệp khác đang được nhập. Hãy chờ tệp đó xong', 'Another file is being imported. Wait for it to finish'),
+  import_moved_on: refusal(409, 'Lần nhập này đã qua hoặc chưa tới bước đó', 'This import is past that step, or has not reached it'),
+
   out_of_stock: refusal(409, 'Hết hàng', 'Out of stock'),
   not_sold: refusal(409, 'Có sản phẩm đã ngừng bán', 'An item is no longer sold'),
   own_store: refusal(409, 'Bạn không thể mua hàng của chính mình', 'You cannot buy from your own store'),
@@ -96,6 +112,7 @@ const refusals = {
   too_many_messages: refusal(429, 'Bạn nhắn nhanh quá. Hãy gửi lại sau {seconds} giây', 'You are writing too fast. Send it again in {seconds} s'),
   handoff_ended: refusal(409, 'Cuộc trò chuyện này đã về lại với trợ lý', 'This thread is back with the assistant'),
   chat_moved_on: refusal(409, 'Vừa có tin nhắn mới. Hãy đọc trước khi kết thúc', 'A message has just arrived. Read it before handing back'),
+  suggestions_unavailable: refusal(503, 'Gợi ý đang gián đoạn. Hãy xem hàng mới nhất', 'Suggestions are unavailable. Browse the newest goods instead'),
   assistant_unavailable: refusal(503, 'Trợ lý đang gián đoạn. Bạn có thể gặp nhân viên hỗ trợ', 'The assistant is not answering. You can talk to a person'),
 
   live_unavailable: refusal(409, 'Sàn này không có tính năng phát trực tiếp', 'This market has no live streams'),

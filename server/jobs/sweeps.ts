@@ -1,15 +1,23 @@
 import {HOUR, MINUTE, SECOND} from '../../models/time';
 import type {Sweep} from '../platform/schedule';
 import {forgetExpired} from '../usecases/accounts/forgetExpired';
+import {forgetAdViewers} from '../usecases/ads/showAds';
 import {countSales} from '../usecases/catalogue/countSales';
 import type {Context} from '../usecases/context';
+import {fetchPictures} from '../usecases/imports/fetchPictures';
+import {forgetOldImports, runImports} from '../usecases/imports/runImports';
+import {remindViewers} from '../usecases/lives/reminders';
+import {watchStreams} from '../usecases/lives/watchStreams';
 import {releaseCommissions} from '../usecases/memberships/commissions';
 import {remindMembers} from '../usecases/memberships/memberDays';
 import {passDeadlines} from '../usecases/orders/passDeadlines';
 import {checkPayments} from '../usecases/payments/checkPayments';
 import {passReturnDeadlines} from '../usecases/returns/passReturnDeadlines';
+import {sumSales} from '../usecases/sales/sumSales';
 import {reportOverdueCash} from '../usecases/shipping/carrierBalance';
 import {checkShipments} from '../usecases/shipping/checkShipments';
+import {rebuildModel} from '../usecases/suggestions/rebuildModel';
+import {warnOfLowStock} from '../usecases/stock/warnOfLowStock';
 import {notifyOfUnseenReplies} from '../usecases/support/handOff';
 import {removeUnusedUploads} from '../usecases/uploads/removeUnusedUploads';
 
@@ -19,10 +27,19 @@ export const sweeps: Sweep<Context>[] = [
   {run: passDeadlines, everyMs: 2 * SECOND},
   {run: passReturnDeadlines, everyMs: 10 * SECOND},
   {run: notifyOfUnseenReplies, everyMs: 2 * SECOND},
+  {run: watchStreams, everyMs: SECOND},
+  {run: remindViewers, everyMs: 2 * SECOND},
   {run: removeUnusedUploads, everyMs: HOUR},
   {run: reportOverdueCash, everyMs: MINUTE},
   {run: releaseCommissions, everyMs: MINUTE},
   {run: remindMembers, everyMs: MINUTE},
   {run: forgetExpired, everyMs: HOUR},
+  {run: forgetAdViewers, everyMs: HOUR},
+  {run: sumSales, everyMs: 2 * SECOND},
   {run: countSales, everyMs: MINUTE},
+  {run: warnOfLowStock, everyMs: MINUTE},
+  {run: runImports, everyMs: SECOND / 2},
+  {run: fetchPictures, everyMs: 2 * SECOND},
+  {run: forgetOldImports, everyMs: HOUR},
+  {run: rebuildModel, everyMs: MINUTE},
 ];

@@ -64,7 +64,9 @@ export function modelOverHttp({
         body: JSON.stringify({
           model,
           messages,
-          tools: tools.map(tool => ({type: 'function', function: tool})),
+          // Some endpoints refuse an empty list.
+          tools:
+            tools.length > 0 ? tools.map(tool => ({type: 'function', function: tool})) : undefined,
           temperature: 0,
           max_tokens: MOST_TOKENS,
         }),

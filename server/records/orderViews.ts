@@ -70,6 +70,29 @@ export function readOrdersOf(
     ORDER BY o.id DESC`);
 }
 
+type Pair = Pick<Order, 'storeId' | 'buyerId'>;
+
+// OFFSET keeps the planner on the buyer's few orders, and off the store's many.
+function between({storeId, buyerId}: Pair): Sql {
+  return sql`
+    SELECT id FROM (SELECT id, store_id FROM orders WHERE buyer_id = ${buyerId} OFFSET 0) bought
+    WHERE store_id = ${storeId}`;
+}
+
+export async function hasOrderBetween(db: Queries, pair: Pair): Promise<boolean> {
+  return (await db.run(sql`${between(pair)} LIMIT 1`)) > 0;
+}
+
+export async function readOrdersBetween(
+  db: Queries,
+  pair: Pair,
+  before: string,
+  take: number,
+): Promise<OrderRow[]> {
+  const newest = sql`${between(pair)} AND id < ${before} ORDER BY id DESC LIMIT ${take}`;
+  return (await readWhere(db, sql`o.id = ANY (ARRAY(${newest}))`)).reverse();
+}
+
 export function countOrdersOf(db: Queries, party: Party): Promise<OrderCounts> {
   return db.one(sql`
     SELECT count(*) FILTER (WHERE status = 'pending') AS pending,

@@ -106,3 +106,13 @@ export function countStores(db: Queries): Promise<Record<StoreStatus, number>> {
       count(*) FILTER (WHERE status = 'suspended') AS suspended
     FROM ${ownedStores}`);
 }
+
+export function setComparisonPercent(
+  tx: Transaction,
+  id: string,
+  percent: number,
+): Promise<{percent: number}> {
+  return tx.one(sql`
+    UPDATE stores SET comparison_percent = ${percent} WHERE id = ${id}
+    RETURNING comparison_percent AS percent`);
+}

@@ -1,11 +1,14 @@
 import {aboutRoute, healthRoute, openApiRoute} from '../../models/system';
 import {sql} from '../platform/database';
 import {accountEndpoints} from './accounts';
+import {adEndpoints} from './ads';
 import {catalogueEndpoints} from './catalogue';
 import {checkoutEndpoints} from './checkout';
 import {communityEndpoints} from './community';
 import {courseEndpoints} from './courses';
 import {type Endpoint, serve} from './endpoint';
+import {importEndpoints} from './imports';
+import {liveEndpoints} from './lives';
 import {membershipEndpoints} from './memberships';
 import {moneyEndpoints} from './money';
 import {notificationEndpoints} from './notifications';
@@ -21,10 +24,13 @@ import {preferenceEndpoints} from './preferences';
 import {reportEndpoints} from './reports';
 import {returnEndpoints} from './returns';
 import {reviewEndpoints} from './reviews';
+import {salesEndpoints} from './sales';
 import {securityEndpoints} from './security';
 import {sellerProductEndpoints} from './sellerProducts';
 import {shippingEndpoints} from './shipping';
+import {stockEndpoints} from './stock';
 import {storeEndpoints} from './stores';
+import {suggestionEndpoints} from './suggestions';
 import {supportEndpoints} from './support';
 import {uploadEndpoints} from './uploads';
 import {webhookEndpoints} from './webhooks';
@@ -39,9 +45,14 @@ export const endpoints: Endpoint[] = [
   ...uploadEndpoints,
   ...storeEndpoints,
   ...catalogueEndpoints,
+  ...suggestionEndpoints,
   ...checkoutEndpoints,
   ...orderEndpoints,
   ...sellerProductEndpoints,
+  ...stockEndpoints,
+  ...importEndpoints,
+  ...salesEndpoints,
+  ...adEndpoints,
   ...shippingEndpoints,
   ...returnEndpoints,
   ...reviewEndpoints,
@@ -54,6 +65,7 @@ export const endpoints: Endpoint[] = [
   ...communityEndpoints,
   ...notificationEndpoints,
   ...supportEndpoints,
+  ...liveEndpoints,
   ...webhookEndpoints,
   ...operatorMoneyEndpoints,
   ...operatorDeskEndpoints,

@@ -2,17 +2,25 @@ import {type Queries, raw, sql, type Transaction} from '../../platform/database'
 import {accountHoldings} from './account';
 import {communityHoldings} from './community';
 import {contentHoldings} from './content';
+import {historyHoldings} from './history';
 import {type Holding, withOwnRows} from './holding';
+import {importHoldings} from './imports';
+import {liveHoldings} from './lives';
 import {moneyHoldings} from './money';
 import {supportHoldings} from './support';
 import {tradeHoldings} from './trade';
+import {workbenchHoldings} from './workbench';
 
 /** In the order of erasure. The account is last, because the rest is found through it. */
 export const holdings: Holding[] = [
   ...tradeHoldings,
+  ...workbenchHoldings,
   ...moneyHoldings,
   ...supportHoldings,
+  ...liveHoldings,
+  ...historyHoldings,
   ...contentHoldings,
+  ...importHoldings,
   ...communityHoldings,
   ...accountHoldings,
 ];

@@ -2,6 +2,8 @@ import {healthRoute, openApiRoute} from '../../../models/system';
 import {accountSamples} from './accounts';
 import {catalogueSamples} from './catalogue';
 import {communitySamples, courseSamples, deskSamples} from './community';
+import {liveSamples} from './lives';
+import {importSamples} from './imports';
 import {membershipSamples} from './memberships';
 import {moneySamples} from './money';
 import {notificationSamples} from './notifications';
@@ -13,6 +15,7 @@ import {sample} from './scene';
 import {securitySamples} from './security';
 import {shippingSamples} from './shipping';
 import {supportSamples} from './support';
+import {workbenchSamples} from './workbench';
 
 export const samples = [
   sample(healthRoute),
@@ -20,8 +23,10 @@ export const samples = [
   ...accountSamples,
   ...securitySamples,
   ...catalogueSamples,
+  ...importSamples,
   ...orderSamples,
   ...shippingSamples,
+  ...workbenchSamples,
   ...moneySamples,
   ...membershipSamples,
   ...returnSamples,
@@ -31,5 +36,6 @@ export const samples = [
   ...communitySamples,
   ...deskSamples,
   ...supportSamples,
+  ...liveSamples,
   ...operatorSamples,
 ];

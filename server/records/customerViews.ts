@@ -1,0 +1,56 @@
+import type {Customer, CustomerQuery, CustomerSort, CustomerTally} from '../../models/customers';
+import {empty, type Queries, type Sql, sql} from '../platform/database';
+
+const orderings: Record<CustomerSort, Sql> = {
+  spent: sql`c.spent DESC, c.buyer_id DESC`,
+  orders: sql`c.orders DESC, c.buyer_id DESC`,
+  recent: sql`c.last_at DESC, c.buyer_id DESC`,
+};
+
+/** Each `province` is still a code. */
+function shown(chosen: Sql): Sql {
+  return sql`
+    SELECT c.buyer_id AS id, o.address ->> 'recipient' AS name, o.address ->> 'phone' AS phone,
+      c.province_code AS province, u.deleted, c.orders, c.spent AS spent_vnd,
+      c.first_at AS first_order_at, c.last_at AS last_order_at
+    FROM (SELECT * FROM customers c WHERE ${chosen}) c
+    JOIN orders o ON o.id = c.last_order_id JOIN users u ON u.id = c.buyer_id`;
+}
+
+interface Wanted extends Pick<CustomerQuery, 'sort' | 'who'> {
+  /** Folded, so none holds a sign that LIKE would read. */
+  words: string[];
+}
+
+/** All of them, without `take`. */
+export function readCustomers(
+  db: Queries,
+  storeId: string,
+  {words, sort, who}: Wanted,
+  skip = 0,
+  take: number | null = null,
+): Promise<Customer[]> {
+  const chosen = sql`
+    store_id = ${storeId} ${who === 'repeat' ? sql`AND c.orders > 1` : empty}
+    ${words.length > 0 ? sql`AND words LIKE ALL (${words.map(word => `%${word}%`)})` : empty}
+    ORDER BY ${orderings[sort]} OFFSET ${skip} LIMIT ${take}`;
+  return db.rows(sql`${shown(chosen)} ORDER BY ${orderings[sort]}`);
+}
+
+export function findCustomer(
+  db: Queries,
+  storeId: string,
+  id: string,
+): Promise<Customer | undefined> {
+  return db.row(shown(sql`store_id = ${storeId} AND buyer_id = ${id}`));
+}
+
+export function tallyProvinces(
+  db: Queries,
+  storeId: string,
+): Promise<(CustomerTally & {code: string})[]> {
+  return db.rows(sql`
+    SELECT province_code AS code, count(*) AS customers, sum(orders) AS orders,
+      count(*) FILTER (WHERE orders > 1) AS repeat_buyers, sum(spent) AS spent_vnd
+    FROM customers WHERE store_id = ${storeId} GROUP BY 1 ORDER BY 2 DESC, spent_vnd DESC, 1`);
+}
