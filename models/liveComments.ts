@@ -12,7 +12,7 @@ const liveCommentSchema = z.object({
   /** Ids grow with time. */
   id: idSchema,
   liveId: idSchema,
-  /** Null for an auto-reply. */
+  /** Given only to the author and the seller. An auto-reply has none. */
   authorId: idSchema.nullable(),
   /** The store's name when `bySeller`. Empty for a viewer who has given none. */
   authorName: z.string(),

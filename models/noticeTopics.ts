@@ -5,12 +5,14 @@ import {type OrderEventCode, orderEvents} from './orderEvents';
 export const optionalTopics = [
   'orders',
   'sales',
+  'stock',
   'returns',
   'money',
   'reviews',
   'membership',
   'community',
   'support',
+  'lives',
 ] as const;
 export type OptionalTopic = (typeof optionalTopics)[number];
 export type Topic = OptionalTopic | 'security';
@@ -22,6 +24,10 @@ type OwnKind = Exclude<NoticeKind, OrderEventCode | `return.${string}`>;
 
 const topics: Record<OwnKind, Topic> = {
   new_order: 'sales',
+  import_done: 'stock',
+  stock_low: 'stock',
+  stock_out: 'stock',
+  stock_low_many: 'stock',
   payment_short: 'orders',
   refund_due: 'money',
   refund_paid: 'money',
@@ -39,6 +45,7 @@ const topics: Record<OwnKind, Topic> = {
   post_replied_by: 'community',
   support_answered: 'community',
   chat_answered: 'support',
+  live_started: 'lives',
   new_sign_in: 'security',
   identity_linked: 'security',
   data_exported: 'security',
@@ -47,6 +54,7 @@ const topics: Record<OwnKind, Topic> = {
   // An operator's decision about what is yours.
   store_approved: 'security',
   store_stopped: 'security',
+  live_stopped: 'security',
   review_taken_down: 'security',
   review_restored: 'security',
   product_taken_down: 'security',

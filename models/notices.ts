@@ -105,6 +105,22 @@ const notices = {
     title: {vi: 'Đánh giá của bạn đã hiện lại', en: 'Your review is shown again'},
     body: {vi: 'Về “{title}”.', en: 'About “{title}”.'},
   },
+  import_done: {
+    title: {vi: 'Đã nhập xong tệp sản phẩm', en: 'Your file is imported'},
+    body: {vi: 'Thêm mới {added}, cập nhật {updated} sản phẩm.', en: 'Products added: {added}. Updated: {updated}.'},
+  },
+  stock_low: {
+    title: {vi: 'Sắp hết hàng', en: 'Running low'},
+    body: {vi: '“{goods}” chỉ còn {stock}.', en: '“{goods}” is down to {stock}.'},
+  },
+  stock_out: {
+    title: {vi: 'Đã bán hết hàng', en: 'Sold out'},
+    body: {vi: 'Hãy nhập thêm “{goods}” để bán tiếp.', en: 'Restock “{goods}” to keep selling it.'},
+  },
+  stock_low_many: {
+    title: {vi: '{count} mẫu sắp hết hoặc đã hết hàng', en: '{count} items are low or sold out'},
+    body: {vi: 'Trong đó có “{goods}”.', en: '“{goods}” is among them.'},
+  },
   product_taken_down: {
     title: {vi: 'Sản phẩm của bạn đã bị gỡ', en: 'Your product was taken down'},
     body: {vi: '“{title}” đã ngừng bán. Lý do: {reason}', en: '“{title}” is off sale. Reason: {reason}'},
@@ -128,6 +144,14 @@ const notices = {
   post_restored: {
     title: {vi: 'Nội dung bạn viết trong nhóm đã hiện lại', en: 'What you wrote in a group is shown again'},
     body: {vi: '“{title}”', en: '“{title}”'},
+  },
+  live_started: {
+    title: {vi: '{store} đang phát trực tiếp', en: '{store} is live'},
+    body: {vi: '“{title}” vừa bắt đầu.', en: '“{title}” has just started.'},
+  },
+  live_stopped: {
+    title: {vi: 'Buổi phát của bạn đã bị dừng', en: 'Your stream was stopped'},
+    body: {vi: '“{title}”. Lý do: {reason}', en: '“{title}”. Reason: {reason}'},
   },
   support_answered: {
     title: {vi: 'Yêu cầu hỗ trợ đã có hồi âm', en: 'Your support request was answered'},

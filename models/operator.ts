@@ -23,6 +23,7 @@ export const auditActions = [
   'case_resolved',
   'chat_joined',
   'chat_handed_back',
+  'live_stopped',
   'plan_offered',
   'plan_withdrawn',
   'referrals_on',

@@ -14,6 +14,7 @@ import {createSchedule} from './platform/schedule';
 import {signWith} from './platform/signing';
 import {createTokens} from './platform/tokens';
 import {endpoints} from './routes';
+import {openRooms} from './routes/liveFrames';
 import {mountSocket} from './routes/socket';
 import type {ClientLimits, Context, Jobs, Surroundings} from './usecases/context';
 
@@ -62,7 +63,8 @@ export async function createServer({
   };
 
   const http = await createHttp({log, trustedProxies, requestsPerMinute: limits.requestsPerMinute});
-  const closeExpiredSockets = await mountSocket(http, context);
+  const rooms = openRooms(context);
+  const closeExpiredSockets = await mountSocket(http, context, rooms);
   endpoints.forEach(endpoint => endpoint.mount(http, context));
   if (consoleFolder) {
     const root = resolve(consoleFolder);
@@ -70,7 +72,12 @@ export async function createServer({
   }
 
   const schedule = createSchedule(
-    [{run: closeExpiredSockets, everyMs: SECOND}, ...sweeps, ...Object.values(workers)],
+    [
+      {run: closeExpiredSockets, everyMs: SECOND},
+      ...sweeps,
+      {run: rooms.refresh, everyMs: SECOND},
+      ...Object.values(workers),
+    ],
     context,
   );
   context.queue.onAdded(kind => schedule.wake(workers[kind]));

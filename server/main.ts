@@ -7,11 +7,15 @@ import {gatewayOverHttp} from './partners/gateway';
 import {openIdProvider} from './partners/identityProvider';
 import {modelOverHttp} from './partners/languageModel';
 import {smtpMail} from './partners/mail';
+import {publicPictures} from './partners/pictureLinks';
+import {mediaMtx} from './partners/mediaServer';
 import {smsByMail} from './partners/sms';
 import {systemClock as clock} from './platform/clock';
 import {readSettings, serverSettings} from './platform/settings';
+import {signWith} from './platform/signing';
 import {banks} from './records/banks';
 import {resolveBankAccount} from './usecases/steps/bankAccounts';
+import {recommend} from './usecases/suggestions/recommend';
 
 const settings = readSettings(
   serverSettings.refine(({BANK_BIN}) => !BANK_BIN || banks.has(BANK_BIN), {
@@ -23,6 +27,7 @@ const {BANK_BIN: bankBin, BANK_ACCOUNT_NUMBER: number, BANK_ACCOUNT_HOLDER: hold
 const {GATEWAY_URL, GATEWAY_SECRET, MODEL_URL, MODEL_NAME} = settings;
 const {OIDC_NAME: name, OIDC_ISSUER: issuer} = settings;
 const {OIDC_CLIENT_ID: clientId, OIDC_CLIENT_SECRET: clientSecret} = settings;
+const {MEDIA_PUBLISH_URL: publishUrl, MEDIA_PLAY_URL: playUrl, MEDIA_API_URL: apiUrl} = settings;
 const mail = smtpMail(settings.SMTP_URL, settings.MAIL_FROM);
 
 const server = await createServer({
@@ -55,6 +60,11 @@ const server = await createServer({
     MODEL_URL && MODEL_NAME
       ? modelOverHttp({url: MODEL_URL, model: MODEL_NAME, key: settings.MODEL_KEY})
       : undefined,
+  recommender: recommend,
+  media:
+    publishUrl && playUrl && apiUrl
+      ? mediaMtx({publishUrl, playUrl, apiUrl, secret: signWith(settings.SECRET)('media api', '')})
+      : undefined,
   operatorAccount:
     bankBin && number && holder ? resolveBankAccount({bankBin, number, holder}) : undefined,
   webhookSecrets: {
@@ -63,6 +73,7 @@ const server = await createServer({
     bank: settings.BANK_SECRET,
   },
   files: filesInFolder(settings.UPLOADS_FOLDER),
+  fetchPicture: publicPictures(),
 });
 
 await server.http.listen({host: settings.HOST, port: settings.PORT});

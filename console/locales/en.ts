@@ -1,6 +1,7 @@
 import {cases} from './cases.en';
 import {courses} from './courses.en';
 import {find, supportRequests, today} from './desk.en';
+import {lives} from './lives.en';
 import {memberships} from './memberships.en';
 import {reports} from './reports.en';
 import {support} from './support.en';
@@ -92,6 +93,7 @@ export const en: typeof vi = {
   find,
   supportRequests,
   courses,
+  lives,
   audit: {
     title: 'Audit log',
     actions: {
@@ -111,6 +113,7 @@ export const en: typeof vi = {
       membership_refunded: 'Refunded a membership',
       case_resolved: 'Case resolved',
       chat_joined: 'Support: began answering',
+      live_stopped: 'Live stream stopped',
       chat_handed_back: 'Support: handed back to the assistant',
       report_taken_down: 'Report: content taken down',
       report_dismissed: 'Report: dismissed',

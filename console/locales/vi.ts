@@ -1,6 +1,7 @@
 import {cases} from './cases.vi';
 import {courses} from './courses.vi';
 import {find, supportRequests, today} from './desk.vi';
+import {lives} from './lives.vi';
 import {memberships} from './memberships.vi';
 import {reports} from './reports.vi';
 import {support} from './support.vi';
@@ -92,6 +93,7 @@ export const vi = {
   find,
   supportRequests,
   courses,
+  lives,
   audit: {
     title: 'Nhật ký vận hành',
     actions: {
@@ -111,6 +113,7 @@ export const vi = {
       membership_refunded: 'Hoàn tiền thẻ thành viên',
       case_resolved: 'Xử lý vụ việc',
       chat_joined: 'Hỗ trợ: nhận trả lời',
+      live_stopped: 'Dừng buổi phát trực tiếp',
       chat_handed_back: 'Hỗ trợ: giao lại cho trợ lý',
       report_taken_down: 'Báo cáo: gỡ nội dung',
       report_dismissed: 'Báo cáo: đóng, không gỡ',

@@ -1,8 +1,11 @@
 import {sql} from '../../server/platform/database';
 import type {Context} from '../../server/usecases/context';
+import {seedAds} from './seedAds';
 import {seedBuyers} from './seedBuyers';
 import {seedCommunity} from './seedCommunity';
+import {seedCustomers} from './seedCustomers';
 import {seedFactories} from './seedFactories';
+import {seedLives} from './seedLives';
 import {seedMemberships} from './seedMemberships';
 import {seedOrders} from './seedOrders';
 import {seedReturns} from './seedReturns';
@@ -16,13 +19,16 @@ const seeds: Record<string, (ago: Ago) => Promise<void>> = {
   factories: seedFactories,
   buyers: seedBuyers,
   memberships: seedMemberships,
+  customers: seedCustomers,
   sales: seedSales,
   returns: seedReturns,
   reviews: seedReviews,
   lessons: seedVideoLesson,
   community: seedCommunity,
+  ads: seedAds,
   orders: seedOrders,
   support: seedSupport,
+  lives: seedLives,
 };
 
 /** Runs each seed once in a database's life. One that is interrupted leaves nothing behind. */

@@ -4,7 +4,9 @@ import {createServer, type Server} from '../../server/createServer';
 import {carrierOverHttp} from '../../server/partners/carrier';
 import {gatewayOverHttp} from '../../server/partners/gateway';
 import {modelOverHttp} from '../../server/partners/languageModel';
+import {publicPictures} from '../../server/partners/pictureLinks';
 import type {ClientLimits, Context, Surroundings} from '../../server/usecases/context';
+import {recommend} from '../../server/usecases/suggestions/recommend';
 import {type StandIns, startStandIns} from '../standIns';
 import {type Pages, servePages} from './pages/servePages';
 import {holdPort, LOOPBACK} from './ports';
@@ -75,12 +77,16 @@ export async function startDevServer({
     clock: standIns.clock,
     sms: standIns.sms,
     files: standIns.files,
+    fetchPicture: publicPictures(),
     mail: standIns.mail,
     carrier: carrierOverHttp(carrier.link),
     gateway: gatewayOverHttp(gateway.link),
     billing: standIns.billing,
     identityProvider: standIns.identity.client,
     languageModel: modelOverHttp(standIns.languageModel.link),
+    recommender: (...asked) =>
+      standIns.faults.ai ? Promise.reject(new Error('The AI fault is on.')) : recommend(...asked),
+    media: standIns.relay,
     operatorAccount: bank.account,
     webhookSecrets: {carrier: carrier.link.secret, gateway: gateway.link.secret, bank: bank.secret},
     ...surroundings,

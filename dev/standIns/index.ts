@@ -14,6 +14,7 @@ import {createIdentityProvider, type IdentityStandIn} from './identity';
 import {openInstallation} from './installation';
 import {type ModelStandIn, startLanguageModel} from './languageModel';
 import {createMailInbox, type MailInbox} from './mailInbox';
+import {createRelay, type Relay} from './relay';
 import type {PartnerSetup} from './signedPartner';
 import {createSmsInbox, type SmsInbox} from './smsInbox';
 
@@ -30,6 +31,7 @@ export interface StandIns {
   identity: IdentityStandIn;
   billing: BillingStandIn;
   languageModel: ModelStandIn;
+  relay: Relay;
   faults: Faults;
   close(): Promise<void>;
 }
@@ -67,6 +69,7 @@ export async function startStandIns(
     billing: createBilling(database, clock),
     identity: createIdentityProvider(setupOf('identity', 'identity')),
     languageModel,
+    relay: createRelay(database, serverUrl),
     faults,
     async close() {
       await Promise.all([carrier.close(), gateway.close(), languageModel.close()]);

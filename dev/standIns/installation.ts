@@ -5,6 +5,7 @@ const tables = [
   sql`dev.installation (secret text NOT NULL, clock_lead bigint NOT NULL DEFAULT 0)`,
   sql`dev.files (name text PRIMARY KEY, bytes bytea NOT NULL)`,
   sql`dev.seeds (name text PRIMARY KEY)`,
+  sql`dev.looped_lives (id uuid PRIMARY KEY)`,
   sql`dev.parcels (
     reference text PRIMARY KEY,
     number integer GENERATED ALWAYS AS IDENTITY (START 82741901),

@@ -13,6 +13,11 @@ export function newIdAt(moment: Date): string {
   return v7({msecs: moment.getTime(), seq: made++});
 }
 
+/** No id that `newIdAt` makes from this moment on is below it. */
+export function firstIdAt(moment: Date): string {
+  return v7({msecs: moment.getTime() - 1});
+}
+
 // No 0, O, 1 or I, which people mistake for each other.
 const READABLE = '23456789ABCDEFGHJKLMNPQRSTUVWXYZ';
 

@@ -2,7 +2,9 @@ import {z} from 'zod';
 import {bankAccountInputSchema} from '../../models/bankAccounts';
 
 const secret = z.string().min(32, 'must have at least 32 characters');
-const webAddress = z.url({protocol: /^https?$/}).transform(url => url.replace(/\/+$/, ''));
+const addressOf = (protocol: RegExp): z.ZodType<string, string> =>
+  z.url({protocol}).transform(url => url.replace(/\/+$/, ''));
+const webAddress = addressOf(/^https?$/);
 
 export const databaseSettings = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
@@ -15,6 +17,7 @@ const allOrNone = [
   ['GATEWAY_URL', 'GATEWAY_SECRET'],
   ['OIDC_ISSUER', 'OIDC_NAME', 'OIDC_CLIENT_ID', 'OIDC_CLIENT_SECRET'],
   ['MODEL_URL', 'MODEL_NAME'],
+  ['MEDIA_PUBLISH_URL', 'MEDIA_PLAY_URL', 'MEDIA_API_URL'],
 ] as const;
 
 export const serverSettings = databaseSettings
@@ -48,6 +51,9 @@ export const serverSettings = databaseSettings
     MODEL_URL: webAddress.transform(url => url.replace(/\/chat\/completions$/, '')).optional(),
     MODEL_NAME: z.string().optional(),
     MODEL_KEY: z.string().optional(),
+    MEDIA_PUBLISH_URL: addressOf(/^rtmps?$/).optional(),
+    MEDIA_PLAY_URL: webAddress.optional(),
+    MEDIA_API_URL: webAddress.optional(),
   })
   .superRefine((settings, context) => {
     for (const group of allOrNone.filter(names => names.some(name => settings[name]))) {

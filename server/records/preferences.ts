@@ -3,10 +3,9 @@ import {type Queries, sql, type Transaction} from '../platform/database';
 
 export function readPreferences(db: Queries, userId: string): Promise<Preferences> {
   return db.one(sql`
-    SELECT payment_method, ARRAY(
+    SELECT (SELECT payment_method FROM users WHERE id = ${userId}), ARRAY(
       SELECT json_build_object('topic', topic, 'channel', channel) FROM muted_notices
-      WHERE user_id = users.id ORDER BY topic, channel) AS muted
-    FROM users WHERE id = ${userId}`);
+      WHERE user_id = ${userId} ORDER BY topic, channel) AS muted`);
 }
 
 export function switchNotices(

@@ -10,20 +10,12 @@ const PAUSE_SECONDS = 5;
 
 const namedSchema = z.object({clientId: clientIdSchema});
 
-function jsonOf(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
-}
-
 /** Takes one socket's frames in the order sent, and ends each with its answer or its refusal. */
 export function takeChatFrames(
   context: Context,
   token: string,
   send: (event: ChatEvent) => void,
-): (data: unknown) => void {
+): (frame: unknown) => void {
   let previous = Promise.resolve();
   let waiting = 0;
 
@@ -52,8 +44,7 @@ export function takeChatFrames(
     });
   }
 
-  return data => {
-    const frame = jsonOf(String(data));
+  return frame => {
     if (frame === undefined) {
       return refuse(frame, new Refusal('unreadable_request'));
     }

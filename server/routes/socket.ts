@@ -2,21 +2,18 @@ import websocket, {type WebSocket} from '@fastify/websocket';
 import type {FastifyInstance} from 'fastify';
 import {z} from 'zod';
 import {defaultLanguage, languages} from '../../models/language';
+import {liveFrameSchema} from '../../models/liveComments';
 import {Refusal} from '../../models/refusals';
-import {
-  type ServerMessage,
-  SOCKET_PATH,
-  SOCKET_PING_SECONDS,
-  SOCKET_SIGNED_OUT,
-} from '../../models/socket';
+import {SOCKET_PATH, SOCKET_PING_SECONDS, SOCKET_SIGNED_OUT} from '../../models/socket';
 import {SECOND} from '../../models/time';
 import {findUserOfSession} from '../records/users';
 import type {Context} from '../usecases/context';
 import {sessionTopic, userTopic} from '../usecases/steps/announce';
 import {takeChatFrames} from './chatFrames';
+import {readFrame, send} from './frames';
+import type {Rooms} from './liveFrames';
 
 const LARGEST_FRAME_BYTES = 16 * 1024;
-const MOST_UNSENT_BYTES = 256 * 1024;
 const MOST_SOCKETS_PER_USER = 20;
 const TRY_AGAIN = 1013;
 
@@ -32,19 +29,11 @@ interface Connection {
   answeredPing: boolean;
 }
 
-function send(socket: WebSocket, message: ServerMessage): void {
-  // A client that cannot keep up is dropped. It reconnects and refetches.
-  if (socket.bufferedAmount > MOST_UNSENT_BYTES) {
-    socket.terminate();
-  } else {
-    socket.send(JSON.stringify(message));
-  }
-}
-
 /** Serves the socket, and gives the way to close those whose tokens have expired. */
 export async function mountSocket(
   http: FastifyInstance,
   context: Context,
+  rooms: Rooms,
 ): Promise<() => Promise<void>> {
   const {broadcast, tokens, clock, database, log} = context;
   const byUser = new Map<string, Set<Connection>>();
@@ -99,7 +88,13 @@ export async function mountSocket(
       broadcast.listen(sessionTopic(claims.sid), () => socket.close(SOCKET_SIGNED_OUT)),
     ];
     const takeChat = takeChatFrames({...context, language}, token, event => send(socket, event));
-    socket.on('message', takeChat);
+    const takeLive = rooms.admit(socket, claims.sub, language);
+    socket.on('message', data => {
+      const frame = readFrame(data);
+      const forRoom = liveFrameSchema.safeParse(frame).data;
+      // Chat refuses whatever is meant for neither.
+      return forRoom ? takeLive(forRoom) : takeChat(frame);
+    });
     socket.on('pong', () => (connection.answeredPing = true));
     socket.once('close', () => {
       subscriptions.forEach(stop => stop());

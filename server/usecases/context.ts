@@ -13,6 +13,7 @@ import type {IdentityProvider} from '../partners/identityProvider';
 import type {LanguageModel} from '../partners/languageModel';
 import type {Mail} from '../partners/mail';
 import type {MediaServer} from '../partners/mediaServer';
+import type {FetchPicture} from '../partners/pictureLinks';
 import type {Sms} from '../partners/sms';
 import type {Broadcast} from '../platform/broadcast';
 import type {Clock} from '../platform/clock';
@@ -20,6 +21,7 @@ import type {Database, Transact} from '../platform/database';
 import type {Queue} from '../platform/queue';
 import type {Sign} from '../platform/signing';
 import type {Tokens} from '../platform/tokens';
+import type {Recommender} from './suggestions/recommend';
 
 /** Limits on one client address, which many people may share behind a mobile network. */
 export interface ClientLimits {
@@ -27,7 +29,7 @@ export interface ClientLimits {
   codesPerHour: number;
   /** Also the limit on one signed-in user. */
   reportsPerHour: number;
-  /** To support, from one user. */
+  /** From one user to support, and as many again to streams. */
   messagesPerMinute: number;
 }
 
@@ -48,6 +50,7 @@ export interface Surroundings {
   identityProvider?: IdentityProvider;
   /** Without it the built-in assistant answers alone. */
   languageModel?: LanguageModel;
+  recommender: Recommender;
   /** Without it there are no streams. */
   media?: MediaServer;
   /** Without it no billing receipt is believed. */
@@ -57,6 +60,7 @@ export interface Surroundings {
   /** What each partner signs its webhooks with, by the name that its path ends in. */
   webhookSecrets: Partial<Record<string, string>>;
   files: Files;
+  fetchPicture: FetchPicture;
 }
 
 /** Side effects that are retried until they succeed. */

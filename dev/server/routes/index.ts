@@ -11,6 +11,7 @@ import {loginEndpoints} from './logins';
 import {parcelsEndpoint} from './parcels';
 import {partnerEndpoints} from './partners';
 import {paymentEndpoints} from './payments';
+import {mountRelay, onAirEndpoint} from './relay';
 
 const OWN_HOST = /^(localhost|127\.0\.0\.1)(:\d+)?$/;
 
@@ -30,11 +31,13 @@ export async function mountDevRoutes(server: Server, standIns: StandIns): Promis
     ...controlEndpoints(standIns, server),
     ...partnerEndpoints(standIns),
     parcelsEndpoint,
+    onAirEndpoint,
     ...paymentEndpoints,
     ...billingEndpoints(standIns),
   ];
   const root = fileURLToPath(new URL('../../demo/videos', import.meta.url));
   await server.http.register(staticFiles, {root, prefix: DEMO_VIDEOS, decorateReply: false});
+  await server.http.register(async own => mountRelay(own, server.context, standIns.relay));
   await server.http.register(async guarded => {
     guarded.addHook('onRequest', refuseOtherSites);
     standIns.identity.mount(guarded);

@@ -11,6 +11,7 @@ import {readSessionIds} from '../../records/sessions';
 import {lockStoreOf, type StoreRow, updateStore} from '../../records/stores';
 import {lockAccount} from '../../records/users';
 import type {Context} from '../context';
+import {closeLivesOf} from '../steps/lives';
 import {confirmationBy, sendCode, spendCode} from '../steps/oneTimeCodes';
 import {endSession} from './signOut';
 
@@ -59,6 +60,7 @@ export async function deleteAccount(context: Context, user: User, code: string):
     if (store) {
       updateStore(tx, {...store, status: 'suspended', statusReason: null});
       indexStore(tx, store.id);
+      await closeLivesOf(context, tx, store.id, 'seller');
     }
     (await readSessionIds(tx, user.id)).forEach(id => endSession(context, tx, id));
     erasePersonalData(tx, user.id);

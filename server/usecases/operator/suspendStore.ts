@@ -8,6 +8,7 @@ import {lockStore, readReviewedStore, updateStore} from '../../records/stores';
 import type {Context} from '../context';
 import {notify} from '../steps/announce';
 import {cancelOrders} from '../steps/cancelOrders';
+import {closeLivesOf} from '../steps/lives';
 import {showStore} from '../steps/stores';
 
 export function suspendStore(
@@ -20,6 +21,7 @@ export function suspendStore(
     const store = found(await lockStore(tx, id));
     updateStore(tx, {...store, status: 'suspended', statusReason: reason});
     indexStore(tx, id);
+    await closeLivesOf(context, tx, id, 'operator');
     await cancelOrders(context, tx, await lockPendingOrders(tx, id), 'store_suspended');
     await notify(context, tx, store.ownerId, {
       kind: 'store_stopped',

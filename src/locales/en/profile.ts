@@ -32,11 +32,13 @@ export const profile: typeof vi = {
     topics: {
       orders: {title: 'Purchases', subtitle: 'Payment, delivery, cancelling'},
       sales: {title: 'Sales', subtitle: 'New orders and their delivery'},
+      stock: {title: 'Stock', subtitle: 'What is running low, and finished imports'},
       returns: {title: 'Returns', subtitle: 'Requests, answers, outcomes'},
       money: {title: 'Money', subtitle: 'Refunds and payouts'},
       reviews: {title: 'Reviews', subtitle: 'New reviews and replies'},
       membership: {title: 'Membership', subtitle: 'Renewal and commission'},
       community: {title: 'Community', subtitle: 'Replies and support answers'},
+      lives: {title: 'Live streams', subtitle: 'When one you asked to be reminded of starts'},
       support: {title: 'Support', subtitle: 'Answers from our staff'},
       security: {
         title: 'Security notices are always on',

@@ -30,11 +30,13 @@ export const profile = {
     topics: {
       orders: {title: 'Đơn mua', subtitle: 'Thanh toán, giao hàng, hủy đơn'},
       sales: {title: 'Đơn bán', subtitle: 'Đơn mới và tình trạng giao'},
+      stock: {title: 'Kho hàng', subtitle: 'Hàng sắp hết và tệp đã nhập xong'},
       returns: {title: 'Trả hàng', subtitle: 'Yêu cầu, trả lời, kết quả'},
       money: {title: 'Tiền về', subtitle: 'Tiền hoàn và tiền bán hàng'},
       reviews: {title: 'Đánh giá', subtitle: 'Đánh giá mới và lời đáp'},
       membership: {title: 'Thành viên', subtitle: 'Hạn thẻ và hoa hồng'},
       community: {title: 'Cộng đồng', subtitle: 'Trả lời bài viết, hồi âm hỗ trợ'},
+      lives: {title: 'Phát trực tiếp', subtitle: 'Khi buổi phát bạn hẹn nhắc bắt đầu'},
       support: {title: 'Hỗ trợ', subtitle: 'Nhân viên trả lời bạn'},
       security: {
         title: 'Tin bảo mật luôn bật',

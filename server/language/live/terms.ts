@@ -1,0 +1,154 @@
+import {isIn} from '../assistant/names';
+import {saysAt, type Word, wordsOf} from '../words';
+import {type Goods, isInLabels, wordingOf} from './goods';
+import * as known from './vocabulary';
+
+/** A bare number above this is more likely a size, a weight or a price. */
+const LARGEST_BARE_QTY = 20;
+const SMALLEST_PRICE = 1000;
+
+export type Term =
+  | {kind: 'closing' | 'buying' | 'askingFor' | 'and' | 'filler' | 'aside' | 'unknown'}
+  | {kind: 'code' | 'qty'; value: number}
+  /** An `option` is said to be one, as in "size L". A `name` is any other word of the goods. */
+  | {kind: 'option' | 'name'; word: Word};
+
+/** A term, and the words that it is made of. */
+type Spoken = Term & {words: Word[]};
+type Reading = [term: Term, length: number];
+
+interface Catalogue {
+  pins: Goods[];
+  isNamed(word: Word): boolean;
+  isOption(word: Word): boolean;
+}
+
+function isOfGoods(term: Term): boolean {
+  return 'value' in term || 'word' in term;
+}
+
+/** Whether the word at this place follows the same word in a label, as the 6 of "bộ 6" does. */
+function continuesLabel(words: Word[], at: number, {pins}: Catalogue): boolean {
+  return pins
+    .flatMap(({variants}) => variants.map(({label}) => wordsOf(label)))
+    .some(label =>
+      label.slice(1).some((_, from) => saysAt(words, at - 1, label.slice(from, from + 2))),
+    );
+}
+
+function readNumber(
+  words: Word[],
+  at: number,
+  catalogue: Catalogue,
+  before: Term[],
+): Reading | undefined {
+  const number = known.numberAt(words, at);
+  const word = words[at];
+  if (!number || !word) {
+    return undefined;
+  }
+  const {value, length} = number;
+  const next = words[at + length];
+  const isBefore = (phrases: Word[][]): boolean => known.lengthAt(words, at + length, phrases) > 0;
+  const qty: Reading = [{kind: 'qty', value}, length];
+  const option: Reading = [{kind: 'option', word}, 1];
+
+  if (!/^\d/.test(word.text)) {
+    // "Ba", "nam" and "sau" are other words too, so they count only where a quantity belongs.
+    const followsVerb = ['closing', 'buying', 'code'].includes(before.at(-1)?.kind ?? '');
+    const isInName = catalogue.isOption(word) || (next && [word, next].every(catalogue.isNamed));
+    const standsAlone = followsVerb && !isInName && !['nam', 'sau'].includes(word.text);
+    return isBefore(known.UNITS) || standsAlone ? qty : undefined;
+  }
+  if (
+    isBefore(known.MEASURES) ||
+    (next?.glued && /^x+l$/.test(next.text)) ||
+    continuesLabel(words, at, catalogue)
+  ) {
+    return option;
+  }
+  if (isBefore(known.UNITS)) {
+    return qty;
+  }
+  if (isBefore(known.MONEY) || value >= SMALLEST_PRICE) {
+    return [{kind: 'filler'}, isBefore(known.MONEY) ? 2 : 1];
+  }
+  if (before.at(-1)?.kind === 'and' && before.at(-2)?.kind === 'code') {
+    return [{kind: 'code', value}, 1];
+  }
+  return value > LARGEST_BARE_QTY ? option : qty;
+}
+
+/** "Mã 2", "x3" and "size L": a word that says what the next one is. */
+function readPair(words: Word[], at: number, {pins, isOption}: Catalogue): Reading | undefined {
+  const counting = known.lengthAt(words, at, known.COUNTING);
+  const isShortCode = words[at]?.text === 'm' && !words[at]?.glued && words[at + 1]?.glued;
+  const lead = counting || (isShortCode ? 1 : known.lengthAt(words, at, known.NUMBERING));
+  const number = lead ? known.numberAt(words, at + lead) : undefined;
+  const word = words[at + (lead || 1)];
+  if (number && word) {
+    const {value, length} = number;
+    const isSize =
+      !counting &&
+      isOption(word) &&
+      value > LARGEST_BARE_QTY &&
+      !pins.some(pin => pin.number === value);
+    return [
+      isSize ? {kind: 'option', word} : {kind: counting ? 'qty' : 'code', value},
+      lead + length,
+    ];
+  }
+  const isChosen =
+    word &&
+    known.lengthAt(words, at, known.CHOOSING) &&
+    (isOption(word) || word.text === 'm' || !known.lengthAt(words, at + 1, known.FILLERS));
+  return isChosen ? [{kind: 'option', word}, 2] : undefined;
+}
+
+function readPhrase(words: Word[], at: number, before: Term[]): Reading | undefined {
+  const hasGoods = before.some(isOfGoods);
+  const phrases = [
+    ['closing', known.CLOSING],
+    ['buying', known.BUYING],
+    ['and', hasGoods ? known.JOINING : []],
+    ['askingFor', known.ASKING_FOR],
+    ['aside', hasGoods ? known.ASIDES : []],
+    ['filler', [...known.FILLERS, ...known.JOINING, ...known.NUMBERING, ...known.CHOOSING]],
+  ] satisfies [Term['kind'], Word[][]][];
+  return phrases
+    .map(([kind, list]): Reading => [{kind}, known.lengthAt(words, at, list)])
+    .find(([, length]) => length > 0);
+}
+
+/** "M" is short for "mình", except straight after goods that come in that size. */
+function readSizeM(word: Word, {isOption}: Catalogue, last?: Term): Reading | undefined {
+  const isSize = word.text === 'm' && isOption(word) && last && isOfGoods(last);
+  return isSize ? [{kind: 'name', word}, 1] : undefined;
+}
+
+/** What each word of a clause is, given the pinned goods. */
+export function termsOf(words: Word[], pins: Goods[]): Spoken[] {
+  const catalogue = {
+    pins,
+    isNamed: isIn(pins.flatMap(wordingOf).join(' ')),
+    isOption: isInLabels(pins),
+  };
+  const readWord = (word: Word, at: number): Term =>
+    catalogue.isNamed(word)
+      ? {kind: 'name', word}
+      : {kind: known.lengthAt(words, at, known.UNITS) ? 'filler' : 'unknown'};
+
+  const terms: Spoken[] = [];
+  let next = 0;
+  words.forEach((word, at) => {
+    if (at === next) {
+      const [term, length] = readPair(words, at, catalogue) ??
+        readNumber(words, at, catalogue, terms) ??
+        readSizeM(word, catalogue, terms.at(-1)) ??
+        readPhrase(words, at, terms) ?? [readWord(word, at), 1];
+      next += length;
+      terms.push({...term, words: words.slice(at, next)});
+    }
+  });
+  return terms;
+}

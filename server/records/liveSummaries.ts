@@ -1,0 +1,60 @@
+import type {LiveSummary} from '../../models/lives';
+import {orderStatuses} from '../../models/orderFlow';
+import {type Queries, sql} from '../platform/database';
+import {firstIdAt} from '../platform/ids';
+
+const LATEST_ORDERS = 20;
+const standing = orderStatuses.filter(status => status !== 'cancelled');
+
+type Audience = Pick<LiveSummary, 'viewers' | 'peakViewers' | 'comments'>;
+type Sale = LiveSummary['latestOrders'][number] & Pick<LiveSummary, 'orders' | 'revenueVnd'>;
+
+function readAudience(db: Queries, liveId: string): Promise<Audience> {
+  return db.one(sql`
+    SELECT l.peak_viewers,
+      (SELECT count(*) FROM live_viewers WHERE live_id = l.id AND user_id <> s.owner_id) AS viewers,
+      (SELECT count(*) FROM live_comments WHERE live_id = l.id AND NOT hidden) AS comments
+    FROM lives l JOIN stores s ON s.id = l.store_id WHERE l.id = ${liveId}`);
+}
+
+/**
+ * A viewer's orders with a product of the stream, until half an hour after it or the store's next
+ * one. They are worked out here so that a checkout has nothing to write.
+ */
+function readSales(db: Queries, liveId: string, startedAt: string): Promise<Sale[]> {
+  return db.rows(sql`
+    SELECT o.id, o.code, o.address ->> 'recipient' AS buyer_name, o.subtotal, o.created_at,
+      count(*) OVER () AS orders, sum(o.subtotal) OVER () AS revenue_vnd
+    FROM lives l
+    JOIN orders o ON o.store_id = l.store_id AND o.status = ANY (${standing})
+      AND o.id >= ${firstIdAt(new Date(startedAt))}
+    JOIN live_viewers v ON v.live_id = l.id AND v.user_id = o.buyer_id
+    WHERE l.id = ${liveId} AND o.created_at >= greatest(l.started_at, v.joined_at)
+      AND o.created_at < least('infinity', l.ended_at + interval '30 minutes', (
+        SELECT min(started_at) FROM lives WHERE store_id = l.store_id AND started_at > l.started_at))
+      AND EXISTS (
+        SELECT FROM order_lines WHERE order_id = o.id AND product_id = ANY (l.numbered_product_ids))
+    ORDER BY o.id DESC LIMIT ${LATEST_ORDERS}`);
+}
+
+export async function readLiveSummary(
+  db: Queries,
+  {id: liveId, startedAt}: {id: string; startedAt: string | null},
+): Promise<LiveSummary> {
+  const [audience, sales] = await Promise.all([
+    readAudience(db, liveId),
+    startedAt ? readSales(db, liveId, startedAt) : [],
+  ]);
+  return {
+    ...audience,
+    orders: sales[0]?.orders ?? 0,
+    revenueVnd: sales[0]?.revenueVnd ?? 0,
+    latestOrders: sales.map(({id, code, buyerName, subtotal, createdAt}) => ({
+      id,
+      code,
+      buyerName,
+      subtotal,
+      createdAt,
+    })),
+  };
+}
