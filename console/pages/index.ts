@@ -1,6 +1,7 @@
 import {AuditLogPage} from './AuditLogPage';
 import {CoursesPage} from './courses/CoursesPage';
 import {FindPage} from './find/FindPage';
+import {LivesPage} from './LivesPage';
 import {MembershipsPage} from './memberships/MembershipsPage';
 import {type ConsolePage, queuePages} from './queuePages';
 import {TodayPage} from './TodayPage';
@@ -10,6 +11,7 @@ export const pages: [ConsolePage, ...ConsolePage[]] = [
   {path: 'today', title: 'today.title', icon: 'view-dashboard-outline', Body: TodayPage},
   {path: 'find', title: 'find.title', icon: 'magnify', Body: FindPage},
   ...queuePages,
+  {path: 'lives', title: 'lives.title', icon: 'video-outline', Body: LivesPage},
   {path: 'courses', title: 'courses.title', icon: 'school-outline', Body: CoursesPage},
   {path: 'memberships', title: 'memberships.title', icon: 'crown-outline', Body: MembershipsPage},
   {path: 'audit-log', title: 'audit.title', icon: 'history', Body: AuditLogPage},

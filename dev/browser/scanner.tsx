@@ -1,15 +1,10 @@
 import {BrowserQRCodeReader} from '@zxing/library';
 import {type ReactElement, useEffect, useEffectEvent, useRef} from 'react';
 import type {Scanner, ViewfinderProps} from '../../src/device/scanner';
-
-const fill = {position: 'absolute', width: '100%', height: '100%', objectFit: 'cover'} as const;
+import {accessTo, close, fill} from './webcam';
 
 function openWebcam(): Promise<MediaStream> {
   return navigator.mediaDevices.getUserMedia({video: {facingMode: 'environment'}});
-}
-
-function close(stream: MediaStream): void {
-  stream.getTracks().forEach(track => track.stop());
 }
 
 function Viewfinder({onRead}: ViewfinderProps): ReactElement {
@@ -32,13 +27,6 @@ function Viewfinder({onRead}: ViewfinderProps): ReactElement {
 }
 
 export const scanner: Scanner = {
-  async requestAccess() {
-    try {
-      close(await openWebcam());
-      return 'granted';
-    } catch (error) {
-      return (error as Error).name === 'NotAllowedError' ? 'denied' : 'unavailable';
-    }
-  },
+  requestAccess: () => accessTo(openWebcam()),
   Viewfinder,
 };

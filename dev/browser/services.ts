@@ -1,30 +1,39 @@
 import {connectivity, deviceName, keyValueStore} from '../../console/browserServices';
 import type {Services} from '../../src/device';
+import type {DocumentPicker} from '../../src/device/documents';
 import {foregroundTicker, type ImageSaver} from '../../src/device/paying';
 import type {PhotoPicker} from '../../src/device/photos';
 import {webSockets} from '../../src/device/socket';
 import {biometrics} from './biometrics';
+import {broadcaster} from './broadcaster';
+import {DayPicker} from './DayPicker';
 import {localPush} from './localPush';
 import {scanner} from './scanner';
 import {callAudio, speech} from './speech';
 import {WebPage} from './WebPage';
 
 /** Hands files over untouched, so that the server's own checks can be tried from the preview. */
+function chooseFiles(accept: string, {multiple = false, capture = false} = {}): Promise<File[]> {
+  return new Promise(resolve => {
+    const input = Object.assign(document.createElement('input'), {type: 'file', accept, multiple});
+    input.toggleAttribute('capture', capture);
+    input.onchange = input.oncancel = () => resolve([...(input.files ?? [])]);
+    input.click();
+  });
+}
+
 const photos: PhotoPicker = {
-  pick: (source, most) =>
-    new Promise(resolve => {
-      const input = Object.assign(document.createElement('input'), {
-        type: 'file',
-        accept: 'image/*',
-        multiple: most > 1,
-      });
-      input.toggleAttribute('capture', source === 'camera');
-      input.onchange = input.oncancel = () => {
-        const files = [...(input.files ?? [])];
-        resolve({photos: files.map(file => ({uri: URL.createObjectURL(file), file}))});
-      };
-      input.click();
-    }),
+  async pick(source, most) {
+    const files = await chooseFiles('image/*', {multiple: most > 1, capture: source === 'camera'});
+    return {photos: files.map(file => ({uri: URL.createObjectURL(file), file}))};
+  },
+};
+
+const documents: DocumentPicker = {
+  async pickSheet() {
+    const [file] = await chooseFiles('.xlsx,.csv,.tsv,.txt');
+    return file && {name: file.name, size: file.size, file};
+  },
 };
 
 const images: ImageSaver = {
@@ -38,7 +47,9 @@ export const browserServices: Services = {
   secrets: keyValueStore(localStorage, 'app.secrets.'),
   connectivity,
   photos,
+  documents,
   scanner,
+  broadcaster,
   biometrics,
   speech,
   callAudio,
@@ -46,6 +57,7 @@ export const browserServices: Services = {
   openBrowser: async url => window.location.assign(url),
   sockets: webSockets,
   WebPage,
+  DayPicker,
   clipboard: {copy: text => navigator.clipboard.writeText(text)},
   images,
   backgroundTicker: foregroundTicker,

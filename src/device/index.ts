@@ -2,6 +2,9 @@ import type {AxiosAdapter} from 'axios';
 import type {ComponentType} from 'react';
 import type {BillingService} from './billing';
 import type {Biometrics} from './biometrics';
+import type {Broadcaster} from './broadcaster';
+import type {DayPickerProps} from './dayPicker';
+import type {DocumentPicker} from './documents';
 import type {Clipboard, ImageSaver, Ticker, WebPageProps} from './paying';
 import type {PhotoPicker} from './photos';
 import type {PushService} from './push';
@@ -40,7 +43,9 @@ export interface DataServices {
 /** Everything outside the app. An entry point hands it in. */
 export interface Services extends DataServices {
   photos: PhotoPicker;
+  documents: DocumentPicker;
   scanner: Scanner;
+  broadcaster: Broadcaster;
   biometrics: Biometrics;
   speech: Speech;
   callAudio: CallAudio;
@@ -48,6 +53,7 @@ export interface Services extends DataServices {
   openBrowser(url: string): Promise<void>;
   sockets: SocketTransport;
   WebPage: ComponentType<WebPageProps>;
+  DayPicker: ComponentType<DayPickerProps>;
   clipboard: Clipboard;
   images: ImageSaver;
   /** Ticks on while the buyer is in their bank's app. */

@@ -40,7 +40,7 @@ export function useSocket(
       return;
     }
     const news = gatherNews(gathered => take(gathered));
-    const {chatLine} = dispatch((_dispatch, _getState, client) => client);
+    const {chatLine, liveLine} = dispatch((_dispatch, _getState, client) => client);
     const disconnect = keepConnected({
       transport,
       serverUrl: server.url,
@@ -51,9 +51,13 @@ export function useSocket(
           dispatch(messageArrived(message));
         }
         chatLine.hear(message, line);
+        liveLine.hear(message, line);
         news.add(message);
       },
-      onHangUp: () => chatLine.lose(),
+      onHangUp() {
+        chatLine.lose();
+        liveLine.lose();
+      },
     });
     return () => {
       disconnect();

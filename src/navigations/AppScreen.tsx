@@ -61,7 +61,7 @@ export function AppScreen({
   );
 }
 
-function useCartAction(shown: boolean): HeaderAction {
+export function useCartAction(shown: boolean): HeaderAction {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {currentData: cart} = useCartQuery(undefined, {

@@ -89,11 +89,17 @@ export function DrawerContent({navigation, state}: DrawerContentComponentProps):
         ) : (
           <>
             <Item
-              current={tab === 'Store'}
+              current={tab === 'Overview'}
+              icon="view-dashboard-outline"
+              label={t('navigation.tabs.Overview')}
+              onPress={() => toTab('Overview')}
+            />
+            <Item
               icon="factory"
               label={t('navigation.myStore')}
-              onPress={() => toTab('Store')}
+              onPress={() => toScreen('Store')}
             />
+            <Item icon="bullhorn-outline" label={t('ads.title')} onPress={() => toScreen('Ads')} />
             <Item
               icon="hand-coin-outline"
               label={t('payouts.title')}

@@ -28,6 +28,7 @@ import {CourseScreen} from '../screens/learn/CourseScreen';
 import {LearnScreen} from '../screens/learn/LearnScreen';
 import {LessonScreen} from '../screens/learn/LessonScreen';
 import {ProgressSender} from '../screens/learn/ProgressSender';
+import {LiveRoomScreen} from '../screens/live/LiveRoomScreen';
 import {MemberDealsScreen} from '../screens/membership/MemberDealsScreen';
 import {MembershipScreen} from '../screens/membership/MembershipScreen';
 import {PurchaseResumer} from '../screens/membership/PurchaseResumer';
@@ -48,6 +49,14 @@ import {ReviewsScreen} from '../screens/reviews/ReviewsScreen';
 import {DeleteAccountScreen} from '../screens/security/DeleteAccountScreen';
 import {DevicesScreen} from '../screens/security/DevicesScreen';
 import {SecurityScreen} from '../screens/security/SecurityScreen';
+import {AdFormScreen} from '../screens/seller/ads/AdFormScreen';
+import {AdsScreen} from '../screens/seller/ads/AdsScreen';
+import {CustomerScreen} from '../screens/seller/customers/CustomerScreen';
+import {MyLivesScreen} from '../screens/seller/live/MyLivesScreen';
+import {StudioScreen} from '../screens/seller/live/StudioScreen';
+import {ImportProblemsScreen} from '../screens/seller/imports/ImportProblemsScreen';
+import {ImportRunScreen} from '../screens/seller/imports/ImportRunScreen';
+import {ImportScreen} from '../screens/seller/imports/ImportScreen';
 import {SellerOrderScreen} from '../screens/seller/orders/SellerOrderScreen';
 import {PayoutsScreen} from '../screens/seller/payouts/PayoutsScreen';
 import {ProductFormScreen} from '../screens/seller/products/ProductFormScreen';
@@ -55,6 +64,9 @@ import {ReturnRatesScreen} from '../screens/seller/returns/ReturnRatesScreen';
 import {SellerReturnScreen} from '../screens/seller/returns/SellerReturnScreen';
 import {SellerReturnsScreen} from '../screens/seller/returns/SellerReturnsScreen';
 import {SellerReviewsScreen} from '../screens/seller/reviews/SellerReviewsScreen';
+import {StockHistoryScreen} from '../screens/seller/stock/StockHistoryScreen';
+import {StockScreen} from '../screens/seller/stock/StockScreen';
+import {StoreScreen} from '../screens/seller/store/StoreScreen';
 import {StoreSetupScreen} from '../screens/seller/store/StoreSetupScreen';
 import {SupportFormScreen} from '../screens/supportRequests/SupportFormScreen';
 import {SupportRequestsScreen} from '../screens/supportRequests/SupportRequestsScreen';
@@ -112,6 +124,7 @@ export function RootStack(): ReactElement {
         <Screen name="Origin" component={OriginScreen} />
         <Screen name="Membership" component={MembershipScreen} />
         <Screen name="MemberDeals" component={MemberDealsScreen} />
+        <Screen name="LiveRoom" component={LiveRoomScreen} />
         <Group screenLayout={afterSignIn}>
           <Screen name="Seller" component={SellerDrawer} />
           <Screen name="Cart" component={CartScreen} />
@@ -148,12 +161,23 @@ export function RootStack(): ReactElement {
         </Group>
         <Group screenLayout={afterStoreSetup}>
           <Screen name="ProductForm" component={ProductFormScreen} />
+          <Screen name="Import" component={ImportScreen} />
+          <Screen name="ImportRun" component={ImportRunScreen} />
+          <Screen name="ImportProblems" component={ImportProblemsScreen} />
+          <Screen name="Stock" component={StockScreen} />
+          <Screen name="StockHistory" component={StockHistoryScreen} />
+          <Screen name="Store" component={StoreScreen} />
+          <Screen name="Customer" component={CustomerScreen} />
+          <Screen name="Ads" component={AdsScreen} />
+          <Screen name="AdForm" component={AdFormScreen} />
           <Screen name="Payouts" component={PayoutsScreen} />
           <Screen name="SellerOrder" component={SellerOrderScreen} />
           <Screen name="SellerReturns" component={SellerReturnsScreen} />
           <Screen name="SellerReturn" component={SellerReturnScreen} />
           <Screen name="ReturnRates" component={ReturnRatesScreen} />
           <Screen name="SellerReviews" component={SellerReviewsScreen} />
+          <Screen name="MyLives" component={MyLivesScreen} />
+          <Screen name="Studio" component={StudioScreen} />
         </Group>
       </Navigator>
       {ready && <Announcer />}

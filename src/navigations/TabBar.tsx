@@ -10,11 +10,14 @@ import type {TabParams} from './routes';
 const icons: Record<keyof TabParams, IconName> = {
   Home: 'home-outline',
   Search: 'magnify',
+  Live: 'video-outline',
   Orders: 'package-variant-closed',
   Profile: 'account-outline',
+  Overview: 'view-dashboard-outline',
   SellerProducts: 'tag-outline',
   SellerOrders: 'package-variant-closed',
-  Store: 'factory',
+  GoLive: 'access-point',
+  Customers: 'account-group-outline',
 };
 
 export function TabBar({state, descriptors, navigation, insets}: BottomTabBarProps): ReactElement {

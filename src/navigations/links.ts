@@ -9,6 +9,7 @@ import {type Line, lineSchema} from '../../models/cart';
 import {idSchema} from '../../models/fields';
 import {PROVIDER_RETURN_LINK} from '../../models/identities';
 import {orderTabs} from '../../models/orders';
+import {periods} from '../../models/overview';
 import {productQuerySchema} from '../../models/products';
 import {referralCodeSchema} from '../../models/referrals';
 import type {StackParams} from './routes';
@@ -43,6 +44,7 @@ const screens: PathConfigMap<StackParams> = {
         screens: {
           Home: 'home',
           Search: {path: 'search', parse: searchParams},
+          Live: 'lives',
           Orders: {path: 'orders', parse: orderParams},
           Profile: 'profile',
         },
@@ -53,9 +55,15 @@ const screens: PathConfigMap<StackParams> = {
     screens: {
       Tabs: {
         screens: {
-          SellerProducts: {path: 'seller/products', alias: ['seller']},
+          Overview: {
+            path: 'seller/overview',
+            alias: ['seller'],
+            parse: {period: lenient(z.enum(periods))},
+          },
+          SellerProducts: 'seller/products',
           SellerOrders: {path: 'seller/orders', parse: orderParams},
-          Store: 'seller/store',
+          GoLive: 'seller/go-live',
+          Customers: 'seller/customers',
         },
       },
     },
@@ -88,9 +96,18 @@ const screens: PathConfigMap<StackParams> = {
   SupportCall: 'support/call',
   Addresses: 'addresses',
   AddressForm: 'addresses/edit/:id?',
+  Store: 'seller/store',
   StoreSetup: 'seller/store/edit',
   ProductForm: 'seller/products/edit/:id?',
+  Import: 'seller/import',
+  ImportRun: 'seller/imports/:id',
+  ImportProblems: 'seller/imports/:id/problems',
+  Stock: 'seller/stock',
+  StockHistory: 'seller/stock/:id',
   SellerOrder: 'seller/orders/:id',
+  Customer: 'seller/customers/:id',
+  Ads: 'seller/ads',
+  AdForm: 'seller/ads/edit/:id?',
   Payouts: 'payouts',
   ReturnRequest: 'orders/:orderId/return',
   Returns: 'returns',
@@ -114,6 +131,10 @@ const screens: PathConfigMap<StackParams> = {
   Blocked: 'community/blocked',
   SupportRequests: 'community/support',
   SupportForm: 'community/support/new',
+  LiveRoom: 'lives/:id',
+  MyLives: 'seller/lives',
+  // No link may put a seller's camera on air.
+  Studio: {path: 'seller/lives/:id', parse: {startWith: () => undefined}},
 };
 
 /** A link opens its screen on top of its mode's tabs, so Back always leads somewhere. */

@@ -4,7 +4,9 @@ import type {Subject} from '../../models/assistant';
 import type {Line} from '../../models/cart';
 import type {ProviderAnswer} from '../../models/identities';
 import type {OrderTab} from '../../models/orders';
+import type {Period} from '../../models/overview';
 import type {ProductQuery} from '../../models/products';
+import type {CameraProps} from '../device/broadcaster';
 import type {Mode} from '../features/sessionSlice';
 
 export type SearchFilters = Partial<Omit<ProductQuery, 'limit' | 'cursor' | 'storeId'>>;
@@ -13,14 +15,17 @@ export type BuyerTabParams = {
   Home: undefined;
   /** `typing` opens the keyboard. */
   Search: (SearchFilters & {typing?: boolean}) | undefined;
+  Live: undefined;
   Orders: {tab?: OrderTab} | undefined;
   Profile: undefined;
 };
 
 export type SellerTabParams = {
+  Overview: {period?: Period} | undefined;
   SellerProducts: undefined;
   SellerOrders: {tab?: OrderTab} | undefined;
-  Store: undefined;
+  GoLive: undefined;
+  Customers: undefined;
 };
 
 export type TabParams = BuyerTabParams & SellerTabParams;
@@ -52,9 +57,18 @@ export type StackParams = {
   Addresses: undefined;
   BankAccount: undefined;
   AddressForm: {id?: string} | undefined;
+  Store: undefined;
   StoreSetup: undefined;
   ProductForm: {id?: string} | undefined;
+  Import: undefined;
+  ImportRun: {id: string};
+  ImportProblems: {id: string};
+  Stock: undefined;
+  StockHistory: {id: string};
   SellerOrder: {id: string};
+  Customer: {id: string};
+  Ads: undefined;
+  AdForm: {id?: string} | undefined;
   Payouts: undefined;
   ReturnRequest: {orderId: string};
   Returns: undefined;
@@ -78,6 +92,10 @@ export type StackParams = {
   Blocked: undefined;
   SupportRequests: undefined;
   SupportForm: undefined;
+  LiveRoom: {id: string};
+  MyLives: undefined;
+  /** `startWith` goes on air at once, with that camera. */
+  Studio: {id: string; startWith?: CameraProps['facing']};
 };
 
 type Params = StackParams & TabParams;
@@ -96,14 +114,17 @@ declare global {
 
 /** The screen at the bottom of the stack decides the mode. */
 export const rootOfMode = {buyer: 'Buyer', seller: 'Seller'} as const;
-export const homeOfMode = {buyer: 'Home', seller: 'SellerProducts'} as const;
+export const homeOfMode = {buyer: 'Home', seller: 'Overview'} as const;
 
 export const modeOfTab: Record<keyof TabParams, Mode> = {
   Home: 'buyer',
   Search: 'buyer',
+  Live: 'buyer',
   Orders: 'buyer',
   Profile: 'buyer',
+  Overview: 'seller',
   SellerProducts: 'seller',
   SellerOrders: 'seller',
-  Store: 'seller',
+  GoLive: 'seller',
+  Customers: 'seller',
 };

@@ -4,6 +4,7 @@ import {Refusal} from '../../models/refusals';
 import type {DataServices} from '../device';
 import {type Call, callTo} from './calls';
 import {ChatLine} from './ChatLine';
+import {LiveLine} from './LiveLine';
 import {createHttp, type Http, isRefusal, type Outcome, type Request, withHeader} from './http';
 import {UnansweredCalls} from './idempotency';
 import {Tokens} from './tokens';
@@ -20,6 +21,7 @@ interface SessionHolder {
 export class ApiClient {
   readonly deviceName: string;
   readonly chatLine = new ChatLine();
+  readonly liveLine = new LiveLine();
   private readonly http: Http;
   private readonly tokens: Tokens;
   private readonly unanswered: UnansweredCalls;

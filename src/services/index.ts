@@ -16,6 +16,8 @@ const tagTypes = [
   'Preferences',
   'Security',
   'Product',
+  'Import',
+  'History',
   'Cart',
   'Quote',
   'Address',
@@ -28,10 +30,15 @@ const tagTypes = [
   'Chat',
   'Review',
   'Report',
+  'Ad',
   'Course',
   'Group',
   'Post',
   'SupportRequest',
+  'Live',
+  'LiveRoom',
+  'Studio',
+  'Reminder',
 ] as const;
 export type Tag = (typeof tagTypes)[number];
 

@@ -16,11 +16,17 @@ function subjectsOf({kind}: Notification): Tag[] {
   if (kind === 'new_sign_in') {
     return ['Security'];
   }
+  if (kind.startsWith('live_')) {
+    return ['Live', 'Reminder'];
+  }
   if (kind.startsWith('post_')) {
     return ['Post'];
   }
   if (kind === 'support_answered') {
     return ['SupportRequest'];
+  }
+  if (/^(import|stock)_/.test(kind)) {
+    return ['Import', 'Product'];
   }
   if (/^(review|product)_/.test(kind)) {
     return ['Review', 'Product'];

@@ -9,6 +9,8 @@ declare const TextEncoder: new () => {encode(text: string): Uint8Array};
 // Android cannot read back a value over 2 MB, and a smaller one is quicker to start from.
 const MOST_BYTES = 800_000;
 const MOST_ENTRIES = 80;
+// A quote goes stale, and a studio holds its stream's key.
+const NEVER_SAVED = ['Quote', 'Studio'];
 
 function firstPageOf(data: unknown): unknown {
   const {pages, pageParams} = data as {pages?: unknown[]; pageParams?: unknown[]};
@@ -37,7 +39,7 @@ export function trimCache(
   const answered = Object.entries(cache.queries)
     .flatMap(([key, entry]) => {
       const tags = cache.provided.keys[key as keyof Cache['provided']['keys']] ?? [];
-      const worthSaving = entry?.data && !tags.some(tag => tag.type === 'Quote');
+      const worthSaving = entry?.data && !tags.some(tag => NEVER_SAVED.includes(tag.type));
       return worthSaving ? [{key, tags, entry: settled(entry)}] : [];
     })
     .sort((a, b) => (b.entry.fulfilledTimeStamp ?? 0) - (a.entry.fulfilledTimeStamp ?? 0));

@@ -1,8 +1,8 @@
 import {join} from 'node:path';
-import type {Page} from 'playwright-core';
+import type {Browser, Page} from 'playwright-core';
 import {afterAll, afterEach, expect, inject} from 'vitest';
 import {type Entrance, entranceLink} from '../../dev/contracts/entrance';
-import {launchChromium} from './chromium';
+import {type Camera, launchChromium} from './chromium';
 import {type MarketOptions, openMarket} from './market';
 
 const SCREENSHOTS = process.env.SCREENSHOTS_FOLDER || '.cache/screenshots';
@@ -18,6 +18,7 @@ const HARMLESS = [
 interface PageOptions {
   width?: number;
   height?: number;
+  camera?: Camera;
   /** Errors that the test causes on purpose. */
   expectedErrors?: RegExp[];
 }
@@ -38,12 +39,14 @@ export async function screenshot(page: Page, name: string) {
  */
 export async function openMarketInBrowser(options?: MarketOptions) {
   const market = await openMarket({...options, pages: {folder: inject('pagesFolder')}});
-  const browser = await launchChromium();
+  const browsers = new Map<Camera, Promise<Browser>>();
   const errors: string[] = [];
 
-  afterAll(() => browser.close());
+  const launched = () => Promise.all(browsers.values());
+
+  afterAll(async () => Promise.all((await launched()).map(browser => browser.close())));
   afterEach(async ({task}) => {
-    const devices = browser.contexts();
+    const devices = (await launched()).flatMap(browser => browser.contexts());
     if (task.result?.state === 'fail') {
       const pages = devices.flatMap(device => device.pages());
       await Promise.allSettled(
@@ -56,9 +59,13 @@ export async function openMarketInBrowser(options?: MarketOptions) {
 
   async function openPage(
     path: string,
-    {width = 1280, height = 900, expectedErrors = []}: PageOptions = {},
+    {width = 1280, height = 900, camera = 'none', expectedErrors = []}: PageOptions = {},
   ) {
-    const device = await browser.newContext({baseURL: market.url, viewport: {width, height}});
+    const browser = browsers.get(camera) ?? launchChromium(camera);
+    browsers.set(camera, browser);
+    const device = await (
+      await browser
+    ).newContext({baseURL: market.url, viewport: {width, height}});
     const report = (text: string) =>
       [...HARMLESS, ...expectedErrors].some(pattern => pattern.test(text)) || errors.push(text);
     device.on('weberror', thrown => report(thrown.error().stack || String(thrown.error())));

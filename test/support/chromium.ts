@@ -12,12 +12,20 @@ const NAMES = [
 ];
 const ON_A_MAC = '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome';
 
-export function launchChromium() {
+// The headless shell answers for the camera and microphone by these flags, not page by page.
+const CAMERAS = {
+  none: [],
+  allowed: ['--use-fake-device-for-media-stream', '--use-fake-ui-for-media-stream'],
+  denied: ['--use-fake-device-for-media-stream', '--use-fake-ui-for-media-stream=deny'],
+};
+export type Camera = keyof typeof CAMERAS;
+
+export function launchChromium(camera: Camera = 'none') {
   const folders = (process.env.PATH ?? '').split(delimiter);
   const onPath = NAMES.flatMap(name => folders.map(folder => join(folder, name)));
   const executablePath = process.env.CHROMIUM_PATH || [...onPath, ON_A_MAC].find(existsSync);
   if (!executablePath) {
     throw new Error('The journeys need Chromium or Chrome. Install it, or set CHROMIUM_PATH.');
   }
-  return chromium.launch({executablePath});
+  return chromium.launch({executablePath, args: CAMERAS[camera]});
 }

@@ -5,8 +5,11 @@ import {Linking} from 'react-native';
 import type {Services} from '..';
 import {webSockets} from '../socket';
 import {biometrics} from './biometrics';
+import {broadcaster} from './broadcaster';
 import {connectivityTo} from './connectivity';
+import {DayPicker} from './DayPicker';
 import {deviceName} from './deviceName';
+import {documents} from './documents';
 import {keychain} from './keychain';
 import {backgroundTicker, clipboard, images} from './paying';
 import {photos} from './photos';
@@ -21,7 +24,9 @@ export function phoneServices(serverUrl: string): Services {
     secrets: keychain,
     connectivity: connectivityTo(serverUrl),
     photos,
+    documents,
     scanner,
+    broadcaster,
     biometrics,
     speech,
     callAudio,
@@ -29,6 +34,7 @@ export function phoneServices(serverUrl: string): Services {
     openBrowser: url => Linking.openURL(url),
     sockets: webSockets,
     WebPage,
+    DayPicker,
     clipboard,
     images,
     backgroundTicker,

@@ -3,12 +3,14 @@ import {createElement} from 'react';
 import {View} from 'react-native';
 import type {KeyValueStore, Services} from '../../../src/device';
 import type {Biometrics} from '../../../src/device/biometrics';
+import type {Broadcaster, CameraProps} from '../../../src/device/broadcaster';
 import {
   type Clipboard,
   foregroundTicker,
   type ImageSaver,
   type WebPageProps,
 } from '../../../src/device/paying';
+import type {DayPickerProps} from '../../../src/device/dayPicker';
 import type {PhotoPicker} from '../../../src/device/photos';
 import type {Scanner, ViewfinderProps} from '../../../src/device/scanner';
 import type {MemoryServer} from './MemoryServer';
@@ -42,9 +44,17 @@ export class TestPhone implements Services {
       return {photos: [{uri, file: {uri, name: 'photo', type: 'image/jpeg'}}]};
     }),
   };
+  readonly documents = {
+    pickSheet: jest.fn<Services['documents']['pickSheet']>(async () => ({
+      name: 'hang.csv',
+      size: 2000,
+      file: {uri: 'file:///hang.csv', name: 'sheet', type: 'text/csv'},
+    })),
+  };
   /** A test plays the page through this view's props. */
   readonly WebPage = (props: WebPageProps) =>
     createElement(View, {...props, 'aria-label': props.title});
+  readonly DayPicker = jest.fn((_: DayPickerProps) => null);
   readonly clipboard = {copy: jest.fn<Clipboard['copy']>(async () => {})};
   readonly images = {save: jest.fn<ImageSaver['save']>(async () => {})};
   readonly backgroundTicker = foregroundTicker;
@@ -52,6 +62,11 @@ export class TestPhone implements Services {
     requestAccess: jest.fn<Scanner['requestAccess']>(async () => 'granted'),
     openSettings: jest.fn(async () => {}),
     Viewfinder: jest.fn((_: ViewfinderProps) => null),
+  };
+  readonly broadcaster = {
+    requestAccess: jest.fn<Broadcaster['requestAccess']>(async () => 'granted'),
+    openSettings: jest.fn(async () => {}),
+    Camera: (_: CameraProps) => null,
   };
   readonly deviceName = 'Test phone';
   readonly openBrowser = jest.fn<Services['openBrowser']>(async () => {});

@@ -1,4 +1,4 @@
-.sensor {
+.system {
   display: grid;
   gap: 10px;
   box-sizing: border-box;
@@ -13,7 +13,7 @@
   text-align: center;
 }
 
-.sensor button {
+.system button {
   min-height: 44px;
   border: 0;
   border-radius: 22px;

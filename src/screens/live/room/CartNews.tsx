@@ -1,0 +1,119 @@
+import {type ReactElement, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet} from 'react-native';
+import type {CartOutcome, PostedComment} from '../../../../models/liveComments';
+import type {Pin} from '../../../../models/lives';
+import {Card, Chip, IconButton, Notice, Stack, Text, useStrip} from '../../../components';
+import {useAttempt} from '../../../hooks/useAttempt';
+import {useUndoLiveCommentMutation} from '../../../services/livesApi';
+import {useAddToCart} from '../../cart/useAddToCart';
+import {numbered} from '../components/Pins';
+
+interface QuestionProps {
+  outcome: Extract<CartOutcome, {kind: 'choose'}>;
+  pins: Pin[];
+}
+
+/** Asks which product was meant, and then which of its variants. */
+function Question({
+  outcome: {productIds, variantIds, qty},
+  pins,
+}: QuestionProps): ReactElement | null {
+  const {t} = useTranslation();
+  const strip = useStrip('gold');
+  const addToCart = useAddToCart();
+  const [open, setOpen] = useState(productIds);
+  const candidates = pins
+    .filter(pin => open.includes(pin.productId))
+    .map(pin => {
+      const meant = pin.variants.filter(({id}) => variantIds.includes(id));
+      return meant.length > 0 ? {...pin, variants: meant} : pin;
+    });
+  const [first, second] = candidates;
+  if (!first) {
+    return null;
+  }
+
+  function add(variantId: string): void {
+    setOpen([]);
+    void addToCart({variantId, qty});
+  }
+
+  function narrowTo({productId, variants: [only, another]}: Pin): void {
+    return only && !another ? add(only.id) : setOpen([productId]);
+  }
+
+  const answers = second
+    ? candidates.map(pin => ({...pin, label: numbered(pin), choose: () => narrowTo(pin)}))
+    : first.variants.map(one => ({
+        ...one,
+        label: one.label || first.title,
+        choose: () => add(one.id),
+      }));
+  return (
+    <Card role="status" style={[strip, styles.question]}>
+      <Stack row gap={0}>
+        <Text variant="chip" numberOfLines={2} style={styles.words}>
+          {second ? t('live.whichProduct') : t('live.whichVariant', {qty, title: first.title})}
+        </Text>
+        <IconButton
+          icon="close"
+          size={18}
+          tone="muted"
+          label={t('live.skip')}
+          onPress={() => setOpen([])}
+        />
+      </Stack>
+      <ScrollView keyboardShouldPersistTaps="handled" style={styles.answers}>
+        <Stack row wrap gap={6}>
+          {answers.map(({label, stock, choose}) => (
+            <Chip key={label} label={label} unavailable={stock === 0} onPress={choose} />
+          ))}
+        </Stack>
+      </ScrollView>
+    </Card>
+  );
+}
+
+/** What a viewer's comment did to their cart. */
+export function CartNews({comment, pins}: {comment: PostedComment; pins: Pin[]}): ReactElement {
+  const {t} = useTranslation();
+  const attempt = useAttempt();
+  const [undo, {isSuccess: undone}] = useUndoLiveCommentMutation();
+  const goods = comment.cart
+    .filter(outcome => outcome.kind === 'added')
+    .map(({qty, title, label}) => `${qty} × ${shortened(title)}${label && ` (${label})`}`)
+    .join(', ');
+  return (
+    <>
+      {goods !== '' && !undone && (
+        <Notice
+          icon="cart-check"
+          tone="success"
+          text={t('live.added', {goods})}
+          action={{
+            label: t('common.undo'),
+            onPress: () => attempt(() => undo({id: comment.id}).unwrap(), t('live.undone')),
+          }}
+        />
+      )}
+      {comment.cart.map((outcome, at) =>
+        outcome.kind === 'refused' ? (
+          <Notice key={at} icon="cart-off" tone="danger" text={outcome.message} />
+        ) : (
+          outcome.kind === 'choose' && <Question key={at} outcome={outcome} pins={pins} />
+        ),
+      )}
+    </>
+  );
+}
+
+function shortened(title: string): string {
+  return title.replace(/^(.{24}\S*)\s.+/, '$1…');
+}
+
+const styles = StyleSheet.create({
+  question: {paddingVertical: 4, paddingRight: 0, gap: 0},
+  words: {flex: 1},
+  answers: {maxHeight: 116, marginRight: 12},
+});

@@ -1,0 +1,73 @@
+import {
+  banLiveViewerRoute,
+  hideLiveCommentRoute,
+  liveCommentsRoute,
+  postLiveCommentRoute,
+  undoLiveCommentRoute,
+} from '../../models/liveComments';
+import {
+  createLiveRoute,
+  editLiveRoute,
+  endLiveRoute,
+  liveRemindersRoute,
+  liveRoute,
+  livesRoute,
+  type LiveStudio,
+  myLiveRoute,
+  myLivesRoute,
+  setLiveReminderRoute,
+} from '../../models/lives';
+import type {AppDispatch} from '../../store';
+import {api} from '.';
+import {mutation, pagedQuery, query} from './endpoints';
+
+const livesApi = api.injectEndpoints({
+  endpoints: build => ({
+    lives: pagedQuery(build, livesRoute, {providesTags: ['Live']}),
+    live: query(build, liveRoute, {providesTags: ['LiveRoom']}),
+    liveReminders: query(build, liveRemindersRoute, {providesTags: ['Reminder']}),
+    setLiveReminder: mutation(build, setLiveReminderRoute, {invalidatesTags: ['Reminder']}),
+    // Comments come too fast for the store, so a room reads them once and holds them itself.
+    readLiveComments: mutation(build, liveCommentsRoute),
+    postLiveComment: mutation(build, postLiveCommentRoute, {
+      invalidatesTags: posted => (posted?.cart.length ? ['Cart'] : []),
+    }),
+    undoLiveComment: mutation(build, undoLiveCommentRoute, {invalidatesTags: ['Cart']}),
+    hideLiveComment: mutation(build, hideLiveCommentRoute),
+    banLiveViewer: mutation(build, banLiveViewerRoute),
+    myLives: pagedQuery(build, myLivesRoute, {providesTags: ['Live']}),
+    myLive: query(build, myLiveRoute, {providesTags: ['Studio']}),
+    createLive: mutation(build, createLiveRoute, {invalidatesTags: ['Live']}),
+    editLive: mutation(build, editLiveRoute, {invalidatesTags: ['Live', 'Studio']}),
+    endLive: mutation(build, endLiveRoute, {invalidatesTags: ['Live', 'Studio']}),
+  }),
+});
+
+export const {
+  useLivesInfiniteQuery,
+  useLiveQuery,
+  useLiveRemindersQuery,
+  useSetLiveReminderMutation,
+  useReadLiveCommentsMutation,
+  usePostLiveCommentMutation,
+  useUndoLiveCommentMutation,
+  useHideLiveCommentMutation,
+  useBanLiveViewerMutation,
+  useMyLivesInfiniteQuery,
+  useMyLiveQuery,
+  useCreateLiveMutation,
+  useEditLiveMutation,
+  useEndLiveMutation,
+} = livesApi;
+
+/** Shows a change to a stream at once, to its viewer or its seller. */
+export function showInLive(
+  id: string,
+  change: Partial<LiveStudio>,
+): (dispatch: AppDispatch) => void {
+  return dispatch => {
+    for (const endpoint of ['live', 'myLive'] as const) {
+      dispatch(livesApi.util.updateQueryData(endpoint, {id}, live => Object.assign(live, change)));
+    }
+  };
+}
