@@ -3,6 +3,7 @@ import {bankAccountSchema} from './bankAccounts';
 import {idSchema, lineOfText, momentSchema, reasonSchema} from './fields';
 import {LARGEST_PAGE, pageOf, pageQuerySchema} from './paging';
 import {route} from './route';
+import {WORKBOOK_TYPE} from './sheets';
 import {transferSchema, transferStatuses} from './transfers';
 
 export const operatorTransferSchema = transferSchema.extend({
@@ -59,7 +60,7 @@ export const transferSheetRoute = route({
   summary: "The bank's workbook for the transfers of a batch that are still being sent",
   access: 'operator',
   answer: z.unknown(),
-  download: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+  download: WORKBOOK_TYPE,
 });
 
 export const finishTransfersRoute = route({

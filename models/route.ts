@@ -15,6 +15,8 @@ export interface Route {
   body?: z.ZodType;
   /** The body is one multipart part named `file`. */
   upload?: true;
+  /** Where it is not a picture's. */
+  largestUploadMb?: number;
   answer: z.ZodType;
   /** The answer is a file of this media type instead of JSON. */
   download?: string;

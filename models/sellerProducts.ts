@@ -20,15 +20,18 @@ export const RETURN_DAYS = {least: 7, most: 14};
 // The floor catches "150" typed for 150.000 ₫. The ceiling keeps any total a safe integer.
 export const PRICE = {least: 1000, most: 1_000_000_000};
 export const MOST_STOCK = 10_000_000;
+export const WEIGHT = {least: 1, most: 1_000_000};
 
 const priceSchema = z.int().min(PRICE.least).max(PRICE.most);
+export const labelSchema = lineOfText(0, 60);
+export const weightSchema = z.int().min(WEIGHT.least).max(WEIGHT.most);
 const listedStatusSchema = z.enum(['draft', 'active']);
 
 const variantTerms = z.object({
-  label: lineOfText(0, 60),
+  label: labelSchema,
   price: priceSchema,
   memberPrice: priceSchema.nullish(),
-  weightGrams: z.int().min(1).max(1_000_000),
+  weightGrams: weightSchema,
 });
 export type VariantTerms = z.output<typeof variantTerms>;
 

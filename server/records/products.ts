@@ -5,7 +5,11 @@ import {type Queries, sql, type Transaction} from '../platform/database';
 export type ProductRecord = Pick<
   Product,
   'id' | 'storeId' | 'title' | 'description' | 'category' | 'returnDays' | 'status'
-> & {imageIds: string[]};
+> & {
+  imageIds: string[];
+  /** What the seller's own files call it. Left out, it stays as it is. */
+  code?: string | null;
+};
 
 export type VariantRecord = VariantTerms & {id: string; productId: string; position: number};
 
@@ -14,13 +18,14 @@ const columns = sql`id, store_id, title, description, category, image_ids, retur
 export function putProducts(tx: Transaction, products: ProductRecord[]): void {
   tx.send(sql`
     INSERT INTO products
-      (id, store_id, title, description, category, image_ids, return_days, status, created_at)
+      (id, store_id, title, description, category, image_ids, return_days, status, code, created_at)
     SELECT *, ${tx.now}::timestamptz FROM json_to_recordset(${JSON.stringify(products)}) AS given (
       id uuid, "storeId" uuid, title text, description text, category text, "imageIds" uuid[],
-      "returnDays" integer, status text)
+      "returnDays" integer, status text, code text)
     ON CONFLICT (id) DO UPDATE
     SET title = excluded.title, description = excluded.description, category = excluded.category,
-      image_ids = excluded.image_ids, return_days = excluded.return_days, status = excluded.status`);
+      image_ids = excluded.image_ids, return_days = excluded.return_days, status = excluded.status,
+      code = coalesce(excluded.code, products.code)`);
 }
 
 export function putVariants(tx: Transaction, variants: VariantRecord[]): void {
@@ -32,6 +37,19 @@ export function putVariants(tx: Transaction, variants: VariantRecord[]): void {
     ON CONFLICT (id) DO UPDATE
     SET position = excluded.position, label = excluded.label, price = excluded.price,
       member_price = excluded.member_price, weight_grams = excluded.weight_grams`);
+}
+
+export function putSkus(
+  tx: Transaction,
+  storeId: string,
+  variants: {id: string; sku: string | null}[],
+): void {
+  tx.send(sql`
+    INSERT INTO skus (variant_id, sku, store_id)
+    SELECT *, ${storeId}::uuid
+    FROM unnest(${variants.map(({id}) => id)}::uuid[], ${variants.map(({sku}) => sku)}::text[])
+      AS given (id, sku)
+    WHERE sku IS NOT NULL ON CONFLICT (variant_id) DO UPDATE SET sku = excluded.sku`);
 }
 
 export function archiveOtherVariants(tx: Transaction, productId: string, kept: string[]): void {
@@ -50,6 +68,18 @@ export function lockProductOf(
     SELECT ${columns}, taken_down_for
     FROM products WHERE id = ${id} AND store_id = ${storeId} AND status <> 'archived'
     FOR NO KEY UPDATE`);
+}
+
+export function lockProducts(tx: Transaction, ids: string[]): void {
+  tx.send(sql`SELECT FROM products WHERE id = ANY (${ids}) ORDER BY id FOR NO KEY UPDATE`);
+}
+
+/** Gives those that it put on sale. What an operator took down stays down. */
+export function publishDrafts(tx: Transaction, ids: string[]): Promise<ProductRecord[]> {
+  lockProducts(tx, ids);
+  return tx.rows(sql`
+    UPDATE products SET status = 'active'
+    WHERE id = ANY (${ids}) AND status = 'draft' AND taken_down_for IS NULL RETURNING ${columns}`);
 }
 
 export async function findStoreIdOf(db: Queries, id: string): Promise<string> {

@@ -1,4 +1,5 @@
 import type {Line} from '../../models/cart';
+import type {StockMove} from '../../models/stock';
 import {sql, type Transaction} from '../platform/database';
 
 export interface StockChange {
@@ -15,7 +16,7 @@ export interface Shortage {
 }
 
 interface Movement extends StockChange {
-  reason: 'listed' | 'adjusted' | 'reserved' | 'released' | 'returned';
+  reason: StockMove['reason'];
   orderId?: string;
 }
 
@@ -69,10 +70,14 @@ export function openStock(tx: Transaction, counts: StockChange[]): void {
 }
 
 /** After a shortage the transaction must be rolled back. */
-export function adjustStock(tx: Transaction, changes: StockChange[]): Promise<Shortage[]> {
+export function adjustStock(
+  tx: Transaction,
+  changes: StockChange[],
+  reason: 'adjusted' | 'restocked' | 'imported' = 'adjusted',
+): Promise<Shortage[]> {
   return move(
     tx,
-    changes.filter(({change}) => change !== 0).map(change => ({...change, reason: 'adjusted'})),
+    changes.filter(({change}) => change !== 0).map(change => ({...change, reason})),
   );
 }
 

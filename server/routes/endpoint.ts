@@ -83,7 +83,7 @@ export function serve<R extends Route>(
         const params = paramsOf(request);
         const query = contract.query && parseOrRefuse(contract.query, queryOf(request), language);
         const body = contract.upload
-          ? await fileOf(request)
+          ? await fileOf(request, contract.largestUploadMb)
           : contract.body && parseOrRefuse(contract.body, request.body ?? {}, language);
 
         const client = (): string => normalizeIP(request.ip);

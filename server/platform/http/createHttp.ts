@@ -6,7 +6,6 @@ import Fastify, {type FastifyBaseLogger, type FastifyInstance, LogController} fr
 import helmet from 'helmet';
 import {Refusal} from '../../../models/refusals';
 import {MINUTE, SECOND} from '../../../models/time';
-import {LARGEST_UPLOAD_BYTES} from '../../../models/uploads';
 import {LARGEST_BODY_KB, sendFailure} from './failures';
 
 declare module 'fastify' {
@@ -59,7 +58,7 @@ export async function createHttp(options: HttpOptions): Promise<FastifyInstance>
   );
   // Any origin may call: a browser never attaches our tokens by itself.
   await http.register(cors, {methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'], maxAge: 7200});
-  await http.register(multipart, {limits: {fileSize: LARGEST_UPLOAD_BYTES, files: 1, parts: 10}});
+  await http.register(multipart, {limits: {files: 1, parts: 10}});
   await http.register(rateLimit, {global: false});
   http.addHook(
     'onRequest',

@@ -49,12 +49,16 @@ function isDiskFailure(error: unknown): boolean {
 }
 
 /** A temporary file, gone when the request ends, so that uploads that wait hold no memory. */
-export async function fileOf(request: FastifyRequest): Promise<string> {
+export async function fileOf(
+  request: FastifyRequest,
+  largestMb = LARGEST_UPLOAD_MB,
+): Promise<string> {
   const {log} = request;
   // The plugin logs a sender's mistake as an error, now and again when the request ends.
   request.log = log.child({}, {level: 'silent'});
   try {
-    const [part] = request.isMultipart() ? (await request.saveRequestFiles()).files : [];
+    const limits = {fileSize: largestMb * 2 ** 20};
+    const [part] = request.isMultipart() ? (await request.saveRequestFiles({limits})).files : [];
     if (part?.fieldname === 'file') {
       request.log = log;
       return part.filepath;
@@ -65,7 +69,7 @@ export async function fileOf(request: FastifyRequest): Promise<string> {
       throw error;
     }
     throw error instanceof request.server.multipartErrors.RequestFileTooLargeError
-      ? new Refusal('too_large', {values: {limit: `${LARGEST_UPLOAD_MB} MB`}, field: 'file'})
+      ? new Refusal('too_large', {values: {limit: `${largestMb} MB`}, field: 'file'})
       : new Refusal('unreadable_request', {field: 'file'});
   }
   throw invalidField('file', 'required');

@@ -25,6 +25,7 @@ export const contentHoldings: Holding[] = [
   {table: 'variants', where: ofMyProducts, exported: {as: 'variants'}, erased: keptAsSold},
   {table: 'stock_levels', where: ofMyVariants, exported: {as: 'stock'}, erased: keptAsSold},
   {table: 'stock_ledger', where: ofMyVariants, exported: {as: 'stock_moves'}, erased: keptAsSold},
+  {table: 'stock_alerts', where: ofMyVariants, exported: {as: 'stock_alerts'}, erased: 'rows'},
   {
     table: 'reviews',
     where: sql`buyer_id = ${me}`,

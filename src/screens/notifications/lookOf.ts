@@ -10,6 +10,8 @@ interface Look {
 // prettier-ignore
 const looks: (Look & {kinds: NoticeKind[]})[] = [
   {icon: 'receipt-text-plus-outline', tone: 'gold', kinds: ['new_order']},
+  {icon: 'warehouse', tone: 'gold', kinds: ['stock_low', 'stock_low_many', 'stock_out']},
+  {icon: 'file-import-outline', tone: 'success', kinds: ['import_done']},
   {icon: 'package-variant-closed', tone: 'primary', kinds: ['accepted']},
   {icon: 'truck-fast-outline', tone: 'primary', kinds: ['picked_up', 'out_for_delivery']},
   {icon: 'truck-alert-outline', tone: 'gold', kinds: ['delivery_failed', 'return.delivery_failed']},

@@ -27,7 +27,7 @@ export function NotificationSettingsScreen(): ReactElement {
   const user = useUser();
   const query = usePreferencesQuery();
   const topics = optionalTopics.filter(
-    topic => topic !== 'sales' || user?.roles.includes('seller'),
+    topic => !['sales', 'stock'].includes(topic) || user?.roles.includes('seller'),
   );
   return (
     <AppScreen title={t('title')} savedAt={query.fulfilledTimeStamp}>

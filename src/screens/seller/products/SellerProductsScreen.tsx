@@ -4,7 +4,6 @@ import {StyleSheet} from 'react-native';
 import {LONGEST_QUERY, type Product} from '../../../../models/products';
 import {AddButton, ChipTabs, EmptyState, PagedList, SearchBox} from '../../../components';
 import {useDebounced} from '../../../hooks/useDebounced';
-import {useOpenTab} from '../../../hooks/useOpenTab';
 import {useRefetchOnReturn} from '../../../hooks/useRefetchOnReturn';
 import {AppScreen} from '../../../navigations/AppScreen';
 import type {ScreenProps} from '../../../navigations/routes';
@@ -14,20 +13,22 @@ import {
 } from '../../../services/sellerProductsApi';
 import {layout} from '../../../utils/theme';
 import {DeleteSheet} from '../../forms/DeleteSheet';
+import {useExport} from '../imports/useExport';
 import {CannotSellNotice} from '../store/components/CannotSellNotice';
 import {useMyStore} from '../store/useMyStore';
 import {ProductRow} from './components/ProductRow';
+import {Tools} from './components/Tools';
 
 const tabs = ['all', 'active', 'draft'] as const;
 
 export function SellerProductsScreen({navigation}: ScreenProps<'SellerProducts'>): ReactElement {
   const {t} = useTranslation();
-  const openTab = useOpenTab();
   const store = useMyStore().currentData;
   const [typed, setTyped] = useState('');
   const [tab, setTab] = useState<(typeof tabs)[number]>('all');
   const [deleting, setDeleting] = useState<Product>();
   const [deleteProduct] = useDeleteProductMutation();
+  const exportCatalogue = useExport();
   const q = useDebounced(typed.trim());
   const products = useMyProductsInfiniteQuery({q, status: tab === 'all' ? undefined : tab});
   const add = {label: t('sellerProducts.add'), onPress: () => navigation.navigate('ProductForm')};
@@ -58,6 +59,9 @@ export function SellerProductsScreen({navigation}: ScreenProps<'SellerProducts'>
     <AppScreen
       title={t('navigation.tabs.SellerProducts')}
       savedAt={products.fulfilledTimeStamp}
+      menu={[
+        {icon: 'file-download-outline', label: t('imports.export.title'), onPress: exportCatalogue},
+      ]}
       beneathTitle={
         <SearchBox
           placeholder={t('sellerProducts.search')}
@@ -75,9 +79,10 @@ export function SellerProductsScreen({navigation}: ScreenProps<'SellerProducts'>
           <>
             <CannotSellNotice
               store={store}
-              action={{label: t('store.details'), onPress: () => openTab('Store')}}
+              action={{label: t('store.details'), onPress: () => navigation.navigate('Store')}}
               style={styles.notice}
             />
+            <Tools />
             <ChipTabs
               options={tabs.map(value => ({
                 value,

@@ -2,10 +2,10 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {formatVnd, groupDigits} from '../../../../../models/money';
 import type {Product} from '../../../../../models/products';
+import {LOW_STOCK_BELOW} from '../../../../../models/stock';
 import {smallPicture} from '../../../../../models/uploads';
 import {Badge, Picture, Stack, Text, useNarrow} from '../../../../components';
 
-const LOW_STOCK_BELOW = 5;
 const tones = {active: 'success', draft: 'text', hidden: 'danger'} as const;
 
 export function ProductSummary({

@@ -1,0 +1,130 @@
+import {isUtf8} from 'node:buffer';
+import {Refusal} from '../../../models/refusals';
+import {MOST_SHEET_ROWS, tooManyRows} from '../../../models/sheets';
+import {fold} from '../../language/fold';
+import {csvReadings} from './readCsv';
+import {workbookSheets} from './readWorkbook';
+import {type Cell, isFilled, type SheetRow} from './sheet';
+
+const ROWS_ABOVE_HEADER = 50;
+const LONGEST_HEADING = 100;
+// A workbook can repeat one long text in every row at no cost in size.
+const MOST_CHARACTERS = 30_000_000;
+
+export interface TableShape<Field extends string> {
+  /** The headings that each column goes by. Messages use the first. */
+  headings: Record<Field, readonly string[]>;
+  required: readonly Field[];
+}
+
+export interface TableRow<Field extends string> {
+  row: number;
+  /** Those that are not blank. */
+  cells: Partial<Record<Field, Cell>>;
+  /** A separator within a value, as in an unquoted `1,500`, has pushed its cells along. */
+  shifted: boolean;
+}
+
+export interface Table<Field extends string> {
+  /** The columns that were found, as the file spells them. */
+  headings: Partial<Record<Field, string>>;
+  rows: TableRow<Field>[];
+}
+
+interface Column<Field> {
+  field: Field;
+  heading: string;
+  index: number;
+}
+
+function keyOf(heading: string): string {
+  return fold(heading.slice(0, LONGEST_HEADING)).replaceAll(' ', '');
+}
+
+function columnsIn<Field>({cells}: SheetRow, fields: Map<string, Field>): Column<Field>[] {
+  return cells.flatMap((cell, index) => {
+    const heading = String(cell)
+      .slice(0, LONGEST_HEADING)
+      .replace(/[\s\p{C}]+/gu, ' ');
+    const field = heading.includes('\ufffd') ? undefined : fields.get(keyOf(heading));
+    return field ? {field, heading, index} : [];
+  });
+}
+
+function headingsOf<Field extends string>(columns: Column<Field>[]): Table<Field>['headings'] {
+  const headings: Table<Field>['headings'] = {};
+  for (const {field, heading: second} of columns) {
+    const first = headings[field];
+    if (first) {
+      throw new Refusal('columns_ambiguous', {values: {first, second}, field: 'file'});
+    }
+    headings[field] = second;
+  }
+  return headings;
+}
+
+async function readBody<Field extends string>(
+  rest: AsyncIterable<SheetRow>,
+  columns: Column<Field>[],
+  width: number,
+): Promise<Table<Field>> {
+  const table: Table<Field> = {headings: headingsOf(columns), rows: []};
+  let characters = 0;
+  for await (const {row, cells, broken} of rest) {
+    if (broken) {
+      throw new Refusal('quote_unclosed', {values: {row}, field: 'file'});
+    }
+    const filled = columns.filter(({index}) => isFilled(cells[index]));
+    const wanted: TableRow<Field>['cells'] = {};
+    for (const {field, index} of filled) {
+      wanted[field] = cells[index];
+      characters += String(cells[index]).length;
+    }
+    if (filled.length > 0) {
+      table.rows.push({row, cells: wanted, shifted: cells.findLastIndex(isFilled) >= width});
+    }
+    if (table.rows.length > MOST_SHEET_ROWS) {
+      throw tooManyRows();
+    }
+    if (characters > MOST_CHARACTERS) {
+      throw new Refusal('workbook_too_large', {field: 'file'});
+    }
+  }
+  return table;
+}
+
+/**
+ * The first table of a CSV or XLSX file that has the required columns, in any order, case or
+ * accenting. Nothing of any other column is given.
+ */
+export async function readTable<Field extends string>(
+  bytes: Buffer,
+  {headings, required}: TableShape<Field>,
+): Promise<Table<Field>> {
+  const fields = new Map(
+    (Object.keys(headings) as Field[]).flatMap(field =>
+      headings[field].map(heading => [keyOf(heading), field] as const),
+    ),
+  );
+  const isWorkbook = bytes.toString('latin1', 0, 4) === 'PK\x03\x04';
+  let fewestMissing = required;
+
+  for (const sheet of isWorkbook ? await workbookSheets(bytes) : csvReadings(bytes)) {
+    let above = 0;
+    for await (const header of sheet) {
+      const columns = columnsIn(header, fields);
+      const missing = required.filter(field => !columns.some(column => column.field === field));
+      if (missing.length === 0) {
+        return await readBody(sheet, columns, isWorkbook ? Infinity : header.cells.length);
+      }
+      fewestMissing = missing.length < fewestMissing.length ? missing : fewestMissing;
+      if (++above > ROWS_ABOVE_HEADER) {
+        break;
+      }
+    }
+  }
+  const columns = fewestMissing.map(field => `“${headings[field][0]}”`).join(', ');
+  throw isWorkbook || (isUtf8(bytes) && !bytes.includes(0))
+    ? new Refusal('columns_missing', {values: {columns}, field: 'file'})
+    : new Refusal('not_a_sheet', {field: 'file'});
+}

@@ -1,0 +1,78 @@
+import {LOW_STOCK_BELOW, type StockItem, type StockMove} from '../../models/stock';
+import type {Condition} from '../language/conditions';
+import {empty, type Queries, type Sql, sql} from '../platform/database';
+
+type StockRow = Omit<StockItem, 'image'> & {imageId: string | null};
+
+const isLow = sql`p.status = 'active' AND l.available < ${LOW_STOCK_BELOW}`;
+
+function variantsOf(storeId: string): Sql {
+  return sql`
+    FROM products p JOIN variants v ON v.product_id = p.id AND NOT v.archived
+    JOIN stock_levels l ON l.variant_id = v.id LEFT JOIN skus k ON k.variant_id = v.id
+    WHERE p.store_id = ${storeId} AND p.status <> 'archived'`;
+}
+
+function itemsOf(storeId: string): Sql {
+  return sql`
+    WITH waiting AS MATERIALIZED (SELECT * FROM unshipped_units(${storeId}))
+    SELECT v.id, v.product_id, p.title, v.label, k.sku, p.image_ids[1] AS image_id,
+      l.available AS stock,
+      coalesce((SELECT units FROM waiting WHERE variant_id = v.id), 0) AS unshipped
+    ${variantsOf(storeId)}`;
+}
+
+/** Variants on sale that are low or sold out. */
+export async function countLowStock(db: Queries, storeId: string): Promise<number> {
+  const {count} = await db.one<{count: number}>(sql`
+    SELECT count(*) ${variantsOf(storeId)} AND ${isLow}`);
+  return count;
+}
+
+export function readStockItems(
+  db: Queries,
+  storeId: string,
+  {onlyLow, sku, condition}: {onlyLow: boolean; sku: string; condition: Condition | null},
+  skip: number,
+  take: number,
+): Promise<StockRow[]> {
+  const matches = sql`
+    AND (lower(k.sku) = lower(${sku})
+      OR (SELECT terms @@ ${condition}::tsquery FROM search_entries WHERE product_id = p.id))`;
+  return db.rows(sql`
+    ${itemsOf(storeId)} ${sku ? matches : empty}
+    ${onlyLow ? sql`AND ${isLow} ORDER BY l.available,` : sql`ORDER BY`} p.id DESC, v.position
+    OFFSET ${skip} LIMIT ${take}`);
+}
+
+export function findStockItem(
+  db: Queries,
+  storeId: string,
+  id: string,
+): Promise<StockRow | undefined> {
+  return db.row(sql`${itemsOf(storeId)} AND v.id = ${id}`);
+}
+
+export async function readUnshipped(db: Queries, storeId: string): Promise<Map<string, number>> {
+  const rows = await db.rows<{variantId: string; units: number}>(sql`
+    SELECT * FROM unshipped_units(${storeId})`);
+  return new Map(rows.map(({variantId, units}) => [variantId, units]));
+}
+
+/** Balances are counted back from the present level, so the first page reads only its own rows. */
+export function readStockMoves(
+  db: Queries,
+  variantId: string,
+  before: number,
+  take: number,
+): Promise<StockMove[]> {
+  return db.rows(sql`
+    SELECT position::text AS id, change, reason, order_id, at,
+      (SELECT code FROM orders WHERE id = order_id) AS order_code,
+      (SELECT available FROM stock_levels WHERE variant_id = ${variantId}) - since + change
+        AS stock_after
+    FROM (
+      SELECT *, sum(change) OVER (ORDER BY position DESC) AS since
+      FROM stock_ledger WHERE variant_id = ${variantId}) moves
+    WHERE position < ${before} ORDER BY position DESC LIMIT ${take}`);
+}
