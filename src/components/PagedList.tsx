@@ -12,6 +12,7 @@ import {ErrorNotice} from './ErrorState';
 import {QueryView, type Query} from './QueryView';
 import {CardSkeleton} from './Skeleton';
 import {useRefreshControl} from './useRefreshControl';
+import {useSeenRows} from './useSeenRows';
 
 const SKELETONS = 6;
 
@@ -33,6 +34,8 @@ interface Props<Item> {
   columns?: number;
   /** Leaves room at the end, so that the add button never covers the last item. */
   underAddButton?: boolean;
+  /** Told, perhaps many times, of each item that is in view. */
+  onSeen?: (item: Item) => void;
 }
 
 /** Shares the margins and gaps of a row so that its items are equally wide. */
@@ -79,6 +82,7 @@ export function PagedList<Item extends {id: string}>({
   header,
   columns = 1,
   underAddButton,
+  onSeen,
 }: Props<Item>): ReactElement {
   const {t} = useTranslation();
   const {colors} = useTheme();
@@ -102,6 +106,7 @@ export function PagedList<Item extends {id: string}>({
   return (
     <FlashList
       data={rows}
+      {...useSeenRows(rows, onSeen)}
       keyExtractor={row => row.map(item => item.id).join()}
       renderItem={({item: row}) => (
         <GridRow cells={row.map(item => renderItem(item))} columns={columns} />

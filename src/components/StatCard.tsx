@@ -13,11 +13,13 @@ interface Props {
   tone?: Accent;
   label: string;
   value: string;
+  /** Against an earlier value. */
+  change?: {value: string; tone?: Accent};
   footer?: {label: string; value: string; tone?: Accent};
   onPress?: () => void;
 }
 
-export function StatCard({icon, tone, label, value, footer, onPress}: Props): ReactElement {
+export function StatCard({icon, tone, label, value, change, footer, onPress}: Props): ReactElement {
   const narrow = useNarrow();
   return (
     <Card onPress={onPress} style={styles.card}>
@@ -27,9 +29,16 @@ export function StatCard({icon, tone, label, value, footer, onPress}: Props): Re
           <Label>{label}</Label>
         </Stack>
       </Stack>
-      <Text variant={narrow ? 'price' : 'title'} weight={900}>
-        {value}
-      </Text>
+      <Stack row wrap gap={4} justify="space-between">
+        <Text variant={narrow ? 'price' : 'title'} weight={900}>
+          {value}
+        </Text>
+        {change && (
+          <Text variant="caption" weight={800} tone={change.tone}>
+            {change.value}
+          </Text>
+        )}
+      </Stack>
       {footer && (
         <>
           <Divider />

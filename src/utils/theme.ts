@@ -64,6 +64,9 @@ export const lightTheme: Theme = {
   shadow: '0 6px 20px rgba(15, 23, 42, 0.16)',
 };
 
+/** The slices of a chart, in either theme. */
+export const chartColors = [fills.primaryFill, '#10B981', '#F59E0B', '#EC4899'] as const;
+
 /** A tone at 10%: the ground under an icon or a badge of that tone. */
 export function tint(theme: Theme, tone: Tone): string {
   return `${theme.colors[tone]}1A`;

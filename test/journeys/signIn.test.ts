@@ -70,7 +70,7 @@ test('the drawer switches to selling, and signing out there leaves nothing of th
   const page = await market.openApp('home', {as: seller});
   await press(page, 'Mở menu');
   await press(page, 'Bán hàng', 'radio');
-  await page.waitForURL('**/app/seller/products');
+  await page.waitForURL('**/app/seller/overview');
   const saved = () => page.evaluate(() => JSON.stringify(localStorage));
   expect(await saved()).toContain(seller.id);
 

@@ -52,7 +52,7 @@ test('what makes no sense in a link is left out', () => {
 
 test.each([
   ['products', 'Trang chủ'],
-  ['seller/orders', 'Sản phẩm'],
+  ['seller/orders', 'Tổng quan'],
 ])('Back from a link to one of %s leads to that mode’s tabs', async (link, tab) => {
   await openAsSeller(`${link}/${id}`);
   await press('Quay lại');
@@ -61,15 +61,15 @@ test.each([
 
 test('a seller link that arrives while buying opens seller mode', async () => {
   await openAsSeller('home');
-  await follow('seller/store');
-  expect(selectedTab()).toHaveAccessibleName('Gian hàng');
+  await follow('seller/customers');
+  expect(selectedTab()).toHaveAccessibleName('Khách hàng');
 });
 
 test('the app reopens in the mode that it was left in', async () => {
   const app = await openAsSeller('profile');
   await press(/Chuyển sang bán hàng/);
   await app.reopen();
-  expect(selectedTab()).toHaveAccessibleName('Sản phẩm');
+  expect(selectedTab()).toHaveAccessibleName('Tổng quan');
 });
 
 test.each(['cart', 'seller/products'])(

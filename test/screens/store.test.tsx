@@ -55,6 +55,7 @@ test('a turned-down store shows why, and waits again once mended', async () => {
 test('a suspended store shows why, and that its products are hidden', async () => {
   await openStore({status: 'suspended', statusReason: 'Hàng không đúng mô tả'});
   expect(await screen.findByText('Hàng không đúng mô tả')).toBeOnTheScreen();
+  await press('Quay lại');
   await press('Sản phẩm', 'tab');
   expect(await screen.findByText('Đang bị ẩn')).toBeOnTheScreen();
 });

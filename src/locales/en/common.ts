@@ -7,6 +7,7 @@ export const common: typeof vi = {
   openMenu: 'Open menu',
   more: 'More options',
   close: 'Close',
+  done: 'Done',
   cancel: 'Cancel',
   save: 'Save',
   edit: 'Edit',

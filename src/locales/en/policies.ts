@@ -63,6 +63,10 @@ export const policies: typeof vi = {
         body: 'We take no money from factories to move a product up.',
       },
       {
+        heading: 'Ads',
+        body: 'At most one card in eight is an ad, and it is labelled. In a search it must match your words and filters. Ads are free, and factories get equal turns by lot, whatever their budgets.',
+      },
+      {
         heading: 'Groups',
         body: 'We take down posts and replies that are scams, abusive, false, advertising or private, and tell their author why. You can report any of them, and block its author.',
       },
@@ -82,6 +86,10 @@ export const policies: typeof vi = {
       {
         heading: 'Who sees it',
         body: 'A factory you order from sees the recipient’s name, phone and address. The carrier gets the address to price and deliver the parcel. The text message service gets your number to send the code. Our staff see a store’s details to approve it, and your phone number and bank account to send you money.',
+      },
+      {
+        heading: 'Customer lists and ads',
+        body: 'A factory can list and download its own customers: the recipient, phone, province and totals of their orders. To count each person once, we note which ads you saw or tapped, by your account or a scrambled form of your IP address. Factories see only totals, and this never decides which ads you get.',
       },
       {
         heading: 'Learn and Community',

@@ -5,6 +5,7 @@ export const common = {
   openMenu: 'Mở menu',
   more: 'Tùy chọn khác',
   close: 'Đóng',
+  done: 'Xong',
   cancel: 'Hủy',
   save: 'Lưu',
   edit: 'Sửa',

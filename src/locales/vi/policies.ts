@@ -61,6 +61,10 @@ export const policies = {
         body: 'Chúng tôi không nhận tiền của xưởng để đẩy sản phẩm lên.',
       },
       {
+        heading: 'Quảng cáo',
+        body: 'Cứ tám ô sản phẩm có tối đa một ô quảng cáo, luôn được gắn nhãn. Khi bạn tìm kiếm, quảng cáo phải khớp từ khóa và bộ lọc. Quảng cáo không mất phí, và các xưởng được chia lượt ngẫu nhiên như nhau, dù ngân sách lớn hay nhỏ.',
+      },
+      {
         heading: 'Nhóm cộng đồng',
         body: 'Chúng tôi gỡ bài viết và câu trả lời lừa đảo, xúc phạm, sai sự thật, rao bán hoặc lộ thông tin cá nhân, và báo lý do cho người viết. Bạn có thể báo cáo nội dung và chặn người viết.',
       },
@@ -80,6 +84,10 @@ export const policies = {
       {
         heading: 'Ai thấy được',
         body: 'Xưởng bạn đặt hàng thấy tên, số điện thoại và địa chỉ người nhận. Đơn vị vận chuyển nhận địa chỉ để tính phí và giao hàng. Dịch vụ tin nhắn nhận số của bạn để gửi mã. Nhân viên vận hành xem hồ sơ gian hàng để xét duyệt, xem số điện thoại và tài khoản ngân hàng để chuyển tiền cho bạn.',
+      },
+      {
+        heading: 'Danh sách khách và quảng cáo',
+        body: 'Mỗi xưởng xem và tải được danh sách khách của chính mình: người nhận, số điện thoại, tỉnh thành và tổng các đơn. Để mỗi người chỉ được đếm một lần, chúng tôi ghi lại quảng cáo bạn đã xem hoặc bấm, theo tài khoản hoặc địa chỉ IP đã mã hóa. Xưởng chỉ thấy số tổng, và dữ liệu này không dùng để chọn quảng cáo cho bạn.',
       },
       {
         heading: 'Khóa học và cộng đồng',

@@ -6,18 +6,22 @@ import {EmptyState, IconButton, SearchButton, SectionHeading, Stack} from '../..
 import {useOpenTab} from '../../hooks/useOpenTab';
 import {useAppDispatch} from '../../hooks/useStore';
 import {AppScreen} from '../../navigations/AppScreen';
-import {useProductsInfiniteQuery} from '../../services/catalogueApi';
 import {refetchShown} from '../../services/shown';
 import {layout} from '../../utils/theme';
+import {useAds} from '../ads/useAds';
+import {LiveStrip} from '../live/components/LiveStrip';
 import {DealStrip} from '../membership/components/DealStrip';
 import {ProductGrid} from '../product/components/ProductGrid';
+import {ConsentCard} from '../suggestions/ConsentCard';
 import {Categories} from './components/Categories';
+import {useHomeFeed} from './useHomeFeed';
 
 export function HomeScreen(): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const openTab = useOpenTab();
-  const products = useProductsInfiniteQuery({sort: 'newest'});
+  const products = useHomeFeed();
+  const ads = useAds();
   const dispatch = useAppDispatch();
 
   /** Every section of Home has a query of its own. */
@@ -45,12 +49,17 @@ export function HomeScreen(): ReactElement {
         </SearchButton>
       }>
       <ProductGrid
+        {...ads}
         query={{...products, refetch}}
         header={
           <Stack gap={4} style={styles.header}>
             <Categories />
+            <LiveStrip />
             <DealStrip />
-            <SectionHeading title={t('catalogue.home.newest')} />
+            {!!products.currentData?.pages[0]?.items.length && <ConsentCard />}
+            <SectionHeading
+              title={t(products.suggested ? 'suggestions.title' : 'catalogue.home.newest')}
+            />
           </Stack>
         }
         empty={

@@ -1,15 +1,19 @@
-import {type ReactElement, useEffect, useRef} from 'react';
+import {type ReactElement, useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, type TextInput} from 'react-native';
+import {Keyboard, StyleSheet, type TextInput} from 'react-native';
 import {LONGEST_QUERY} from '../../../models/products';
 import {EmptyState, Notice, SearchBox} from '../../components';
 import {AppScreen} from '../../navigations/AppScreen';
 import type {ScreenProps} from '../../navigations/routes';
 import {useProductsInfiniteQuery} from '../../services/catalogueApi';
 import {layout} from '../../utils/theme';
+import {useAds} from '../ads/useAds';
 import {ProductGrid} from '../product/components/ProductGrid';
 import {Filters, noFilters} from './components/Filters';
+import {Hints} from './components/Hints';
+import {RecentSearches} from './components/RecentSearches';
 import {rangeProblem} from './priceRange';
+import {useRememberSearch} from './useRememberSearch';
 import {useTypedQuery} from './useTypedQuery';
 
 export function SearchScreen({route, navigation}: ScreenProps<'Search'>): ReactElement {
@@ -21,6 +25,22 @@ export function SearchScreen({route, navigation}: ScreenProps<'Search'>): ReactE
   );
   const products = useProductsInfiniteQuery(filters);
   const corrected = products.currentData?.pages[0]?.correctedQuery;
+  // An ad would break the order of a list by price.
+  const ads = useAds({...filters, q: corrected ?? filters.q}, filters.sort?.startsWith('price'));
+
+  const remember = useRememberSearch();
+  const [unfinished, setUnfinished] = useState(false);
+  const fruitful = products.currentData?.pages[0]?.items.length ? (corrected ?? filters.q) : '';
+
+  function settleOn(query: string): void {
+    setText(query);
+    setUnfinished(false);
+    remember(query);
+    Keyboard.dismiss();
+  }
+
+  // Results come while typing, so many searches end in a product without ever being submitted.
+  useEffect(() => navigation.addListener('blur', () => remember(fruitful)));
 
   useEffect(() => {
     if (typing) {
@@ -40,7 +60,11 @@ export function SearchScreen({route, navigation}: ScreenProps<'Search'>): ReactE
           placeholder={t('catalogue.searchHint')}
           maxLength={LONGEST_QUERY}
           value={text}
-          onChangeText={setText}
+          onChangeText={typed => {
+            setText(typed);
+            setUnfinished(true);
+          }}
+          onSubmitEditing={() => settleOn(text)}
         />
       }>
       <Filters filters={filters} onChange={changes => navigation.setParams(changes)} />
@@ -48,14 +72,22 @@ export function SearchScreen({route, navigation}: ScreenProps<'Search'>): ReactE
         // Another search starts at the top.
         key={JSON.stringify(filters)}
         query={products}
+        {...ads}
         header={
-          corrected ? (
-            <Notice
-              icon="spellcheck"
-              text={t('catalogue.search.corrected', {query: corrected})}
-              style={styles.corrected}
-            />
-          ) : null
+          <>
+            {filters.q ? (
+              <Hints q={filters.q} unfinished={unfinished} onPick={settleOn} />
+            ) : (
+              !filters.category && <RecentSearches onPick={settleOn} />
+            )}
+            {corrected ? (
+              <Notice
+                icon="spellcheck"
+                text={t('catalogue.search.corrected', {query: corrected})}
+                style={styles.corrected}
+              />
+            ) : null}
+          </>
         }
         empty={
           <EmptyState

@@ -1,29 +1,50 @@
-import {useNavigation} from '@react-navigation/native';
+import {StackActions, useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import type {Advertised} from '../../../../models/adPlaces';
 import {formatVnd} from '../../../../models/money';
-import type {Product} from '../../../../models/products';
+import type {Reason} from '../../../../models/suggestions';
 import {smallPicture} from '../../../../models/uploads';
 import {Badge, Card, Icon, Picture, Skeleton, Stack, Text} from '../../../components';
 import {shortVnd} from '../../../utils/shortVnd';
 import {Average} from '../../reviews/components/Average';
+import {ReasonStrip} from '../../suggestions/ReasonStrip';
 
-export function ProductCard({product}: {product: Product}): ReactElement {
+interface Props {
+  product: Advertised & {reason?: Reason};
+  onTapAd?: (adId: string) => void;
+}
+
+export function ProductCard({product, onTapAd}: Props): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {
     id,
+    ad,
     memberPrice,
     images: [cover],
   } = product;
+
+  function open(): void {
+    if (ad) {
+      onTapAd?.(ad.id);
+    }
+    navigation.dispatch(StackActions.push('Product', {id}));
+  }
+
   return (
-    <Card grid style={styles.card} onPress={() => navigation.navigate('Product', {id})}>
+    <Card grid style={styles.card} onPress={open}>
       <Picture uri={cover && smallPicture(cover)} style={product.stock === 0 && styles.faded} />
       <Stack gap={4} style={styles.texts}>
-        <Text variant="chip" weight={700} numberOfLines={2} style={styles.title}>
+        <Text variant="chip" weight={700} numberOfLines={2} style={!ad && styles.title}>
           {product.title}
         </Text>
+        {ad && (
+          <Text variant="caption" tone="muted" numberOfLines={4} style={styles.title}>
+            {ad.copy}
+          </Text>
+        )}
         <Stack row wrap gap={0} justify="space-between">
           <Text variant="price" tone="primary" style={styles.price}>
             {formatVnd(product.price)}
@@ -56,6 +77,12 @@ export function ProductCard({product}: {product: Product}): ReactElement {
           </Stack>
         </Stack>
       </Stack>
+      {product.reason && <ReasonStrip reason={product.reason} />}
+      {ad && (
+        <View style={styles.flag}>
+          <Badge tone="onFill" icon="bullhorn-outline" label={t('ads.label')} />
+        </View>
+      )}
       {product.stock === 0 && (
         <View style={styles.flag}>
           <Badge tone="onFill" label={t('catalogue.product.soldOut')} />

@@ -26,7 +26,7 @@ export function StoreScreen({navigation}: ScreenProps<'Store'>): ReactElement {
   const query = useMyStore();
   const edit = (): void => navigation.navigate('StoreSetup');
   return (
-    <AppScreen title={t('navigation.tabs.Store')} savedAt={query.fulfilledTimeStamp}>
+    <AppScreen title={t('navigation.store')} savedAt={query.fulfilledTimeStamp}>
       <QueryView query={query}>
         {store => (
           <ScrollBody onRefresh={query.refetch}>

@@ -31,7 +31,7 @@ function OpenStore(): ReactElement {
 
   // In this order, because the new role replaces this screen with the seller's tabs.
   function finish(): void {
-    openTab('Store');
+    openTab('Overview');
     dispatch(api.util.invalidateTags(['Me']));
   }
 

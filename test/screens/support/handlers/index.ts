@@ -12,11 +12,14 @@ import {serveReviews} from './reviews';
 import {serveSellerOrders} from './sellerOrders';
 import {serveSellerProducts} from './sellerProducts';
 import {serveStores} from './stores';
+import {serveWorkbench} from './workbench';
+import {serveSuggestions} from './suggestions';
 
 export function createServer(): MemoryServer {
   const server = new MemoryServer();
   serveAccounts(server);
   serveCatalogue(server);
+  serveSuggestions(server);
   serveCart(server);
   serveCheckout(server);
   serveMemberships(server);
@@ -28,5 +31,6 @@ export function createServer(): MemoryServer {
   serveSellerOrders(server);
   serveReturns(server);
   serveReviews(server);
+  serveWorkbench(server);
   return server;
 }
