@@ -17,6 +17,7 @@ import {
 import type {DataServices} from './src/device';
 import {connectionSlice} from './src/features/connectionSlice';
 import {learningSlice} from './src/features/learningSlice';
+import {recentSearchesSlice} from './src/features/recentSearchesSlice';
 import {returnDraftsSlice} from './src/features/returnDraftsSlice';
 import {sessionSlice, signedOut, userReceived} from './src/features/sessionSlice';
 import {settingsSlice} from './src/features/settingsSlice';
@@ -40,6 +41,7 @@ const reducer = combineSlices(
   returnDraftsSlice,
   learningSlice,
   supportSlice,
+  recentSearchesSlice,
   api,
 );
 
@@ -68,7 +70,15 @@ export function createAppStore(services: DataServices): AppStore {
     {
       key: 'root',
       storage: services.storage,
-      whitelist: ['settings', 'session', 'returnDrafts', 'learning', 'support', 'api'],
+      whitelist: [
+        'settings',
+        'session',
+        'returnDrafts',
+        'learning',
+        'support',
+        'recentSearches',
+        'api',
+      ],
       transforms: [
         createTransform(
           (cache: Cache) => trimCache(cache, key => store.dispatch(isShown(key))),
@@ -98,6 +108,7 @@ export function createAppStore(services: DataServices): AppStore {
     predicate: (_, now, before) =>
       now.session !== before.session ||
       now.settings !== before.settings ||
+      now.recentSearches.length < before.recentSearches.length ||
       now.learning.unsent !== before.learning.unsent ||
       now.support.outbox !== before.support.outbox ||
       Object.keys(now.returnDrafts).length < Object.keys(before.returnDrafts).length,

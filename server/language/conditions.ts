@@ -4,7 +4,7 @@ import {
   compoundTerm,
   headTerm,
   joinedTerm,
-  partedTerm,
+  leadingTerm,
   TITLE_WITHOUT_ACCENTS,
 } from './terms';
 import {completionsOf, hasAccents, isSyllable, type Word} from './words';
@@ -50,14 +50,16 @@ function hasRun(run: Asked[], kind = (term: string): string => term): Condition 
   if (!last?.unfinished) {
     return has(kind(joinedTerm(run)));
   }
-  if (run.length > 1 && last.tone && isSyllable(last.plain)) {
-    return any(...completionsOf(last).map(form => has(kind(joinedTerm(run.with(-1, form))))));
+  const before = run.at(-2);
+  if (before) {
+    const begun = all(has(kind(leadingTerm(before, last))), hasRun([last]));
+    return any(has(kind(joinedTerm(run))), begun);
   }
-  const letters = run.map(word => word.plain).join('');
+  const letters = last.plain;
   // A scan also finds `điện thoại` for `dientho`, but it is slow for a common syllable.
-  return run.length === 1 && (letters.length < SHORTEST_SCAN || isSyllable(letters))
+  return letters.length < SHORTEST_SCAN || isSyllable(letters)
     ? any(has(kind(letters)), has(kind(beginningTerm(letters))))
-    : any(hasStartingWith(kind(letters)), hasStartingWith(kind(partedTerm(run))));
+    : hasStartingWith(kind(letters));
 }
 
 function pairsOf(words: Asked[]): Asked[][] {

@@ -35,3 +35,9 @@ export function headTerm(term: string): string {
 export function beginningTerm(letters: string): string {
   return `${letters}*`;
 }
+
+/** A word and the first letter of the next. */
+export function leadingTerm(word: Word, next: Word): string {
+  const [initial] = next.plain;
+  return beginningTerm(`${word.plain}_${initial}`);
+}

@@ -1,4 +1,4 @@
-import {phrasesOf, saysAt, type Word, wordsOf} from './words';
+import {isSyllable, phrasesOf, saysAt, type Word, wordsOf} from './words';
 
 const PROMOTIONS =
   /^(?:[^\p{L}\p{N}[({【]*[[({【][^\])}】]*[\])}】])+|^\s*\p{So}[^\p{So}]{2,25}\p{So}(?=.{25})/u;
@@ -10,11 +10,20 @@ const LEAD_INS = phrasesOf(`
 /** A keyboard, `bàn phím`, is no kind of table, `bàn`. */
 const NOT_THEIR_FIRST_SYLLABLE = phrasesOf(`
   ô tô, ô mai, bàn phím, bàn chải, bàn là, bàn ủi, bàn di, sữa tắm, sữa rửa, sữa dưỡng,
-  kính cường, dao cạo, bông tai, hoa tai, ba lô, cà phê, cà vạt, tô màu, tô vít, ly hợp`);
+  kính cường, dao cạo, bông tai, hoa tai, ba lô, cà phê, cà vạt, tô màu, tô vít, ly hợp,
+  sữa chống, sữa tẩy, bút kẻ, bút chì kẻ, bút thử, bóp viết`);
+
+/** Nor is `tã` for a dog what someone who asks only for `tã` is after. */
+const FOR_PETS = phrasesOf('cho chó, cho mèo, chó mèo, thú cưng');
+
+/** These name the thing even behind a brand: "iPhone 14 Pro ốp điện thoại". */
+const FITTINGS = phrasesOf('ốp lưng, ốp điện thoại, phone case, kính cường lực, miếng dán');
+/** After these, a fitting is a gift or a part of the thing. */
+const INCLUDED = phrasesOf('tặng, kèm, mặt, màn');
 
 const ACCESSORIES = phrasesOf(`
   phụ kiện, ốp, bao da, vỏ, case, miếng dán, dán, decal, skin, kính cường lực, cường lực, cáp, sạc,
-  củ sạc, cốc sạc, dây, giá đỡ, đế, kệ, móc, hộp đựng, túi đựng, bọc`);
+  củ sạc, cốc sạc, dây, giá đỡ, đế, kệ, móc, hộp đựng, túi đựng, bọc, phone case`);
 
 function startsWithAny(words: Word[], phrases: Word[][]): Word[] | undefined {
   return phrases.find(phrase => saysAt(words, 0, phrase));
@@ -26,17 +35,26 @@ function withoutLeadIn(words: Word[]): Word[] {
   return length ? withoutLeadIn(words.slice(length)) : words;
 }
 
+function placeOfAny(words: Word[], phrases: Word[][]): number {
+  return words.findIndex((_, at) => phrases.some(phrase => saysAt(words, at, phrase)));
+}
+
+function withoutWhatItFits(name: Word[]): Word[] {
+  const at = isSyllable(name[0]?.plain ?? '') ? -1 : placeOfAny(name, FITTINGS);
+  return at > 0 && placeOfAny(name.slice(0, at), INCLUDED) < 0 ? name.slice(at) : name;
+}
+
 /**
  * Vietnamese names the thing first. Gives the title from each place where that name may start:
  * after "[Mã giảm 10%]", and again after "Combo 2 chiếc".
  */
 export function headsOf(title: string, words: Word[]): Word[][] {
-  const name = words.slice(wordsOf(PROMOTIONS.exec(title)?.[0] ?? '').length);
+  const name = withoutWhatItFits(words.slice(wordsOf(PROMOTIONS.exec(title)?.[0] ?? '').length));
   return [...new Set([name, withoutLeadIn(name)])].filter(head => head.length > 0);
 }
 
 export function firstSyllableNamesIt(head: Word[]): boolean {
-  return !startsWithAny(head, NOT_THEIR_FIRST_SYLLABLE);
+  return !startsWithAny(head, NOT_THEIR_FIRST_SYLLABLE) && placeOfAny(head, FOR_PETS) < 0;
 }
 
 export function isAccessory(head: Word[]): boolean {

@@ -5,7 +5,9 @@ import {
   compoundTerm,
   headTerm,
   joinedTerm,
+  leadingTerm,
   LONGEST_BEGINNING,
+  partedTerm,
   TITLE_WITHOUT_ACCENTS,
 } from './terms';
 import {firstSyllableNamesIt, headsOf, isAccessory} from './titleHeads';
@@ -23,20 +25,27 @@ function beginningsOf({plain}: Word): string[] {
   return terms;
 }
 
+function leadingAt(words: Word[], at: number): string[] {
+  const [word, next] = words.slice(at, at + 2);
+  return word && next ? [leadingTerm(word, next)] : [];
+}
+
 function termsOfHead(head: Word[]): string[] {
   const lengths = firstSyllableNamesIt(head) ? [1, 2, 3] : [2, 3];
   const names = lengths.map(length => joinedTerm(head.slice(0, length)));
-  const terms = [...names, ...head.slice(0, 1).flatMap(beginningsOf)].map(headTerm);
+  const beginnings = [...head.slice(0, 1).flatMap(beginningsOf), ...leadingAt(head, 0)];
+  const terms = [...names, ...beginnings].map(headTerm);
   return isAccessory(head) ? [...terms, ACCESSORY] : terms;
 }
 
 /** Everything that a title can be found by. It is a set, so repeating a word gains nothing. */
-export function readTitle(title: string): {terms: string[]; words: Word[]} {
+export function readTitle(title: string): {terms: string[]; words: Word[]; kind: string} {
   const words = wordsOf(title);
-  const terms = new Set(headsOf(title, words).flatMap(termsOfHead));
+  const heads = headsOf(title, words);
+  const terms = new Set(heads.flatMap(termsOfHead));
   words.forEach((word, at) => {
     terms.add(word.plain).add(joinedTerm(words.slice(at, at + 2)));
-    beginningsOf(word).forEach(term => terms.add(term));
+    [...beginningsOf(word), ...leadingAt(words, at)].forEach(term => terms.add(term));
     if (!isSyllable(word.plain)) {
       terms.add(compoundTerm(word.plain));
     } else if (hasAccents(word)) {
@@ -46,5 +55,5 @@ export function readTitle(title: string): {terms: string[]; words: Word[]} {
   if (!words.some(hasAccents)) {
     terms.add(TITLE_WITHOUT_ACCENTS);
   }
-  return {terms: [...terms], words};
+  return {terms: [...terms], words, kind: partedTerm(heads.at(-1)?.slice(0, 2) ?? [])};
 }

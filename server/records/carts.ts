@@ -11,7 +11,8 @@ export function putCartLine(tx: Transaction, userId: string, {variantId, qty}: L
   tx.send(
     qty > 0
       ? sql`
-        INSERT INTO cart_items (user_id, variant_id, qty) VALUES (${userId}, ${variantId}, ${qty})
+        INSERT INTO cart_items (user_id, variant_id, qty, added_at)
+        VALUES (${userId}, ${variantId}, ${qty}, ${tx.now})
         ON CONFLICT (user_id, variant_id) DO UPDATE SET qty = excluded.qty`
       : sql`DELETE FROM cart_items WHERE user_id = ${userId} AND variant_id = ${variantId}`,
   );

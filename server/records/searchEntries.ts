@@ -1,7 +1,7 @@
 import type {Product} from '../../models/products';
 import {canBeMisspelled} from '../language/spelling';
 import {readTitle} from '../language/titleTerms';
-import {type Queries, sql, type Transaction} from '../platform/database';
+import {type Queries, type Sql, sql, type Transaction} from '../platform/database';
 
 type Indexed = Pick<Product, 'id' | 'storeId' | 'title' | 'category' | 'status'> &
   Partial<Pick<Product, 'sold'>>;
@@ -18,33 +18,69 @@ function mergeNewTerms(tx: Transaction): void {
   tx.send(sql`SELECT gin_clean_pending_list('search_terms')`);
 }
 
+/** Gives each product with its terms and kind, and the statement that adds the titles' words. */
+function readTitles<Titled extends {title: string}>(
+  products: Titled[],
+): {entries: string; addWords: Sql} {
+  const spellings = new Set<string>();
+  const entries = products.map(({title, ...product}) => {
+    const {terms, words, kind} = readTitle(title);
+    words.filter(canBeMisspelled).forEach(word => spellings.add(word.plain));
+    return {...product, kind, terms: terms.join(' ')};
+  });
+  return {
+    entries: JSON.stringify(entries),
+    // In order, so that two sellers who bring the same new words cannot deadlock.
+    addWords: sql`
+      INSERT INTO search_words SELECT unnest(${[...spellings].sort()}::text[]) ON CONFLICT DO NOTHING`,
+  };
+}
+
 /** Call it after the products' variants and stock are written, while their stores are held. */
 export function indexProducts(tx: Transaction, products: Indexed[]): void {
-  const spellings = new Set<string>();
-  const entries = products.map(({id, storeId, title, category, status, sold = 0}) => {
-    const {terms, words} = readTitle(title);
-    words.filter(canBeMisspelled).forEach(word => spellings.add(word.plain));
-    return {id, storeId, category, sold, active: status === 'active', terms: terms.join(' ')};
-  });
+  const {entries, addWords} = readTitles(
+    products.map(({id, storeId, title, category, status, sold = 0}) => {
+      return {id, storeId, title, category, sold, active: status === 'active'};
+    }),
+  );
   tx.send(sql`
     INSERT INTO search_entries AS e
       (product_id, store_id, province_code, sold, price, in_stock, active, on_sale, category, terms,
-        member_discount)
+        member_discount, kind)
     SELECT given.id, s.id, s.province_code, given.sold, t.price, t.in_stock, active,
       active AND s.status = 'approved', category, array_to_tsvector(string_to_array(terms, ' ')),
-      t.member_discount
-    FROM json_to_recordset(${JSON.stringify(entries)})
-      AS given (id uuid, "storeId" uuid, category text, sold bigint, active boolean, terms text)
+      t.member_discount, kind
+    FROM json_to_recordset(${entries}) AS given
+      (id uuid, "storeId" uuid, category text, sold bigint, active boolean, terms text, kind text)
     JOIN stores s ON s.id = given."storeId", LATERAL (${totals} WHERE v.product_id = given.id) t
     ORDER BY given.id
     ON CONFLICT (product_id) DO UPDATE
     SET price = excluded.price, in_stock = excluded.in_stock, active = excluded.active,
       on_sale = excluded.on_sale, category = excluded.category, terms = excluded.terms,
-      member_discount = excluded.member_discount`);
+      member_discount = excluded.member_discount, kind = excluded.kind`);
   mergeNewTerms(tx);
-  // In order, so that two sellers who bring the same new words cannot deadlock.
-  tx.send(sql`
-    INSERT INTO search_words SELECT unnest(${[...spellings].sort()}::text[]) ON CONFLICT DO NOTHING`);
+  tx.send(addWords);
+}
+
+type Title = Pick<Product, 'id' | 'title'>;
+
+/** The next products by id, which nobody can edit until the transaction ends. */
+export function lockTitles(tx: Transaction, after: string, take: number): Promise<Title[]> {
+  return tx.rows(sql`
+    SELECT id, title FROM products WHERE id > ${after} ORDER BY id LIMIT ${take} FOR SHARE`);
+}
+
+/** Gives the number of products whose terms were out of date. */
+export function rewriteTerms(tx: Transaction, products: Title[]): Promise<number> {
+  const {entries, addWords} = readTitles(products);
+  const changed = tx.run(sql`
+    UPDATE search_entries e SET terms = fresh, kind = given.kind
+    FROM json_to_recordset(${entries}) AS given (id uuid, terms text, kind text),
+      array_to_tsvector(string_to_array(given.terms, ' ')) AS fresh
+    WHERE e.product_id = given.id AND (e.terms <> fresh OR e.kind <> given.kind)`);
+  mergeNewTerms(tx);
+  tx.send(addWords);
+  return changed;
 }
 
 /** Carries a store's status and province over to its products. Call it after the store is updated. */

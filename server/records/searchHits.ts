@@ -1,6 +1,7 @@
-import type {ProductQuery, ProductSort} from '../../models/products';
+import {LONGEST_QUERY, type ProductQuery, type ProductSort} from '../../models/products';
 import type {MyProductsQuery} from '../../models/sellerProducts';
 import {all, type Condition, has} from '../language/conditions';
+import {fold} from '../language/fold';
 import {empty, type Queries, raw, type Sql, sql} from '../platform/database';
 
 /** Where a product stands in a list. */
@@ -61,13 +62,13 @@ function fromShelf({sort, category, storeId, minPrice, maxPrice, after, take}: S
 }
 
 function fromTerms({tiers, sort, minPrice, maxPrice, after, take, ...search}: Search): Sql {
-  const facets = {category: search.category, province: search.province, store: search.storeId};
+  const facets = {province: search.province, store: search.storeId};
   const filters = all(
     ...Object.entries(facets).map(([name, value]) => (value ? has(`#${name}${value}`) : '')),
   );
   const [tier, key, position] = after ?? [];
   return sql`
-    search_hits(${tiers}::tsquery[], ${filters || null}::tsquery,
+    search_hits(${tiers}::tsquery[], ${filters || null}::tsquery, ${search.category},
       int8range(${minPrice}, ${maxPrice}, '[]'), ${SCALES[sort]}, ${sort === 'priceAsc' ? -1 : 1},
       (${tier}, ${key}, ${position}, NULL)::search_hit, ${take})`;
 }
@@ -79,6 +80,35 @@ function hitsIn(query: Sql): Sql {
 /** The next products on sale, for `readProducts`. */
 export function hitsOf(search: Search): Sql {
   return isShelved(search) ? hitsIn(fromShelf(search)) : fromTerms(search);
+}
+
+/** Those of these products that are on sale, for `readProducts`. */
+export function hitsAmong(ids: string[]): Sql {
+  return hitsIn(sql`
+    SELECT 1, 0::bigint, position, product_id FROM search_entries
+    WHERE product_id = ANY ((SELECT ${ids}::uuid[])::uuid[]) AND on_sale`);
+}
+
+export async function readTitlesOf(db: Queries, hits: Sql): Promise<string[]> {
+  const rows = await db.rows<{title: string}>(sql`
+    SELECT (SELECT title FROM products WHERE id = hit.product_id) FROM ${hits} AS hit`);
+  return rows.map(({title}) => title);
+}
+
+/** The approved stores whose name has all of these words, the last perhaps unfinished. */
+export async function readFactoriesNamed(
+  db: Queries,
+  typed: string,
+): Promise<{id: string; name: string; logoId: string | null; provinceCode: string}[]> {
+  const words = fold(typed);
+  const wanted = `${words.split(' ').map(has).join('&')}:*`;
+  return words.length < 2 || words.length > LONGEST_QUERY
+    ? []
+    : db.rows(sql`
+      SELECT id, name, logo_id, province_code FROM stores
+      WHERE status = 'approved'
+        AND array_to_tsvector(array_remove(string_to_array(folded_name, ' '), '')) @@ ${wanted}::tsquery
+      ORDER BY strpos(folded_name, ${words}) = 0, length(folded_name), id LIMIT 3`);
 }
 
 /** A store's own products, drafts too, by descending id, for `readProducts`. */

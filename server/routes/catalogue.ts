@@ -1,8 +1,10 @@
 import {categoriesRoute, productRoute, productsRoute} from '../../models/products';
 import {found} from '../../models/refusals';
+import {searchHintsRoute} from '../../models/searchHints';
 import {mapPage, pageOfAll} from '../platform/cursors';
 import {readCategories} from '../records/categories';
 import {findProductOnSale} from '../records/productViews';
+import {hintAtSearch} from '../usecases/catalogue/hintAtSearch';
 import {searchProducts} from '../usecases/catalogue/searchProducts';
 import {showProduct} from '../usecases/steps/showProducts';
 import {serve} from './endpoint';
@@ -16,6 +18,7 @@ export const catalogueEndpoints = [
     })),
   ),
   serve(productsRoute, ({context, query}) => searchProducts(context, query)),
+  serve(searchHintsRoute, ({context, query}) => hintAtSearch(context, query.q)),
   serve(productRoute, async ({context, params}) =>
     showProduct(context, found(await findProductOnSale(context.database, params.id))),
   ),

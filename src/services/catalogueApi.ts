@@ -6,7 +6,9 @@ import {
   productRoute,
   productsRoute,
 } from '../../models/products';
+import {searchHintsRoute} from '../../models/searchHints';
 import {factoryRoute} from '../../models/stores';
+import {similarProductsRoute, suggestionsRoute} from '../../models/suggestions';
 import type {RootState} from '../../store';
 import {api} from '.';
 import {pagedQuery, query} from './endpoints';
@@ -16,6 +18,9 @@ const catalogueApi = api.injectEndpoints({
     categories: query(build, categoriesRoute),
     products: pagedQuery(build, productsRoute, {providesTags: ['Product']}),
     product: query(build, productRoute, {providesTags: ['Product']}),
+    suggestions: pagedQuery(build, suggestionsRoute, {providesTags: ['Product', 'History']}),
+    similarProducts: query(build, similarProductsRoute, {providesTags: ['Product']}),
+    searchHints: query(build, searchHintsRoute, {keepUnusedDataFor: 0}),
     factory: query(build, factoryRoute, {providesTags: ['Store']}),
   }),
 });
@@ -25,12 +30,16 @@ export const allCategories = {limit: LARGEST_PAGE};
 export const {useCategoriesQuery, useProductsInfiniteQuery, useProductQuery, useFactoryQuery} =
   catalogueApi;
 export const {useLazyProductQuery} = catalogueApi;
+export const {useSuggestionsInfiniteQuery, useSimilarProductsQuery, useSearchHintsQuery} =
+  catalogueApi;
 
 /** A product as the latest list to show it knew it. */
 export function selectListed(state: RootState, id: string): Product | undefined {
-  return catalogueApi.util
+  const {products, suggestions} = catalogueApi.endpoints;
+  const searches = catalogueApi.util
     .selectCachedArgsForQuery(state, 'products')
-    .map(args => catalogueApi.endpoints.products.select(args)(state))
+    .map(args => products.select(args)(state));
+  return [...searches, suggestions.select({})(state)]
     .sort((a, b) => (b.fulfilledTimeStamp ?? 0) - (a.fulfilledTimeStamp ?? 0))
     .flatMap(list => list.data?.pages.flatMap(page => page.items) ?? [])
     .find(product => product.id === id);

@@ -11,6 +11,8 @@ import {refusalOf} from '../../utils/refusalOf';
 import {layout} from '../../utils/theme';
 import {useReporting} from '../reports/useReporting';
 import {ProductReviews} from '../reviews/components/ProductReviews';
+import {SimilarProducts} from '../suggestions/SimilarProducts';
+import {useNoteView} from '../suggestions/useHistory';
 import {AskCard} from '../support/components/AskCard';
 import {BrowseInstead} from './components/BrowseInstead';
 import {BuyBar} from './components/BuyBar';
@@ -29,6 +31,7 @@ export function ProductScreen({route}: ScreenProps<'Product'>): ReactElement {
   const choice = useChoice(detail?.variants, route.params.variantId);
   const [report, reportSheet] = useReporting('product');
   useRefetchOnReturn(query);
+  useNoteView(detail?.id);
 
   return (
     <AppScreen
@@ -59,6 +62,7 @@ export function ProductScreen({route}: ScreenProps<'Product'>): ReactElement {
                   <ProductFacts product={product} />
                   <AskCard productId={id} />
                   <ProductReviews product={product} />
+                  <SimilarProducts id={id} />
                 </Stack>
               </ScrollBody>
               <BuyBar product={product} line={choice.line} />

@@ -5,6 +5,7 @@ import {useOpenTab} from '../../hooks/useOpenTab';
 import {useUser} from '../../hooks/useStore';
 import {AppScreen} from '../../navigations/AppScreen';
 import {homeOfMode, type ScreenProps} from '../../navigations/routes';
+import {HistorySettings} from '../suggestions/HistorySettings';
 import {About} from './components/About';
 import {Identity} from './components/Identity';
 import {NameSheet} from './components/NameSheet';
@@ -81,6 +82,7 @@ export function ProfileScreen({navigation}: ScreenProps<'Profile'>): ReactElemen
           )}
         </Card>
         {user && <NotificationSettings />}
+        {user && <HistorySettings />}
         <Preferences />
         <About />
         {user && (

@@ -1,6 +1,8 @@
 import {categoriesRoute, productRoute, productsRoute} from '../../../models/products';
+import {searchHintsRoute} from '../../../models/searchHints';
 import * as selling from '../../../models/sellerProducts';
 import * as stores from '../../../models/stores';
+import * as suggestions from '../../../models/suggestions';
 import {pictureRoute, uploadRoute} from '../../../models/uploads';
 import {photoFile, productInput, storeInput} from '../../support/samples';
 import {ownedSample, sample, type Scene} from './scene';
@@ -17,6 +19,13 @@ export const catalogueSamples = [
   sample(categoriesRoute),
   sample(productsRoute),
   sample(productRoute, theProduct),
+  sample(searchHintsRoute, () => ({q: 'ấm tr'})),
+  sample(suggestions.suggestionsRoute),
+  sample(suggestions.similarProductsRoute, theProduct),
+  sample(suggestions.historyChoicesRoute),
+  sample(suggestions.chooseHistoryRoute, () => ({personal: true, views: true})),
+  sample(suggestions.noteViewRoute, theProduct),
+  sample(suggestions.clearHistoryRoute),
   sample(selling.myProductsRoute),
   sample(selling.createProductRoute, ({product}) => productInput({images: product.images})),
   ownedSample(selling.myProductRoute, theProduct),

@@ -35,7 +35,7 @@ export function Faults({phone}: {phone: Phone}): ReactElement {
       />
       <Switch
         title="AI down"
-        detail="The assistant gives no answer, and the chat offers a person."
+        detail="The chat offers a person, and Home shows the newest goods."
         on={faults?.ai ?? false}
         onChange={ai => send({ai})}
       />

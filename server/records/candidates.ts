@@ -1,0 +1,97 @@
+import type {Act} from '../../models/suggestions';
+import {type Queries, type Sql, sql} from '../platform/database';
+import {historyOf} from './histories';
+import type {NeighboursRow} from './neighbours';
+
+/** A product that others are suggested from: its row of the model, if any, and its lookalikes. */
+export interface Source extends NeighboursRow {
+  category: string;
+  /** The best sellers first, as is `sameCategory`. */
+  sameKind: number[];
+  sameCategory: number[];
+}
+
+export interface Candidate {
+  item: number;
+  id: string;
+  storeId: string;
+  category: string;
+}
+
+const candidate = sql`e.position AS item, e.product_id AS id, e.store_id, e.category`;
+
+function bestSellers(condition: Sql): Sql {
+  return sql`to_json(ARRAY(
+    SELECT position FROM search_entries
+    WHERE on_sale AND in_stock AND category = e.category AND ${condition}
+    ORDER BY sold DESC, position DESC LIMIT 16))`;
+}
+
+/** The columns of a `Source` for the search entry `e`. Its lists are empty unless it is `wanted`. */
+function source(wanted: Sql): Sql {
+  const learnt = sql`FROM product_neighbours WHERE item = e.position AND ${wanted}`;
+  return sql`
+    e.position AS item, e.category,
+    coalesce((SELECT to_json(items) ${learnt}), '[]') AS items,
+    coalesce((SELECT to_json(weights) ${learnt}), '[]') AS weights,
+    ${bestSellers(sql`kind = e.kind AND ${wanted}`)} AS same_kind,
+    ${bestSellers(wanted)} AS same_category`;
+}
+
+export function findSource(db: Queries, productId: string): Promise<Source | undefined> {
+  return db.row(sql`
+    SELECT ${source(sql`true`)} FROM search_entries e WHERE product_id = ${productId} AND on_sale`);
+}
+
+/** A user's history, the latest first. Only the `recent` ones come with their lists. */
+export function readSources(
+  db: Queries,
+  userId: string,
+  recent: number,
+): Promise<(Source & {act: Act; title: string})[]> {
+  return db.rows(sql`
+    SELECT h.act, (SELECT title FROM products WHERE id = h.product_id),
+      ${source(sql`h.age <= ${recent}`)}
+    FROM (${historyOf(sql`(SELECT ${userId}::uuid)`)}) h JOIN search_entries e USING (product_id)
+    ORDER BY h.age`);
+}
+
+function offeredTo(userId?: string): Sql {
+  return sql`e.on_sale AND e.in_stock
+    AND e.store_id IS DISTINCT FROM (SELECT id FROM stores WHERE owner_id = ${userId})`;
+}
+
+export function readOffered(db: Queries, items: number[], userId?: string): Promise<Candidate[]> {
+  return db.rows(sql`
+    SELECT ${candidate} FROM search_entries e
+    WHERE position = ANY ((SELECT ${items}::bigint[])::bigint[]) AND ${offeredTo(userId)}`);
+}
+
+export function readNewest(db: Queries, userId: string): Promise<Candidate[]> {
+  return db.rows(sql`
+    SELECT ${candidate} FROM search_entries e WHERE ${offeredTo(userId)}
+    ORDER BY position DESC LIMIT 60`);
+}
+
+/**
+ * One product each from a few factories approved since then, those in `categories` first. Which
+ * factories they are depends on `draw`, so that all of them are shown to somebody.
+ */
+export function readFromNewFactories(
+  db: Queries,
+  userId: string,
+  {since, categories, draw}: {since: Date; categories: string[]; draw: string},
+): Promise<Candidate[]> {
+  return db.rows(sql`
+    SELECT best.item, best.id, best.store_id, best.category FROM (
+      SELECT id, md5(id || ${draw}::text) AS lot FROM stores
+      WHERE status = 'approved' AND verified_at > (SELECT ${since}::timestamptz)
+      ORDER BY lot LIMIT 12
+    ) s, LATERAL (
+      SELECT * FROM (
+        SELECT ${candidate}, e.category = ANY (${categories}) AS fits FROM search_entries e
+        WHERE e.store_id = s.id AND ${offeredTo(userId)} ORDER BY position DESC LIMIT 20) latest
+      ORDER BY fits DESC, item DESC LIMIT 1
+    ) best
+    ORDER BY fits DESC, lot`);
+}

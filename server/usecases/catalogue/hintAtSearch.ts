@@ -1,0 +1,31 @@
+import type {SearchHints} from '../../../models/searchHints';
+import {completionsIn} from '../../language/completions';
+import {relevanceTiers} from '../../language/tiers';
+import {wordsOf} from '../../language/words';
+import {shortProvinceName} from '../../records/places';
+import {hitsOf, readFactoriesNamed, readTitlesOf} from '../../records/searchHits';
+import type {Context} from '../context';
+import {pictureUrl} from '../steps/pictures';
+
+const TITLES_READ = 80;
+
+export async function hintAtSearch(context: Context, q: string): Promise<SearchHints> {
+  const words = wordsOf(q);
+  if (words.length === 0) {
+    return {completions: [], factories: []};
+  }
+  const hits = hitsOf({tiers: relevanceTiers(words), sort: 'relevance', take: TITLES_READ});
+  const [titles, factories] = await Promise.all([
+    readTitlesOf(context.database, hits),
+    readFactoriesNamed(context.database, q),
+  ]);
+  return {
+    completions: completionsIn(titles, words),
+    factories: factories.map(({id, name, logoId, provinceCode}) => ({
+      id,
+      name,
+      logoUrl: logoId && pictureUrl(context, logoId),
+      province: shortProvinceName(provinceCode),
+    })),
+  };
+}

@@ -1,0 +1,55 @@
+import type {Page, PageQuery} from '../../../models/paging';
+import type {Product} from '../../../models/products';
+import {found, Refusal} from '../../../models/refusals';
+import type {Suggestion} from '../../../models/suggestions';
+import {pageOfAll} from '../../platform/cursors';
+import {findSource} from '../../records/candidates';
+import {readProducts} from '../../records/productViews';
+import {hitsAmong} from '../../records/searchHits';
+import type {Context} from '../context';
+import {showProduct} from '../steps/showProducts';
+import {mixStores} from './mixStores';
+import {rankFrom} from './recommend';
+
+/** The index learns of a last sale within a minute, so stock is checked again here. */
+async function showPage<Entry extends {id: string}>(
+  context: Context,
+  all: Entry[],
+  query: PageQuery,
+): Promise<Page<Product & Entry>> {
+  const {items, nextCursor} = pageOfAll(all, query);
+  const rows = await readProducts(context.database, hitsAmong(items.map(({id}) => id)));
+  return {
+    items: items.flatMap(entry => {
+      const row = rows.find(({product}) => product.id === entry.id && product.stock > 0);
+      return row ? {...showProduct(context, row.product), ...entry} : [];
+    }),
+    nextCursor,
+  };
+}
+
+export async function listSuggestions(
+  context: Context,
+  userId: string,
+  query: PageQuery,
+): Promise<Page<Suggestion>> {
+  const {recommender, database, clock, log} = context;
+  const all = await recommender(database, userId, clock.now()).catch((err: unknown) => {
+    log.warn({err}, 'No suggestions could be made');
+    throw new Refusal('suggestions_unavailable');
+  });
+  const entries = all.map(({id, reason}) => ({id, reason}));
+  return showPage(context, entries, query);
+}
+
+export async function listSimilar(
+  context: Context,
+  productId: string,
+  query: PageQuery,
+): Promise<Page<Product>> {
+  const source = found(await findSource(context.database, productId));
+  const ranked = await rankFrom(context.database, [source]);
+  const alike = ranked.filter(({category}) => category === source.category);
+  const entries = mixStores(alike).map(({id}) => ({id}));
+  return showPage(context, entries, query);
+}

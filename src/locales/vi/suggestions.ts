@@ -1,0 +1,31 @@
+export const suggestions = {
+  title: 'Gợi ý cho bạn',
+  similar: 'Sản phẩm tương tự',
+  reasons: {
+    ordered: 'Vì bạn đã mua',
+    carted: 'Vì giỏ bạn có',
+    viewed: 'Vì bạn đã xem',
+    newFactory: 'Xưởng mới',
+    newest: 'Hàng mới',
+  },
+  details: {newFactory: 'Vừa lên sàn', newest: 'Mới đăng bán'},
+  consent: {
+    title: 'Gợi ý theo hàng bạn xem?',
+    hint: 'Chúng tôi sẽ nhớ các sản phẩm bạn mở trong 90 ngày. Bạn tắt được ở mục Tôi.',
+    yes: 'Cho phép',
+    no: 'Không cần',
+  },
+  personal: 'Gợi ý riêng cho tôi',
+  personalHint: 'Dựa vào hàng bạn mua hoặc thêm vào giỏ, và nhớ từ khóa vừa tìm',
+  views: 'Dùng cả hàng đã xem',
+  viewsHint: 'Lưu 90 ngày, xóa ngay khi bạn tắt',
+  clear: 'Xóa lịch sử',
+  clearHint: 'Bắt đầu gợi ý lại từ đầu',
+  clearMessage:
+    'Hàng đã xem và từ khóa đã tìm sẽ bị xóa. Đơn cũ và giỏ hàng vẫn còn, nhưng không được dùng để gợi ý nữa.',
+  clearConfirm: 'Xóa',
+  cleared: 'Đã xóa lịch sử',
+  recent: 'Tìm gần đây',
+  clearRecent: 'Xóa hết',
+  factories: 'Nhà máy',
+};

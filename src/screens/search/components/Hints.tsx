@@ -1,0 +1,46 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {Avatar, Card, Chip, ChipRow, Row} from '../../../components';
+import {useSearchHintsQuery} from '../../../services/catalogueApi';
+import {layout} from '../../../utils/theme';
+
+interface Props {
+  q: string;
+  /** Completions are offered only until the buyer has settled on a query. */
+  unfinished: boolean;
+  onPick: (query: string) => void;
+}
+
+export function Hints({q, unfinished, onPick}: Props): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {completions = [], factories = []} = useSearchHintsQuery({q}).currentData ?? {};
+  return (
+    <>
+      {unfinished && completions.length > 0 && (
+        <ChipRow>
+          {completions.map(query => (
+            <Chip key={query} icon="magnify" label={query} onPress={() => onPick(query)} />
+          ))}
+        </ChipRow>
+      )}
+      {factories.length > 0 && (
+        <Card label={t('suggestions.factories')} style={styles.factories}>
+          {factories.map(({id, name, logoUrl, province}) => (
+            <Row
+              key={id}
+              leading={<Avatar name={name} uri={logoUrl} size={40} />}
+              title={name}
+              subtitle={province}
+              onPress={() => navigation.navigate('Factory', {id})}
+            />
+          ))}
+        </Card>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({factories: {marginHorizontal: layout.gutter, marginTop: 8}});

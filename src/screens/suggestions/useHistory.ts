@@ -1,0 +1,34 @@
+import {skipToken} from '@reduxjs/toolkit/query';
+import {useEffect} from 'react';
+import type {HistoryChanges, HistoryChoices} from '../../../models/suggestions';
+import {useAttempt} from '../../hooks/useAttempt';
+import {useUser} from '../../hooks/useStore';
+import {
+  useChooseHistoryMutation,
+  useHistoryChoicesQuery,
+  useNoteViewMutation,
+} from '../../services/historyApi';
+
+/** Nothing for a guest, or until they have loaded. */
+export function useHistoryChoices(): HistoryChoices | undefined {
+  return useHistoryChoicesQuery(useUser() ? undefined : skipToken, {refetchOnMountOrArgChange: 300})
+    .currentData;
+}
+
+export function useChooseHistory(): (changes: HistoryChanges) => Promise<void> {
+  const attempt = useAttempt();
+  const [choose] = useChooseHistoryMutation();
+  return changes => attempt(() => choose(changes).unwrap());
+}
+
+/** Without consent, the server is not even told. */
+export function useNoteView(id?: string): void {
+  const choices = useHistoryChoices();
+  const [noteView] = useNoteViewMutation();
+  const allowed = choices?.personal && choices.views;
+  useEffect(() => {
+    if (id && allowed) {
+      noteView({id});
+    }
+  }, [allowed, id, noteView]);
+}

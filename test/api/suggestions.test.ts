@@ -1,0 +1,136 @@
+import {expect, test} from 'vitest';
+import {setCartItemRoute} from '../../models/cart';
+import {suspendStoreRoute} from '../../models/operator';
+import {
+  chooseHistoryRoute,
+  clearHistoryRoute,
+  historyChoicesRoute,
+  noteViewRoute,
+  similarProductsRoute,
+  suggestionsRoute,
+} from '../../models/suggestions';
+import {DAY, HOUR, later} from '../../models/time';
+import {sql} from '../../server/platform/database';
+import {claimRebuild} from '../../server/records/neighbours';
+import {rebuildModel} from '../../server/usecases/suggestions/rebuildModel';
+import {openMarket} from '../support/market';
+import {takeDown} from '../support/outages';
+import {lineOf} from '../support/people';
+
+const market = await openMarket();
+const {database, guest} = market;
+const [potter, farmer] = [await market.seller(), await market.seller()];
+await database.run(sql`UPDATE stores SET verified_at = verified_at - interval '60 days'`);
+const teapot = await potter.list({title: 'Ấm trà men lam', stock: 99});
+const otherTeapot = await potter.list({title: 'Ấm trà đất nung'});
+const vase = await potter.list({title: 'Bình hoa'});
+const tea = await farmer.list({title: 'Trà sen', category: 'food', stock: 99});
+const honey = await farmer.list({title: 'Mật ong rừng', category: 'food'});
+const otherHoney = await farmer.list({title: 'Mật ong nhãn', category: 'food'});
+
+const suggestedTo = async user => (await user.call(suggestionsRoute, {limit: 100})).items;
+const idsOf = products => products.map(({id}) => id);
+const viewsOf = user => database.rows(sql`SELECT FROM viewed_products WHERE user_id = ${user.id}`);
+
+let ahead = 0;
+function rebuildAfter(milliseconds: number) {
+  ahead += milliseconds;
+  return rebuildModel({database, clock: {now: () => later(new Date(), ahead)}});
+}
+
+async function viewerOf({id}, user?) {
+  const viewer = user ?? (await market.buyer());
+  await viewer.call(chooseHistoryRoute, {views: true});
+  await viewer.call(noteViewRoute, {id});
+  return viewer;
+}
+
+test('a new account has no suggestions, and its views are not kept until it agrees', async () => {
+  const user = await market.newcomer();
+  expect(await user.call(historyChoicesRoute)).toEqual({personal: true, views: null});
+  await user.call(noteViewRoute, {id: teapot.id});
+  expect(await viewsOf(user)).toEqual([]);
+  expect(await user.call(suggestionsRoute)).toEqual({items: [], nextCursor: null});
+});
+
+test('each view, cart line and order changes the first suggestion at once, and says why', async () => {
+  const buyer = await viewerOf(teapot);
+  const expectFirst = async ({id}, kind, {title}) =>
+    expect((await suggestedTo(buyer))[0]).toMatchObject({id, reason: {kind, title}});
+  await expectFirst(otherTeapot, 'viewed', teapot);
+  await buyer.call(setCartItemRoute, lineOf(honey));
+  await expectFirst(otherHoney, 'carted', honey);
+  await buyer.order(teapot);
+  await expectFirst(otherTeapot, 'ordered', teapot);
+  expect(idsOf(await suggestedTo(buyer))).not.toContain(teapot.id);
+
+  await buyer.call(clearHistoryRoute);
+  expect(await viewsOf(buyer)).toEqual([]);
+  expect(await suggestedTo(buyer)).toEqual([]);
+});
+
+test.each([{views: false}, {personal: false}])('%o deletes the views', async choice => {
+  const buyer = await viewerOf(teapot);
+  expect(await viewsOf(buyer)).toHaveLength(1);
+  await buyer.call(chooseHistoryRoute, choice);
+  await buyer.call(noteViewRoute, {id: vase.id});
+  expect(await viewsOf(buyer)).toEqual([]);
+  expect(await suggestedTo(buyer)).toEqual([]);
+});
+
+test('the model learns what is bought next, but not from someone who has opted out', async () => {
+  const [buyer, viewer] = [await market.buyer(), await viewerOf(teapot)];
+  const reasonForTea = async () => (await suggestedTo(viewer)).find(({id}) => id === tea.id).reason;
+  await buyer.order(teapot);
+  await buyer.order(tea);
+  await rebuildAfter(2 * HOUR);
+  expect(await reasonForTea()).toEqual({kind: 'viewed', title: teapot.title});
+  const similar = await guest.call(similarProductsRoute, {id: teapot.id});
+  expect(idsOf(similar.items)).toEqual([otherTeapot.id, vase.id]);
+
+  await buyer.call(chooseHistoryRoute, {personal: false});
+  expect(await suggestedTo(buyer)).toEqual([]);
+  await rebuildAfter(2 * HOUR);
+  expect(await reasonForTea()).toEqual({kind: 'newest'});
+
+  await rebuildAfter(90 * DAY);
+  expect(await viewsOf(viewer)).toEqual([]);
+});
+
+test('of several servers, one rebuilds', async () => {
+  const now = later(new Date(), 365 * DAY);
+  const claims = [1, 2, 3].map(() => claimRebuild(database, now, later(now, -HOUR)));
+  expect((await Promise.all(claims)).filter(Boolean)).toHaveLength(1);
+});
+
+test("what is sold out, off sale or the user's own is skipped", async () => {
+  const other = await market.seller();
+  const last = await farmer.list({title: 'Ấm trà cuối cùng', stock: 1});
+  const banned = await other.list({title: 'Ấm trà giả'});
+  await viewerOf(teapot, potter);
+  expect(idsOf(await suggestedTo(potter)).slice(0, 2)).toEqual([banned.id, last.id]);
+
+  await (await market.buyer()).order(last);
+  await market.operator.call(suspendStoreRoute, {id: other.store.id, reason: 'Hàng giả'});
+  expect(idsOf(await suggestedTo(potter))).toEqual(idsOf([otherHoney, honey, tea]));
+});
+
+test('stores are mixed, a new factory gets a place, and pages repeat nothing', async () => {
+  const newcomer = await market.seller();
+  const sandals = await newcomer.list({title: 'Dép cói', category: 'shoes'});
+  for (let count = 0; count < 8; count++) {
+    await potter.list({title: `Ấm trà số ${count}`});
+  }
+  const buyer = await viewerOf(teapot);
+  const first = await buyer.call(suggestionsRoute, {limit: 6});
+  expect(first.items.filter(({storeId}) => storeId === potter.store.id)).toHaveLength(4);
+  expect(first.items.find(({id}) => id === sandals.id).reason).toEqual({kind: 'newFactory'});
+  const rest = await buyer.call(suggestionsRoute, {cursor: first.nextCursor});
+  expect([...first.items, ...rest.items]).toEqual(await suggestedTo(buyer));
+});
+
+test('with the AI down the answer is 503', async () => {
+  const buyer = await market.newcomer();
+  takeDown(market, 'ai');
+  expect((await buyer.send(suggestionsRoute)).status).toBe(503);
+});

@@ -1,0 +1,58 @@
+import {expect, test} from '@jest/globals';
+import {fireEvent, screen} from '@testing-library/react-native';
+import {noteViewRoute, suggestionsRoute} from '../../models/suggestions';
+import {fillIn, press, renderApp, wait} from './support';
+import {openShop} from './support/shop';
+
+const QUESTION = 'Gợi ý theo hàng bạn xem?';
+
+test('Home keeps its suggestions offline, and shows the newest when they fail', async () => {
+  const {server, user, product} = openShop();
+  const reason = {kind: 'viewed' as const, title: 'Khay tre'};
+  const items = [{...product, title: 'Chén ngọc', reason}];
+  server.on(suggestionsRoute, () => ({items, nextCursor: null}));
+  const app = await renderApp(server, {user});
+  await wait(5000);
+  await app.setOnline(false);
+  await app.reopen();
+  expect(screen.getByText('Vì bạn đã xem')).toBeOnTheScreen();
+  expect(screen.getByText('Khay tre')).toBeOnTheScreen();
+
+  server.fail(suggestionsRoute);
+  await app.setOnline(true);
+  await wait();
+  expect(screen.getByText('Ấm trà')).toBeOnTheScreen();
+  expect(screen.queryByText('Chén ngọc')).toBeNull();
+  expect(screen.queryByText('Thử lại')).toBeNull();
+});
+
+test.each([
+  ['Không cần', 0],
+  ['Cho phép', 1],
+])('after "%s" the question is gone, and %i view is sent', async (answer, views) => {
+  const {server, user} = openShop();
+  await renderApp(server, {user});
+  expect(screen.getByText(QUESTION)).toBeOnTheScreen();
+  await press(answer);
+  expect(screen.queryByText(QUESTION)).toBeNull();
+  await press(/Ấm trà/);
+  await wait();
+  expect(server.callsTo(noteViewRoute)).toHaveLength(views);
+});
+
+test('recent searches outlast a restart, each once, until they are cleared', async () => {
+  const {server, user} = openShop();
+  const app = await renderApp(server, {user, link: 'search'});
+  for (const query of ['Gốm', 'mật ong', 'gốm ']) {
+    await fillIn('Tìm sản phẩm', query);
+    fireEvent(screen.getByRole('searchbox'), 'submitEditing');
+  }
+  await wait(10_000);
+  await app.reopen('search');
+  expect(screen.getAllByText(/^(gốm|mật ong)$/i).map(chip => chip.props.children)).toEqual([
+    'gốm',
+    'mật ong',
+  ]);
+  await press('Xóa hết');
+  expect(screen.queryByText('Tìm gần đây')).toBeNull();
+});
