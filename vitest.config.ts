@@ -10,11 +10,14 @@ export default defineConfig({
     testTimeout: 120_000,
     hookTimeout: 120_000,
     expect: {poll: {timeout: 30_000}},
-    projects: Object.entries({rules: [], api: [databases], journeys: [databases, pages]}).map(
-      ([name, globalSetup]) => ({
-        extends: true,
-        test: {name, include: [`test/${name}/**/*.test.ts`], globalSetup},
-      }),
-    ),
+    projects: Object.entries({
+      rules: [],
+      api: [databases],
+      journeys: [databases, pages],
+      media: [databases],
+    }).map(([name, globalSetup]) => ({
+      extends: true,
+      test: {name, include: [`test/${name}/**/*.test.ts`], globalSetup},
+    })),
   },
 });
