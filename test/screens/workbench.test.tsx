@@ -43,7 +43,7 @@ test('Overview compares periods, takes a new rate, and opens what needs doing', 
   await press(/Phí sàn/);
   await fillIn('Mức phí so sánh', '20');
   await press('Lưu');
-  expect(await screen.findByText(/giữ thêm 224\.000.*20%/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Giữ thêm 224\.000.*20%/)).toBeOnTheScreen();
   await press(/2 đơn chờ xác nhận/);
   expect(screen.getByRole('tab', {name: /Chờ xác nhận/, selected: true})).toBeOnTheScreen();
 });
@@ -125,7 +125,7 @@ test('an ad is drafted after the AI recovers, checked, started and ended', async
   await fillIn('Ngân sách', '200k');
   await press(/Đến hết ngày/);
   const endsAt = addDays(vietnamDay(new Date()), 20);
-  act(() => phone.DayPicker.mock.lastCall![0].onPick(endsAt));
+  await act(async () => phone.DayPicker.mock.lastCall![0].onPick(endsAt));
   await press('Bắt đầu');
   expect(items).toMatchObject([{copy: 'Lời hai', budgetVnd: 200_000, endsAt, status: 'running'}]);
 

@@ -11,7 +11,7 @@ export const overview: typeof vi.overview = {
   orders: 'Orders',
   orderCount_one: '{{count}} order',
   orderCount_other: '{{count}} orders',
-  versus: 'vs last period',
+  versus: 'vs before',
   repeatBuyers: 'Repeat buyers',
   chart: 'Revenue by day',
   units: {
@@ -47,7 +47,7 @@ export const overview: typeof vi.overview = {
     toHandOver: 'Pack them for the carrier',
     returns: 'Waiting for your answer',
     lowStock: 'Fewer than {{limit}} left',
-    reviews: 'Other buyers read your replies',
+    reviews: 'Buyers read your replies',
   },
   start: {
     import: 'Import the file you already have',
@@ -74,6 +74,7 @@ export const overview: typeof vi.overview = {
 
 export const customers: typeof vi.customers = {
   one: 'Customer',
+  all: 'Buyers',
   search: 'Name, phone or province',
   count_one: '{{count}} customer',
   count_other: '{{count}} customers',

@@ -59,7 +59,7 @@ export const overview = {
   sold: 'Đã bán {{units}}',
   fee: {
     title: 'Phí sàn {{fee}}',
-    kept: 'Xưởng giữ thêm {{amount}} so với mức phí {{percent}}%',
+    kept: 'Giữ thêm {{amount}} so với phí {{percent}}%',
     keepAll: 'Xưởng giữ trọn tiền hàng',
     compare: 'So với nơi có thu phí',
     explanation:
@@ -72,6 +72,7 @@ export const overview = {
 
 export const customers = {
   one: 'Khách hàng',
+  all: 'Số khách',
   search: 'Tên, số điện thoại, tỉnh',
   count_one: '{{count}} khách',
   count_other: '{{count}} khách',

@@ -37,15 +37,15 @@ export function ProductCard({product, onTapAd}: Props): ReactElement {
     <Card grid style={styles.card} onPress={open}>
       <Picture uri={cover && smallPicture(cover)} style={product.stock === 0 && styles.faded} />
       <Stack gap={4} style={styles.texts}>
-        <Text variant="chip" weight={700} numberOfLines={2} style={!ad && styles.title}>
+        <Text variant="chip" weight={700} numberOfLines={2}>
           {product.title}
         </Text>
         {ad && (
-          <Text variant="caption" tone="muted" numberOfLines={4} style={styles.title}>
+          <Text variant="caption" tone="muted" numberOfLines={4}>
             {ad.copy}
           </Text>
         )}
-        <Stack row wrap gap={0} justify="space-between">
+        <Stack row wrap gap={0} justify="space-between" style={styles.prices}>
           <Text variant="price" tone="primary" style={styles.price}>
             {formatVnd(product.price)}
           </Text>
@@ -111,7 +111,7 @@ const styles = StyleSheet.create({
   faded: {opacity: 0.5},
   flag: {position: 'absolute', top: 8, left: 8},
   texts: {flexGrow: 1, padding: 10},
-  title: {flexGrow: 1},
+  prices: {marginTop: 'auto'},
   price: {marginRight: 4},
   origin: {flex: 1},
 });

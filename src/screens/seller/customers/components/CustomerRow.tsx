@@ -1,7 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Customer} from '../../../../../models/customers';
-import {Avatar, Stack, Text} from '../../../../components';
+import {Avatar, Stack, Text, useNarrow} from '../../../../components';
 
 interface Props {
   customer: Customer;
@@ -12,10 +12,11 @@ interface Props {
 
 export function CustomerRow({customer, detail, trailing}: Props): ReactElement {
   const {t} = useTranslation();
+  const narrow = useNarrow();
   const {name, deleted, province} = customer;
   return (
     <Stack row>
-      <Avatar name={name} />
+      {!narrow && <Avatar name={name} />}
       <Stack fill gap={2}>
         <Text variant="strong" tone={deleted ? 'muted' : 'text'} numberOfLines={2}>
           {deleted ? t('customers.deleted') : name}

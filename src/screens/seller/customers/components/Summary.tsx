@@ -28,7 +28,7 @@ export function Summary(summary: CustomerSummary): ReactElement {
       <Stack row>
         <StatCard
           icon="account-group-outline"
-          label={t('navigation.tabs.Customers')}
+          label={t('customers.all')}
           value={groupDigits(summary.customers)}
           footer={{
             label: t('overview.repeatBuyers'),
