@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import {describe, expect, test} from 'vitest';
 import {questionIn} from '../../server/language/live/clauses';
 import {hidePhones} from '../../server/language/live/phones';
-import {readWishes} from '../../server/language/live/wishes';
+import {mayBuy, readWishes} from '../../server/language/live/wishes';
 
 const goods = (number: number, title: string, ...labels: string[]) => ({
   number,
@@ -24,7 +24,7 @@ function read(text: string, pinned = pins) {
     const numbers = wish.pins.map(({number}) => number).join();
     return `${wish.qty}×#${numbers} ${wish.isClear ? wish.variants[0].label : '?'}`.trim();
   });
-  return wishes.join(' + ');
+  return mayBuy(text) ? wishes.join(' + ') : '';
 }
 
 describe('with one product pinned', () => {
@@ -35,7 +35,8 @@ describe('with one product pinned', () => {
       cho mình 2 cái | để cho chị 2 bình nhé | ship cho em 2 cái | đặt 2 cái | order 2 | buy 2 please | mình muốn mua 2 cái
       đẹp quá, chốt 2 cái | dep qua lay 2 cai | ok rồi chốt 2 cái | chốt 2 cái 0912345678 | chốt 2 0912 345 678
       chốt 2 cái sđt 0912.345.678 địa chỉ 12 Lê Lợi | chốt 2 cái ship về Gia Lai | lấy 2 cái tặng mẹ | lấy 2 cái cho mẹ
-      chốt 2 cái, ship mấy ngày? | lần trước mua rồi, nay lấy thêm 2 cái | m3 x2 | #3 2 cái | 2 cái mã 3 | chốt 02 cái`,
+      chốt 2 cái, ship mấy ngày? | lần trước mua rồi, nay lấy thêm 2 cái | m3 x2 | #3 2 cái | 2 cái mã 3 | chốt 02 cái
+      chot2cai | chốt 2 cái, gọi mình 0912345678 | chốt liền tay 2 cái nha cả nhà`,
     5: 'lấy năm cái | lay nam cai',
     10: 'chốt mười cái | lấy 1 chục',
     15: 'chốt mười lăm cái',
@@ -45,10 +46,9 @@ describe('with one product pinned', () => {
     Object.entries(quantities).flatMap(([qty, list]) => each(list).map(text => [text, qty])),
   )('“%s” buys %s', ([text, qty]) => expect(read(text, [vase])).toBe(`${qty}×#3`));
 
-  test.for(each('chốt 2 cái nồi | chốt 2 cái màu đỏ | lấy 2 cái size L | lấy 2 cái 50cm'))(
-    '“%s” is asked about',
-    text => expect(read(text, [vase])).toBe('2×#3 ?'),
-  );
+  test.for(
+    each('chốt 2 cái nồi | chốt 2 3 cái | chốt 2 cái màu đỏ | lấy 2 cái size L | lấy 2 cái 50cm'),
+  )('“%s” is asked about', text => expect(read(text, [vase])).toBe('2×#3 ?'));
 
   test.for(
     each(`chốt 2 cái được không | chot 2 cai dc ko | lấy 2 cái? | mua 2 cái, có giảm không | lấy 2 cái bao nhiêu | chốt sao shop
@@ -58,7 +58,7 @@ describe('with one product pinned', () => {
       chốt 2 cái rồi nhé | mua 2 cai r | lần trước lấy mã 3 | nếu rẻ thì lấy 2 cái | mai chốt 2 cái | định mua 2 cái
       mọi người chốt đi | ai mua 2 cái | mua 1 tặng 1 | đắt quá | dat qua | mưa 2 ngày | lấy chồng đi | cho 5 sao | mã 3 đẹp quá
       mã 3 | 2 cái | 0912345678 | I bought 2 | do not buy 2 | chốt đơn mỏi tay | mua 2 cái xài bền lắm | mua 2 cái bị vỡ 1 cái
-      mua 2 cái về dùng rất thích | lấy mã 3 ra gần hơn đi`),
+      mua 2 cái về dùng rất thích | lấy mã 3 ra gần hơn đi | chả mua 2 cái | mẹ mình mua 2 cái | mua đi`),
   )('“%s” adds nothing', text => {
     expect(readWishes(text, [vase]).filter(({isClear}) => isClear)).toEqual([]);
   });
@@ -70,6 +70,8 @@ test.for([
   ['chốt mã số một size XL', '1×#1 XL'],
   ['chốt mã 1 2xl', '1×#1 2XL'],
   ['chốt mã 1 size 2XL 3 cái', '3×#1 2XL'],
+  ['chốt mã 1 sizeL', '1×#1 L'],
+  ['chốt mã 1 giúp m', '1×#1 ?'],
   ['chốt mã 1 M', '1×#1 M'],
   ['m lấy mã 1', '1×#1 ?'],
   ['mã 1 size L', '1×#1 L'],

@@ -18,6 +18,7 @@ import {bankReports, recordOf} from './members';
 import {takeReturnTo} from './returnStages';
 import {fromNewDevice, originCodeOf, reported} from './reviews';
 import {bankAccount, inHanoi, inSaigon, newPhone, photoFile} from './samples';
+import {commented, onAir} from './streams';
 
 const digits = () => String(randomInt(1e11, 1e12));
 
@@ -51,11 +52,21 @@ export async function addEmail({standIns}: Market, person: Person, email: string
 /** A buyer and a seller who have used most of the product together, with nothing left open. */
 export async function livedIn(market: Market) {
   const ofBuyer = {
-    ...tracesOf('chat', 'note', 'memo', 'reason', 'review', 'complaint', 'post', 'supportRequest'),
+    ...tracesOf(
+      'chat',
+      'comment',
+      'note',
+      'memo',
+      'reason',
+      'review',
+      'complaint',
+      'post',
+      'supportRequest',
+    ),
     refundNumber: digits(),
   };
   const ofSeller = {
-    ...tracesOf('about', 'reply', 'groupReply'),
+    ...tracesOf('about', 'reply', 'groupReply', 'streamTitle'),
     regNumber: `001${digits().slice(3)}`,
   };
   const {about, regNumber} = ofSeller;
@@ -119,6 +130,11 @@ export async function livedIn(market: Market) {
   await replied(buyer, await posted(await market.newcomer()));
   await askedForSupport(buyer, ofBuyer.supportRequest);
   await handedOff(buyer, ofBuyer.chat);
+  await commented(
+    buyer,
+    await onAir(seller, [product], {title: ofSeller.streamTitle}),
+    ofBuyer.comment,
+  );
 
   const request = await buyer.requestReturn(order, {
     qty: 1,

@@ -1,5 +1,5 @@
 import {hasAccents, phrasesOf, saysAt, type Word, wordsOf} from '../words';
-import {type Goods, wordingOf} from './goods';
+import {type Goods, type IsPair, isPairIn, wordingOf} from './goods';
 import {hidePhones} from './phones';
 import {BUYING, lengthAt} from './vocabulary';
 
@@ -15,7 +15,9 @@ export interface Clause {
 const CLAUSE = /(?:[^,.;!?]|(?<=\d)[.,](?=\d))+[,.;!?]*/g;
 
 const NOT = 'không,ko,k,kh,khg,hk,hok,hông,hem,khum,chưa,chx';
-const DENYING = phrasesOf(`${NOT},đừng,khỏi,chẳng,thôi,khoan,miễn,hết tiền,not,don,dont,never`);
+const DENYING = phrasesOf(
+  `${NOT},đừng,khỏi,ứ,chả,hổng,chẳng,thôi,khoan,miễn,hết tiền,not,don,dont,never`,
+);
 const CALLING_OFF = phrasesOf(
   'hủy,cancel,đùa,giỡn,nhầm,à thôi,mà thôi,thôi khỏi,thôi không,thôi ko,bỏ mã,bỏ đơn,bỏ bớt,trả lại,lấy lại tiền',
 );
@@ -27,24 +29,20 @@ const ASKING =
 const ASKING_AS_WRITTEN = new Set(['à', 'hả', 'hở', 'nhỉ', 'ư', 'hay', 'chả']);
 const BEFORE_ELSEWHERE =
   phrasesOf(`đã,vừa,mới,từng,nãy,bữa,hồi,sẽ,định,tính,chắc,mai,lát,tí,đợi,chờ,ước,nên,ai,toàn,
-  thường,mọi người,mn,các bạn,cả nhà,người ta`);
+  thường,mọi người,mn,các bạn,cả nhà,người ta,mẹ mình,mẹ em,vợ,chồng,bạn mình,bạn em,bạn tôi`);
 const AFTER_ELSEWHERE = phrasesOf(
   'rồi,r,rùi,thì,lúc nãy,hồi nãy,nãy giờ,tặng 1,bị,thấy,rất,bền lắm,ưng lắm,tốt lắm,dùng tốt,xài tốt',
 );
 const ELSEWHERE =
   phrasesOf(`hôm qua,hqua,hôm kia,hôm trước,hôm bữa,hôm nọ,bữa trước,lần trước,đợt trước,tuần trước,
   tháng trước,live trước,năm ngoái,lần trc,hôm trc,tuần trc,tháng trc,lần sau,bữa sau,hôm sau,tuần sau,
-  tháng sau,để sau,nếu,đã nhận,bought,ordered`);
+  tháng sau,để sau,nếu,đã nhận,mua đi,chốt đi,bought,ordered`);
 
 /** Words that stand together in a product's name tell no mood, as in "chén không quai". */
-function outsideNames(words: Word[], names: Word[][]): Word[] {
-  const startsName = (at: number): boolean =>
-    names.some(name =>
-      name.some(
-        (_, from) => from + 1 < name.length && saysAt(words, at, name.slice(from, from + 2)),
-      ),
-    );
-  return words.filter((word, at) => !word.glued && !startsName(at) && !startsName(at - 1));
+function outsideNames(words: Word[], startsName: IsPair): Word[] {
+  return words.filter(
+    (word, at) => !word.glued && !startsName(words, at) && !startsName(words, at - 1),
+  );
 }
 
 function moodOf(text: string, words: Word[]): Mood {
@@ -76,15 +74,16 @@ function moodOf(text: string, words: Word[]): Mood {
 
 /** A comment's clauses, without its phone numbers and drawn-out letters. */
 export function clausesOf(comment: string, pins: Goods[]): Clause[] {
-  const names = [...new Set(pins.flatMap(wordingOf))].map(wordsOf);
+  const startsName = isPairIn(pins.flatMap(wordingOf));
   const tidied = hidePhones(comment, ',')
     .replace(/([^\P{L}x])\1{2,}/giu, '$1')
+    .replace(/\b(size|sz)(x*[sml])\b/gi, '$1 $2')
     .replace(/#(?=\d)/g, ' mã ')
     .replace(/[*×](?= ?\d)/g, ' x ')
     .replace(/[+&]/g, ' và ');
   return (tidied.match(CLAUSE) ?? []).map(text => {
     const words = wordsOf(text);
-    return {text, words, mood: moodOf(text, outsideNames(words, names))};
+    return {text, words, mood: moodOf(text, outsideNames(words, startsName))};
   });
 }
 

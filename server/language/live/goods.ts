@@ -11,12 +11,28 @@ export interface Goods {
 
 const OPTION_KINDS = new Set(['size', 'mau', 'co', 'loai']);
 
-export function wordingOf({title, variants}: Goods): string[] {
-  return [title, ...variants.map(({label}) => label)];
+export function wordingOf(pin: Goods): string[] {
+  return [pin.title, ...labelsOf([pin])];
+}
+
+export function labelsOf(pins: Goods[]): string[] {
+  return pins.flatMap(({variants}) => variants.map(({label}) => label));
 }
 
 export function isInLabels(pins: Goods[]): (word: Word) => boolean {
-  return isIn(pins.flatMap(({variants}) => variants.map(({label}) => label)).join(' '));
+  return isIn(labelsOf(pins).join(' '));
+}
+
+export type IsPair = (words: Word[], at: number) => boolean;
+
+/** Whether the word at a place and the next stand together in one of these names. */
+export function isPairIn(names: string[]): IsPair {
+  const pairAt = (words: Word[], at: number): string =>
+    `${words[at]?.plain} ${words[at + 1]?.plain}`;
+  const pairs = new Set(
+    names.map(wordsOf).flatMap(name => name.slice(1).map((_, at) => pairAt(name, at))),
+  );
+  return (words, at) => pairs.has(pairAt(words, at));
 }
 
 /** Those that most of the words describe, which is all of them when no word does. */

@@ -1,6 +1,6 @@
 import {isIn} from '../assistant/names';
 import {saysAt, type Word, wordsOf} from '../words';
-import {type Goods, isInLabels, wordingOf} from './goods';
+import {type Goods, isInLabels, type IsPair, isPairIn, labelsOf, wordingOf} from './goods';
 import * as known from './vocabulary';
 
 /** A bare number above this is more likely a size, a weight or a price. */
@@ -21,19 +21,12 @@ interface Catalogue {
   pins: Goods[];
   isNamed(word: Word): boolean;
   isOption(word: Word): boolean;
+  /** The 6 of "bộ 6" is no quantity. */
+  startsLabel: IsPair;
 }
 
 function isOfGoods(term: Term): boolean {
   return 'value' in term || 'word' in term;
-}
-
-/** Whether the word at this place follows the same word in a label, as the 6 of "bộ 6" does. */
-function continuesLabel(words: Word[], at: number, {pins}: Catalogue): boolean {
-  return pins
-    .flatMap(({variants}) => variants.map(({label}) => wordsOf(label)))
-    .some(label =>
-      label.slice(1).some((_, from) => saysAt(words, at - 1, label.slice(from, from + 2))),
-    );
 }
 
 function readNumber(
@@ -63,7 +56,7 @@ function readNumber(
   if (
     isBefore(known.MEASURES) ||
     (next?.glued && /^x+l$/.test(next.text)) ||
-    continuesLabel(words, at, catalogue)
+    catalogue.startsLabel(words, at - 1)
   ) {
     return option;
   }
@@ -120,10 +113,11 @@ function readPhrase(words: Word[], at: number, before: Term[]): Reading | undefi
     .find(([, length]) => length > 0);
 }
 
-/** "M" is short for "mình", except straight after goods that come in that size. */
-function readSizeM(word: Word, {isOption}: Catalogue, last?: Term): Reading | undefined {
-  const isSize = word.text === 'm' && isOption(word) && last && isOfGoods(last);
-  return isSize ? [{kind: 'name', word}, 1] : undefined;
+/** "M" and "do" are fillers, except straight after goods that come in size M or in red. */
+function readBareOption(word: Word, {isOption}: Catalogue, last?: Term): Reading | undefined {
+  const isMeant =
+    last && isOfGoods(last) && isOption(word) && !known.lengthAt([word], 0, known.PLAIN_UNITS);
+  return isMeant ? [{kind: 'name', word}, 1] : undefined;
 }
 
 /** What each word of a clause is, given the pinned goods. */
@@ -132,6 +126,7 @@ export function termsOf(words: Word[], pins: Goods[]): Spoken[] {
     pins,
     isNamed: isIn(pins.flatMap(wordingOf).join(' ')),
     isOption: isInLabels(pins),
+    startsLabel: isPairIn(labelsOf(pins)),
   };
   const readWord = (word: Word, at: number): Term =>
     catalogue.isNamed(word)
@@ -144,7 +139,7 @@ export function termsOf(words: Word[], pins: Goods[]): Spoken[] {
     if (at === next) {
       const [term, length] = readPair(words, at, catalogue) ??
         readNumber(words, at, catalogue, terms) ??
-        readSizeM(word, catalogue, terms.at(-1)) ??
+        readBareOption(word, catalogue, terms.at(-1)) ??
         readPhrase(words, at, terms) ?? [readWord(word, at), 1];
       next += length;
       terms.push({...term, words: words.slice(at, next)});

@@ -35,14 +35,14 @@ export const MONEY = phrasesOf('k,đ,nghìn,ngàn,tr,triệu,vnd');
 
 /** What follows is about delivery or a use for the goods. */
 export const ASIDES = phrasesOf(
-  'địa chỉ,đc,dc,sđt,sdt,đt,số điện thoại,zalo,ship,giao,gửi,về,tặng,biếu,làm quà,để',
+  'địa chỉ,đc,dc,sđt,sdt,đt,số điện thoại,zalo,gọi,alo,lh,liên hệ,ship,giao,gửi,về,tặng,biếu,làm quà,để',
 );
 
 export const FILLERS = [
   ...PLAIN_UNITS,
-  ...phrasesOf(`${SELF.join()},shop,sốp,xưởng,bạn,ơi,ạ,nhé,nha,nhá,nhen,nghen,nè,hen,đi,luôn,ngay,liền,
+  ...phrasesOf(`${SELF.join()},shop,sốp,xưởng,bạn,ơi,ạ,nhé,nha,nhá,nhen,nghen,nè,hen,đi,luôn,ngay,liền tay,liền,
     đơn,hàng,này,đó,kia,ấy,nữa,thôi,giúp,giùm,dùm,hộ,ok,oke,dạ,vâng,muốn,cũng,lại,tiếp,nhanh,gấp,
-    cảm ơn,cám ơn,tks,thanks,please,i,of,this,đang ghim,vào giỏ`),
+    cảm ơn,cám ơn,tks,thanks,please,i,of,this,đang ghim,vào giỏ,mọi người,cả nhà`),
 ];
 
 const ONES = phrasesOf('một,hai,ba,bốn,năm,sáu,bảy,tám,chín');

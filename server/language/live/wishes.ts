@@ -15,6 +15,7 @@ export interface Wish<Pin extends Goods> {
   isClear: boolean;
 }
 
+const MOST_WISHES = 10;
 const RESOLUTE = [...CLOSING, ...phrasesOf('lấy thêm,mua thêm,đặt thêm,nay lấy,giờ lấy')];
 
 function has(terms: Term[], ...kinds: Term['kind'][]): boolean {
@@ -124,17 +125,28 @@ function wishOf<Pin extends Goods>(item: Term[], pins: Pin[]): Wish<Pin> {
   };
 }
 
+/** False for most comments, without a look at the pins. */
+export function mayBuy(comment: string): boolean {
+  const words = clausesOf(comment, []).flatMap(clause => clause.words);
+  return has(termsOf(words, []), 'closing', 'buying', 'askingFor', 'code');
+}
+
 /** What a comment asks to buy. Questions, refusals and talk of other times ask for nothing. */
 export function readWishes<Pin extends Goods>(comment: string, pins: Pin[]): Wish<Pin>[] {
   const words = buyingClauses(clausesOf(comment, pins)).flatMap(clause => clause.words);
   const terms = tellingTerms(termsOf(words, pins));
+  const items = meansToBuy(terms) ? itemsOf(terms, pins) : [];
+  // "Chốt 1 2 cái" is one muddled wish, and not two.
+  const isMuddled =
+    items.length > MOST_WISHES || items.slice(1).some(item => !has(item, 'code', 'name', 'option'));
+  const isSure = !isMuddled && !isDoubtful(terms);
+
   const wishes: Wish<Pin>[] = [];
-  for (const item of meansToBuy(terms) ? itemsOf(terms, pins) : []) {
-    wishes.push(wishOf(item, pinsOf(item, pins, wishes.at(-1)?.pins)));
+  for (const item of isMuddled ? [terms] : items) {
+    const wish = wishOf(item, pinsOf(item, pins, wishes.at(-1)?.pins));
+    wishes.push({...wish, isClear: wish.isClear && isSure});
   }
-  return wishes
-    .filter(({qty}) => qty > 0)
-    .map(wish => ({...wish, isClear: wish.isClear && !isDoubtful(terms)}));
+  return wishes.filter(({qty}) => qty > 0);
 }
 
 /** The pins that a question may be about, and the question without their numbers. */

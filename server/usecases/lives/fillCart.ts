@@ -3,7 +3,7 @@ import type {Cart} from '../../../models/cart';
 import type {CartOutcome} from '../../../models/liveComments';
 import type {Pin} from '../../../models/lives';
 import {found, Refusal} from '../../../models/refusals';
-import {readWishes, type Wish} from '../../language/live/wishes';
+import {mayBuy, readWishes, type Wish} from '../../language/live/wishes';
 import type {Transaction} from '../../platform/database';
 import {takeAdded} from '../../records/liveComments';
 import {changeLine} from '../cart/changeCart';
@@ -46,7 +46,8 @@ export async function fillCart(
   text: string,
 ): Promise<CartOutcome[]> {
   const outcomes: CartOutcome[] = [];
-  for (const wish of readWishes(text, await showPins(context, tx, liveId))) {
+  const wishes = mayBuy(text) ? readWishes(text, await showPins(context, tx, liveId)) : [];
+  for (const wish of wishes) {
     outcomes.push(await grant(tx, buyer, wish).catch(error => refusedFor(context, error)));
   }
   return outcomes;

@@ -23,6 +23,8 @@ const looks: (Look & {kinds: NoticeKind[]})[] = [
   {icon: 'cash-remove', tone: 'danger', kinds: ['payment_failed', 'transfer_failed']},
   {icon: 'bank-outline', tone: 'gold', kinds: ['bank_account_needed', 'bank_account_added', 'bank_account_changed']},
   {icon: 'shield-alert-outline', tone: 'gold', kinds: ['new_sign_in', 'identity_linked', 'data_exported']},
+  {icon: 'broadcast', tone: 'primary', kinds: ['live_started']},
+  {icon: 'video-off-outline', tone: 'danger', kinds: ['live_stopped']},
   {icon: 'headset', tone: 'success', kinds: ['chat_answered']},
   {icon: 'crown', tone: 'gold', kinds: ['membership_bought', 'membership_ending']},
   {icon: 'hand-coin-outline', tone: 'success', kinds: ['commission_earned']},
