@@ -67,6 +67,10 @@ export const policies: typeof vi = {
         body: 'At most one card in eight is an ad, and it is labelled. In a search it must match your words and filters. Ads are free, and factories get equal turns by lot, whatever their budgets.',
       },
       {
+        heading: 'Suggestions',
+        body: 'Home suggests goods that are like those in your orders and cart, or that other buyers chose along with them. What you view counts only if you allow it. We mix factories, and keep about one place in six for those approved in the last 30 days.',
+      },
+      {
         heading: 'Groups',
         body: 'We take down posts and replies that are scams, abusive, false, advertising or private, and tell their author why. You can report any of them, and block its author.',
       },
@@ -84,6 +88,10 @@ export const policies: typeof vi = {
         body: 'Your phone number, name, e-mail, addresses, bank account, cart, orders, returns, membership, notifications and settings, the pictures you upload, the names of your signed-in devices and any account you link for signing in. For sellers, also the registration number and pickup address. Your IP address is used to stop abuse.',
       },
       {
+        heading: 'What you view and search for',
+        body: 'Only if you agree, we keep the products you open for 90 days, to suggest goods to you and, pooled with other buyers’, to everyone. Factories never see your history. You can turn suggestions off or clear the history in Profile. Your list of recent searches is kept only on your device.',
+      },
+      {
         heading: 'Who sees it',
         body: 'A factory you order from sees the recipient’s name, phone and address. The carrier gets the address to price and deliver the parcel. The text message service gets your number to send the code. Our staff see a store’s details to approve it, and your phone number and bank account to send you money.',
       },
@@ -98,6 +106,10 @@ export const policies: typeof vi = {
       {
         heading: 'Reviews and origin codes',
         body: 'Your reviews and their photos are public, under a shortened name and without your phone number. When you check an origin code we keep the time, a random id of your device and, if you are signed in, your account. Others see only when and how often it was checked.',
+      },
+      {
+        heading: 'Live streams',
+        body: 'Anyone signed in can read your comments, under your name. Phone numbers in them are shown only to you and the factory, but addresses are not hidden. We keep which streams you joined, to count viewers and orders. A seller’s picture and sound are recorded and kept for a year, even if the account is deleted.',
       },
       {
         heading: 'Support chats and calls',
@@ -117,7 +129,7 @@ export const policies: typeof vi = {
       },
       {
         heading: 'On this device',
-        body: 'What you viewed lately and any unsent return request are saved here, and erased when you sign out. Your fingerprint or face never leaves the device. The app holds no third-party tracking or advertising.',
+        body: 'What you viewed and searched for lately and any unsent return request are saved here, and erased when you sign out. Your fingerprint or face never leaves the device. The app holds no third-party tracking or advertising.',
       },
     ],
   },

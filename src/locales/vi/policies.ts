@@ -65,6 +65,10 @@ export const policies = {
         body: 'Cứ tám ô sản phẩm có tối đa một ô quảng cáo, luôn được gắn nhãn. Khi bạn tìm kiếm, quảng cáo phải khớp từ khóa và bộ lọc. Quảng cáo không mất phí, và các xưởng được chia lượt ngẫu nhiên như nhau, dù ngân sách lớn hay nhỏ.',
       },
       {
+        heading: 'Gợi ý cho bạn',
+        body: 'Trang chủ gợi ý hàng giống với những món trong đơn và giỏ của bạn, hoặc được người khác chọn cùng những món đó. Hàng đã xem chỉ được tính khi bạn cho phép. Chúng tôi xen kẽ nhiều xưởng, và cứ khoảng sáu chỗ lại dành một chỗ cho xưởng mới được duyệt trong 30 ngày qua.',
+      },
+      {
         heading: 'Nhóm cộng đồng',
         body: 'Chúng tôi gỡ bài viết và câu trả lời lừa đảo, xúc phạm, sai sự thật, rao bán hoặc lộ thông tin cá nhân, và báo lý do cho người viết. Bạn có thể báo cáo nội dung và chặn người viết.',
       },
@@ -82,6 +86,10 @@ export const policies = {
         body: 'Số điện thoại, tên, e-mail, địa chỉ, tài khoản ngân hàng, giỏ hàng, đơn hàng, yêu cầu trả hàng, thẻ thành viên, thông báo và cài đặt, ảnh bạn tải lên, tên các máy đã đăng nhập và tài khoản bạn liên kết để đăng nhập. Với người bán, có thêm mã số đăng ký và địa chỉ lấy hàng. Địa chỉ IP được dùng để chặn lạm dụng.',
       },
       {
+        heading: 'Hàng đã xem và từ khóa đã tìm',
+        body: 'Chỉ khi bạn đồng ý, chúng tôi mới lưu các sản phẩm bạn mở trong 90 ngày, để gợi ý cho bạn và gộp với dữ liệu của người mua khác để gợi ý cho mọi người. Xưởng không thấy lịch sử của bạn. Bạn tắt gợi ý hoặc xóa lịch sử được ở mục Tôi. Danh sách từ khóa tìm gần đây chỉ lưu trên máy của bạn.',
+      },
+      {
         heading: 'Ai thấy được',
         body: 'Xưởng bạn đặt hàng thấy tên, số điện thoại và địa chỉ người nhận. Đơn vị vận chuyển nhận địa chỉ để tính phí và giao hàng. Dịch vụ tin nhắn nhận số của bạn để gửi mã. Nhân viên vận hành xem hồ sơ gian hàng để xét duyệt, xem số điện thoại và tài khoản ngân hàng để chuyển tiền cho bạn.',
       },
@@ -96,6 +104,10 @@ export const policies = {
       {
         heading: 'Đánh giá và mã nguồn gốc',
         body: 'Đánh giá và ảnh kèm theo được công khai với tên rút gọn, không kèm số điện thoại. Khi bạn kiểm tra mã nguồn gốc, chúng tôi lưu thời điểm, một mã ngẫu nhiên của thiết bị và tài khoản nếu bạn đã đăng nhập. Người khác chỉ thấy mã được quét lúc nào và bao nhiêu lần.',
+      },
+      {
+        heading: 'Phát trực tiếp',
+        body: 'Ai đã đăng nhập cũng đọc được bình luận kèm tên của bạn. Số điện thoại trong đó chỉ hiện với bạn và xưởng, còn địa chỉ thì không được che. Chúng tôi lưu những buổi phát bạn đã vào để đếm người xem và đơn hàng. Hình và tiếng của người bán được ghi lại và giữ một năm, kể cả khi tài khoản đã xóa.',
       },
       {
         heading: 'Nhắn tin và gọi hỗ trợ',
@@ -115,7 +127,7 @@ export const policies = {
       },
       {
         heading: 'Trên máy này',
-        body: 'Nội dung vừa xem và bản nháp yêu cầu trả hàng được lưu trên máy, và bị xóa khi bạn đăng xuất. Vân tay và khuôn mặt của bạn không rời khỏi máy. Ứng dụng không chứa công cụ theo dõi hay quảng cáo của bên thứ ba.',
+        body: 'Nội dung vừa xem, từ khóa vừa tìm và bản nháp yêu cầu trả hàng được lưu trên máy, và bị xóa khi bạn đăng xuất. Vân tay và khuôn mặt của bạn không rời khỏi máy. Ứng dụng không chứa công cụ theo dõi hay quảng cáo của bên thứ ba.',
       },
     ],
   },
