@@ -50,7 +50,9 @@ function publish({url, streamKey}: LiveStudio['publishing']) {
     reject: false,
   })`ffmpeg -v error -nostdin -re -stream_loop -1 -i dev/demo/videos/pottery.mp4
     -f lavfi -i sine -c:v copy -c:a aac -f flv ${`${url}/${streamKey}`}`;
-  onTestFinished(() => void phone.kill());
+  onTestFinished(() => {
+    phone.kill();
+  });
   return phone;
 }
 

@@ -1,5 +1,5 @@
 import {isIn} from '../assistant/names';
-import {saysAt, type Word, wordsOf} from '../words';
+import type {Word} from '../words';
 import {type Goods, isInLabels, type IsPair, isPairIn, labelsOf, wordingOf} from './goods';
 import * as known from './vocabulary';
 
