@@ -18,5 +18,6 @@ export const lives: typeof vi = {
   consequences:
     'The video is cut off for everyone at once and cannot be resumed. The store and its orders are untouched.',
   reason: 'Reason',
+  reasonHint: 'The factory’s owner will read this reason.',
   stopped: 'Stopped the stream of {{storeName}}',
 };

@@ -16,5 +16,6 @@ export const lives = {
   consequences:
     'Video bị ngắt ngay với mọi người xem và không phát tiếp được. Gian hàng và các đơn đã đặt không bị ảnh hưởng.',
   reason: 'Lý do',
+  reasonHint: 'Chủ xưởng sẽ đọc được lý do này.',
   stopped: 'Đã dừng buổi live của {{storeName}}',
 };

@@ -112,7 +112,13 @@ function StopSheet({live, onClose}: {live: LiveSession; onClose: () => void}): R
       confirmLabel={t('stop')}
       onConfirm={submit}
       onClose={onClose}>
-      <FormField autoFocus control={control} name="reason" label={t('reason')} />
+      <FormField
+        autoFocus
+        control={control}
+        name="reason"
+        label={t('reason')}
+        hint={t('reasonHint')}
+      />
       <ErrorNotice {...failure} />
     </ConfirmSheet>
   );

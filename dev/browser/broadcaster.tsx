@@ -61,7 +61,9 @@ function Camera({facing, muted, publishing, onDrop}: CameraProps): ReactElement 
   useEffect(() => {
     const opening = openWebcam(facing);
     void opening.then(setStream);
-    return () => void opening.then(close);
+    return () => {
+      void opening.then(close);
+    };
   }, [facing]);
   useEffect(() => {
     if (video.current) {

@@ -66,8 +66,11 @@ export function showInLive(
   change: Partial<LiveStudio>,
 ): (dispatch: AppDispatch) => void {
   return dispatch => {
-    for (const endpoint of ['live', 'myLive'] as const) {
-      dispatch(livesApi.util.updateQueryData(endpoint, {id}, live => Object.assign(live, change)));
-    }
+    const {updateQueryData} = livesApi.util;
+    dispatch(updateQueryData('myLive', {id}, live => Object.assign(live, change)));
+    // A viewer's copy is saved to disk, so it must not get the stream's key.
+    dispatch(
+      updateQueryData('live', {id}, live => Object.assign(live, change, {publishing: null})),
+    );
   };
 }

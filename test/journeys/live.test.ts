@@ -1,8 +1,9 @@
 import type {Page} from 'playwright-core';
 import {expect, test} from 'vitest';
-import {createLiveRoute, liveRoute, myLivesRoute} from '../../models/lives';
+import {liveRoute, myLivesRoute} from '../../models/lives';
 import {ordersRoute} from '../../models/orders';
 import {openMarketInBrowser} from '../support/browser';
+import {onAir} from '../support/streams';
 
 const market = await openMarketInBrowser();
 
@@ -68,6 +69,8 @@ test('a seller goes live, the video plays, a question gets a badged answer, and 
   await see(room, 'Đặt hàng thành công');
   expect((await buyer.call(ordersRoute)).items).toMatchObject([{subtotal: 640_000}]);
 
+  await market.server.runDueJobs();
+  await see(studio, 'vừa đặt đơn 640.000 ₫');
   await see(studio, '1 đơn · 640.000 ₫');
   await see(studio, 'còn 15');
   await button(studio, 'Kết thúc buổi live').click();
@@ -78,12 +81,7 @@ test('a seller goes live, the video plays, a question gets a badged answer, and 
 
 test('an operator stops a stream, and its viewer is told that it has ended', async () => {
   const [seller, buyer] = [await market.seller(), await market.buyer()];
-  const {id} = await seller.call(createLiveRoute, {
-    title: 'Xả kho',
-    pinnedProductIds: [],
-    aiReply: false,
-  });
-  await fetch(`${market.url}/dev/lives/${id}/on-air`, {method: 'POST'});
+  const {id} = await onAir(seller, []);
   const room = await market.openApp(`lives/${id}`, {as: buyer, expectedErrors});
   await see(room, /^LIVE/);
 

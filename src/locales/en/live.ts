@@ -17,8 +17,7 @@ export const live: typeof vi.live = {
   leave: 'Leave the stream',
   buffering: 'Loading the video…',
   reconnecting: 'Reconnecting…',
-  paused: 'The video is paused',
-  play: 'Play',
+  play: 'Tap to play',
   offline: 'The video resumes once you are online',
   noSignal: 'The factory is reconnecting',
   noSignalHint: 'You can still comment and shop.',
@@ -108,6 +107,7 @@ export const goLive: typeof vi.goLive = {
   settings: 'Stream settings',
   sales_one: '{{count}} order · {{amount}}',
   sales_other: '{{count}} orders · {{amount}}',
+  ordered: '{{name}} just ordered, for {{amount}}',
   questions: 'Questions for you',
   comment: {
     reply: 'Reply',

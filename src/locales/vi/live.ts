@@ -15,8 +15,7 @@ export const live = {
   leave: 'Rời buổi live',
   buffering: 'Đang tải hình…',
   reconnecting: 'Đang kết nối lại…',
-  paused: 'Video đang tạm dừng',
-  play: 'Xem tiếp',
+  play: 'Chạm để xem tiếp',
   offline: 'Video sẽ phát lại khi có mạng',
   noSignal: 'Xưởng đang kết nối lại',
   noSignalHint: 'Bạn vẫn bình luận và mua hàng được.',
@@ -106,6 +105,7 @@ export const goLive = {
   settings: 'Cài đặt buổi live',
   sales_one: '{{count}} đơn · {{amount}}',
   sales_other: '{{count}} đơn · {{amount}}',
+  ordered: '{{name}} vừa đặt đơn {{amount}}',
   questions: 'Câu hỏi chờ bạn',
   comment: {
     reply: 'Trả lời',

@@ -53,8 +53,8 @@ export function HomeScreen(): ReactElement {
         query={{...products, refetch}}
         header={
           <Stack gap={4} style={styles.header}>
-            <Categories />
             <LiveStrip />
+            <Categories />
             <DealStrip />
             {!!products.currentData?.pages[0]?.items.length && <ConsentCard />}
             <SectionHeading

@@ -16,9 +16,13 @@ import {useOpenNotification} from './useOpenNotification';
 
 const INBOX = 'notifications';
 const BURST_GAP = 3 * SECOND;
-// These screens tell this news themselves, and a toast would cover their countdown.
-const PAYING_SCREENS = ['Pay', 'OrderPlaced'];
 const PAYING_NEWS = ['paid', 'payment_failed', 'payment_short', 'payment_expired'];
+// These screens tell this news themselves, and a toast would cover a countdown or the mute button.
+const TOLD_BY: Record<string, string[]> = {
+  Pay: PAYING_NEWS,
+  OrderPlaced: PAYING_NEWS,
+  Studio: ['new_order'],
+};
 
 /** Talks with the server behind the screens. It is mounted once the navigator is ready. */
 export function Announcer(): null {
@@ -39,9 +43,9 @@ function useToasts(): (arrived: Notification[]) => void {
   const burst = useRef({count: 0, endsAt: 0});
 
   return arrived => {
-    const paying = PAYING_SCREENS.includes(container?.getCurrentRoute()?.name ?? '');
+    const told = TOLD_BY[container?.getCurrentRoute()?.name ?? ''];
     const unseen = arrived
-      .filter(({kind}) => !(paying && PAYING_NEWS.includes(kind)))
+      .filter(({kind}) => !told?.includes(kind))
       .filter(({link}) => !isOpen(link) && !justLeft(link) && !isOpen(INBOX));
     const [first] = unseen;
     if (!first) {

@@ -56,23 +56,28 @@ const Bubble = memo(function CommentBubble({
 
 export function Comments({comments, onChoose}: Props): ReactElement {
   const {t} = useTranslation();
+  const styles = useStyles();
   return (
-    <FlatList
-      inverted
-      aria-label={t('live.comments')}
-      data={comments}
-      renderItem={({item}) => <Bubble comment={item} onChoose={onChoose} />}
-      windowSize={3}
-      maintainVisibleContentPosition={HOLD_PLACE}
-      showsVerticalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={useStyles().list}
-    />
+    <View style={styles.room}>
+      <FlatList
+        inverted
+        aria-label={t('live.comments')}
+        data={comments}
+        renderItem={({item}) => <Bubble comment={item} onChoose={onChoose} />}
+        windowSize={3}
+        maintainVisibleContentPosition={HOLD_PLACE}
+        showsVerticalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        style={[styles.list, onChoose && styles.tall]}
+      />
+    </View>
   );
 }
 
 const useStyles = makeStyles(({colors}) => ({
-  list: {flexGrow: 0, maxHeight: '42%', width: '88%'},
+  room: {flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none'},
+  list: {flexGrow: 0, maxHeight: '45%', width: '88%'},
+  tall: {maxHeight: '70%'},
   row: {alignSelf: 'flex-start', maxWidth: '100%', paddingTop: 6},
   target: {minHeight: 44, justifyContent: 'flex-end'},
   bubble: {

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Picture, Text, Touchable} from '../../../components';
+import {Icon, Picture, Text, Touchable} from '../../../components';
 import {useOpenTab} from '../../../hooks/useOpenTab';
 import {useRefetchOnReturn} from '../../../hooks/useRefetchOnReturn';
 import {useLivesInfiniteQuery} from '../../../services/livesApi';
@@ -24,7 +24,10 @@ export function LiveStrip(): ReactElement {
           aria-label={`${live.title}, ${live.storeName}`}
           onPress={() => navigation.navigate('LiveRoom', {id: live.id})}
           style={styles.tile}>
-          <Picture uri={live.coverUrl} />
+          <Picture
+            uri={live.coverUrl}
+            placeholder={<Icon name="video-outline" size={36} tone="primary" />}
+          />
           <Shade edge="bottom" height={76} />
           <View style={[StyleSheet.absoluteFill, styles.words]}>
             <LiveBadge live={live} />

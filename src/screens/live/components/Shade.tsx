@@ -10,12 +10,13 @@ export function Shade({edge, height}: {edge: 'top' | 'bottom'; height: number}):
   const id = useId();
   const [from, to] = edge === 'top' ? [0, 1] : [1, 0];
   return (
-    <View aria-hidden style={[styles.shade, {[edge]: 0, height}]}>
+    <View aria-hidden style={[styles.shade, styles[edge], {height}]}>
       <Svg width="100%" height="100%">
         <Defs>
           <LinearGradient id={id} x1={0} x2={0} y1={from} y2={to}>
             <Stop offset={0} stopColor={background} stopOpacity={0.92} />
-            <Stop offset={0.5} stopColor={background} stopOpacity={0.62} />
+            <Stop offset={0.4} stopColor={background} stopOpacity={0.64} />
+            <Stop offset={0.75} stopColor={background} stopOpacity={0.15} />
             <Stop offset={1} stopColor={background} stopOpacity={0} />
           </LinearGradient>
         </Defs>
@@ -27,4 +28,6 @@ export function Shade({edge, height}: {edge: 'top' | 'bottom'; height: number}):
 
 const styles = StyleSheet.create({
   shade: {position: 'absolute', left: 0, right: 0, pointerEvents: 'none'},
+  top: {top: 0},
+  bottom: {bottom: 0},
 });

@@ -29,8 +29,8 @@ export function Stage({live, picture, close, onOpenStore, dock, children}: Props
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.screen}>
       <View style={[styles.stage, {paddingTop: top}]}>
         {picture}
-        <Shade edge="top" height={top + 130} />
-        <Shade edge="bottom" height={140} />
+        <Shade edge="top" height={top + 150} />
+        <Shade edge="bottom" height={84} />
         <Stack row gap={2} style={styles.head}>
           <Store onPress={onOpenStore} style={styles.store}>
             <Avatar onFill name={live.storeName} uri={live.storeLogoUrl} size={40} />

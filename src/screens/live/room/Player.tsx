@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Video, type VideoRef} from 'react-native-video';
 import {SECOND} from '../../../../models/time';
-import {Button} from '../../../components';
+import {Touchable} from '../../../components';
 import {Curtain} from './Curtain';
 
 /** How long each trouble lasts before the stream is loaded afresh, at its newest moment. */
@@ -43,14 +43,9 @@ function Attempt({uri, onGiveUp}: {uri: string; onGiveUp: () => void}): ReactEle
       {trouble && <Curtain title={t(`live.${trouble}`)} />}
       {/* The system stopped it: a call came, or sound needs a tap first. */}
       {!trouble && !playing && (
-        <Curtain icon="pause" title={t('live.paused')}>
-          <Button
-            small
-            icon="play"
-            label={t('live.play')}
-            onPress={() => video.current?.resume()}
-          />
-        </Curtain>
+        <Touchable onPress={() => video.current?.resume()} style={StyleSheet.absoluteFill}>
+          <Curtain icon="play" title={t('live.play')} />
+        </Touchable>
       )}
     </>
   );

@@ -101,7 +101,7 @@ export function Watching({live, room}: {live: LiveRoom; room: Room}): ReactEleme
       {onAir && online && room.lost && (
         <Notice icon="sync" tone="gold" text={t('live.commentsLost')} />
       )}
-      {posted && <CartNews key={posted.id} comment={posted} pins={pins} />}
+      {onAir && posted && <CartNews key={posted.id} comment={posted} pins={pins} />}
       {onAir && !posted && pins[0] && (
         <Badge
           sentence

@@ -15,6 +15,7 @@ import type {Room} from '../../../live/useRoom';
 import {useSending} from '../useSending';
 import {NoCamera} from './CameraGate';
 import {CommentSheet} from './CommentSheet';
+import {NewOrder} from './NewOrder';
 import {LatestOrders} from './Results';
 import {RoundButton} from './RoundButton';
 import {StudioDock} from './StudioDock';
@@ -85,7 +86,7 @@ export function Studio({live, room, startWith}: Props): ReactElement {
       dock={<StudioDock live={live} buttons={buttons} replyToId={replyTo?.id} onPosted={posted} />}>
       {permission.access && !granted && <NoCamera {...permission} />}
       {granted && (
-        <Stack fill row align="flex-start">
+        <Stack row align="flex-start">
           <Stack fill gap={2} align="flex-start">
             {onAir && (
               <Chip icon="receipt-text-outline" label={sales} onPress={() => setSheet('orders')} />
@@ -125,7 +126,10 @@ export function Studio({live, room, startWith}: Props): ReactElement {
           </Stack>
         </Stack>
       )}
-      <Comments comments={onlyQuestions ? questions : room.comments} onChoose={setChosen} />
+      {granted && (
+        <Comments comments={onlyQuestions ? questions : room.comments} onChoose={setChosen} />
+      )}
+      <NewOrder summary={live.summary} />
       {started && !(live.signal && sending.publishing) ? (
         <Notice icon="sync" tone="gold" text={t(onAir ? 'goLive.resuming' : 'goLive.connecting')} />
       ) : (
