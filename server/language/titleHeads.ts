@@ -21,6 +21,9 @@ const FITTINGS = phrasesOf('ốp lưng, ốp điện thoại, phone case, kính 
 /** After these, a fitting is a gift or a part of the thing. */
 const INCLUDED = phrasesOf('tặng, kèm, mặt, màn');
 
+/** "Điện thoại Apple iPhone 15" is an iPhone as much as it is a phone. */
+const BEFORE_A_MAKE = phrasesOf('điện thoại apple, điện thoại, máy tính bảng, apple');
+
 const ACCESSORIES = phrasesOf(`
   phụ kiện, ốp, bao da, vỏ, case, miếng dán, dán, decal, skin, kính cường lực, cường lực, cáp, sạc,
   củ sạc, cốc sạc, dây, giá đỡ, đế, kệ, móc, hộp đựng, túi đựng, bọc, phone case`);
@@ -50,7 +53,11 @@ function withoutWhatItFits(name: Word[]): Word[] {
  */
 export function headsOf(title: string, words: Word[]): Word[][] {
   const name = withoutWhatItFits(words.slice(wordsOf(PROMOTIONS.exec(title)?.[0] ?? '').length));
-  return [...new Set([name, withoutLeadIn(name)])].filter(head => head.length > 0);
+  const thing = withoutLeadIn(name);
+  const make = thing.slice(startsWithAny(thing, BEFORE_A_MAKE)?.length ?? thing.length);
+  return [...new Set([name, isSyllable(make[0]?.plain ?? '') ? [] : make, thing])].filter(
+    head => head.length > 0,
+  );
 }
 
 export function firstSyllableNamesIt(head: Word[]): boolean {

@@ -1,10 +1,11 @@
 import type {Act} from '../../models/suggestions';
 import {type Queries, type Sql, sql} from '../platform/database';
-import {historyOf} from './histories';
-import type {NeighboursRow} from './neighbours';
 
 /** A product that others are suggested from: its row of the model, if any, and its lookalikes. */
-export interface Source extends NeighboursRow {
+export interface Source {
+  item: number;
+  items: number[];
+  weights: number[];
   category: string;
   /** The best sellers first, as is `sameCategory`. */
   sameKind: number[];
@@ -52,7 +53,8 @@ export function readSources(
   return db.rows(sql`
     SELECT h.act, (SELECT title FROM products WHERE id = h.product_id),
       ${source(sql`h.age <= ${recent}`)}
-    FROM (${historyOf(sql`(SELECT ${userId}::uuid)`)}) h JOIN search_entries e USING (product_id)
+    FROM (SELECT ${userId}::uuid AS id OFFSET 0) me, history_of(me.id) h
+    JOIN search_entries e USING (product_id)
     ORDER BY h.age`);
 }
 

@@ -1,32 +1,5 @@
 import type {HistoryChanges, HistoryChoices} from '../../models/suggestions';
-import {type Queries, type Sql, sql, type Transaction} from '../platform/database';
-
-const LONGEST = sql`100`;
-
-/**
- * What suggestions may know of a user: their latest products, each once, with `age` 1 for the last.
- * It reads the orders, the cart and the views themselves, so it is never behind them.
- */
-export function historyOf(user: Sql): Sql {
-  return sql`
-    SELECT product_id, (ARRAY['ordered', 'carted', 'viewed'])[min(act)] AS act,
-      row_number() OVER (ORDER BY max(at) DESC, product_id) AS age
-    FROM (
-      SELECT l.product_id, 1 AS act, o.created_at AS at FROM (
-        SELECT id, created_at FROM orders WHERE buyer_id = ${user} AND status <> 'cancelled'
-        ORDER BY created_at DESC LIMIT ${LONGEST}) o,
-        LATERAL (SELECT product_id FROM order_lines WHERE order_id = o.id LIMIT ${LONGEST}) l
-      UNION ALL
-      SELECT (SELECT product_id FROM variants WHERE id = variant_id), 2, added_at
-      FROM cart_items WHERE user_id = ${user}
-      UNION ALL (
-        SELECT product_id, 3, at FROM viewed_products WHERE user_id = ${user}
-        ORDER BY at DESC LIMIT ${LONGEST})
-    ) acts
-    WHERE NOT EXISTS (
-      SELECT FROM history_choices WHERE user_id = ${user} AND (NOT personal OR at <= cleared_at))
-    GROUP BY product_id ORDER BY age LIMIT ${LONGEST}`;
-}
+import {type Queries, sql, type Transaction} from '../platform/database';
 
 export async function readChoices(db: Queries, userId: string): Promise<HistoryChoices> {
   const made = await db.row<HistoryChoices>(sql`

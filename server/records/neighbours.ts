@@ -1,5 +1,4 @@
 import {type Queries, sql} from '../platform/database';
-import {historyOf} from './histories';
 
 // An `item` is a product's position in search_entries.
 
@@ -25,7 +24,7 @@ export function readHistories(
   return db.rows(sql`
     SELECT u.id, to_json(ARRAY(
       SELECT (SELECT position FROM search_entries WHERE product_id = h.product_id)
-      FROM (${historyOf(sql`u.id`)}) h ORDER BY age DESC)) AS items
+      FROM history_of(u.id) h ORDER BY age DESC)) AS items
     FROM users u WHERE u.id > ${after} AND NOT u.deleted ORDER BY u.id LIMIT ${take}`);
 }
 

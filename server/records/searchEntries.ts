@@ -83,6 +83,15 @@ export function rewriteTerms(tx: Transaction, products: Title[]): Promise<number
   return changed;
 }
 
+/** For drafts that were only published, whose titles need no reading again. */
+export function indexPublished(tx: Transaction, ids: string[]): void {
+  tx.send(sql`
+    UPDATE search_entries e
+    SET active = true, on_sale = (SELECT status = 'approved' FROM stores WHERE id = e.store_id)
+    WHERE product_id = ANY (${ids})`);
+  mergeNewTerms(tx);
+}
+
 /** Carries a store's status and province over to its products. Call it after the store is updated. */
 export function indexStore(tx: Transaction, storeId: string): void {
   tx.send(sql`

@@ -10,7 +10,7 @@ const {database, guest} = market;
 const seller = await market.seller({name: 'Xưởng điện Sông Đà'});
 await market.pendingSeller({name: 'Xưởng Sông Đà chưa duyệt'});
 const CASE = 'iPhone 14 Pro ốp điện thoại mềm';
-const PHONE = 'iPhone 14 cũ tặng ốp lưng';
+const PHONE = 'Apple iPhone 14 cũ tặng ốp lưng';
 const NAPPIES = ['Tã dán sơ sinh', 'Tã lót cho chó mèo'];
 for (const title of ['Nồi cơm điện', 'Nồi cơm niêu', 'Nồi chiên 5 lít', PHONE, CASE, ...NAPPIES]) {
   await seller.list({title});

@@ -32,6 +32,7 @@ test.each([
 ])('after "%s" the question is gone, and %i view is sent', async (answer, views) => {
   const {server, user} = openShop();
   await renderApp(server, {user});
+  await wait();
   expect(screen.getByText(QUESTION)).toBeOnTheScreen();
   await press(answer);
   expect(screen.queryByText(QUESTION)).toBeNull();

@@ -4,9 +4,9 @@ export const suggestions: typeof vi = {
   title: 'Suggested for you',
   similar: 'Similar products',
   reasons: {
-    ordered: 'As you bought',
-    carted: 'As you added',
-    viewed: 'As you viewed',
+    ordered: 'Since you bought',
+    carted: 'Since you added',
+    viewed: 'Since you viewed',
     newFactory: 'New factory',
     newest: 'New arrival',
   },
