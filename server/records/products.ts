@@ -75,11 +75,12 @@ export function lockProducts(tx: Transaction, ids: string[]): void {
 }
 
 /** Gives those that it put on sale. What an operator took down stays down. */
-export function publishDrafts(tx: Transaction, ids: string[]): Promise<ProductRecord[]> {
+export async function publishDrafts(tx: Transaction, ids: string[]): Promise<string[]> {
   lockProducts(tx, ids);
-  return tx.rows(sql`
+  const published = await tx.rows<{id: string}>(sql`
     UPDATE products SET status = 'active'
-    WHERE id = ANY (${ids}) AND status = 'draft' AND taken_down_for IS NULL RETURNING ${columns}`);
+    WHERE id = ANY (${ids}) AND status = 'draft' AND taken_down_for IS NULL RETURNING id`);
+  return published.map(row => row.id);
 }
 
 export async function findStoreIdOf(db: Queries, id: string): Promise<string> {

@@ -68,6 +68,7 @@ describe('the same sheet gives the same products', () => {
     ['with 150,000 VND', spelled('150,000 VND', '1,200,000.00', '1,200')],
     ['with 150k', spelled('150k', '1tr2', '1200.0')],
     ['with 150.000,00', spelled('150.000,00', '1 200 000 ₫', '1200.0000')],
+    ['with full-width digits', spelled('１５００００', '１，２００，０００', '１２００')],
     ['as a workbook', workbookOf(clean)],
     [
       'as a workbook with a title and text for numbers',

@@ -57,6 +57,13 @@ export const attributesIn: Reader<string> = cell => {
   return labelIn(values.filter(Boolean).join(', '));
 };
 
+/** Sheets from Chinese and Japanese keyboards have full-width digits. */
+function figureIn(cell: Cell): string {
+  return String(cell)
+    .slice(0, 100)
+    .replace(/[\uff01-\uff5e]/g, wide => wide.normalize('NFKC'));
+}
+
 function within({least, most}: typeof WEIGHT, value: number): number | Unreadable {
   return value >= least && value <= most
     ? value
@@ -66,7 +73,7 @@ function within({least, most}: typeof WEIGHT, value: number): number | Unreadabl
 /** A workbook's own number is never read as text, where 150.125 would be 150,125. */
 export function wholeIn(range: typeof WEIGHT, unclear: FaultCode): Reader<number> {
   return cell => {
-    const value = typeof cell === 'number' ? cell : parseAmount(cell.slice(0, 100));
+    const value = typeof cell === 'number' ? cell : parseAmount(figureIn(cell));
     return value !== undefined && Number.isInteger(value)
       ? within(range, value)
       : new Unreadable(unclear);
@@ -78,7 +85,7 @@ const wholeGrams = wholeIn(WEIGHT, 'weight');
 export function weightIn(columnUnit: 'g' | 'kg'): Reader<number | undefined> {
   return cell => {
     const [, figure = '', unit = columnUnit] =
-      /^([\d.,]+)(?:(kg|g)(?:am|ram|r)?)?$/.exec(String(cell).toLowerCase().replace(/\s/g, '')) ??
+      /^([\d.,]+)(?:(kg|g)(?:am|ram|r)?)?$/.exec(figureIn(cell).toLowerCase().replace(/\s/g, '')) ??
       [];
     // KiotViet writes 0 for a weight that was never entered.
     if (/^0([.,]0+)?$/.test(figure)) {

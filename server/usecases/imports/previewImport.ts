@@ -22,7 +22,7 @@ import {type Catalogue, readCatalogue} from './readCatalogue';
 import {readImport, showFault} from './readImport';
 
 // Buyers of a batch's variants wait while it is applied.
-const VARIANTS_IN_BATCH = 500;
+const VARIANTS_IN_BATCH = 250;
 const PREVIEWS_KEPT = 3;
 // Any will do for a trial, which only asks what is lacking.
 const trialChoices = {category: 'other', returnDays: RETURN_DAYS.least, weightGrams: WEIGHT.least};

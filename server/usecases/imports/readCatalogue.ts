@@ -17,7 +17,7 @@ export interface Catalogue {
 }
 
 /** What the rows of one product have in common. */
-function groupOf({code, parentSku, title, variant}: Line, headings: Headings): string {
+function groupOf({code, parentSku, title, variants: [variant]}: Line, headings: Headings): string {
   if (code) {
     return `code ${code}`;
   }
@@ -26,7 +26,7 @@ function groupOf({code, parentSku, title, variant}: Line, headings: Headings): s
 }
 
 /** KiotViet may name a variant `Áo thun - Đỏ - XS`. */
-function withoutOptions({title, variant}: Line): string {
+function withoutOptions({title, variants: [variant]}: Line): string {
   const options = variant.label.split(', ');
   const ending = [' - ', '-']
     .map(dash => dash + options.join(dash))
@@ -44,7 +44,7 @@ function gatherer(headings: Headings): {
   const titles = new Map<string, {row: number; hasKey: boolean}>();
 
   function add(line: Line): Omit<Fault, 'row'> | undefined {
-    const {variant, ...terms} = line;
+    const [variant] = line.variants;
     const [key, title] = [groupOf(line, headings).toLowerCase(), line.title.toLowerCase()];
     const sku = variant.sku?.toLowerCase();
     const hasKey = Boolean(sku ?? line.code);
@@ -74,7 +74,7 @@ function gatherer(headings: Headings): {
       skuRows.set(sku, variant.row);
     }
     titles.set(title, namesake ?? {row: variant.row, hasKey});
-    groups.set(key, product ?? {...terms, variants: [variant]});
+    groups.set(key, product ?? line);
     if (product) {
       product.variants.push(variant);
       product.links = [...new Set([...product.links, ...line.links])].slice(0, MOST_PICTURES);
@@ -98,7 +98,9 @@ export async function readCatalogue(
   const {groups, add} = gatherer(headings);
   const faults: Fault[] = [];
 
-  for (const [at, row] of rows.entries()) {
+  // Each row is let go once it is read, so that a long file is not in memory twice.
+  rows.reverse();
+  for (let at = 0, row = rows.pop(); row; at++, row = rows.pop()) {
     const line = readRow(row, headings, categories);
     if (!Array.isArray(line)) {
       const fault = add(headings.attributes ? {...line, title: withoutOptions(line)} : line);

@@ -21,8 +21,8 @@ import {catalogueShape, type Field} from './columns';
 export type Headings = Table<Field>['headings'];
 
 /** One variant, and what its row says about the product. */
-export interface Line extends Omit<SheetProduct, 'variants'> {
-  variant: SheetVariant;
+export interface Line extends SheetProduct {
+  variants: [SheetVariant];
 }
 
 const TOTAL = /^(t[ổo]ng( c[ộo]ng| s[ốo])?|cộng|(grand |sub)?total) ?:?$/i;
@@ -74,15 +74,17 @@ export function readRow(
     title: read('title', titleIn) ?? '',
     code: read('code', codeIn),
     parentSku: read('parentSku', codeIn),
-    variant: {
-      row,
-      sku: read('sku', codeIn),
-      label: read('label', labelIn) ?? read('attributes', attributesIn) ?? '',
-      price: read('price', priceIn) ?? 0,
-      memberPrice: headings.memberPrice ? (read('memberPrice', priceIn) ?? null) : undefined,
-      stock: read('stock', stockIn) ?? 0,
-      weightGrams: read('grams', gramsIn) ?? read('kilograms', kilogramsIn),
-    },
+    variants: [
+      {
+        row,
+        sku: read('sku', codeIn),
+        label: read('label', labelIn) ?? read('attributes', attributesIn) ?? '',
+        price: read('price', priceIn) ?? 0,
+        memberPrice: headings.memberPrice ? (read('memberPrice', priceIn) ?? null) : undefined,
+        stock: read('stock', stockIn) ?? 0,
+        weightGrams: read('grams', gramsIn) ?? read('kilograms', kilogramsIn),
+      },
+    ],
     description: read('description', descriptionIn),
     category: read('category', categoryIn) ?? read('group', categoryIn),
     returnDays: read('returnDays', daysIn),

@@ -10,7 +10,7 @@ import {
   readDueImports,
 } from '../../records/imports';
 import {publishDrafts} from '../../records/products';
-import {indexProducts} from '../../records/searchEntries';
+import {indexPublished} from '../../records/searchEntries';
 import {holdStores} from '../../records/stores';
 import type {Context} from '../context';
 import {notify} from '../steps/announce';
@@ -46,7 +46,7 @@ async function takeStep(context: Context, tx: Transaction, id: string): Promise<
   } else if (status === 'applying') {
     finishBatch(tx, id, batch, await applyBatch(tx, running, batch.products ?? []));
   } else {
-    indexProducts(tx, await publishDrafts(tx, batch.productIds));
+    indexPublished(tx, await publishDrafts(tx, batch.productIds));
     finishBatch(tx, id, batch, {productIds: batch.productIds, added: 0, updated: 0});
   }
   return true;

@@ -4,7 +4,7 @@ export const stock: typeof vi = {
   title: 'Stock',
   search: 'Search by name or SKU',
   tabs: {low: 'Running low', all: 'All'},
-  low: '{{low}} running low',
+  low: '{{low}} low',
   see: 'See stock',
   left: '{{stock}} left',
   waiting: '{{units}} to ship',
