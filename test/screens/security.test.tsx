@@ -94,7 +94,7 @@ describe('the identity provider', () => {
 
   function serverWith(identityProvider: string | null) {
     const server = createServer();
-    server.on(aboutRoute, () => ({contact, identityProvider}));
+    server.on(aboutRoute, () => ({contact, identityProvider, live: true}));
     server.on(startProviderSignInRoute, () => ({
       url: 'https://id.example',
       verifier: 'v'.repeat(43),
