@@ -48,7 +48,7 @@ export async function findProductsByKeys(
         AND status IN ('draft', 'active') IS TRUE AND NOT ("hasCode" AND code IS NOT NULL)
         AND NOT ("hasSku" AND 0 < (
           SELECT count((SELECT sku FROM skus WHERE variant_id = v.id))
-          FROM variants v WHERE product_id = p.id))
+          FROM variants v WHERE product_id = p.id AND NOT archived))
       LIMIT 2) p
     UNION SELECT id FROM unnest(${skus}::text[]) AS key, LATERAL (
       SELECT (SELECT product_id FROM variants WHERE id = variant_id) AS id FROM skus

@@ -21,7 +21,7 @@ async function openSite(redirectTo?: string) {
     response.end(bodies[url] ?? picture);
   }).listen(0, '127.0.0.1');
   await once(site, 'listening');
-  afterAll(() => void site.close());
+  afterAll(() => once(site.close(), 'close'));
   return {asked, url: `http://127.0.0.1:${site.address().port}`};
 }
 

@@ -12,7 +12,7 @@ test('a KiotViet workbook is imported, published, restocked and exported', async
   await press(page, 'Xem sản phẩm');
   await sees(page, KIOTVIET_TITLES[2]);
 
-  await press(page, /1 mẫu sắp hết/);
+  await press(page, /1 sắp hết/);
   await press(page, `Nhập thêm ${KIOTVIET_TITLES[0]} Đỏ, L`);
   await page.getByRole('textbox', {name: 'Số lượng'}).fill('20');
   await press(page, 'Lưu');

@@ -108,7 +108,8 @@ async function* rowsOf(parts: Parts, name: string, book: Book): Sheet {
       }
     },
   };
-  for await (const _ of parts.walk(name, listener)) {
+  const pieces = parts.walk(name, listener);
+  while (!(await pieces.next()).done) {
     yield* ready.splice(0);
   }
 }
