@@ -148,3 +148,19 @@ test('a search shows its ad once and labelled, reports the tap, and has none whe
   expect(await screen.findByText('Ấm trà')).toBeOnTheScreen();
   expect(screen.queryByText('Quảng cáo')).toBeNull();
 });
+
+test("a guest's tap on Home becomes their account's once they sign in to buy", async () => {
+  const {server, product} = openShop();
+  server.on(ads.adsRoute, () => ({ads: [{id, slot: 0, copy: 'Vẽ tay', product}]}));
+  server.on(ads.seeAdRoute, () => ({}));
+  server.on(ads.seeAdAsUserRoute, () => ({}));
+  await renderApp(server);
+  await press('Xem hàng trước');
+  await press(/Quảng cáo/);
+  expect(server.callsTo(ads.seeAdRoute).at(-1)?.body).toEqual({tapped: true});
+  await press('Thêm vào giỏ');
+  await fillIn('Số điện thoại', '0933 222 111');
+  await press('Nhận mã');
+  await fillIn('Mã xác nhận', server.db.codes[0].code);
+  expect(server.callsTo(ads.seeAdAsUserRoute).map(({body}) => body)).toEqual([{tapped: true}]);
+});

@@ -42,7 +42,7 @@ export const overview = {
   },
   hints: {
     toAccept: 'Đơn lâu nhất: {{age}}',
-    toHandOver: 'Đóng gói, giao cho bên vận chuyển',
+    toHandOver: 'Đóng gói cho bên vận chuyển',
     returns: 'Khách đang chờ xưởng trả lời',
     lowStock: 'Còn dưới {{limit}} chiếc',
     reviews: 'Khách khác cũng đọc câu trả lời',

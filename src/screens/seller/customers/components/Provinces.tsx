@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {PieChart} from 'react-native-chart-kit/v2';
 import type {CustomerSummary} from '../../../../../models/customers';
-import {formatVnd, groupDigits, sumOf} from '../../../../../models/money';
+import {formatVnd, sumOf} from '../../../../../models/money';
 import {
   Card,
   Icon,
