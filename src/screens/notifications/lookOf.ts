@@ -10,6 +10,8 @@ interface Look {
 // prettier-ignore
 const looks: (Look & {kinds: NoticeKind[]})[] = [
   {icon: 'receipt-text-plus-outline', tone: 'gold', kinds: ['new_order']},
+  {icon: 'warehouse', tone: 'gold', kinds: ['stock_low', 'stock_low_many', 'stock_out']},
+  {icon: 'file-import-outline', tone: 'success', kinds: ['import_done']},
   {icon: 'package-variant-closed', tone: 'primary', kinds: ['accepted']},
   {icon: 'truck-fast-outline', tone: 'primary', kinds: ['picked_up', 'out_for_delivery']},
   {icon: 'truck-alert-outline', tone: 'gold', kinds: ['delivery_failed', 'return.delivery_failed']},
@@ -21,6 +23,8 @@ const looks: (Look & {kinds: NoticeKind[]})[] = [
   {icon: 'cash-remove', tone: 'danger', kinds: ['payment_failed', 'transfer_failed']},
   {icon: 'bank-outline', tone: 'gold', kinds: ['bank_account_needed', 'bank_account_added', 'bank_account_changed']},
   {icon: 'shield-alert-outline', tone: 'gold', kinds: ['new_sign_in', 'identity_linked', 'data_exported']},
+  {icon: 'broadcast', tone: 'primary', kinds: ['live_started']},
+  {icon: 'video-off-outline', tone: 'danger', kinds: ['live_stopped']},
   {icon: 'headset', tone: 'success', kinds: ['chat_answered']},
   {icon: 'crown', tone: 'gold', kinds: ['membership_bought', 'membership_ending']},
   {icon: 'hand-coin-outline', tone: 'success', kinds: ['commission_earned']},
