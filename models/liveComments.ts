@@ -6,7 +6,7 @@ import {pageOf, pageQuerySchema} from './paging';
 import type {RefusalBody} from './refusals';
 import {route} from './route';
 
-export const LONGEST_COMMENT = 200;
+const LONGEST_COMMENT = 200;
 
 const liveCommentSchema = z.object({
   /** Ids grow with time. */

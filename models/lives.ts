@@ -4,13 +4,13 @@ import {pageOf, pageQuerySchema} from './paging';
 import {productDetailSchema} from './products';
 import {route} from './route';
 
-export const LONGEST_LIVE_TITLE = 100;
+const LONGEST_LIVE_TITLE = 100;
 export const MOST_PINS = 20;
 export const MOST_DAYS_AHEAD = 30;
 /** A stream whose video stays away this long is ended. */
 export const RESUME_SECONDS = 120;
 
-export const liveStatuses = ['scheduled', 'live', 'ended'] as const;
+const liveStatuses = ['scheduled', 'live', 'ended'] as const;
 
 export const liveSessionSchema = z.object({
   id: idSchema,
