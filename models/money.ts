@@ -51,7 +51,7 @@ export function parseAmount(typed: string): number | undefined {
     .normalize('NFC')
     .toLowerCase()
     .replace(/\s/g, '')
-    .replace(/^₫|(vnđ|vnd|đồng|dong|đ|d|₫)$/g, '');
+    .replace(/^(vnđ|vnd|₫)|(vnđ|vnd|đồng|dong|đ|d|₫)$/g, '');
   const amount = Number(digitsOfLongForm(text) ?? digitsOfShortForm(text));
   return Number.isSafeInteger(amount) ? amount : undefined;
 }

@@ -37,6 +37,8 @@ const spelled = (small: string, large: string, stock: string) => [
   [body[1][0], large, '0'],
 ];
 
+const unicodeText = () => Buffer.from(`\ufeff${csvOf(clean, {delimiter: '\t'})}`, 'utf16le');
+
 async function workbookWith(change: (xml: string) => string) {
   const parts = unzipSync(await workbookOf(clean));
   const sheet = 'xl/worksheets/sheet1.xml';
@@ -56,6 +58,9 @@ describe('the same sheet gives the same products', () => {
     ['with old Mac line ends', csvOf(clean, {newline: '\r'})],
     ['with mixed line ends', csvOf(clean).replace('\n', '\r\n')],
     ['with blank rows', `\n,,\n${csvOf(clean, {newline: '\n , ,\n\n'})}\n,,\n`],
+    ['with its header again on a second page', [header, body[0], header, body[1]]],
+    ["as Excel's Unicode Text", unicodeText()],
+    ['as big-endian UTF-16', unicodeText().swap16()],
     ['with decomposed accents', csvOf(clean).normalize('NFD')],
     [
       'with other names, in capitals and without accents',
@@ -68,6 +73,7 @@ describe('the same sheet gives the same products', () => {
     ['with 150,000 VND', spelled('150,000 VND', '1,200,000.00', '1,200')],
     ['with 150k', spelled('150k', '1tr2', '1200.0')],
     ['with 150.000,00', spelled('150.000,00', '1 200 000 ₫', '1200.0000')],
+    ["with VND first, and text's apostrophe", spelled('VND 150000', "'1200000", "'1200")],
     ['with full-width digits', spelled('１５００００', '１，２００，０００', '１２００')],
     ['as a workbook', workbookOf(clean)],
     [
@@ -137,6 +143,48 @@ test("KiotViet's variants are gathered, and its cost is not the price", async ()
       {title: KIOTVIET_TITLES[1], variants: [{label: '', price: 315000}]},
       {title: KIOTVIET_TITLES[2]},
     ],
+  });
+});
+
+test.for([
+  ['12.0000', '200.0000', 12, 200],
+  ['5,00000', '1.5000 kg', 5, 1500],
+  ['0.0000', '0.2500 kg', 0, 250],
+  ['0.000', '200.00', 0, 200],
+  ['12.000', '1.500', 12_000, 1500],
+])(
+  'a stock of %s and a weight of %s are %i and %i g',
+  async ([count, weight, stock, weightGrams]) => {
+    const {products} = await preview([
+      [...header, 'Trọng lượng'],
+      ['Ấm', 9000, count, weight],
+    ]);
+    expect(products).toMatchObject([{variants: [{stock, weightGrams}]}]);
+  },
+);
+
+test('a variant that is related to another variant joins their product', async () => {
+  const third = kiotVietRows[3].with(2, 'SP000009').with(7, 'MÀU:Lam|SIZE:L').with(8, 'SP000002');
+  const {products} = await preview([...kiotVietRows, third]);
+  expect(products.map(({variants}) => variants.length)).toEqual([3, 1, 1]);
+});
+
+test.for<[string, Rows]>([
+  ['an example', [['Bắt buộc'], [], ['Ví dụ', 'Áo mẫu', 'Đỏ', 100000, 10]]],
+  ['limits', [[], [null, null, null, '1000-120000000', '0-999999'], []]],
+  ['been deleted', []],
+])("Shopee's products are the same when its guide has %s", async ([, guide]) => {
+  const sizes = ['38', '39', '40', '41'];
+  const rows = [
+    [],
+    [],
+    ['Mã Sản phẩm', 'Tên Sản phẩm', 'Tên phân loại', 'Giá', 'Số lượng'],
+    ...guide,
+    ...sizes.map((size, at) => [23456789012, at === 0 ? 'Dép cói' : null, size, 89000, 7]),
+  ];
+  expect(await preview(await workbookOf(rows))).toMatchObject({
+    products: [{title: 'Dép cói', variants: sizes.map(label => ({label}))}],
+    problems: [],
   });
 });
 

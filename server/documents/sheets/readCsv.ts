@@ -1,3 +1,4 @@
+import {isUtf8} from 'node:buffer';
 import {setImmediate as breathe} from 'node:timers/promises';
 import Papa from 'papaparse';
 import {tooManyRows} from '../../../models/sheets';
@@ -40,9 +41,18 @@ async function* rowsOf(text: string, separator: string): Sheet {
   }
 }
 
-/** The text as each separator would split it. Bytes that are not UTF-8 become U+FFFD. */
+/** Excel's "Unicode Text" is UTF-16, which its byte-order mark tells. */
+function encodingOf(bytes: Buffer): string {
+  return {fffe: 'utf-16le', feff: 'utf-16be'}[bytes.toString('hex', 0, 2)] ?? 'utf-8';
+}
+
+export function isText(bytes: Buffer): boolean {
+  return encodingOf(bytes) !== 'utf-8' || (isUtf8(bytes) && !bytes.includes(0));
+}
+
+/** The text as each separator would split it. Bytes that are no letter become U+FFFD. */
 export function csvReadings(bytes: Buffer): Sheet[] {
-  const text = new TextDecoder()
+  const text = new TextDecoder(encodingOf(bytes))
     .decode(bytes)
     .replaceAll('\ufeff', '')
     .replace(/\r\r?\n|\r/g, '\n');

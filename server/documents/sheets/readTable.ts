@@ -1,8 +1,7 @@
-import {isUtf8} from 'node:buffer';
 import {Refusal} from '../../../models/refusals';
 import {MOST_SHEET_ROWS, tooManyRows} from '../../../models/sheets';
 import {fold} from '../../language/fold';
-import {csvReadings} from './readCsv';
+import {csvReadings, isText} from './readCsv';
 import {workbookSheets} from './readWorkbook';
 import {type Cell, isFilled, type SheetRow} from './sheet';
 
@@ -28,6 +27,7 @@ export interface TableRow<Field extends string> {
 export interface Table<Field extends string> {
   /** The columns that were found, as the file spells them. */
   headings: Partial<Record<Field, string>>;
+  headerRow: number;
   rows: TableRow<Field>[];
 }
 
@@ -65,10 +65,11 @@ function headingsOf<Field extends string>(columns: Column<Field>[]): Table<Field
 
 async function readBody<Field extends string>(
   rest: AsyncIterable<SheetRow>,
+  header: SheetRow,
   columns: Column<Field>[],
   width: number,
 ): Promise<Table<Field>> {
-  const table: Table<Field> = {headings: headingsOf(columns), rows: []};
+  const table: Table<Field> = {headings: headingsOf(columns), headerRow: header.row, rows: []};
   let characters = 0;
   for await (const {row, cells, broken} of rest) {
     if (broken) {
@@ -80,7 +81,9 @@ async function readBody<Field extends string>(
       wanted[field] = cells[index];
       characters += String(cells[index]).length;
     }
-    if (filled.length > 0) {
+    // A sheet laid out for printing has its header on every page.
+    const isHeaderAgain = columns.every(({index}) => cells[index] === header.cells[index]);
+    if (filled.length > 0 && !isHeaderAgain) {
       table.rows.push({row, cells: wanted, shifted: cells.findLastIndex(isFilled) >= width});
     }
     if (table.rows.length > MOST_SHEET_ROWS) {
@@ -115,7 +118,7 @@ export async function readTable<Field extends string>(
       const columns = columnsIn(header, fields);
       const missing = required.filter(field => !columns.some(column => column.field === field));
       if (missing.length === 0) {
-        return await readBody(sheet, columns, isWorkbook ? Infinity : header.cells.length);
+        return await readBody(sheet, header, columns, isWorkbook ? Infinity : header.cells.length);
       }
       fewestMissing = missing.length < fewestMissing.length ? missing : fewestMissing;
       if (++above > ROWS_ABOVE_HEADER) {
@@ -124,7 +127,7 @@ export async function readTable<Field extends string>(
     }
   }
   const columns = fewestMissing.map(field => `“${headings[field][0]}”`).join(', ');
-  throw isWorkbook || (isUtf8(bytes) && !bytes.includes(0))
+  throw isWorkbook || isText(bytes)
     ? new Refusal('columns_missing', {values: {columns}, field: 'file'})
     : new Refusal('not_a_sheet', {field: 'file'});
 }

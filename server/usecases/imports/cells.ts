@@ -57,11 +57,16 @@ export const attributesIn: Reader<string> = cell => {
   return labelIn(values.filter(Boolean).join(', '));
 };
 
-/** Sheets from Chinese and Japanese keyboards have full-width digits. */
+/**
+ * Without what programs add: full-width digits, the apostrophe that marks text, and the padding of
+ * `12.0000`. Three zeros stay, since `12.000` is twelve thousand.
+ */
 function figureIn(cell: Cell): string {
   return String(cell)
     .slice(0, 100)
-    .replace(/[\uff01-\uff5e]/g, wide => wide.normalize('NFKC'));
+    .replace(/[\uff01-\uff5e]/g, wide => wide.normalize('NFKC'))
+    .replace(/^'/, '')
+    .replace(/(?<=^\d+)[.,]0{4,}$|(?<=^0)[.,]000$/, '');
 }
 
 function within({least, most}: typeof WEIGHT, value: number): number | Unreadable {
@@ -95,7 +100,7 @@ export function weightIn(columnUnit: 'g' | 'kg'): Reader<number | undefined> {
       return wholeGrams(typeof cell === 'number' ? cell : figure);
     }
     // `1.500 kg` is a kilo and a half to some and a tonne and a half to others.
-    return typeof cell === 'number' || /^(\d+([.,]\d\d?)?|0[.,]\d{3})$/.test(figure)
+    return typeof cell === 'number' || /^(\d+([.,](\d\d?|\d{4,}))?|0[.,]\d{3})$/.test(figure)
       ? within(WEIGHT, Math.round(Number(figure.replace(',', '.')) * 1000))
       : new Unreadable('weight');
   };

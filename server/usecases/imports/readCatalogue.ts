@@ -5,9 +5,9 @@ import {MOST_PICTURES, MOST_VARIANTS} from '../../../models/sellerProducts';
 import {readTable} from '../../documents/sheets/readTable';
 import {catalogueShape} from './columns';
 import {type Headings, type Line, readRow} from './readRow';
+import {shopeeGuideLength} from './shopeeGuide';
 
 const ROWS_AT_ONCE = 500;
-const SHOPEE_GUIDE_ROWS = 3;
 
 export interface Catalogue {
   format: ImportPreview['format'];
@@ -40,18 +40,20 @@ function gatherer(headings: Headings): {
   add(line: Line): Omit<Fault, 'row'> | undefined;
 } {
   const groups = new Map<string, SheetProduct>();
-  const skuRows = new Map<string, number>();
+  const skus = new Map<string, {row: number; key: string}>();
   const titles = new Map<string, {row: number; hasKey: boolean}>();
 
   function add(line: Line): Omit<Fault, 'row'> | undefined {
     const [variant] = line.variants;
-    const [key, title] = [groupOf(line, headings).toLowerCase(), line.title.toLowerCase()];
+    const related = skus.get(line.parentSku?.toLowerCase() ?? '');
+    const key = related?.key ?? groupOf(line, headings).toLowerCase();
+    const title = line.title.toLowerCase();
     const sku = variant.sku?.toLowerCase();
     const hasKey = Boolean(sku ?? line.code);
     const [product, namesake, skuRow] = [
       groups.get(key),
       titles.get(title),
-      skuRows.get(sku ?? ''),
+      skus.get(sku ?? '')?.row,
     ];
 
     if (skuRow) {
@@ -71,7 +73,7 @@ function gatherer(headings: Headings): {
     }
 
     if (sku) {
-      skuRows.set(sku, variant.row);
+      skus.set(sku, {row: variant.row, key});
     }
     titles.set(title, namesake ?? {row: variant.row, hasKey});
     groups.set(key, product ?? line);
@@ -92,25 +94,27 @@ export async function readCatalogue(
   bytes: Buffer,
   categories: Map<string, string>,
 ): Promise<Catalogue> {
-  const {headings, rows} = await readTable(bytes, catalogueShape);
+  const table = await readTable(bytes, catalogueShape);
+  const {headings, rows} = table;
   const isKiotViet = headings.parentSku ?? headings.attributes ?? headings.group;
   const isShopee = headings.code && headings.label && !headings.returnDays;
   const {groups, add} = gatherer(headings);
   const faults: Fault[] = [];
 
+  rows.splice(0, isShopee ? shopeeGuideLength(table) : 0);
   // Each row is let go once it is read, so that a long file is not in memory twice.
   rows.reverse();
   for (let at = 0, row = rows.pop(); row; at++, row = rows.pop()) {
+    // A name that is merged down over its variants is only in the first of their rows.
+    if (row.cells.code !== undefined) {
+      row.cells.title ??= groups.get(`code ${row.cells.code}`.toLowerCase())?.title;
+    }
     const line = readRow(row, headings, categories);
-    if (!Array.isArray(line)) {
+    if (Array.isArray(line)) {
+      faults.push(...line);
+    } else {
       const fault = add(headings.attributes ? {...line, title: withoutOptions(line)} : line);
       faults.push(...(fault ? [{...fault, row: row.row}] : []));
-    } else {
-      // Under its header, Shopee explains each column in words where a product has figures.
-      const {code, price, stock} = row.cells;
-      const hasFigures = [code, price, stock].some(cell => /^\S{0,20}\d/.test(String(cell)));
-      const isGuide = isShopee && at < SHOPEE_GUIDE_ROWS && groups.size === 0 && !hasFigures;
-      faults.push(...(isGuide ? [] : line));
     }
     if (at % ROWS_AT_ONCE === 0) {
       await breathe();
