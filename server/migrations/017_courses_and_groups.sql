@@ -31,6 +31,7 @@ Người bán lại phải dựng phông. Bạn có thứ họ không có: cái 
 - Một đèn đặt chếch trước mặt. Đừng quay lưng ra cửa, vì mặt và hàng sẽ tối.
 # Thử trước khi lên sóng
 Quay thử ba phút vào đúng giờ định phát, rồi xem lại trên máy khác. Màu hàng có giống ngoài đời không? Mái tôn hay làm yếu sóng, nên thử cả Wi-Fi lẫn 4G ngay chỗ đứng. Cắm sạc và bật Không làm phiền.
+Mở mục Phát live và cho phép máy ảnh, micro để canh khung hình. Chưa bấm Lên sóng thì chỉ mình bạn thấy.
 # Làm ngay hôm nay
 Chọn một góc, dán băng keo đánh dấu chỗ đặt máy. Cất các nhãn có địa chỉ khách khỏi khung hình, và hỏi thợ trước khi quay họ.
 $$, $$
@@ -41,6 +42,7 @@ A reseller has to build a set. You have what they lack: a real workshop. Let vie
 - One lamp, in front and to the side. With the door behind you, you and the goods go dark.
 # Test before you go live
 Record three minutes at the hour you plan to stream, and watch it on another phone. Are the colours true? Metal roofs weaken a signal, so try both Wi-Fi and 4G on the spot. Plug in and turn on Do Not Disturb.
+Open Go Live and allow the camera and microphone to frame the shot. Only you see it until you go live.
 # Do this today
 Pick a corner and mark the tripod’s place with tape. Move labels with buyers’ addresses out of shot, and ask your workers before filming them.
 $$);
@@ -55,7 +57,7 @@ Người xem ra vào liên tục, ít ai xem từ đầu. Vì vậy chỉ chọn
 Câu “hàng rất bền” không thuyết phục được ai. Hãy kéo đường may, rót nước sôi, đặt lên cân. Nói cả điểm yếu, vì khách biết trước thì ít trả hàng.
 > Ấm này 650 ml, em rót được sáu chén đây ạ. Men nhúng tay nên mỗi chiếc đậm nhạt hơi khác nhau. Giá tại xưởng 245 nghìn.
 # Làm ngay hôm nay
-Mỗi món viết một tấm bìa: ba con số, một phép thử, giá bán. Dán ngay dưới điện thoại.
+Mỗi món viết một tấm bìa: ba con số, một phép thử, giá bán. Dán ngay dưới điện thoại, rồi ghim năm món trong mục Phát live theo đúng thứ tự đó.
 $$, $$
 Viewers come and go, and few watch from the start. So pick only five products, and say who you are and what you make every five minutes.
 # Divide the time
@@ -66,35 +68,38 @@ Viewers come and go, and few watch from the start. So pick only five products, a
 “Very durable” convinces nobody. Pull the seam, pour boiling water, put it on the scales. Mention the weak point too: a buyer who knows it is less likely to return the goods.
 > This pot holds 650 ml. Watch, six cups. It is glazed by hand, so each is a slightly different shade. The factory price is 245,000.
 # Do this today
-Write a card for each product, with three figures, one test and the price. Tape it under the phone.
+Write a card for each product, with three figures, one test and the price. Tape it under the phone, then pin the five in Go Live in the same order.
 $$);
 
 CALL pg_temp.lesson('Biến bình luận thành đơn hàng', 'Turn comments into orders', $$
 Nên có hai người: một người nói, một người đọc bình luận và đưa hàng. Gọi tên người hỏi và nhắc lại câu hỏi, vì người mới vào chưa đọc được.
 # Chỉ một cách đặt hàng
-Đừng bảo khách để số điện thoại trong bình luận: kẻ gian có thể gọi trước bạn và giao hàng nhái. Hãy đăng sẵn các món lên Tận Xưởng, kiểm lại tồn kho, rồi viết tên sản phẩm lên bảng. Có nền tảng cấm dẫn khách ra ngoài, nên đọc quy định của nơi bạn phát trước.
-> Chị mở Tận Xưởng, gõ “ấm trà men hồng” và chọn đúng tên xưởng em. Phí giao hiện rõ trước khi đặt ạ.
+Đừng bảo khách để số điện thoại trong bình luận: kẻ gian có thể gọi trước bạn và giao hàng nhái. Hãy kiểm lại tồn kho rồi ghim các món sẽ bán. Mỗi món ghim có một số, và khách bình luận “chốt mã 1” là hàng vào giỏ. Hàng trong giỏ chưa được giữ, nên nhớ nhắc khách đặt hàng.
+> Ấm này là mã 1. Chị gõ “chốt mã 1”, rồi mở giỏ và bấm đặt hàng. Phí giao hiện rõ trước khi đặt ạ.
+Bật AI tự trả lời cho các câu hỏi về giá, tồn kho và giao hàng. Câu nào AI chưa chắc sẽ được đánh dấu để bạn trả lời.
 # Ba tình huống hay gặp
 - Chê đắt: nêu một khác biệt đo được, như độ dày. Đừng bớt giá riêng cho một người.
 - Nghi không phải xưởng: cầm máy đi một vòng tới chỗ đang làm.
-- Quấy phá: ẩn bình luận rồi nói tiếp, không đôi co.
+- Quấy phá: chạm vào bình luận để ẩn hoặc chặn người viết, rồi nói tiếp, không đôi co.
 $$, $$
 Work in a pair: one talks, the other reads comments and passes the goods. Name the asker and repeat the question, since newcomers have not seen it.
 # Give one way to order
-Never ask for phone numbers in the comments: a cheat can call first and ship a fake. List the products on Tận Xưởng beforehand, check their stock, and write their names on a board. Some platforms forbid sending viewers elsewhere, so read the rules of the one you stream on.
-> Open Tận Xưởng, type “pink glaze teapot” and look for our factory’s name. You see the shipping fee before you order.
+Never ask for phone numbers in the comments: a cheat can call first and ship a fake. Check your stock and pin what you will sell. Each pinned product has a number, and the comment “chốt mã 1” puts number 1 in the viewer’s cart. A cart reserves nothing, so remind them to order.
+> This teapot is number 1. Type “chốt mã 1”, then open your cart and place the order. You see the shipping fee first.
+Turn on AI auto-reply for questions about price, stock and shipping. It marks those that it is unsure of for you to answer.
 # Three things that will happen
 - “Too dear”: give one difference that can be measured, such as thickness. Do not cut the price for one person.
 - “You are no factory”: carry the phone over to the work.
-- A heckler: hide the comment and carry on.
+- A heckler: tap the comment to hide it or ban its author, and carry on.
 $$);
 
 CALL pg_temp.lesson('Sau buổi phát: giao hàng và rút kinh nghiệm', 'Afterwards: ship and learn', $$
 Khách mua lúc đang hào hứng, và có thể hủy chừng nào bạn chưa xác nhận. Hãy xác nhận đơn ngay tối đó, in nhãn và đóng gói vào sáng hôm sau.
 # Ghi bốn con số vào sổ
-- Số người xem cao nhất. Nếu ít: đổi khung giờ, và báo trước một ngày cho khách quen.
-- Thời gian xem trung bình. Nếu ngắn: bớt nói, thêm thử hàng.
-- Số đơn trong 24 giờ. Hỏi nhiều mà ít đơn: giá hoặc cách đặt chưa rõ.
+Ba số đầu có trong Kết quả live, hiện ra khi bạn kết thúc buổi phát.
+- Số người xem cao nhất. Nếu ít: đổi khung giờ, và hẹn giờ trước một ngày để khách bấm Nhắc tôi.
+- Số bình luận. Nếu ít: bớt nói, thêm thử hàng và hỏi người xem muốn xem gì.
+- Số đơn từ buổi live. Hỏi nhiều mà ít đơn: giá hoặc cách đặt chưa rõ.
 - Số đơn bị hủy, bị trả. Nếu nhiều: xem lại mình có nói quá không.
 # Mỗi lần chỉ đổi một thứ
 Buổi đầu có mười người xem là bình thường. Giữ lịch hai buổi mỗi tuần trong một tháng rồi hãy kết luận. Đổi cả giờ, cả hàng, cả giá cùng lúc thì bạn không biết điều gì có tác dụng.
@@ -103,9 +108,10 @@ Cắt đoạn thử hàng hay nhất thành video 30 giây, đăng kèm lịch b
 $$, $$
 People buy while they are excited, and can cancel until you accept. Accept the orders that evening, then print labels and pack the next morning.
 # Write down four figures
-- Peak viewers. If few: try another hour, and tell your regulars a day ahead.
-- Average watch time. If short: talk less and test more.
-- Orders within 24 hours. Many questions and few orders: the price or the way to order was unclear.
+The first three are in Stream results, which opens when you end the stream.
+- Peak viewers. If few: try another hour, and schedule the stream a day ahead, so that buyers can ask for a reminder.
+- Comments. If few: talk less, test more, and ask viewers what to show.
+- Orders from the stream. Many questions and few orders: the price or the way to order was unclear.
 - Cancellations and returns. If many: check whether you overpromised.
 # Change one thing at a time
 Ten viewers is normal for a first stream. Keep to two a week for a month before you judge. If you change the hour, the goods and the price at once, you cannot tell what worked.
@@ -124,6 +130,7 @@ Trong xưởng bạn gọi nó là “mã AT-07”. Khách thì gõ “ấm trà
 - Bỏ “siêu rẻ”, “hot”, “xả kho”. Danh sách chỉ hiện hai dòng tên, đừng phí chỗ.
 - Không mượn tên thương hiệu khác, kể cả khi viết “kiểu” hay “dáng”.
 - Màu và cỡ của cùng một mẫu nên là các phân loại của một sản phẩm, để lượt bán và đánh giá dồn về một chỗ.
+Nếu có nhiều mẫu, hãy vào Sản phẩm, chọn Nhập từ Excel và dùng tệp KiotViet, Shopee hoặc bảng giá của xưởng. Muốn đổi nhiều tên một lúc thì xuất ra Excel, sửa rồi nhập lại.
 # Mô tả là lời đáp cho năm câu hỏi
 To bằng nào? Làm bằng gì? Trong hộp có gì? Dùng và rửa thế nào? Không hợp với việc gì? Mỗi câu một dòng, có số đo.
 # Làm ngay hôm nay
@@ -135,6 +142,7 @@ In the workshop it is “model AT-07”. A buyer types “teapot”. A title mus
 - Drop “super cheap”, “hot” and “clearance”. Lists show only two lines of a title.
 - Never borrow another brand’s name, even with “style” after it.
 - Make colours and sizes options of one product, so that its sales and reviews add up in one place.
+With many models, open Products, choose Import from Excel, and use your KiotViet or Shopee file or your own price list. To change many titles at once, export to Excel, edit them and import again.
 # A description answers five questions
 How big is it? What is it made of? What is in the box? How is it used and cleaned? What is it not for? Give each a line, with measurements.
 # Do this today
@@ -192,7 +200,9 @@ Chọn một kênh mà khách của bạn hay dùng, như Facebook, TikTok hoặ
 - Thứ Năm: một mẹo của người trong nghề, như cách phân biệt da thật.
 - Thứ Bảy: một sản phẩm, có giá và cách đặt.
 > Vì sao ấm hay nhỏ giọt ở vòi? Đây là chỗ xưởng tôi gọt thêm một đường.
-# Khi nào nên trả tiền quảng cáo
+# Quảng cáo miễn phí trước
+Trong mục Quảng cáo của Tận Xưởng, chọn món bán chạy nhất và chạy một tuần. Ngân sách chỉ giới hạn lượt xem, bạn không phải trả. Xem nhiều mà ít bấm: đổi ảnh bìa hoặc lời quảng cáo. Bấm nhiều mà ít đơn: xem lại mô tả và giá.
+# Khi nào nên trả tiền quảng cáo ở nơi khác
 Chỉ quảng cáo bài đã tự ra đơn. Thử một khoản nhỏ trong năm ngày, rồi chia số tiền cho số đơn tăng thêm. Chi 500.000 ₫ được thêm 5 đơn là 100.000 ₫ mỗi đơn: nếu mỗi đơn chỉ lãi 72.000 ₫ thì dừng.
 Đừng mua lượt thích hay đánh giá ảo. Chúng không ra đơn và làm bạn đọc sai số liệu.
 $$, $$
@@ -202,7 +212,9 @@ Pick one channel that your buyers use, such as Facebook, TikTok or Zalo, and pos
 - Thursday: a tip from the trade, such as how to tell real leather.
 - Saturday: one product, with its price and how to order.
 > Why do teapots drip? Here is the one extra cut that we make.
-# When to pay for advertising
+# Advertise for free first
+In Ads on Tận Xưởng, pick your best seller and run it for a week. The budget only limits views, and you never pay it. Many views and few taps: change the cover or the text. Many taps and few orders: check the description and the price.
+# When to pay for advertising elsewhere
 Promote only a post that has brought orders by itself. Try a small sum for five days, and divide it by the extra orders. 500,000 ₫ for 5 more orders is 100,000 ₫ each: if an order earns 72,000 ₫, stop.
 Never buy likes or reviews. They bring no orders, and they spoil your figures.
 $$);
@@ -214,9 +226,10 @@ CALL pg_temp.course('care', 'Chăm sóc để khách quay lại', 'Customer care
 CALL pg_temp.lesson('Hai lần mở đơn mỗi ngày', 'Check orders twice a day', $$
 Khách lẻ không biết xưởng đang bận. Họ chỉ thấy đơn nằm im. Hãy giao việc này cho một người, thêm một người làm thay khi nghỉ.
 # Nếp làm việc
-- 8 giờ: đọc lời nhắn của khách, xác nhận đơn, in nhãn.
+- 8 giờ: xem việc cần làm ở Tổng quan, đọc lời nhắn của khách, xác nhận đơn, in nhãn.
 - 14 giờ: làm lượt hai, bàn giao hàng, xem các yêu cầu trả hàng.
-- Cuối ngày: trừ khỏi tồn kho số hàng đã bán ở nơi khác.
+- Cuối ngày: vào Kho hàng, trừ số đã bán ở nơi khác và nhập thêm mẫu sắp hết.
+- Mỗi tuần: vào Khách hàng xem ai mua lại, và họ mua món gì.
 Trên Tận Xưởng, đơn tự hủy nếu không được xác nhận trong 3 ngày, hoặc không được lấy hàng trong 5 ngày sau đó.
 # Khi không kịp giao
 Gọi cho khách trước khi khách phải hỏi, và đưa ra hai lựa chọn. Đừng tự đổi màu hay mẫu khác.
@@ -224,9 +237,10 @@ Gọi cho khách trước khi khách phải hỏi, và đưa ra hai lựa chọn
 $$, $$
 A shopper cannot see that you are busy, only that the order has not moved. Give the job to one person, and name another for their days off.
 # The routine
-- 8:00: read buyers’ notes, accept orders, print labels.
+- 8:00: see what needs doing in Overview, read buyers’ notes, accept orders, print labels.
 - 14:00: do it again, hand parcels over, look at return requests.
-- At closing: take what you sold elsewhere off the stock.
+- At closing: in Stock, take out what you sold elsewhere and restock what is low.
+- Each week: in Customers, see who came back, and for what.
 On Tận Xưởng an order is cancelled if it is not accepted in 3 days, or not picked up in the 5 days after that.
 # When you will be late
 Call before the buyer has to ask, and offer two choices. Never send another colour or model unasked.

@@ -18,7 +18,7 @@ export const policies: typeof vi = {
       },
       {
         heading: 'Selling',
-        body: 'A store must be approved before it sells. List only lawful goods that you make yourself, with true pictures and descriptions. A store that breaks these terms may be suspended.',
+        body: 'A store must be approved before it sells. List only lawful goods that you make yourself, and keep your pictures, descriptions, ads and streams true. A store that breaks these terms may be suspended.',
       },
       {
         heading: 'Membership',
@@ -52,11 +52,11 @@ export const policies: typeof vi = {
     sections: [
       {
         heading: 'Search',
-        body: 'Titles that match your words best come first, and repeating a word gains nothing. Equally good matches are ordered by stock, sales and rating.',
+        body: 'Titles that match your words best come first, the thing itself before its accessories, and repeating a word gains nothing. Equally good matches are ordered by stock, sales and rating. If we correct your spelling, we say so.',
       },
       {
         heading: 'Browsing',
-        body: 'Without search words, the newest come first. You can sort by price or sales instead. Member deals are ordered by the size of the saving.',
+        body: 'Without search words, the newest come first. You can sort by price or sales instead. Member deals are ordered by the size of the saving, and live streams by their viewers.',
       },
       {
         heading: 'Nobody pays for a place',
@@ -68,7 +68,7 @@ export const policies: typeof vi = {
       },
       {
         heading: 'Suggestions',
-        body: 'Home suggests goods that are like those in your orders and cart, or that other buyers chose along with them. What you view counts only if you allow it. We mix factories, and keep about one place in six for those approved in the last 30 days.',
+        body: 'Home suggests goods that are like those in your orders and cart, or that other buyers chose along with them. What you view counts only if you allow it. We mix factories, and keep about one place in six for those approved in the last 30 days. Without a history, you see the newest goods. Similar products are the same for everyone.',
       },
       {
         heading: 'Groups',
@@ -85,11 +85,11 @@ export const policies: typeof vi = {
     sections: [
       {
         heading: 'What we keep',
-        body: 'Your phone number, name, e-mail, addresses, bank account, cart, orders, returns, membership, notifications and settings, the pictures you upload, the names of your signed-in devices and any account you link for signing in. For sellers, also the registration number and pickup address. Your IP address is used to stop abuse.',
+        body: 'Your phone number, name, e-mail, addresses, bank account, cart, orders, returns, membership, notifications and settings, the pictures you upload, the names of your signed-in devices and any account you link for signing in. For sellers, also the registration number and pickup address. We keep neither an imported file nor the costs in it. Your IP address is used to stop abuse.',
       },
       {
         heading: 'What you view and search for',
-        body: 'Only if you agree, we keep the products you open for 90 days, to suggest goods to you and, pooled with other buyers’, to everyone. Factories never see your history. You can turn suggestions off or clear the history in Profile. Your list of recent searches is kept only on your device.',
+        body: 'We use your orders and cart to suggest goods to you and, pooled with other buyers’, to everyone. Only if you agree, we also use the products you open, and keep them for 90 days. Factories never see your history. You can turn suggestions off or clear the history in Profile. Your list of recent searches is kept only on your device.',
       },
       {
         heading: 'Who sees it',
@@ -113,7 +113,7 @@ export const policies: typeof vi = {
       },
       {
         heading: 'Support chats and calls',
-        body: 'We keep what you write or say to support, as text. Our staff can read the conversation and your orders once you ask for a person. In a call, your phone turns speech into text, and may send the sound to Apple or Google to do so. We never receive it.',
+        body: 'We keep what you write or say to support, as text. Our staff can read the conversation and your orders once you ask for a person. A language model service may receive your latest messages and the facts needed to answer them, without your saved address, phone or bank account. In a call, your phone turns speech into text, and may send the sound to Apple or Google to do so. We never receive it.',
       },
       {
         heading: 'When you pay',

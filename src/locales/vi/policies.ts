@@ -16,7 +16,7 @@ export const policies = {
       },
       {
         heading: 'Khi bán',
-        body: 'Gian hàng phải được duyệt trước khi bán. Chỉ đăng hàng hợp pháp do chính xưởng làm ra, với ảnh và mô tả đúng sự thật. Gian hàng vi phạm có thể bị tạm ngưng.',
+        body: 'Gian hàng phải được duyệt trước khi bán. Chỉ đăng hàng hợp pháp do chính xưởng làm ra. Ảnh, mô tả, quảng cáo và buổi live phải đúng sự thật. Gian hàng vi phạm có thể bị tạm ngưng.',
       },
       {
         heading: 'Thẻ thành viên',
@@ -50,11 +50,11 @@ export const policies = {
     sections: [
       {
         heading: 'Khi tìm kiếm',
-        body: 'Tên sản phẩm khớp với từ khóa nhất được xếp trước; lặp lại từ khóa không giúp lên hạng. Các kết quả khớp như nhau được xếp theo tình trạng còn hàng, lượt bán và điểm đánh giá.',
+        body: 'Tên sản phẩm khớp với từ khóa nhất được xếp trước, món chính đứng trước phụ kiện của nó; lặp lại từ khóa không giúp lên hạng. Các kết quả khớp như nhau được xếp theo tình trạng còn hàng, lượt bán và điểm đánh giá. Khi sửa lỗi gõ của bạn, chúng tôi sẽ nói rõ.',
       },
       {
         heading: 'Khi xem hàng',
-        body: 'Khi không có từ khóa, hàng mới nhất đứng trước. Bạn có thể xếp theo giá hoặc lượt bán. Ưu đãi thành viên được xếp theo mức giảm.',
+        body: 'Khi không có từ khóa, hàng mới nhất đứng trước. Bạn có thể xếp theo giá hoặc lượt bán. Ưu đãi thành viên được xếp theo mức giảm, còn buổi live theo số người xem.',
       },
       {
         heading: 'Không ai mua được thứ hạng',
@@ -66,7 +66,7 @@ export const policies = {
       },
       {
         heading: 'Gợi ý cho bạn',
-        body: 'Trang chủ gợi ý hàng giống với những món trong đơn và giỏ của bạn, hoặc được người khác chọn cùng những món đó. Hàng đã xem chỉ được tính khi bạn cho phép. Chúng tôi xen kẽ nhiều xưởng, và cứ khoảng sáu chỗ lại dành một chỗ cho xưởng mới được duyệt trong 30 ngày qua.',
+        body: 'Trang chủ gợi ý hàng giống với những món trong đơn và giỏ của bạn, hoặc được người khác chọn cùng những món đó. Hàng đã xem chỉ được tính khi bạn cho phép. Chúng tôi xen kẽ nhiều xưởng, và cứ khoảng sáu chỗ lại dành một chỗ cho xưởng mới được duyệt trong 30 ngày qua. Chưa có lịch sử thì bạn thấy hàng mới nhất. Mục Sản phẩm tương tự giống nhau với mọi người.',
       },
       {
         heading: 'Nhóm cộng đồng',
@@ -83,11 +83,11 @@ export const policies = {
     sections: [
       {
         heading: 'Chúng tôi lưu gì',
-        body: 'Số điện thoại, tên, e-mail, địa chỉ, tài khoản ngân hàng, giỏ hàng, đơn hàng, yêu cầu trả hàng, thẻ thành viên, thông báo và cài đặt, ảnh bạn tải lên, tên các máy đã đăng nhập và tài khoản bạn liên kết để đăng nhập. Với người bán, có thêm mã số đăng ký và địa chỉ lấy hàng. Địa chỉ IP được dùng để chặn lạm dụng.',
+        body: 'Số điện thoại, tên, e-mail, địa chỉ, tài khoản ngân hàng, giỏ hàng, đơn hàng, yêu cầu trả hàng, thẻ thành viên, thông báo và cài đặt, ảnh bạn tải lên, tên các máy đã đăng nhập và tài khoản bạn liên kết để đăng nhập. Với người bán, có thêm mã số đăng ký và địa chỉ lấy hàng. Chúng tôi không lưu tệp bạn nhập hay giá vốn trong đó. Địa chỉ IP được dùng để chặn lạm dụng.',
       },
       {
         heading: 'Hàng đã xem và từ khóa đã tìm',
-        body: 'Chỉ khi bạn đồng ý, chúng tôi mới lưu các sản phẩm bạn mở trong 90 ngày, để gợi ý cho bạn và gộp với dữ liệu của người mua khác để gợi ý cho mọi người. Xưởng không thấy lịch sử của bạn. Bạn tắt gợi ý hoặc xóa lịch sử được ở mục Tôi. Danh sách từ khóa tìm gần đây chỉ lưu trên máy của bạn.',
+        body: 'Chúng tôi dùng đơn và giỏ hàng của bạn để gợi ý cho bạn, và gộp với dữ liệu của người mua khác để gợi ý cho mọi người. Chỉ khi bạn đồng ý, các sản phẩm bạn mở mới được dùng và lưu trong 90 ngày. Xưởng không thấy lịch sử của bạn. Bạn tắt gợi ý hoặc xóa lịch sử được ở mục Tôi. Danh sách từ khóa tìm gần đây chỉ lưu trên máy của bạn.',
       },
       {
         heading: 'Ai thấy được',
@@ -111,7 +111,7 @@ export const policies = {
       },
       {
         heading: 'Nhắn tin và gọi hỗ trợ',
-        body: 'Chúng tôi lưu dưới dạng chữ những gì bạn nhắn hoặc nói với bộ phận hỗ trợ. Khi bạn chọn gặp nhân viên, họ xem được cuộc trò chuyện và các đơn của bạn. Trong cuộc gọi, điện thoại chuyển lời nói thành chữ và có thể gửi âm thanh tới Apple hoặc Google để làm việc đó. Chúng tôi không nhận âm thanh này.',
+        body: 'Chúng tôi lưu dưới dạng chữ những gì bạn nhắn hoặc nói với bộ phận hỗ trợ. Khi bạn chọn gặp nhân viên, họ xem được cuộc trò chuyện và các đơn của bạn. Dịch vụ mô hình ngôn ngữ có thể nhận các tin nhắn gần nhất và thông tin cần để trả lời, không kèm địa chỉ, số điện thoại hay tài khoản ngân hàng đã lưu. Trong cuộc gọi, điện thoại chuyển lời nói thành chữ và có thể gửi âm thanh tới Apple hoặc Google để làm việc đó. Chúng tôi không nhận âm thanh này.',
       },
       {
         heading: 'Khi bạn trả tiền',
