@@ -14,7 +14,7 @@ const totals = sql`
   FROM variants v JOIN stock_levels l ON l.variant_id = v.id`;
 
 /** GIN gathers new terms in a list, which makes a batch cheap but which every search must read. */
-function mergeNewTerms(tx: Transaction): void {
+export function mergeNewTerms(tx: Transaction): void {
   tx.send(sql`SELECT gin_clean_pending_list('search_terms')`);
 }
 
@@ -83,13 +83,12 @@ export function rewriteTerms(tx: Transaction, products: Title[]): Promise<number
   return changed;
 }
 
-/** For drafts that were only published, whose titles need no reading again. */
+/** For drafts that were only published, whose titles need no reading again. Merge after the last. */
 export function indexPublished(tx: Transaction, ids: string[]): void {
   tx.send(sql`
     UPDATE search_entries e
     SET active = true, on_sale = (SELECT status = 'approved' FROM stores WHERE id = e.store_id)
     WHERE product_id = ANY (${ids})`);
-  mergeNewTerms(tx);
 }
 
 /** Carries a store's status and province over to its products. Call it after the store is updated. */

@@ -1,3 +1,4 @@
+import {setImmediate} from 'node:timers/promises';
 import type {SheetProduct} from '../../../models/imports';
 import type {Transaction} from '../../platform/database';
 import {
@@ -30,11 +31,7 @@ async function recount(
     variantId,
     change: Math.max(0, onShelf - (unshipped.get(variantId) ?? 0)) - (stocks.get(variantId) ?? 0),
   }));
-  const moves = changes.filter(({variantId, change}) => stocks.has(variantId) && change !== 0);
-  openStock(
-    tx,
-    changes.filter(({variantId}) => !stocks.has(variantId)),
-  );
+  const moves = changes.filter(({change}) => change !== 0);
   await adjustStock(tx, moves, 'imported');
   return new Set(moves.map(({variantId}) => variantId));
 }
@@ -57,13 +54,26 @@ export async function applyBatch(
   lockProducts(tx, ids);
   const saved = await readKeyedProducts(tx, ids);
   const before = new Map(saved.map(product => [product, JSON.stringify(product)]));
+  const known = new Set(saved.flatMap(({variants}) => variants.map(variant => variant.id)));
   const {planned, faults} = planBatch(storeId, batch, saved, name => choices[name]);
 
   const products = [...new Set(planned.map(({product}) => product))];
   const edited = products.filter(
     product => !before.has(product) || before.get(product) !== JSON.stringify(product),
   );
+  const counts = planned.flatMap(one => one.counts);
+  const moved = await recount(
+    tx,
+    storeId,
+    counts.filter(({variantId}) => known.has(variantId)),
+  );
   saveTerms(tx, storeId, edited);
+  openStock(
+    tx,
+    counts
+      .filter(({variantId}) => !known.has(variantId))
+      .map(({variantId, onShelf}) => ({variantId, change: onShelf})),
+  );
   wantPictures(
     tx,
     id,
@@ -78,15 +88,10 @@ export async function applyBatch(
   );
   await insertFaults(tx, id, faults);
 
-  const moved = await recount(
-    tx,
-    storeId,
-    planned.flatMap(({counts}) => counts),
-  );
-  const recounted = planned.filter(({counts}) =>
-    counts.some(({variantId}) => moved.has(variantId)),
-  );
+  const recounted = planned.filter(one => one.counts.some(({variantId}) => moved.has(variantId)));
   const changed = new Set([...edited, ...recounted.map(({product}) => product)]);
+  // Lets the writes above leave, so that the database works while the titles are being read.
+  await setImmediate();
   indexProducts(tx, [...changed]);
 
   const added = planned.filter(({isNew}) => isNew).length;

@@ -10,7 +10,7 @@ import {
   readDueImports,
 } from '../../records/imports';
 import {publishDrafts} from '../../records/products';
-import {indexPublished} from '../../records/searchEntries';
+import {indexPublished, mergeNewTerms} from '../../records/searchEntries';
 import {holdStores} from '../../records/stores';
 import type {Context} from '../context';
 import {notify} from '../steps/announce';
@@ -35,6 +35,7 @@ async function takeStep(context: Context, tx: Transaction, id: string): Promise<
   const {status, batch, ownerId, added, updated} = running;
   if (!batch) {
     finishStep(tx, id);
+    mergeNewTerms(tx);
     if (status === 'applying') {
       const values = {added: groupDigits(added), updated: groupDigits(updated)};
       await notify(context, tx, ownerId, {
