@@ -1,3 +1,4 @@
+import {request} from 'undici';
 import {signedHeaders} from '../../server/partners/signedHttp';
 import {type Queries, sql} from '../../server/platform/database';
 import type {PartnerSetup} from './signedPartner';
@@ -30,13 +31,13 @@ export async function raiseEvent(
   await keepEvent(database, subject, event);
   if (!loseWebhook) {
     const headers = signedHeaders(secret, clock.now(), {operation: webhook, body});
-    const response = await fetch(`${serverUrl}/webhooks/${webhook}`, {
+    const response = await request(`${serverUrl}/webhooks/${webhook}`, {
       method: 'POST',
       headers,
       body,
     });
-    const answer = await response.text();
-    if (!response.ok) {
+    const answer = await response.body.text();
+    if (response.statusCode !== 200) {
       throw new Error(`The ${webhook} webhook was refused: ${answer}`);
     }
   }
