@@ -1,13 +1,13 @@
 import {
   accentedTerm,
+  bareTerm,
   beginningTerm,
   compoundTerm,
   headTerm,
   joinedTerm,
   leadingTerm,
-  TITLE_WITHOUT_ACCENTS,
 } from './terms';
-import {completionsOf, hasAccents, isSyllable, type Word} from './words';
+import {hasAccents, isSyllable, type Word} from './words';
 
 /** What a title's terms must meet, as the text of a PostgreSQL `tsquery`. Empty asks nothing. */
 export type Condition = string;
@@ -41,10 +41,6 @@ function hasStartingWith(term: string): Condition {
   return `${has(term)}:*`;
 }
 
-function formsOf(word: Asked): Word[] {
-  return word.unfinished ? completionsOf(word) : [word];
-}
-
 function hasRun(run: Asked[], kind = (term: string): string => term): Condition {
   const last = run.at(-1);
   if (!last?.unfinished) {
@@ -52,7 +48,8 @@ function hasRun(run: Asked[], kind = (term: string): string => term): Condition 
   }
   const before = run.at(-2);
   if (before) {
-    const begun = all(has(kind(leadingTerm(before, last))), hasRun([last]));
+    const rest = last.plain.length > 1 ? hasRun([last]) : '';
+    const begun = all(has(kind(leadingTerm(before, last))), rest);
     return any(has(kind(joinedTerm(run))), begun);
   }
   const letters = last.plain;
@@ -105,9 +102,9 @@ export function sameAccents(words: Word[]): Condition {
 
 /** Forgives a word typed with no tone yet, and a title written with no accents at all. */
 export function sameTones(words: Asked[]): Condition {
-  const toned = accentsOf(
-    words,
-    word => word.tone && any(...formsOf(word).map(form => has(accentedTerm(form)))),
-  );
-  return toned && any(toned, has(TITLE_WITHOUT_ACCENTS));
+  return accentsOf(words, word => {
+    const term = accentedTerm(word);
+    const begun = word.unfinished ? has(beginningTerm(term)) : '';
+    return word.tone && any(has(term), begun, has(bareTerm(word.plain)));
+  });
 }

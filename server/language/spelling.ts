@@ -11,35 +11,31 @@ export function canBeMisspelled({plain, glued}: Word): boolean {
 
 /** The word's letters with two swapped, or one dropped, added or replaced. */
 function oneSlipFrom({plain}: Word): string[] {
-  const spellings = [plain];
+  const spellings: string[] = [];
   for (let at = 0; at <= plain.length; at++) {
     const [before, rest] = [plain.slice(0, at), plain.slice(at)];
     const after = rest.slice(1);
     spellings.push(before + rest.charAt(1) + rest.charAt(0) + rest.slice(2), before + after);
     ALPHABET.forEach(letter => spellings.push(before + letter + rest, before + letter + after));
   }
-  return [...new Set(spellings)];
+  return [...new Set(spellings)].filter(spelling => spelling !== plain);
 }
 
 export function spellingsOf(word: Word): string[] {
   return canBeMisspelled(word) ? oneSlipFrom(word) : [];
 }
 
-/** A typed word, whether any title has it, and the real words that it is one slip from. */
+/** A typed word, and whether no title has it. */
 interface Doubt {
   word: Word;
   isUnknown: boolean;
-  others: Word[];
 }
 
-export function doubtsAbout(typed: Word[], spellings: string[][], known: Set<string>): Doubt[] {
-  return typed.map((word, at) => ({
-    word,
-    isUnknown: canBeMisspelled(word) && !known.has(word.plain),
-    others: (spellings[at] ?? [])
-      .filter(plain => plain !== word.plain && known.has(plain))
-      .map(plain => wordOf(plain, word.glued)),
-  }));
+/** For some of the typed words, the real words that each is one slip from. */
+export type Slips = Map<Word, Word[]>;
+
+export function doubtsAbout(typed: Word[], known: Set<string>): Doubt[] {
+  return typed.map(word => ({word, isUnknown: canBeMisspelled(word) && !known.has(word.plain)}));
 }
 
 function bare(word: Word): Word {
@@ -50,19 +46,25 @@ function thatDiffer(guesses: Word[][], doubts: Doubt[]): Word[][] {
   return guesses.filter(guess => guess.some((word, at) => word !== doubts[at]?.word));
 }
 
-/** Guesses that the letters were right: they were raw Telex, or only an accent was wrong. */
+/**
+ * Guesses that the letters were right: they were raw Telex, or only an accent was wrong. It takes a
+ * neighbour to show that, since `đẹp` alone is no slip for `dép`.
+ */
 export function withSameKeys(doubts: Doubt[]): Word[][] {
   const typed = doubts.map(({word}) => word);
+  if (typed.length === 1 && typed.some(hasAccents)) {
+    return thatDiffer([typed.map(fromTelex)], doubts);
+  }
   const read = doubts.map(({word, isUnknown}) => (isUnknown ? fromTelex(word) : word));
   const oneBare = read.flatMap((word, at) => (hasAccents(word) ? [read.with(at, bare(word))] : []));
   return thatDiffer([typed.map(fromTelex), read, ...oneBare, read.map(bare)], doubts);
 }
 
 /** Guesses that the words which no title has were slips. */
-export function replacingUnknown(doubts: Doubt[]): Word[][] {
+export function replacingUnknown(doubts: Doubt[], slips: Slips): Word[][] {
   let guesses: Word[][] = [[]];
-  for (const {word, isUnknown, others} of doubts) {
-    const options = isUnknown ? [fromTelex(word), ...others] : [word];
+  for (const {word, isUnknown} of doubts) {
+    const options = isUnknown ? [fromTelex(word), ...(slips.get(word) ?? [])] : [word];
     guesses = guesses
       .flatMap(guess => options.map(option => [...guess, option]))
       .slice(0, MOST_COMBINATIONS);
@@ -70,12 +72,9 @@ export function replacingUnknown(doubts: Doubt[]): Word[][] {
   return thatDiffer(guesses, doubts);
 }
 
-/** Guesses that a slip at one of these places happened to make another real word. */
-export function replacingOne(doubts: Doubt[], places: number[]): Word[][] {
-  const typed = doubts.map(({word}) => word);
-  return doubts.flatMap(({isUnknown, others}, at) =>
-    places.includes(at) && !isUnknown ? others.map(other => typed.with(at, other)) : [],
-  );
+/** Guesses that one slip happened to make another real word. */
+export function replacingOne(typed: Word[], slips: Slips): Word[][] {
+  return typed.flatMap((word, at) => slips.get(word)?.map(other => typed.with(at, other)) ?? []);
 }
 
 /** Gives the changed words the accents that a title has for them, unless the buyer uses none. */

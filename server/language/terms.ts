@@ -5,7 +5,6 @@ import {isSyllable, type Word} from './words';
 /** The longest syllable. What is longer is rare enough to be found by scanning the index. */
 export const LONGEST_BEGINNING = 8;
 
-export const TITLE_WITHOUT_ACCENTS = '#bare';
 export const ACCESSORY = '#accessory';
 
 /** `ba lô` gives the same term as `balo`, but `tô ăn` is not `toàn`, nor `1 5` fifteen. */
@@ -26,6 +25,11 @@ export function accentedTerm({tone, letters}: Word): string {
 /** Several syllables that the title itself wrote as one word, whose accents are unknown. */
 export function compoundTerm(plain: string): string {
   return `+${plain}`;
+}
+
+/** A syllable, or its beginning, in a title that has no accents at all. */
+export function bareTerm(plain: string): string {
+  return `~${plain}`;
 }
 
 export function headTerm(term: string): string {

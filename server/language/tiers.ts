@@ -10,8 +10,9 @@ import {
   sideBySide,
   startsWith,
 } from './conditions';
-import {wordingsOf} from './dialects';
-import {ACCESSORY} from './terms';
+import {otherMeaningsOf, wordingsOf} from './dialects';
+import {ACCESSORY, joinedTerm} from './terms';
+import {longerNamesFor} from './titleHeads';
 import type {Word} from './words';
 
 /** Marks the word that the buyer typed last, if it is still among these. */
@@ -39,10 +40,12 @@ function tiersOf(words: Word[], typing: Asked[]): Condition[] {
 
   const scattered = everyWord(words);
   const phraseBegun = all(asPhrase(typing), everyWord(words.slice(0, -1)));
+  const notLonger = longerNamesFor(words).map(name => `!${startsWith(name, 3)}`);
+  const namedAtLength = all(startsWith(words, 1), sideBySide(words.slice(1)));
   return [
     ...(words.length === 2
-      ? [named, all(phraseBegun, startsWith(typing, 2))]
-      : [all(named, phrase), all(startsWith(words, 2), loosely)]),
+      ? [all(named, ...notLonger), all(phraseBegun, startsWith(typing, 2))]
+      : [all(named, phrase), all(any(startsWith(words, 2), namedAtLength), loosely)]),
     ...mentioned,
     phraseBegun,
     all(accents, scattered, startsWith(words, 1)),
@@ -50,21 +53,29 @@ function tiersOf(words: Word[], typing: Asked[]): Condition[] {
   ];
 }
 
+/** A lone word has no neighbour to settle its sense: `trà` means `chè`, but not `chè đậu`. */
+function inSameSense(words: Word[], typed: Word[], condition: Condition): Condition {
+  const others = words === typed || words.length > 1 ? [] : words.flatMap(otherMeaningsOf);
+  return all(condition, ...others.map(phrase => `!${has(joinedTerm(phrase))}`));
+}
+
 /** From the best kind of match to the weakest. A title belongs to the first that it meets. */
 export function relevanceTiers(typed: Word[]): Condition[] {
   const [own = [], ...others] = wordingsOf(typed).map(words =>
-    tiersOf(words, stillTyping(words, typed)),
+    tiersOf(words, stillTyping(words, typed)).map(tier => inSameSense(words, typed, tier)),
   );
   return own.map((tier, at) => any(tier, ...others.map(tiers => tiers[at] ?? '')));
 }
 
 export function matchesWholeWords(typed: Word[]): Condition {
-  return any(...wordingsOf(typed).map(anywhere));
+  return any(...wordingsOf(typed).map(words => inSameSense(words, typed, anywhere(words))));
 }
 
 export function matchesAtAll(typed: Word[]): Condition {
   return any(
-    ...wordingsOf(typed).map(words => anywhere(stillTyping(words, typed))),
+    ...wordingsOf(typed).map(words =>
+      inSameSense(words, typed, anywhere(stillTyping(words, typed))),
+    ),
     typed.length > 2 ? '' : all(sameAccents(typed), startsWith(typed, 2)),
   );
 }

@@ -1,17 +1,23 @@
 import {isSyllable, phrasesOf, saysAt, type Word, wordsOf} from './words';
 
+const LONGEST_NAME = 4;
+
 const PROMOTIONS =
   /^(?:[^\p{L}\p{N}[({【]*[[({【][^\])}】]*[\])}】])+|^\s*\p{So}[^\p{So}]{2,25}\p{So}(?=.{25})/u;
 
 const LEAD_INS = phrasesOf(`
   combo, set, bộ, sỉ, lốc, cái, chiếc, đôi, cặp, freeship, sale, hot, new, mẫu mới, hàng mới về,
-  chính hãng, hàng chính hãng, xả kho, giá sỉ, giá rẻ, siêu rẻ`);
+  chính hãng, hàng chính hãng, xả kho, giá sỉ, giá rẻ, siêu rẻ, quả, quyển, cuốn, cục`);
 
 /** A keyboard, `bàn phím`, is no kind of table, `bàn`. */
 const NOT_THEIR_FIRST_SYLLABLE = phrasesOf(`
   ô tô, ô mai, bàn phím, bàn chải, bàn là, bàn ủi, bàn di, bàn tính, bàn cờ, sữa tắm, sữa rửa,
   kính cường, dao cạo, bông tai, hoa tai, ba lô, cà phê, cà vạt, tô màu, tô vít, ly hợp,
-  sữa dưỡng, sữa chống, sữa tẩy, bút kẻ, bút chì kẻ, bút thử, bóp viết`);
+  sữa dưỡng, sữa chống, sữa tẩy, bút kẻ, bút chì kẻ, bút thử, bóp viết, màn hình, cốc sạc,
+  đệm ngồi, đệm lót, đệm ghế, nệm ngồi, nệm lót, nệm ghế`);
+
+/** Nor is a long-sleeved top, `áo dài tay`, an `áo dài`. */
+const NOT_THEIR_FIRST_TWO = phrasesOf('áo dài tay, nước hoa hồng, bút chì kẻ');
 
 /** Nor is `tã` for a dog what someone who asks only for `tã` is after. */
 const FOR_PETS = phrasesOf('cho chó, cho mèo, chó mèo, thú cưng');
@@ -62,6 +68,18 @@ export function headsOf(title: string, words: Word[]): Word[][] {
 
 export function firstSyllableNamesIt(head: Word[]): boolean {
   return !startsWithAny(head, NOT_THEIR_FIRST_SYLLABLE) && placeOfAny(head, FOR_PETS) < 0;
+}
+
+/** The names of other things that start with these two words. */
+export function longerNamesFor(pair: Word[]): Word[][] {
+  return NOT_THEIR_FIRST_TWO.filter(name => saysAt(pair, 0, name.slice(0, 2)));
+}
+
+/** One syllable without accents names several things: `bia` is beer, and also `bìa`. */
+export function mayBeName(query: Word[]): boolean {
+  return query.length > 1
+    ? query.length <= LONGEST_NAME
+    : query.some(({text}) => !isSyllable(text));
 }
 
 export function isAccessory(head: Word[]): boolean {

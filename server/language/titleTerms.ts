@@ -1,6 +1,7 @@
 import {
   accentedTerm,
   ACCESSORY,
+  bareTerm,
   beginningTerm,
   compoundTerm,
   headTerm,
@@ -8,7 +9,6 @@ import {
   leadingTerm,
   LONGEST_BEGINNING,
   partedTerm,
-  TITLE_WITHOUT_ACCENTS,
 } from './terms';
 import {firstSyllableNamesIt, headsOf, isAccessory} from './titleHeads';
 import {hasAccents, isSyllable, type Word, wordsOf} from './words';
@@ -23,6 +23,19 @@ function beginningsOf({plain}: Word): string[] {
     letters += letter;
   }
   return terms;
+}
+
+/** A syllable can get its tone before its last two letters: `lạ` and `lạn` for `lạnh`. */
+function tonedBeginningsOf(word: Word): string[] {
+  const term = accentedTerm(word);
+  return [-1, -2]
+    .filter(end => word.tone && term.endsWith(word.plain.slice(end)))
+    .filter(end => isSyllable(word.plain.slice(0, end)))
+    .map(end => beginningTerm(term.slice(0, end)));
+}
+
+function bareTermsOf({plain}: Word): string[] {
+  return isSyllable(plain) ? Array.from(plain, (_, at) => bareTerm(plain.slice(0, at + 1))) : [];
 }
 
 function leadingAt(words: Word[], at: number): string[] {
@@ -49,11 +62,11 @@ export function readTitle(title: string): {terms: string[]; words: Word[]; kind:
     if (!isSyllable(word.plain)) {
       terms.add(compoundTerm(word.plain));
     } else if (hasAccents(word)) {
-      terms.add(accentedTerm(word));
+      [accentedTerm(word), ...tonedBeginningsOf(word)].forEach(term => terms.add(term));
     }
   });
   if (!words.some(hasAccents)) {
-    terms.add(TITLE_WITHOUT_ACCENTS);
+    words.flatMap(bareTermsOf).forEach(term => terms.add(term));
   }
   return {terms: [...terms], words, kind: partedTerm(heads.at(-1)?.slice(0, 2) ?? [])};
 }

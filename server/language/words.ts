@@ -18,8 +18,6 @@ const TONES = /\u0300|\u0301|\u0303|\u0309|\u0323/g;
 const THOUSANDS_MARK = /(?<=\d)[.,](?=000)/g;
 const SYLLABLE = /^(ngh?|[cgknpt]h|tr|qu|gi|[bcdghklmnprstvx])?[aeiouy]{1,3}(ch|n[gh]|[cmnpt])?$/;
 
-const ENDINGS = ['', ...'a e i o u y c ch m n ng nh p t g h'.split(' ')];
-
 function tidy(text: string): string {
   return text.normalize('NFKC').toLowerCase().replaceAll('ð', 'đ').replace(THOUSANDS_MARK, '');
 }
@@ -55,17 +53,6 @@ export function hasAccents(word: Word): boolean {
 /** Whether letters without accents have the shape of one Vietnamese syllable. */
 export function isSyllable(plain: string): boolean {
   return SYLLABLE.test(plain);
-}
-
-/** The syllables that a beginning may become. Once it has its tone, only an ending can follow. */
-export function completionsOf({text, plain, tone, letters, glued}: Word): Word[] {
-  return ENDINGS.filter(ending => isSyllable(plain + ending)).map(ending => ({
-    text: text + ending,
-    plain: plain + ending,
-    tone,
-    letters: letters + ending,
-    glued,
-  }));
 }
 
 /** Whether `phrase` stands at this place. Accents count only where `words` has them. */

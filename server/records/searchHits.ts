@@ -13,6 +13,8 @@ export interface Search extends Pick<
 > {
   /** None when there are no words to search for. */
   tiers: Condition[];
+  /** The words may be the name of a kind of goods, whose usual examples should come first. */
+  isName?: boolean;
   after?: Rank;
   take: number;
 }
@@ -70,7 +72,7 @@ function fromTerms({tiers, sort, minPrice, maxPrice, after, take, ...search}: Se
   return sql`
     search_hits(${tiers}::tsquery[], ${filters || null}::tsquery, ${search.category},
       int8range(${minPrice}, ${maxPrice}, '[]'), ${SCALES[sort]}, ${sort === 'priceAsc' ? -1 : 1},
-      (${tier}, ${key}, ${position}, NULL)::search_hit, ${take})`;
+      (${tier}, ${key}, ${position}, NULL)::search_hit, ${take}, ${search.isName})`;
 }
 
 function hitsIn(query: Sql): Sql {
@@ -125,6 +127,11 @@ export function hitsInStore(
     WHERE store_id = ${storeId} AND status <> 'archived' AND id < ${before}
       ${status ? sql`AND status = ${status}` : empty} ${condition ? matches : empty}
     ORDER BY id DESC LIMIT ${take}`);
+}
+
+export async function isMet(db: Queries, condition: Condition): Promise<boolean> {
+  const {met} = await db.one<{met: boolean}>(sql`SELECT search_finds(${condition}) AS met`);
+  return met;
 }
 
 /** The candidates whose condition some product on sale meets, the most often met first. */

@@ -32,7 +32,9 @@ describe('a word too common to sort in one go', async () => {
   await load('scarves.jsonl.gz', listings);
 
   const keys = {
-    relevance: ({title, sold}) => (title.startsWith('Khăn') ? 1e9 : 0) + sold,
+    // The usual scarf costs 32,000, so those at 1,000 and 2,000 are strays.
+    relevance: ({title, price, sold}) =>
+      title.startsWith('Khăn') * (price > 3000 ? 2e9 : 1e9) + sold,
     bestSelling: ({sold}) => sold,
     priceDesc: ({price}) => price,
     priceAsc: ({price}) => -price,
@@ -57,6 +59,19 @@ describe('a word too common to sort in one go', async () => {
     expect(await load('more.jsonl', [added, ...listings])).toBe(1);
     expect(await allPages(guest, {category: 'clothing', limit: 100})).toHaveLength(1401);
   });
+});
+
+test('namesakes in an odd category or at an odd price follow the thing, however they sell', async () => {
+  const listing = (title, price, category, sold) => ({title, price, category, sold});
+  const expected = [
+    ...Array.from({length: 12}, (_, at) => listing(`Cần câu số ${at}`, 400_000, 'sports', 20 - at)),
+    listing('Cần câu bằng bìa', 9000, 'sports', 600),
+    listing('Cần câu treo đèn', 300_000, 'electronics', 500),
+    ...[3, 2, 1].map(at => listing(`Cần câu mèo ${at}`, 90_000, 'pets', 100 * at)),
+    listing('Túi đựng cần câu', 90_000, 'sports', 900),
+  ];
+  await load('rods.jsonl', expected);
+  expect(await allPages(guest, {q: 'can cau', limit: 5})).toMatchObject(expected);
 });
 
 test('a loaded listing can be bought, and its stock agrees with the ledger', async () => {

@@ -26,6 +26,10 @@ describe('ranking', () => {
     ['bàn', ['Bàn học gấp gọn', 'Bàn phím cơ']],
     ['gỗ sồi', ['Ghế đẩu gỗ sồi', 'Ghế gỗ thông vân sồi']],
     ['noi dat kho ca', ['Nồi đất kho cá', 'Nồi đất nung để kho thịt cá', 'Rế lót nồi đất kho cá']],
+    ['bình giữ nhiệt', ['Bình nước giữ nhiệt', 'Ống hút cho bình giữ nhiệt']],
+    ['khăn trả', ['Khan trai ban']],
+    ['ao dai', ['Áo dài lụa', 'Áo dài tay nỉ']],
+    ['bóng đá', ['Quả bóng đá số 5', 'Giày bóng đá']],
     ['mũ', ['Mũ cói', 'Áo có mũ', 'Mũi khoan']],
     ['quạt trần', ['Quạt trần ba cánh', 'Quat tran gia re']],
   ])('%s: %j', async (q, titles) => {
@@ -104,6 +108,14 @@ describe('forgiveness', async () => {
     expect(await find('may cay')).toEqual([]);
   });
 
+  test("a lone word's accents, and a factory's name, are not corrected", async () => {
+    await storeWith('Sáo trúc', 'Bộ lam ngọc');
+    await market.seller({name: 'Gốm Lò Lam'});
+    for (const q of ['sào', 'lo lam']) {
+      expect(await guest.call(productsRoute, {q})).toEqual({items: [], nextCursor: null});
+    }
+  });
+
   test("a draft's words are never offered", async () => {
     const {seller} = await storeWith();
     await seller.list({title: 'Zenfold', status: 'draft'});
@@ -120,6 +132,9 @@ describe('forgiveness', async () => {
     ['Bát sứ trắng', 'chén sứ trắng'],
     ['Mũ bảo hiểm', 'nón bảo hiểm'],
     ['Ô gấp', 'dù gấp'],
+    ['Chè Tân Cương', 'trà Tân Cương'],
+    ['Váy hoa', 'đầm hoa'],
+    ['Cà phê rang', 'cafe rang'],
     ['Kẹo lạc', 'kẹo đậu phộng'],
   ])('%s and %s find each other', async (one, other) => {
     const store = await storeWith(one, other);
@@ -131,6 +146,8 @@ describe('forgiveness', async () => {
   test.each([
     ['toan', 'Tô ăn phở'],
     ['s23', 'Áo size S mẫu 23'],
+    ['trà', 'Chè khúc bạch'],
+    ['mùng', 'Màn hình cong'],
     ['ô tô', 'Dù che nắng tô màu'],
   ])('%s does not find %s', async (q, title) => {
     expect(await (await storeWith(title)).find(q)).toEqual([]);

@@ -3,10 +3,11 @@ import {type ProductPage, type ProductQuery, productSorts} from '../../../models
 import {invalidField} from '../../../models/refusals';
 import type {Condition} from '../../language/conditions';
 import {matchesAtAll, matchesWholeWords, relevanceTiers} from '../../language/tiers';
+import {mayBeName} from '../../language/titleHeads';
 import {wordsOf} from '../../language/words';
 import {mapPage, pageFrom, readCursor} from '../../platform/cursors';
 import {readProducts} from '../../records/productViews';
-import {hitsOf, type Rank, readMet} from '../../records/searchHits';
+import {hitsOf, isMet, type Rank, readFactoriesNamed} from '../../records/searchHits';
 import type {Context} from '../context';
 import {showProduct} from '../steps/showProducts';
 import {correctSpelling} from './correctSpelling';
@@ -16,7 +17,7 @@ const NOTHING: ProductPage = {items: [], nextCursor: null};
 const cursorSchema = z.object({
   sort: z.enum(productSorts),
   corrected: z.boolean(),
-  after: z.tuple([z.int32().min(1), z.int().min(0), z.int().min(0)]),
+  after: z.tuple([z.int32().min(0), z.int().min(0), z.int().min(0)]),
 });
 
 function tiersFor({q, sort}: ProductQuery): Condition[] {
@@ -35,8 +36,9 @@ async function readPage(
   corrected: boolean,
   after?: Rank,
 ): Promise<ProductPage> {
-  const {sort, limit} = query;
-  const hits = hitsOf({...query, tiers: tiersFor(query), after, take: limit + 1});
+  const {q, category, sort, limit} = query;
+  const isName = sort === 'relevance' && !category && mayBeName(wordsOf(q));
+  const hits = hitsOf({...query, tiers: tiersFor(query), isName, after, take: limit + 1});
   const rows = await readProducts(context.database, hits);
   // A list by price must not start over, so it takes "mũi" for "mũ" only when there is no "mũ".
   const [firstTier] = after ?? rows[0]?.rank ?? [];
@@ -55,12 +57,13 @@ async function readCorrectedPage(
   return page.items.length > 0 ? {...page, correctedQuery: q} : NOTHING;
 }
 
-/** Words that only the filters kept from matching are not misspelled. */
-async function isFilteredOut({database}: Context, query: ProductQuery): Promise<boolean> {
+/** A factory's name is not misspelled, nor are words that only the filters kept from matching. */
+async function isMeantAsTyped({database}: Context, query: ProductQuery): Promise<boolean> {
   const {q, category, province, storeId, minPrice, maxPrice} = query;
+  const isFiltered = (category ?? province ?? storeId ?? minPrice ?? maxPrice) !== undefined;
   return (
-    (category ?? province ?? storeId ?? minPrice ?? maxPrice) !== undefined &&
-    (await readMet(database, [wordsOf(q)], matchesAtAll)).length > 0
+    (isFiltered && (await isMet(database, matchesAtAll(wordsOf(q))))) ||
+    (await readFactoriesNamed(database, q)).length > 0
   );
 }
 
@@ -80,5 +83,7 @@ export async function searchProducts(context: Context, asked: ProductQuery): Pro
   }
   const page = await readPage(context, query, false, cursor?.after);
   const stands = page.items.length > 0 || cursor || !q;
-  return stands || (await isFilteredOut(context, query)) ? page : readCorrectedPage(context, query);
+  return stands || (await isMeantAsTyped(context, query))
+    ? page
+    : readCorrectedPage(context, query);
 }
