@@ -49,10 +49,11 @@ CREATE FUNCTION history_of(shopper uuid)
 $$;
 
 -- The model. It names products by their position in search_entries, which is shorter than an id.
+-- The lists are kept as the JSON that every request reads.
 CREATE TABLE product_neighbours (
   item bigint PRIMARY KEY,
-  items bigint[] NOT NULL,
-  weights real[] NOT NULL,
+  items json NOT NULL,
+  weights json NOT NULL,
   built_at timestamptz NOT NULL
 );
 

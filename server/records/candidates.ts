@@ -16,10 +16,10 @@ export interface Candidate {
   item: number;
   id: string;
   storeId: string;
-  category: string;
 }
 
-const candidate = sql`e.position AS item, e.product_id AS id, e.store_id, e.category`;
+const candidate = sql`e.position AS item, e.product_id AS id, e.store_id AS "storeId"`;
+const buyable = sql`e.on_sale AND e.in_stock`;
 
 function bestSellers(condition: Sql): Sql {
   return sql`to_json(ARRAY(
@@ -28,20 +28,20 @@ function bestSellers(condition: Sql): Sql {
     ORDER BY sold DESC, position DESC LIMIT 16))`;
 }
 
-/** The columns of a `Source` for the search entry `e`. Its lists are empty unless it is `wanted`. */
+/** The columns of a `Source` for the entry `e` and its row `n`. Lookalikes are read if `wanted`. */
 function source(wanted: Sql): Sql {
-  const learnt = sql`FROM product_neighbours WHERE item = e.position AND ${wanted}`;
   return sql`
     e.position AS item, e.category,
-    coalesce((SELECT to_json(items) ${learnt}), '[]') AS items,
-    coalesce((SELECT to_json(weights) ${learnt}), '[]') AS weights,
+    coalesce(n.items, '[]') AS items, coalesce(n.weights, '[]') AS weights,
     ${bestSellers(sql`kind = e.kind AND ${wanted}`)} AS same_kind,
     ${bestSellers(wanted)} AS same_category`;
 }
 
 export function findSource(db: Queries, productId: string): Promise<Source | undefined> {
   return db.row(sql`
-    SELECT ${source(sql`true`)} FROM search_entries e WHERE product_id = ${productId} AND on_sale`);
+    SELECT ${source(sql`true`)} FROM search_entries e
+    LEFT JOIN product_neighbours n ON n.item = e.position
+    WHERE product_id = ${productId} AND on_sale`);
 }
 
 /** A user's history, the latest first. Only the `recent` ones come with their lists. */
@@ -55,37 +55,36 @@ export function readSources(
       ${source(sql`h.age <= ${recent}`)}
     FROM (SELECT ${userId}::uuid AS id OFFSET 0) me, history_of(me.id) h
     JOIN search_entries e USING (product_id)
+    LEFT JOIN LATERAL (
+      SELECT * FROM product_neighbours WHERE item = e.position AND h.age <= ${recent} LIMIT 1
+    ) n ON true
     ORDER BY h.age`);
 }
 
-function offeredTo(userId?: string): Sql {
-  return sql`e.on_sale AND e.in_stock
+function offeredTo(userId: string): Sql {
+  return sql`${buyable}
     AND e.store_id IS DISTINCT FROM (SELECT id FROM stores WHERE owner_id = ${userId})`;
 }
 
-export function readOffered(db: Queries, items: number[], userId?: string): Promise<Candidate[]> {
-  return db.rows(sql`
+function among(items: number[], condition: Sql): Sql {
+  return sql`
     SELECT ${candidate} FROM search_entries e
-    WHERE position = ANY ((SELECT ${items}::bigint[])::bigint[]) AND ${offeredTo(userId)}`);
+    WHERE position = ANY ((SELECT ${items}::bigint[])::bigint[]) AND ${condition}`;
 }
 
-export function readNewest(db: Queries, userId: string): Promise<Candidate[]> {
-  return db.rows(sql`
-    SELECT ${candidate} FROM search_entries e WHERE ${offeredTo(userId)}
-    ORDER BY position DESC LIMIT 60`);
+interface FactoryDraw {
+  since: Date;
+  categories: string[];
+  draw: string;
 }
 
 /**
  * One product each from a few factories approved since then, those in `categories` first. Which
  * factories they are depends on `draw`, so that all of them are shown to somebody.
  */
-export function readFromNewFactories(
-  db: Queries,
-  userId: string,
-  {since, categories, draw}: {since: Date; categories: string[]; draw: string},
-): Promise<Candidate[]> {
-  return db.rows(sql`
-    SELECT best.item, best.id, best.store_id, best.category FROM (
+function fromNewFactories(userId: string, {since, categories, draw}: FactoryDraw): Sql {
+  return sql`
+    SELECT best.item, best.id, best."storeId" FROM (
       SELECT id, md5(id || ${draw}::text) AS lot FROM stores
       WHERE status = 'approved' AND verified_at > (SELECT ${since}::timestamptz)
       ORDER BY lot LIMIT 12
@@ -95,5 +94,33 @@ export function readFromNewFactories(
         WHERE e.store_id = s.id AND ${offeredTo(userId)} ORDER BY position DESC LIMIT 20) latest
       ORDER BY fits DESC, item DESC LIMIT 1
     ) best
-    ORDER BY fits DESC, lot`);
+    ORDER BY fits DESC, lot`;
+}
+
+function listOf(rows: Sql): Sql {
+  return sql`array_to_json(ARRAY(SELECT listed FROM (${rows}) listed))`;
+}
+
+export function readInCategory(
+  db: Queries,
+  items: number[],
+  category: string,
+): Promise<Candidate[]> {
+  // An equality would tempt the planner to read the whole category.
+  return db.rows(among(items, sql`${buyable} AND e.category IS NOT DISTINCT FROM ${category}`));
+}
+
+/** What this user can buy: of these items, of the newest goods, and from new factories. */
+export function readCandidates(
+  db: Queries,
+  userId: string,
+  items: number[],
+  factories: FactoryDraw,
+): Promise<Record<'offered' | 'newest' | 'fromNewFactories', Candidate[]>> {
+  const newest = sql`
+    SELECT ${candidate} FROM search_entries e WHERE ${offeredTo(userId)}
+    ORDER BY position DESC LIMIT 60`;
+  return db.one(sql`
+    SELECT ${listOf(among(items, offeredTo(userId)))} AS offered, ${listOf(newest)} AS newest,
+      ${listOf(fromNewFactories(userId, factories))} AS from_new_factories`);
 }

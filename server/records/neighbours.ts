@@ -46,7 +46,8 @@ export async function saveNeighbours(
 ): Promise<void> {
   await db.run(sql`
     INSERT INTO product_neighbours AS was
-    SELECT *, ${builtAt}::timestamptz FROM json_to_recordset(${JSON.stringify(rows)})
+    SELECT item, to_json(items), to_json(weights), ${builtAt}::timestamptz
+    FROM json_to_recordset(${JSON.stringify(rows)})
       AS given (item bigint, items bigint[], weights real[])
     ORDER BY item
     ON CONFLICT (item) DO UPDATE

@@ -3,13 +3,13 @@ import type {Product} from '../../../models/products';
 import {found, Refusal} from '../../../models/refusals';
 import type {Suggestion} from '../../../models/suggestions';
 import {pageOfAll} from '../../platform/cursors';
-import {findSource} from '../../records/candidates';
+import {findSource, readInCategory} from '../../records/candidates';
 import {readProducts} from '../../records/productViews';
 import {hitsAmong} from '../../records/searchHits';
 import type {Context} from '../context';
 import {showProduct} from '../steps/showProducts';
 import {mixStores} from './mixStores';
-import {rankFrom} from './recommend';
+import {inOrderOf, rankFrom} from './recommend';
 
 /** The index learns of a last sale within a minute, so stock is checked again here. */
 async function showPage<Entry extends {id: string}>(
@@ -48,8 +48,10 @@ export async function listSimilar(
   query: PageQuery,
 ): Promise<Page<Product>> {
   const source = found(await findSource(context.database, productId));
-  const ranked = await rankFrom(context.database, [source]);
-  const alike = ranked.filter(({category}) => category === source.category);
+  const ranked = rankFrom([source]);
+  const items = ranked.map(({item}) => item);
+  const offered = await readInCategory(context.database, items, source.category);
+  const alike = inOrderOf(ranked, offered).map(([candidate]) => candidate);
   const entries = mixStores(alike).map(({id}) => ({id}));
   return showPage(context, entries, query);
 }

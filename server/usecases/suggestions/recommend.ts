@@ -1,16 +1,9 @@
 import type {Reason} from '../../../models/suggestions';
 import {DAY, later, vietnamDay} from '../../../models/time';
 import type {Queries} from '../../platform/database';
-import {
-  type Candidate,
-  readFromNewFactories,
-  readNewest,
-  readOffered,
-  readSources,
-  type Source,
-} from '../../records/candidates';
+import {type Candidate, readCandidates, readSources, type Source} from '../../records/candidates';
 import {mixStores} from './mixStores';
-import {RECENT, scoreNeighbours, weightOfLikeness} from './model';
+import {RECENT, type Scored, scoreNeighbours, weightOfLikeness} from './model';
 import type {Neighbours} from './Tally';
 
 const MOST_RANKED = 160;
@@ -26,32 +19,47 @@ export type Recommender = (db: Queries, userId: string, now: Date) => Promise<Re
 
 /** Lookalikes are read as they are now, so a product needs no sale or rebuild to take part. */
 function neighboursOf(source: Source): Neighbours {
-  const weights = new Map<number, number>();
+  const lookalikes = new Map<number, number>();
   for (const list of ['sameCategory', 'sameKind'] as const) {
     const weight = weightOfLikeness(LIKENESS[list]);
-    source[list].forEach((item, at) => weights.set(item, weight * LOOKALIKE_DECAY ** at));
+    source[list].forEach((item, at) => lookalikes.set(item, weight * LOOKALIKE_DECAY ** at));
   }
-  source.items.forEach((item, at) =>
-    weights.set(item, Math.max(source.weights[at] ?? 0, weights.get(item) ?? 0)),
-  );
-  return {items: [...weights.keys()], weights: [...weights.values()]};
+  const [items, weights] = [source.items.slice(), source.weights.slice()];
+  lookalikes.forEach((weight, item) => {
+    const learnt = source.items.indexOf(item);
+    const at = learnt < 0 ? items.push(item) - 1 : learnt;
+    weights[at] = Math.max(weight, weights[at] ?? 0);
+  });
+  return {items, weights};
 }
 
-/** What these products lead to and the user can buy, the best first. */
-export async function rankFrom<From extends Source>(
-  db: Queries,
-  sources: From[],
-  userId?: string,
-): Promise<(Candidate & {source: From})[]> {
-  const best = scoreNeighbours(sources.map(from => ({...from, neighbours: neighboursOf(from)})))
+type Ranked<From> = Scored<{from: From}>;
+
+/** What these products lead to, the best first. */
+export function rankFrom<From extends Source>(sources: From[]): Ranked<From>[] {
+  const scored = scoreNeighbours(
+    sources.map(from => ({from, item: from.item, neighbours: neighboursOf(from)})),
+  );
+  const least = new Float64Array(scored.map(({score}) => score)).sort().at(-MOST_RANKED) ?? 0;
+  return scored
+    .filter(({score}) => score >= least)
     .sort((a, b) => b.score - a.score || b.item - a.item)
     .slice(0, MOST_RANKED);
-  const items = best.map(({item}) => item);
-  const offered = new Map((await readOffered(db, items, userId)).map(row => [row.item, row]));
-  return best.flatMap(({item, source}) => {
-    const candidate = offered.get(item);
-    return candidate ? {...candidate, source} : [];
-  });
+}
+
+/** The candidates in the order of their ranks, each with the product that led to it. */
+export function inOrderOf<From>(
+  ranked: Ranked<From>[],
+  candidates: Candidate[],
+): [Candidate, From][] {
+  const byItem = new Map(candidates.map(candidate => [candidate.item, candidate]));
+  return ranked
+    .filter(({item}) => byItem.has(item))
+    .map(({item, source}) => [byItem.get(item) as Candidate, source.from]);
+}
+
+function because({item, id, storeId}: Candidate, reason: Reason): Recommended {
+  return {item, id, storeId, reason};
 }
 
 export const recommend: Recommender = async (db, userId, now) => {
@@ -59,22 +67,20 @@ export const recommend: Recommender = async (db, userId, now) => {
   if (history.length === 0) {
     return [];
   }
-  const [ranked, fromNewFactories, newest] = await Promise.all([
-    rankFrom(db, history, userId),
-    readFromNewFactories(db, userId, {
-      since: later(now, -FACTORY_IS_NEW_FOR),
-      categories: [...new Set(history.map(({category}) => category))],
-      draw: userId + vietnamDay(now),
-    }),
-    readNewest(db, userId),
-  ]);
+  const ranked = rankFrom(history);
+  const items = ranked.map(({item}) => item);
+  const {offered, newest, fromNewFactories} = await readCandidates(db, userId, items, {
+    since: later(now, -FACTORY_IS_NEW_FOR),
+    categories: [...new Set(history.map(({category}) => category))],
+    draw: userId + vietnamDay(now),
+  });
 
-  const list: Recommended[] = [
-    ...ranked.map(({source: {act, title}, ...rest}) => ({...rest, reason: {kind: act, title}})),
-    ...newest.map(candidate => ({...candidate, reason: {kind: 'newest'} as const})),
-  ];
+  const list = inOrderOf(ranked, offered).map(([candidate, {act, title}]) =>
+    because(candidate, {kind: act, title}),
+  );
+  newest.forEach(candidate => list.push(because(candidate, {kind: 'newest'})));
   fromNewFactories.forEach((candidate, at) =>
-    list.splice((at + 1) * NEW_FACTORY_EVERY - 1, 0, {...candidate, reason: {kind: 'newFactory'}}),
+    list.splice((at + 1) * NEW_FACTORY_EVERY - 1, 0, because(candidate, {kind: 'newFactory'})),
   );
   const seen = new Set(history.map(({item}) => item));
   return mixStores(list.filter(({item}) => !seen.has(item) && seen.add(item)));
