@@ -110,17 +110,20 @@ export function readInCategory(
   return db.rows(among(items, sql`${buyable} AND e.category IS NOT DISTINCT FROM ${category}`));
 }
 
-/** What this user can buy: of these items, of the newest goods, and from new factories. */
+/** What this user can buy: of these items, and from new factories. */
 export function readCandidates(
   db: Queries,
   userId: string,
   items: number[],
   factories: FactoryDraw,
-): Promise<Record<'offered' | 'newest' | 'fromNewFactories', Candidate[]>> {
-  const newest = sql`
-    SELECT ${candidate} FROM search_entries e WHERE ${offeredTo(userId)}
-    ORDER BY position DESC LIMIT 60`;
+): Promise<Record<'offered' | 'fromNewFactories', Candidate[]>> {
   return db.one(sql`
-    SELECT ${listOf(among(items, offeredTo(userId)))} AS offered, ${listOf(newest)} AS newest,
+    SELECT ${listOf(among(items, offeredTo(userId)))} AS offered,
       ${listOf(fromNewFactories(userId, factories))} AS from_new_factories`);
+}
+
+export function readNewest(db: Queries, userId: string): Promise<Candidate[]> {
+  return db.rows(sql`
+    SELECT ${candidate} FROM search_entries e WHERE ${offeredTo(userId)}
+    ORDER BY position DESC LIMIT 60`);
 }

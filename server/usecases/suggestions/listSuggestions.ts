@@ -2,7 +2,7 @@ import type {Page, PageQuery} from '../../../models/paging';
 import type {Product} from '../../../models/products';
 import {found, Refusal} from '../../../models/refusals';
 import type {Suggestion} from '../../../models/suggestions';
-import {pageOfAll} from '../../platform/cursors';
+import {byOffset, pageOfAll} from '../../platform/cursors';
 import {findSource, readInCategory} from '../../records/candidates';
 import {readProducts} from '../../records/productViews';
 import {hitsAmong} from '../../records/searchHits';
@@ -14,10 +14,8 @@ import {inOrderOf, rankFrom} from './recommend';
 /** The index learns of a last sale within a minute, so stock is checked again here. */
 async function showPage<Entry extends {id: string}>(
   context: Context,
-  all: Entry[],
-  query: PageQuery,
+  {items, nextCursor}: Page<Entry>,
 ): Promise<Page<Product & Entry>> {
-  const {items, nextCursor} = pageOfAll(all, query);
   const rows = await readProducts(context.database, hitsAmong(items.map(({id}) => id)));
   return {
     items: items.flatMap(entry => {
@@ -34,12 +32,16 @@ export async function listSuggestions(
   query: PageQuery,
 ): Promise<Page<Suggestion>> {
   const {recommender, database, clock, log} = context;
-  const all = await recommender(database, userId, clock.now()).catch((err: unknown) => {
-    log.warn({err}, 'No suggestions could be made');
-    throw new Refusal('suggestions_unavailable');
+  const page = await byOffset(query, async (skip, take) => {
+    const list = await recommender(database, userId, clock.now(), skip + take).catch(
+      (err: unknown) => {
+        log.warn({err}, 'No suggestions could be made');
+        throw new Refusal('suggestions_unavailable');
+      },
+    );
+    return list.slice(skip, skip + take).map(({id, reason}) => ({id, reason}));
   });
-  const entries = all.map(({id, reason}) => ({id, reason}));
-  return showPage(context, entries, query);
+  return showPage(context, page);
 }
 
 export async function listSimilar(
@@ -53,5 +55,5 @@ export async function listSimilar(
   const offered = await readInCategory(context.database, items, source.category);
   const alike = inOrderOf(ranked, offered).map(([candidate]) => candidate);
   const entries = mixStores(alike).map(({id}) => ({id}));
-  return showPage(context, entries, query);
+  return showPage(context, pageOfAll(entries, query));
 }

@@ -1,7 +1,13 @@
 import type {Reason} from '../../../models/suggestions';
 import {DAY, later, vietnamDay} from '../../../models/time';
 import type {Queries} from '../../platform/database';
-import {type Candidate, readCandidates, readSources, type Source} from '../../records/candidates';
+import {
+  type Candidate,
+  readCandidates,
+  readNewest,
+  readSources,
+  type Source,
+} from '../../records/candidates';
 import {mixStores} from './mixStores';
 import {RECENT, type Scored, scoreNeighbours, weightOfLikeness} from './model';
 import type {Neighbours} from './Tally';
@@ -14,8 +20,16 @@ const NEW_FACTORY_EVERY = 6;
 
 type Recommended = Candidate & {reason: Reason};
 
-/** Everything that is suggested to a user, in order. */
-export type Recommender = (db: Queries, userId: string, now: Date) => Promise<Recommended[]>;
+/** What is suggested to a user, in order. It may stop once it has as many as are `needed`. */
+export type Recommender = (
+  db: Queries,
+  userId: string,
+  now: Date,
+  needed: number,
+) => Promise<Recommended[]>;
+
+/** Stands for the rest of a list. Being of no store, it is placed as soon as the mix needs more. */
+const UNREAD: Recommended = {item: 0, id: '', storeId: '', reason: {kind: 'newest'}};
 
 /** Lookalikes are read as they are now, so a product needs no sale or rebuild to take part. */
 function neighboursOf(source: Source): Neighbours {
@@ -62,26 +76,35 @@ function because({item, id, storeId}: Candidate, reason: Reason): Recommended {
   return {item, id, storeId, reason};
 }
 
-export const recommend: Recommender = async (db, userId, now) => {
+export const recommend: Recommender = async (db, userId, now, needed) => {
   const history = await readSources(db, userId, RECENT);
   if (history.length === 0) {
     return [];
   }
   const ranked = rankFrom(history);
-  const items = ranked.map(({item}) => item);
-  const {offered, newest, fromNewFactories} = await readCandidates(db, userId, items, {
+  const factories = {
     since: later(now, -FACTORY_IS_NEW_FOR),
     categories: [...new Set(history.map(({category}) => category))],
     draw: userId + vietnamDay(now),
-  });
+  };
 
-  const list = inOrderOf(ranked, offered).map(([candidate, {act, title}]) =>
-    because(candidate, {kind: act, title}),
-  );
-  newest.forEach(candidate => list.push(because(candidate, {kind: 'newest'})));
-  fromNewFactories.forEach((candidate, at) =>
-    list.splice((at + 1) * NEW_FACTORY_EVERY - 1, 0, because(candidate, {kind: 'newFactory'})),
-  );
-  const seen = new Set(history.map(({item}) => item));
-  return mixStores(list.filter(({item}) => !seen.has(item) && seen.add(item)));
+  async function arrange(best: typeof ranked, rest: Recommended[]): Promise<Recommended[]> {
+    const items = best.map(({item}) => item);
+    const {offered, fromNewFactories} = await readCandidates(db, userId, items, factories);
+    const list = inOrderOf(best, offered)
+      .map(([candidate, {act, title}]) => because(candidate, {kind: act, title}))
+      .concat(rest);
+    fromNewFactories.forEach((candidate, at) =>
+      list.splice((at + 1) * NEW_FACTORY_EVERY - 1, 0, because(candidate, {kind: 'newFactory'})),
+    );
+    const seen = new Set(history.map(({item}) => item));
+    return mixStores(list.filter(({item}) => !seen.has(item) && seen.add(item)));
+  }
+
+  const start = (await arrange(ranked.slice(0, 2 * needed), [UNREAD])).slice(0, needed);
+  if (!start.includes(UNREAD)) {
+    return start;
+  }
+  const newest = (await readNewest(db, userId)).map(goods => because(goods, {kind: 'newest'}));
+  return arrange(ranked, newest);
 };
