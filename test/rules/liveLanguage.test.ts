@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 import {describe, expect, test} from 'vitest';
 import {questionIn} from '../../server/language/live/clauses';
+import {mayBuy} from '../../server/language/live/intent';
 import {hidePhones} from '../../server/language/live/phones';
-import {mayBuy, readWishes} from '../../server/language/live/wishes';
+import {readWishes} from '../../server/language/live/wishes';
 
 const goods = (number: number, title: string, ...labels: string[]) => ({
   number,
@@ -36,7 +37,9 @@ describe('with one product pinned', () => {
       đẹp quá, chốt 2 cái | dep qua lay 2 cai | ok rồi chốt 2 cái | chốt 2 cái 0912345678 | chốt 2 0912 345 678
       chốt 2 cái sđt 0912.345.678 địa chỉ 12 Lê Lợi | chốt 2 cái ship về Gia Lai | lấy 2 cái tặng mẹ | lấy 2 cái cho mẹ
       chốt 2 cái, ship mấy ngày? | lần trước mua rồi, nay lấy thêm 2 cái | m3 x2 | #3 2 cái | 2 cái mã 3 | chốt 02 cái
-      chot2cai | chốt 2 cái, gọi mình 0912345678 | chốt liền tay 2 cái nha cả nhà`,
+      chot2cai | chốt 2 cái, gọi mình 0912345678 | chốt liền tay 2 cái nha cả nhà | choots 2 cais | chốt 1 cặp | I'll take 2
+      chốt 2 cái nhaa | chốt 2 cái nha bé | chốt 2 cái gói kỹ giúp mình | chốt 2 cái nha ko cần gọi | chốt 2 cái ib mình
+      lên đơn 2 cái | chốt 2 cái <3 | Lan 0912345678 chốt 2 cái | xinh thế lấy 2 cái | cho em xin 2 cái | chốt 2 cái, Hà Nội`,
     5: 'lấy năm cái | lay nam cai',
     10: 'chốt mười cái | lấy 1 chục',
     15: 'chốt mười lăm cái',
@@ -47,7 +50,8 @@ describe('with one product pinned', () => {
   )('“%s” buys %s', ([text, qty]) => expect(read(text, [vase])).toBe(`${qty}×#3`));
 
   test.for(
-    each('chốt 2 cái nồi | chốt 2 3 cái | chốt 2 cái màu đỏ | lấy 2 cái size L | lấy 2 cái 50cm'),
+    each(`chốt 2 cái nồi | chốt 2 3 cái | chốt 2 cái màu đỏ | lấy 2 cái size L | lấy 2 cái 50cm | 2 cái nha shop | e 2 cái
+      2 cái 0912345678 | chốt 2 cái nha màu đỏ`),
   )('“%s” is asked about', text => expect(read(text, [vase])).toBe('2×#3 ?'));
 
   test.for(
@@ -58,7 +62,9 @@ describe('with one product pinned', () => {
       chốt 2 cái rồi nhé | mua 2 cai r | lần trước lấy mã 3 | nếu rẻ thì lấy 2 cái | mai chốt 2 cái | định mua 2 cái
       mọi người chốt đi | ai mua 2 cái | mua 1 tặng 1 | đắt quá | dat qua | mưa 2 ngày | lấy chồng đi | cho 5 sao | mã 3 đẹp quá
       mã 3 | 2 cái | 0912345678 | I bought 2 | do not buy 2 | chốt đơn mỏi tay | mua 2 cái xài bền lắm | mua 2 cái bị vỡ 1 cái
-      mua 2 cái về dùng rất thích | lấy mã 3 ra gần hơn đi | chả mua 2 cái | mẹ mình mua 2 cái | mua đi`),
+      mua 2 cái về dùng rất thích | lấy mã 3 ra gần hơn đi | chả mua 2 cái | mẹ mình mua 2 cái | mua đi
+      lấy 2 cái đc hơm | năm trước mua 2 cái | hàng xóm mua 2 cái | chị mình mua 2 cái | chốt nhanh | xin 1 cái | kg lấy | để suy nghĩ rồi chốt
+      trúng số mua 10 cái | có tiền là chốt mã 3 | giảm 50k chốt 2 cái | sáng nay mua 2 cái | toi qua chot 2 cai`),
   )('“%s” adds nothing', text => {
     expect(readWishes(text, [vase]).filter(({isClear}) => isClear)).toEqual([]);
   });
@@ -94,8 +100,29 @@ test.for([
   ['chốt mã 3 và 1', '1×#3 + 1×#1 ?'],
   ['lấy 2 cái mã 3 với 1 cái mã 1 size M', '2×#3 + 1×#1 M'],
   ['chốt mã 1 size M 2 cái size L 1 cái', '2×#1 M + 1×#1 L'],
+  ['mã 4 đen 39', '1×#4 Đen / 39'],
+  ['lấy áo size lờ', '1×#1 L'],
+  ['chốt gạo 5 ký', '1×#5 Túi 5 kg'],
+  ['chốt 1 cặp giày nâu 40', '1×#4 Nâu / 40'],
+  ['chốt mã 3,1', '1×#3 + 1×#1 ?'],
+  ['chốt 2 áo L và M', '2×#1 ?'],
+  ['chốt nửa yến gạo', '1×#5 ?'],
   ['chốt mã 1 2 cái size M 1 cái size L', '2×#1 M + 1×#1 L'],
 ])('among several, “%s” is %s', ([text, wish]) => expect(read(text)).toBe(wish));
+
+test.for([
+  ['chốt 2 cái', '2×#3'],
+  ['lấy size L', '1×#1 L'],
+  ['chốt mã 1', '1×#1 ?'],
+  ['chốt 2 cái nồi', '2×#1,2,3,4,5 ?'],
+])('while the vase is being shown, “%s” is %s', ([text, wish]) => {
+  expect(
+    read(
+      text,
+      pins.map(pin => ({...pin, isShown: pin === vase})),
+    ),
+  ).toBe(wish);
+});
 
 test('a name with “không” in it asks nothing, and a question loses its phone number', () => {
   expect(questionIn('chén không quai đẹp quá', pins)).toBeUndefined();
@@ -108,7 +135,7 @@ describe('phone numbers', () => {
       028 3822 1234 | O912345678 | o9l2 345 678 | ０９１２３４５６７８ | 0️⃣9️⃣1️⃣2️⃣3️⃣4️⃣5️⃣6️⃣7️⃣8️⃣ | ⓪⑨①②③④⑤⑥⑦⑧ | ⓿❾❶❷❸❹❺❻❼❽
       0912🌸345🌸678 | không chín một hai ba bốn năm sáu bảy tám | ko chin 12 ba tu 5678 | khongchinmothaibabonnamsaubaytam
       0912 chấm 345 chấm 678 | 0912 rồi đến 345678 | 0900 rồi 000 032 | 0912x345x678 | 09123456789 | 20912345678
-      zero nine one two three four five six seven eight`),
+      zero nine one two three four five six seven eight | không chín mười hai ba tư năm sáu bảy tám | 098 lẻ 345 678`),
   )('“%s” is hidden', phone =>
     expect(hidePhones(`chốt 2 cái ${phone} nhé`)).toBe('chốt 2 cái ••••• nhé'),
   );

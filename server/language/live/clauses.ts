@@ -24,19 +24,23 @@ const CALLING_OFF = phrasesOf(
 const ASKING =
   phrasesOf(`${NOT},nhiêu,nhiu,bn,bnh,bnhiu,bao lâu,bao giờ,bao tiền,nhiều tiền,mấy,nào,ntn,sao,gì,j,đâu,
   giá,hỏi,xem,coi,tư vấn,hay là,hay mã,hay size,hay màu,còn hàng,còn size,còn màu,freeship,ib,inbox,
+  được hơm,đc hơm,được hôn,đc hôn,được chứ,đc chứ,
   how,what,when,where,which,price,does,is it,is there,can i,do you`);
 /** Without their accents these are other words. */
 const ASKING_AS_WRITTEN = new Set(['à', 'hả', 'hở', 'nhỉ', 'ư', 'hay', 'chả']);
 const BEFORE_ELSEWHERE =
   phrasesOf(`đã,vừa,mới,từng,nãy,bữa,hồi,sẽ,định,tính,chắc,mai,lát,tí,đợi,chờ,ước,nên,ai,toàn,
-  thường,mọi người,mn,các bạn,cả nhà,người ta,mẹ mình,mẹ em,vợ,chồng,bạn mình,bạn em,bạn tôi`);
+  thường,mọi người,mn,các bạn,cả nhà,người ta,chị mình,anh mình,mẹ mình,mẹ em,vợ,chồng,bạn mình,bạn em,bạn tôi`);
 const AFTER_ELSEWHERE = phrasesOf(
   'rồi,r,rùi,thì,lúc nãy,hồi nãy,nãy giờ,tặng 1,bị,thấy,rất,bền lắm,ưng lắm,tốt lắm,dùng tốt,xài tốt',
 );
 const ELSEWHERE =
   phrasesOf(`hôm qua,hqua,hôm kia,hôm trước,hôm bữa,hôm nọ,bữa trước,lần trước,đợt trước,tuần trước,
   tháng trước,live trước,năm ngoái,lần trc,hôm trc,tuần trc,tháng trc,lần sau,bữa sau,hôm sau,tuần sau,
+  năm trước,lúc trước,tối qua,đêm qua,chiều qua,sáng nay,trưa nay,
   tháng sau,để sau,nếu,đã nhận,mua đi,chốt đi,bought,ordered`);
+
+const SPELLED_SIZES = new Map(Object.entries({ét: 'S', mờ: 'M', lờ: 'L'}));
 
 /** Words that stand together in a product's name tell no mood, as in "chén không quai". */
 function outsideNames(words: Word[], startsName: IsPair): Word[] {
@@ -77,6 +81,12 @@ export function clausesOf(comment: string, pins: Goods[]): Clause[] {
   const startsName = isPairIn(pins.flatMap(wordingOf));
   const tidied = hidePhones(comment, ',')
     .replace(/([^\P{L}x])\1{2,}/giu, '$1')
+    .replace(/([aiu])\1(?!\p{L})/giu, '$1')
+    .replace(/<3+(?!\d)/g, ' ')
+    // In "chốt 2 cái nha không cần gọi" the order ends at "nha".
+    .replace(/(?<=\d.* )(nh[aáeé]|nhen|nghen)(?= \p{L})|(?= (ib|inbox)\b)/giu, '$1,')
+    .replace(/(?<=\bm[aã] ?\d[\d,]*),(?=\d)/giu, ' và ')
+    .replace(/(?<=(?:size|sz|cỡ) )\p{L}+/giu, size => SPELLED_SIZES.get(size.toLowerCase()) ?? size)
     .replace(/\b(size|sz)(x*[sml])\b/gi, '$1 $2')
     .replace(/#(?=\d)/g, ' mã ')
     .replace(/[*×](?= ?\d)/g, ' x ')

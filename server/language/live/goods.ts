@@ -6,6 +6,7 @@ import {type Word, wordsOf} from '../words';
 export interface Goods {
   number: number;
   title: string;
+  isShown?: boolean;
   variants: {label: string}[];
 }
 

@@ -53,7 +53,7 @@ const DISGUISES: Disguise[] = [
 ];
 
 function digitsOf(written: string): string {
-  const read = fold(written)
+  const read = fold(written.replace(/^mười$/iu, '1').replace(/^lẻ$/iu, '0'))
     .replaceAll(' ', '')
     .replace(/\P{ASCII}/gu, sign =>
       ORNAMENTS.includes(sign) ? `${ORNAMENTS.indexOf(sign) % 10}` : sign,

@@ -9,12 +9,12 @@ const SMALLEST_PRICE = 1000;
 
 export type Term =
   | {kind: 'closing' | 'buying' | 'askingFor' | 'and' | 'filler' | 'aside' | 'unknown'}
-  | {kind: 'code' | 'qty'; value: number}
+  | {kind: 'code' | 'qty'; value: number; inPairs?: boolean}
   /** An `option` is said to be one, as in "size L". A `name` is any other word of the goods. */
   | {kind: 'option' | 'name'; word: Word};
 
 /** A term, and the words that it is made of. */
-type Spoken = Term & {words: Word[]};
+export type Spoken = Term & {words: Word[]};
 type Reading = [term: Term, length: number];
 
 interface Catalogue {
@@ -23,6 +23,25 @@ interface Catalogue {
   isOption(word: Word): boolean;
   /** The 6 of "bộ 6" is no quantity. */
   startsLabel: IsPair;
+}
+
+export function has(terms: Term[], ...kinds: Term['kind'][]): boolean {
+  return terms.some(({kind}) => kinds.includes(kind));
+}
+
+export function valueIn(terms: Term[], kind: 'code' | 'qty'): number | undefined {
+  return terms.flatMap(term => (term.kind === kind ? term.value : []))[0];
+}
+
+export function wordsIn(terms: Term[], kind?: 'option'): Word[] {
+  return terms.flatMap(term =>
+    'word' in term && term.kind === (kind ?? term.kind) ? term.word : [],
+  );
+}
+
+export function upTo(terms: Term[], kind: Term['kind']): Term[] {
+  const at = terms.findIndex(term => term.kind === kind);
+  return at < 0 ? terms : terms.slice(0, at);
 }
 
 function isOfGoods(term: Term): boolean {
@@ -43,7 +62,7 @@ function readNumber(
   const {value, length} = number;
   const next = words[at + length];
   const isBefore = (phrases: Word[][]): boolean => known.lengthAt(words, at + length, phrases) > 0;
-  const qty: Reading = [{kind: 'qty', value}, length];
+  const qty: Reading = [{kind: 'qty', value, inPairs: isBefore(known.PAIR)}, length];
   const option: Reading = [{kind: 'option', word}, 1];
 
   if (!/^\d/.test(word.text)) {
@@ -116,18 +135,30 @@ function readPhrase(words: Word[], at: number, before: Term[]): Reading | undefi
 /** "M" and "do" are fillers, except straight after goods that come in size M or in red. */
 function readBareOption(word: Word, {isOption}: Catalogue, last?: Term): Reading | undefined {
   const isMeant =
-    last && isOfGoods(last) && isOption(word) && !known.lengthAt([word], 0, known.PLAIN_UNITS);
+    last &&
+    (isOfGoods(last) || last.kind === 'and') &&
+    isOption(word) &&
+    !known.lengthAt([word], 0, known.PLAIN_UNITS);
   return isMeant ? [{kind: 'name', word}, 1] : undefined;
 }
 
+/** "5 ký" as "5 kg", if a label has it so. */
+function measuredAsLabelled(words: Word[], {startsLabel}: Catalogue): Word[] {
+  return words.map((word, at) => {
+    const same = known.SAME_MEASURES.find(spellings => known.lengthAt(words, at, spellings));
+    return same?.flat().find(other => startsLabel(words.with(at, other), at - 1)) ?? word;
+  });
+}
+
 /** What each word of a clause is, given the pinned goods. */
-export function termsOf(words: Word[], pins: Goods[]): Spoken[] {
+export function termsOf(written: Word[], pins: Goods[]): Spoken[] {
   const catalogue = {
     pins,
     isNamed: isIn(pins.flatMap(wordingOf).join(' ')),
     isOption: isInLabels(pins),
     startsLabel: isPairIn(labelsOf(pins)),
   };
+  const words = measuredAsLabelled(written, catalogue);
   const readWord = (word: Word, at: number): Term =>
     catalogue.isNamed(word)
       ? {kind: 'name', word}

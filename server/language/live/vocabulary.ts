@@ -1,4 +1,4 @@
-import {phrasesOf, saysAt, type Word} from '../words';
+import {phrasesOf, saysAt, type Word, wordsOf} from '../words';
 
 /** How many words the first of these phrases to stand at this place has, or 0. */
 export function lengthAt(words: Word[], at: number, phrases: Word[][]): number {
@@ -6,14 +6,18 @@ export function lengthAt(words: Word[], at: number, phrases: Word[][]): number {
 }
 
 const SELF = 'mình,mk,mik,m,em,e,anh,a,chị,c,tôi,tui,tớ,t,cô,chú,bác'.split(',');
-const HANDING = 'cho,để,gửi,ship,bán,giao,để cho,gửi cho,ship cho,bán cho,giao cho'.split(',');
+const HANDING =
+  'cho,để,gửi,ship,bán,giao,giữ,giữ cho,để cho,gửi cho,ship cho,bán cho,giao cho'.split(',');
 
 /** In a stream it has no meaning but to buy. */
-export const CLOSING = phrasesOf('chốt,chôt,chốtt,chotj,choots,chots');
-export const BUYING = [...CLOSING, ...phrasesOf('lấy,mua,đặt,hốt,múc,order,oder,buy,take')];
+export const CLOSING = phrasesOf('chốt,chôt,chót,chốtt,chotj,choots,chots,lên đơn');
+export const BUYING = [
+  ...CLOSING,
+  ...phrasesOf('lấy,laays,mua,đặt,hốt,múc,lụm,order,oder,book,buy,take'),
+];
 /** These buy only with a quantity or a product's number. */
 export const ASKING_FOR = phrasesOf(
-  [...HANDING.flatMap(verb => SELF.map(self => `${verb} ${self}`)), 'thêm', 'cho', 'xin'].join(),
+  [...HANDING.flatMap(verb => SELF.map(self => `${verb} ${self}`)), 'thêm', 'cho'].join(),
 );
 
 export const NUMBERING = phrasesOf(
@@ -24,24 +28,32 @@ export const CHOOSING = phrasesOf('size,sz,sai,cỡ,màu,mầu,loại,vị');
 export const JOINING = phrasesOf('và,với,vs,thêm,and');
 
 /** They count anything, so they tell no product from another. */
-export const PLAIN_UNITS = phrasesOf('cái,chiếc,c,món,sp,em,con,suất,pcs');
+export const PLAIN_UNITS = phrasesOf('cái,cais,chiếc,c,món,sp,em,con,suất,pcs');
 export const UNITS = [
   ...PLAIN_UNITS,
   ...phrasesOf(`bộ,đôi,cặp,hộp,gói,túi,bịch,bao,chai,lọ,hũ,lon,thùng,cây,cuốn,quyển,tấm,bánh,cục,set,
     combo,lốc,bình,ấm,chậu,chén,bát,tô,đĩa,ly,áo,quần`),
 ];
 export const MEASURES = phrasesOf('cm,mm,ml,lít,g,gr,gam,gram,kg,ký,kí,cân,lạng,w,gb,inch,tuổi');
+export const SAME_MEASURES = ['lít,l', 'kg,ký,kí,cân', 'g,gr,gam,gram'].map(phrasesOf);
+export const PAIR = phrasesOf('cặp');
+/** A pair of these is one of them. */
+export const SOLD_IN_PAIRS = wordsOf(
+  'cặp đôi bộ set giày dép sandal guốc tất vớ găng kính đũa tai',
+);
 export const MONEY = phrasesOf('k,đ,nghìn,ngàn,tr,triệu,vnd');
 
 /** What follows is about delivery or a use for the goods. */
 export const ASIDES = phrasesOf(
-  'địa chỉ,đc,dc,sđt,sdt,đt,số điện thoại,zalo,gọi,alo,lh,liên hệ,ship,giao,gửi,về,tặng,biếu,làm quà,để',
+  `địa chỉ,đc,dc,sđt,sdt,đt,số điện thoại,zalo,gọi,alo,lh,liên hệ,ship,giao,gửi,về,tặng,biếu,làm quà,để,
+  cod,gói kỹ,gói kĩ,đóng gói,ủng hộ,dùng thử,xài thử,ăn thử`,
 );
 
 export const FILLERS = [
   ...PLAIN_UNITS,
   ...phrasesOf(`${SELF.join()},shop,sốp,xưởng,bạn,ơi,ạ,nhé,nha,nhá,nhen,nghen,nè,hen,đi,luôn,ngay,liền tay,liền,
-    đơn,hàng,này,đó,kia,ấy,nữa,thôi,giúp,giùm,dùm,hộ,ok,oke,dạ,vâng,muốn,cũng,lại,tiếp,nhanh,gấp,
+    đơn,hàng,này,đó,kia,ấy,nữa,thôi,giúp,giùm,dùm,hộ,ok,oke,dạ,vâng,muốn,cũng,lại,tiếp,gấp,
+    xin,vậy,nay,hôm nay,giờ,rồi,ak,ui,iu,hihi,hehe,haha,đẹp quá,rẻ quá,thích quá,ll,will,
     cảm ơn,cám ơn,tks,thanks,please,i,of,this,đang ghim,vào giỏ,mọi người,cả nhà`),
 ];
 

@@ -7,6 +7,7 @@ import {formatVnd} from '../../../models/money';
 import type {Intent} from '../../language/assistant/examples';
 import {isIn, namesIn} from '../../language/assistant/names';
 import {variantsAskedFor, withoutOptions} from '../../language/assistant/options';
+import {namingWordsOf} from '../../language/assistant/smallWords';
 import {languageOf, understand} from '../../language/assistant/understand';
 import {wordingOf} from '../../language/live/goods';
 import {subjectOf} from '../../language/live/wishes';
@@ -126,10 +127,23 @@ async function answerTo(asker: Asker, intent: Intent, pins: Pin[], clues: Clues)
   }
 }
 
+/** Beside one product and no other subject, a likely question of price or stock is a sure one. */
+function asksOnlyOfPin(intent: Intent, question: string, [pin, another]: Pin[]): boolean {
+  const named = namingWordsOf(question);
+  return (
+    ['productPrice', 'productStock'].includes(intent) &&
+    pin !== undefined &&
+    !another &&
+    named.every(isIn(['1', ...wordingOf(pin)].join(' ')))
+  );
+}
+
 /** Nothing when it is unsure, or when the question is not about the pinned goods or buying them. */
 export async function answerInPublic(context: Context, question: string, pinned: Pin[]): Answering {
   const {pins, rest} = subjectOf(question, pinned);
   const {intent, sure} = await understand(rest);
   const asker = askerOf(context, nobody, languageOf(rest) ?? defaultLanguage);
-  return intent && sure ? answerTo(asker, intent, pins, readClues(rest, {subject: {}})) : undefined;
+  return intent && (sure || asksOnlyOfPin(intent, rest, pins))
+    ? answerTo(asker, intent, pins, readClues(rest, {subject: {}}))
+    : undefined;
 }
