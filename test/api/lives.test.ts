@@ -81,19 +81,28 @@ test('a key publishes its own stream until that ends, and opens nothing else', a
   expect(await statusOf()).toBe(401);
 });
 
-test('the relay serves a recording that was cut anywhere, and the one that resumes it', async () => {
-  const live = await planned(await market.seller(), []);
-  const clip = readFileSync('dev/demo/videos/pottery.mp4');
-  async function publish(
-    take: string,
-    part: number,
-    body: Buffer,
-    key = live.publishing.streamKey,
-  ) {
+const clip = readFileSync('dev/demo/videos/pottery.mp4');
+
+function publisherOf(live: lives.LiveStudio) {
+  return async (take: string, part: number, body: Buffer, key = live.publishing.streamKey) => {
     const address = `${live.publishing.url}/${key}&take=${take}&part=${part}`;
     const headers = {'content-type': 'application/octet-stream'};
     return (await fetch(address, {method: 'POST', headers, body})).status;
-  }
+  };
+}
+
+test('a camera takes over from the looped clip with the next number', async () => {
+  const live = await onAir(await market.seller(), []);
+  const last = (await standIns.relay.segmentsOf(live.id)).at(-1).number;
+  await publisherOf(live)('a', 0, clip.subarray(0, 30_000));
+  expect(await standIns.relay.segmentsOf(live.id)).toContainEqual(
+    expect.objectContaining({number: last + 1, take: 1}),
+  );
+});
+
+test('the relay serves a recording that was cut anywhere, and the one that resumes it', async () => {
+  const live = await planned(await market.seller(), []);
+  const publish = publisherOf(live);
   expect(await publish('a', 0, clip, `${live.id}?key=guess`)).toBe(401);
   expect(await publish('a', 0, clip.subarray(0, 5001))).toBe(200);
   expect(await publish('a', 2, clip.subarray(5001))).toBe(400);

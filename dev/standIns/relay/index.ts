@@ -32,6 +32,8 @@ export async function loopClip(db: Queries, liveId: string): Promise<void> {
 export function createRelay(db: Queries, serverUrl: string): Relay {
   const address = serverUrl + RELAY_PATH;
   const recordings = new Map<string, Recording>();
+  // A player stalls if the numbers go back, so a camera takes up where the clip left off.
+  const clipsServed = new Map<string, Segment[]>();
   const isHeard = (liveId: string): boolean =>
     Date.now() - (recordings.get(liveId)?.heardAt ?? 0) < QUIET;
   const readLooped = async (): Promise<string[]> =>
@@ -43,12 +45,14 @@ export function createRelay(db: Queries, serverUrl: string): Relay {
     onAir: async () => [...(await readLooped()), ...[...recordings.keys()].filter(isHeard)],
     async kick(liveId) {
       recordings.delete(liveId);
+      clipsServed.delete(liveId);
       await db.run(sql`DELETE FROM dev.looped_lives WHERE id = ${liveId}`);
     },
     isOurPassword: () => false,
     receive(liveId, name, part, piece) {
       const last = recordings.get(liveId);
-      const {take = -1, segments = []} = last ?? {};
+      const segments = clipsServed.get(liveId) ?? last?.segments ?? [];
+      const take = segments.at(-1)?.take ?? -1;
       const recording =
         part === 0 ? {name, take: take + 1, nextPart: 0, split: createSplitter()} : last;
       if (recording?.name !== name || recording.nextPart !== part) {
@@ -58,6 +62,7 @@ export function createRelay(db: Queries, serverUrl: string): Relay {
       const added = recording
         .split(piece)
         .map((fragment, at) => ({...fragment, number: next + at, take: recording.take}));
+      clipsServed.delete(liveId);
       recordings.set(liveId, {
         ...recording,
         nextPart: part + 1,
@@ -66,8 +71,10 @@ export function createRelay(db: Queries, serverUrl: string): Relay {
       });
     },
     async segmentsOf(liveId) {
-      const isLooped = !isHeard(liveId) && (await readLooped()).includes(liveId);
-      return isLooped ? loopedSegments() : (recordings.get(liveId)?.segments ?? []);
+      if (!isHeard(liveId) && (await readLooped()).includes(liveId)) {
+        clipsServed.set(liveId, loopedSegments());
+      }
+      return clipsServed.get(liveId) ?? recordings.get(liveId)?.segments ?? [];
     },
   };
 }
