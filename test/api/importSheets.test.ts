@@ -170,7 +170,7 @@ test('a variant that is related to another variant joins their product', async (
 });
 
 test.for<[string, Rows]>([
-  ['an example', [['Bắt buộc'], [], ['Ví dụ', 'Áo mẫu', 'Đỏ', 100000, 10]]],
+  ['an example', [['Bắt buộc.\nKhông sửa'], [], ['Ví dụ', 'Áo mẫu', 'Đỏ', 100000, 10]]],
   ['limits', [[], [null, null, null, '1000-120000000', '0-999999'], []]],
   ['been deleted', []],
 ])("Shopee's products are the same when its guide has %s", async ([, guide]) => {
@@ -182,10 +182,18 @@ test.for<[string, Rows]>([
     ...guide,
     ...sizes.map((size, at) => [23456789012, at === 0 ? 'Dép cói' : null, size, 89000, 7]),
   ];
-  expect(await preview(await workbookOf(rows))).toMatchObject({
-    products: [{title: 'Dép cói', variants: sizes.map(label => ({label}))}],
-    problems: [],
-  });
+  for (const sheet of [await workbookOf(rows), rows, `sep=,\n${csvOf(rows)}`]) {
+    expect(await preview(sheet)).toMatchObject({
+      products: [{title: 'Dép cói', variants: sizes.map(label => ({label}))}],
+      problems: [],
+    });
+  }
+});
+
+test("a first product without a code is not taken for Shopee's guide", async () => {
+  const rows = ['', 'A1', 'A2', 'A3'].map(code => [code, null, `Ấm ${code}`, 9000, 1]);
+  const {products} = await preview([['Bảng giá'], [], ['Mã SP', 'Phân loại', ...header], ...rows]);
+  expect(products).toHaveLength(4);
 });
 
 test("Shopee's header is on row 3, and the guide under it is no problem", async () => {

@@ -17,6 +17,7 @@ function recordsIn(piece: string, delimiter: string): Papa.ParseStepResult<strin
 }
 
 async function* rowsOf(text: string, separator: string): Sheet {
+  let shownAt = text.startsWith('sep=') ? 0 : 1;
   for (let at = 0, row = 1; at < text.length;) {
     const piece = text.slice(at, at + PIECE);
     const isLast = at + PIECE >= text.length;
@@ -28,9 +29,10 @@ async function* rowsOf(text: string, separator: string): Sheet {
     for (const {data, errors, meta} of whole) {
       const cells = data.slice(0, MOST_COLUMNS).map(cell => cell.trim());
       if (cells.some(isFilled)) {
-        yield {row, cells, broken: errors.length > 0};
+        yield {row, shownAt, cells, broken: errors.length > 0};
       }
       row += piece.slice(start, meta.cursor).split('\n').length - 1;
+      shownAt++;
       start = meta.cursor;
     }
     if (row > MOST_LINES) {

@@ -18,6 +18,7 @@ export interface TableShape<Field extends string> {
 
 export interface TableRow<Field extends string> {
   row: number;
+  shownAt: number;
   /** Those that are not blank. */
   cells: Partial<Record<Field, Cell>>;
   /** A separator within a value, as in an unquoted `1,500`, has pushed its cells along. */
@@ -27,7 +28,7 @@ export interface TableRow<Field extends string> {
 export interface Table<Field extends string> {
   /** The columns that were found, as the file spells them. */
   headings: Partial<Record<Field, string>>;
-  headerRow: number;
+  headerShownAt: number;
   rows: TableRow<Field>[];
 }
 
@@ -69,9 +70,13 @@ async function readBody<Field extends string>(
   columns: Column<Field>[],
   width: number,
 ): Promise<Table<Field>> {
-  const table: Table<Field> = {headings: headingsOf(columns), headerRow: header.row, rows: []};
+  const table: Table<Field> = {
+    headings: headingsOf(columns),
+    headerShownAt: header.shownAt ?? header.row,
+    rows: [],
+  };
   let characters = 0;
-  for await (const {row, cells, broken} of rest) {
+  for await (const {row, shownAt = row, cells, broken} of rest) {
     if (broken) {
       throw new Refusal('quote_unclosed', {values: {row}, field: 'file'});
     }
@@ -84,7 +89,12 @@ async function readBody<Field extends string>(
     // A sheet laid out for printing has its header on every page.
     const isHeaderAgain = columns.every(({index}) => cells[index] === header.cells[index]);
     if (filled.length > 0 && !isHeaderAgain) {
-      table.rows.push({row, cells: wanted, shifted: cells.findLastIndex(isFilled) >= width});
+      table.rows.push({
+        row,
+        shownAt,
+        cells: wanted,
+        shifted: cells.findLastIndex(isFilled) >= width,
+      });
     }
     if (table.rows.length > MOST_SHEET_ROWS) {
       throw tooManyRows();

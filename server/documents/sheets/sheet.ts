@@ -4,6 +4,8 @@ export type Cell = string | number;
 export interface SheetRow {
   /** The line of the file that it starts on, counted from 1. */
   row: number;
+  /** Where a spreadsheet shows a CSV's row, since a cell can hold several lines. */
+  shownAt?: number;
   cells: (Cell | undefined)[];
   /** A quotation mark in it never closes, so nothing from here on can be trusted. */
   broken?: boolean;

@@ -14,14 +14,14 @@ function hasFigure(cell?: Cell): boolean {
  * deleted it, so a row with a product's code is never part of it. It can show a price or a count
  * only in its own place, on rows 4 to 6.
  */
-export function shopeeGuideLength({headerRow, rows}: Table<Field>): number {
-  const lastRow = HEADER_ROW + GUIDE_ROWS;
-  const inPlace =
-    headerRow === HEADER_ROW && hasFigure(rows.find(({row}) => row > lastRow)?.cells.code);
+export function shopeeGuideLength({headerShownAt, rows}: Table<Field>): number {
+  const beneath = rows.findIndex(({shownAt}) => shownAt > HEADER_ROW + GUIDE_ROWS);
+  const firstCoded = rows.findIndex(({cells}) => hasFigure(cells.code));
+  if (headerShownAt === HEADER_ROW && beneath !== -1 && firstCoded === beneath) {
+    return beneath;
+  }
   const firstProduct = rows
     .slice(0, GUIDE_ROWS)
-    .findIndex(({row, cells: {code, price, stock}}) =>
-      (inPlace && row <= lastRow ? [code] : [code, price, stock]).some(hasFigure),
-    );
+    .findIndex(({cells: {code, price, stock}}) => [code, price, stock].some(hasFigure));
   return firstProduct === -1 ? GUIDE_ROWS : firstProduct;
 }
