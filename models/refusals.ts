@@ -49,7 +49,6 @@ const refusals = {
   ad_overlaps: refusal(409, 'Sản phẩm này đã có quảng cáo trong những ngày đó', 'This product already has an ad on those days'),
   too_many_ads: refusal(409, 'Mỗi xưởng chạy tối đa {limit} quảng cáo. Hãy kết thúc bớt một quảng cáo', 'A store can run {limit} ads. End one first'),
   nothing_to_advertise: refusal(409, 'Chỉ quảng cáo được sản phẩm đang bán và còn hàng', 'Only a product that is on sale and in stock can be advertised'),
-  drafts_unavailable: refusal(503, 'AI chưa viết được lúc này. Bạn thử lại hoặc tự viết nhé', 'The AI could not draft it just now. Try again, or write your own'),
 
   not_a_sheet: refusal(400, 'Không đọc được tệp này. Hãy lưu thành XLSX không có mật khẩu, hoặc CSV UTF-8', 'This file cannot be read. Save it as XLSX without a password, or as CSV UTF-8'),
   workbook_too_large: refusal(413, 'Tệp này chứa quá nhiều dữ liệu. Hãy chia thành nhiều tệp', 'This file unpacks to too much data. Split it into several'),

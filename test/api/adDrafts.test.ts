@@ -41,10 +41,8 @@ test("a model's drafts are kept unless they claim more than the facts", async ()
   expect(JSON.stringify(complete.mock.lastCall[0])).toContain('Vẽ tay');
 });
 
-test('a model that fails gives a 503', async () => {
+test('a model that fails leaves the seller the built-in drafts', async () => {
+  const builtIn = await seller.call(draftCopyRoute, {productId});
   complete.mockRejectedValueOnce(new Error('down'));
-  expect(await seller.send(draftCopyRoute, {productId})).toMatchObject({
-    status: 503,
-    body: {code: 'drafts_unavailable'},
-  });
+  expect(await seller.call(draftCopyRoute, {productId})).toEqual(builtIn);
 });

@@ -4,7 +4,6 @@ import {randomUUID} from 'node:crypto';
 import * as ads from '../../models/ads';
 import * as customers from '../../models/customers';
 import {overviewRoute, setComparisonRoute} from '../../models/overview';
-import {Refusal} from '../../models/refusals';
 import {addDays, vietnamDay} from '../../models/time';
 import {createServer, fillIn, press, pressInSheet, renderApp, wait} from './support';
 import {addProduct} from './support/handlers/catalogue';
@@ -108,7 +107,7 @@ test('an ad is drafted after the AI recovers, checked, started and ended', async
   server.on(ads.createCampaignRoute, ({body}) => (items[0] = {...fresh, ...body}));
   server.on(ads.endCampaignRoute, () => (items[0] = {...items[0]!, status: 'ended'}));
   server.on(ads.draftCopyRoute, () => ({drafts: ['Lời một', 'Lời hai', 'Lời ba']}));
-  server.fail(ads.draftCopyRoute, new Refusal('drafts_unavailable'));
+  server.fail(ads.draftCopyRoute);
   const {phone} = await open('seller/ads');
   await press('Tạo quảng cáo');
   await press('Sản phẩm');

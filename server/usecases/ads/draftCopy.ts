@@ -1,5 +1,5 @@
 import {campaignInputSchema, LONGEST_COPY} from '../../../models/ads';
-import {found, Refusal} from '../../../models/refusals';
+import {found} from '../../../models/refusals';
 import {builtInDrafts, claimsOnly, plainWords} from '../../language/adCopy';
 import {fold} from '../../language/fold';
 import type {LanguageModel, ModelMessage} from '../../partners/languageModel';
@@ -29,7 +29,7 @@ async function draftByModel(
     .complete(messages, [], AbortSignal.timeout(model.timeoutMs))
     .catch((err: unknown) => {
       log.warn({err}, 'The language model drafted no ad');
-      throw new Refusal('drafts_unavailable');
+      return {content: ''};
     });
   return (content ?? '')
     .split('\n')
@@ -39,7 +39,7 @@ async function draftByModel(
     .filter(draft => claimsOnly(draft, facts, language));
 }
 
-/** A model's draft that strays from the facts gives way to a built-in one. */
+/** Built-in drafts fill in when the model strays from the facts, or fails. */
 export async function draftCopy(
   context: Context,
   storeId: string,
