@@ -181,12 +181,15 @@ describe('odd requests', () => {
     expect((await guest.call(productsRoute)).items[0].id).toBe(id);
   });
 
-  test.each(['ao '.repeat(2000), 'ao\u0000'])('a query is refused by name: %#', async q => {
-    expect(await guest.refusal(productsRoute, {q})).toMatchObject({
-      status: 400,
-      fields: {q: expect.any(String)},
-    });
-  });
+  test.each(['ao '.repeat(2000), 'điện thoại '.repeat(1000), 'ao\u0000'])(
+    'a query is refused by name: %#',
+    async q => {
+      expect(await guest.refusal(productsRoute, {q})).toMatchObject({
+        status: 400,
+        fields: {q: expect.any(String)},
+      });
+    },
+  );
 
   test("a cursor that is made up, or another sort's, is refused", async () => {
     const {nextCursor} = await guest.call(productsRoute, {sort: 'priceAsc'});

@@ -36,6 +36,8 @@ export async function createHttp(options: HttpOptions): Promise<FastifyInstance>
     genReqId: () => randomUUID(),
     trustProxy: options.trustedProxies,
     bodyLimit: LARGEST_BODY_KB * 1024,
+    // Pages of text pasted into a search get the route's own refusal, where Node would send a bare 431.
+    http: {maxHeaderSize: 64 * 1024},
     requestTimeout: 2 * MINUTE,
     frameworkErrors: sendFailure,
   });
