@@ -8,20 +8,26 @@ import {route} from './route';
 
 const LONGEST_COMMENT = 200;
 
-const liveCommentSchema = z.object({
+const authorSchema = z.object({
+  /** The store's name when `bySeller`. Empty for a viewer who has given none. */
+  authorName: z.string(),
+  /** Tells nameless viewers apart. It differs from one stream to the next. */
+  authorNumber: z.int(),
+});
+export type CommentAuthor = z.infer<typeof authorSchema>;
+
+const liveCommentSchema = authorSchema.extend({
   /** Ids grow with time. */
   id: idSchema,
   liveId: idSchema,
   /** Given only to the author and the seller. An auto-reply has none. */
   authorId: idSchema.nullable(),
-  /** The store's name when `bySeller`. Empty for a viewer who has given none. */
-  authorName: z.string(),
   /** Phone numbers are hidden, except from the author and the seller. */
   text: z.string(),
   byAi: z.boolean(),
   /** An auto-reply is the seller's too. */
   bySeller: z.boolean(),
-  replyTo: z.object({id: idSchema, authorName: z.string()}).nullable(),
+  replyTo: authorSchema.extend({id: idSchema}).nullable(),
   /** A question that auto-reply left to the seller, until the seller replies to it. */
   needsSeller: z.boolean(),
   createdAt: momentSchema,
@@ -79,6 +85,8 @@ export type LiveEvent = {liveId: string} &
     | ({type: 'live.refused'} & RefusalBody)
     /** The seller gets a comment again when its `needsSeller` changes. */
     | ({type: 'live.comment'} & LiveComment)
+    /** To its asker alone, the answer that the room has already heard. It is not kept. */
+    | ({type: 'live.answer'} & LiveComment)
     | {type: 'live.hide'; commentIds: string[]}
     /** The pins changed, or their price or stock did. */
     | {type: 'live.pin'; pinnedProductIds: string[]; pins: Pin[]}

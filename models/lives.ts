@@ -47,6 +47,8 @@ const pinSchema = productDetailSchema
     number: z.int(),
     productId: idSchema,
     image: z.string().nullable(),
+    /** The seller is showing it now, so a comment that names no product means it. */
+    isShown: z.boolean(),
   });
 export type Pin = z.infer<typeof pinSchema>;
 
@@ -88,6 +90,8 @@ export type LiveStudio = z.infer<typeof liveStudioSchema>;
 export const liveInputSchema = z.object({
   title: lineOfText(1, LONGEST_LIVE_TITLE),
   pinnedProductIds: z.array(idSchema).max(MOST_PINS),
+  /** The pinned product that is being shown. Unpinning it makes this null. */
+  shownProductId: idSchema.nullish(),
   aiReply: z.boolean(),
   /** Without it the stream starts now. */
   scheduledAt: z.iso.datetime({offset: true}).nullish(),

@@ -18,9 +18,9 @@ const PINNED = 3;
 const passerBy = (number: number): string => `+8490000003${number}`;
 
 const comments: [phone: string, text: string][] = [
-  [pottery.phone, 'Chào cả nhà! Ưng món nào thì bình luận “chốt mã 3” là món đó vào giỏ ngay.'],
+  [pottery.phone, 'Chào cả nhà! Ưng chiếc bình này thì bình luận “chốt” là vào giỏ ngay.'],
   [passerBy(1), 'Men lên màu đẹp quá'],
-  [demoPhones.member, 'Mã 3 giá bao nhiêu vậy xưởng?'],
+  [demoPhones.member, 'Mã 1 còn men lam không xưởng?'],
   [passerBy(2), 'chốt mã 1 men lam 2 cái, sđt 0900 000 032'],
   [passerBy(1), 'Xưởng có nhận khắc tên lên ấm không?'],
 ];
@@ -37,7 +37,12 @@ async function plan(
   const pins = await context.database.rows<{id: string}>(sql`
     SELECT id FROM products WHERE store_id = ${storeId} AND status = 'active'
     ORDER BY array_position(${titles}::text[], title) LIMIT ${PINNED}`);
-  const input = {title, aiReply: true, pinnedProductIds: pins.map(({id}) => id)};
+  const input = {
+    title,
+    aiReply: true,
+    pinnedProductIds: pins.map(({id}) => id),
+    shownProductId: at ? null : pins.at(-1)?.id,
+  };
   return createLive(context, {...owner, storeId}, {...input, scheduledAt: at?.toISOString()});
 }
 

@@ -6,6 +6,7 @@ CREATE TABLE lives (
   pinned_product_ids uuid[] NOT NULL,
   -- All that were ever pinned on air. A product's number is its place here.
   numbered_product_ids uuid[] NOT NULL CHECK (numbered_product_ids @> pinned_product_ids),
+  shown_product_id uuid CHECK (shown_product_id = ANY (pinned_product_ids) OR shown_product_id IS NULL),
   status text NOT NULL DEFAULT 'scheduled' CHECK (status IN ('scheduled', 'live', 'ended')),
   signal boolean NOT NULL DEFAULT false,
   peak_viewers integer NOT NULL DEFAULT 0,

@@ -1,13 +1,18 @@
 import type {Line} from '../../models/cart';
 import type {LiveComment} from '../../models/liveComments';
-import {lockName, type Queries, sql, type Transaction} from '../platform/database';
+import {lockName, type Queries, type Sql, sql, type Transaction} from '../platform/database';
 import {newIdAt} from '../platform/ids';
+
+function numberOf(authorId: Sql): Sql {
+  return sql`100 + ('x' || left(md5(concat(l.id, ${authorId})), 6))::bit(24)::integer % 900`;
+}
 
 const comments = sql`
   SELECT c.id, c.live_id, c.author_id, c.text, c.needs_seller, c.created_at,
     c.author_id IS NULL AS by_ai, u.id IS NULL AS by_seller,
-    coalesce(u.display_name, s.name) AS author_name,
-    (SELECT json_build_object('id', q.id, 'authorName', coalesce(asker.display_name, s.name))
+    coalesce(u.display_name, s.name) AS author_name, ${numberOf(sql`c.author_id`)} AS author_number,
+    (SELECT json_build_object('id', q.id, 'authorName', coalesce(asker.display_name, s.name),
+        'authorNumber', ${numberOf(sql`q.author_id`)})
       FROM live_comments q LEFT JOIN users asker ON asker.id = nullif(q.author_id, s.owner_id)
       WHERE q.id = c.reply_to AND NOT q.hidden) AS reply_to
   FROM live_comments c JOIN lives l ON l.id = c.live_id JOIN stores s ON s.id = l.store_id

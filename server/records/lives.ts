@@ -7,19 +7,26 @@ export interface LiveRow extends Omit<LiveSession, 'storeLogoUrl' | 'coverUrl' |
   logoId: string | null;
   coverId: string | null;
   numberedProductIds: string[];
+  shownProductId: string | null;
   deadline: string | null;
 }
 
 export type LivePlan = Pick<
   LiveRow,
-  'title' | 'aiReply' | 'pinnedProductIds' | 'numberedProductIds' | 'scheduledAt' | 'deadline'
+  | 'title'
+  | 'aiReply'
+  | 'pinnedProductIds'
+  | 'numberedProductIds'
+  | 'shownProductId'
+  | 'scheduledAt'
+  | 'deadline'
 >;
 
 const lives = sql`
   SELECT l.id, l.store_id, s.name AS store_name, s.logo_id, s.province_code AS province, s.owner_id,
     s.status = 'approved' AS store_approved, l.title, l.ai_reply, l.pinned_product_ids,
     l.numbered_product_ids, l.status, l.signal, l.scheduled_at, l.started_at, l.ended_at,
-    l.ended_by, l.deadline,
+    l.ended_by, l.deadline, l.shown_product_id,
     (SELECT image_ids[1] FROM products WHERE id = ANY (l.pinned_product_ids) AND status = 'active'
       ORDER BY array_position(l.pinned_product_ids, id) LIMIT 1) AS cover_id,
     (SELECT coalesce(sum(viewers), 0) FROM live_presence
@@ -77,16 +84,17 @@ export function readLives(
 export function insertLive(tx: Transaction, id: string, storeId: string, plan: LivePlan): void {
   tx.send(sql`
     INSERT INTO lives
-      (id, store_id, title, ai_reply, pinned_product_ids, numbered_product_ids, scheduled_at, deadline)
+      (id, store_id, title, ai_reply, pinned_product_ids, numbered_product_ids, shown_product_id,
+        scheduled_at, deadline)
     VALUES (${id}, ${storeId}, ${plan.title}, ${plan.aiReply}, ${plan.pinnedProductIds},
-      ${plan.numberedProductIds}, ${plan.scheduledAt}, ${plan.deadline})`);
+      ${plan.numberedProductIds}, ${plan.shownProductId}, ${plan.scheduledAt}, ${plan.deadline})`);
 }
 
 export function updateLive(tx: Transaction, live: LiveRow): void {
   tx.send(sql`
     UPDATE lives
     SET title = ${live.title}, ai_reply = ${live.aiReply},
-      pinned_product_ids = ${live.pinnedProductIds},
+      pinned_product_ids = ${live.pinnedProductIds}, shown_product_id = ${live.shownProductId},
       numbered_product_ids = ${live.numberedProductIds}, status = ${live.status},
       signal = ${live.signal}, scheduled_at = ${live.scheduledAt}, started_at = ${live.startedAt},
       ended_at = ${live.endedAt}, ended_by = ${live.endedBy}, deadline = ${live.deadline}
@@ -120,7 +128,7 @@ export function readSilentLives(db: Queries, now: Date, take: number): Promise<{
     SELECT id FROM lives WHERE status IN ('scheduled', 'live') AND deadline <= ${now} LIMIT ${take}`);
 }
 
-/** Only those that are on sale, by number. */
+/** Only those that are on sale: the one being shown, then the rest by number. */
 export function readPins(
   db: Queries,
   id: string,
@@ -128,7 +136,7 @@ export function readPins(
   return db.rows(sql`
     SELECT array_position(l.numbered_product_ids, p.id) AS number, p.id AS product_id, p.title,
       p.image_ids[1] AS image_id, min(v.price) AS price, min(v.member_price) AS member_price,
-      sum(k.available) AS stock,
+      sum(k.available) AS stock, p.id IS NOT DISTINCT FROM l.shown_product_id AS is_shown,
       json_agg(json_build_object(
         'id', v.id, 'productId', p.id, 'label', v.label, 'price', v.price,
         'memberPrice', v.member_price, 'stock', k.available, 'weightGrams', v.weight_grams
@@ -137,5 +145,5 @@ export function readPins(
     JOIN products p ON p.id = ANY (l.pinned_product_ids) AND p.status = 'active'
     JOIN variants v ON v.product_id = p.id AND NOT v.archived
     JOIN stock_levels k ON k.variant_id = v.id
-    WHERE l.id = ${id} GROUP BY l.id, p.id ORDER BY number`);
+    WHERE l.id = ${id} GROUP BY l.id, p.id ORDER BY is_shown DESC, number`);
 }

@@ -1,4 +1,3 @@
-import type {WebSocket} from '@fastify/websocket';
 import type {Language} from '../../models/language';
 import type {LiveFrame} from '../../models/liveComments';
 import {Refusal} from '../../models/refusals';
@@ -7,14 +6,15 @@ import {newId} from '../platform/ids';
 import {addViewer, savePresence} from '../records/liveAudience';
 import type {Context} from '../usecases/context';
 import {visibleLive} from '../usecases/lives/showLives';
+import {ROOMS_TOPIC} from '../usecases/steps/lives';
 import {send} from './frames';
-import {type Member, openRoom, type Room} from './liveRoom';
+import {type Listener, type Member, openRoom, type Room} from './liveRoom';
 
 const COUNT_STANDS_FOR = 10 * SECOND;
 
 export interface Rooms {
-  /** Gives what takes one socket's `live.join` and `live.leave`. */
-  admit(socket: WebSocket, userId: string, language: Language): (frame: LiveFrame) => void;
+  /** Gives what takes one socket's `live.join` and `live.leave`. `hearsAll` lasts until it joins. */
+  admit(listener: Listener, language: Language, hearsAll: boolean): (frame: LiveFrame) => void;
   /** Counts this process's viewers, and tells each room what has changed. */
   refresh(): Promise<void>;
 }
@@ -24,18 +24,31 @@ function countViewers({members}: Room): number {
 }
 
 export function openRooms(context: Context): Rooms {
-  const {database, clock, log} = context;
+  const {broadcast, database, clock, log} = context;
   const processId = newId();
   const rooms = new Map<string, Room>();
+  const outsiders = new Set<Listener>();
+
+  function roomOf(liveId: string): Room {
+    const room = rooms.get(liveId) ?? openRoom(context, liveId, outsiders);
+    rooms.set(liveId, room);
+    return room;
+  }
+
+  broadcast.listen(ROOMS_TOPIC, ({vi: message}) => {
+    if ('liveId' in message && (outsiders.size > 0 || rooms.has(message.liveId))) {
+      roomOf(message.liveId).hear(message);
+    }
+  });
 
   function seat(liveId: string, member: Member): () => void {
-    const room = rooms.get(liveId) ?? openRoom(context, liveId);
-    rooms.set(liveId, room);
+    const room = roomOf(liveId);
     room.members.add(member);
     return () => room.members.delete(member);
   }
 
-  const admit: Rooms['admit'] = (socket, userId, language) => {
+  const admit: Rooms['admit'] = (listener, language, hearsAll) => {
+    const {socket, userId} = listener;
     let wanted: LiveFrame | undefined;
     let isJoining = false;
     let unseat: (() => void) | undefined;
@@ -63,6 +76,7 @@ export function openRooms(context: Context): Rooms {
 
     // Only the latest wish is kept, so a flood of frames makes no queue.
     async function want(frame?: LiveFrame): Promise<void> {
+      outsiders.delete(listener);
       unseat?.();
       wanted = frame;
       if (frame && !isJoining) {
@@ -75,6 +89,9 @@ export function openRooms(context: Context): Rooms {
       }
     }
 
+    if (hearsAll) {
+      outsiders.add(listener);
+    }
     socket.once('close', () => want());
     return frame => {
       if (frame.type === 'live.join') {
@@ -92,7 +109,7 @@ export function openRooms(context: Context): Rooms {
     const counts = new Map([...rooms].map(([liveId, room]) => [liveId, countViewers(room)]));
     await savePresence(database, processId, counts, later(clock.now(), COUNT_STANDS_FOR));
     for (const [liveId, room] of rooms) {
-      if (room.members.size > 0) {
+      if (room.isHeard()) {
         await room.refresh();
       } else if (counts.get(liveId) === 0) {
         room.close();

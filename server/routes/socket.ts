@@ -20,6 +20,7 @@ const TRY_AGAIN = 1013;
 const querySchema = z.object({
   token: z.string().catch(''),
   language: z.enum(languages).catch(defaultLanguage),
+  lives: z.enum(['all', 'joined']).catch('all'),
 });
 
 interface Connection {
@@ -66,7 +67,7 @@ export async function mountSocket(
       : done(),
   );
   http.get(SOCKET_PATH, {websocket: true}, async (socket, request) => {
-    const {token, language} = querySchema.parse(request.query);
+    const {token, language, lives} = querySchema.parse(request.query);
     const claims = tokens.readAccess(token);
     if (!claims) {
       return socket.close(SOCKET_SIGNED_OUT);
@@ -88,7 +89,7 @@ export async function mountSocket(
       broadcast.listen(sessionTopic(claims.sid), () => socket.close(SOCKET_SIGNED_OUT)),
     ];
     const takeChat = takeChatFrames({...context, language}, token, event => send(socket, event));
-    const takeLive = rooms.admit(socket, claims.sub, language);
+    const takeLive = rooms.admit({socket, userId: claims.sub}, language, lives === 'all');
     socket.on('message', data => {
       const frame = readFrame(data);
       const forRoom = liveFrameSchema.safeParse(frame).data;

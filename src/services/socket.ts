@@ -69,7 +69,7 @@ export function keepConnected(options: SocketOptions): () => void {
       return tryAgain();
     }
     const opened: SocketLine = options.transport.open(
-      `${address}?token=${token}&language=${options.language}`,
+      `${address}?token=${token}&language=${options.language}&lives=joined`,
       {
         onFrame: frame => line === opened && receive(frame, opened),
         onClose(code) {

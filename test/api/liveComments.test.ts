@@ -4,12 +4,13 @@ import {startDevServer} from '../../dev/server/startDevServer';
 import {editMeRoute} from '../../models/accounts';
 import {cartRoute} from '../../models/cart';
 import * as comments from '../../models/liveComments';
-import {editLiveRoute, endLiveRoute} from '../../models/lives';
+import {editLiveRoute, endLiveRoute, liveRoute} from '../../models/lives';
 import {ordersRoute} from '../../models/orders';
 import {MINUTE} from '../../models/time';
 import {openRoom} from '../../server/routes/liveRoom';
 import {openMarket} from '../support/market';
 import {tally, times} from '../support/races';
+import {dial, listenAs} from '../support/sockets';
 import {commented, commentsFor, joined, onAir, planned} from '../support/streams';
 
 const LIMIT = 20;
@@ -103,18 +104,34 @@ test('a socket hears one room, until it leaves', async () => {
   expect(line.messages.map(({type}) => type)).not.toContain('live.comment');
 });
 
+test('a socket that joins nothing hears comments and pins, unless it declines them', async () => {
+  const {seller, buyer, rival, vase, live} = await openStream();
+  const [plain, own] = [await listenAs(rival), await listenAs(seller)];
+  const quiet = dial(`${rival.url}/ws?token=${rival.accessToken}&lives=joined`);
+  await quiet.hears({type: 'ready'});
+
+  await commented(buyer, live, 'gọi 0912345678');
+  await plain.hears({type: 'live.comment', liveId: live.id, text: 'gọi •••••', byAi: false});
+  await own.hears({type: 'live.comment', text: 'gọi 0912345678'});
+  await seller.call(editLiveRoute, {id: live.id, pinnedProductIds: [vase.id]});
+  await plain.hears({type: 'live.pin', pinnedProductIds: [vase.id]});
+  await market.server.runDueJobs();
+  expect(await buyer.call(liveRoute, {id: live.id})).toMatchObject({viewers: 0});
+  expect(quiet.messages.filter(({liveId}) => liveId)).toEqual([]);
+});
+
 test('viewers share one frame, and one who has fallen behind is dropped', async ({
   onTestFinished,
 }) => {
   const {buyer, live} = await openStream();
-  const room = openRoom(market.server.context, live.id);
+  const room = openRoom(market.server.context, live.id, new Set());
   onTestFinished(room.close);
   const [quick, alsoQuick, slow] = [0, 0, 300_000].map(bufferedAmount => {
     const socket = {bufferedAmount, send: vi.fn(), terminate: vi.fn()};
     room.members.add({socket, userId: randomUUID(), isSeller: false});
     return socket;
   });
-  await commented(buyer, live);
+  room.hear({type: 'live.comment', ...(await commented(buyer, live))});
   await expect.poll(() => slow.terminate).toHaveBeenCalled();
   expect(slow.send).not.toHaveBeenCalled();
   expect(quick.send.mock.calls[0][0]).toBe(alsoQuick.send.mock.calls[0][0]);
@@ -178,6 +195,24 @@ describe('comment to cart', () => {
     expect(await cartOf(buyer)).toEqual(['1 Bình gốm']);
   });
 
+  test('one that names no product means the one being shown, while that is pinned', async () => {
+    const {seller, buyer, shirt, vase, live} = await openStream();
+    const show = {id: live.id, shownProductId: vase.id};
+    expect((await seller.call(editLiveRoute, show)).pins).toMatchObject([
+      {number: 2, isShown: true},
+      {number: 1, isShown: false},
+    ]);
+    await commented(buyer, live, 'chốt 2 cái');
+    await commented(buyer, live, 'cái này bao nhiêu tiền');
+    expect(await cartOf(buyer)).toEqual(['2 Bình gốm']);
+    expect((await commentsFor(buyer, live)).at(-1).text).toMatch(/^Bình gốm có giá/);
+
+    await seller.call(editLiveRoute, {id: live.id, pinnedProductIds: [shirt.id]});
+    expect(await seller.refusal(editLiveRoute, show)).toMatchObject({status: 404});
+    await seller.call(editLiveRoute, {id: live.id, pinnedProductIds: [shirt.id, vase.id]});
+    expect((await commented(buyer, live, 'chốt 2 cái')).cart).toMatchObject([{kind: 'choose'}]);
+  });
+
   test('it asks when unclear and says why it cannot, and the comment stands', async () => {
     const {buyer, shirt, vase, live} = await openStream();
     const outcomes = {
@@ -206,6 +241,7 @@ describe('auto-reply', async () => {
     ['Mã 2 giá bao nhiêu vậy xưởng?', /Bình gốm có giá 420\.000/],
     ['ma 1 con size L ko', /L còn 3/],
     ['bình gốm còn hàng không shop', /còn 9/],
+    ['mã 1 có màu gì', /M còn 7/],
     ['xin giá', /Mã 1: .*Mã 2: 420\.000/],
     ['áo chất liệu gì vậy', /cotton/],
     ['mã 2 ship về Đà Nẵng bao nhiêu', /Đà Nẵng khoảng/],
@@ -226,6 +262,8 @@ describe('auto-reply', async () => {
     'nồi cơm điện giá bao nhiêu',
     'mã 9 giá bao nhiêu',
     'có trả góp không',
+    'bình cao bao nhiêu cm',
+    'bình đựng được bao nhiêu lít',
   ])('“%s” is left to the seller', async question => {
     expect(await ask(question)).toMatchObject({needsSeller: true, answer: undefined});
   });
@@ -251,6 +289,16 @@ describe('auto-reply', async () => {
     expect((await ask('mã 2 phí ship bao nhiêu', member, stream)).answer.text).toContain(
       'tùy nơi nhận',
     );
+  });
+
+  test('whoever asks what the room has just been told is answered alone', async () => {
+    const {buyer, rival, live} = await openStream();
+    const [first, second] = [await joined(buyer, live), await joined(rival, live)];
+    await commented(buyer, live, 'mã 2 giá bao nhiêu');
+    await commented(rival, live, 'bình này bn v shop');
+    await second.hears({type: 'live.answer', byAi: true, text: expect.stringContaining('420.000')});
+    await first.hears({text: 'bình này bn v shop'});
+    expect(first.messages.filter(({byAi}) => byAi)).toHaveLength(1);
   });
 
   test('a repeated question is answered once, and chatter or a switch that is off never', async () => {

@@ -86,7 +86,7 @@ test('a link never starts the camera; sending resumes after a drop, and stops ev
   expect(await screen.findByText('Doanh thu')).toBeOnTheScreen();
 });
 
-test('a marked question outlasts the chatter and is answered; a viewer is banned; a product is unpinned', async () => {
+test('a marked question outlasts the chatter and is answered; a viewer is banned; a product is shown and unpinned', async () => {
   const {server, room} = await openSeller('seller/lives/ID');
   server.on(banLiveViewerRoute, ({params}) => {
     room.tell({type: 'live.hide', commentIds: [params.id]});
@@ -109,6 +109,8 @@ test('a marked question outlasts the chatter and is answered; a viewer is banned
   await press('Chặn người này');
   await press('Chặn');
   expect(screen.queryByText(/qua shop em/)).toBeNull();
+  await press('Giới thiệu Ấm trà');
+  expect(screen.getByText('Đang giới thiệu')).toBeOnTheScreen();
   await press('Bỏ ghim Ấm trà');
   expect(screen.queryByText('1 · Ấm trà')).toBeNull();
 });

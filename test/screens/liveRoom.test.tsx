@@ -16,7 +16,7 @@ async function openRoom({guest = false, ...fields}: Partial<LiveStudio> & {guest
   const {server, user, store} = openShop();
   const shirt = addProduct(server, store, {
     title: 'Áo thun',
-    variants: [{label: 'M'}, {label: 'L'}],
+    variants: [{label: 'M'}, {label: 'L', price: 990_000}],
   });
   const room = serveLive(server, user, shirt, fields);
   const app = await renderApp(server, {
@@ -58,6 +58,9 @@ test('a comment that fills the cart can be undone, and an unclear one asks for t
   ];
   await comment('chốt 2 cái size L');
   expect(screen.getByText('Đã thêm 2 × Áo thun (L) vào giỏ')).toBeOnTheScreen();
+  room.outcomes = [];
+  await comment('gói kỹ nhé');
+  expect(screen.getByText('Khách 318 gói kỹ nhé')).toBeOnTheScreen();
   await press('Hoàn tác');
   expect(server.callsTo(undoLiveCommentRoute)).toHaveLength(1);
   expect(screen.queryByText(/Đã thêm 2/)).toBeNull();
@@ -65,8 +68,24 @@ test('a comment that fills the cart can be undone, and an unclear one asks for t
   room.outcomes = [{kind: 'choose', productIds: [shirt.id], variantIds: [], qty: 3}];
   await comment('chốt 3 cái');
   expect(server.db.cartLines).toEqual([]);
-  await press('L');
+  await press(/^L · 990\.000/);
   expect(server.db.cartLines).toMatchObject([{variantId: large.id, qty: 3}]);
+});
+
+test('an answer that is told to the asker alone wears the badge', async () => {
+  const {room} = await openRoom();
+  const question = room.say('áo bn');
+  room.tell({
+    ...question,
+    type: 'live.answer',
+    id: 'f',
+    text: 'Áo giá 100.000 ₫',
+    byAi: true,
+    bySeller: true,
+  });
+  await wait(SECOND);
+  expect(screen.getByText('Áo giá 100.000 ₫')).toBeOnTheScreen();
+  expect(screen.getByText('Trợ lý AI')).toBeOnTheScreen();
 });
 
 test('a pin asks for its variant, and follows the stock', async () => {

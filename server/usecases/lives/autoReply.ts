@@ -6,18 +6,17 @@ import {findComment, insertComment, wasAnswered} from '../../records/liveComment
 import {findLive} from '../../records/lives';
 import type {Context} from '../context';
 import {answerInPublic} from './answerInPublic';
-import {announceComment, markForSeller} from './showComments';
+import {announceComment, markForSeller, tellAsker} from './showComments';
 import {showPins} from './showLives';
 
 /** By then the answer has scrolled away, and most who watch have come since. */
 const ANSWER_STANDS_FOR = 5 * MINUTE;
 
-export async function autoReply(
-  context: Context,
-  {id, liveId, text, bySeller}: LiveComment,
-): Promise<void> {
+export async function autoReply(context: Context, comment: LiveComment): Promise<void> {
   const {database} = context;
-  if (bySeller || !questionIn(text, []) || !(await findLive(database, liveId))?.aiReply) {
+  const {id, liveId, text, bySeller} = comment;
+  const live = !bySeller && questionIn(text, []) ? await findLive(database, liveId) : undefined;
+  if (!live?.aiReply) {
     return;
   }
   const pins = await showPins(context, database, liveId);
@@ -30,7 +29,9 @@ export async function autoReply(
   await database.transaction(async tx => {
     if (!answer) {
       await markForSeller(context, tx, found(await findComment(tx, id)), true);
-    } else if (!(await wasAnswered(tx, liveId, answer.gist, later(tx.now, -ANSWER_STANDS_FOR)))) {
+    } else if (await wasAnswered(tx, liveId, answer.gist, later(tx.now, -ANSWER_STANDS_FOR))) {
+      tellAsker(context, tx, comment, {authorName: live.storeName, text: answer.text});
+    } else {
       announceComment(context, tx, await insertComment(tx, {liveId, replyToId: id, ...answer}));
     }
   });

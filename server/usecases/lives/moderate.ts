@@ -7,7 +7,7 @@ import {findComment, markHidden} from '../../records/liveComments';
 import {findLive} from '../../records/lives';
 import type {Context, Seller} from '../context';
 import {push} from '../steps/announce';
-import {roomTopic} from '../steps/lives';
+import {ROOMS_TOPIC} from '../steps/lives';
 import {ownLive} from './showLives';
 
 async function commentUnder(tx: Transaction, seller: Seller, id: string): Promise<LiveComment> {
@@ -24,7 +24,7 @@ async function hide(
 ): Promise<Done> {
   const {liveId} = comment;
   const commentIds = await markHidden(tx, comment, allOfAuthorId);
-  push(context, tx, roomTopic(liveId), () => ({type: 'live.hide', liveId, commentIds}));
+  push(context, tx, ROOMS_TOPIC, () => ({type: 'live.hide', liveId, commentIds}));
   return {};
 }
 

@@ -4,10 +4,11 @@ import type {Page, PageQuery} from '../../../models/paging';
 import {hidePhones} from '../../language/live/phones';
 import {mapPage, newestFirst} from '../../platform/cursors';
 import type {Transaction} from '../../platform/database';
+import {newIdAt} from '../../platform/ids';
 import {readComments, setNeedsSeller} from '../../records/liveComments';
 import type {Context} from '../context';
-import {push} from '../steps/announce';
-import {roomTopic} from '../steps/lives';
+import {push, userTopic} from '../steps/announce';
+import {ROOMS_TOPIC} from '../steps/lives';
 import {visibleLive} from './showLives';
 
 /** Carries what only the seller in a room is told. */
@@ -17,12 +18,13 @@ export function studioTopic(liveId: string): string {
 
 /** A comment as anyone but its author and the seller sees it. */
 export function forOthers<Comment extends LiveComment>(comment: Comment): Comment {
-  const {text, authorName, replyTo} = comment;
+  const {text, authorName, replyTo, byAi} = comment;
   return {
     ...comment,
     authorId: null,
     authorName: hidePhones(authorName),
-    text: hidePhones(text),
+    // An auto-reply quotes no viewer, and its sizes and counts could pass for a phone number.
+    text: byAi ? text : hidePhones(text),
     replyTo: replyTo && {...replyTo, authorName: hidePhones(replyTo.authorName)},
   };
 }
@@ -47,7 +49,30 @@ export async function listComments(
 }
 
 export function announceComment(context: Context, tx: Transaction, comment: LiveComment): void {
-  push(context, tx, roomTopic(comment.liveId), () => ({type: 'live.comment', ...comment}));
+  push(context, tx, ROOMS_TOPIC, () => ({type: 'live.comment', ...comment}));
+}
+
+export function tellAsker(
+  context: Context,
+  tx: Transaction,
+  {id, liveId, authorId, authorName, authorNumber}: LiveComment,
+  answer: Pick<LiveComment, 'authorName' | 'text'>,
+): void {
+  const reply: LiveComment = {
+    ...answer,
+    id: newIdAt(tx.now),
+    liveId,
+    authorId: null,
+    authorNumber: 0,
+    byAi: true,
+    bySeller: true,
+    replyTo: {id, authorName, authorNumber},
+    needsSeller: false,
+    createdAt: tx.now.toISOString(),
+  };
+  if (authorId) {
+    push(context, tx, userTopic(authorId), () => ({type: 'live.answer', ...reply}));
+  }
 }
 
 export async function markForSeller(

@@ -1,17 +1,21 @@
+import type {LiveEvent} from '../../../models/liveComments';
 import type {LiveSession} from '../../../models/lives';
 import type {Transaction} from '../../platform/database';
 import {type LiveRow, lockOpenLivesOf, updateLive} from '../../records/lives';
 import type {Context} from '../context';
 import {push} from './announce';
 
-/** Carries a stream's comments as they were written, and `ready` when the stream has changed. */
-export function roomTopic(liveId: string): string {
-  return `live ${liveId}`;
+/** Carries every stream's comments as they were written, and `live.state` when one has changed. */
+export const ROOMS_TOPIC = 'rooms';
+
+export function stateOf(live: LiveRow): LiveEvent {
+  const {id: liveId, status, signal, viewers, startedAt, endedAt, endedBy} = live;
+  return {type: 'live.state', liveId, status, signal, viewers, startedAt, endedAt, endedBy};
 }
 
 export function saveLive(context: Context, tx: Transaction, live: LiveRow): void {
   updateLive(tx, live);
-  push(context, tx, roomTopic(live.id), () => ({type: 'ready'}));
+  push(context, tx, ROOMS_TOPIC, () => stateOf(live));
 }
 
 /** If the media server does not answer, `watchStreams` cuts the video off later. */

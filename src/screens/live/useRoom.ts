@@ -55,7 +55,7 @@ export function useRoom(id: string): Room {
     }
 
     function onEvent(event: LiveEvent): void {
-      if (event.type === 'live.comment') {
+      if (event.type === 'live.comment' || event.type === 'live.answer') {
         arrived.push(event);
         timer ??= setTimeout(() => draw(), DRAW_EVERY);
       } else if (event.type === 'live.hide') {

@@ -2,7 +2,7 @@ import type {TFunction} from 'i18next';
 import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, View} from 'react-native';
-import type {LiveComment} from '../../../../models/liveComments';
+import type {CommentAuthor, LiveComment} from '../../../../models/liveComments';
 import {Badge, Text, Touchable} from '../../../components';
 import {makeStyles} from '../../../context/ThemeContext';
 
@@ -15,8 +15,8 @@ const marks = [
 // Someone who has scrolled back keeps their place while new comments arrive.
 const HOLD_PLACE = {minIndexForVisible: 0, autoscrollToTopThreshold: 60};
 
-export function nameOf({authorName}: {authorName: string}, t: TFunction): string {
-  return authorName || t('live.nameless');
+export function nameOf({authorName, authorNumber}: CommentAuthor, t: TFunction): string {
+  return authorName || t('live.nameless', {number: authorNumber});
 }
 
 interface Props {

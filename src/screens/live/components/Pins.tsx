@@ -4,7 +4,7 @@ import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import type {Pin} from '../../../../models/lives';
 import {formatVnd, groupDigits} from '../../../../models/money';
 import {isMember, unitPriceOf} from '../../../../models/pricing';
-import {Card, Picture, Stack, Text, Touchable, useNarrow} from '../../../components';
+import {Card, Picture, Stack, Text, Touchable, useNarrow, useStrip} from '../../../components';
 import {useUser} from '../../../hooks/useStore';
 import {layout} from '../../../utils/theme';
 
@@ -20,6 +20,11 @@ export function numbered({number, title}: Pick<Pin, 'number' | 'title'>): string
   return `${number} · ${title}`;
 }
 
+export function usePriceOf(): (goods: Pick<Pin, 'price' | 'memberPrice'>) => number {
+  const user = useUser();
+  return goods => unitPriceOf(goods, !!user && isMember(user, new Date()));
+}
+
 export function PinCard({
   pin,
   width,
@@ -27,14 +32,19 @@ export function PinCard({
   onOpen,
 }: PinControls & {pin: Pin; width?: number}): ReactElement {
   const {t} = useTranslation();
-  const user = useUser();
-  const price = unitPriceOf(pin, !!user && isMember(user, new Date()));
+  const strip = useStrip('danger');
+  const price = usePriceOf()(pin);
   const Frame = onOpen ? Touchable : View;
   return (
-    <Card style={[styles.card, {width}]}>
+    <Card style={[pin.isShown && strip, styles.card, {width}]}>
       <Frame onPress={onOpen && (() => onOpen(pin))} style={styles.product}>
         <Picture uri={pin.image} size={useNarrow() ? 48 : 60} />
         <Stack fill gap={0}>
+          {pin.isShown && (
+            <Text variant="tab" weight={700} tone="danger">
+              {t('live.shown')}
+            </Text>
+          )}
           <Text variant="strong" numberOfLines={width ? 1 : 2}>
             {numbered(pin)}
           </Text>
@@ -60,6 +70,8 @@ export function Pins({pins, ...controls}: PinControls & {pins: Pin[]}): ReactEle
   const width = useWindowDimensions().width - 2 * layout.gutter - (pins.length > 1 ? PEEK : 0);
   return pins.length > 0 ? (
     <ScrollView
+      // It starts afresh, at the product being shown, when that changes.
+      key={pins.find(({isShown}) => isShown)?.productId}
       horizontal
       snapToInterval={width + GAP}
       decelerationRate="fast"

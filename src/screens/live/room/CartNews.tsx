@@ -3,11 +3,12 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
 import type {CartOutcome, PostedComment} from '../../../../models/liveComments';
 import type {Pin} from '../../../../models/lives';
+import {formatVnd} from '../../../../models/money';
 import {Card, Chip, IconButton, Notice, Stack, Text, useStrip} from '../../../components';
 import {useAttempt} from '../../../hooks/useAttempt';
 import {useUndoLiveCommentMutation} from '../../../services/livesApi';
 import {useAddToCart} from '../../cart/useAddToCart';
-import {numbered} from '../components/Pins';
+import {numbered, usePriceOf} from '../components/Pins';
 
 interface QuestionProps {
   outcome: Extract<CartOutcome, {kind: 'choose'}>;
@@ -22,6 +23,7 @@ function Question({
   const {t} = useTranslation();
   const strip = useStrip('gold');
   const addToCart = useAddToCart();
+  const priceOf = usePriceOf();
   const [open, setOpen] = useState(productIds);
   const candidates = pins
     .filter(pin => open.includes(pin.productId))
@@ -43,18 +45,27 @@ function Question({
     return only && !another ? add(only.id) : setOpen([productId]);
   }
 
+  const pricesDiffer = first.variants.some(one => priceOf(one) !== priceOf(first));
   const answers = second
-    ? candidates.map(pin => ({...pin, label: numbered(pin), choose: () => narrowTo(pin)}))
+    ? candidates.map(pin => ({
+        ...pin,
+        label: numbered({...pin, title: shortened(pin.title)}),
+        choose: () => narrowTo(pin),
+      }))
     : first.variants.map(one => ({
         ...one,
-        label: one.label || first.title,
+        label: pricesDiffer
+          ? `${one.label} · ${formatVnd(priceOf(one))}`
+          : one.label || shortened(first.title),
         choose: () => add(one.id),
       }));
   return (
     <Card role="status" style={[strip, styles.question]}>
       <Stack row gap={0}>
         <Text variant="chip" numberOfLines={2} style={styles.words}>
-          {second ? t('live.whichProduct') : t('live.whichVariant', {qty, title: first.title})}
+          {second
+            ? t('live.whichProduct')
+            : t('live.whichVariant', {qty, title: shortened(first.title)})}
         </Text>
         <IconButton
           icon="close"
@@ -109,11 +120,11 @@ export function CartNews({comment, pins}: {comment: PostedComment; pins: Pin[]})
 }
 
 function shortened(title: string): string {
-  return title.replace(/^(.{24}\S*)\s.+/, '$1…');
+  return title.replace(/^(?=.{25})(.{1,22})\s.+/, '$1…');
 }
 
 const styles = StyleSheet.create({
   question: {paddingVertical: 4, paddingRight: 0, gap: 0},
   words: {flex: 1},
-  answers: {maxHeight: 116, marginRight: 12},
+  answers: {maxHeight: 124, marginRight: 12},
 });

@@ -24,6 +24,7 @@ export function Show({live}: {live: LiveSession}): ReactElement | null {
     return (
       <Curtain
         coverUrl={coverUrl}
+        centred
         icon="video-off-outline"
         title={t(live.startedAt ? 'ended' : 'calledOff')}
         message={t('endedHint')}>
@@ -35,6 +36,7 @@ export function Show({live}: {live: LiveSession}): ReactElement | null {
     return (
       <Curtain
         coverUrl={coverUrl}
+        centred
         icon="calendar-clock-outline"
         title={scheduledAt ? formatMoment(scheduledAt) : t('status.scheduled')}
         message={t('scheduledHint')}>

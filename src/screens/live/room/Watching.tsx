@@ -85,7 +85,8 @@ export function Watching({live, room}: {live: LiveRoom; room: Room}): ReactEleme
               liveId={live.id}
               onPosted={comment => {
                 room.show(comment);
-                setPosted(comment);
+                // Chatter leaves the last order's undo in place.
+                setPosted(last => (last && comment.cart.length === 0 ? last : comment));
               }}>
               {buttons}
             </CommentBox>
@@ -107,7 +108,7 @@ export function Watching({live, room}: {live: LiveRoom; room: Room}): ReactEleme
           sentence
           tone="onFill"
           icon="cart-plus"
-          label={t('live.tip', {number: pins[0].number})}
+          label={t(pins[0].isShown ? 'live.tipShown' : 'live.tip', {number: pins[0].number})}
         />
       )}
       <Sheet visible={!!sheet && !sheet.variantsOf} title={t('live.pins')} onClose={closeSheet}>

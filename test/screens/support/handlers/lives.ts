@@ -24,7 +24,7 @@ export function serveLive(
     ...{status: 'live', signal: true, viewers: 1250, streamUrl: 'https://media.test/index.m3u8'},
     ...{scheduledAt: null, startedAt: new Date().toISOString(), endedAt: null, endedBy: null},
     pinnedProductIds: [product.id],
-    pins: [{...product, number: 1, productId: product.id, image: null}],
+    pins: [{...product, number: 1, productId: product.id, image: null, isShown: false}],
     publishing: {url: 'rtmp://media.test/live', streamKey: 'the-stream-key'},
     summary: {viewers: 9, peakViewers: 4, comments: 0, orders: 0, revenueVnd: 0, latestOrders: []},
     ...fields,
@@ -45,7 +45,14 @@ export function serveLive(
     say(text: string, marks: Partial<talk.LiveComment> = {}) {
       const comment = {
         id: `00000000-0000-7000-8000-${String(++written).padStart(12, '0')}`,
-        ...{liveId: live.id, authorId: randomUUID(), authorName: '', text, replyTo: null},
+        ...{
+          liveId: live.id,
+          authorId: randomUUID(),
+          authorName: '',
+          authorNumber: 318,
+          text,
+          replyTo: null,
+        },
         ...{byAi: false, bySeller: false, needsSeller: false, createdAt: new Date().toISOString()},
         ...marks,
       };
@@ -63,7 +70,9 @@ export function serveLive(
   server.on(lives.editLiveRoute, ({body}) => {
     Object.assign(live, body);
     return Object.assign(live, {
-      pins: live.pins.filter(pin => live.pinnedProductIds.includes(pin.productId)),
+      pins: live.pins
+        .filter(pin => live.pinnedProductIds.includes(pin.productId))
+        .map(pin => ({...pin, isShown: pin.productId === body.shownProductId})),
     });
   });
   server.on(lives.endLiveRoute, () => Object.assign(live, {status: 'ended', publishing: null}));

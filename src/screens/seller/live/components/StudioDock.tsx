@@ -1,7 +1,7 @@
 import {type ReactElement, type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {LiveComment} from '../../../../../models/liveComments';
-import type {LiveStudio} from '../../../../../models/lives';
+import type {LiveStudio, Pin} from '../../../../../models/lives';
 import {IconButton, Stack} from '../../../../components';
 import {useAttempt} from '../../../../hooks/useAttempt';
 import {CommentBox} from '../../../live/components/CommentBox';
@@ -27,6 +27,11 @@ export function StudioDock({live, buttons, ...box}: Props): ReactElement {
       await edit({pinnedProductIds: picked.map(({productId}) => productId)});
       setPinning(false);
     });
+  const toggleShown = ({isShown, productId, number}: Pin): Promise<void> =>
+    attempt(
+      () => edit({shownProductId: isShown ? null : productId}),
+      isShown ? undefined : t('nowShown', {number}),
+    );
   const pinButton = (
     <IconButton icon="pin-outline" label={t('choose')} onPress={() => setPinning(true)} />
   );
@@ -35,12 +40,20 @@ export function StudioDock({live, buttons, ...box}: Props): ReactElement {
       <Pins
         pins={live.pins}
         renderAction={pin => (
-          <IconButton
-            icon="pin-off-outline"
-            tone="muted"
-            label={t('unpin', {title: pin.title})}
-            onPress={() => save(live.pins.filter(other => other !== pin))}
-          />
+          <Stack row gap={0}>
+            <IconButton
+              icon={pin.isShown ? 'bullhorn' : 'bullhorn-outline'}
+              tone={pin.isShown ? 'danger' : 'primary'}
+              label={t(pin.isShown ? 'stopShowing' : 'show', {title: pin.title})}
+              onPress={() => toggleShown(pin)}
+            />
+            <IconButton
+              icon="pin-off-outline"
+              tone="muted"
+              label={t('unpin', {title: pin.title})}
+              onPress={() => save(live.pins.filter(other => other !== pin))}
+            />
+          </Stack>
         )}
       />
       {buttons ? (
