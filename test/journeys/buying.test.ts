@@ -40,7 +40,7 @@ test('COD checkout: two units and 30,000 ₫ of shipping make a pending order, a
   const [seller, buyer] = [await market.seller(), await market.buyer()];
   const product = await seller.list({title: 'Tủ lạnh mini 50 lít', price: 2_450_000, stock: 5});
   const page = await market.openApp('home', {as: buyer});
-  await button(page, 'Tìm sản phẩm').click();
+  await button(page, 'Tìm sản phẩm, nhà máy').click();
   await page.locator('input:focus').pressSequentially('tu lanh mini');
   await page.waitForURL(/search\?q=tu%20lanh%20mini$/);
   await button(page, /Tủ lạnh mini/).click();

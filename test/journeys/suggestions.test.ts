@@ -34,7 +34,7 @@ test("a completion becomes a recent search, and a factory's name leads to its pa
   await box.fill('');
   await sees(page, 'Tìm gần đây');
   await box.fill('song hong');
-  await sees(page, 'Không tìm thấy sản phẩm');
-  await press(page, /Xưởng gốm Sông Hồng/);
+  await sees(page, 'Hàng của Xưởng gốm Sông Hồng');
+  await press(page, /^[^₫]*Xưởng gốm Sông Hồng/);
   await page.waitForURL(`**/factories/${seller.store.id}`);
 });

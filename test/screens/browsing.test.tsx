@@ -2,11 +2,12 @@ import {expect, test} from '@jest/globals';
 import {fireEvent, screen} from '@testing-library/react-native';
 import {RefreshControl} from 'react-native';
 import {categoriesRoute, productsRoute} from '../../models/products';
+import {searchHintsRoute} from '../../models/searchHints';
 import {addUser, createServer, fillIn, press, renderApp, wait} from './support';
 import {addProduct, addStore} from './support/handlers/catalogue';
 import {openShop} from './support/shop';
 
-const BOX = 'Tìm sản phẩm';
+const BOX = 'Tìm sản phẩm, nhà máy';
 
 test('Home shows categories in an empty market, and no error', async () => {
   const server = createServer();
@@ -95,6 +96,39 @@ test('a price range is read as people type it, and one that cannot be is explain
     minPrice: '150000',
     maxPrice: '1200000',
   });
+});
+
+test('the filter sheet sets several filters in one search, and clears them but not the order', async () => {
+  const {server, user} = openShop();
+  const queries = () => server.callsTo(productsRoute).map(call => call.query);
+  await renderApp(server, {user, link: 'search?province=79&sort=priceAsc'});
+  const before = queries().length;
+  await press('Lọc · 1');
+  await press(/^Danh mục.*Tất cả/);
+  await press('Thực phẩm, đồ uống', 'radio');
+  await press('Tối đa 100K');
+  await press('Áp dụng');
+  expect(queries().slice(before)).toEqual([
+    {category: 'food', maxPrice: '100000', province: '79', sort: 'priceAsc'},
+  ]);
+  await press('Lọc · 3');
+  await press('Bỏ lọc');
+  expect(queries().at(-1)).toEqual({sort: 'priceAsc'});
+});
+
+test("a factory's name gives its goods, and is not corrected to other words", async () => {
+  const {server, user, store, product} = openShop();
+  const factory = {id: store.id, name: 'Lò Lam', logoUrl: store.logoUrl, province: 'Hà Nội'};
+  server.on(searchHintsRoute, () => ({completions: [], factories: [factory]}));
+  server.on(productsRoute, ({query}) =>
+    query.storeId === store.id
+      ? {items: [product], nextCursor: null}
+      : {items: [{...product, title: 'Lọ lem'}], nextCursor: null, correctedQuery: 'lo lem'},
+  );
+  await renderApp(server, {user, link: 'search?q=lo%20lam'});
+  expect(await screen.findByText('Ấm trà')).toBeOnTheScreen();
+  expect(screen.getByText('Hàng của Lò Lam')).toBeOnTheScreen();
+  expect(screen.queryByText(/lem/)).toBeNull();
 });
 
 test('a search with no results can be reset', async () => {

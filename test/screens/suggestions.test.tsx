@@ -1,5 +1,6 @@
 import {expect, test} from '@jest/globals';
 import {fireEvent, screen} from '@testing-library/react-native';
+import {adsRoute} from '../../models/ads';
 import {noteViewRoute, suggestionsRoute} from '../../models/suggestions';
 import {fillIn, press, renderApp, wait} from './support';
 import {openShop} from './support/shop';
@@ -17,11 +18,13 @@ test('Home keeps its suggestions offline, and shows the newest when they fail', 
   await app.reopen();
   expect(screen.getByText('Vì bạn đã xem')).toBeOnTheScreen();
   expect(screen.getByText('Khay tre')).toBeOnTheScreen();
+  expect(screen.queryByText('Danh mục phổ biến')).toBeNull();
 
   server.fail(suggestionsRoute);
   await app.setOnline(true);
   await wait();
   expect(screen.getByText('Ấm trà')).toBeOnTheScreen();
+  expect(screen.getByText('Danh mục phổ biến')).toBeOnTheScreen();
   expect(screen.queryByText('Chén ngọc')).toBeNull();
   expect(screen.queryByText('Thử lại')).toBeNull();
 });
@@ -41,11 +44,22 @@ test.each([
   expect(server.callsTo(noteViewRoute)).toHaveLength(views);
 });
 
+test.each(['Ấm trà, gửi thẳng từ xưởng.', 'Vẽ tay từng chiếc.'])(
+  'the ad "%s" names its product once',
+  async copy => {
+    const {server, user, product} = openShop();
+    server.on(adsRoute, () => ({ads: [{id: product.id, slot: 0, copy, product}]}));
+    await renderApp(server, {user});
+    expect(await screen.findByText(copy)).toBeOnTheScreen();
+    expect(screen.getAllByText(/Ấm trà/)).toHaveLength(1);
+  },
+);
+
 test('recent searches outlast a restart, each once, until they are cleared', async () => {
   const {server, user} = openShop();
   const app = await renderApp(server, {user, link: 'search'});
   for (const query of ['Gốm', 'mật ong', 'gốm ']) {
-    await fillIn('Tìm sản phẩm', query);
+    await fillIn('Tìm sản phẩm, nhà máy', query);
     fireEvent(screen.getByRole('searchbox'), 'submitEditing');
   }
   await wait(10_000);

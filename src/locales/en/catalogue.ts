@@ -1,7 +1,7 @@
 import type {catalogue as vi} from '../vi/catalogue';
 
 export const catalogue: typeof vi = {
-  searchHint: 'Search products',
+  searchHint: 'Search products, factories',
   home: {
     popular: 'Popular categories',
     allCategories: 'All categories',
@@ -22,6 +22,7 @@ export const catalogue: typeof vi = {
       priceDesc: 'Highest price',
       bestSelling: 'Best selling',
     },
+    filter: 'Filter',
     clearFilters: 'Clear',
     minPrice: 'Minimum price',
     maxPrice: 'Maximum price',
@@ -31,6 +32,7 @@ export const catalogue: typeof vi = {
     anyPrice: 'Any price',
     apply: 'Apply',
     corrected: 'Showing results for “{{query}}”',
+    madeBy: 'From {{name}}',
     none: 'No products found',
     noneHint: 'Try fewer words or fewer filters.',
     reset: 'Reset search',

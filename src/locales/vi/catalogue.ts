@@ -1,5 +1,5 @@
 export const catalogue = {
-  searchHint: 'Tìm sản phẩm',
+  searchHint: 'Tìm sản phẩm, nhà máy',
   home: {
     popular: 'Danh mục phổ biến',
     allCategories: 'Tất cả danh mục',
@@ -20,6 +20,7 @@ export const catalogue = {
       priceDesc: 'Giá cao đến thấp',
       bestSelling: 'Bán chạy',
     },
+    filter: 'Lọc',
     clearFilters: 'Bỏ lọc',
     minPrice: 'Giá từ',
     maxPrice: 'Giá đến',
@@ -29,6 +30,7 @@ export const catalogue = {
     anyPrice: 'Mọi giá',
     apply: 'Áp dụng',
     corrected: 'Đang hiện kết quả cho “{{query}}”',
+    madeBy: 'Hàng của {{name}}',
     none: 'Không tìm thấy sản phẩm',
     noneHint: 'Hãy thử từ khóa ngắn hơn hoặc bỏ bớt bộ lọc.',
     reset: 'Đặt lại tìm kiếm',

@@ -54,7 +54,7 @@ export function HomeScreen(): ReactElement {
         header={
           <Stack gap={4} style={styles.header}>
             <LiveStrip />
-            <Categories />
+            {!products.suggested && <Categories />}
             <DealStrip />
             {!!products.currentData?.pages[0]?.items.length && <ConsentCard />}
             <SectionHeading

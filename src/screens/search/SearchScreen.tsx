@@ -1,11 +1,10 @@
 import {type ReactElement, useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard, StyleSheet, type TextInput} from 'react-native';
+import {Keyboard, StyleSheet, type TextInput, View} from 'react-native';
 import {LONGEST_QUERY} from '../../../models/products';
-import {EmptyState, Notice, SearchBox} from '../../components';
+import {EmptyState, Notice, SearchBox, SectionHeading} from '../../components';
 import {AppScreen} from '../../navigations/AppScreen';
 import type {ScreenProps} from '../../navigations/routes';
-import {useProductsInfiniteQuery} from '../../services/catalogueApi';
 import {layout} from '../../utils/theme';
 import {useAds} from '../ads/useAds';
 import {ProductGrid} from '../product/components/ProductGrid';
@@ -14,6 +13,7 @@ import {Hints} from './components/Hints';
 import {RecentSearches} from './components/RecentSearches';
 import {rangeProblem} from './priceRange';
 import {useRememberSearch} from './useRememberSearch';
+import {useResults} from './useResults';
 import {useTypedQuery} from './useTypedQuery';
 
 export function SearchScreen({route, navigation}: ScreenProps<'Search'>): ReactElement {
@@ -23,8 +23,7 @@ export function SearchScreen({route, navigation}: ScreenProps<'Search'>): ReactE
   const [text, setText] = useTypedQuery(filters.q ?? '', q =>
     navigation.setParams({q: q || undefined}),
   );
-  const products = useProductsInfiniteQuery(filters);
-  const corrected = products.currentData?.pages[0]?.correctedQuery;
+  const {products, corrected, madeBy} = useResults(filters);
   // An ad would break the order of a list by price.
   const ads = useAds({...filters, q: corrected ?? filters.q}, filters.sort?.startsWith('price'));
 
@@ -84,8 +83,13 @@ export function SearchScreen({route, navigation}: ScreenProps<'Search'>): ReactE
               <Notice
                 icon="spellcheck"
                 text={t('catalogue.search.corrected', {query: corrected})}
-                style={styles.corrected}
+                style={styles.note}
               />
+            ) : null}
+            {madeBy ? (
+              <View style={styles.note}>
+                <SectionHeading title={t('catalogue.search.madeBy', {name: madeBy})} />
+              </View>
             ) : null}
           </>
         }
@@ -105,4 +109,4 @@ export function SearchScreen({route, navigation}: ScreenProps<'Search'>): ReactE
   );
 }
 
-const styles = StyleSheet.create({corrected: {marginHorizontal: layout.gutter, marginTop: 8}});
+const styles = StyleSheet.create({note: {marginHorizontal: layout.gutter, marginTop: 8}});

@@ -31,5 +31,5 @@ export function SimilarProducts({id}: {id: string}): ReactElement | null {
 const styles = StyleSheet.create({
   strip: {marginHorizontal: -layout.gutter},
   row: {paddingHorizontal: layout.gutter, gap: layout.gap},
-  cell: {width: 156},
+  cell: {width: 172},
 });

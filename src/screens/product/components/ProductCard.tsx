@@ -25,6 +25,7 @@ export function ProductCard({product, onTapAd}: Props): ReactElement {
     memberPrice,
     images: [cover],
   } = product;
+  const headline = ad?.copy.includes(product.title) ? ad.copy : undefined;
 
   function open(): void {
     if (ad) {
@@ -37,10 +38,10 @@ export function ProductCard({product, onTapAd}: Props): ReactElement {
     <Card grid style={styles.card} onPress={open}>
       <Picture uri={cover && smallPicture(cover)} style={product.stock === 0 && styles.faded} />
       <Stack gap={4} style={styles.texts}>
-        <Text variant="chip" weight={700} numberOfLines={2}>
-          {product.title}
+        <Text variant="chip" weight={700} numberOfLines={headline ? 5 : 2}>
+          {headline ?? product.title}
         </Text>
-        {ad && (
+        {ad && !headline && (
           <Text variant="caption" tone="muted" numberOfLines={4}>
             {ad.copy}
           </Text>

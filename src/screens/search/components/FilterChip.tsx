@@ -1,6 +1,7 @@
 import {type ReactElement, type ReactNode, useState} from 'react';
 import {Keyboard} from 'react-native';
 import {Chip, type IconName, type Option, PickerSheet} from '../../../components';
+import type {SearchFilters} from '../../../navigations/routes';
 
 interface Props {
   title: string;
@@ -32,38 +33,42 @@ export function FilterChip({title, icon, chosen, children}: Props): ReactElement
   );
 }
 
-interface PickerProps<Value> extends Pick<Props, 'title' | 'icon'> {
-  /** The name of the first option, which unsets the filter. */
-  unsetLabel: string;
-  /** Missing until they have loaded; `waiting` is shown in their place. */
-  options?: Option<Value>[];
+/** A filter that is chosen from a list. */
+export interface Picker extends Pick<Props, 'title' | 'icon'> {
+  name: 'sort' | 'category' | 'province';
+  /** The empty value unsets the filter. Until they have loaded, `waiting` is shown. */
+  options: Option<string>[];
   waiting?: ReactNode;
-  value?: Value;
-  onChange: (value?: Value) => void;
 }
 
-export function PickerChip<Value extends string>({
+interface PickerProps extends Picker {
+  filters: SearchFilters;
+  onChange: (changes: SearchFilters) => void;
+}
+
+export function PickerChip({
+  name,
   title,
   icon,
-  unsetLabel,
   options,
   waiting,
-  value,
+  filters,
   onChange,
-}: PickerProps<Value>): ReactElement {
+}: PickerProps): ReactElement {
+  const value = filters[name];
   return (
     <FilterChip
       title={title}
       icon={icon}
-      chosen={value && (options?.find(option => option.value === value)?.label ?? title)}>
+      chosen={value && (options.find(option => option.value === value)?.label ?? title)}>
       {close => (
-        <PickerSheet<Value | ''>
+        <PickerSheet
           visible
           title={title}
-          options={options ? [{value: '', label: unsetLabel}, ...options] : []}
+          options={options}
           empty={waiting}
           value={value ?? ''}
-          onChange={picked => onChange(picked || undefined)}
+          onChange={picked => onChange({[name]: picked || undefined})}
           onClose={close}
         />
       )}

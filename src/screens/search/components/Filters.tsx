@@ -1,5 +1,6 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Keyboard} from 'react-native';
 import {LARGEST_PAGE} from '../../../../models/paging';
 import {withoutKind} from '../../../../models/places';
 import {productSorts} from '../../../../models/products';
@@ -8,8 +9,8 @@ import type {SearchFilters} from '../../../navigations/routes';
 import {allCategories, useCategoriesQuery} from '../../../services/catalogueApi';
 import {useProvincesQuery} from '../../../services/placesApi';
 import {rangeText} from '../priceRange';
-import {FilterChip, PickerChip} from './FilterChip';
-import {PriceSheet} from './PriceSheet';
+import {FilterChip, type Picker, PickerChip} from './FilterChip';
+import {FilterSheet} from './FilterSheet';
 
 export const noFilters: SearchFilters = {
   category: undefined,
@@ -24,54 +25,80 @@ interface Props {
   onChange: (changes: SearchFilters) => void;
 }
 
-export function Filters({filters, onChange}: Props): ReactElement {
+const [usualSort] = productSorts;
+
+function usePickers(): Record<Picker['name'], Picker> {
   const {t} = useTranslation();
   const categories = useCategoriesQuery(allCategories);
   const provinces = useProvincesQuery({limit: LARGEST_PAGE});
-  const [usualSort, ...otherSorts] = productSorts;
-  const sort = filters.sort === usualSort ? undefined : filters.sort;
+  const orAll = (options?: Picker['options']): Picker['options'] =>
+    options ? [{value: '', label: t('common.all')}, ...options] : [];
+  return {
+    sort: {
+      name: 'sort',
+      icon: 'swap-vertical',
+      title: t('catalogue.search.sort'),
+      options: productSorts.map(sort => ({
+        value: sort === usualSort ? '' : sort,
+        label: t(`catalogue.search.sorts.${sort}`),
+      })),
+    },
+    category: {
+      name: 'category',
+      title: t('catalogue.search.category'),
+      options: orAll(categories.data?.items.map(({id, name}) => ({value: id, label: name}))),
+      waiting: <QueryView query={categories}>{() => null}</QueryView>,
+    },
+    province: {
+      name: 'province',
+      title: t('catalogue.search.province'),
+      options: orAll(
+        provinces.data?.items.map(({code, name}) => ({value: code, label: withoutKind(name)})),
+      ),
+      waiting: <QueryView query={provinces}>{() => null}</QueryView>,
+    },
+  };
+}
+
+export function Filters({filters, onChange}: Props): ReactElement {
+  const {t} = useTranslation('translation', {keyPrefix: 'catalogue.search'});
+  const {sort, category, province} = usePickers();
+  const [open, setOpen] = useState(false);
   const price = rangeText(filters);
-  const inUse = [filters.category, price, filters.province, sort].filter(Boolean).length;
+  const inUse = [filters.category, price, filters.province].filter(Boolean).length;
+  const bound = {
+    filters: {...filters, sort: filters.sort === usualSort ? undefined : filters.sort},
+    onChange,
+  };
   return (
     <ChipRow>
-      {inUse > 0 && (
-        <Chip
-          icon="close"
-          label={t('catalogue.search.clearFilters')}
-          count={inUse}
-          onPress={() => onChange(noFilters)}
+      <Chip
+        icon="tune-variant"
+        label={t('filter')}
+        count={inUse}
+        selected={inUse > 0}
+        onPress={() => {
+          Keyboard.dismiss();
+          setOpen(true);
+        }}
+      />
+      {open && (
+        <FilterSheet
+          {...bound}
+          title={t('filter')}
+          resetLabel={t('clearFilters')}
+          pickers={[category, province]}
+          onClose={() => setOpen(false)}
         />
       )}
-      <PickerChip
-        icon="swap-vertical"
-        title={t('catalogue.search.sort')}
-        unsetLabel={t(`catalogue.search.sorts.${usualSort}`)}
-        options={otherSorts.map(value => ({value, label: t(`catalogue.search.sorts.${value}`)}))}
-        value={sort}
-        onChange={picked => onChange({sort: picked})}
-      />
-      <PickerChip
-        title={t('catalogue.search.category')}
-        unsetLabel={t('common.all')}
-        options={categories.data?.items.map(({id, name}) => ({value: id, label: name}))}
-        waiting={<QueryView query={categories}>{() => null}</QueryView>}
-        value={filters.category}
-        onChange={category => onChange({category})}
-      />
-      <FilterChip title={t('catalogue.search.price')} chosen={price}>
-        {close => <PriceSheet range={filters} onChange={onChange} onClose={close} />}
+      <PickerChip {...bound} {...sort} />
+      <PickerChip {...bound} {...category} />
+      <FilterChip title={t('price')} chosen={price}>
+        {close => (
+          <FilterSheet {...bound} title={t('price')} resetLabel={t('anyPrice')} onClose={close} />
+        )}
       </FilterChip>
-      <PickerChip
-        title={t('catalogue.search.province')}
-        unsetLabel={t('common.all')}
-        options={provinces.data?.items.map(({code, name}) => ({
-          value: code,
-          label: withoutKind(name),
-        }))}
-        waiting={<QueryView query={provinces}>{() => null}</QueryView>}
-        value={filters.province}
-        onChange={province => onChange({province})}
-      />
+      <PickerChip {...bound} {...province} />
     </ChipRow>
   );
 }

@@ -1,9 +1,11 @@
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {sayProblem} from '../../../../models/problems';
-import {Button, Chip, NumberField, Sheet, Stack} from '../../../components';
+import {Button, Chip, NumberField, SelectField, Sheet, Stack} from '../../../components';
 import {useSettings} from '../../../hooks/useStore';
+import type {SearchFilters} from '../../../navigations/routes';
 import {type PriceRange, rangeProblem, rangeText} from '../priceRange';
+import type {Picker} from './FilterChip';
 
 const commonRanges: PriceRange[] = [
   {maxPrice: 100_000},
@@ -14,15 +16,26 @@ const commonRanges: PriceRange[] = [
 const bounds = ['minPrice', 'maxPrice'] as const;
 
 interface Props {
-  range: PriceRange;
-  onChange: (range: PriceRange) => void;
+  title: string;
+  resetLabel: string;
+  /** What it sets besides the price. */
+  pickers?: Picker[];
+  filters: SearchFilters;
+  onChange: (changes: SearchFilters) => void;
   onClose: () => void;
 }
 
-export function PriceSheet({range, onChange, onClose}: Props): ReactElement {
+export function FilterSheet({
+  title,
+  resetLabel,
+  pickers = [],
+  filters,
+  onChange,
+  onClose,
+}: Props): ReactElement {
   const {t} = useTranslation();
   const [{language}] = useSettings();
-  const [typed, setTyped] = useState(range);
+  const [typed, setTyped] = useState(filters);
   // Half-typed amounts are nearly always wrong, so problems wait for the first try.
   const [tried, setTried] = useState(false);
   const unreadable = (amount?: number): string | undefined =>
@@ -32,9 +45,15 @@ export function PriceSheet({range, onChange, onClose}: Props): ReactElement {
     maxPrice: unreadable(typed.maxPrice) ?? rangeProblem(typed),
   };
 
-  function choose({minPrice, maxPrice}: PriceRange): void {
-    onChange({minPrice, maxPrice});
+  function choose(chosen: SearchFilters): void {
+    const names = [...bounds, ...pickers.map(({name}) => name)];
+    onChange(Object.fromEntries(names.map(name => [name, chosen[name]])));
     onClose();
+  }
+
+  function pickRange({minPrice, maxPrice}: PriceRange): void {
+    const take = pickers.length > 0 ? setTyped : choose;
+    take({...typed, minPrice, maxPrice});
   }
 
   function apply(): void {
@@ -47,26 +66,31 @@ export function PriceSheet({range, onChange, onClose}: Props): ReactElement {
   return (
     <Sheet
       visible
-      title={t('catalogue.search.price')}
+      title={title}
       onClose={onClose}
       footer={
         <>
-          <Button
-            fill
-            variant="outline"
-            label={t('catalogue.search.anyPrice')}
-            onPress={() => choose({})}
-          />
+          <Button fill variant="outline" label={resetLabel} onPress={() => choose({})} />
           <Button fill label={t('catalogue.search.apply')} onPress={apply} />
         </>
       }>
+      {pickers.map(picker => (
+        <SelectField
+          key={picker.name}
+          label={picker.title}
+          options={picker.options}
+          empty={picker.waiting}
+          value={typed[picker.name] ?? ''}
+          onChange={value => setTyped({...typed, [picker.name]: value || undefined})}
+        />
+      ))}
       <Stack row wrap gap={6}>
         {commonRanges.map(common => (
           <Chip
             key={rangeText(common)}
             label={rangeText(common) ?? ''}
             selected={bounds.every(bound => common[bound] === typed[bound])}
-            onPress={() => choose(common)}
+            onPress={() => pickRange(common)}
           />
         ))}
       </Stack>
