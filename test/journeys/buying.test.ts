@@ -187,8 +187,15 @@ test("a factory's products keep coming as the buyer scrolls", async () => {
     .toBe(1);
 });
 
-test('every filter of Search is in view on a phone', async () => {
-  const page = await market.openApp('search', {as: await market.newcomer(), width: 390});
-  const last = await button(page, 'Nơi gửi').boundingBox();
-  expect(last.x + last.width).toBeLessThan(390);
+test('the filter sheet has every filter in view on a small phone', async () => {
+  const page = await market.openApp('search', {as: await market.newcomer(), width: 320});
+  const chip = await button(page, 'Lọc').boundingBox();
+  expect(chip.x + chip.width).toBeLessThan(320);
+  await button(page, 'Lọc').click();
+  await button(page, 'Áp dụng').hover();
+  const footer = await button(page, 'Áp dụng').boundingBox();
+  for (const name of ['Danh mục', 'Nơi gửi', 'Giá từ', 'Giá đến']) {
+    const field = await page.getByRole('dialog').getByLabel(name).boundingBox();
+    expect(field.y + field.height).toBeLessThan(footer.y);
+  }
 });
