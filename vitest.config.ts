@@ -6,6 +6,8 @@ const pages = 'test/support/setUpPages.ts';
 export default defineConfig({
   test: {
     maxWorkers: 2,
+    // Each file has its own server and database, and need not load the code again.
+    isolate: false,
     // Only there to end a hang: no test judges speed.
     testTimeout: 120_000,
     hookTimeout: 120_000,

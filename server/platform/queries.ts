@@ -54,8 +54,10 @@ export function runStatement(
 
 function rowsOf<Row>({fields, rows}: pg.QueryArrayResult): Row[] {
   const keys = fields.map(field => camelCase(field.name));
+  // Copies of one blank keep a fixed shape. A wide object built key by key becomes a slow dictionary.
+  const blank: Record<string, unknown> = Object.fromEntries(keys.map(key => [key, null]));
   return rows.map(values => {
-    const row: Record<string, unknown> = {};
+    const row = {...blank};
     keys.forEach((key, column) => (row[key] = values[column]));
     return row as Row;
   });
