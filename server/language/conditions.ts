@@ -24,11 +24,11 @@ function group(operator: string, conditions: Condition[]): Condition {
   );
 }
 
-export function all(...conditions: Condition[]): Condition {
+export function allOf(...conditions: Condition[]): Condition {
   return group('&', conditions);
 }
 
-export function any(...conditions: Condition[]): Condition {
+export function anyOf(...conditions: Condition[]): Condition {
   return group('|', conditions);
 }
 
@@ -49,13 +49,13 @@ function hasRun(run: Asked[], kind = (term: string): string => term): Condition 
   const before = run.at(-2);
   if (before) {
     const rest = last.plain.length > 1 ? hasRun([last]) : '';
-    const begun = all(has(kind(leadingTerm(before, last))), rest);
-    return any(has(kind(joinedTerm(run))), begun);
+    const begun = allOf(has(kind(leadingTerm(before, last))), rest);
+    return anyOf(has(kind(joinedTerm(run))), begun);
   }
   const letters = last.plain;
   // A scan also finds `điện thoại` for `dientho`, but it is slow for a common syllable.
   return letters.length < SHORTEST_SCAN || isSyllable(letters)
-    ? any(has(kind(letters)), has(kind(beginningTerm(letters))))
+    ? anyOf(has(kind(letters)), has(kind(beginningTerm(letters))))
     : hasStartingWith(kind(letters));
 }
 
@@ -73,25 +73,25 @@ export function startsWith(words: Asked[], length: number): Condition {
 }
 
 export function sideBySide(words: Asked[]): Condition {
-  return words.length === 1 ? hasRun(words) : all(...pairsOf(words).map(pair => hasRun(pair)));
+  return words.length === 1 ? hasRun(words) : allOf(...pairsOf(words).map(pair => hasRun(pair)));
 }
 
 /** Each word is somewhere in the title, alone or written together with its neighbour. */
 export function everyWord(words: Asked[]): Condition {
-  return all(
+  return allOf(
     ...words.map((word, at) =>
       word.glued
-        ? all(hasRun([word]), hasRun(words.slice(at - 1, at + 1)))
-        : any(hasRun([word]), ...pairsAround(words, at).map(has)),
+        ? allOf(hasRun([word]), hasRun(words.slice(at - 1, at + 1)))
+        : anyOf(hasRun([word]), ...pairsAround(words, at).map(has)),
     ),
   );
 }
 
 function accentsOf(words: Asked[], conditionOf: (word: Asked) => Condition): Condition {
-  return all(
+  return allOf(
     ...words.map((word, at) => {
       const own = isSyllable(word.plain) ? conditionOf(word) : '';
-      return own && any(own, ...pairsAround(words, at).map(pair => has(compoundTerm(pair))));
+      return own && anyOf(own, ...pairsAround(words, at).map(pair => has(compoundTerm(pair))));
     }),
   );
 }
@@ -105,6 +105,6 @@ export function sameTones(words: Asked[]): Condition {
   return accentsOf(words, word => {
     const term = accentedTerm(word);
     const begun = word.unfinished ? has(beginningTerm(term)) : '';
-    return word.tone && any(has(term), begun, has(bareTerm(word.plain)));
+    return word.tone && anyOf(has(term), begun, has(bareTerm(word.plain)));
   });
 }

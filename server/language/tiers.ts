@@ -1,6 +1,6 @@
 import {
-  all,
-  any,
+  allOf,
+  anyOf,
   type Asked,
   type Condition,
   everyWord,
@@ -21,34 +21,36 @@ export function stillTyping(words: Word[], typed: Word[]): Asked[] {
 }
 
 export function anywhere(words: Asked[]): Condition {
-  return all(sameTones(words), everyWord(words));
+  return allOf(sameTones(words), everyWord(words));
 }
 
 export function asPhrase(words: Asked[]): Condition {
-  return all(sameTones(words), sideBySide(words));
+  return allOf(sameTones(words), sideBySide(words));
 }
 
 function tiersOf(words: Word[], typing: Asked[]): Condition[] {
   const accents = sameAccents(words);
-  const named = all(accents, startsWith(words, 2));
+  const named = allOf(accents, startsWith(words, 2));
   const phrase = sideBySide(words);
-  const mentioned = [`!${has(ACCESSORY)}`, has(ACCESSORY)].map(kind => all(accents, phrase, kind));
+  const mentioned = [`!${has(ACCESSORY)}`, has(ACCESSORY)].map(kind =>
+    allOf(accents, phrase, kind),
+  );
   const loosely = anywhere(typing);
   if (words.length === 1) {
-    return [named, ...mentioned, all(loosely, startsWith(typing, 1)), loosely];
+    return [named, ...mentioned, allOf(loosely, startsWith(typing, 1)), loosely];
   }
 
   const scattered = everyWord(words);
-  const phraseBegun = all(asPhrase(typing), everyWord(words.slice(0, -1)));
+  const phraseBegun = allOf(asPhrase(typing), everyWord(words.slice(0, -1)));
   const notLonger = longerNamesFor(words).map(name => `!${startsWith(name, 3)}`);
-  const namedAtLength = all(startsWith(words, 1), sideBySide(words.slice(1)));
+  const namedAtLength = allOf(startsWith(words, 1), sideBySide(words.slice(1)));
   return [
     ...(words.length === 2
-      ? [all(named, ...notLonger), all(phraseBegun, startsWith(typing, 2))]
-      : [all(named, phrase), all(any(startsWith(words, 2), namedAtLength), loosely)]),
+      ? [allOf(named, ...notLonger), allOf(phraseBegun, startsWith(typing, 2))]
+      : [allOf(named, phrase), allOf(anyOf(startsWith(words, 2), namedAtLength), loosely)]),
     ...mentioned,
     phraseBegun,
-    all(accents, scattered, startsWith(words, 1)),
+    allOf(accents, scattered, startsWith(words, 1)),
     loosely,
   ];
 }
@@ -56,7 +58,7 @@ function tiersOf(words: Word[], typing: Asked[]): Condition[] {
 /** A lone word has no neighbour to settle its sense: `trà` means `chè`, but not `chè đậu`. */
 function inSameSense(words: Word[], typed: Word[], condition: Condition): Condition {
   const others = words === typed || words.length > 1 ? [] : words.flatMap(otherMeaningsOf);
-  return all(condition, ...others.map(phrase => `!${has(joinedTerm(phrase))}`));
+  return allOf(condition, ...others.map(phrase => `!${has(joinedTerm(phrase))}`));
 }
 
 /** From the best kind of match to the weakest. A title belongs to the first that it meets. */
@@ -64,18 +66,18 @@ export function relevanceTiers(typed: Word[]): Condition[] {
   const [own = [], ...others] = wordingsOf(typed).map(words =>
     tiersOf(words, stillTyping(words, typed)).map(tier => inSameSense(words, typed, tier)),
   );
-  return own.map((tier, at) => any(tier, ...others.map(tiers => tiers[at] ?? '')));
+  return own.map((tier, at) => anyOf(tier, ...others.map(tiers => tiers[at] ?? '')));
 }
 
 export function matchesWholeWords(typed: Word[]): Condition {
-  return any(...wordingsOf(typed).map(words => inSameSense(words, typed, anywhere(words))));
+  return anyOf(...wordingsOf(typed).map(words => inSameSense(words, typed, anywhere(words))));
 }
 
 export function matchesAtAll(typed: Word[]): Condition {
-  return any(
+  return anyOf(
     ...wordingsOf(typed).map(words =>
       inSameSense(words, typed, anywhere(stillTyping(words, typed))),
     ),
-    typed.length > 2 ? '' : all(sameAccents(typed), startsWith(typed, 2)),
+    typed.length > 2 ? '' : allOf(sameAccents(typed), startsWith(typed, 2)),
   );
 }

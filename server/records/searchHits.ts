@@ -1,6 +1,6 @@
 import {LONGEST_QUERY, type ProductQuery, type ProductSort} from '../../models/products';
 import type {MyProductsQuery} from '../../models/sellerProducts';
-import {all, type Condition, has} from '../language/conditions';
+import {allOf, type Condition, has} from '../language/conditions';
 import {fold} from '../language/fold';
 import {empty, type Queries, raw, type Sql, sql} from '../platform/database';
 
@@ -65,7 +65,7 @@ function fromShelf({sort, category, storeId, minPrice, maxPrice, after, take}: S
 
 function fromTerms({tiers, sort, minPrice, maxPrice, after, take, ...search}: Search): Sql {
   const facets = {province: search.province, store: search.storeId};
-  const filters = all(
+  const filters = allOf(
     ...Object.entries(facets).map(([name, value]) => (value ? has(`#${name}${value}`) : '')),
   );
   const [tier, key, position] = after ?? [];

@@ -1,4 +1,4 @@
-import {all, type Condition, sideBySide} from '../../language/conditions';
+import {allOf, type Condition, sideBySide} from '../../language/conditions';
 import {
   doubtsAbout,
   replacingOne,
@@ -27,7 +27,9 @@ async function findOddWords(db: Queries, typed: Word[]): Promise<Word[]> {
     return typed.length === 1 ? [] : typed;
   }
   const odd = await readMet(db, [...typed.keys()], at =>
-    all(...[typed.slice(0, at), typed.slice(at + 1)].filter(run => run.length > 1).map(sideBySide)),
+    allOf(
+      ...[typed.slice(0, at), typed.slice(at + 1)].filter(run => run.length > 1).map(sideBySide),
+    ),
   );
   return odd.flatMap(({candidate}) => typed[candidate] ?? []);
 }

@@ -1,7 +1,7 @@
 import {LONGEST_QUERY, type Product, type ProductQuery} from '../../../../models/products';
 import {closestTo, isWhole, type Name, namesIn, spell} from '../../../language/assistant/names';
 import {withoutOptions} from '../../../language/assistant/options';
-import {all, any, type Condition, sideBySide, startsWith} from '../../../language/conditions';
+import {allOf, anyOf, type Condition, sideBySide, startsWith} from '../../../language/conditions';
 import {wordingsOf} from '../../../language/dialects';
 import {anywhere} from '../../../language/tiers';
 import {isSyllable, type Word, wordsOf} from '../../../language/words';
@@ -22,11 +22,11 @@ export interface Goods {
 
 /** One syllable in the middle of a title says too little. */
 function namedBy({words}: Name): Condition {
-  return any(
+  return anyOf(
     ...wordingsOf(words).map(wording => {
       const isTelling = wording.length > 1 || !wording.every(word => isSyllable(word.plain));
-      const start = any(startsWith(wording, 1), isTelling ? sideBySide(wording.slice(0, 2)) : '');
-      return all(start, anywhere(wording));
+      const start = anyOf(startsWith(wording, 1), isTelling ? sideBySide(wording.slice(0, 2)) : '');
+      return allOf(start, anywhere(wording));
     }),
   );
 }
