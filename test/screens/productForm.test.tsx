@@ -147,7 +147,8 @@ test('leaving with unsaved changes asks first', async () => {
   expect(screen.getByLabelText('Tên sản phẩm')).toHaveDisplayValue('Ấm trà');
   await press('Quay lại');
   await press('Rời đi');
-  expect(await screen.findByText('Xưởng chưa có sản phẩm nào')).toBeOnTheScreen();
+  expect(await screen.findByRole('tab', {name: 'Sản phẩm'})).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Tên sản phẩm')).toBeNull();
 });
 
 test("another device's changes to the options are shown beside the seller's own, and both are kept", async () => {
