@@ -1,4 +1,5 @@
 import type {Payment} from '../../models/payments';
+import {claimingChecks} from '../platform/checks';
 import {type Queries, sql, type Transaction} from '../platform/database';
 import {newId, randomCode} from '../platform/ids';
 
@@ -57,20 +58,7 @@ export function replaceOpenPayment(tx: Transaction, checkoutId: string): void {
     UPDATE payments SET status = 'replaced' WHERE checkout_id = ${checkoutId} AND status = 'open'`);
 }
 
-/** Takes payments that are due a check, putting the next one off in case this one fails. */
-export function claimPaymentsToCheck(
-  db: Queries,
-  now: Date,
-  retryAt: Date,
-  take: number,
-): Promise<PaymentRow[]> {
-  return db.rows(sql`
-    UPDATE payments SET check_at = ${retryAt}
-    WHERE id = ANY (ARRAY(
-      SELECT id FROM payments WHERE check_at <= ${now}
-      ORDER BY check_at LIMIT ${take} FOR NO KEY UPDATE SKIP LOCKED))
-    RETURNING ${columns}`);
-}
+export const claimPaymentsToCheck = claimingChecks<PaymentRow>(sql`payments`, columns);
 
 /** A check made after the payment expired is its last. */
 export async function recordPaymentCheck(

@@ -1,5 +1,6 @@
 import type {CarrierEvent} from '../../models/webhooks';
 import type {Parcel} from '../partners/carrier';
+import {claimingChecks} from '../platform/checks';
 import {type Queries, sql, type Transaction} from '../platform/database';
 
 export type Outcome = 'delivered' | 'returned_to_sender' | 'lost' | 'cancelled';
@@ -90,20 +91,7 @@ export function scheduleCheck(tx: Transaction, id: string, at: Date): void {
   tx.send(sql`UPDATE shipments SET check_at = ${at} WHERE id = ${id}`);
 }
 
-/** Takes shipments that are due a check, putting the next one off in case this one fails. */
-export function claimShipmentsToCheck(
-  db: Queries,
-  now: Date,
-  retryAt: Date,
-  take: number,
-): Promise<Shipment[]> {
-  return db.rows(sql`
-    UPDATE shipments SET check_at = ${retryAt}
-    WHERE id = ANY (ARRAY(
-      SELECT id FROM shipments WHERE check_at <= ${now}
-      ORDER BY check_at LIMIT ${take} FOR NO KEY UPDATE SKIP LOCKED))
-    RETURNING ${columns}`);
-}
+export const claimShipmentsToCheck = claimingChecks<Shipment>(sql`shipments`, columns);
 
 /** Checks go on until the parcel and its cash have arrived, and one falls on its deadline. */
 export async function recordShipmentCheck(
