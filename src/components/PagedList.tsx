@@ -9,6 +9,7 @@ import {useTheme} from '../context/ThemeContext';
 import {layout} from '../utils/theme';
 import {ADD_BUTTON_SIZE} from './AddButton';
 import {ErrorNotice} from './ErrorState';
+import {ListCell} from './ListCell';
 import {QueryView, type Query} from './QueryView';
 import {CardSkeleton} from './Skeleton';
 import {useRefreshControl} from './useRefreshControl';
@@ -106,6 +107,7 @@ export function PagedList<Item extends {id: string}>({
   return (
     <FlashList
       data={rows}
+      CellRendererComponent={ListCell}
       {...useSeenRows(rows, onSeen)}
       keyExtractor={row => row.map(item => item.id).join()}
       renderItem={({item: row}) => (
