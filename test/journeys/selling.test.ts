@@ -85,7 +85,9 @@ test('a newcomer opens a store, waits, and sees its approval without refreshing'
   const store = await owner.call(myStoreRoute);
   expect(store).toMatchObject({logoUrl: expect.any(String), pickup: {ward: 'Phường Sài Gòn'}});
   await market.operator.call(approveStoreRoute, {id: store.id});
-  await page.getByText('Gian hàng đã được duyệt').waitFor();
+  await page.getByText('Hồ sơ đang chờ duyệt').waitFor({state: 'hidden'});
+  // A toast may say the same.
+  await page.getByText('Gian hàng đã được duyệt').first().waitFor();
 });
 
 test('a form opened before 3 units sold leaves them sold', async () => {
@@ -95,6 +97,7 @@ test('a form opened before 3 units sold leaves them sold', async () => {
   await field(page, 'Tồn kho').fill('15');
   await (await market.buyer()).order(product, 3);
   await press(page, 'Lưu');
+  await page.getByRole('tab', {name: 'Sản phẩm'}).click();
   await page.getByText(/Kho 12 ·/).waitFor();
   expect(await seller.stockOf(product)).toBe(12);
 });
