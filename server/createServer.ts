@@ -11,6 +11,7 @@ import {createHttp} from './platform/http/createHttp';
 import {migrate} from './platform/migrate';
 import {openQueue} from './platform/queue';
 import {createSchedule} from './platform/schedule';
+import {DEFAULT_REQUESTS_PER_MINUTE} from './platform/settings';
 import {signWith} from './platform/signing';
 import {createTokens} from './platform/tokens';
 import {endpoints} from './routes';
@@ -22,7 +23,7 @@ export interface ServerOptions extends Surroundings {
   database: DatabaseOptions;
   /** Signs tokens, sign-in codes and private links. */
   secret: string;
-  limits?: ClientLimits;
+  limits?: Partial<ClientLimits>;
   trustedProxies?: string;
   /** The built operator console, served under `/console/`. */
   consoleFolder?: string;
@@ -38,15 +39,23 @@ export interface Server {
   close(): Promise<void>;
 }
 
+const defaultLimits: ClientLimits = {
+  requestsPerMinute: DEFAULT_REQUESTS_PER_MINUTE,
+  codesPerHour: 30,
+  reportsPerHour: 20,
+  messagesPerMinute: 20,
+};
+
 export async function createServer({
   database: databaseOptions,
   secret,
-  limits = {requestsPerMinute: 3000, codesPerHour: 30, reportsPerHour: 20, messagesPerMinute: 20},
+  limits: chosenLimits,
   trustedProxies,
   consoleFolder,
   ...surroundings
 }: ServerOptions): Promise<Server> {
   const {clock, log} = surroundings;
+  const limits = {...defaultLimits, ...chosenLimits};
   await migrate(databaseOptions.url);
   const database = openDatabase(databaseOptions, clock, log);
   const sign = signWith(secret);

@@ -42,6 +42,7 @@ const server = await createServer({
     email: settings.OPERATOR_EMAIL,
   },
   trustedProxies: settings.TRUSTED_PROXIES,
+  limits: {requestsPerMinute: settings.REQUESTS_PER_MINUTE},
   consoleFolder: settings.CONSOLE_FOLDER,
   clock,
   log: pino(),
@@ -78,6 +79,7 @@ const server = await createServer({
 
 await server.http.listen({host: settings.HOST, port: settings.PORT});
 server.startJobs();
+server.context.log.info('The server has started');
 
 await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
 await server.close();

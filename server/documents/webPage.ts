@@ -2,6 +2,7 @@ import {createHash} from 'node:crypto';
 import {readFileSync} from 'node:fs';
 import type {Language} from '../../models/language';
 import type {Download} from '../platform/http/downloads';
+import {serverFile} from '../platform/serverFile';
 
 interface Contents {
   language: Language;
@@ -19,10 +20,7 @@ function hashOf(text: string): string {
 // Cut down to ASCII and Vietnamese, so that the whole page is one small answer.
 const fontFaces = Object.entries({400: 'Regular', 700: 'Bold', 900: 'Black'}).map(
   ([weight, name]) => {
-    const font = readFileSync(
-      new URL(`fonts/BeVietnamPro-${name}.woff2`, import.meta.url),
-      'base64',
-    );
+    const font = readFileSync(serverFile(`documents/fonts/BeVietnamPro-${name}.woff2`), 'base64');
     return `@font-face {
     font-family: 'Be Vietnam Pro'; font-weight: ${weight}; src: url(data:font/woff2;base64,${font});
   }`;
@@ -39,13 +37,12 @@ const light = `color-scheme: light; --background: #f8fafc; --card: #ffffff; --bo
 const themes = `.dark {${dark}} .light, .system {${light}}
   @media (prefers-color-scheme: dark) {.system {${dark}}}`;
 
-/** Draws pages that may run only the `page.css` and `page.js` beside the module at `moduleUrl`. */
-export function webPageBeside(
-  moduleUrl: string,
-  allowed: string[],
-): (contents: Contents) => Download {
-  const style = fontFaces.join('') + themes + readFileSync(new URL('page.css', moduleUrl), 'utf8');
-  const script = readFileSync(new URL('page.js', moduleUrl), 'utf8');
+/** Draws pages that may run only the `page.css` and `page.js` in this folder of `documents/`. */
+export function webPageIn(folder: string, allowed: string[]): (contents: Contents) => Download {
+  const read = (name: string): string =>
+    readFileSync(serverFile(`documents/${folder}/${name}`), 'utf8');
+  const style = fontFaces.join('') + themes + read('page.css');
+  const script = read('page.js');
   const policy = [
     "default-src 'none'",
     `style-src ${hashOf(style)}`,

@@ -1,6 +1,8 @@
 import {z} from 'zod';
 import {bankAccountInputSchema} from '../../models/bankAccounts';
 
+export const DEFAULT_REQUESTS_PER_MINUTE = 3000;
+
 const secret = z.string().min(32, 'must have at least 32 characters');
 const addressOf = (protocol: RegExp): z.ZodType<string, string> =>
   z.url({protocol}).transform(url => url.replace(/\/+$/, ''));
@@ -26,6 +28,7 @@ export const serverSettings = databaseSettings
     PORT: z.coerce.number().int().min(0).max(65535).default(4000),
     PUBLIC_URL: webAddress,
     TRUSTED_PROXIES: z.string().optional(),
+    REQUESTS_PER_MINUTE: z.coerce.number().int().min(1).default(DEFAULT_REQUESTS_PER_MINUTE),
     SECRET: secret,
     UPLOADS_FOLDER: z.string(),
     CONSOLE_FOLDER: z.string().default('dist/console'),

@@ -1,7 +1,7 @@
-import {fileURLToPath} from 'node:url';
+import {serverFile} from '../../platform/serverFile';
 
 /** The files' paths. A server's own fonts may lack Vietnamese letters. */
 export const fonts = {
-  regular: fileURLToPath(new URL('BeVietnamPro-Regular.ttf', import.meta.url)),
-  bold: fileURLToPath(new URL('BeVietnamPro-Bold.ttf', import.meta.url)),
+  regular: serverFile('documents/fonts/BeVietnamPro-Regular.ttf'),
+  bold: serverFile('documents/fonts/BeVietnamPro-Bold.ttf'),
 };

@@ -1,6 +1,6 @@
 import type {Language} from '../../../models/language';
 import type {Download} from '../../platform/http/downloads';
-import {icon, webPageBeside} from '../webPage';
+import {icon, webPageIn} from '../webPage';
 
 const CROWN =
   'M5 16L3 5l5.5 5L12 4l3.5 6L21 5l-2 11H5m14 3c0 .6-.4 1-1 1H6c-.6 0-1-.4-1-1v-1h14v1z';
@@ -26,7 +26,7 @@ const texts = {
   },
 };
 
-const page = webPageBeside(import.meta.url, ['img-src data:']);
+const page = webPageIn('invitationPage', ['img-src data:']);
 
 /** `code` is one that we issued, so it is only letters and digits. */
 export function renderInvitationPage(code: string, language: Language): Download {

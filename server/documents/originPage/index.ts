@@ -12,7 +12,7 @@ import {LONGEST_COMPLAINT, reasonsToReport, reportCodeRoute} from '../../../mode
 import {formatDate} from '../../../models/time';
 import {smallPicture} from '../../../models/uploads';
 import type {Download} from '../../platform/http/downloads';
-import {webPageBeside} from '../webPage';
+import {webPageIn} from '../webPage';
 import {icons} from './icons';
 import {type Texts, texts} from './texts';
 
@@ -25,7 +25,7 @@ interface OriginPage {
   origin?: Origin;
 }
 
-const render = webPageBeside(import.meta.url, [
+const render = webPageIn('originPage', [
   "img-src 'self' data:",
   "connect-src 'self'",
   "form-action 'self'",

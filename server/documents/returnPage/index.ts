@@ -1,9 +1,9 @@
 import escapeHtml from 'escape-html';
 import type {Language} from '../../../models/language';
 import type {Download} from '../../platform/http/downloads';
-import {webPageBeside} from '../webPage';
+import {webPageIn} from '../webPage';
 
-const renderPage = webPageBeside(import.meta.url, ['img-src data:']);
+const renderPage = webPageIn('returnPage', ['img-src data:']);
 
 const texts = {
   vi: {title: 'Tiếp tục trong ứng dụng', open: 'Mở Tận Xưởng'},

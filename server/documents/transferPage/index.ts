@@ -4,7 +4,7 @@ import type {Language} from '../../../models/language';
 import {formatVnd} from '../../../models/money';
 import type {Download} from '../../platform/http/downloads';
 import {drawVietQr} from '../qr';
-import {webPageBeside} from '../webPage';
+import {webPageIn} from '../webPage';
 import {icons} from './icons';
 import {type Texts, texts} from './texts';
 
@@ -17,7 +17,7 @@ interface TransferPage {
   theme: 'dark' | 'light';
 }
 
-const render = webPageBeside(import.meta.url, [
+const render = webPageIn('transferPage', [
   'img-src data:',
   "form-action 'none'",
   "frame-ancestors 'self'",

@@ -1,0 +1,4 @@
+import {buildServer} from '../build';
+import {serverFile} from '../platform/serverFile';
+
+await buildServer(serverFile('dist'));
