@@ -1,4 +1,3 @@
-import writeWorkbook from 'write-excel-file/node';
 import type {Language, Wording} from '../../models/language';
 import {type OperatorTransfer, transferSheetRoute} from '../../models/operatorMoney';
 import type {Download} from '../platform/http/downloads';
@@ -23,6 +22,7 @@ export async function renderBankSheet(
   transfers: OperatorTransfer[],
   language: Language,
 ): Promise<Download> {
+  const {default: writeWorkbook} = await import('write-excel-file/node');
   const header = columns.map(column => ({value: column[language], fontWeight: 'bold' as const}));
   const rows = transfers.map((transfer, index) =>
     columns.map(column => {

@@ -1,4 +1,3 @@
-import bwip from 'bwip-js/node';
 import {QRPay} from 'vietnam-qr-pay';
 import type {BankAccount} from '../../models/bankAccounts';
 
@@ -7,6 +6,7 @@ const QUIET_POINTS = 8;
 
 /** A PNG data URI, on white so that it still scans from a gallery with a dark ground. */
 export async function drawQr(text: string): Promise<string> {
+  const {default: bwip} = await import('bwip-js/node');
   const png = await bwip.toBuffer({
     bcid: 'qrcode',
     text,

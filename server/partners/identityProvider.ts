@@ -1,4 +1,4 @@
-import * as openId from 'openid-client';
+import type * as OpenId from 'openid-client';
 import {reportedText} from '../../models/fields';
 
 const TIME_OUT_SECONDS = 4;
@@ -34,12 +34,12 @@ export interface ProviderLink {
   clientId: string;
   clientSecret: string;
   /** Adjustments that openid-client runs on its configuration. */
-  execute?: openId.DiscoveryRequestOptions['execute'];
+  execute?: OpenId.DiscoveryRequestOptions['execute'];
 }
 
 const wrongAnswerCodes = ['OAUTH_INVALID_RESPONSE', 'OAUTH_JWT_CLAIM_COMPARISON_FAILED'];
 
-function isWrongAnswer(error: unknown): boolean {
+function isWrongAnswer(openId: typeof OpenId, error: unknown): boolean {
   return (
     error instanceof openId.AuthorizationResponseError ||
     (error instanceof openId.ResponseBodyError && error.error === 'invalid_grant') ||
@@ -49,7 +49,7 @@ function isWrongAnswer(error: unknown): boolean {
 
 export function openIdProvider(link: ProviderLink): IdentityProvider {
   // Asked each time, so that nobody is sent to a page that is down.
-  const discover = (): Promise<openId.Configuration> =>
+  const discover = (openId: typeof OpenId): Promise<OpenId.Configuration> =>
     openId.discovery(
       new URL(link.issuer),
       link.clientId,
@@ -61,7 +61,8 @@ export function openIdProvider(link: ProviderLink): IdentityProvider {
   return {
     name: link.name,
     async pageFor({verifier, state, nonce, returnUrl}, language) {
-      return openId.buildAuthorizationUrl(await discover(), {
+      const openId = await import('openid-client');
+      return openId.buildAuthorizationUrl(await discover(openId), {
         redirect_uri: returnUrl,
         scope: 'openid profile email',
         code_challenge: await openId.calculatePKCECodeChallenge(verifier),
@@ -74,7 +75,8 @@ export function openIdProvider(link: ProviderLink): IdentityProvider {
       }).href;
     },
     async identify({verifier, state, nonce, returnUrl}, answer) {
-      const provider = await discover();
+      const openId = await import('openid-client');
+      const provider = await discover(openId);
       try {
         const tokens = await openId.authorizationCodeGrant(
           provider,
@@ -91,7 +93,7 @@ export function openIdProvider(link: ProviderLink): IdentityProvider {
           }
         );
       } catch (error) {
-        if (isWrongAnswer(error)) {
+        if (isWrongAnswer(openId, error)) {
           return undefined;
         }
         throw error;

@@ -1,4 +1,3 @@
-import nodemailer from 'nodemailer';
 import {SECOND} from '../../models/time';
 
 export interface Letter {
@@ -14,15 +13,16 @@ export interface Mail {
 
 export function smtpMail(url: string, from: string): Mail {
   const patience = 10 * SECOND;
-  const transport = nodemailer.createTransport({
+  const options = {
     url,
     connectionTimeout: patience,
     greetingTimeout: patience,
     socketTimeout: patience,
-  });
+  };
   return {
     async send(letter) {
-      await transport.sendMail({from, ...letter});
+      const {default: nodemailer} = await import('nodemailer');
+      await nodemailer.createTransport(options).sendMail({from, ...letter});
     },
   };
 }

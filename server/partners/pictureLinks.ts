@@ -1,9 +1,4 @@
-import axios from 'axios';
-import {
-  type RequestFilteringAgentOptions,
-  RequestFilteringHttpAgent,
-  RequestFilteringHttpsAgent,
-} from 'request-filtering-agent';
+import type {RequestFilteringAgentOptions} from 'request-filtering-agent';
 import {SECOND} from '../../models/time';
 import {LARGEST_UPLOAD_BYTES} from '../../models/uploads';
 
@@ -12,19 +7,24 @@ export type FetchPicture = (link: string) => Promise<Buffer | undefined>;
 
 /** The agents check each address as they connect to it, after its look-up and after a redirect. */
 export function publicPictures(guard?: RequestFilteringAgentOptions): FetchPicture {
-  const web = axios.create({
-    httpAgent: new RequestFilteringHttpAgent(guard),
-    httpsAgent: new RequestFilteringHttpsAgent(guard),
-    // A proxy's address would be checked in place of the picture's.
-    proxy: false,
-    maxRedirects: 3,
-    maxContentLength: LARGEST_UPLOAD_BYTES,
-    responseType: 'arraybuffer',
-    headers: {accept: 'image/jpeg, image/png, image/webp'},
-  });
-  return link =>
-    web.get<Buffer>(link, {signal: AbortSignal.timeout(10 * SECOND)}).then(
-      ({data}) => data,
-      () => undefined,
-    );
+  return async link => {
+    const {default: axios} = await import('axios');
+    const filtering = await import('request-filtering-agent');
+    return axios
+      .get<Buffer>(link, {
+        httpAgent: new filtering.RequestFilteringHttpAgent(guard),
+        httpsAgent: new filtering.RequestFilteringHttpsAgent(guard),
+        // A proxy's address would be checked in place of the picture's.
+        proxy: false,
+        maxRedirects: 3,
+        maxContentLength: LARGEST_UPLOAD_BYTES,
+        responseType: 'arraybuffer',
+        headers: {accept: 'image/jpeg, image/png, image/webp'},
+        signal: AbortSignal.timeout(10 * SECOND),
+      })
+      .then(
+        ({data}) => data,
+        () => undefined,
+      );
+  };
 }

@@ -1,6 +1,5 @@
 import {readFile} from 'node:fs/promises';
 import limitConcurrency from 'p-limit';
-import sharp from 'sharp';
 import {Refusal} from '../../../models/refusals';
 import {PICTURE_SIDE} from '../../../models/uploads';
 
@@ -18,14 +17,6 @@ export function fileNameOf(id: string, size: Size): string {
   return `${id.slice(-2)}/${id}${renditions[size].ending}`;
 }
 
-// Each picture is seen once, so a cache would only hold memory.
-sharp.cache(false);
-// Only these decoders ever see a user's bytes. HEIF is read just far enough to name it.
-sharp.block({operation: ['VipsForeignLoad']});
-sharp.unblock({
-  operation: ['Jpeg', 'Png', 'Webp', 'Heif'].map(format => `VipsForeignLoad${format}Buffer`),
-});
-
 // Decoded pictures are large, so few are held at a time.
 const inTurn = limitConcurrency(2);
 
@@ -33,6 +24,7 @@ const inTurn = limitConcurrency(2);
 export type Original = Buffer | string;
 
 async function render(original: Original): Promise<Record<Size, Buffer>> {
+  const {sharp} = await import('./imageLibrary');
   const bytes = typeof original === 'string' ? await readFile(original) : original;
   const {format, width, height} = await sharp(bytes, {limitInputPixels: false}).metadata();
   if (format === 'heif') {
