@@ -52,8 +52,12 @@ test('what makes no sense in a link is left out', () => {
 
 test.each([
   ['products', 'Trang chủ'],
-  ['seller/orders', 'Tổng quan'],
-])('Back from a link to one of %s leads to that mode’s tabs', async (link, tab) => {
+  ['orders', 'Đơn hàng'],
+  ['seller/orders', 'Đơn hàng'],
+  ['seller/stock', 'Sản phẩm'],
+  ['seller/customers', 'Khách hàng'],
+  ['seller/returns', 'Tổng quan'],
+])('Back from a link to one of %s leads to its own tab', async (link, tab) => {
   await openAsSeller(`${link}/${id}`);
   await press('Quay lại');
   expect(selectedTab()).toHaveAccessibleName(tab);

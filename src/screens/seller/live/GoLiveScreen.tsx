@@ -1,5 +1,5 @@
-import {useNavigation} from '@react-navigation/native';
-import type {ReactElement} from 'react';
+import {useFocusEffect, useNavigation} from '@react-navigation/native';
+import {type ReactElement, useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {EmptyState, QueryView} from '../../../components';
 import {AppScreen} from '../../../navigations/AppScreen';
@@ -11,6 +11,9 @@ import {NewLiveForm} from './components/NewLiveForm';
 export function GoLiveScreen(): ReactElement {
   const {t} = useTranslation('translation', {keyPrefix: 'goLive'});
   const navigation = useNavigation();
+  // A link opens a stream's results over this tab, which is no reason to ask for the camera.
+  const [seen, setSeen] = useState(false);
+  useFocusEffect(useCallback(() => setSeen(true), []));
   return (
     <AppScreen
       title={t('title')}
@@ -21,9 +24,11 @@ export function GoLiveScreen(): ReactElement {
         {store => {
           const standing = standingOf(store);
           return standing === 'approved' ? (
-            <CameraGate>
-              <NewLiveForm />
-            </CameraGate>
+            seen && (
+              <CameraGate>
+                <NewLiveForm />
+              </CameraGate>
+            )
           ) : (
             <EmptyState
               {...standingLooks[standing]}
