@@ -17,6 +17,7 @@ const refusals = {
   not_found: refusal(404, 'Không tìm thấy nội dung này', 'This could not be found'),
   too_large: refusal(413, 'Dữ liệu gửi lên vượt quá {limit}', 'This is larger than {limit}'),
   too_many_requests: refusal(429, 'Bạn thao tác quá nhanh. Hãy thử lại sau {seconds} giây', 'Too many requests. Try again in {seconds} s'),
+  busy: refusal(503, 'Hệ thống đang bận. Vui lòng thử lại sau giây lát', 'We are busy right now. Please try again in a moment'),
   server_error: refusal(500, 'Hệ thống đang gặp sự cố. Vui lòng thử lại', 'Something went wrong on our side. Please try again'),
 
   wrong_code: refusal(400, 'Mã chưa đúng. Bạn còn {tries} lần thử', 'That code is not right. Tries left: {tries}'),

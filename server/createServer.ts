@@ -6,12 +6,15 @@ import {SECOND} from '../models/time';
 import {workers} from './jobs/queued';
 import {sweeps} from './jobs/sweeps';
 import {openBroadcast} from './platform/broadcast';
+import {onceDatabaseAnswers} from './platform/connections';
 import {type DatabaseOptions, openDatabase} from './platform/database';
 import {createHttp} from './platform/http/createHttp';
+import {limitRequests} from './platform/http/requestLimit';
 import {migrate} from './platform/migrate';
 import {openQueue} from './platform/queue';
 import {createSchedule} from './platform/schedule';
 import {DEFAULT_REQUESTS_PER_MINUTE} from './platform/settings';
+import type {Role} from './platform/settings';
 import {signWith} from './platform/signing';
 import {createTokens} from './platform/tokens';
 import {endpoints} from './routes';
@@ -33,7 +36,8 @@ export interface Server {
   /** Not yet listening. */
   http: FastifyInstance;
   context: Context;
-  startJobs(): void;
+  /** A `server` looks after its own sockets, and leaves the rest to workers. */
+  startJobs(role?: Role): void;
   /** Does now all the background work that is due. */
   runDueJobs(): Promise<void>;
   close(): Promise<void>;
@@ -56,7 +60,7 @@ export async function createServer({
 }: ServerOptions): Promise<Server> {
   const {clock, log} = surroundings;
   const limits = {...defaultLimits, ...chosenLimits};
-  await migrate(databaseOptions.url);
+  await onceDatabaseAnswers(log, () => migrate(databaseOptions.url));
   const database = openDatabase(databaseOptions, clock, log);
   const sign = signWith(secret);
   const context: Context = {
@@ -71,7 +75,12 @@ export async function createServer({
     broadcast: await openBroadcast(databaseOptions.url, log),
   };
 
-  const http = await createHttp({log, trustedProxies, requestsPerMinute: limits.requestsPerMinute});
+  const http = await createHttp({
+    log,
+    trustedProxies,
+    countRequest: limitRequests(limits.requestsPerMinute, context.broadcast.peers),
+    isBehind: database.isBehind,
+  });
   const rooms = openRooms(context);
   const closeExpiredSockets = await mountSocket(http, context, rooms);
   endpoints.forEach(endpoint => endpoint.mount(http, context));
@@ -80,21 +89,16 @@ export async function createServer({
     await http.register(staticFiles, {root, prefix: '/console', redirect: true});
   }
 
-  const schedule = createSchedule(
-    [
-      {run: closeExpiredSockets, everyMs: SECOND},
-      ...sweeps,
-      {run: rooms.refresh, everyMs: SECOND},
-      ...Object.values(workers),
-    ],
-    context,
-  );
+  const expireSockets = {run: closeExpiredSockets, everyMs: SECOND};
+  const refreshRooms = {run: rooms.refresh, everyMs: SECOND};
+  const all = [expireSockets, ...sweeps, refreshRooms, ...Object.values(workers)];
+  const schedule = createSchedule(all, context);
   context.queue.onAdded(kind => schedule.wake(workers[kind]));
 
   return {
     http,
     context,
-    startJobs: schedule.start,
+    startJobs: role => schedule.start(role === 'server' ? [expireSockets, refreshRooms] : all),
     runDueJobs: schedule.runAll,
     async close() {
       await Promise.all([http.close(), schedule.stop()]);

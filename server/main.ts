@@ -77,8 +77,11 @@ const server = await createServer({
   fetchPicture: publicPictures(),
 });
 
-await server.http.listen({host: settings.HOST, port: settings.PORT});
-server.startJobs();
+if (settings.ROLE !== 'worker') {
+  // Node's default would make most of a crowd that connects at once try again a second later.
+  await server.http.listen({host: settings.HOST, port: settings.PORT, backlog: 4096});
+}
+server.startJobs(settings.ROLE);
 server.context.log.info('The server has started');
 
 await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);

@@ -54,7 +54,7 @@ export function modelOverHttp({
   key,
   timeoutMs = 12 * SECOND,
 }: ModelLink): LanguageModel {
-  const dispatcher = new Agent({maxResponseSize: LARGEST_ANSWER_BYTES});
+  const dispatcher = new Agent({maxResponseSize: LARGEST_ANSWER_BYTES, connections: 128});
   return {
     timeoutMs,
     async complete(messages, tools, signal) {

@@ -1,4 +1,5 @@
 import {SECOND} from '../../models/time';
+import {WaitingLine} from '../platform/WaitingLine';
 
 export interface Letter {
   to: string;
@@ -19,10 +20,16 @@ export function smtpMail(url: string, from: string): Mail {
     greetingTimeout: patience,
     socketTimeout: patience,
   };
+  const line = new WaitingLine({
+    name: 'mail',
+    places: 32,
+    patienceMs: patience / 2,
+    mostWaiting: 500,
+  });
   return {
     async send(letter) {
       const {default: nodemailer} = await import('nodemailer');
-      await nodemailer.createTransport(options).sendMail({from, ...letter});
+      await line.run(() => nodemailer.createTransport(options).sendMail({from, ...letter}));
     },
   };
 }

@@ -5,8 +5,10 @@ import type {z} from 'zod';
 import {MINUTE, SECOND} from '../../models/time';
 import type {Clock} from '../platform/clock';
 import {sameSecretText} from '../platform/signing';
+import {WaitingLine} from '../platform/WaitingLine';
 
 const LARGEST_CLOCK_GAP = 5 * MINUTE;
+const TIME_OUT = 5 * SECOND;
 
 export interface PartnerLink {
   url: string;
@@ -52,23 +54,33 @@ export function isSignedAndFresh(
   );
 }
 
+// One for each partner, so that one that hangs holds a bounded number of our sockets.
+const lines = new Map<string, WaitingLine>();
+
+function lineTo(url: string): WaitingLine {
+  const line =
+    lines.get(url) ?? new WaitingLine({name: 'a partner', places: 128, patienceMs: TIME_OUT});
+  lines.set(url, line);
+  return line;
+}
+
 /** Rejects unless the partner answers 200 in time, with a body of the expected shape. */
-export async function callPartner<Answer extends z.ZodType>(
-  {url, secret, clock, timeoutMs = 5 * SECOND}: PartnerLink,
+export function callPartner<Answer extends z.ZodType>(
+  {url, secret, clock, timeoutMs = TIME_OUT}: PartnerLink,
   operation: string,
   payload: object,
   answer: Answer,
 ): Promise<z.output<Answer>> {
-  const body = JSON.stringify(payload);
-  const response = await request(`${url}/${operation}`, {
-    method: 'POST',
-    headers: signedHeaders(secret, clock.now(), {operation, body}),
-    body,
-    signal: AbortSignal.timeout(timeoutMs),
+  const signal = AbortSignal.timeout(timeoutMs);
+  return lineTo(url).run(async () => {
+    signal.throwIfAborted();
+    const body = JSON.stringify(payload);
+    const headers = signedHeaders(secret, clock.now(), {operation, body});
+    const response = await request(`${url}/${operation}`, {method: 'POST', headers, body, signal});
+    if (response.statusCode !== 200) {
+      await response.body.dump();
+      throw new Error(`The partner answered ${operation} with status ${response.statusCode}.`);
+    }
+    return answer.parse(await response.body.json());
   });
-  if (response.statusCode !== 200) {
-    await response.body.dump();
-    throw new Error(`The partner answered ${operation} with status ${response.statusCode}.`);
-  }
-  return answer.parse(await response.body.json());
 }

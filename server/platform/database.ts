@@ -2,11 +2,11 @@ import pg from 'pg';
 import type {Logger} from 'pino';
 import sql, {type Sql} from 'sql-template-tag';
 import type {Clock} from './clock';
-import {GatheringSocket} from './GatheringSocket';
-import {type Queries, queriesOn, runStatement, type Statement, valueTypes} from './queries';
+import {type DatabaseOptions, openPool, type Pool} from './pool';
+import {type Queries, queriesOn, runStatement, type Statement} from './queries';
 
 export {empty, join, raw, type Sql} from 'sql-template-tag';
-export {type Queries, sql};
+export {type DatabaseOptions, type Queries, sql};
 
 const DEADLOCK = '40P01';
 const MOST_TRIES = 3;
@@ -22,9 +22,8 @@ export interface Transaction extends Queries {
 /** `work` runs again after a deadlock, so it must act only through `tx`. */
 export type Transact = <T>(work: (tx: Transaction) => Promise<T>) => Promise<T>;
 
-export interface Database extends Queries {
+export interface Database extends Queries, Pick<Pool, 'isBehind' | 'load' | 'close'> {
   transaction: Transact;
-  close(): Promise<void>;
 }
 
 async function runTransaction<T>(
@@ -67,34 +66,14 @@ async function runTransaction<T>(
   return {result, effects};
 }
 
-export interface DatabaseOptions {
-  url: string;
-  connections: number;
-}
-
 export function openDatabase(options: DatabaseOptions, clock: Clock, log: Logger): Database {
-  const pool = new pg.Pool({
-    connectionString: options.url,
-    max: options.connections,
-    connectionTimeoutMillis: 10_000,
-    idleTimeoutMillis: 300_000,
-    idle_in_transaction_session_timeout: 60_000,
-    // Compiling a plan takes longer than any of our statements.
-    options: '-c jit=off',
-    pipeline: true,
-    stream: () => new GatheringSocket(),
-    types: valueTypes,
-  });
-  const reportLoss = (err: Error): void => log.warn({err}, 'A database connection was lost');
-  pool.on('connect', client => client.on('error', reportLoss));
-  pool.on('error', () => {}); // The connection has reported it.
+  const {forStatement, forTransaction, ...pool} = openPool(options, log);
 
   async function transact<T>(work: (tx: Transaction) => Promise<T>, tries: number): Promise<T> {
-    const client = await pool.connect();
     try {
-      const {result, effects} = await runTransaction(client, clock.now(), async tx =>
-        work(tx),
-      ).finally(() => client.release());
+      const {result, effects} = await forTransaction(client =>
+        runTransaction(client, clock.now(), async tx => work(tx)),
+      );
       effects.forEach(effect => effect());
       return result;
     } catch (err) {
@@ -107,9 +86,9 @@ export function openDatabase(options: DatabaseOptions, clock: Clock, log: Logger
   }
 
   return {
-    ...queriesOn(statement => runStatement(pool, statement)),
+    ...queriesOn(statement => forStatement(client => runStatement(client, statement))),
     transaction: work => transact(work, MOST_TRIES),
-    close: () => pool.end(),
+    ...pool,
   };
 }
 

@@ -46,7 +46,7 @@ const camelCase = remembered(name =>
 
 /** Each distinct text is prepared once per connection, so pass lists as arrays, not as text. */
 export function runStatement(
-  on: pg.Pool | pg.PoolClient,
+  on: pg.PoolClient,
   {text, values}: Statement,
 ): Promise<pg.QueryArrayResult> {
   return on.query({name: statementName(text), text, values, rowMode: 'array'});

@@ -1,8 +1,12 @@
 import PgBoss from 'pg-boss';
 import type {Logger} from 'pino';
+import {MINUTE, SECOND} from '../../models/time';
+import {connectingTo, onceDatabaseAnswers, settingUpAlone} from './connections';
 import type {Transaction} from './database';
 
 const AT_ONCE = 8;
+// A process that is asked to stop waits for the run under way.
+const LONGEST_RUN = 10 * SECOND;
 
 // The waits double from 2 s, so the last try comes after some days.
 const patience = {retryLimit: 18, retryDelay: 2, retryBackoff: true, expireInSeconds: 60};
@@ -15,7 +19,7 @@ export interface Queue<Jobs> {
     kind: Kind,
     data: Jobs[Kind],
   ): Promise<void>;
-  /** Works until none is ready. `hurry` also takes, once, those waiting for their next try. */
+  /** Works a while, or until none is ready. `hurry` takes all, and once those awaiting their next try. */
   work<Kind extends keyof Jobs & string>(
     kind: Kind,
     handle: (data: Jobs[Kind], isLastTry: boolean) => Promise<void>,
@@ -25,22 +29,32 @@ export interface Queue<Jobs> {
   close(): Promise<void>;
 }
 
+async function startBoss(url: string, kinds: string[], log: Logger): Promise<PgBoss> {
+  // pg-boss hands these on to its pool.
+  const connection = {...connectingTo(url), query_timeout: MINUTE} as PgBoss.DatabaseOptions;
+  const boss = new PgBoss({...connection, max: 1, schedule: false, maintenanceIntervalSeconds: 10});
+  boss.on('error', err => log.warn({err}, 'The job queue reported a fault'));
+  await boss.start();
+  try {
+    for (const kind of kinds) {
+      await boss.createQueue(kind);
+    }
+  } catch (error) {
+    await boss.stop();
+    throw error;
+  }
+  return boss;
+}
+
 export async function openQueue<Jobs extends Record<keyof Jobs, object>>(
   url: string,
   kinds: string[],
   log: Logger,
 ): Promise<Queue<Jobs>> {
-  const boss = new PgBoss({
-    connectionString: url,
-    max: 1,
-    schedule: false,
-    maintenanceIntervalSeconds: 30,
-  });
-  boss.on('error', err => log.warn({err}, 'The job queue reported a fault'));
-  await boss.start();
-  for (const kind of kinds) {
-    await boss.createQueue(kind);
-  }
+  // Two processes that create a queue together can deadlock.
+  const boss = await onceDatabaseAnswers(log, () =>
+    settingUpAlone(url, () => startBoss(url, kinds, log)),
+  );
   let added: (kind: keyof Jobs) => void = () => {};
 
   return {
@@ -63,7 +77,8 @@ export async function openQueue<Jobs extends Record<keyof Jobs, object>>(
           return false;
         }
       };
-      for (let ignoreStartAfter = hurry; ;) {
+      const until = hurry ? Infinity : performance.now() + LONGEST_RUN;
+      for (let ignoreStartAfter = hurry; performance.now() < until;) {
         const options = {batchSize: AT_ONCE, includeMetadata: true, ignoreStartAfter} as const;
         const jobs = await boss.fetch<Jobs[typeof kind]>(kind, options);
         if (jobs.length === 0) {

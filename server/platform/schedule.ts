@@ -1,4 +1,6 @@
 import type {Logger} from 'pino';
+import {isOutage} from './connections';
+import {Unavailable} from './Unavailable';
 
 export interface Sweep<Context> {
   /** `hurry` asks for work that would otherwise wait for its next try. */
@@ -7,8 +9,9 @@ export interface Sweep<Context> {
 }
 
 export interface Schedule<Context> {
-  start(): void;
-  /** Runs a sweep ahead of its time, once the schedule has started. */
+  /** From now on runs these of its sweeps, each at its own pace. */
+  start(chosen: Sweep<Context>[]): void;
+  /** Runs a sweep ahead of its time, if it has been started. */
   wake(sweep: Sweep<Context>): void;
   /** Runs every sweep now, in the order listed, and rejects if one fails. */
   runAll(): Promise<void>;
@@ -21,7 +24,7 @@ export function createSchedule<Context extends {log: Logger}>(
   context: Context,
 ): Schedule<Context> {
   const running = new Map<Sweep<Context>, Promise<void>>();
-  let timers: NodeJS.Timeout[] = [];
+  const timers = new Map<Sweep<Context>, NodeJS.Timeout>();
 
   function run(sweep: Sweep<Context>, hurry: boolean): Promise<void> {
     const started = sweep.run(context, hurry).finally(() => running.delete(sweep));
@@ -30,17 +33,18 @@ export function createSchedule<Context extends {log: Logger}>(
   }
 
   function wake(sweep: Sweep<Context>): void {
-    if (timers.length > 0 && !running.has(sweep)) {
-      run(sweep, false).catch(err =>
-        context.log.error({err, sweep: sweep.run.name}, 'A sweep failed'),
-      );
+    if (timers.has(sweep) && !running.has(sweep)) {
+      run(sweep, false).catch(err => {
+        const level = err instanceof Unavailable || isOutage(err) ? 'warn' : 'error';
+        context.log[level]({err, sweep: sweep.run.name}, 'A sweep failed');
+      });
     }
   }
 
   return {
-    start() {
-      timers = sweeps.map(sweep => setInterval(wake, sweep.everyMs, sweep));
-      sweeps.forEach(wake);
+    start(chosen) {
+      chosen.forEach(sweep => timers.set(sweep, setInterval(wake, sweep.everyMs, sweep)));
+      chosen.forEach(wake);
     },
     wake,
     async runAll() {
@@ -53,7 +57,8 @@ export function createSchedule<Context extends {log: Logger}>(
       }
     },
     async stop() {
-      timers.splice(0).forEach(clearInterval);
+      timers.forEach(timer => clearInterval(timer));
+      timers.clear();
       await Promise.allSettled(running.values());
     },
   };

@@ -13,6 +13,10 @@ export const databaseSettings = z.object({
   DATABASE_CONNECTIONS: z.coerce.number().int().min(2).default(10),
 });
 
+/** A process answers requests, does the background work, or both. */
+const role = z.enum(['both', 'server', 'worker']);
+export type Role = z.infer<typeof role>;
+
 const account = bankAccountInputSchema.shape;
 const allOrNone = [
   ['BANK_BIN', 'BANK_ACCOUNT_NUMBER', 'BANK_ACCOUNT_HOLDER', 'BANK_SECRET'],
@@ -24,6 +28,7 @@ const allOrNone = [
 
 export const serverSettings = databaseSettings
   .extend({
+    ROLE: role.default('both'),
     HOST: z.string().default('127.0.0.1'),
     PORT: z.coerce.number().int().min(0).max(65535).default(4000),
     PUBLIC_URL: webAddress,

@@ -1,6 +1,8 @@
 import {z} from 'zod';
 import {type ChatEvent, chatSendSchema, clientIdSchema} from '../../models/chat';
 import {parseOrRefuse, Refusal} from '../../models/refusals';
+import {busy} from '../platform/http/failures';
+import {Unavailable} from '../platform/Unavailable';
 import {authorize, onBehalfOf} from '../usecases/accounts/authorize';
 import type {Context} from '../usecases/context';
 import {askSupport} from '../usecases/support/askSupport';
@@ -54,7 +56,7 @@ export function takeChatFrames(
     }
     waiting += 1;
     previous = previous.then(async () => {
-      await answer(frame).catch(err => refuse(frame, err));
+      await answer(frame).catch(err => refuse(frame, err instanceof Unavailable ? busy : err));
       waiting -= 1;
     });
   };

@@ -1,11 +1,13 @@
 import websocket, {type WebSocket} from '@fastify/websocket';
 import type {FastifyInstance} from 'fastify';
+import limitConcurrency from 'p-limit';
 import {z} from 'zod';
 import {defaultLanguage, languages} from '../../models/language';
 import {liveFrameSchema} from '../../models/liveComments';
 import {Refusal} from '../../models/refusals';
 import {SOCKET_PATH, SOCKET_PING_SECONDS, SOCKET_SIGNED_OUT} from '../../models/socket';
 import {SECOND} from '../../models/time';
+import {newId} from '../platform/ids';
 import {findUserOfSession} from '../records/users';
 import type {Context} from '../usecases/context';
 import {sessionTopic, userTopic} from '../usecases/steps/announce';
@@ -16,6 +18,8 @@ import type {Rooms} from './liveFrames';
 const LARGEST_FRAME_BYTES = 16 * 1024;
 const MOST_SOCKETS_PER_USER = 20;
 const TRY_AGAIN = 1013;
+const TOO_MANY = 'Too many sockets are open for this user';
+const GREETINGS_AT_ONCE = 2;
 
 const querySchema = z.object({
   token: z.string().catch(''),
@@ -24,10 +28,20 @@ const querySchema = z.object({
 });
 
 interface Connection {
+  id: string;
+  /** How many sockets its user had when it opened, as far as the servers have said. */
+  earlier: number;
   socket: WebSocket;
   sessionId: string;
   expiresAt: number;
   answeredPing: boolean;
+}
+
+/** Without `held`, it asks the other servers how many sockets they hold for the user. */
+interface Census {
+  userId: string;
+  asker: string;
+  held?: number;
 }
 
 /** Serves the socket, and gives the way to close those whose tokens have expired. */
@@ -39,6 +53,20 @@ export async function mountSocket(
   const {broadcast, tokens, clock, database, log} = context;
   const byUser = new Map<string, Set<Connection>>();
   const everyConnection = (): Connection[] => [...byUser.values()].flatMap(own => [...own]);
+
+  // Nothing is stored, so a server that dies leaves no sockets on the count.
+  const tellOthers = broadcast.peers<Census>('sockets', ({userId, asker, held}) => {
+    const own = byUser.get(userId);
+    const asking = own && [...own].find(({id}) => id === asker);
+    if (own && held === undefined) {
+      tellOthers({userId, asker, held: own.size});
+    } else if (asking && held) {
+      asking.earlier += held;
+      if (asking.earlier >= MOST_SOCKETS_PER_USER) {
+        asking.socket.close(TRY_AGAIN, TOO_MANY);
+      }
+    }
+  });
 
   // A sign-out may be among what this socket has not heard.
   async function greet({socket, sessionId}: Connection): Promise<void> {
@@ -74,16 +102,19 @@ export async function mountSocket(
     }
     const own = byUser.get(claims.sub) ?? new Set();
     if (own.size >= MOST_SOCKETS_PER_USER) {
-      return socket.close(TRY_AGAIN, 'Too many sockets are open for this user');
+      return socket.close(TRY_AGAIN, TOO_MANY);
     }
 
     const connection = {
+      id: newId(),
+      earlier: own.size,
       socket,
       sessionId: claims.sid,
       expiresAt: claims.exp * SECOND,
       answeredPing: true,
     };
     byUser.set(claims.sub, own.add(connection));
+    tellOthers({userId: claims.sub, asker: connection.id});
     const subscriptions = [
       broadcast.listen(userTopic(claims.sub), message => send(socket, message[language])),
       broadcast.listen(sessionTopic(claims.sid), () => socket.close(SOCKET_SIGNED_OUT)),
@@ -120,7 +151,12 @@ export async function mountSocket(
     }
   }, SOCKET_PING_SECONDS * SECOND);
   http.addHook('onClose', async () => clearInterval(heartbeat));
-  broadcast.onGap(() => everyConnection().forEach(greet));
+  // Each client refetches when it is greeted, so they are not all greeted at once.
+  const inTurn = limitConcurrency(GREETINGS_AT_ONCE);
+  broadcast.onGap(() => {
+    inTurn.clearQueue();
+    everyConnection().forEach(connection => inTurn(greet, connection));
+  });
 
   return async function closeExpiredSockets() {
     const now = clock.now().getTime();

@@ -5,6 +5,8 @@ import {SECOND} from '../../models/time';
 import type {ServerAddress} from '../device';
 
 const TIME_OUT = 15 * SECOND;
+const MOST_TRIES = 3;
+const LONGEST_PAUSE = 5 * SECOND;
 
 export type Request = AxiosRequestConfig<unknown> & {method: string; url: string};
 export type Outcome<Data = unknown> =
@@ -30,6 +32,16 @@ function failureFrom({response, code}: AxiosError): Failure {
     : {kind: 'server'};
 }
 
+/** A late PUT or DELETE could undo a newer one, so only reads and POSTs are sent again unasked. */
+function pauseBeforeRetry({method}: Request, {response}: AxiosError): number | undefined {
+  const refusal = refusalSchema.safeParse(response?.data).data;
+  const pause = (refusal?.retryAfterSeconds ?? Infinity) * SECOND;
+  // Partly random, so that a crowd that was turned away together does not come back together.
+  return refusal?.code === 'busy' && pause <= LONGEST_PAUSE && ['GET', 'POST'].includes(method)
+    ? pause * (1 + Math.random() / 2)
+    : undefined;
+}
+
 export function createHttp({url, adapter}: ServerAddress, language: () => Language): Http {
   const instance = axios.create({
     baseURL: url,
@@ -39,15 +51,22 @@ export function createHttp({url, adapter}: ServerAddress, language: () => Langua
     transitional: {clarifyTimeoutError: true, silentJSONParsing: false},
   });
 
-  return async request => {
+  async function send<Data>(request: Request, tries: number): Promise<Outcome<Data>> {
     try {
       const {data} = await instance.request(withHeader(request, 'Accept-Language', language()));
       return {data};
     } catch (error) {
-      if (isAxiosError(error)) {
+      if (!isAxiosError(error)) {
+        throw error;
+      }
+      const pause = tries < MOST_TRIES ? pauseBeforeRetry(request, error) : undefined;
+      if (pause === undefined) {
         return {error: failureFrom(error)};
       }
-      throw error;
+      await new Promise<void>(resume => setTimeout(resume, pause));
+      return send(request, tries + 1);
     }
-  };
+  }
+
+  return request => send(request, 1);
 }

@@ -1,12 +1,15 @@
 import {randomUUID} from 'node:crypto';
 import cors from '@fastify/cors';
 import multipart from '@fastify/multipart';
-import rateLimit from '@fastify/rate-limit';
+import {normalizeIP} from '@fastify/rate-limit';
 import Fastify, {type FastifyBaseLogger, type FastifyInstance, LogController} from 'fastify';
 import helmet from 'helmet';
 import {Refusal} from '../../../models/refusals';
-import {MINUTE, SECOND} from '../../../models/time';
+import {MINUTE} from '../../../models/time';
+import {Unavailable} from '../Unavailable';
+import {watchEventLoop} from './eventLoop';
 import {LARGEST_BODY_KB, sendFailure} from './failures';
+import type {CountRequest} from './requestLimit';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -19,8 +22,12 @@ export interface HttpOptions {
   log: FastifyBaseLogger;
   /** The proxies whose `X-Forwarded-For` is believed, as addresses or ranges with commas between. */
   trustedProxies?: string;
-  requestsPerMinute: number;
+  countRequest: CountRequest;
+  /** Whether the database has too much waiting to take another request. */
+  isBehind(writes: boolean): boolean;
 }
+
+const overloaded = new Unavailable('The server is overloaded.');
 
 const secureHeaders = helmet({
   // The app's previews and shared links show our pictures from other origins.
@@ -39,6 +46,8 @@ export async function createHttp(options: HttpOptions): Promise<FastifyInstance>
     // Pages of text pasted into a search get the route's own refusal, where Node would send a bare 431.
     http: {maxHeaderSize: 64 * 1024},
     requestTimeout: 2 * MINUTE,
+    // While it stops, it answers what still comes and then closes the connection.
+    return503OnClosing: false,
     frameworkErrors: sendFailure,
   });
 
@@ -61,18 +70,19 @@ export async function createHttp(options: HttpOptions): Promise<FastifyInstance>
   // Any origin may call: a browser never attaches our tokens by itself.
   await http.register(cors, {methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'], maxAge: 7200});
   await http.register(multipart, {limits: {files: 1, parts: 10}});
-  await http.register(rateLimit, {global: false});
-  http.addHook(
-    'onRequest',
-    http.rateLimit({
-      max: options.requestsPerMinute,
-      timeWindow: MINUTE,
-      errorResponseBuilder(_, {ttl}) {
-        const seconds = Math.ceil(ttl / SECOND);
-        return new Refusal('too_many_requests', {values: {seconds}, retryAfterSeconds: seconds});
-      },
-    }),
-  );
+
+  const eventLoop = watchEventLoop();
+  http.addHook('onClose', async () => eventLoop.stop());
+  // Turned away at the door, so that no work is spent on a request that cannot be finished.
+  http.addHook('onRequest', (request, _, done) => {
+    if (eventLoop.isSwamped() || options.isBehind(request.method !== 'GET')) {
+      return done(overloaded);
+    }
+    const seconds = options.countRequest(normalizeIP(request.ip));
+    return seconds > 0
+      ? done(new Refusal('too_many_requests', {values: {seconds}, retryAfterSeconds: seconds}))
+      : done();
+  });
 
   http.setErrorHandler(sendFailure);
   http.setNotFoundHandler((request, reply) =>

@@ -1,12 +1,19 @@
 import type {FastifyReply, FastifyRequest} from 'fastify';
 import {Refusal} from '../../../models/refusals';
+import {SECOND} from '../../../models/time';
+import {Unavailable} from '../Unavailable';
 import {languageOf} from './requests';
 
 export const LARGEST_BODY_KB = 256;
 
+export const busy = new Refusal('busy', {retryAfterSeconds: 2});
+
 function refusalFor(error: Error & {code?: string; statusCode?: number}): Refusal {
   if (error instanceof Refusal) {
     return error;
+  }
+  if (error instanceof Unavailable) {
+    return busy;
   }
   if (error.statusCode === 413) {
     return new Refusal('too_large', {values: {limit: `${LARGEST_BODY_KB} KB`}});
@@ -14,10 +21,17 @@ function refusalFor(error: Error & {code?: string; statusCode?: number}): Refusa
   return new Refusal((error.statusCode ?? 500) < 500 ? 'unreadable_request' : 'server_error');
 }
 
+// A line for each refusal would add to the overload.
+let quietUntil = 0;
+
 export function sendFailure(error: Error, request: FastifyRequest, reply: FastifyReply): void {
   const refusal = refusalFor(error);
   if (refusal.code === 'server_error') {
     request.log.error({err: error, route: request.routeOptions.url}, 'A request failed');
+  }
+  if (refusal === busy && performance.now() >= quietUntil) {
+    quietUntil = performance.now() + SECOND;
+    request.log.warn({err: error}, 'Requests are being refused with 503');
   }
   if (refusal.details.retryAfterSeconds !== undefined) {
     reply.header('retry-after', refusal.details.retryAfterSeconds);

@@ -1,6 +1,7 @@
 import {groupDigits} from '../../../models/money';
 import {DAY, later, MINUTE, SECOND} from '../../../models/time';
 import type {Transaction} from '../../platform/database';
+import {Unavailable} from '../../platform/Unavailable';
 import {
   deleteImportsBefore,
   finishBatch,
@@ -66,6 +67,10 @@ export function runImports(context: Context, hurry: boolean): Promise<void> {
         });
         worked ||= stepped;
       } catch (err) {
+        // An outage is not the import's fault, and must not use up its tries.
+        if (err instanceof Unavailable) {
+          throw err;
+        }
         log.warn({err, id}, 'A batch of an import failed');
         await postponeImport(database, id, later(clock.now(), MINUTE), MOST_FAILURES);
       }

@@ -1,0 +1,111 @@
+import pg from 'pg';
+import type {Logger} from 'pino';
+import {SECOND} from '../../models/time';
+import {connectingTo, isOutage, PATIENCE} from './connections';
+import {GatheringSocket} from './GatheringSocket';
+import {valueTypes} from './queries';
+import {Unavailable} from './Unavailable';
+import {WaitingLine} from './WaitingLine';
+
+const LOCK_NOT_GRANTED = '55P03';
+const SHARE_KEPT_FOR_READS = 0.2;
+// More than the largest crowd that we promise to serve, so that a burst waits its turn.
+const MOST_WAITING = 3000;
+const DEAD_AFTER = 30 * SECOND;
+
+export interface DatabaseOptions {
+  url: string;
+  connections: number;
+}
+
+type Work<T> = (client: pg.PoolClient) => Promise<T>;
+
+/** Lends connections. A wait that is hopeless and an outage both reject with `Unavailable`. */
+export interface Pool {
+  forStatement<T>(work: Work<T>): Promise<T>;
+  /** Transactions can wait on each other's locks, so they never get every connection. */
+  forTransaction<T>(work: Work<T>): Promise<T>;
+  /** Whether a new request would wait for longer than a client does. */
+  isBehind(writes: boolean): boolean;
+  load(): {open: number; idle: number; waiting: number};
+  close(): Promise<void>;
+}
+
+function isTooLong(line: WaitingLine): boolean {
+  return line.waiting >= MOST_WAITING || line.longestWaitMs >= PATIENCE;
+}
+
+export function openPool({url, connections}: DatabaseOptions, log: Logger): Pool {
+  const sockets = new Set<GatheringSocket>();
+  function openSocket(): GatheringSocket {
+    const socket = new GatheringSocket();
+    sockets.add(socket);
+    return socket.once('close', () => sockets.delete(socket));
+  }
+
+  const pool = new pg.Pool({
+    ...connectingTo(url),
+    max: connections,
+    idleTimeoutMillis: 0,
+    idle_in_transaction_session_timeout: 60 * SECOND,
+    lock_timeout: PATIENCE,
+    // Compiling a plan takes longer than any of our statements.
+    options: '-c jit=off',
+    pipeline: true,
+    stream: openSocket,
+    types: valueTypes,
+  });
+  const reportLoss = (err: Error): void => log.warn({err}, 'A database connection was lost');
+  pool.on('connect', client => client.on('error', reportLoss));
+  pool.on('error', () => {}); // The connection has reported it.
+
+  const everyone = new WaitingLine({name: 'a connection', places: connections, patienceMs: 2500});
+  const transactions = new WaitingLine({
+    name: 'a transaction',
+    places: connections - Math.round(connections * SHARE_KEPT_FOR_READS),
+    patienceMs: 5 * SECOND,
+  });
+
+  // A host that vanishes leaves its connections silent for many minutes, even once another has its address.
+  const watch = setInterval(() => {
+    if (everyone.stalledMs >= DEAD_AFTER) {
+      sockets.forEach(socket => socket.destroy());
+    }
+  }, SECOND).unref();
+
+  function unavailable(cause: unknown): never {
+    throw new Unavailable('The database did not answer.', {cause});
+  }
+
+  async function lend<T>(work: Work<T>): Promise<T> {
+    const client = await pool.connect().catch(unavailable);
+    let isBroken = false;
+    try {
+      return await work(client);
+    } catch (error) {
+      isBroken = isOutage(error);
+      if (isBroken || (error instanceof pg.DatabaseError && error.code === LOCK_NOT_GRANTED)) {
+        unavailable(error);
+      }
+      throw error;
+    } finally {
+      client.release(isBroken);
+    }
+  }
+
+  return {
+    forStatement: work => everyone.run(() => lend(work)),
+    // It has waited once already.
+    forTransaction: work => transactions.run(() => everyone.run(() => lend(work), true)),
+    isBehind: writes => isTooLong(everyone) || (writes && isTooLong(transactions)),
+    load: () => ({
+      open: pool.totalCount,
+      idle: pool.idleCount,
+      waiting: everyone.waiting + transactions.waiting,
+    }),
+    close() {
+      clearInterval(watch);
+      return pool.end();
+    },
+  };
+}
