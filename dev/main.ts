@@ -14,6 +14,7 @@ async function start(): Promise<DevServer> {
     databaseUrl: databaseUrlFromEnvironment(),
     port: flags.port,
     pages,
+    unconnected: flags.unconnected,
     async load(context) {
       // A failed build is reported and tried again when a page is opened.
       const building = Promise.allSettled([pages?.refresh('preview')]);

@@ -89,6 +89,7 @@ export const remediesOfCase = {
   unmatched_payment: ['match', 'sent_back', 'keep'],
   carrier_balance: ['settled', 'cover'],
   silent_parcel: ['delivered', 'lost', 'noted'],
+  unscanned_parcel: ['noted', 'not_picked_up'],
   contradicting_event: ['noted'],
 } as const;
 export type CaseKind = keyof typeof remediesOfCase;

@@ -2,7 +2,15 @@ import type {Language, Wording} from './language';
 import type {OrderMove, Side} from './orderFlow';
 
 export type OrderEventCode =
-  OrderMove | 'placed' | 'paid' | 'payment_failed' | 'handed_over' | 'delivery_failed' | 'refunded';
+  | OrderMove
+  | 'placed'
+  | 'paid'
+  | 'payment_failed'
+  | 'handed_over'
+  | 'code_corrected'
+  | 'not_scanned'
+  | 'delivery_failed'
+  | 'refunded';
 
 /** `tells` is who gets a notification of it. */
 export type EventWording = Wording & {tells: Side[]};
@@ -18,6 +26,8 @@ export const orderEvents: Record<OrderEventCode, EventWording> = {
   payment_failed: worded('Thanh toán không thành công', 'Payment failed', 'buyer'),
   accepted: worded('Xưởng đã xác nhận', 'Accepted by the factory', 'buyer'),
   handed_over: worded('Xưởng đã bàn giao kiện hàng', 'Handed to the carrier'),
+  code_corrected: worded('Đã sửa mã vận đơn', 'Tracking code corrected'),
+  not_scanned: worded('Đơn vị vận chuyển chưa xác nhận mã vận đơn', 'The carrier has not confirmed the tracking code', 'seller'),
   picked_up: worded('Đã lấy hàng tại xưởng', 'Picked up at the factory', 'buyer'),
   in_transit: worded('Đang vận chuyển', 'In transit'),
   out_for_delivery: worded('Đang giao đến người nhận', 'Out for delivery', 'buyer'),

@@ -101,7 +101,12 @@ const transitions = {
   sold_out: {from: ['pending'], to: 'cancelled'},
   payment_expired: {from: ['pending'], to: 'cancelled', only: isOverdue},
   not_accepted: {from: ['pending'], to: 'cancelled', only: isOverdue},
-  not_picked_up: {from: ['confirmed'], to: 'cancelled', only: isOverdue},
+  // With no deadline left, it is with an operator.
+  not_picked_up: {
+    from: ['confirmed'],
+    to: 'cancelled',
+    only: (order, now) => !order.deadline || isOverdue(order, now),
+  },
   picked_up: {from: ['confirmed'], to: 'shipped'},
   in_transit: {from: ['confirmed'], to: 'shipped'},
   out_for_delivery: {from: ['confirmed'], to: 'shipped'},

@@ -48,6 +48,8 @@ export const orderSchema = z.object({
   paymentStatus: z.enum(paymentStatuses),
   status: z.enum(orderStatuses),
   trackingCode: z.string().nullable(),
+  /** The seller hands it in at the carrier's counter and gives its tracking code. */
+  atCounter: z.boolean(),
   /** By when it must be paid, accepted or picked up. Once delivered, when it can last be returned. */
   deadline: momentSchema.nullable(),
   handedOverAt: momentSchema.nullable(),

@@ -26,6 +26,23 @@ const problems = {
     vi: 'Mã gồm 12 chữ cái không dấu và chữ số',
     en: 'The code has 12 letters and digits',
   },
+  trackingCode: {
+    vi: 'Mã vận đơn gồm 6 đến 40 chữ cái không dấu và chữ số',
+    en: 'A tracking code has 6 to 40 letters and digits',
+  },
+  ownOrderCode: {
+    vi: 'Đây là mã đơn hàng. Hãy dùng mã vận đơn trên biên nhận',
+    en: 'This is the order’s code. Use the tracking code on the receipt',
+  },
+  trackingCodeTaken: {
+    vi: 'Mã này đã thuộc về một kiện hàng khác',
+    en: 'This code belongs to another parcel',
+  },
+  notHeavier: {vi: 'Phải nặng hơn nấc trước', en: 'Must be heavier than the step before'},
+  belowLeastDays: {
+    vi: 'Không thể ít hơn số ngày sớm nhất',
+    en: 'Cannot be fewer than the earliest',
+  },
   amount: {
     vi: 'Hãy nhập số tiền, ví dụ 150.000 hoặc 150k',
     en: 'Enter an amount, such as 150,000 or 150k',

@@ -2,7 +2,12 @@ import {type EventWording, orderEvents, worded} from './orderEvents';
 import type {ReturnMove} from './returnFlow';
 
 export type ReturnEventCode =
-  ReturnMove | 'requested' | 'in_transit' | 'out_for_delivery' | 'delivery_failed';
+  | ReturnMove
+  | 'requested'
+  | 'code_corrected'
+  | 'in_transit'
+  | 'out_for_delivery'
+  | 'delivery_failed';
 
 // prettier-ignore
 export const returnEvents: Record<ReturnEventCode, EventWording> = {
@@ -14,7 +19,8 @@ export const returnEvents: Record<ReturnEventCode, EventWording> = {
   not_appealed: worded('Đã hết hạn khiếu nại', 'The time to appeal has ended'),
   withdrawn: worded('Người mua đã rút yêu cầu', 'Withdrawn by the buyer', 'seller'),
   lapsed: worded('Đã đóng vì hàng không được gửi đúng hạn', 'Closed: the parcel was not sent in time', 'buyer', 'seller'),
-  sent: worded('Hàng trả đã được gửi đi', 'The return parcel was picked up', 'seller'),
+  sent: worded('Hàng trả đã được gửi đi', 'The return parcel was sent', 'seller'),
+  code_corrected: orderEvents.code_corrected,
   in_transit: orderEvents.in_transit,
   out_for_delivery: worded('Đang giao đến xưởng', 'Out for delivery to the factory'),
   delivery_failed: {...orderEvents.delivery_failed, tells: ['seller']},

@@ -129,3 +129,10 @@ export function returnActionsOf(
     return rule.side === side && stageAfter(state.stage, rule.move) && stageAfter(due, rule.move);
   });
 }
+
+/** Whether a buyer who sends it from a counter may give its tracking code, or correct it. */
+export function takesTrackingCode(state: ReturnState, now: Date): boolean {
+  return state.stage === 'to_send'
+    ? !isOverdue(state, now)
+    : state.stage === 'on_its_way' || state.stage === 'parcel_disputed';
+}

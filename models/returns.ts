@@ -68,6 +68,14 @@ export const returnDetailSchema = returnSchema.extend({
   sellerPhotos: z.array(z.string()),
   /** Where the carrier collects the parcel. */
   pickup: placeSchema,
+  /** For a parcel that the buyer hands in at a counter instead. */
+  counter: z
+    .object({
+      sendTo: placeSchema,
+      /** Its tracking code can be given or corrected now. */
+      takesCode: z.boolean(),
+    })
+    .nullable(),
   /** Both `null` for the seller. */
   refundAccount: bankAccountSchema.nullable(),
   refunds: z.array(transferSchema).nullable(),

@@ -24,7 +24,7 @@ const settings = readSettings(
   }),
 );
 const {BANK_BIN: bankBin, BANK_ACCOUNT_NUMBER: number, BANK_ACCOUNT_HOLDER: holder} = settings;
-const {GATEWAY_URL, GATEWAY_SECRET, MODEL_URL, MODEL_NAME} = settings;
+const {CARRIER_URL, CARRIER_SECRET, GATEWAY_URL, GATEWAY_SECRET, MODEL_URL, MODEL_NAME} = settings;
 const {OIDC_NAME: name, OIDC_ISSUER: issuer} = settings;
 const {OIDC_CLIENT_ID: clientId, OIDC_CLIENT_SECRET: clientSecret} = settings;
 const {MEDIA_PUBLISH_URL: publishUrl, MEDIA_PLAY_URL: playUrl, MEDIA_API_URL: apiUrl} = settings;
@@ -48,7 +48,10 @@ const server = await createServer({
   log: pino(),
   mail,
   sms: smsByMail(mail, settings.SMS_ADDRESS),
-  carrier: carrierOverHttp({url: settings.CARRIER_URL, secret: settings.CARRIER_SECRET, clock}),
+  carrier:
+    CARRIER_URL && CARRIER_SECRET
+      ? carrierOverHttp({url: CARRIER_URL, secret: CARRIER_SECRET, clock})
+      : undefined,
   gateway:
     GATEWAY_URL && GATEWAY_SECRET
       ? gatewayOverHttp({url: GATEWAY_URL, secret: GATEWAY_SECRET, clock})
@@ -69,7 +72,7 @@ const server = await createServer({
   operatorAccount:
     bankBin && number && holder ? resolveBankAccount({bankBin, number, holder}) : undefined,
   webhookSecrets: {
-    carrier: settings.CARRIER_SECRET,
+    carrier: CARRIER_SECRET,
     gateway: GATEWAY_SECRET,
     bank: settings.BANK_SECRET,
   },

@@ -51,13 +51,17 @@ export const cases: typeof vi = {
       title: 'No news of a parcel',
       text: 'The carrier has said nothing of it for 10 days. Ask the carrier and the buyer. Nobody has been paid or refunded.',
     },
+    unscanned_parcel: {
+      title: 'The carrier has not confirmed a parcel',
+      text: 'The factory says it handed this parcel in, but no sheet has named its code. Upload the latest status sheet, or ask the factory to check the code. Any news of the parcel closes this case.',
+    },
     contradicting_event: {
       title: 'The carrier contradicts an order',
       text: 'The carrier reported “{{event}}” for a parcel that had already ended another way. The order and its money are unchanged. Ask where the parcel is.',
     },
     not_cancelled: {
       title: 'A booking could not be cancelled',
-      text: 'This parcel should no longer travel, but the carrier would not cancel it. Ask the carrier to stop it and return it to its sender.',
+      text: 'This parcel should no longer travel, but the carrier has it or would not cancel it. Ask the carrier to stop it and return it to its sender.',
     },
   },
   remedies: {
@@ -102,6 +106,15 @@ export const cases: typeof vi = {
         'The order is cancelled, the buyer gets back what they paid, the factory is paid in full, and we claim from the carrier.',
     },
     wait: {title: 'Wait 10 more days', result: 'If there is still no news, the case opens again.'},
+    waitForScan: {
+      title: 'Wait 5 more days',
+      result: 'If there is still no news, the case opens again.',
+    },
+    not_picked_up: {
+      title: 'It was never sent',
+      result:
+        'The order is cancelled, its items go back into stock, and the buyer gets back what they paid.',
+    },
     noted: {title: 'Noted', result: 'Closes the case. The order and its money stay as they are.'},
   },
 };

@@ -49,13 +49,17 @@ export const cases = {
       title: 'Kiện hàng mất tin',
       text: 'Đã 10 ngày bên vận chuyển không báo gì về kiện này. Hãy hỏi họ và người mua. Xưởng chưa được trả, người mua chưa được hoàn.',
     },
+    unscanned_parcel: {
+      title: 'Bên vận chuyển chưa xác nhận kiện hàng',
+      text: 'Xưởng báo đã gửi kiện này, nhưng chưa bảng nào có mã của nó. Hãy tải lên bảng trạng thái mới nhất, hoặc nhờ xưởng kiểm tra lại mã. Có tin về kiện là vụ việc tự đóng.',
+    },
     contradicting_event: {
       title: 'Tin vận chuyển mâu thuẫn',
       text: 'Bên vận chuyển báo “{{event}}” cho một kiện đã kết thúc theo cách khác. Đơn và tiền không thay đổi. Hãy hỏi họ kiện hàng đang ở đâu.',
     },
     not_cancelled: {
       title: 'Không hủy được vận đơn',
-      text: 'Kiện này không còn cần giao, nhưng bên vận chuyển không chịu hủy vận đơn. Hãy đề nghị họ dừng giao và trả kiện cho người gửi.',
+      text: 'Kiện này không còn cần giao, nhưng bên vận chuyển đang giữ kiện hoặc không chịu hủy vận đơn. Hãy đề nghị họ dừng giao và trả kiện cho người gửi.',
     },
   },
   remedies: {
@@ -103,6 +107,11 @@ export const cases = {
         'Đơn bị hủy, người mua nhận lại tiền đã trả, xưởng nhận đủ tiền hàng, và sàn đòi bên vận chuyển.',
     },
     wait: {title: 'Chờ thêm 10 ngày', result: 'Nếu vẫn không có tin, vụ việc sẽ mở lại.'},
+    waitForScan: {title: 'Chờ thêm 5 ngày', result: 'Nếu vẫn không có tin, vụ việc sẽ mở lại.'},
+    not_picked_up: {
+      title: 'Kiện chưa hề được gửi',
+      result: 'Đơn bị hủy, hàng về lại kho, và người mua nhận lại tiền đã trả.',
+    },
     noted: {title: 'Đã ghi nhận', result: 'Đóng vụ việc. Đơn và tiền giữ nguyên.'},
   },
 };

@@ -8,6 +8,7 @@ import {seedFactories} from './seedFactories';
 import {seedLives} from './seedLives';
 import {seedMemberships} from './seedMemberships';
 import {seedOrders} from './seedOrders';
+import {seedPriceList} from './seedPriceList';
 import {seedReturns} from './seedReturns';
 import {seedReviews} from './seedReviews';
 import {seedSales} from './seedSales';
@@ -29,6 +30,7 @@ const seeds: Record<string, (ago: Ago) => Promise<void>> = {
   orders: seedOrders,
   support: seedSupport,
   lives: seedLives,
+  'price list': seedPriceList,
 };
 
 /** Runs each seed once in a database's life. One that is interrupted leaves nothing behind. */

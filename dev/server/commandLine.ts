@@ -4,11 +4,12 @@ import {parseArgs} from 'node:util';
 import {serverSettings} from '../../server/platform/settings';
 import {SetupProblem} from './SetupProblem';
 
-const USAGE = 'Usage: npm run dev -- [--empty] [--api-only] [--listings FILE]';
+const USAGE = 'Usage: npm run dev -- [--empty] [--api-only] [--unconnected] [--listings FILE]';
 
 interface Flags {
   empty?: boolean;
   'api-only'?: boolean;
+  unconnected?: boolean;
   listings?: string;
 }
 
@@ -18,6 +19,7 @@ function parseFlags(): Flags {
       options: {
         empty: {type: 'boolean'},
         'api-only': {type: 'boolean'},
+        unconnected: {type: 'boolean'},
         listings: {type: 'string'},
       },
     }).values;

@@ -37,6 +37,8 @@ export interface DevServerOptions {
   log?: Logger;
   /** Without them, only the API is served. */
   pages?: Pages;
+  /** As on an operator's first day: a bank account, but no carrier, gateway or webhook. */
+  unconnected?: boolean;
   /** Takes the place of these stand-ins. */
   surroundings?: Partial<Surroundings>;
   /** Fills the database before the first request is answered. */
@@ -57,6 +59,7 @@ export async function startDevServer({
   log = pino({level: 'error'}),
   pages,
   load,
+  unconnected,
   surroundings,
 }: DevServerOptions): Promise<DevServer> {
   const {port, release} = await holdPort(wantedPort);
@@ -65,6 +68,11 @@ export async function startDevServer({
 
   const standIns = await startStandIns(databaseUrl, url, log);
   const {carrier, gateway, bank} = standIns;
+  const partners = {
+    carrier: carrierOverHttp(carrier.link),
+    gateway: gatewayOverHttp(gateway.link),
+    webhookSecrets: {carrier: carrier.link.secret, gateway: gateway.link.secret, bank: bank.secret},
+  };
   const server = await createServer({
     database: {url: databaseUrl, connections},
     publicUrl: url,
@@ -79,8 +87,6 @@ export async function startDevServer({
     files: standIns.files,
     fetchPicture: publicPictures(),
     mail: standIns.mail,
-    carrier: carrierOverHttp(carrier.link),
-    gateway: gatewayOverHttp(gateway.link),
     billing: standIns.billing,
     identityProvider: standIns.identity.client,
     languageModel: modelOverHttp(standIns.languageModel.link),
@@ -88,7 +94,7 @@ export async function startDevServer({
       standIns.faults.ai ? Promise.reject(new Error('The AI fault is on.')) : recommend(...asked),
     media: standIns.relay,
     operatorAccount: bank.account,
-    webhookSecrets: {carrier: carrier.link.secret, gateway: gateway.link.secret, bank: bank.secret},
+    ...(unconnected ? {webhookSecrets: {}} : partners),
     ...surroundings,
   });
   await mountDevRoutes(server, standIns);
@@ -99,7 +105,8 @@ export async function startDevServer({
 
   release();
   try {
-    await load?.(server.context);
+    // The demo's past trade went through the partners.
+    await load?.(unconnected ? {...server.context, ...partners} : server.context);
     await server.http.listen({host: LOOPBACK, port});
   } catch (error) {
     await close();

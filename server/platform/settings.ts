@@ -20,6 +20,7 @@ export type Role = z.infer<typeof role>;
 const account = bankAccountInputSchema.shape;
 const allOrNone = [
   ['BANK_BIN', 'BANK_ACCOUNT_NUMBER', 'BANK_ACCOUNT_HOLDER', 'BANK_SECRET'],
+  ['CARRIER_URL', 'CARRIER_SECRET'],
   ['GATEWAY_URL', 'GATEWAY_SECRET'],
   ['OIDC_ISSUER', 'OIDC_NAME', 'OIDC_CLIENT_ID', 'OIDC_CLIENT_SECRET'],
   ['MODEL_URL', 'MODEL_NAME'],
@@ -40,8 +41,8 @@ export const serverSettings = databaseSettings
     SMTP_URL: z.url({protocol: /^smtps?$/}),
     MAIL_FROM: z.string().includes('@'),
     SMS_ADDRESS: z.string().regex(/\{phone\}.*@/, 'must look like {phone}@sms.example.com'),
-    CARRIER_URL: webAddress,
-    CARRIER_SECRET: secret,
+    CARRIER_URL: webAddress.optional(),
+    CARRIER_SECRET: secret.optional(),
     BANK_BIN: account.bankBin.optional(),
     BANK_ACCOUNT_NUMBER: account.number.optional(),
     BANK_ACCOUNT_HOLDER: account.holder.optional(),

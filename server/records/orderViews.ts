@@ -17,6 +17,7 @@ const columns = sql`
   o.payment_method, o.payment_status, o.status, o.deadline, o.handed_over_at, o.delivered_at,
   o.awaits_restock, o.refunded_vnd, o.created_at,
   (SELECT tracking_code FROM shipments WHERE id = o.id) AS tracking_code,
+  EXISTS (SELECT FROM shipments WHERE id = o.id AND at_counter) AS at_counter,
   (SELECT json_agg(json_build_object(
      'variantId', l.variant_id, 'productId', l.product_id, 'title', l.title, 'label', l.label,
      'imageId', l.image_id, 'price', l.price, 'unitPrice', l.unit_price, 'qty', l.qty,

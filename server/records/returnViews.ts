@@ -1,4 +1,5 @@
 import type {Party} from '../../models/orderFlow';
+import type {Place} from '../../models/places';
 import type {ReturnEventCode} from '../../models/returnEvents';
 import {type ReturnStage, stagesWith} from '../../models/returnFlow';
 import type {ReturnDetail, ReturnRequest} from '../../models/returns';
@@ -17,7 +18,11 @@ export type ReturnRow = Omit<
 };
 
 export type ReturnDetailRow = ReturnRow &
-  Pick<ReturnDetail, 'pickup' | 'refundAccount'> & {sellerPhotoIds: string[]};
+  Pick<ReturnDetail, 'pickup' | 'refundAccount'> & {
+    sellerPhotoIds: string[];
+    sendTo: Place | null;
+    isTracked: boolean;
+  };
 
 function select(moreColumns: Sql = empty): Sql {
   return sql`
@@ -40,7 +45,9 @@ function select(moreColumns: Sql = empty): Sql {
 
 export function findReturn(db: Queries, id: string): Promise<ReturnDetailRow | undefined> {
   return db.row(sql`
-    ${select(sql`, r.seller_photo_ids, r.refund_account, o.address AS pickup`)} WHERE r.id = ${id}`);
+    ${select(sql`, r.seller_photo_ids, r.refund_account, o.address AS pickup,
+      (SELECT parcel -> 'to' FROM shipments WHERE id = r.id AND at_counter) AS send_to,
+      EXISTS (SELECT FROM carrier_events WHERE shipment_id = r.id) AS is_tracked`)} WHERE r.id = ${id}`);
 }
 
 /** An operator sees those that have been disputed. */

@@ -12,9 +12,10 @@ export interface Shipment {
   trackingCode: string | null;
   feeVnd: number;
   outcome: Outcome | null;
+  atCounter: boolean;
 }
 
-const columns = sql`id, order_id, parcel, tracking_code, fee_vnd, outcome`;
+const columns = sql`id, order_id, parcel, tracking_code, fee_vnd, outcome, at_counter`;
 
 /** The parcel may change until it is booked. */
 export function putShipment(
@@ -44,6 +45,12 @@ export function saveBooking(
   return tx.one(sql`
     UPDATE shipments SET tracking_code = ${trackingCode}, fee_vnd = ${feeVnd}
     WHERE id = ${id} RETURNING ${columns}`);
+}
+
+export async function sendFromCounter(db: Queries, id: string, feeVnd: number): Promise<void> {
+  await db.run(sql`
+    UPDATE shipments SET at_counter = true, fee_vnd = ${feeVnd}
+    WHERE id = ${id} AND tracking_code IS NULL`);
 }
 
 export function setOutcome(tx: Transaction, id: string, outcome: Outcome): void {
@@ -80,15 +87,20 @@ export async function insertCarrierEvent(
   return inserted > 0;
 }
 
+export async function hasCarrierEvents(db: Queries, id: string): Promise<boolean> {
+  return (await db.run(sql`SELECT FROM carrier_events WHERE shipment_id = ${id}`)) > 0;
+}
+
 export async function wasPickedUp(db: Queries, id: string): Promise<boolean> {
-  const events = await db.run(sql`
+  const signs = await db.run(sql`
     SELECT FROM carrier_events
-    WHERE shipment_id = ${id} AND code NOT IN ('delivery_failed', 'cod_remitted')`);
-  return events > 0;
+    WHERE shipment_id = ${id} AND code NOT IN ('delivery_failed', 'cod_remitted')
+    UNION ALL SELECT FROM shipments WHERE id = ${id} AND at_counter AND tracking_code IS NOT NULL`);
+  return signs > 0;
 }
 
 export function scheduleCheck(tx: Transaction, id: string, at: Date): void {
-  tx.send(sql`UPDATE shipments SET check_at = ${at} WHERE id = ${id}`);
+  tx.send(sql`UPDATE shipments SET check_at = ${at} WHERE id = ${id} AND NOT at_counter`);
 }
 
 export const claimShipmentsToCheck = claimingChecks<Shipment>(sql`shipments`, columns);
@@ -102,7 +114,7 @@ export async function recordShipmentCheck(
 ): Promise<void> {
   await db.run(sql`
     UPDATE shipments s SET checked_at = ${askedAt},
-      check_at = CASE WHEN outcome IS NULL OR cash_due_at IS NOT NULL OR EXISTS (
+      check_at = CASE WHEN at_counter THEN NULL WHEN outcome IS NULL OR cash_due_at IS NOT NULL OR EXISTS (
         SELECT FROM cases WHERE subject_id = s.id AND closed_at IS NULL AND amount > 0
       ) THEN least(
         ${nextAt},

@@ -1,6 +1,9 @@
 import {acceptOrderRoute} from '../../models/orders';
+import {counterRoute, priceListRoute, savePriceListRoute} from '../../models/priceList';
 import {
   acceptOrdersRoute,
+  handInOrderRoute,
+  handInReturnRoute,
   handOverOrdersRoute,
   handOverRoute,
   labelLinkRoute,
@@ -9,7 +12,9 @@ import {
   restockOrderRoute,
 } from '../../models/shipping';
 import {acceptOrder} from '../usecases/shipping/acceptOrder';
+import {readShippingSetup, savePriceList} from '../usecases/shipping/editPriceList';
 import {forEachOrder} from '../usecases/shipping/forEachOrder';
+import {handInOrder, handInReturn} from '../usecases/shipping/handIn';
 import {handOver} from '../usecases/shipping/handOver';
 import {linkToLabels, printLabel, printLinkedLabels} from '../usecases/shipping/printLabels';
 import {restockOrder} from '../usecases/shipping/restockOrder';
@@ -24,6 +29,18 @@ export const shippingEndpoints = [
   serve(handOverOrdersRoute, ({context, caller, body}) =>
     forEachOrder(context, caller, body.ids, handOver),
   ),
+  serve(handInOrderRoute, ({context, caller, params, body}) =>
+    handInOrder(context, caller, params.id, body.trackingCode),
+  ),
+  serve(handInReturnRoute, ({context, caller, params, body}) =>
+    handInReturn(context, caller, params.id, body.trackingCode),
+  ),
+  serve(counterRoute, async ({context}) => {
+    const list = (await readShippingSetup(context)).saved?.list;
+    return {counter: list ? {carrierName: list.carrierName, counterNote: list.counterNote} : null};
+  }),
+  serve(priceListRoute, ({context}) => readShippingSetup(context)),
+  serve(savePriceListRoute, ({context, caller, body}) => savePriceList(context, caller, body)),
   serve(restockOrderRoute, ({context, caller, params, body}) =>
     restockOrder(context, caller, params.id, body.restock),
   ),

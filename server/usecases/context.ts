@@ -45,7 +45,8 @@ export interface Surroundings {
   log: Logger;
   sms: Sms;
   mail: Mail;
-  carrier: Carrier;
+  /** Without it quotes come from the price list, and parcels are handed in at a counter. */
+  carrier?: Carrier;
   gateway?: Gateway;
   identityProvider?: IdentityProvider;
   /** Without it the built-in assistant answers alone. */

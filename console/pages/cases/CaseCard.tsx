@@ -24,6 +24,7 @@ const looks: Record<CaseKind, {icon: IconName; tone: Accent}> = {
   unmatched_payment: {icon: 'help-circle-outline', tone: 'gold'},
   carrier_balance: {icon: 'truck-alert-outline', tone: 'danger'},
   silent_parcel: {icon: 'map-marker-question-outline', tone: 'primary'},
+  unscanned_parcel: {icon: 'barcode-off', tone: 'primary'},
   contradicting_event: {icon: 'swap-horizontal', tone: 'primary'},
 };
 

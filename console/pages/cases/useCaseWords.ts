@@ -19,13 +19,14 @@ function storyOf({kind, detail}: Case): Story {
   return kind === 'contradicting_event' && detail === 'not_cancelled' ? detail : kind;
 }
 
-type Sense = Remedy | 'topUp' | 'repaid' | 'wait';
+type Sense = Remedy | 'topUp' | 'repaid' | 'wait' | 'waitForScan';
 
 /** Where a remedy's name would not say what it does in this story. */
 const senses: Partial<Record<Story, Partial<Record<Remedy, Sense>>>> = {
   short_payment: {cover: 'topUp'},
   carrier_excess: {settled: 'repaid', cover: 'keep'},
   silent_parcel: {noted: 'wait'},
+  unscanned_parcel: {noted: 'waitForScan'},
 };
 
 interface CaseWords {

@@ -40,6 +40,15 @@ export function drawHeading(pdf: Pdf, {code, createdAt}: Label): number {
 }
 
 export function drawTracking(pdf: Pdf, {trackingCode}: Label, top: number): number {
+  if (!trackingCode) {
+    write(
+      pdf,
+      {...inside, y: top + 20, align: 'center'},
+      {text: 'GỬI TẠI QUẦY', size: 12, bold: true},
+      {text: 'Dán hoặc ghi mã vận đơn vào ô này', size: 8},
+    );
+    return ruleAcross(pdf, top + 67);
+  }
   drawBarcode(pdf, trackingCode, top + PADDING, 42);
   write(
     pdf,

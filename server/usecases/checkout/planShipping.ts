@@ -5,6 +5,7 @@ import {found, Refusal} from '../../../models/refusals';
 import {findPlaceOf} from '../../records/addresses';
 import type {Context} from '../context';
 import {carrierRefusal} from '../shipping/bookShipment';
+import {quoteParcel} from '../shipping/quoteParcel';
 import {priceBasket, type PricedShare} from './priceBasket';
 
 export type ShippedShare = PricedShare &
@@ -16,18 +17,16 @@ async function withShipping(
   to: Place,
   collectsCash: boolean,
 ): Promise<ShippedShare> {
-  const quote = await context.carrier
-    .quote({
-      from: share.pickup,
-      to,
-      grams: share.weightGrams,
-      valueVnd: share.subtotal,
-      codVnd: collectsCash ? share.subtotal : 0,
-    })
-    .catch((err: unknown) => {
-      context.log.warn({err}, 'The carrier gave no quote');
-      throw new Refusal('shipping_unavailable');
-    });
+  const quote = await quoteParcel(context, {
+    from: share.pickup,
+    to,
+    grams: share.weightGrams,
+    valueVnd: share.subtotal,
+    codVnd: collectsCash ? share.subtotal : 0,
+  }).catch((err: unknown) => {
+    context.log.warn({err}, 'The carrier gave no quote');
+    throw new Refusal('shipping_unavailable');
+  });
   if ('refused' in quote) {
     throw carrierRefusal(quote, share.storeName);
   }

@@ -6,19 +6,23 @@ import {
   remediesOfCase,
   type Resolution,
 } from '../../../models/operatorMoney';
+import {TIME_TO_PICK_UP} from '../../../models/orderFlow';
 import {found, invalidField, Refusal} from '../../../models/refusals';
+import {later} from '../../../models/time';
 import type {Transaction} from '../../platform/database';
 import {audit} from '../../records/auditLog';
 import {type CaseRow, closeCase, findCase, lockCase, showCase} from '../../records/cases';
 import {type Account, balanceOf, moveMoney} from '../../records/ledger';
-import {type Deal, lockCheckoutOfCode, lockOrder} from '../../records/orders';
+import {type Deal, lockCheckoutOfCode, lockOrder, updateOrder} from '../../records/orders';
 import {replaceOpenPayment} from '../../records/payments';
 import {matchReceipt} from '../../records/receipts';
+import {setOutcome} from '../../records/shipments';
 import type {Context} from '../context';
 import {creditCheckout} from '../payments/takePaymentEvent';
 import {endJourney, isEnding} from '../shipping/endJourney';
 import {watchForSilence} from '../shipping/takeCarrierEvent';
 import {mustAllow} from '../steps/actOnOrder';
+import {cancelOrders} from '../steps/cancelOrders';
 import {finishIfDue} from '../steps/earnings';
 import {refundBuyer} from '../steps/refunds';
 import {reserveAgain, settleCheckout} from '../steps/settleCheckout';
@@ -85,6 +89,16 @@ const applyRemedy: Record<CaseKind, Apply> = {
     return isEnding(remedy)
       ? endJourney(context, tx, order, remedy, {note: '', at: tx.now.toISOString()})
       : watchForSilence(tx, order);
+  },
+
+  async unscanned_parcel(context, tx, {deal}, {remedy}) {
+    const deadline = later(tx.now, TIME_TO_PICK_UP).toISOString();
+    if (remedy === 'noted') {
+      return updateOrder(tx, found(deal).order, {deadline});
+    }
+    // Ended first, since there is no parcel to call back.
+    setOutcome(tx, found(deal).order.id, 'cancelled');
+    return cancelOrders(context, tx, [found(deal)], 'not_picked_up');
   },
 
   // Noting it is all that can be done here: a closed order never reopens.

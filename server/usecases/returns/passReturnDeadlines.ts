@@ -1,10 +1,15 @@
 import {isOverdue} from '../../../models/orderFlow';
 import {moveAtDeadline} from '../../../models/returnFlow';
 import {readOverdueReturns} from '../../records/overdue';
-import {readShipment} from '../../records/shipments';
+import {readShipment, type Shipment} from '../../records/shipments';
 import type {Context} from '../context';
 import {sweepEach} from '../steps/sweepEach';
 import {lockReturn, moveReturn} from './moveReturn';
+
+/** Not when it was never booked, or its carrier can no longer be asked. An operator then decides. */
+function canTellIfSent({carrier}: Context, {atCounter, trackingCode}: Shipment): boolean {
+  return atCounter || Boolean(carrier && trackingCode);
+}
 
 export function passReturnDeadlines(context: Context): Promise<void> {
   const {database} = context;
@@ -16,9 +21,9 @@ export function passReturnDeadlines(context: Context): Promise<void> {
         const claim = await lockReturn(tx, id);
         const move = moveAtDeadline[claim.request.stage];
         if (move && isOverdue(claim.request, tx.now)) {
-          // With no booking the buyer could not have sent it, so an operator decides.
-          const unbooked = move === 'lapsed' && !(await readShipment(tx, id)).trackingCode;
-          await moveReturn(context, tx, claim, unbooked ? 'undelivered' : move);
+          const isUnclear =
+            move === 'lapsed' && !canTellIfSent(context, await readShipment(tx, id));
+          await moveReturn(context, tx, claim, isUnclear ? 'undelivered' : move);
         }
       }),
   );

@@ -4,7 +4,12 @@ import {isOverdue, type Party} from '../../../models/orderFlow';
 import type {Page, PageQuery} from '../../../models/paging';
 import {found} from '../../../models/refusals';
 import {returnEvents} from '../../../models/returnEvents';
-import {aboutStage, returnActionsOf, type ReturnStage} from '../../../models/returnFlow';
+import {
+  aboutStage,
+  returnActionsOf,
+  type ReturnStage,
+  takesTrackingCode,
+} from '../../../models/returnFlow';
 import type {ReturnDetail, ReturnRequest} from '../../../models/returns';
 import {mapPage, newestFirst, pageFrom, readCursor} from '../../platform/cursors';
 import type {Queries} from '../../platform/database';
@@ -48,7 +53,7 @@ export async function readReturn(
 ): Promise<ReturnDetail> {
   const now = context.clock.now();
   const [stored, events] = await Promise.all([findReturn(db, id), readReturnEvents(db, id)]);
-  const {sellerPhotoIds, refundAccount, pickup, ...row} =
+  const {sellerPhotoIds, refundAccount, pickup, sendTo, isTracked, ...row} =
     viewer === 'operator' ? found(stored) : ownedBy(viewer, stored);
   const seesMoney = viewer === 'operator' || viewer.side === 'buyer';
   return {
@@ -59,6 +64,7 @@ export async function readReturn(
     })),
     sellerPhotos: sellerPhotoIds.map(photoId => privatePictureUrl(context, photoId)),
     pickup,
+    counter: sendTo && {sendTo, takesCode: !isTracked && takesTrackingCode(row, now)},
     refundAccount: seesMoney ? refundAccount : null,
     refunds: seesMoney ? await readRefundsOf(db, now, row.orderId, id) : null,
     serverTime: now.toISOString(),

@@ -35,11 +35,11 @@ export async function acceptOrder(
   id: string,
 ): Promise<OrderDetail> {
   const shipment = await context.database.transaction(tx => planShipment(tx, seller, id));
-  const trackingCode = await bookShipment(context, shipment);
+  const isBooked = await bookShipment(context, shipment);
 
   return actOnOrder(context, asSeller(seller), id, 'accept', async (tx, {order}) => {
     const deadline = later(tx.now, TIME_TO_PICK_UP).toISOString();
-    scheduleCheck(tx, id, later(tx.now, trackingCode ? ASK_CARRIER_EVERY : 0));
+    scheduleCheck(tx, id, later(tx.now, isBooked ? ASK_CARRIER_EVERY : 0));
     await moveOrder(context, tx, order, 'accepted', {deadline});
   });
 }

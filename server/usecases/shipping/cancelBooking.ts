@@ -8,12 +8,16 @@ export async function cancelBooking(
   {shipmentId}: Jobs['cancelBooking'],
   isLastTry: boolean,
 ): Promise<void> {
-  const {cancelled} = await context.carrier
-    .cancel(shipmentId)
-    .catch((error: unknown) => (isLastTry ? {cancelled: false} : Promise.reject(error)));
+  const {carrier, database} = context;
+  const {orderId, trackingCode, atCounter} = await readShipment(database, shipmentId);
+  const {cancelled} =
+    carrier && !atCounter
+      ? await carrier
+          .cancel(shipmentId)
+          .catch((error: unknown) => (isLastTry ? {cancelled: false} : Promise.reject(error)))
+      : {cancelled: !trackingCode};
   if (!cancelled) {
-    await context.database.transaction(async tx => {
-      const {orderId} = await readShipment(tx, shipmentId);
+    await database.transaction(async tx => {
       const details = {orderId, detail: 'not_cancelled'};
       openCase(tx, {kind: 'contradicting_event', subjectId: shipmentId}, details);
     });

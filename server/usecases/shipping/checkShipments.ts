@@ -1,5 +1,5 @@
 import {HOUR, later, MINUTE} from '../../../models/time';
-import {claimShipmentsToCheck, recordShipmentCheck} from '../../records/shipments';
+import {claimShipmentsToCheck, readShipment, recordShipmentCheck} from '../../records/shipments';
 import type {Context} from '../context';
 import {askAboutEach} from '../steps/sweepEach';
 import {bookShipment} from './bookShipment';
@@ -16,11 +16,12 @@ export function checkShipments(context: Context): Promise<void> {
     'shipments',
     (now, take) => claimShipmentsToCheck(database, now, later(now, RETRY_AFTER), take),
     async (shipment, askedAt) => {
-      const trackingCode = await bookShipment(context, shipment);
-      if (!trackingCode) {
+      if (!(await bookShipment(context, shipment))) {
         throw new Error('The parcel is still not booked.');
       }
-      const {events} = await carrier.status(trackingCode);
+      const {trackingCode, atCounter} = await readShipment(database, shipment.id);
+      const {events} =
+        carrier && trackingCode && !atCounter ? await carrier.status(trackingCode) : {events: []};
       for (const event of events.toSorted((a, b) => Date.parse(a.at) - Date.parse(b.at))) {
         await takeCarrierEvent(context, event);
       }

@@ -29,7 +29,7 @@ async function labelOf({database, clock, publicUrl}: Context, id: string): Promi
     createdAt,
     parcel,
     origin,
-    trackingCode: found(trackingCode),
+    trackingCode,
   };
 }
 

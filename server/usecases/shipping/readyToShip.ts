@@ -6,7 +6,7 @@ import {mustAllow} from '../steps/actOnOrder';
 import {asSeller, ownedBy} from '../steps/parties';
 import {bookShipment} from './bookShipment';
 
-/** Refuses unless the seller's order is waiting for pickup and has, or now gets, a tracking code. */
+/** Refuses unless the seller's order is waiting for pickup and is, or now gets, booked. */
 export async function readyToShip(context: Context, seller: Seller, id: string): Promise<void> {
   const {database, clock} = context;
   const order = ownedBy(asSeller(seller), await findOrder(database, id));

@@ -57,6 +57,9 @@ async function track(
 ): Promise<void> {
   const {code} = event;
   closeCase(tx, {kind: 'silent_parcel', subjectId: order.id});
+  if (order.status === 'confirmed' && code !== 'delivery_failed') {
+    closeCase(tx, {kind: 'unscanned_parcel', subjectId: order.id});
+  }
   if (isEnding(code)) {
     return endJourney(context, tx, order, code, event);
   }

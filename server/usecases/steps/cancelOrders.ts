@@ -1,5 +1,6 @@
 import {awaitsPayment, isOverdue, type OrderMove} from '../../../models/orderFlow';
 import type {Transaction} from '../../platform/database';
+import {closeCase} from '../../records/cases';
 import type {Deal, LockedCheckout} from '../../records/orders';
 import {cancelShipments} from '../../records/shipments';
 import {releaseStock} from '../../records/stock';
@@ -14,6 +15,7 @@ export async function cancelBookings(
   ids: string[],
 ): Promise<void> {
   for (const {id} of await cancelShipments(tx, ids)) {
+    closeCase(tx, {kind: 'unscanned_parcel', subjectId: id});
     await context.queue.add(tx, 'cancelBooking', {shipmentId: id});
   }
 }

@@ -1,4 +1,7 @@
+import {demoPriceList} from '../../../dev/demo/seedPriceList';
+import {counterRoute, priceListRoute, savePriceListRoute} from '../../../models/priceList';
 import * as shipping from '../../../models/shipping';
+import {approveReturnRoute} from '../../../models/sellerReturns';
 import {carrierWebhookRoute} from '../../../models/webhooks';
 import {ago} from '../../support/moments';
 import {linkedSample, ownedSample, queryOf, sample, type Scene} from './scene';
@@ -22,6 +25,21 @@ export const shippingSamples = [
     await scene.market.reportParcel(order, 'returned_to_sender');
     return {id: order.id, restock: true};
   }),
+  ownedSample(shipping.handInOrderRoute, async scene => {
+    const {id, trackingCode} = await accepted(scene);
+    return {id, trackingCode};
+  }),
+  ownedSample(shipping.handInReturnRoute, async ({market, buyer, seller, product}) => {
+    const order = await market.delivered(buyer, seller, product);
+    const {id} = await buyer.requestReturn(order);
+    return {id, trackingCode: (await seller.call(approveReturnRoute, {id})).trackingCode};
+  }),
+  sample(counterRoute),
+  sample(priceListRoute),
+  sample(savePriceListRoute, async ({market}) => ({
+    list: demoPriceList,
+    version: (await market.operator.call(priceListRoute)).saved?.version ?? 0,
+  })),
   sample(carrierWebhookRoute, async scene => ({
     eventId: 'e-1',
     trackingCode: (await accepted(scene)).trackingCode,

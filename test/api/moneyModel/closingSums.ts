@@ -15,6 +15,7 @@ const lastRemedy = {
   unmatched_payment: 'sent_back',
   carrier_balance: 'settled',
   silent_parcel: 'lost',
+  unscanned_parcel: 'not_picked_up',
   contradicting_event: 'noted',
 };
 

@@ -11,6 +11,7 @@ import {readAddresses} from '../../../records/addresses';
 import {findOffer} from '../../../records/offers';
 import {shortProvinceName} from '../../../records/places';
 import {paymentMethodsOf} from '../../payments/paymentMethods';
+import {quoteParcel} from '../../shipping/quoteParcel';
 import {readDestination} from '../places';
 import {type Asker, type Reply, sentences, type Skill, type SkillInput} from '../skill';
 import {suggest} from '../suggestions';
@@ -58,9 +59,13 @@ async function quoteShipping(
       text: t('Bạn muốn nhận hàng ở tỉnh, thành nào?', 'Which province or city should it go to?'),
     };
   }
-  const quote = await context.carrier
-    .quote({from: offer.pickup, to, grams: offer.weightGrams, valueVnd: offer.price, codVnd: 0})
-    .catch((err: unknown) => context.log.warn({err}, 'The carrier gave the assistant no quote'));
+  const quote = await quoteParcel(context, {
+    from: offer.pickup,
+    to,
+    grams: offer.weightGrams,
+    valueVnd: offer.price,
+    codVnd: 0,
+  }).catch((err: unknown) => context.log.warn({err}, 'The carrier gave the assistant no quote'));
   if (!quote) {
     return {
       text: t(

@@ -62,6 +62,7 @@ export function addOrders(
       refundedVnd: 0,
       trackingCode: null,
       deadline: null,
+      atCounter: false,
       handedOverAt: null,
       awaitsRestock: false,
       deliveredAt: null,

@@ -85,6 +85,7 @@ export function addReturn({db}: MemoryServer, order: OrderDetail, asked: Partial
     events: [],
     sellerPhotos: [],
     pickup: order.address,
+    counter: null,
     refundAccount: null,
     refunds: [],
     trackingCode: null,
