@@ -5,7 +5,11 @@ import {testSignInRoute} from '../../dev/contracts/logins';
 import {joinForAYear} from '../../dev/demo/seedMemberships';
 import {stageIn} from '../../dev/demo/stage';
 import {dropDatabase} from '../../dev/server/postgres';
-import {type DevServerOptions, startDevServer} from '../../dev/server/startDevServer';
+import {
+  type DevServer,
+  type DevServerOptions,
+  startDevServer,
+} from '../../dev/server/startDevServer';
 import {approveStoreRoute} from '../../models/operator';
 import {addAddressRoute} from '../../models/places';
 import {openStoreRoute} from '../../models/stores';
@@ -46,10 +50,14 @@ export async function openMarket(options: MarketOptions = {}) {
       .finally(server.close)
       .finally(() => dropDatabase(databaseUrl)),
   );
+  return {...(await marketAt(server)), databaseUrl, logged};
+}
 
+/** The people of a running server, and what they do. */
+export async function marketAt(server: DevServer, nextPhone = newPhone) {
   const {url, standIns, context} = server;
   const guest = new Client(url);
-  const signIn = (operator = false) => guest.call(testSignInRoute, {phone: newPhone(), operator});
+  const signIn = (operator = false) => guest.call(testSignInRoute, {phone: nextPhone(), operator});
   const operator = new Person(url, await signIn(true));
 
   async function buyer() {
@@ -66,10 +74,8 @@ export async function openMarket(options: MarketOptions = {}) {
 
   return {
     url,
-    databaseUrl,
     server,
     standIns,
-    logged,
     database: context.database,
     guest,
     operator,

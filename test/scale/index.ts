@@ -1,0 +1,2 @@
+export {storyOn} from './story';
+export {rehearseOn} from './rehearsal';
