@@ -17,6 +17,7 @@ export default defineConfig({
       api: [databases],
       journeys: [databases, pages],
       media: [databases],
+      storage: [databases],
     }).map(([name, globalSetup]) => ({
       extends: true,
       test: {name, include: [`test/${name}/**/*.test.ts`], globalSetup},

@@ -1,17 +1,19 @@
-import {once} from 'node:events';
-import {pino} from 'pino';
 import {createServer} from './createServer';
+import {runServer} from './operations/runServer';
+import {problemsAtStart} from './operations/startChecks';
 import {carrierOverHttp} from './partners/carrier';
-import {filesInFolder} from './partners/files';
 import {gatewayOverHttp} from './partners/gateway';
 import {openIdProvider} from './partners/identityProvider';
 import {modelOverHttp} from './partners/languageModel';
 import {smtpMail} from './partners/mail';
 import {publicPictures} from './partners/pictureLinks';
 import {mediaMtx} from './partners/mediaServer';
+import {openFiles} from './partners/openFiles';
 import {smsByMail} from './partners/sms';
 import {systemClock as clock} from './platform/clock';
-import {readSettings, serverSettings} from './platform/settings';
+import {createLog} from './platform/log';
+import {readSettings, stopWith} from './platform/readSettings';
+import {serverSettings} from './platform/settings';
 import {signWith} from './platform/signing';
 import {banks} from './records/banks';
 import {resolveBankAccount} from './usecases/steps/bankAccounts';
@@ -21,6 +23,7 @@ const settings = readSettings(
   serverSettings.refine(({BANK_BIN}) => !BANK_BIN || banks.has(BANK_BIN), {
     path: ['BANK_BIN'],
     error: 'is not the BIN of a known bank',
+    when: () => true,
   }),
 );
 const {BANK_BIN: bankBin, BANK_ACCOUNT_NUMBER: number, BANK_ACCOUNT_HOLDER: holder} = settings;
@@ -29,6 +32,12 @@ const {OIDC_NAME: name, OIDC_ISSUER: issuer} = settings;
 const {OIDC_CLIENT_ID: clientId, OIDC_CLIENT_SECRET: clientSecret} = settings;
 const {MEDIA_PUBLISH_URL: publishUrl, MEDIA_PLAY_URL: playUrl, MEDIA_API_URL: apiUrl} = settings;
 const mail = smtpMail(settings.SMTP_URL, settings.MAIL_FROM);
+const files = await openFiles(settings);
+
+const problems = await problemsAtStart(settings, files);
+if (problems.length > 0) {
+  stopWith(problems);
+}
 
 const server = await createServer({
   database: {url: settings.DATABASE_URL, connections: settings.DATABASE_CONNECTIONS},
@@ -41,11 +50,13 @@ const server = await createServer({
     phone: settings.OPERATOR_PHONE,
     email: settings.OPERATOR_EMAIL,
   },
-  trustedProxies: settings.TRUSTED_PROXIES,
+  // The server does no TLS, so an https address means that a proxy stands in front of it.
+  trustedProxies:
+    settings.TRUSTED_PROXIES ?? (settings.PUBLIC_URL.startsWith('https:') ? 'loopback' : undefined),
   limits: {requestsPerMinute: settings.REQUESTS_PER_MINUTE},
   consoleFolder: settings.CONSOLE_FOLDER,
   clock,
-  log: pino(),
+  log: createLog(settings.LOG_LEVEL),
   mail,
   sms: smsByMail(mail, settings.SMS_ADDRESS),
   carrier:
@@ -76,16 +87,8 @@ const server = await createServer({
     gateway: GATEWAY_SECRET,
     bank: settings.BANK_SECRET,
   },
-  files: filesInFolder(settings.UPLOADS_FOLDER),
+  files,
   fetchPicture: publicPictures(),
-});
+}).catch((error: Error) => stopWith([`The server could not start: ${error.message}`]));
 
-if (settings.ROLE !== 'worker') {
-  // Node's default would make most of a crowd that connects at once try again a second later.
-  await server.http.listen({host: settings.HOST, port: settings.PORT, backlog: 4096});
-}
-server.startJobs(settings.ROLE);
-server.context.log.info('The server has started');
-
-await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
-await server.close();
+await runServer(server, settings);

@@ -1,11 +1,7 @@
-import {pino} from 'pino';
 import {formatPhone, normalizePhone} from '../../models/fields';
 import {defaultLanguage} from '../../models/language';
-import {systemClock} from '../platform/clock';
-import {openDatabase} from '../platform/database';
-import {migrate} from '../platform/migrate';
-import {databaseSettings, readSettings} from '../platform/settings';
 import {setOperator} from '../usecases/operator/setOperator';
+import {withDatabase} from './withDatabase';
 
 const [verb, ...typed] = process.argv.slice(2);
 const phone = normalizePhone(typed.join(' '));
@@ -14,9 +10,8 @@ if ((verb !== 'add' && verb !== 'remove') || !phone) {
   process.exit(1);
 }
 
-const {DATABASE_URL: url} = readSettings(databaseSettings);
-await migrate(url);
-const {transaction, close} = openDatabase({url, connections: 1}, systemClock, pino());
-await setOperator({transaction, language: defaultLanguage}, phone, verb === 'add');
-await close();
+await withDatabase(
+  ({transaction}) => setOperator({transaction, language: defaultLanguage}, phone, verb === 'add'),
+  {migrateFirst: true},
+);
 console.log(`${formatPhone(phone)} is ${verb === 'add' ? 'now' : 'no longer'} an operator.`);

@@ -9,11 +9,9 @@ function worker<Kind extends keyof Jobs>(
   kind: Kind,
   handle: (context: Context, data: Jobs[Kind], isLastTry: boolean) => Promise<void>,
 ): Sweep<Context> {
-  return {
-    run: (context, hurry) =>
-      context.queue.work(kind, (data, isLastTry) => handle(context, data, isLastTry), hurry),
-    everyMs: 2 * SECOND,
-  };
+  const workQueue: Sweep<Context>['run'] = (context, hurry) =>
+    context.queue.work(kind, (data, isLastTry) => handle(context, data, isLastTry), hurry);
+  return {run: workQueue, everyMs: 2 * SECOND};
 }
 
 /** One for each kind, so that a hung mail server delays no refund. */

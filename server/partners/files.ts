@@ -3,8 +3,14 @@ import {dirname, join} from 'node:path';
 
 export interface Files {
   put(name: string, bytes: Buffer): Promise<void>;
+  /** Rejects if there is none, with an error that `isMissingFile` knows. */
   get(name: string): Promise<Buffer>;
+  /** Removing what is not there succeeds. */
   remove(name: string): Promise<void>;
+}
+
+export function isMissingFile({code, name}: NodeJS.ErrnoException): boolean {
+  return code === 'ENOENT' || name === 'NoSuchKey';
 }
 
 export function filesInFolder(folder: string): Files {

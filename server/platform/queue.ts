@@ -3,6 +3,7 @@ import type {Logger} from 'pino';
 import {MINUTE, SECOND} from '../../models/time';
 import {connectingTo, onceDatabaseAnswers, settingUpAlone} from './connections';
 import type {Transaction} from './database';
+import {timeJob} from './jobTimes';
 
 const AT_ONCE = 8;
 // A process that is asked to stop waits for the run under way.
@@ -25,6 +26,8 @@ export interface Queue<Jobs> {
     handle: (data: Jobs[Kind], isLastTry: boolean) => Promise<void>,
     hurry: boolean,
   ): Promise<void>;
+  /** How many of each kind wait for their first or next try. */
+  sizes(): Promise<{kind: string; size: number}[]>;
   onAdded(listener: (kind: keyof Jobs) => void): void;
   close(): Promise<void>;
 }
@@ -68,7 +71,7 @@ export async function openQueue<Jobs extends Record<keyof Jobs, object>>(
     async work(kind, handle, hurry) {
       const run = async (job: PgBoss.JobWithMetadata<Jobs[typeof kind]>): Promise<boolean> => {
         try {
-          await handle(job.data, job.retryCount >= job.retryLimit);
+          await timeJob(kind, () => handle(job.data, job.retryCount >= job.retryLimit));
           await boss.deleteJob(kind, job.id);
           return true;
         } catch (err) {
@@ -88,6 +91,8 @@ export async function openQueue<Jobs extends Record<keyof Jobs, object>>(
         ignoreStartAfter &&= !succeeded.includes(false);
       }
     },
+    sizes: () =>
+      Promise.all(kinds.map(async kind => ({kind, size: await boss.getQueueSize(kind)}))),
     onAdded: listener => (added = listener),
     close: () => boss.stop(),
   };

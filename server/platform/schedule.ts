@@ -1,5 +1,6 @@
 import type {Logger} from 'pino';
 import {isOutage} from './connections';
+import {timeJob} from './jobTimes';
 import {Unavailable} from './Unavailable';
 
 export interface Sweep<Context> {
@@ -27,7 +28,9 @@ export function createSchedule<Context extends {log: Logger}>(
   const timers = new Map<Sweep<Context>, NodeJS.Timeout>();
 
   function run(sweep: Sweep<Context>, hurry: boolean): Promise<void> {
-    const started = sweep.run(context, hurry).finally(() => running.delete(sweep));
+    const started = timeJob(sweep.run.name, () => sweep.run(context, hurry)).finally(() =>
+      running.delete(sweep),
+    );
     running.set(sweep, started);
     return started;
   }

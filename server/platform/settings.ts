@@ -1,15 +1,50 @@
+import {isIP} from 'node:net';
 import {z} from 'zod';
 import {bankAccountInputSchema} from '../../models/bankAccounts';
+import {acrossSettings, needAllOrNone} from './readSettings';
+import {oneStoreOfUploads, uploadSettings} from './uploadSettings';
 
 export const DEFAULT_REQUESTS_PER_MINUTE = 3000;
 
-const secret = z.string().min(32, 'must have at least 32 characters');
+const secret = z
+  .string()
+  .min(32, 'must have at least 32 characters')
+  .refine(text => new Set(text).size >= 8, 'must be random, as from `openssl rand -hex 32`');
+const port = z.coerce.number().int().min(0).max(65535);
 const addressOf = (protocol: RegExp): z.ZodType<string, string> =>
   z.url({protocol}).transform(url => url.replace(/\/+$/, ''));
 const webAddress = addressOf(/^https?$/);
 
+const NOT_ON_THE_INTERNET =
+  /^http:\/\/(localhost|\[::1\]|(127|10|192\.168|172\.(1[6-9]|2\d|3[01]))[\d.]+)([:/]|$)/;
+const publicAddress = webAddress.refine(
+  url => url.startsWith('https:') || NOT_ON_THE_INTERNET.test(url),
+  'must start with https://, since tokens are sent to it',
+);
+
+function isAddressOrRange(text: string): boolean {
+  const [address = '', length = '1'] = text.trim().split('/');
+  const longest = {4: 32, 6: 128}[isIP(address)] ?? 0;
+  return (
+    /^\s*(loopback|linklocal|uniquelocal)\s*$/.test(text) ||
+    (/^[1-9]\d*$/.test(length) && Number(length) <= longest)
+  );
+}
+const proxies = z
+  .string()
+  .refine(
+    list => list.split(',').every(isAddressOrRange),
+    'must be addresses or ranges such as 10.0.0.0/8, and not every address',
+  );
+
 export const databaseSettings = z.object({
-  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
+    .refine(
+      url => URL.canParse(url.replace('@/', '@host/')),
+      'is not an address: percent-encode signs such as # and / in its password',
+    ),
   DATABASE_CONNECTIONS: z.coerce.number().int().min(2).default(10),
 });
 
@@ -31,12 +66,17 @@ export const serverSettings = databaseSettings
   .extend({
     ROLE: role.default('both'),
     HOST: z.string().default('127.0.0.1'),
-    PORT: z.coerce.number().int().min(0).max(65535).default(4000),
-    PUBLIC_URL: webAddress,
-    TRUSTED_PROXIES: z.string().optional(),
+    PORT: port.default(4000),
+    METRICS_HOST: z.string().default('127.0.0.1'),
+    METRICS_PORT: port.optional(),
+    LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error']).default('info'),
+    DATABASE_WAIT_SECONDS: z.coerce.number().min(0).default(10),
+    DRAIN_SECONDS: z.coerce.number().min(0).max(300).default(0),
+    PUBLIC_URL: publicAddress,
+    TRUSTED_PROXIES: proxies.optional(),
     REQUESTS_PER_MINUTE: z.coerce.number().int().min(1).default(DEFAULT_REQUESTS_PER_MINUTE),
     SECRET: secret,
-    UPLOADS_FOLDER: z.string(),
+    ...uploadSettings.shape,
     CONSOLE_FOLDER: z.string().default('dist/console'),
     SMTP_URL: z.url({protocol: /^smtps?$/}),
     MAIL_FROM: z.string().includes('@'),
@@ -64,25 +104,17 @@ export const serverSettings = databaseSettings
     MEDIA_PLAY_URL: webAddress.optional(),
     MEDIA_API_URL: webAddress.optional(),
   })
-  .superRefine((settings, context) => {
-    for (const group of allOrNone.filter(names => names.some(name => settings[name]))) {
-      group
-        .filter(name => !settings[name])
-        .forEach(name => context.addIssue({code: 'custom', path: [name], message: 'is not set'}));
-    }
-  });
-
-/** Stops the process with a line for each setting that is missing or weak. */
-export function readSettings<S extends z.ZodType>(schema: S): z.output<S> {
-  const given = Object.fromEntries(Object.entries(process.env).filter(([, value]) => value));
-  const parsed = schema.safeParse(given, {
-    error: issue => (issue.input === undefined ? 'is not set' : undefined),
-  });
-  if (!parsed.success) {
-    parsed.error.issues.forEach(({path, message}) =>
-      console.error(`${path.join('.')}: ${message}`),
-    );
-    process.exit(1);
-  }
-  return parsed.data;
-}
+  .superRefine(...oneStoreOfUploads)
+  .superRefine(
+    ...acrossSettings((given, complain) => {
+      allOrNone.forEach(names => needAllOrNone(names, given, complain));
+      // A partner that knew SECRET could sign in as anyone.
+      Object.keys(given)
+        .filter(name => name.endsWith('_SECRET') && given[name] && given[name] === given.SECRET)
+        .forEach(name => complain(name, 'must differ from SECRET'));
+      if (given.METRICS_PORT && given.METRICS_PORT === given.PORT && given.ROLE !== 'worker') {
+        complain('METRICS_PORT', 'must differ from PORT');
+      }
+    }),
+  );
+export type ServerSettings = z.output<typeof serverSettings>;

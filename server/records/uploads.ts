@@ -66,3 +66,14 @@ export function discardUnusedBefore(
 export async function deleteUpload(db: Queries, id: string): Promise<void> {
   await db.run(sql`DELETE FROM uploads WHERE id = ${id}`);
 }
+
+/** Those that can still be shown, in the order of their ids. */
+export function listUploadsAfter(
+  db: Queries,
+  id: string,
+  take: number,
+): Promise<{id: string; visibility: Visibility}[]> {
+  return db.rows(sql`
+    SELECT id, visibility FROM uploads WHERE id > ${id} AND visibility <> 'discarded'
+    ORDER BY id LIMIT ${take}`);
+}

@@ -8,6 +8,7 @@ import {Refusal} from '../../models/refusals';
 import {SOCKET_PATH, SOCKET_PING_SECONDS, SOCKET_SIGNED_OUT} from '../../models/socket';
 import {SECOND} from '../../models/time';
 import {newId} from '../platform/ids';
+import {dismissSockets} from '../platform/http/draining';
 import {findUserOfSession} from '../records/users';
 import type {Context} from '../usecases/context';
 import {sessionTopic, userTopic} from '../usecases/steps/announce';
@@ -81,6 +82,7 @@ export async function mountSocket(
   }
 
   await http.register(websocket, {
+    preClose: dismissSockets,
     options: {maxPayload: LARGEST_FRAME_BYTES},
     // A broken or oversized frame is the client's fault, and `ws` has already told it which.
     errorHandler(err, socket) {

@@ -22,25 +22,25 @@ export function folderOfThisRun(): string {
 }
 
 /** Gives what went wrong, if anything. In a process of its own, so that the API keeps answering. */
-async function runVite(site: Site, folder: string): Promise<string | undefined> {
+async function runVite(site: Site, folder: string, flags: string[]): Promise<string | undefined> {
   const {failed, all, shortMessage} = await execa({
     cwd: repository,
     preferLocal: true,
     env: {NODE_ENV: 'production'},
     all: true,
     reject: false,
-  })`vite build --config ${configs[site]} --outDir ${join(folder, site)} --no-emptyOutDir --logLevel error`;
+  })`vite build --config ${configs[site]} --outDir ${join(folder, site)} --no-emptyOutDir --logLevel error ${flags}`;
   const withoutStack = stripVTControlCharacters(all).replace(/^\s+at .*\n?/gm, '');
   return failed ? withoutStack || shortMessage : undefined;
 }
 
 /** Builds into `folder/site`. Vite allows one build of a site at a time, so this waits its turn. */
-export async function buildSite(site: Site, folder: string): Promise<void> {
+export async function buildSite(site: Site, folder: string, flags: string[] = []): Promise<void> {
   const giveUpAt = Date.now() + LONGEST_WAIT;
-  let failure = await runVite(site, folder);
+  let failure = await runVite(site, folder, flags);
   while (failure?.includes('Found another Vite build process') && Date.now() < giveUpAt) {
     await setTimeout(3 * SECOND);
-    failure = await runVite(site, folder);
+    failure = await runVite(site, folder, flags);
   }
   if (failure) {
     throw new Error(`The ${site} could not be built.\n\n${failure}`);

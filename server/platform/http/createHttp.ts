@@ -3,11 +3,12 @@ import cors from '@fastify/cors';
 import multipart from '@fastify/multipart';
 import {normalizeIP} from '@fastify/rate-limit';
 import Fastify, {type FastifyBaseLogger, type FastifyInstance, LogController} from 'fastify';
-import helmet from 'helmet';
 import {Refusal} from '../../../models/refusals';
 import {MINUTE} from '../../../models/time';
 import {Unavailable} from '../Unavailable';
 import {watchEventLoop} from './eventLoop';
+import {addAnswerHeaders, REQUEST_ID_HEADER, withAnswerHeaders} from './answerHeaders';
+import {closeConnectionsOnceIdle} from './draining';
 import {LARGEST_BODY_KB, sendFailure} from './failures';
 import type {CountRequest} from './requestLimit';
 
@@ -15,6 +16,10 @@ declare module 'fastify' {
   interface FastifyRequest {
     /** The JSON as it was sent, which is what a partner signs. */
     bodyText: string;
+  }
+  interface FastifyContextConfig {
+    /** A health check, which is answered however busy the server is. */
+    isProbe?: boolean;
   }
 }
 
@@ -29,12 +34,6 @@ export interface HttpOptions {
 
 const overloaded = new Unavailable('The server is overloaded.');
 
-const secureHeaders = helmet({
-  // The app's previews and shared links show our pictures from other origins.
-  crossOriginResourcePolicy: {policy: 'cross-origin'},
-  contentSecurityPolicy: {directives: {upgradeInsecureRequests: null}},
-});
-
 export async function createHttp(options: HttpOptions): Promise<FastifyInstance> {
   const http = Fastify({
     loggerInstance: options.log,
@@ -48,7 +47,8 @@ export async function createHttp(options: HttpOptions): Promise<FastifyInstance>
     requestTimeout: 2 * MINUTE,
     // While it stops, it answers what still comes and then closes the connection.
     return503OnClosing: false,
-    frameworkErrors: sendFailure,
+    frameworkErrors: (error, request, reply) =>
+      sendFailure(error, request, withAnswerHeaders(reply)),
   });
 
   // Clients send the JSON media type even when a POST has no body.
@@ -64,17 +64,23 @@ export async function createHttp(options: HttpOptions): Promise<FastifyInstance>
     },
   );
 
-  http.addHook('onRequest', (request, reply, done) =>
-    secureHeaders(request.raw, reply.raw, () => done()),
-  );
+  addAnswerHeaders(http);
+  closeConnectionsOnceIdle(http);
   // Any origin may call: a browser never attaches our tokens by itself.
-  await http.register(cors, {methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'], maxAge: 7200});
+  await http.register(cors, {
+    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    exposedHeaders: [REQUEST_ID_HEADER, 'retry-after'],
+    maxAge: 7200,
+  });
   await http.register(multipart, {limits: {files: 1, parts: 10}});
 
   const eventLoop = watchEventLoop();
   http.addHook('onClose', async () => eventLoop.stop());
   // Turned away at the door, so that no work is spent on a request that cannot be finished.
   http.addHook('onRequest', (request, _, done) => {
+    if (request.url.startsWith('/health/') && request.routeOptions.config.isProbe) {
+      return done();
+    }
     if (eventLoop.isSwamped() || options.isBehind(request.method !== 'GET')) {
       return done(overloaded);
     }

@@ -1,0 +1,41 @@
+import {randomBytes} from 'node:crypto';
+import {expect, test} from 'vitest';
+import {type Files, isMissingFile} from '../../server/partners/files';
+import {times} from './races';
+
+/** What the server expects of any store of uploads. */
+export function testFilesContract(files: Files) {
+  test('a file comes back byte for byte, whatever its size', async () => {
+    for (const size of [0, 1, 70_000, 5_000_000]) {
+      const bytes = randomBytes(size);
+      await files.put(`ab/size-${size}.jpg`, bytes);
+      expect((await files.get(`ab/size-${size}.jpg`)).equals(bytes)).toBe(true);
+    }
+  });
+
+  test('writing again replaces a file whole', async () => {
+    await files.put('cd/twice.jpg', Buffer.from('the longer first one'));
+    await files.put('cd/twice.jpg', Buffer.from('second'));
+    expect(String(await files.get('cd/twice.jpg'))).toBe('second');
+  });
+
+  test('removing takes that file alone, and can be repeated', async () => {
+    await files.put('ef/picture.jpg', Buffer.from('full'));
+    await files.put('ef/picture.jpg-small.webp', Buffer.from('small'));
+    await files.remove('ef/picture.jpg');
+    await files.remove('ef/picture.jpg');
+    await files.remove('never/written.jpg');
+    await expect(files.get('ef/picture.jpg')).rejects.toSatisfy(isMissingFile);
+    await expect(files.get('never/written.jpg')).rejects.toSatisfy(isMissingFile);
+    expect(String(await files.get('ef/picture.jpg-small.webp'))).toBe('small');
+  });
+
+  test('files written together into a new folder are all there at once', async () => {
+    let count = 0;
+    await times(60, async () => {
+      const name = `01/${count++}.jpg`;
+      await files.put(name, Buffer.from(name));
+      expect(String(await files.get(name))).toBe(name);
+    });
+  });
+}
