@@ -110,5 +110,5 @@ export const productRoute = route({
   path: '/products/:id',
   summary: 'A product on sale, with its variants',
   access: 'guest',
-  answer: productDetailSchema,
+  answer: productDetailSchema.extend({shareUrl: z.string()}),
 });

@@ -44,6 +44,13 @@ const server = await createServer({
   secret: settings.SECRET,
   publicUrl: settings.PUBLIC_URL,
   appUrl: 'tanxuong://',
+  appLinks: {
+    appId: settings.APP_ID,
+    androidCertificates: settings.ANDROID_CERT_SHA256,
+    appleTeamId: settings.APPLE_TEAM_ID,
+    playStoreUrl: settings.PLAY_STORE_URL,
+    appStoreUrl: settings.APP_STORE_URL,
+  },
   contact: {
     name: settings.OPERATOR_NAME,
     address: settings.OPERATOR_ADDRESS,

@@ -77,6 +77,11 @@ export async function startDevServer({
     database: {url: databaseUrl, connections},
     publicUrl: url,
     appUrl: `${url}/app/`,
+    appLinks: {
+      appId: 'vn.tanxuong.app',
+      androidCertificates: [Array(32).fill('00').join(':')],
+      appleTeamId: '0000000000',
+    },
     contact,
     consoleFolder: pages && join(pages.folder, 'console'),
     limits,

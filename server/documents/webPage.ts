@@ -10,6 +10,8 @@ interface Contents {
   title: string;
   /** HTML, with users' text already escaped. */
   body: string;
+  /** Open Graph tags. A page that has them is meant for anyone, search engines included. */
+  preview?: string;
 }
 
 /** A browser hashes inline text after turning its line ends into line feeds. */
@@ -17,15 +19,17 @@ function hashOf(text: string): string {
   return `'sha256-${createHash('sha256').update(text.replaceAll('\r\n', '\n')).digest('base64')}'`;
 }
 
-// Cut down to ASCII and Vietnamese, so that the whole page is one small answer.
-const fontFaces = Object.entries({400: 'Regular', 700: 'Bold', 900: 'Black'}).map(
-  ([weight, name]) => {
-    const font = readFileSync(serverFile(`documents/fonts/BeVietnamPro-${name}.woff2`), 'base64');
-    return `@font-face {
+const fontNames = {400: 'Regular', 700: 'Bold', 900: 'Black'};
+type Weight = keyof typeof fontNames;
+
+/** Cut down to ASCII and Vietnamese, so that the whole page is one small answer. */
+function fontFace(weight: Weight): string {
+  const file = serverFile(`documents/fonts/BeVietnamPro-${fontNames[weight]}.woff2`);
+  const font = readFileSync(file, 'base64');
+  return `@font-face {
     font-family: 'Be Vietnam Pro'; font-weight: ${weight}; src: url(data:font/woff2;base64,${font});
   }`;
-  },
-);
+}
 
 // The app's colours, from src/utils/theme.ts.
 const dark = `color-scheme: dark; --background: #0f172a; --card: #1e293b; --border: #1e3a8a;
@@ -38,10 +42,14 @@ const themes = `.dark {${dark}} .light, .system {${light}}
   @media (prefers-color-scheme: dark) {.system {${dark}}}`;
 
 /** Draws pages that may run only the `page.css` and `page.js` in this folder of `documents/`. */
-export function webPageIn(folder: string, allowed: string[]): (contents: Contents) => Download {
+export function webPageIn(
+  folder: string,
+  allowed: string[],
+  weights: Weight[] = [400, 700, 900],
+): (contents: Contents) => Download {
   const read = (name: string): string =>
     readFileSync(serverFile(`documents/${folder}/${name}`), 'utf8');
-  const style = fontFaces.join('') + themes + read('page.css');
+  const style = weights.map(fontFace).join('') + themes + read('page.css');
   const script = read('page.js');
   const policy = [
     "default-src 'none'",
@@ -52,16 +60,16 @@ export function webPageIn(folder: string, allowed: string[]): (contents: Content
     ...allowed,
   ].join('; ');
 
-  return ({language, theme, title, body}) => ({
+  return ({language, theme, title, body, preview = ''}) => ({
     mediaType: 'text/html; charset=utf-8',
-    headers: {'content-security-policy': policy, 'x-robots-tag': 'noindex'},
+    headers: {'content-security-policy': policy, ...(!preview && {'x-robots-tag': 'noindex'})},
     content: `<!doctype html>
 <html lang="${language}" class="${theme}">
 <head>
   <meta charset="utf-8">
   <meta name="viewport" content="width=device-width, initial-scale=1">
   <meta name="format-detection" content="telephone=no">
-  <title>${title} · Tận Xưởng</title>
+  <title>${title} · Tận Xưởng</title>${preview}
   <link rel="icon" href="data:,">
   <style>${style}</style>
 </head>

@@ -14,6 +14,18 @@ const port = z.coerce.number().int().min(0).max(65535);
 const addressOf = (protocol: RegExp): z.ZodType<string, string> =>
   z.url({protocol}).transform(url => url.replace(/\/+$/, ''));
 const webAddress = addressOf(/^https?$/);
+const fingerprints = z
+  .string()
+  .transform(list =>
+    list
+      .toUpperCase()
+      .split(',')
+      .map(one => one.trim()),
+  )
+  .refine(
+    list => list.every(one => /^([\dA-F]{2}:){31}[\dA-F]{2}$/.test(one)),
+    'must be fingerprints of 32 pairs, like AB:12:…, with commas between',
+  );
 
 const NOT_ON_THE_INTERNET =
   /^http:\/\/(localhost|\[::1\]|(127|10|192\.168|172\.(1[6-9]|2\d|3[01]))[\d.]+)([:/]|$)/;
@@ -93,6 +105,17 @@ export const serverSettings = databaseSettings
     OPERATOR_ADDRESS: z.string(),
     OPERATOR_PHONE: z.string().regex(/^\+?[\d .]{6,20}$/, 'must be a phone number'),
     OPERATOR_EMAIL: z.email(),
+    APP_ID: z
+      .string()
+      .regex(/^[\w-]+(\.[\w-]+)+$/, 'must look like vn.example.app')
+      .default('vn.tanxuong.app'),
+    ANDROID_CERT_SHA256: fingerprints.optional(),
+    APPLE_TEAM_ID: z
+      .string()
+      .regex(/^[A-Z\d]{10}$/, 'must be 10 capitals or digits')
+      .optional(),
+    PLAY_STORE_URL: z.url({protocol: /^https$/}).optional(),
+    APP_STORE_URL: z.url({protocol: /^https$/}).optional(),
     OIDC_ISSUER: z.url({protocol: /^https$/}).optional(),
     OIDC_NAME: z.string().max(30).optional(),
     OIDC_CLIENT_ID: z.string().optional(),

@@ -1,6 +1,7 @@
 import {categoriesRoute, productRoute, productsRoute} from '../../models/products';
 import {found} from '../../models/refusals';
 import {searchHintsRoute} from '../../models/searchHints';
+import {productLink} from '../../models/sharing';
 import {mapPage, pageOfAll} from '../platform/cursors';
 import {readCategories} from '../records/categories';
 import {findProductOnSale} from '../records/productViews';
@@ -19,7 +20,8 @@ export const catalogueEndpoints = [
   ),
   serve(productsRoute, ({context, query}) => searchProducts(context, query)),
   serve(searchHintsRoute, ({context, query}) => hintAtSearch(context, query.q)),
-  serve(productRoute, async ({context, params}) =>
-    showProduct(context, found(await findProductOnSale(context.database, params.id))),
-  ),
+  serve(productRoute, async ({context, params}) => ({
+    ...showProduct(context, found(await findProductOnSale(context.database, params.id))),
+    shareUrl: productLink(context.publicUrl, params.id),
+  })),
 ];

@@ -27,6 +27,7 @@ import {reviewEndpoints} from './reviews';
 import {salesEndpoints} from './sales';
 import {securityEndpoints} from './security';
 import {sellerProductEndpoints} from './sellerProducts';
+import {sharingEndpoints} from './sharing';
 import {shippingEndpoints} from './shipping';
 import {stockEndpoints} from './stock';
 import {storeEndpoints} from './stores';
@@ -46,6 +47,7 @@ export const endpoints: Endpoint[] = [
   ...storeEndpoints,
   ...catalogueEndpoints,
   ...suggestionEndpoints,
+  ...sharingEndpoints,
   ...checkoutEndpoints,
   ...orderEndpoints,
   ...sellerProductEndpoints,

@@ -15,12 +15,7 @@ import {
   soldMembershipsRoute,
   switchReferralsRoute,
 } from '../../models/operatorMemberships';
-import {
-  commissionsRoute,
-  commissionTotalsRoute,
-  invitationPageRoute,
-  invitationRoute,
-} from '../../models/referrals';
+import {commissionsRoute, commissionTotalsRoute, invitationRoute} from '../../models/referrals';
 import {newestFirst} from '../platform/cursors';
 import {readCommissions, readCommissionTotals} from '../records/commissions';
 import {readMembershipSettings} from '../records/membershipPlans';
@@ -31,7 +26,7 @@ import {
   prepareTransfer,
 } from '../usecases/memberships/buyMembership';
 import {savePlan, switchReferrals} from '../usecases/memberships/changeSettings';
-import {readInvitation, readInvitationPage} from '../usecases/memberships/invite';
+import {readInvitation} from '../usecases/memberships/invite';
 import {listMemberDeals, readMyMembership, readOffer} from '../usecases/memberships/readMembership';
 import {recordMembership} from '../usecases/memberships/recordMembership';
 import {refundMembership} from '../usecases/memberships/refundMembership';
@@ -48,7 +43,6 @@ export const membershipEndpoints = [
   serve(buyMembershipRoute, ({context, caller, body}) => buyMembership(context, caller, body)),
 
   serve(invitationRoute, ({context, caller}) => readInvitation(context, caller)),
-  serve(invitationPageRoute, ({context, query}) => readInvitationPage(context, query.code)),
   serve(commissionsRoute, ({context: {database, clock}, caller, query}) =>
     newestFirst(query, (before, take) =>
       readCommissions(database, clock.now(), caller.id, before, take),

@@ -33,12 +33,24 @@ export interface ClientLimits {
   messagesPerMinute: number;
 }
 
+/** How shared links reach the phone apps. */
+export interface AppLinks {
+  /** Android's application id, which is also iOS's bundle id. */
+  appId: string;
+  /** SHA-256 fingerprints of the certificates that sign the Android app. */
+  androidCertificates?: string[];
+  appleTeamId?: string;
+  playStoreUrl?: string;
+  appStoreUrl?: string;
+}
+
 /** Everything outside the server. An entry point hands it in. */
 export interface Surroundings {
   /** Where clients reach this server, with no slash at the end. */
   publicUrl: string;
   /** What a link to one of the app's screens starts with. */
   appUrl: string;
+  appLinks: AppLinks;
   /** The operator's own, which the app publishes. */
   contact: Contact;
   clock: Clock;

@@ -80,14 +80,14 @@ import {rootOfMode, type StackParams} from './routes';
 const {Navigator, Group, Screen} = createNativeStackNavigator<StackParams>();
 
 export function RootStack(): ReactElement {
-  const {linkBase} = useServices();
+  const {linkBase, server} = useServices();
   const {dark, colors} = useTheme();
   const mode = useMode();
   const userId = useUser()?.id;
   const lastUserId = useRef(userId);
   const container = useNavigationContainerRef();
   const [ready, setReady] = useState(false);
-  const linking = useMemo(() => linksUnder(linkBase), [linkBase]);
+  const linking = useMemo(() => linksUnder(linkBase, server.url), [linkBase, server.url]);
   const theme = useMemo(
     () => ({
       ...(dark ? DarkTheme : DefaultTheme),

@@ -15,11 +15,11 @@ function overItsTab(state: State): State {
 }
 
 /** A link opens its screen on top of its own tab, so Back leads where the user would have come from. */
-export function linksUnder(base = ''): LinkingOptions<StackParams> {
+export function linksUnder(base = '', publicUrl?: string): LinkingOptions<StackParams> {
   const config = {path: base, screens};
   const sellerPath = new RegExp(`^/?${base}/?(seller|payouts)\\b`);
   return {
-    prefixes: ['tanxuong://'],
+    prefixes: ['tanxuong://', ...(publicUrl ? [publicUrl] : [])],
     config,
     getStateFromPath: path =>
       overItsTab(

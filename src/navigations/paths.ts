@@ -31,6 +31,7 @@ const searchParams = {
   sort: lenient(sort),
 };
 const orderParams = {tab: lenient(z.enum(orderTabs))};
+const invitationParams = {code: lenient(referralCodeSchema)};
 
 /** Every screen's link. */
 export const screens: PathConfigMap<StackParams> = {
@@ -70,8 +71,8 @@ export const screens: PathConfigMap<StackParams> = {
   Security: 'security',
   Devices: 'security/devices',
   DeleteAccount: 'security/delete',
-  Product: 'products/:id',
-  Factory: 'factories/:id',
+  Product: {path: 'products/:id', alias: ['p/:id']},
+  Factory: {path: 'factories/:id', alias: ['s/:id']},
   Cart: 'cart',
   Checkout: {
     path: 'checkout/:lines',
@@ -84,7 +85,11 @@ export const screens: PathConfigMap<StackParams> = {
   OrderPlaced: 'placed/:checkoutId',
   Order: 'orders/:id',
   BankAccount: 'bank-account',
-  Membership: {path: 'membership', parse: {code: lenient(referralCodeSchema)}},
+  Membership: {
+    path: 'membership',
+    parse: invitationParams,
+    alias: [{path: 'join', parse: invitationParams}],
+  },
   MemberDeals: 'membership/deals',
   Referrals: 'referrals',
   Notifications: 'notifications',

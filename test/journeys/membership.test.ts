@@ -48,8 +48,8 @@ test('Referral commission', async () => {
   await earnings.keyboard.press('Escape');
 
   const invitation = await market.openPage(link);
-  const inApp = await invitation.getByRole('link').getAttribute('href');
-  const page = await market.openApp(inApp.replace('tanxuong://', ''), {as: friend, language: 'en'});
+  const inApp = await invitation.locator('#open').getAttribute('href');
+  const page = await market.openApp(inApp.split('/app/')[1], {as: friend, language: 'en'});
   await press(page, /^Join/);
   expect(await page.getByLabel('Referral code').inputValue()).toBe(await codeOf(referrer));
   await press(page, /^Pay 360\.000/);

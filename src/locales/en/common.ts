@@ -12,6 +12,8 @@ export const common: typeof vi = {
   save: 'Save',
   edit: 'Edit',
   delete: 'Delete',
+  shareProduct: 'Share this product',
+  shareStore: 'Share this factory',
   undo: 'Undo',
   all: 'All',
   seeAll: 'See all',

@@ -10,6 +10,8 @@ export const common = {
   save: 'Lưu',
   edit: 'Sửa',
   delete: 'Xóa',
+  shareProduct: 'Chia sẻ sản phẩm',
+  shareStore: 'Chia sẻ trang xưởng',
   undo: 'Hoàn tác',
   all: 'Tất cả',
   seeAll: 'Xem tất cả',

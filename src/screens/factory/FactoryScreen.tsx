@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {groupDigits} from '../../../models/money';
 import {QueryView, SectionHeading, Stack} from '../../components';
+import {useShareActions} from '../../hooks/useShare';
 import {AppScreen} from '../../navigations/AppScreen';
 import type {ScreenProps} from '../../navigations/routes';
 import {useFactoryQuery, useProductsInfiniteQuery} from '../../services/catalogueApi';
@@ -19,9 +20,15 @@ export function FactoryScreen({route}: ScreenProps<'Factory'>): ReactElement {
   const query = useFactoryQuery({id});
   const products = useProductsInfiniteQuery({storeId: id});
   const refetch = (): Promise<unknown> => Promise.all([query.refetch(), products.refetch()]);
+  const share = useShareActions();
+  const isGone = refusalOf(query.error)?.code === 'not_found';
   return (
-    <AppScreen cart title={t('catalogue.factory.title')} savedAt={query.fulfilledTimeStamp}>
-      {refusalOf(query.error)?.code === 'not_found' ? (
+    <AppScreen
+      cart
+      actions={query.currentData && !isGone ? [share.store(query.currentData)] : []}
+      title={t('catalogue.factory.title')}
+      savedAt={query.fulfilledTimeStamp}>
+      {isGone ? (
         <BrowseInstead icon="store-off-outline" title={t('catalogue.factory.gone')} />
       ) : (
         <QueryView query={{...query, refetch}}>

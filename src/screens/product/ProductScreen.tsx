@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {CardSkeleton, QueryView, ScrollBody, Skeleton, Stack} from '../../components';
 import {useRefetchOnReturn} from '../../hooks/useRefetchOnReturn';
+import {useShareActions} from '../../hooks/useShare';
 import {useAppSelector} from '../../hooks/useStore';
 import {AppScreen} from '../../navigations/AppScreen';
 import type {ScreenProps} from '../../navigations/routes';
@@ -30,12 +31,15 @@ export function ProductScreen({route}: ScreenProps<'Product'>): ReactElement {
   const known = useAppSelector(state => detail ?? selectListed(state, id));
   const choice = useChoice(detail?.variants, route.params.variantId);
   const [report, reportSheet] = useReporting('product');
+  const share = useShareActions();
+  const isGone = refusalOf(query.error)?.code === 'not_found';
   useRefetchOnReturn(query);
   useNoteView(detail?.id);
 
   return (
     <AppScreen
       cart
+      actions={known && !isGone ? [share.product(known)] : []}
       menu={
         detail && [
           {icon: 'flag-outline', label: t('reports.titles.product'), onPress: () => report(id)},
@@ -43,7 +47,7 @@ export function ProductScreen({route}: ScreenProps<'Product'>): ReactElement {
       }
       title={t('catalogue.product.title')}
       savedAt={query.fulfilledTimeStamp}>
-      {refusalOf(query.error)?.code === 'not_found' ? (
+      {isGone ? (
         <BrowseInstead
           icon="package-variant-remove"
           title={t('catalogue.product.gone')}

@@ -13,6 +13,7 @@ import {returnSamples} from './returns';
 import {reviewSamples} from './reviews';
 import {sample} from './scene';
 import {securitySamples} from './security';
+import {sharingSamples} from './sharing';
 import {shippingSamples} from './shipping';
 import {supportSamples} from './support';
 import {workbenchSamples} from './workbench';
@@ -24,6 +25,7 @@ export const samples = [
   ...securitySamples,
   ...catalogueSamples,
   ...importSamples,
+  ...sharingSamples,
   ...orderSamples,
   ...shippingSamples,
   ...workbenchSamples,

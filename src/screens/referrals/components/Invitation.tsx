@@ -1,16 +1,15 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Share} from 'react-native';
 import {Button, QueryView, Skeleton, Text} from '../../../components';
 import {useCopy} from '../../../hooks/useCopy';
+import {useShare} from '../../../hooks/useShare';
 import {useInvitationQuery} from '../../../services/membershipApi';
 import {QrCode} from '../../membership/components/QrCode';
 
 export function Invitation({code}: {code: string}): ReactElement {
   const {t} = useTranslation('translation', {keyPrefix: 'referrals.invite'});
   const copy = useCopy();
-  const send = (message: string): Promise<unknown> =>
-    Share.share({message}).catch(() => copy(message));
+  const send = useShare();
   return (
     <QueryView query={useInvitationQuery()} skeleton={<Skeleton height={400} radius={20} />}>
       {({link, qr}) => (

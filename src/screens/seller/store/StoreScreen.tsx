@@ -13,6 +13,7 @@ import {
   Stack,
   Text,
 } from '../../../components';
+import {useShareActions} from '../../../hooks/useShare';
 import {AppScreen} from '../../../navigations/AppScreen';
 import type {ScreenProps} from '../../../navigations/routes';
 import {placeTexts} from '../../orders/components/Delivery';
@@ -25,8 +26,13 @@ export function StoreScreen({navigation}: ScreenProps<'Store'>): ReactElement {
   const {t} = useTranslation();
   const query = useMyStore();
   const edit = (): void => navigation.navigate('StoreSetup');
+  const share = useShareActions();
+  const mine = query.currentData;
   return (
-    <AppScreen title={t('navigation.store')} savedAt={query.fulfilledTimeStamp}>
+    <AppScreen
+      actions={mine?.status === 'approved' ? [share.store(mine)] : []}
+      title={t('navigation.store')}
+      savedAt={query.fulfilledTimeStamp}>
       <QueryView query={query}>
         {store => (
           <ScrollBody onRefresh={query.refetch}>

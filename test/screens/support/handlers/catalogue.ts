@@ -121,7 +121,10 @@ export function serveCatalogue(server: MemoryServer) {
     return page(matches, query);
   });
 
-  server.on(productRoute, ({params}) => found(onSale().find(({id}) => id === params.id)));
+  server.on(productRoute, ({params}) => ({
+    ...found(onSale().find(({id}) => id === params.id)),
+    shareUrl: `https://market.test/p/${params.id}`,
+  }));
 
   server.on(factoryRoute, ({params}) => {
     const store = storeOf(params.id);

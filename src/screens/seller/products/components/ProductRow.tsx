@@ -6,6 +6,7 @@ import type {Product} from '../../../../../models/products';
 import {Card, type MenuAction, MoreMenu, Touchable} from '../../../../components';
 import {SwipeRow} from '../../../../components/SwipeRow';
 import {useToast} from '../../../../context/ToastContext';
+import {useShareActions} from '../../../../hooks/useShare';
 import {useEditProductMutation} from '../../../../services/sellerProductsApi';
 import {failureText} from '../../../../utils/failureText';
 import type {Listing} from '../listing';
@@ -24,6 +25,7 @@ export function ProductRow({product, suspended, onDelete}: Props): ReactElement 
   const {t} = useTranslation();
   const navigation = useNavigation();
   const toast = useToast();
+  const share = useShareActions();
   const [editProduct] = useEditProductMutation();
   const pressedAt = useRef<number>(undefined);
   const {id, title} = product;
@@ -60,7 +62,7 @@ export function ProductRow({product, suspended, onDelete}: Props): ReactElement 
       onPress: () => navigation.navigate('Product', {id}),
     },
   } satisfies Record<string, MenuAction>;
-  const whileActive = suspended ? [unpublish] : [view, unpublish];
+  const whileActive = suspended ? [unpublish] : [view, share.product(product), unpublish];
   const whileDraft = product.takenDownFor ? [] : [publish];
 
   // The row follows the pointer, so a swipe ends on it and would count as a tap too.
