@@ -16,6 +16,7 @@ export const auditActions = [
   'operator_removed',
   'store_approved',
   'store_suspended',
+  'store_statement_exported',
   'transfer_started',
   'transfers_exported',
   'transfer_paid',

@@ -16,6 +16,7 @@ const refusals = {
   bad_signature: refusal(401, 'Chữ ký không đúng hoặc đã quá cũ', 'The signature is wrong or too old'),
   not_found: refusal(404, 'Không tìm thấy nội dung này', 'This could not be found'),
   too_large: refusal(413, 'Dữ liệu gửi lên vượt quá {limit}', 'This is larger than {limit}'),
+  statement_too_long: refusal(413, 'Tháng này có hơn {limit} dòng, nhiều hơn sức chứa của một trang tính', 'This month has more than {limit} entries, which is more than a spreadsheet holds'),
   too_many_requests: refusal(429, 'Bạn thao tác quá nhanh. Hãy thử lại sau {seconds} giây', 'Too many requests. Try again in {seconds} s'),
   busy: refusal(503, 'Hệ thống đang bận. Vui lòng thử lại sau giây lát', 'We are busy right now. Please try again in a moment'),
   server_error: refusal(500, 'Hệ thống đang gặp sự cố. Vui lòng thử lại', 'Something went wrong on our side. Please try again'),

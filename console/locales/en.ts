@@ -99,6 +99,7 @@ export const en: typeof vi = {
     actions: {
       operator_added: 'Operator added',
       operator_removed: 'Operator removed',
+      store_statement_exported: 'Store’s monthly statement downloaded',
       store_approved: 'Store approved',
       store_suspended: 'Store suspended or turned down',
       transfer_started: 'Transfer put in a batch',

@@ -99,6 +99,7 @@ export const vi = {
     actions: {
       operator_added: 'Cấp quyền vận hành',
       operator_removed: 'Thu hồi quyền vận hành',
+      store_statement_exported: 'Tải sao kê tháng của xưởng',
       store_approved: 'Duyệt gian hàng',
       store_suspended: 'Đình chỉ hoặc từ chối gian hàng',
       transfer_started: 'Đưa vào lô chuyển tiền',

@@ -24,6 +24,7 @@ const {useAuditLogInfiniteQuery} = api.injectEndpoints({
 const looks: Record<AuditAction, {name: IconName; tone: Accent}> = {
   operator_added: {name: 'account-key-outline', tone: 'primary'},
   operator_removed: {name: 'account-off-outline', tone: 'gold'},
+  store_statement_exported: {name: 'file-table-outline', tone: 'primary'},
   store_approved: {name: 'store-check-outline', tone: 'success'},
   store_suspended: {name: 'store-off-outline', tone: 'danger'},
   transfer_started: {name: 'bank-transfer-out', tone: 'primary'},

@@ -31,6 +31,7 @@ import {sharingEndpoints} from './sharing';
 import {shippingEndpoints} from './shipping';
 import {stockEndpoints} from './stock';
 import {storeEndpoints} from './stores';
+import {storeStatementEndpoints} from './storeStatements';
 import {suggestionEndpoints} from './suggestions';
 import {supportEndpoints} from './support';
 import {uploadEndpoints} from './uploads';
@@ -62,6 +63,7 @@ export const endpoints: Endpoint[] = [
   ...reportEndpoints,
   ...paymentEndpoints,
   ...moneyEndpoints,
+  ...storeStatementEndpoints,
   ...membershipEndpoints,
   ...courseEndpoints,
   ...communityEndpoints,

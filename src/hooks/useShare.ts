@@ -12,7 +12,9 @@ export function useShare(): (message: string) => Promise<unknown> {
   const copy = useCopy();
   // A browser reports a closed sheet as a failure.
   return message =>
-    Share.share({message}).catch((error: Error) => error.name === 'AbortError' || copy(message));
+    Share.share({message}).catch((error: Error) =>
+      error.name === 'AbortError' ? undefined : copy(message),
+    );
 }
 
 interface ShareAction {

@@ -4,6 +4,7 @@ import {DAY, HOUR, MINUTE} from '../../models/time';
 import {sql} from '../../server/platform/database';
 import {expectBooksToAgree} from '../support/audits';
 import {openMarket} from '../support/market';
+import {expectStatementsToAgree} from '../support/storeStatements';
 import {expectSumsToAgree, windDown} from './moneyModel/closingSums';
 import {marketMoves, moveOrder, type Pick, placeOrders} from './moneyModel/moves';
 import {openWorld} from './moneyModel/world';
@@ -84,6 +85,7 @@ test('random trade loses no đồng and counts none twice', {timeout: numRuns * 
       );
     }
     await expectBooksToAgree(market);
+    await Promise.all(world.sellers.map(seller => expectStatementsToAgree(market, seller)));
 
     await windDown(world);
     await expectBooksToAgree(market);

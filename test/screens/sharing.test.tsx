@@ -21,11 +21,11 @@ test('a shared product or factory opens again from its HTTPS link', async () => 
   await renderApp(server, {link: 'home'});
 
   await follow(productLink);
-  await press('Share this product');
+  await press('Chia sẻ sản phẩm');
   expect(share).toHaveBeenLastCalledWith({message: `Ấm trà · 100.000\u00a0₫\n${productLink}`});
 
   await follow(storeLink);
-  await press('Share this factory');
+  await press('Chia sẻ trang xưởng');
   expect(share).toHaveBeenLastCalledWith({message: `${store.name}\n${storeLink}`});
 });
 
@@ -33,8 +33,8 @@ test('a product that is gone cannot be shared', async () => {
   const server = createServer();
   const {id} = addProduct(server, addStore(server), {status: 'draft'});
   await renderApp(server, {link: `p/${id}`});
-  expect(screen.getByText(/no longer/i)).toBeTruthy();
-  expect(screen.queryByLabelText('Share this product')).toBeNull();
+  expect(screen.getByText(/Xưởng đã gỡ sản phẩm/)).toBeTruthy();
+  expect(screen.queryByLabelText('Chia sẻ sản phẩm')).toBeNull();
 });
 
 test('an invitation opens Membership with its code', () => {

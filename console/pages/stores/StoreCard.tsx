@@ -20,6 +20,7 @@ import {
   type BadgeTone,
 } from '../../../src/components';
 import {decisionsFor, letsSell, standingOf, type Decision, type Standing} from './decisions';
+import {StoreStatements} from './StoreStatements';
 
 const tones: Record<Standing, BadgeTone> = {
   pending: 'gold',
@@ -82,6 +83,7 @@ export function StoreCard({store, onDecide}: Props): ReactElement {
         />
       ) : null}
       <Stack row justify="flex-end" style={styles.actions}>
+        {store.verifiedAt && <StoreStatements id={store.id} name={store.name} />}
         {decisionsFor[standing].map(decision => (
           <Button
             key={decision}

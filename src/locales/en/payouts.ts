@@ -7,6 +7,15 @@ export const payouts: typeof vi = {
   orderTotal: 'Order total',
   shipping: 'Buyer’s shipping',
   views: {earnings: 'By order', transfers: 'Transfers'},
+  statement: {
+    title: 'Monthly statement',
+    subtitle: 'An Excel file for the accountant',
+    hint: 'The opening balance, every sale, refund, claim and payout, and the closing balance, in Vietnam time.',
+    month: '{{month}}',
+    running: 'Not over yet: runs up to now',
+    download: 'Download',
+    started: 'The browser is downloading the statement',
+  },
   why: {
     delivery: 'Held until it is delivered and its return window ends',
     return_window: 'Held until its return window ends: {{moment}}',

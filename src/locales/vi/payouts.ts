@@ -5,6 +5,15 @@ export const payouts = {
   orderTotal: 'Tổng đơn',
   shipping: 'Cước khách trả',
   views: {earnings: 'Theo đơn', transfers: 'Các lần chuyển'},
+  statement: {
+    title: 'Sao kê tháng',
+    subtitle: 'Tệp Excel để gửi kế toán',
+    hint: 'Gồm số dư đầu kỳ, từng khoản bán hàng, hoàn tiền, bồi thường, chuyển tiền và số dư cuối kỳ, theo giờ Việt Nam.',
+    month: 'Tháng {{month}}',
+    running: 'Chưa kết thúc, tính đến lúc tải',
+    download: 'Tải sao kê',
+    started: 'Trình duyệt đang tải sao kê',
+  },
   why: {
     delivery: 'Giữ đến khi giao xong và hết hạn đổi trả',
     return_window: 'Giữ đến hết hạn đổi trả: {{moment}}',

@@ -15,6 +15,7 @@ import {sample} from './scene';
 import {securitySamples} from './security';
 import {sharingSamples} from './sharing';
 import {shippingSamples} from './shipping';
+import {storeStatementSamples} from './storeStatements';
 import {supportSamples} from './support';
 import {workbenchSamples} from './workbench';
 
@@ -29,6 +30,7 @@ export const samples = [
   ...orderSamples,
   ...shippingSamples,
   ...workbenchSamples,
+  ...storeStatementSamples,
   ...moneySamples,
   ...membershipSamples,
   ...returnSamples,

@@ -16,6 +16,7 @@ import {useMyStore} from '../store/useMyStore';
 import {BalanceCards} from './components/BalanceCards';
 import {Destination} from './components/Destination';
 import {EarningCard} from './components/EarningCard';
+import {MyStatements} from './components/MyStatements';
 import {PayoutCard} from './components/PayoutCard';
 
 const views = ['earnings', 'transfers'] as const;
@@ -40,6 +41,7 @@ export function PayoutsScreen({navigation}: ScreenProps<'Payouts'>): ReactElemen
         onOpenAccount={() => navigation.navigate('BankAccount')}
       />
       <BalanceCards query={balance} />
+      <MyStatements />
       <Segments
         label={t('title')}
         options={views.map(value => ({value, label: t(`views.${value}`)}))}
