@@ -16,6 +16,7 @@ import {passReturnDeadlines} from '../usecases/returns/passReturnDeadlines';
 import {sumSales} from '../usecases/sales/sumSales';
 import {reportOverdueCash} from '../usecases/shipping/carrierBalance';
 import {checkShipments} from '../usecases/shipping/checkShipments';
+import {foldTallies} from '../usecases/steps/foldTallies';
 import {rebuildModel} from '../usecases/suggestions/rebuildModel';
 import {warnOfLowStock} from '../usecases/stock/warnOfLowStock';
 import {notifyOfUnseenReplies} from '../usecases/support/handOff';
@@ -41,5 +42,6 @@ export const sweeps: Sweep<Context>[] = [
   {run: runImports, everyMs: SECOND / 2},
   {run: fetchPictures, everyMs: 2 * SECOND},
   {run: forgetOldImports, everyMs: HOUR},
+  {run: foldTallies, everyMs: 10 * SECOND},
   {run: rebuildModel, everyMs: MINUTE},
 ];

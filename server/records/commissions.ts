@@ -78,16 +78,24 @@ export function readCommissionTotals(
   referrerId: string,
 ): Promise<CommissionTotals> {
   const totalOf = (status: Commission['status']): Sql => sql`json_build_object(
-    'count', coalesce(sum(count) FILTER (WHERE status = ${status}), 0),
+    'count', count(*) FILTER (WHERE status = ${status}),
     'amountVnd', coalesce(sum(amount) FILTER (WHERE status = ${status}), 0))`;
+  // Only the unpaid are read. The paid are the rest of the tally.
   return db.one(sql`
+    WITH unsent AS (SELECT id FROM transfers WHERE user_id = ${referrerId} AND status <> 'paid')
     SELECT ${totalOf('pending')} AS pending, ${totalOf('payable')} AS payable,
-      ${totalOf('paid')} AS paid, (
-        SELECT coalesce(sum(c.amount), 0) FROM transfers t JOIN commissions c ON c.charged_payout_id = t.id
-        WHERE t.user_id = ${referrerId} AND t.status <> 'paid' AND c.payout_id <> t.id
+      json_build_object(
+        'count', tally('commissions', ${referrerId}) - count(*),
+        'amountVnd', tally('commission', ${referrerId}) - coalesce(sum(amount), 0)) AS paid,
+      (SELECT coalesce(sum(amount), 0) FROM commissions
+       WHERE charged_payout_id = ANY (ARRAY(TABLE unsent)) AND payout_id <> charged_payout_id
       ) AS deducted_vnd
     FROM (
-      SELECT ${statusAt(now)} AS status, count(*), sum(c.amount) AS amount
-      FROM ${withPayouts} WHERE c.referrer_id = ${referrerId} GROUP BY 1
-    ) totals`);
+      SELECT ${statusAt(now)} AS status, c.amount FROM ${withPayouts}
+      WHERE c.id = ANY (ARRAY(
+        SELECT id FROM commissions
+        WHERE referrer_id = ${referrerId} AND payout_id IS NULL AND reversed_at IS NULL
+        UNION ALL SELECT id FROM commissions
+        WHERE payout_id = ANY (ARRAY(TABLE unsent)) AND reversed_at IS NULL))
+    ) unpaid`);
 }

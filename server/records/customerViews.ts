@@ -50,7 +50,7 @@ export function tallyProvinces(
   storeId: string,
 ): Promise<(CustomerTally & {code: string})[]> {
   return db.rows(sql`
-    SELECT province_code AS code, count(*) AS customers, sum(orders) AS orders,
-      count(*) FILTER (WHERE orders > 1) AS repeat_buyers, sum(spent) AS spent_vnd
-    FROM customers WHERE store_id = ${storeId} GROUP BY 1 ORDER BY 2 DESC, spent_vnd DESC, 1`);
+    SELECT province_code AS code, customers, orders, repeat_buyers, spent AS spent_vnd
+    FROM customers_by_province WHERE store_id = ${storeId} AND customers > 0
+    ORDER BY customers DESC, spent DESC, code`);
 }

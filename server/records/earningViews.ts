@@ -38,8 +38,7 @@ export function readBalance(db: Queries, seller: {id: string; storeId: string}):
     SELECT
       (SELECT coalesce(sum(${earned}), 0) FROM orders o
        WHERE o.store_id = ${seller.storeId} AND ${isPaidFor} AND o.payout_id IS NULL) AS held_vnd,
-      coalesce(sum(amount) FILTER (WHERE status <> 'paid'), 0) AS payable_vnd,
-      coalesce(sum(amount) FILTER (WHERE status = 'paid'), 0) AS paid_vnd,
+      coalesce(sum(amount), 0) AS payable_vnd, tally('paid out', ${seller.id}) AS paid_vnd,
       0 AS fee_vnd
-    FROM transfers WHERE user_id = ${seller.id} AND is_payout`);
+    FROM transfers WHERE user_id = ${seller.id} AND is_payout AND status <> 'paid'`);
 }

@@ -5,7 +5,7 @@ import {type Queries, type Sql, sql, type Transaction} from '../platform/databas
 function groups(userId: string, language: Language): Sql {
   return sql`
     SELECT id, subject, name ->> ${language}::text AS name, about ->> ${language}::text AS about,
-      (SELECT count(*) FROM group_members WHERE group_id = g.id) AS members,
+      tally('members', id) AS members,
       EXISTS (SELECT FROM group_members WHERE group_id = g.id AND user_id = ${userId}) AS joined
     FROM groups g`;
 }

@@ -21,10 +21,7 @@ export function readMembershipsOf(db: Queries, userId: string): Promise<Membersh
 }
 
 export async function readMemberSavings(db: Queries, userId: string): Promise<number> {
-  const {saved} = await db.one<{saved: number}>(sql`
-    SELECT coalesce(sum((l.price - l.unit_price) * (l.qty - l.returned_qty)), 0) AS saved
-    FROM orders o JOIN order_lines l ON l.order_id = o.id
-    WHERE o.buyer_id = ${userId} AND o.status <> 'cancelled'`);
+  const {saved} = await db.one<{saved: number}>(sql`SELECT tally('saved', ${userId}) AS saved`);
   return saved;
 }
 

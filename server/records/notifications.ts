@@ -2,6 +2,7 @@ import type {Notice} from '../../models/notices';
 import {type Channel, topicOf} from '../../models/noticeTopics';
 import {MOST_UNREAD_COUNTED, type Unread} from '../../models/notifications';
 import {type Queries, sql, type Transaction} from '../platform/database';
+import {firstIdAt} from '../platform/ids';
 
 export interface NotificationRow {
   id: string;
@@ -38,7 +39,8 @@ export function countNoticesSince(
 ): Promise<number> {
   return db.run(sql`
     SELECT FROM notifications
-    WHERE user_id = ${userId} AND created_at > ${since} AND notice ->> 'kind' = ${kind}`);
+    WHERE user_id = ${userId} AND id >= ${firstIdAt(since)} AND created_at > ${since}
+      AND notice ->> 'kind' = ${kind}`);
 }
 
 export function readNotifications(

@@ -74,7 +74,6 @@ export async function readProducts(db: Queries, hits: Sql): Promise<RankedProduc
 }
 
 export async function countProductsOnSale(db: Queries, storeId: string): Promise<number> {
-  const {count} = await db.one<{count: number}>(sql`
-    SELECT count(*) FROM products WHERE store_id = ${storeId} AND status = 'active'`);
+  const {count} = await db.one<{count: number}>(sql`SELECT tally('on sale', ${storeId}) AS count`);
   return count;
 }

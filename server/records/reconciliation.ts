@@ -1,3 +1,4 @@
+import {LOW_STOCK_BELOW} from '../../models/stock';
 import {type Queries, type Sql, sql} from '../platform/database';
 
 // What the ledger should say, worked out from the other tables and not from the code that wrote it.
@@ -156,6 +157,15 @@ const checks: Record<string, Sql> = {
     FROM order_lines l LEFT JOIN reservations r USING (order_id, variant_id)
     JOIN orders o ON o.id = l.order_id JOIN checkouts c ON c.id = o.checkout_id
     LEFT JOIN shipments s ON s.id = o.id`,
+  'A tally is the sum of the rows that it counts': sql`
+    SELECT concat_ws(' ', kind, subject_id, nullif(part, '')), counted.amount, kept.amount
+    FROM recounted_tallies counted FULL JOIN (
+      SELECT kind, subject_id, part, sum(amount) AS amount
+      FROM (TABLE tallies UNION ALL TABLE tally_changes) t GROUP BY 1, 2, 3
+    ) kept USING (kind, subject_id, part)`,
+  'A variant is noted as low exactly while it is': sql`
+    SELECT variant_id::text, (available < ${LOW_STOCK_BELOW})::integer, (store_id IS NOT NULL)::integer
+    FROM stock_levels LEFT JOIN low_stock USING (variant_id)`,
 };
 
 export interface Difference {

@@ -115,6 +115,7 @@ export function readReturnEvents(
     SELECT code, note, at FROM return_events WHERE return_id = ${returnId} ORDER BY at, position`);
 }
 
+/** Fold the store's tallies first: they give the order. */
 export function readReturnRates(
   db: Queries,
   storeId: string,
@@ -126,16 +127,18 @@ export function readReturnRates(
       (SELECT sum(sold) FROM variants JOIN stock_levels ON variant_id = id
        WHERE product_id = p.id) AS sold
     FROM (
-      SELECT product_id, sum(asked) AS asked, coalesce(sum(returned), 0) AS returned,
+      SELECT part, amount FROM tallies WHERE subject_id = ${storeId} AND kind = 'asked back'
+      ORDER BY amount DESC, part OFFSET ${skip} LIMIT ${take}
+    ) most JOIN products p ON p.id = most.part::uuid, LATERAL (
+      SELECT coalesce(sum(returned), 0) AS returned,
         json_agg(json_build_object('code', reason_code, 'qty', asked)
           ORDER BY asked DESC, reason_code) AS reasons
       FROM (
-        SELECT v.product_id, r.reason_code, sum(l.qty) AS asked,
+        SELECT r.reason_code, sum(l.qty) AS asked,
           sum(l.qty) FILTER (WHERE r.stage = ANY (${stagesWith('received', 'refunded')})) AS returned
-        FROM returns r JOIN return_lines l ON l.return_id = r.id JOIN variants v ON v.id = l.variant_id
-        WHERE r.store_id = ${storeId} GROUP BY 1, 2
+        FROM variants v JOIN return_lines l ON l.variant_id = v.id JOIN returns r ON r.id = l.return_id
+        WHERE v.product_id = p.id GROUP BY 1
       ) by_reason
-      GROUP BY 1 ORDER BY 2 DESC, 1 OFFSET ${skip} LIMIT ${take}
-    ) t JOIN products p ON p.id = t.product_id
-    ORDER BY t.asked DESC, p.id`);
+    ) t
+    ORDER BY most.amount DESC, p.id`);
 }

@@ -66,9 +66,7 @@ export function readReviewsBy(
 }
 
 export function countUnanswered(db: Queries, storeId: string): Promise<{unanswered: number}> {
-  return db.one(sql`
-    SELECT count(*) AS unanswered FROM reviews
-    WHERE store_id = ${storeId} AND shown AND reply IS NULL`);
+  return db.one(sql`SELECT tally('unanswered', ${storeId}) AS unanswered`);
 }
 
 /** Gives nothing when the buyer has reviewed the product before. */

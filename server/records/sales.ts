@@ -77,16 +77,32 @@ export function readCustomerSums(
     WHERE sums.orders > 0`);
 }
 
+/** The same for the rows that `change` touches in `customers`. */
+function carryToProvinces(change: Sql, sign: number): Sql {
+  return sql`
+    WITH changed AS (${change} RETURNING *)
+    INSERT INTO customers_by_province AS held
+    SELECT store_id, province_code, ${sign} * count(*), ${sign} * count(*) FILTER (WHERE orders > 1),
+      ${sign} * sum(orders), ${sign} * sum(spent)
+    FROM changed GROUP BY 1, 2
+    ON CONFLICT (store_id, province_code) DO UPDATE
+    SET customers = held.customers + excluded.customers, orders = held.orders + excluded.orders,
+      repeat_buyers = held.repeat_buyers + excluded.repeat_buyers, spent = held.spent + excluded.spent`;
+}
+
 export function replaceCustomers(
   tx: Transaction,
   storeId: string,
   buyerIds: string[],
   customers: (CustomerSums & {words: string})[],
 ): void {
-  tx.send(sql`DELETE FROM customers WHERE buyer_id = ANY (${buyerIds}) AND store_id = ${storeId}`);
-  tx.send(sql`
+  const asTheyWere = sql`
+    DELETE FROM customers WHERE buyer_id = ANY (${buyerIds}) AND store_id = ${storeId}`;
+  const asTheyAre = sql`
     INSERT INTO customers
     SELECT ${storeId}::uuid, * FROM json_to_recordset(${JSON.stringify(customers)}) AS given (
       "buyerId" uuid, orders integer, spent bigint, "firstAt" timestamptz, "lastAt" timestamptz,
-      "lastOrderId" uuid, "provinceCode" text, words text)`);
+      "lastOrderId" uuid, "provinceCode" text, words text)`;
+  tx.send(carryToProvinces(asTheyWere, -1));
+  tx.send(carryToProvinces(asTheyAre, 1));
 }

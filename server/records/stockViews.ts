@@ -1,10 +1,8 @@
-import {LOW_STOCK_BELOW, type StockItem, type StockMove} from '../../models/stock';
+import type {StockItem, StockMove} from '../../models/stock';
 import type {Condition} from '../language/conditions';
 import {empty, type Queries, type Sql, sql} from '../platform/database';
 
 type StockRow = Omit<StockItem, 'image'> & {imageId: string | null};
-
-const isLow = sql`p.status = 'active' AND l.available < ${LOW_STOCK_BELOW}`;
 
 function variantsOf(storeId: string): Sql {
   return sql`
@@ -13,19 +11,29 @@ function variantsOf(storeId: string): Sql {
     WHERE p.store_id = ${storeId} AND p.status <> 'archived'`;
 }
 
-function itemsOf(storeId: string): Sql {
+// OFFSET keeps the planner on the few that are low, and off the store's whole catalogue.
+function lowVariantsOf(storeId: string): Sql {
+  return sql`
+    FROM low_stock low,
+      LATERAL (SELECT * FROM variants WHERE id = low.variant_id AND NOT archived OFFSET 0) v
+      LEFT JOIN stock_levels l ON l.variant_id = v.id LEFT JOIN skus k ON k.variant_id = v.id,
+      LATERAL (SELECT * FROM products WHERE id = v.product_id AND status = 'active' OFFSET 0) p
+    WHERE low.store_id = ${storeId}`;
+}
+
+function itemsOf(storeId: string, variants = variantsOf): Sql {
   return sql`
     WITH waiting AS MATERIALIZED (SELECT * FROM unshipped_units(${storeId}))
     SELECT v.id, v.product_id, p.title, v.label, k.sku, p.image_ids[1] AS image_id,
       l.available AS stock,
       coalesce((SELECT units FROM waiting WHERE variant_id = v.id), 0) AS unshipped
-    ${variantsOf(storeId)}`;
+    ${variants(storeId)}`;
 }
 
 /** Variants on sale that are low or sold out. */
 export async function countLowStock(db: Queries, storeId: string): Promise<number> {
   const {count} = await db.one<{count: number}>(sql`
-    SELECT count(*) ${variantsOf(storeId)} AND ${isLow}`);
+    SELECT count(*) ${lowVariantsOf(storeId)}`);
   return count;
 }
 
@@ -40,8 +48,8 @@ export function readStockItems(
     AND (lower(k.sku) = lower(${sku})
       OR (SELECT terms @@ ${condition}::tsquery FROM search_entries WHERE product_id = p.id))`;
   return db.rows(sql`
-    ${itemsOf(storeId)} ${sku ? matches : empty}
-    ${onlyLow ? sql`AND ${isLow} ORDER BY l.available,` : sql`ORDER BY`} p.id DESC, v.position
+    ${itemsOf(storeId, onlyLow ? lowVariantsOf : variantsOf)} ${sku ? matches : empty}
+    ORDER BY ${onlyLow ? sql`l.available,` : empty} p.id DESC, v.position
     OFFSET ${skip} LIMIT ${take}`);
 }
 

@@ -99,12 +99,13 @@ export function readReviewedStores(
     ORDER BY s.id DESC LIMIT ${take}`);
 }
 
+/** A deleted user's store is always suspended. */
 export function countStores(db: Queries): Promise<Record<StoreStatus, number>> {
   return db.one(sql`
     SELECT count(*) FILTER (WHERE status = 'pending') AS pending,
       count(*) FILTER (WHERE status = 'approved') AS approved,
-      count(*) FILTER (WHERE status = 'suspended') AS suspended
-    FROM ${ownedStores}`);
+      (SELECT count(*) FROM ${ownedStores} WHERE status = 'suspended') AS suspended
+    FROM stores`);
 }
 
 export function setComparisonPercent(

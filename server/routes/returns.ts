@@ -19,8 +19,7 @@ import {
   sellerReturnRoute,
   sellerReturnsRoute,
 } from '../../models/sellerReturns';
-import {byOffset, mapPage} from '../platform/cursors';
-import {countReturnsOf, readReturnRates} from '../records/returnViews';
+import {countReturnsOf} from '../records/returnViews';
 import {actOnReturn} from '../usecases/returns/actOnReturn';
 import {
   approveReturn,
@@ -30,9 +29,9 @@ import {
 } from '../usecases/returns/answerReturn';
 import {decideDispute, readDispute} from '../usecases/returns/decideDispute';
 import {listQueue, listReturns, readReturn} from '../usecases/returns/readReturn';
+import {listReturnRates} from '../usecases/returns/listReturnRates';
 import {requestReturn} from '../usecases/returns/requestReturn';
 import {asBuyer, asSeller} from '../usecases/steps/parties';
-import {withPicture} from '../usecases/steps/pictures';
 import {serve} from './endpoint';
 
 export const returnEndpoints = [
@@ -77,12 +76,9 @@ export const returnEndpoints = [
   serve(disputeReturnRoute, ({context, caller, params, body}) =>
     disputeReturn(context, caller, params.id, body),
   ),
-  serve(returnRatesRoute, async ({context, caller, query}) => {
-    const page = await byOffset(query, (skip, take) =>
-      readReturnRates(context.database, caller.storeId, skip, take),
-    );
-    return mapPage(page, rate => withPicture(context, rate));
-  }),
+  serve(returnRatesRoute, ({context, caller, query}) =>
+    listReturnRates(context, caller.storeId, query),
+  ),
 
   serve(disputesRoute, ({context, query}) => {
     const stages = returnStages.filter(

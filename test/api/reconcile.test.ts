@@ -70,6 +70,8 @@ test.for([
   ['UPDATE order_lines SET returned_qty = 0', 'No more is restocked'],
   ['UPDATE returns SET refund_vnd = 1', 'A granted return is refunded once'],
   ['UPDATE cases SET closed_at = now()', 'in an open case'],
+  ['UPDATE tallies SET amount = amount + 1', 'A tally is the sum'],
+  ['DELETE FROM low_stock', 'noted as low'],
   ['DELETE FROM reservations', 'A reservation is'],
   ['UPDATE commissions SET amount = 1', 'earns a tenth'],
   ['UPDATE users SET member_until = member_until + 1', "A member's last day"],

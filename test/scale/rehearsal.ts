@@ -1,7 +1,7 @@
 import type {DevServer} from '../../dev/server/startDevServer';
 import {suspendStoreRoute} from '../../models/operator';
 import {deleteAddressRoute} from '../../models/places';
-import {signOutDeviceRoute} from '../../models/security';
+import {exportRoute, signOutDeviceRoute} from '../../models/security';
 import {deleteProductRoute, editProductRoute, editVariantRoute} from '../../models/sellerProducts';
 import {openStoreRoute} from '../../models/stores';
 import {samples} from '../api/access';
@@ -14,7 +14,7 @@ const casts = ['busiest', 'new buyer', 'new buyer and product', 'all new'];
 /** These would spoil the busiest for the routes that follow. */
 const firstCasts = new Map(
   [
-    [openStoreRoute, deleteAddressRoute, signOutDeviceRoute],
+    [openStoreRoute, deleteAddressRoute, signOutDeviceRoute, exportRoute],
     [deleteProductRoute, editProductRoute, editVariantRoute],
     [suspendStoreRoute],
   ].flatMap((routes, index) => routes.map(route => [nameOf(route), index + 1])),

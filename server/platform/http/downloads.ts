@@ -1,7 +1,8 @@
+import type {Readable} from 'node:stream';
 import type {FastifyReply} from 'fastify';
 
 export interface Download {
-  content: Buffer | string;
+  content: Buffer | string | Readable;
   mediaType: string;
   headers?: Record<string, string>;
 }

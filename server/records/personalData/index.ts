@@ -1,4 +1,4 @@
-import {type Queries, raw, sql, type Transaction} from '../../platform/database';
+import {raw, type Sql, sql, type Transaction} from '../../platform/database';
 import {accountHoldings} from './account';
 import {communityHoldings} from './community';
 import {contentHoldings} from './content';
@@ -25,21 +25,38 @@ export const holdings: Holding[] = [
   ...accountHoldings,
 ];
 
-type Rows = Record<string, unknown>[];
+const ROWS_AT_ONCE = 1000;
 
-/** Each part by its name, with the account first. */
-export async function readPersonalData(db: Queries, userId: string): Promise<Record<string, Rows>> {
-  const parts: Record<string, Rows> = {};
-  for (const {table, where, exported} of holdings.toReversed()) {
-    if ('as' in exported) {
-      const rows = await db.rows<{fields: Rows[number]}>(sql`
-        ${withOwnRows(userId)}
-        SELECT to_jsonb(held) - ${exported.without ?? []}::text[] AS fields
-        FROM ${raw(table)} held WHERE ${where}`);
-      parts[exported.as] = rows.map(({fields}) => fields);
-    }
+export type PersonalRow = Record<string, unknown>;
+
+async function* batchesOf(tx: Transaction, query: Sql): AsyncGenerator<PersonalRow[]> {
+  tx.send(sql`DECLARE part NO SCROLL CURSOR FOR ${query}`);
+  for (let more = true; more;) {
+    const rows = await tx.rows<{fields: PersonalRow}>(
+      sql`FETCH ${raw(`${ROWS_AT_ONCE}`)} FROM part`,
+    );
+    more = rows.length === ROWS_AT_ONCE;
+    yield rows.map(({fields}) => fields);
   }
-  return parts;
+  tx.send(sql`CLOSE part`);
+}
+
+/** Each part by its name, with the account first. Read one to its end before the next. */
+export function readPersonalData(
+  tx: Transaction,
+  userId: string,
+): {name: string; batches: AsyncIterable<PersonalRow[]>}[] {
+  tx.send(sql`SET LOCAL cursor_tuple_fraction = 1`);
+  return holdings.toReversed().flatMap(({table, where, exported}) => {
+    if (!('as' in exported)) {
+      return [];
+    }
+    const query = sql`
+      ${withOwnRows(userId)}
+      SELECT to_jsonb(held) - ${exported.without ?? []}::text[] AS fields
+      FROM ${raw(table)} held WHERE ${where}`;
+    return {name: exported.as, batches: batchesOf(tx, query)};
+  });
 }
 
 export function erasePersonalData(tx: Transaction, userId: string): void {

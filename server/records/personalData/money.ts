@@ -5,8 +5,9 @@ const myReceipts = sql`
   SELECT id FROM receipts WHERE checkout_id IN (TABLE my_checkouts)
   UNION SELECT receipt_id FROM memberships WHERE ${mine}`;
 
-export const aboutMyMoney = sql`(
-  order_id IN (TABLE my_orders) OR subject_id IN (TABLE my_checkouts UNION ${myReceipts}))`;
+// As arrays, each side of the OR can use its index.
+export const aboutMyMoney = sql`(order_id = ANY (ARRAY(TABLE my_orders))
+  OR subject_id = ANY (ARRAY(TABLE my_checkouts UNION ${myReceipts})))`;
 
 export const moneyHoldings: Holding[] = [
   {

@@ -5,6 +5,7 @@ const fromOrders = {not: 'Sums of the orders, which are exported'};
 
 export const workbenchHoldings: Holding[] = [
   {table: 'sales', where: sql`buyer_id = ${me}`, exported: fromOrders, erased: keptInBooks},
+  {table: 'tallies', where: sql`subject_id = ${me}`, exported: fromOrders, erased: keptInBooks},
   {
     table: 'customers',
     where: sql`buyer_id = ${me}`,

@@ -1,12 +1,15 @@
+import {buffer} from 'node:stream/consumers';
+import {pipeline} from 'node:stream/promises';
+import {createGunzip, createGzip} from 'node:zlib';
 import type {SignedLink} from '../../../models/fields';
 import {found, Refusal} from '../../../models/refusals';
 import {pathOf} from '../../../models/route';
 import {exportRoute} from '../../../models/security';
 import {HOUR, later, MINUTE, vietnamDay} from '../../../models/time';
-import {lockName, type Queries, sql} from '../../platform/database';
+import {lockName, type Queries, sql, type Transaction} from '../../platform/database';
 import type {Download} from '../../platform/http/downloads';
 import {countNoticesSince} from '../../records/notifications';
-import {readPersonalData} from '../../records/personalData';
+import {type PersonalRow, readPersonalData} from '../../records/personalData';
 import {findUserOfSession} from '../../records/users';
 import type {Context} from '../context';
 import {notify} from '../steps/announce';
@@ -37,6 +40,26 @@ export async function linkToExport(
   return {url: `${context.publicUrl}${pathOf(exportRoute, {id: sessionId})}?${query}`};
 }
 
+/** One row on each line. */
+async function* jsonOf(context: Context, tx: Transaction, userId: string): AsyncGenerator<string> {
+  const withLink = (row: PersonalRow): PersonalRow => ({
+    ...row,
+    url: privatePictureUrl(context, `${row.id}`),
+  });
+  yield `{\n  "exported_at": ${JSON.stringify(tx.now)}`;
+  for (const {name, batches} of readPersonalData(tx, userId)) {
+    yield `,\n  ${JSON.stringify(name)}: [`;
+    let written = 0;
+    for await (const rows of batches) {
+      yield (name === 'photos' ? rows.map(withLink) : rows)
+        .map(row => `${written++ > 0 ? ',' : ''}\n    ${JSON.stringify(row)}`)
+        .join('');
+    }
+    yield written > 0 ? '\n  ]' : ']';
+  }
+  yield '\n}\n';
+}
+
 export async function exportData(
   context: Context,
   sessionId: string,
@@ -51,14 +74,14 @@ export async function exportData(
     await notify(context, tx, id, {kind: 'data_exported', values: {}, link: DEVICES_LINK});
   });
 
-  const parts = await database.transaction(tx => {
+  // Held packed, so that a slow download keeps no transaction open and a large store fits in memory.
+  const packed = await database.transaction(tx => {
     tx.send(sql`SET TRANSACTION ISOLATION LEVEL REPEATABLE READ, READ ONLY`);
-    return readPersonalData(tx, id);
+    return pipeline(jsonOf(context, tx, id), createGzip({level: 1}), buffer);
   });
-  const photos = parts.photos?.map(row => ({...row, url: privatePictureUrl(context, `${row.id}`)}));
   const name = `tan-xuong-${vietnamDay(clock.now())}.json`;
   return {
-    content: JSON.stringify({exported_at: clock.now(), ...parts, photos}, null, 2),
+    content: createGunzip().end(packed),
     mediaType: 'application/json; charset=utf-8',
     headers: {'content-disposition': `attachment; filename="${name}"`},
   };

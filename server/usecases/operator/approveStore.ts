@@ -22,7 +22,6 @@ export function approveStore(
     }
     const verifiedAt = store.verifiedAt ?? tx.now.toISOString();
     updateStore(tx, {...store, status: 'approved', statusReason: null, verifiedAt});
-    indexStore(tx, id);
     audit(tx, operator, {
       action: 'store_approved',
       subjectId: id,
@@ -30,6 +29,7 @@ export function approveStore(
       note: reason,
     });
     if (store.status !== 'approved') {
+      indexStore(tx, id);
       await notify(context, tx, store.ownerId, {
         kind: 'store_approved',
         values: {store: store.name},

@@ -18,7 +18,12 @@ export function editStore(context: Context, seller: Seller, input: StoreInput): 
       ...(before.verifiedAt ? {} : {status: 'pending', statusReason: null}),
     };
     updateStore(tx, store);
-    indexStore(tx, store.id);
+    if (
+      store.status !== before.status ||
+      store.pickup.provinceCode !== before.pickup.provinceCode
+    ) {
+      indexStore(tx, store.id);
+    }
     return showStore(context, store);
   });
 }
