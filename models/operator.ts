@@ -22,6 +22,7 @@ export const auditActions = [
   'transfer_paid',
   'transfer_failed',
   'case_resolved',
+  'sheet_applied',
   'chat_joined',
   'chat_handed_back',
   'live_stopped',

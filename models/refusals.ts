@@ -58,6 +58,10 @@ const refusals = {
   columns_missing: refusal(400, 'Không tìm thấy cột {columns} trong dòng tiêu đề', 'The header row lacks {columns}'),
   columns_ambiguous: refusal(400, 'Hai cột “{first}” và “{second}” có cùng ý nghĩa. Hãy xóa hoặc đổi tên một cột', 'The columns “{first}” and “{second}” mean the same. Delete or rename one'),
   quote_unclosed: refusal(400, 'Dòng {row} quá dài hoặc có dấu ngoặc kép chưa đóng', 'Row {row} is too long, or has a quotation mark that is not closed'),
+  header_missing: refusal(400, 'Không tìm thấy dòng tiêu đề cột trong 50 dòng đầu của tệp', 'No row of column headings was found in the first 50 rows'),
+  column_unmapped: refusal(400, 'Hãy chọn cột cho {fields}', 'Choose a column for {fields}'),
+  column_mapped_twice: refusal(400, 'Cột này đã được chọn cho mục khác', 'This column is already chosen for something else'),
+  sheet_moved_on: refusal(409, 'Tệp này đã được áp dụng hoặc chưa được xem trước', 'This sheet has already been applied, or has not been previewed'),
   import_running: refusal(409, 'Một tệp khác đang được nhập. Hãy chờ tệp đó xong', 'Another file is being imported. Wait for it to finish'),
   import_moved_on: refusal(409, 'Lần nhập này đã qua hoặc chưa tới bước đó', 'This import is past that step, or has not reached it'),
 

@@ -4,6 +4,7 @@ import {find, supportRequests, today} from './desk.en';
 import {lives} from './lives.en';
 import {memberships} from './memberships.en';
 import {reports} from './reports.en';
+import {sheets} from './sheets.en';
 import {support} from './support.en';
 import {transfers} from './transfers.en';
 import {disputes} from './disputes.en';
@@ -86,6 +87,7 @@ export const en: typeof vi = {
   disputes,
   transfers,
   cases,
+  sheets,
   support,
   memberships,
   reports,
@@ -113,6 +115,7 @@ export const en: typeof vi = {
       membership_recorded: 'Recorded a membership',
       membership_refunded: 'Refunded a membership',
       case_resolved: 'Case resolved',
+      sheet_applied: 'Applied a statement or sheet',
       chat_joined: 'Support: began answering',
       live_stopped: 'Live stream stopped',
       chat_handed_back: 'Support: handed back to the assistant',

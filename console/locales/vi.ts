@@ -4,6 +4,7 @@ import {find, supportRequests, today} from './desk.vi';
 import {lives} from './lives.vi';
 import {memberships} from './memberships.vi';
 import {reports} from './reports.vi';
+import {sheets} from './sheets.vi';
 import {support} from './support.vi';
 import {transfers} from './transfers.vi';
 import {disputes} from './disputes.vi';
@@ -86,6 +87,7 @@ export const vi = {
   disputes,
   transfers,
   cases,
+  sheets,
   support,
   memberships,
   reports,
@@ -113,6 +115,7 @@ export const vi = {
       membership_recorded: 'Ghi nhận tiền mua thẻ',
       membership_refunded: 'Hoàn tiền thẻ thành viên',
       case_resolved: 'Xử lý vụ việc',
+      sheet_applied: 'Áp dụng sao kê hoặc bảng kê',
       chat_joined: 'Hỗ trợ: nhận trả lời',
       live_stopped: 'Dừng buổi phát trực tiếp',
       chat_handed_back: 'Hỗ trợ: giao lại cho trợ lý',

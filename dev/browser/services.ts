@@ -1,6 +1,11 @@
-import {connectivity, deviceName, keyValueStore} from '../../console/browserServices';
+import {
+  chooseFiles,
+  connectivity,
+  deviceName,
+  documents,
+  keyValueStore,
+} from '../../console/browserServices';
 import type {Services} from '../../src/device';
-import type {DocumentPicker} from '../../src/device/documents';
 import {foregroundTicker, type ImageSaver} from '../../src/device/paying';
 import type {PhotoPicker} from '../../src/device/photos';
 import {webSockets} from '../../src/device/socket';
@@ -12,27 +17,10 @@ import {scanner} from './scanner';
 import {callAudio, speech} from './speech';
 import {WebPage} from './WebPage';
 
-/** Hands files over untouched, so that the server's own checks can be tried from the preview. */
-function chooseFiles(accept: string, {multiple = false, capture = false} = {}): Promise<File[]> {
-  return new Promise(resolve => {
-    const input = Object.assign(document.createElement('input'), {type: 'file', accept, multiple});
-    input.toggleAttribute('capture', capture);
-    input.onchange = input.oncancel = () => resolve([...(input.files ?? [])]);
-    input.click();
-  });
-}
-
 const photos: PhotoPicker = {
   async pick(source, most) {
     const files = await chooseFiles('image/*', {multiple: most > 1, capture: source === 'camera'});
     return {photos: files.map(file => ({uri: URL.createObjectURL(file), file}))};
-  },
-};
-
-const documents: DocumentPicker = {
-  async pickSheet() {
-    const [file] = await chooseFiles('.xlsx,.csv,.tsv,.txt');
-    return file && {name: file.name, size: file.size, file};
   },
 };
 

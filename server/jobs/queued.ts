@@ -3,6 +3,7 @@ import type {Sweep} from '../platform/schedule';
 import type {Context, Jobs} from '../usecases/context';
 import {refundToWallet} from '../usecases/money/refundToWallet';
 import {mailNotice} from '../usecases/notifications/mailNotice';
+import {applySheet} from '../usecases/sheets/applySheet';
 import {cancelBooking} from '../usecases/shipping/cancelBooking';
 
 function worker<Kind extends keyof Jobs>(
@@ -17,6 +18,7 @@ function worker<Kind extends keyof Jobs>(
 /** One for each kind, so that a hung mail server delays no refund. */
 export const workers: Record<keyof Jobs, Sweep<Context>> = {
   cancelBooking: worker('cancelBooking', cancelBooking),
+  applySheet: worker('applySheet', applySheet),
   refundToWallet: worker('refundToWallet', refundToWallet),
   mailNotice: worker('mailNotice', mailNotice),
 };

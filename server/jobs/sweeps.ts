@@ -14,6 +14,7 @@ import {passDeadlines} from '../usecases/orders/passDeadlines';
 import {checkPayments} from '../usecases/payments/checkPayments';
 import {passReturnDeadlines} from '../usecases/returns/passReturnDeadlines';
 import {sumSales} from '../usecases/sales/sumSales';
+import {forgetOldSheets} from '../usecases/sheets/applySheet';
 import {reportOverdueCash} from '../usecases/shipping/carrierBalance';
 import {checkShipments} from '../usecases/shipping/checkShipments';
 import {foldTallies} from '../usecases/steps/foldTallies';
@@ -41,6 +42,7 @@ export const sweeps: Sweep<Context>[] = [
   {run: warnOfLowStock, everyMs: MINUTE},
   {run: runImports, everyMs: SECOND / 2},
   {run: fetchPictures, everyMs: 2 * SECOND},
+  {run: forgetOldSheets, everyMs: HOUR},
   {run: forgetOldImports, everyMs: HOUR},
   {run: foldTallies, everyMs: 10 * SECOND},
   {run: rebuildModel, everyMs: MINUTE},

@@ -4,26 +4,23 @@ import {type Queries, sql, type Transaction} from '../platform/database';
 import {newId, randomCode} from '../platform/ids';
 
 export type PaymentRow = Omit<Payment, 'url'> & {status: 'open' | 'paid' | 'failed' | 'replaced'};
+export type NamedPayment = PaymentRow & {createdAt: string};
 
 const columns = sql`id, checkout_id, channel, reference, amount, status, expires_at`;
-
-/** Banks change a memo's case, break it with spaces and wrap it in text of their own. */
-function referencesIn(memo: string): string[] {
-  const bare = memo.toUpperCase().replace(/[^A-Z\d]/g, '');
-  return [...bare.matchAll(/(?=(TX.{7}))/g)].map(([, reference = '']) => reference);
-}
 
 export async function insertPayment(
   tx: Transaction,
   payment: Pick<Payment, 'checkoutId' | 'channel' | 'amount' | 'expiresAt'>,
   checkAt: Date | null,
+  awaitsStatement: boolean,
 ): Promise<PaymentRow> {
   const inserted = await tx.row<PaymentRow>(sql`
-    INSERT INTO payments (id, checkout_id, channel, reference, amount, expires_at, check_at, created_at)
+    INSERT INTO payments (id, checkout_id, channel, reference, amount, expires_at, check_at,
+      awaits_statement, created_at)
     VALUES (${newId()}, ${payment.checkoutId}, ${payment.channel}, ${`TX${randomCode(7)}`},
-      ${payment.amount}, ${payment.expiresAt}, ${checkAt}, ${tx.now})
+      ${payment.amount}, ${payment.expiresAt}, ${checkAt}, ${awaitsStatement}, ${tx.now})
     ON CONFLICT (reference) DO NOTHING RETURNING ${columns}`);
-  return inserted ?? insertPayment(tx, payment, checkAt);
+  return inserted ?? insertPayment(tx, payment, checkAt, awaitsStatement);
 }
 
 export function findPayment(db: Queries, id: string): Promise<PaymentRow | undefined> {
@@ -36,9 +33,9 @@ export function findOpenPayment(db: Queries, checkoutId: string): Promise<Paymen
 }
 
 /** Not a deleted buyer's, who has no account left to refund to: that money goes to an operator. */
-export function readPaymentsNamedIn(db: Queries, memo: string): Promise<PaymentRow[]> {
+export function readNamedPayments(db: Queries, references: string[]): Promise<NamedPayment[]> {
   return db.rows(sql`
-    SELECT ${columns} FROM payments WHERE reference = ANY (${referencesIn(memo)}) AND NOT (
+    SELECT ${columns}, created_at FROM payments WHERE reference = ANY (${references}) AND NOT (
       SELECT deleted FROM checkouts c JOIN users u ON u.id = c.buyer_id WHERE c.id = checkout_id)`);
 }
 
@@ -73,4 +70,16 @@ export async function recordPaymentCheck(
       WHEN status = 'paid' THEN expires_at
       ELSE least(expires_at, ${nextAt}) END
     WHERE id = ${id}`);
+}
+
+/** A statement has shown all that came between the two moments. */
+export function markPaymentsStated(tx: Transaction, from: Date, until: Date): void {
+  tx.send(sql`
+    UPDATE payments SET awaits_statement = false WHERE id IN (
+      SELECT id FROM payments WHERE awaits_statement AND created_at >= ${from} AND expires_at < ${until}
+      FOR UPDATE SKIP LOCKED)`);
+}
+
+export function stopAwaitingStatement(tx: Transaction, checkoutId: string): void {
+  tx.send(sql`UPDATE payments SET awaits_statement = false WHERE checkout_id = ${checkoutId}`);
 }

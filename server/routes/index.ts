@@ -16,6 +16,7 @@ import {openApiOf} from './openApi';
 import {operatorEndpoints} from './operator';
 import {operatorDeskEndpoints} from './operatorDesk';
 import {operatorMoneyEndpoints} from './operatorMoney';
+import {operatorSheetEndpoints} from './operatorSheets';
 import {orderEndpoints} from './orders';
 import {originEndpoints} from './origin';
 import {paymentEndpoints} from './payments';
@@ -72,6 +73,7 @@ export const endpoints: Endpoint[] = [
   ...liveEndpoints,
   ...webhookEndpoints,
   ...operatorMoneyEndpoints,
+  ...operatorSheetEndpoints,
   ...operatorDeskEndpoints,
   ...operatorEndpoints,
   serve(aboutRoute, ({context: {contact, identityProvider, media}}) => ({

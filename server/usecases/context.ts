@@ -79,6 +79,7 @@ export interface Surroundings {
 /** Side effects that are retried until they succeed. */
 export interface Jobs {
   cancelBooking: {shipmentId: string};
+  applySheet: {sheetId: string};
   refundToWallet: {refundId: string};
   mailNotice: {userId: string; notice: Notice};
 }

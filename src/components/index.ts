@@ -14,6 +14,7 @@ export {ErrorNotice} from './ErrorState';
 export {EventCard, Notice, useStrip} from './EventCard';
 export {Field} from './Field';
 export {FieldError, FieldFrame} from './FieldFrame';
+export {FileBox} from './FileBox';
 export {FormField, FormNumberField} from './FormFields';
 export {Header, type HeaderAction} from './Header';
 export {Label, SectionHeading} from './Headings';

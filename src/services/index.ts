@@ -17,6 +17,7 @@ const tagTypes = [
   'Security',
   'Product',
   'Import',
+  'Sheet',
   'History',
   'Cart',
   'Quote',

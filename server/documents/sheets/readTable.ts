@@ -3,9 +3,9 @@ import {MOST_SHEET_ROWS, tooManyRows} from '../../../models/sheets';
 import {fold} from '../../language/fold';
 import {csvReadings, isText} from './readCsv';
 import {workbookSheets} from './readWorkbook';
-import {type Cell, isFilled, type SheetRow} from './sheet';
+import {type Cell, isFilled, type Sheet, type SheetRow} from './sheet';
 
-const ROWS_ABOVE_HEADER = 50;
+export const ROWS_ABOVE_HEADER = 50;
 const LONGEST_HEADING = 100;
 // A workbook can repeat one long text in every row at no cost in size.
 const MOST_CHARACTERS = 30_000_000;
@@ -32,21 +32,39 @@ export interface Table<Field extends string> {
   rows: TableRow<Field>[];
 }
 
-interface Column<Field> {
+export interface Column<Field> {
   field: Field;
   heading: string;
   index: number;
 }
 
-function keyOf(heading: string): string {
+export function keyOf(heading: string): string {
   return fold(heading.slice(0, LONGEST_HEADING)).replaceAll(' ', '');
+}
+
+export function headingIn(cell: Cell | undefined): string {
+  return String(cell ?? '')
+    .slice(0, LONGEST_HEADING)
+    .replace(/[\s\p{C}]+/gu, ' ');
+}
+
+export function isWorkbook(bytes: Buffer): boolean {
+  return bytes.toString('latin1', 0, 4) === 'PK\x03\x04';
+}
+
+/** A workbook's sheets, or each way to read a text. */
+export async function sheetsOf(bytes: Buffer): Promise<Sheet[]> {
+  return isWorkbook(bytes) ? workbookSheets(bytes) : csvReadings(bytes);
+}
+
+/** `refusal`, unless the file is no sheet at all. */
+export function orNotASheet(bytes: Buffer, refusal: Refusal): Refusal {
+  return isWorkbook(bytes) || isText(bytes) ? refusal : new Refusal('not_a_sheet', {field: 'file'});
 }
 
 function columnsIn<Field>({cells}: SheetRow, fields: Map<string, Field>): Column<Field>[] {
   return cells.flatMap((cell, index) => {
-    const heading = String(cell)
-      .slice(0, LONGEST_HEADING)
-      .replace(/[\s\p{C}]+/gu, ' ');
+    const heading = headingIn(cell);
     const field = heading.includes('\ufffd') ? undefined : fields.get(keyOf(heading));
     return field ? {field, heading, index} : [];
   });
@@ -64,7 +82,7 @@ function headingsOf<Field extends string>(columns: Column<Field>[]): Table<Field
   return headings;
 }
 
-async function readBody<Field extends string>(
+export async function readBody<Field extends string>(
   rest: AsyncIterable<SheetRow>,
   header: SheetRow,
   columns: Column<Field>[],
@@ -119,16 +137,16 @@ export async function readTable<Field extends string>(
       headings[field].map(heading => [keyOf(heading), field] as const),
     ),
   );
-  const isWorkbook = bytes.toString('latin1', 0, 4) === 'PK\x03\x04';
   let fewestMissing = required;
 
-  for (const sheet of isWorkbook ? await workbookSheets(bytes) : csvReadings(bytes)) {
+  for (const sheet of await sheetsOf(bytes)) {
     let above = 0;
     for await (const header of sheet) {
       const columns = columnsIn(header, fields);
       const missing = required.filter(field => !columns.some(column => column.field === field));
       if (missing.length === 0) {
-        return await readBody(sheet, header, columns, isWorkbook ? Infinity : header.cells.length);
+        const width = isWorkbook(bytes) ? Infinity : header.cells.length;
+        return await readBody(sheet, header, columns, width);
       }
       fewestMissing = missing.length < fewestMissing.length ? missing : fewestMissing;
       if (++above > ROWS_ABOVE_HEADER) {
@@ -137,7 +155,5 @@ export async function readTable<Field extends string>(
     }
   }
   const columns = fewestMissing.map(field => `“${headings[field][0]}”`).join(', ');
-  throw isWorkbook || isText(bytes)
-    ? new Refusal('columns_missing', {values: {columns}, field: 'file'})
-    : new Refusal('not_a_sheet', {field: 'file'});
+  throw orNotASheet(bytes, new Refusal('columns_missing', {values: {columns}, field: 'file'}));
 }

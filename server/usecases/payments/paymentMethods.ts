@@ -11,6 +11,11 @@ import type {Context} from '../context';
 const REFUSALS_THAT_END_COD = 2;
 const REFUSALS_COUNT_FOR = 90 * DAY;
 
+/** Without one, transfers are learnt of from the statements that operators upload. */
+export function hasBankWebhook(context: Context): boolean {
+  return context.webhookSecrets.bank !== undefined;
+}
+
 /** Without a gateway, wallets pay the VietQR. */
 export function channelOf(context: Context, method: PaymentMethod): Payment['channel'] | undefined {
   if (method === 'ewallet' && context.gateway) {

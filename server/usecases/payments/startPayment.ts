@@ -18,7 +18,7 @@ import type {Context} from '../context';
 import {asBuyer, ownedBy} from '../steps/parties';
 import {reserveAgain} from '../steps/settleCheckout';
 import {ASK_GATEWAY_EVERY} from './checkPayments';
-import {channelOf} from './paymentMethods';
+import {channelOf, hasBankWebhook} from './paymentMethods';
 import {transferPageUrl} from './transferPage';
 
 async function openPayment(
@@ -47,7 +47,8 @@ async function openPayment(
   const amount = sumOf(payable, order => order.total) - received;
   const checkAt = channel === 'gateway' ? later(tx.now, ASK_GATEWAY_EVERY) : null;
   replaceOpenPayment(tx, checkoutId);
-  return insertPayment(tx, {checkoutId, channel, amount, expiresAt}, checkAt);
+  const awaitsStatement = channel === 'transfer' && !hasBankWebhook(context);
+  return insertPayment(tx, {checkoutId, channel, amount, expiresAt}, checkAt, awaitsStatement);
 }
 
 async function gatewayPageUrl(context: Context, payment: PaymentRow): Promise<string> {

@@ -14,6 +14,7 @@ import {reviewSamples} from './reviews';
 import {sample} from './scene';
 import {securitySamples} from './security';
 import {sharingSamples} from './sharing';
+import {sheetSamples} from './sheets';
 import {shippingSamples} from './shipping';
 import {storeStatementSamples} from './storeStatements';
 import {supportSamples} from './support';
@@ -32,6 +33,7 @@ export const samples = [
   ...workbenchSamples,
   ...storeStatementSamples,
   ...moneySamples,
+  ...sheetSamples,
   ...membershipSamples,
   ...returnSamples,
   ...reviewSamples,

@@ -6,6 +6,7 @@ import {
   Badge,
   type BadgeTone,
   Card,
+  FileBox,
   itemsOf,
   ListTop,
   PagedList,
@@ -13,11 +14,11 @@ import {
   SectionHeading,
   Text,
 } from '../../../components';
+import {useServices} from '../../../context/ServicesContext';
 import {useRefetchOnReturn} from '../../../hooks/useRefetchOnReturn';
 import {AppScreen} from '../../../navigations/AppScreen';
 import type {ScreenProps} from '../../../navigations/routes';
-import {useImportsInfiniteQuery} from '../../../services/importsApi';
-import {FileBox} from './components/FileBox';
+import {useImportsInfiniteQuery, usePreviewImportMutation} from '../../../services/importsApi';
 import {counted} from './counted';
 import {useExport} from './useExport';
 
@@ -38,6 +39,8 @@ const statusTones: Record<Import['status'], BadgeTone> = {
 export function ImportScreen({navigation}: ScreenProps<'Import'>): ReactElement {
   const {t} = useTranslation('translation', {keyPrefix: 'imports'});
   const imports = useImportsInfiniteQuery({});
+  const {documents} = useServices();
+  const [preview] = usePreviewImportMutation();
   const exportCatalogue = useExport();
   const open = (id: string): void => navigation.navigate('ImportRun', {id});
   useRefetchOnReturn(imports);
@@ -48,7 +51,7 @@ export function ImportScreen({navigation}: ScreenProps<'Import'>): ReactElement 
         query={imports}
         header={
           <ListTop>
-            <FileBox onRead={open} />
+            <FileBox documents={documents} upload={preview} onRead={open} />
             <Card label={t('accepted')}>
               {importFormats.map(format => (
                 <Row

@@ -1,26 +1,33 @@
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, View} from 'react-native';
-import {groupDigits} from '../../../../../models/money';
-import {LARGEST_SHEET_MB, MOST_SHEET_ROWS} from '../../../../../models/sheets';
-import {IconTile, Meter, Notice, Text, Touchable} from '../../../../components';
-import {useServices} from '../../../../context/ServicesContext';
-import {makeStyles, useTheme} from '../../../../context/ThemeContext';
-import type {PickedDocument} from '../../../../device/documents';
-import {usePreviewImportMutation} from '../../../../services/importsApi';
-import {failureText} from '../../../../utils/failureText';
-import {refusalOf} from '../../../../utils/refusalOf';
-import {tint} from '../../../../utils/theme';
+import {groupDigits} from '../../models/money';
+import {LARGEST_SHEET_MB, MOST_SHEET_ROWS} from '../../models/sheets';
+import {makeStyles, useTheme} from '../context/ThemeContext';
+import type {DocumentPicker, PickedDocument} from '../device/documents';
+import type {Upload} from '../services/uploadsApi';
+import {failureText} from '../utils/failureText';
+import {refusalOf} from '../utils/refusalOf';
+import {tint} from '../utils/theme';
+import {Notice} from './EventCard';
+import {IconTile} from './Icon';
+import {Meter} from './Meter';
+import {Text} from './Text';
+import {Touchable} from './Touchable';
 
 const limits = {size: LARGEST_SHEET_MB, rows: groupDigits(MOST_SHEET_ROWS)};
 
+interface Props {
+  documents: DocumentPicker;
+  upload: (upload: Upload, name: string) => Promise<{data?: {id: string}; error?: unknown}>;
+  onRead: (id: string) => void;
+}
+
 /** The dashed box that takes a file, sends it and says why it was refused. */
-export function FileBox({onRead}: {onRead: (id: string) => void}): ReactElement {
+export function FileBox({documents, upload, onRead}: Props): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
   const {colors} = useTheme();
-  const {documents} = useServices();
-  const [preview] = usePreviewImportMutation();
   const [sending, setSending] = useState<PickedDocument>();
   const [share, setShare] = useState(0);
   const [failure, setFailure] = useState<{text: string; retry?: () => unknown}>();
@@ -32,7 +39,7 @@ export function FileBox({onRead}: {onRead: (id: string) => void}): ReactElement 
     setFailure(undefined);
     setShare(0);
     setSending(picked);
-    const {data, error} = await preview({file: picked.file, onProgress: setShare});
+    const {data, error} = await upload({file: picked.file, onProgress: setShare}, picked.name);
     setSending(undefined);
     if (data) {
       return onRead(data.id);

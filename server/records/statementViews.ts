@@ -1,0 +1,30 @@
+import {type Queries, sql} from '../platform/database';
+
+export interface CheckoutStanding {
+  id: string;
+  codes: string;
+  /** Of the orders that await payment. */
+  total: number;
+  deadline: string | null;
+  /** What came before and was too little. */
+  received: number;
+  wasPaid: boolean;
+}
+
+const unpaid = sql`o.status = 'pending' AND o.payment_method <> 'cod' AND o.payment_status = 'unpaid'`;
+
+export function readCheckoutStandings(db: Queries, ids: string[]): Promise<CheckoutStanding[]> {
+  return db.rows(sql`
+    SELECT o.checkout_id AS id, string_agg(o.code, ', ' ORDER BY o.id) AS codes,
+      coalesce(sum(o.total) FILTER (WHERE ${unpaid}), 0) AS total,
+      min(o.deadline) FILTER (WHERE ${unpaid}) AS deadline,
+      bool_or(o.payment_status <> 'unpaid') AS was_paid,
+      (SELECT coalesce(sum(amount), 0) FROM ledger 
+        WHERE subject_id = o.checkout_id AND account = 'checkout') AS received
+    FROM orders o WHERE o.checkout_id = ANY (${ids}) GROUP BY o.checkout_id`);
+}
+
+/** When the first account was made. */
+export async function readOpening(db: Queries): Promise<string> {
+  return (await db.one<{at: string}>(sql`SELECT min(created_at) AS at FROM users`)).at;
+}

@@ -1,0 +1,146 @@
+import {readMembershipMemo} from '../../../models/operatorMemberships';
+import {
+  formatDate,
+  HOUR,
+  later,
+  notAfter,
+  startOfVietnamDay,
+  vietnamDay,
+} from '../../../models/time';
+import {markPaymentsStated} from '../../records/payments';
+import {
+  type CheckoutStanding,
+  readCheckoutStandings,
+  readOpening,
+} from '../../records/statementViews';
+import type {Context} from '../context';
+import {type Finding, type SheetKind, worded} from '../sheets/kind';
+import {type StatementField, statementFields} from './columns';
+import {foresee} from './foresee';
+import {type Credit, matchCredits, takeCredit} from './matchStatement';
+import {readStatement, type StatementLine} from './readStatement';
+
+// prettier-ignore
+const outcomes = {
+  paid: {title: {vi: 'Thanh toán đủ', en: 'Pays an order'}, tone: 'success'},
+  excess: {title: {vi: 'Chuyển thừa', en: 'Too much'}, tone: 'gold'},
+  short: {title: {vi: 'Chuyển thiếu', en: 'Too little'}, tone: 'gold'},
+  refunded: {title: {vi: 'Phải hoàn lại', en: 'To be refunded'}, tone: 'gold'},
+  membership: {title: {vi: 'Mua thẻ thành viên', en: 'For a membership'}, tone: 'primary'},
+  unmatched: {title: {vi: 'Chưa rõ đơn', en: 'Names no order'}, tone: 'gold'},
+  counted: {title: {vi: 'Đã ghi nhận trước đó', en: 'Already counted'}, tone: 'text'},
+  earlier: {title: {vi: 'Trước khi mở sàn, bỏ qua', en: 'Before the market opened, ignored'}, tone: 'text'},
+  outgoing: {title: {vi: 'Tiền ra, bỏ qua', en: 'Money out, ignored'}, tone: 'text'},
+} as const;
+type Outcome = keyof typeof outcomes;
+
+// prettier-ignore
+const notes = {
+  repeat: {vi: 'Trùng hoàn toàn với dòng {row}, kể cả số giao dịch', en: 'The same as row {row}, its transaction number included'},
+  tooEarly: {vi: 'Mã {reference} tới ngày {day} mới được cấp. Hãy kiểm tra cách ghi ngày', en: '{reference} was not issued until {day}. Check the date order'},
+  several: {vi: 'Nội dung ghi mã của nhiều đơn. Hãy xử lý ở trang Vụ việc', en: 'Its memo names several orders. Resolve it under Cases'},
+  unmatched: {vi: 'Hãy xử lý ở trang Vụ việc', en: 'Resolve it under Cases'},
+  membership: {vi: 'Nếu chưa ghi nhận thẻ, hãy ghi nhận ở trang Thành viên', en: 'Record it under Members, unless that is done'},
+};
+
+function about({row, at, hasTime, amount, memo}: StatementLine): Omit<Finding<never>, 'outcome'> {
+  return {row, at, hasTime, amountVnd: Math.abs(amount), detail: memo};
+}
+
+/** Two downloads pasted into one file repeat a transfer's number. Rows with none may be twins. */
+function repeatsIn(lines: StatementLine[]): Map<StatementLine, number> {
+  const firstRows = new Map<string, number>();
+  const repeats = new Map<StatementLine, number>();
+  for (const line of lines.filter(({number}) => number !== '')) {
+    const key = [line.number, line.at, line.amount, line.memo].join('\n');
+    const first = firstRows.get(key);
+    if (first === undefined) {
+      firstRows.set(key, line.row);
+    } else {
+      repeats.set(line, first);
+    }
+  }
+  return repeats;
+}
+
+function judge(
+  context: Context,
+  credit: Credit,
+  standing: CheckoutStanding | undefined,
+  openingDay: string,
+): Finding<Outcome> {
+  const {payment, pairing, sighting} = credit;
+  const basics = {...about(credit), subject: standing?.codes};
+  const act = async (): Promise<Outcome | void> =>
+    (await takeCredit(context, credit)) ? undefined : 'counted';
+  if (pairing.isCounted(sighting)) {
+    return {...basics, outcome: 'counted'};
+  }
+  if (payment && credit.day < vietnamDay(later(payment.createdAt, -HOUR))) {
+    const values = {reference: payment.reference, day: formatDate(payment.createdAt)};
+    return {...basics, outcome: 'problem', note: worded(notes.tooEarly, values)};
+  }
+  if (standing) {
+    return {...basics, ...foresee(standing, credit.amount, credit.paidAt), act};
+  }
+  if (credit.day < openingDay) {
+    return {...basics, outcome: 'earlier'};
+  }
+  return readMembershipMemo(credit.memo)
+    ? {...basics, outcome: 'membership', note: notes.membership, act}
+    : {
+        ...basics,
+        outcome: 'unmatched',
+        note: credit.namesSeveral ? notes.several : notes.unmatched,
+        act,
+      };
+}
+
+export const bankStatement: SheetKind<StatementField, Outcome> = {
+  fields: statementFields,
+  required: [['date'], ['memo'], ['credit', 'amount']],
+  outcomes,
+  async plan(context, rows, dateOrder) {
+    const {database} = context;
+    const {lines, problems} = readStatement(rows, dateOrder, context.clock.now());
+    const incoming = lines.filter(({amount}) => amount > 0);
+    const repeats = repeatsIn(incoming);
+    const credits = await matchCredits(
+      database,
+      incoming.filter(line => !repeats.has(line)),
+    );
+    const checkoutIds = credits.flatMap(({payment}) => payment?.checkoutId ?? []);
+    const [standings, opening] = await Promise.all([
+      readCheckoutStandings(database, checkoutIds),
+      readOpening(database),
+    ]);
+    const standingOf = new Map(standings.map(standing => [standing.id, standing]));
+    const openingDay = vietnamDay(opening);
+
+    const findings: Finding<Outcome>[] = [
+      ...problems,
+      ...credits.map(credit =>
+        judge(context, credit, standingOf.get(credit.payment?.checkoutId ?? ''), openingDay),
+      ),
+      ...[...repeats].map(([line, row]) => ({
+        ...about(line),
+        outcome: 'counted' as const,
+        note: worded(notes.repeat, {row}),
+      })),
+      ...lines
+        .filter(({amount}) => amount < 0)
+        .map(line => ({...about(line), outcome: 'outgoing' as const})),
+    ];
+    const [first, last] = [lines[0], lines.at(-1)];
+    return {
+      findings,
+      // Banks export whole days, and only the last row proves how far a file reaches.
+      finish(tx) {
+        if (first && last) {
+          const until = new Date(notAfter(last.at, tx.now));
+          markPaymentsStated(tx, startOfVietnamDay(new Date(first.at)), until);
+        }
+      },
+    };
+  },
+};

@@ -1,0 +1,86 @@
+import {DAY, HOUR, MINUTE, startOfVietnamDay} from '../../../models/time';
+import {bareMemo, referencesIn} from '../../language/memos';
+import type {BankReceipt, Stated} from '../../records/receipts';
+
+/** One report of a transfer, by a statement or a webhook, as it is compared with others. */
+export interface Sighting {
+  amount: number;
+  memo: string;
+  references: string[];
+  /** Of the payment that it is known to name. */
+  reference: string | null;
+  number: string;
+  byWebhook: boolean;
+  at: number;
+  hasTime: boolean;
+}
+
+export function sightingOf(
+  report: Pick<BankReceipt, 'eventId' | 'amount' | 'memo' | 'at' | 'reference'>,
+  stated: Stated | null,
+): Sighting {
+  return {
+    amount: report.amount,
+    memo: bareMemo(report.memo),
+    references: [...referencesIn(report.memo), ...(report.reference ? [report.reference] : [])],
+    reference: report.reference,
+    // A spreadsheet drops the zeros that a number starts with.
+    number: bareMemo(stated?.number ?? report.eventId).replace(/^0+/, ''),
+    byWebhook: !stated,
+    at: Date.parse((stated ?? report).at),
+    hasTime: stated?.hasTime ?? true,
+  };
+}
+
+function sameWords(one: Sighting, other: Sighting): boolean {
+  if (one.reference ?? other.reference) {
+    const names = (a: Sighting, b: Sighting): boolean => a.references.includes(b.reference ?? '');
+    return names(one, other) || names(other, one);
+  }
+  return one.memo.includes(other.memo) || other.memo.includes(one.memo);
+}
+
+function dayOf({at}: Sighting): number {
+  return startOfVietnamDay(new Date(at)).getTime();
+}
+
+function sameTime(one: Sighting, other: Sighting): boolean {
+  const apart = Math.abs(one.at - other.at);
+  if (one.byWebhook || other.byWebhook) {
+    const [hook, row] = one.byWebhook ? [one, other] : [other, one];
+    // A webhook's clock is not the ledger's, and a bank books the evening's transfers the next day.
+    return row.hasTime ? apart <= HOUR : hook.at >= row.at - DAY && hook.at < row.at + DAY + HOUR;
+  }
+  if (!one.hasTime || !other.hasTime) {
+    return dayOf(one) === dayOf(other);
+  }
+  // A spreadsheet may drop the seconds.
+  return apart === 0 || (apart < MINUTE && Math.min(one.at, other.at) % MINUTE === 0);
+}
+
+/** One bank has several kinds of number, and only two of a kind can tell transfers apart. */
+function differInNumber(one: Sighting, other: Sighting): boolean {
+  const kindOf = ({number}: Sighting): string => number.replace(/\d/g, '9').replace(/[A-Z]/g, 'A');
+  return (
+    !one.byWebhook &&
+    !other.byWebhook &&
+    one.number !== other.number &&
+    kindOf(one) === kindOf(other)
+  );
+}
+
+export function shareNumber(one: Sighting, other: Sighting): boolean {
+  return one.number !== '' && one.number === other.number;
+}
+
+export const FARTHEST_APART = 2 * DAY;
+
+/** Nothing in the two reports says that they are of different transfers. */
+export function mayBeSame(one: Sighting, other: Sighting): boolean {
+  if (one.amount !== other.amount || Math.abs(one.at - other.at) > FARTHEST_APART) {
+    return false;
+  }
+  return shareNumber(one, other)
+    ? sameWords(one, other) || sameTime(one, other)
+    : sameWords(one, other) && sameTime(one, other) && !differInNumber(one, other);
+}
