@@ -21,7 +21,11 @@ export function SheetView({id, onBack}: {id: string; onBack: () => void}): React
 
   // When it is done, its rows and the sidebar's counts have changed.
   useEffect(
-    () => (applying ? () => void dispatch(refetchShown()) : undefined),
+    () => () => {
+      if (applying) {
+        dispatch(refetchShown());
+      }
+    },
     [applying, dispatch],
   );
 

@@ -12,7 +12,7 @@ export async function insertPayment(
   tx: Transaction,
   payment: Pick<Payment, 'checkoutId' | 'channel' | 'amount' | 'expiresAt'>,
   checkAt: Date | null,
-  awaitsStatement: boolean,
+  awaitsStatement = false,
 ): Promise<PaymentRow> {
   const inserted = await tx.row<PaymentRow>(sql`
     INSERT INTO payments (id, checkout_id, channel, reference, amount, expires_at, check_at,
