@@ -22,6 +22,8 @@ export const auditActions = [
   'transfer_paid',
   'transfer_failed',
   'case_resolved',
+  'sheet_uploaded',
+  'sheet_mapped',
   'sheet_applied',
   'chat_joined',
   'chat_handed_back',

@@ -115,6 +115,8 @@ export const en: typeof vi = {
       membership_recorded: 'Recorded a membership',
       membership_refunded: 'Refunded a membership',
       case_resolved: 'Case resolved',
+      sheet_uploaded: 'Uploaded a statement or sheet',
+      sheet_mapped: 'Mapped a sheet’s columns',
       sheet_applied: 'Applied a statement or sheet',
       chat_joined: 'Support: began answering',
       live_stopped: 'Live stream stopped',

@@ -115,6 +115,8 @@ export const vi = {
       membership_recorded: 'Ghi nhận tiền mua thẻ',
       membership_refunded: 'Hoàn tiền thẻ thành viên',
       case_resolved: 'Xử lý vụ việc',
+      sheet_uploaded: 'Tải sao kê hoặc bảng kê lên',
+      sheet_mapped: 'Ghép cột của tệp',
       sheet_applied: 'Áp dụng sao kê hoặc bảng kê',
       chat_joined: 'Hỗ trợ: nhận trả lời',
       live_stopped: 'Dừng buổi phát trực tiếp',

@@ -38,6 +38,8 @@ const looks: Record<AuditAction, {name: IconName; tone: Accent}> = {
   membership_recorded: {name: 'crown', tone: 'gold'},
   membership_refunded: {name: 'cash-refund', tone: 'danger'},
   case_resolved: {name: 'clipboard-check-outline', tone: 'success'},
+  sheet_uploaded: {name: 'file-upload-outline', tone: 'primary'},
+  sheet_mapped: {name: 'table-column', tone: 'primary'},
   sheet_applied: {name: 'file-check-outline', tone: 'success'},
   chat_joined: {name: 'headset', tone: 'primary'},
   live_stopped: {name: 'video-off-outline', tone: 'danger'},

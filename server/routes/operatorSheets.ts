@@ -12,10 +12,14 @@ import {listFindings, listSheets, readSheet} from '../usecases/sheets/readSheet'
 import {serve} from './endpoint';
 
 export const operatorSheetEndpoints = [
-  serve(uploadSheetRoute, ({context, body, query}) => uploadSheet(context, body, query)),
+  serve(uploadSheetRoute, ({context, caller, body, query}) =>
+    uploadSheet(context, caller, body, query),
+  ),
   serve(sheetUploadsRoute, ({context, query}) => listSheets(context, query)),
   serve(sheetUploadRoute, ({context, params}) => readSheet(context, params.id)),
-  serve(mapSheetRoute, ({context, params, body}) => mapSheet(context, params.id, body)),
+  serve(mapSheetRoute, ({context, caller, params, body}) =>
+    mapSheet(context, caller, params.id, body),
+  ),
   serve(sheetRowsRoute, ({context, params, query}) => listFindings(context, params.id, query)),
   serve(applySheetRoute, ({context, caller, params}) => startSheet(context, caller, params.id)),
 ];

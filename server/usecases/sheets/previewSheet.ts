@@ -1,8 +1,10 @@
 import {readFile} from 'node:fs/promises';
+import type {User} from '../../../models/accounts';
 import type {SheetDetail, SheetKindName, SheetMapping} from '../../../models/operatorSheets';
 import {found, invalidField, Refusal} from '../../../models/refusals';
 import {findHeader, signatureOf} from '../../documents/sheets/findHeader';
 import {newIdAt} from '../../platform/ids';
+import {audit} from '../../records/auditLog';
 import {
   findMapping,
   findSheet,
@@ -20,6 +22,7 @@ import {showSheet} from './readSheet';
 /** A guess is never acted on: the operator confirms each new set of headings once. */
 export async function uploadSheet(
   context: Context,
+  operator: User,
   path: string,
   {kind, name}: {kind: SheetKindName; name: string},
 ): Promise<SheetDetail> {
@@ -47,6 +50,7 @@ export async function uploadSheet(
   return context.transaction(tx => {
     insertSheet(tx, sheet, bytes);
     saveFindings(tx, sheet.id, findings);
+    audit(tx, operator, {action: 'sheet_uploaded', subjectId: sheet.id, subject: name, note: ''});
     return showSheet(context, tx, sheet);
   });
 }
@@ -73,6 +77,7 @@ function checkMapping({language}: Context, sheet: SheetRecord, {columns}: SheetM
 
 export async function mapSheet(
   context: Context,
+  operator: User,
   id: string,
   mapping: SheetMapping,
 ): Promise<SheetDetail> {
@@ -87,6 +92,7 @@ export async function mapSheet(
     }
     rememberMapping(tx, sheet.kind, signatureOf(sheet.columns), mapping);
     saveFindings(tx, id, plan.findings);
+    audit(tx, operator, {action: 'sheet_mapped', subjectId: id, subject: sheet.name, note: ''});
     return showSheet(context, tx, moved);
   });
 }
