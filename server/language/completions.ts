@@ -1,3 +1,4 @@
+import {headsOf} from './titleHeads';
 import {hasAccents, isSyllable, saysAt, type Word, wordsOf} from './words';
 
 const MOST = 6;
@@ -12,14 +13,30 @@ function begins(word: Word | undefined, typed: Word): boolean {
     : !!word?.plain.startsWith(typed.plain);
 }
 
+/** One or two letters say too little to be looked for in the middle of a title. */
+export function isBarelyBegun([first, second]: Word[]): boolean {
+  return !second && (first?.plain.length ?? 0) <= 2;
+}
+
+/** Where the title names the thing, past any promotion or lead-in, in words from its start. */
+function placesOfName(title: string): number[] {
+  const words = wordsOf(title);
+  const places = headsOf(title, words).map(head => words.length - head.length);
+  return places.filter(place => place >= (places.at(-1) ?? 0));
+}
+
 /** The title's words from where it says what was typed, up to a number or a punctuation mark. */
-function continuationIn(title: string, typed: Word[], last: Word): string[][] {
+function continuationIn(title: string, typed: Word[], places?: number[]): string[][] {
+  const last = typed.at(-1) as Word;
+  let passed = 0;
   for (const words of title.split(/[^\p{L}\p{M}\p{N} ]/u).map(wordsOf)) {
     const start = words.findIndex(
       (_, at) =>
+        (places?.includes(passed + at) ?? true) &&
         begins(words[at + typed.length - 1], last) &&
         saysAt(typed, 0, words.slice(at, at + typed.length - 1)),
     );
+    passed += words.length;
     if (start >= 0) {
       const run = words.slice(start, start + typed.length + MOST_WORDS_ADDED + 1);
       const end = run.findIndex(
@@ -45,8 +62,13 @@ function groupsOf(runs: string[][], length: number): string[][][] {
 
 /** The commonest ways in which these titles go on from what was typed, ending where they part. */
 export function completionsIn(titles: string[], typed: Word[]): string[] {
-  const last = typed.at(-1);
-  const runs = last ? titles.flatMap(title => continuationIn(title, typed, last)) : [];
+  if (typed.length === 0) {
+    return [];
+  }
+  const names = isBarelyBegun(typed)
+    ? titles.flatMap(title => continuationIn(title, typed, placesOfName(title)))
+    : [];
+  const runs = names.length > 0 ? names : titles.flatMap(title => continuationIn(title, typed));
   const fewest = runs.length < MANY_TITLES ? 1 : 2;
   const phrases: {text: string; count: number}[] = [];
 

@@ -13,7 +13,9 @@ import {
 import {otherMeaningsOf, wordingsOf} from './dialects';
 import {ACCESSORY, joinedTerm} from './terms';
 import {longerNamesFor} from './titleHeads';
-import type {Word} from './words';
+import {type Word, wordsOf} from './words';
+
+const FOR = wordsOf('cho for');
 
 /** Marks the word that the buyer typed last, if it is still among these. */
 export function stillTyping(words: Word[], typed: Word[]): Asked[] {
@@ -28,13 +30,16 @@ export function asPhrase(words: Asked[]): Condition {
   return allOf(sameTones(words), sideBySide(words));
 }
 
+/** The title starts as an accessory does, or says "cho iPhone". */
+function isMadeFor(words: Word[]): Condition {
+  return anyOf(has(ACCESSORY), ...FOR.map(word => has(joinedTerm([word, ...words.slice(0, 1)]))));
+}
+
 function tiersOf(words: Word[], typing: Asked[]): Condition[] {
   const accents = sameAccents(words);
   const named = allOf(accents, startsWith(words, 2));
   const phrase = sideBySide(words);
-  const mentioned = [`!${has(ACCESSORY)}`, has(ACCESSORY)].map(kind =>
-    allOf(accents, phrase, kind),
-  );
+  const mentioned = [`!${isMadeFor(words)}`, ''].map(kind => allOf(accents, phrase, kind));
   const loosely = anywhere(typing);
   if (words.length === 1) {
     return [named, ...mentioned, allOf(loosely, startsWith(typing, 1)), loosely];
@@ -67,6 +72,12 @@ export function relevanceTiers(typed: Word[]): Condition[] {
     tiersOf(words, stillTyping(words, typed)).map(tier => inSameSense(words, typed, tier)),
   );
   return own.map((tier, at) => anyOf(tier, ...others.map(tiers => tiers[at] ?? '')));
+}
+
+/** For completing a lone word, which most likely begins the name of a thing. */
+export function beginningTiers(typed: Word[]): Condition[] {
+  const typing = stillTyping(typed, typed);
+  return [allOf(anywhere(typing), startsWith(typing, 1)), anywhere(typing)];
 }
 
 export function matchesWholeWords(typed: Word[]): Condition {

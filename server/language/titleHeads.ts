@@ -1,6 +1,4 @@
-import {isSyllable, phrasesOf, saysAt, type Word, wordsOf} from './words';
-
-const LONGEST_NAME = 4;
+import {hasAccents, isSyllable, phrasesOf, saysAt, type Word, wordsOf} from './words';
 
 const PROMOTIONS =
   /^(?:[^\p{L}\p{N}[({【]*[[({【][^\])}】]*[\])}】])+|^\s*\p{So}[^\p{So}]{2,25}\p{So}(?=.{25})/u;
@@ -17,15 +15,18 @@ const NOT_THEIR_FIRST_SYLLABLE = phrasesOf(`
   đệm ngồi, đệm lót, đệm ghế, nệm ngồi, nệm lót, nệm ghế`);
 
 /** Nor is a long-sleeved top, `áo dài tay`, an `áo dài`. */
-const NOT_THEIR_FIRST_TWO = phrasesOf('áo dài tay, nước hoa hồng, bút chì kẻ');
+const NOT_THEIR_FIRST_TWO = phrasesOf('áo dài tay, nước hoa hồng, bút chì kẻ, máy tính bảng');
 
 /** Nor is `tã` for a dog what someone who asks only for `tã` is after. */
 const FOR_PETS = phrasesOf('cho chó, cho mèo, chó mèo, thú cưng');
 
 /** These name the thing even behind a brand: "iPhone 14 Pro ốp điện thoại". */
 const FITTINGS = phrasesOf('ốp lưng, ốp điện thoại, phone case, kính cường lực, miếng dán');
+/** These do so only straight after the name of what they fit: "AirPods Pro case". */
+const NEAR_FITTINGS = phrasesOf('case, ốp, bao da');
+const NEAR = 4;
 /** After these, a fitting is a gift or a part of the thing. */
-const INCLUDED = phrasesOf('tặng, kèm, mặt, màn');
+const INCLUDED = phrasesOf('tặng, kèm, mặt, màn, with');
 
 /** "Điện thoại Apple iPhone 15" is an iPhone as much as it is a phone. */
 const BEFORE_A_MAKE = phrasesOf('điện thoại apple, điện thoại, máy tính bảng, apple');
@@ -49,7 +50,12 @@ function placeOfAny(words: Word[], phrases: Word[][]): number {
 }
 
 function withoutWhatItFits(name: Word[]): Word[] {
-  const at = isSyllable(name[0]?.plain ?? '') ? -1 : placeOfAny(name, FITTINGS);
+  if (isSyllable(name[0]?.plain ?? '')) {
+    return name;
+  }
+  const near = placeOfAny(name.slice(0, NEAR), NEAR_FITTINGS);
+  const isAfterName = near > 0 && !name.slice(0, near).some(hasAccents);
+  const at = isAfterName ? near : placeOfAny(name, FITTINGS);
   return at > 0 && placeOfAny(name.slice(0, at), INCLUDED) < 0 ? name.slice(at) : name;
 }
 
@@ -73,13 +79,6 @@ export function firstSyllableNamesIt(head: Word[]): boolean {
 /** The names of other things that start with these two words. */
 export function longerNamesFor(pair: Word[]): Word[][] {
   return NOT_THEIR_FIRST_TWO.filter(name => saysAt(pair, 0, name.slice(0, 2)));
-}
-
-/** One syllable without accents names several things: `bia` is beer, and also `bìa`. */
-export function mayBeName(query: Word[]): boolean {
-  return query.length > 1
-    ? query.length <= LONGEST_NAME
-    : query.some(({text}) => !isSyllable(text));
 }
 
 export function isAccessory(head: Word[]): boolean {

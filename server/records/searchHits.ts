@@ -2,6 +2,7 @@ import {LONGEST_QUERY, type ProductQuery, type ProductSort} from '../../models/p
 import type {MyProductsQuery} from '../../models/sellerProducts';
 import {allOf, type Condition, has} from '../language/conditions';
 import {fold} from '../language/fold';
+import type {Name} from '../language/names';
 import {empty, type Queries, raw, type Sql, sql} from '../platform/database';
 
 /** Where a product stands in a list. */
@@ -14,7 +15,7 @@ export interface Search extends Pick<
   /** None when there are no words to search for. */
   tiers: Condition[];
   /** The words may be the name of a kind of goods, whose usual examples should come first. */
-  isName?: boolean;
+  name?: Name;
   after?: Rank;
   take: number;
 }
@@ -72,7 +73,8 @@ function fromTerms({tiers, sort, minPrice, maxPrice, after, take, ...search}: Se
   return sql`
     search_hits(${tiers}::tsquery[], ${filters || null}::tsquery, ${search.category},
       int8range(${minPrice}, ${maxPrice}, '[]'), ${SCALES[sort]}, ${sort === 'priceAsc' ? -1 : 1},
-      (${tier}, ${key}, ${position}, NULL)::search_hit, ${take}, ${search.isName})`;
+      (${tier}, ${key}, ${position}, NULL)::search_hit, ${take},
+      ${search.name?.respelled}, ${search.name?.imitations})`;
 }
 
 function hitsIn(query: Sql): Sql {

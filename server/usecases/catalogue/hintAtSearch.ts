@@ -1,6 +1,6 @@
 import type {SearchHints} from '../../../models/searchHints';
-import {completionsIn} from '../../language/completions';
-import {relevanceTiers} from '../../language/tiers';
+import {completionsIn, isBarelyBegun} from '../../language/completions';
+import {beginningTiers, relevanceTiers} from '../../language/tiers';
 import {wordsOf} from '../../language/words';
 import {shortProvinceName} from '../../records/places';
 import {hitsOf, readFactoriesNamed, readTitlesOf} from '../../records/searchHits';
@@ -14,7 +14,8 @@ export async function hintAtSearch(context: Context, q: string): Promise<SearchH
   if (words.length === 0) {
     return {completions: [], factories: []};
   }
-  const hits = hitsOf({tiers: relevanceTiers(words), sort: 'relevance', take: TITLES_READ});
+  const tiers = isBarelyBegun(words) ? beginningTiers(words) : relevanceTiers(words);
+  const hits = hitsOf({tiers, sort: 'relevance', take: TITLES_READ});
   const [titles, factories] = await Promise.all([
     readTitlesOf(context.database, hits),
     readFactoriesNamed(context.database, q),

@@ -2,8 +2,8 @@ import {z} from 'zod';
 import {type ProductPage, type ProductQuery, productSorts} from '../../../models/products';
 import {invalidField} from '../../../models/refusals';
 import type {Condition} from '../../language/conditions';
+import {nameIn} from '../../language/names';
 import {matchesAtAll, matchesWholeWords, relevanceTiers} from '../../language/tiers';
-import {mayBeName} from '../../language/titleHeads';
 import {wordsOf} from '../../language/words';
 import {mapPage, pageFrom, readCursor} from '../../platform/cursors';
 import {readProducts} from '../../records/productViews';
@@ -37,8 +37,8 @@ async function readPage(
   after?: Rank,
 ): Promise<ProductPage> {
   const {q, category, sort, limit} = query;
-  const isName = sort === 'relevance' && !category && mayBeName(wordsOf(q));
-  const hits = hitsOf({...query, tiers: tiersFor(query), isName, after, take: limit + 1});
+  const name = sort === 'relevance' && !category ? nameIn(wordsOf(q)) : undefined;
+  const hits = hitsOf({...query, tiers: tiersFor(query), name, after, take: limit + 1});
   const rows = await readProducts(context.database, hits);
   // A list by price must not start over, so it takes "mũi" for "mũ" only when there is no "mũ".
   const [firstTier] = after ?? rows[0]?.rank ?? [];
