@@ -15,7 +15,7 @@ export type Condition = string;
 /** A word of a query. The last one may be `unfinished`. */
 export type Asked = Word & {unfinished?: boolean};
 
-const SHORTEST_SCAN = 4;
+const SHORTEST_SCAN = 5;
 
 function group(operator: string, conditions: Condition[]): Condition {
   return conditions.reduce(

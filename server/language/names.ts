@@ -1,5 +1,5 @@
 import {anyOf, type Condition, has} from './conditions';
-import {accentedTerm, bareTerm, joinedTerm} from './terms';
+import {accentedTerm, joinedTerm} from './terms';
 import {hasAccents, isSyllable, phrasesOf, type Word} from './words';
 
 const LONGEST_NAME = 4;
@@ -12,7 +12,7 @@ const IMITATIONS = anyOf(
 
 /** What helps to tell the thing that a query names from its namesakes. */
 export interface Name {
-  /** For one syllable without accents, the titles that may mean another word: `bìa` for `bia`. */
+  /** For one syllable without accents, the titles that mean another word: `bìa` for `bia`. */
   respelled?: Condition;
   /** The titles that say that they are a toy or for a pet. */
   imitations: Condition;
@@ -27,7 +27,7 @@ function withAnyAccents(word: Word): Condition {
   const terms = spellings.flatMap(letters =>
     TONES.map(tone => accentedTerm({...word, tone, letters: letters.normalize('NFD')})),
   );
-  return anyOf(...[bareTerm(word.plain), ...terms].map(has));
+  return anyOf(...terms.map(has));
 }
 
 /** Nothing for a query that is too long to be the name of a kind of goods. */

@@ -9,39 +9,45 @@ RETURN a = b OR 'other' IN (a, b)
   OR ARRAY[a, b] <@ '{food,health,baby}';
 
 -- What marks goods that bear a name but are unlikely to be that thing, judged by the titles that
--- start with it. docs/search.md gives the rules. Null when there are too few to tell.
-CREATE FUNCTION search_strays(named tsquery, respelled tsquery, imitations tsquery, fewest integer)
-  RETURNS tsquery LANGUAGE plpgsql STABLE AS $$
+-- start with it: being outside its `homes`, the usual categories, or another of the `strays`' marks.
+-- docs/search.md gives the rules. Both are null when there are too few titles to tell.
+CREATE FUNCTION search_strays(
+  named tsquery, respelled tsquery, imitations tsquery, fewest integer,
+  OUT homes tsquery, OUT strays tsquery
+) LANGUAGE plpgsql STABLE AS $$
 BEGIN
-  RETURN (
-    WITH sample AS (
-      SELECT category, price, coalesce(terms @@ respelled, false) AS is_respelled,
-        terms @@ imitations AS imitates
-      FROM search_entries WHERE on_sale AND (terms || facets) @@ named LIMIT 100
-    ), spelling AS (
-      SELECT count(*) FILTER (WHERE NOT is_respelled) >= greatest(3, count(*) / 10) AS is_a_word
-      FROM sample HAVING count(*) >= fewest
-    ), namesakes AS (
-      SELECT * FROM sample, spelling WHERE NOT (is_a_word AND is_respelled)
-    ), shelves AS (
-      SELECT category, count(*), max(count(*)) OVER () AS most,
-        first_value(category) OVER (ORDER BY count(*) DESC, category) AS leader
-      FROM namesakes GROUP BY category
-    )
-    SELECT concat_ws('|',
-      (SELECT string_agg('!#category' || category, '&') FROM shelves WHERE count >= most * CASE
+  WITH sample AS (
+    SELECT category, price, coalesce(terms @@ respelled, false) AS is_respelled,
+      terms @@ imitations AS imitates
+    FROM search_entries WHERE on_sale AND (terms || facets) @@ named LIMIT 100
+  ), spelling AS (
+    SELECT count(*) FILTER (WHERE NOT is_respelled) >= greatest(3, count(*) / 10) AS is_a_word
+    FROM sample HAVING count(*) >= fewest
+  ), namesakes AS (
+    SELECT * FROM sample, spelling WHERE NOT (is_a_word AND is_respelled)
+  ), shelves AS (
+    SELECT category, count(*), max(count(*)) OVER () AS most,
+      first_value(category) OVER (ORDER BY count(*) DESC, category) AS leader
+    FROM namesakes GROUP BY category
+  )
+  SELECT
+    (SELECT string_agg('#category' || category, '|')::tsquery FROM shelves
+      WHERE count >= most * CASE
         WHEN category IN ('toys', 'pets') THEN 1
         WHEN search_kindred(category, leader) THEN 0.2
         ELSE 0.67 END),
+    concat_ws('|',
       (SELECT string_agg('#price' || band, '|')
         FROM generate_series(0, search_band('price', usual / 4) - 1) AS band),
       CASE WHEN is_a_word THEN respelled END,
       CASE WHEN imitating < 0.2 AND (SELECT min(leader) FROM shelves) NOT IN ('toys', 'pets')
         THEN imitations END)::tsquery
-    FROM (
-      SELECT percentile_disc(0.5) WITHIN GROUP (ORDER BY price) AS usual,
-        avg(imitates::integer) AS imitating, bool_and(is_a_word) AS is_a_word
-      FROM namesakes HAVING count(*) > 0) summary);
+  INTO homes, strays
+  FROM (
+    SELECT percentile_disc(0.5) WITHIN GROUP (ORDER BY price) AS usual,
+      avg(imitates::integer) AS imitating, bool_and(is_a_word) AS is_a_word
+    FROM namesakes HAVING count(*) > 0) summary;
+  strays := !!homes || strays;
 END $$;
 
 -- The next `take` hits, tier by tier. `direction` is 1 for the highest first and -1 for the lowest.
@@ -63,6 +69,7 @@ DECLARE
   many CONSTANT integer := greatest(300, size / 300);
   split_tiers CONSTANT integer := 3;
   tier integer;
+  homes tsquery;
   strays tsquery;
   loosest tsquery;
   wanted tsquery;
@@ -86,10 +93,11 @@ BEGIN
   END IF;
 
   IF imitations IS NOT NULL AND stride IS NOT NULL THEN
-    strays := search_strays(tiers[1] && ('#every' || stride)::tsquery, respelled, imitations, 30);
+    SELECT * INTO homes, strays
+    FROM search_strays(tiers[1] && ('#every' || stride)::tsquery, respelled, imitations, 30);
   END IF;
   IF imitations IS NOT NULL AND strays IS NULL THEN
-    strays := search_strays(tiers[1], respelled, imitations, 2);
+    SELECT * INTO homes, strays FROM search_strays(tiers[1], respelled, imitations, 2);
   END IF;
 
   loosest := search_both(tiers[cardinality(tiers)], filters);
@@ -128,11 +136,9 @@ BEGIN
 
     wanted := search_both(tiers[tier], filters);
     better := earlier;
-    IF rank = 1 THEN
-      better := strays;
-    ELSIF rank % 2 = 1 THEN
-      -- Few mentions may be the thing itself, so the index picks them out.
-      wanted := wanted && !!strays;
+    IF rank % 2 = 1 THEN
+      wanted := wanted && homes;
+      better := coalesce(earlier || strays, strays);
     ELSIF strays IS NOT NULL AND tier <= split_tiers THEN
       better := coalesce(earlier || !!strays, !!strays);
     END IF;

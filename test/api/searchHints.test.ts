@@ -21,6 +21,7 @@ test.each([
   ['noi c', ['nồi cơm', 'nồi chiên', 'nồi cơm niêu', 'nồi cơm điện']],
   ['nồi cơm', ['nồi cơm niêu', 'nồi cơm điện']],
   ['nồi chiên', []],
+  ['t', ['tã', 'tã lót', 'tã dán', 'tã lót cho chó', 'tã dán sơ sinh']],
   ["' & :* \\", []],
 ])('%s is completed as %j', async (q, completions) => {
   expect((await hintsFor(q)).completions).toEqual(completions);

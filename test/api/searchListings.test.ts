@@ -32,9 +32,9 @@ describe('a word too common to sort in one go', async () => {
   await load('scarves.jsonl.gz', listings);
 
   const keys = {
-    // The usual scarf costs 32,000, so those at 1,000 and 2,000 are strays.
+    // The usual scarf costs 32,000, so those at 4,000 or less are strays.
     relevance: ({title, price, sold}) =>
-      title.startsWith('Khăn') * (price > 3000 ? 2e9 : 1e9) + sold,
+      title.startsWith('Khăn') * 2e9 + (price > 5000) * 1e9 + sold,
     bestSelling: ({sold}) => sold,
     priceDesc: ({price}) => price,
     priceAsc: ({price}) => -price,
@@ -61,8 +61,11 @@ describe('a word too common to sort in one go', async () => {
   });
 });
 
+const listing = (title, price, category, sold) => ({title, price, category, sold});
+const several = (count, title, price, category) =>
+  Array.from({length: count}, (_, at) => listing(`${title} ${at}`, price, category, 20 - at));
+
 test('namesakes in an odd category or at an odd price follow the thing, however they sell', async () => {
-  const listing = (title, price, category, sold) => ({title, price, category, sold});
   const expected = [
     ...Array.from({length: 12}, (_, at) => listing(`Cần câu số ${at}`, 400_000, 'sports', 20 - at)),
     listing('Cần câu bằng bìa', 9000, 'sports', 600),
@@ -72,6 +75,34 @@ test('namesakes in an odd category or at an odd price follow the thing, however 
   ];
   await load('rods.jsonl', expected);
   expect(await allPages(guest, {q: 'can cau', limit: 5})).toMatchObject(expected);
+});
+
+test.each(
+  Object.entries({
+    'ca cao': [
+      listing('Ca cao bổ máu', 90_000, 'health', 50),
+      ...several(5, 'Ca cao nguyên chất', 90_000, 'food'),
+      ...[3, 2, 1].map(at => listing(`Ca cao dưỡng da ${at}`, 90_000, 'beauty', 100 * at)),
+    ],
+    'may quay': [
+      ...several(6, 'Máy quay phim', 900_000, 'electronics'),
+      listing('Máy quay đồ chơi', 700_000, 'electronics', 900),
+    ],
+    bia: [...several(3, 'Bia lon', 90_000, 'food'), listing('Bìa bánh', 90_000, 'food', 900)],
+    kindle: [
+      ...several(2, 'Kindle đời', 2_000_000, 'electronics'),
+      listing('Máy đọc sách Kindle', 1_500_000, 'electronics', 30),
+      listing('Bút lau Kindle', 20_000, 'electronics', 500),
+      listing('Đèn rọi cho Kindle', 900_000, 'electronics', 900),
+      listing('Kindle 5 case da', 900_000, 'electronics', 800),
+    ],
+  }),
+)('%s lists the thing before what only bears its name', async (q, expected) => {
+  await load(`${q}.jsonl`, expected);
+  for (const limit of [1, 20]) {
+    const listed = await allPages(guest, {q, limit});
+    expect(listed.slice(0, expected.length)).toMatchObject(expected);
+  }
 });
 
 test('a loaded listing can be bought, and its stock agrees with the ledger', async () => {
