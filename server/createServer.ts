@@ -9,7 +9,6 @@ import {openBroadcast} from './platform/broadcast';
 import {onceDatabaseAnswers} from './platform/connections';
 import {type DatabaseOptions, openDatabase} from './platform/database';
 import {createHttp} from './platform/http/createHttp';
-import {limitRequests} from './platform/http/requestLimit';
 import {migrate} from './platform/migrate';
 import {openQueue} from './platform/queue';
 import {createSchedule} from './platform/schedule';
@@ -78,7 +77,8 @@ export async function createServer({
   const http = await createHttp({
     log,
     trustedProxies,
-    countRequest: limitRequests(limits.requestsPerMinute, context.broadcast.peers),
+    requestsPerMinute: limits.requestsPerMinute,
+    peers: context.broadcast.peers,
     isBehind: database.isBehind,
   });
   const rooms = openRooms(context);

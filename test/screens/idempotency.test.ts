@@ -102,3 +102,29 @@ test('a quote is never answered from an earlier attempt', async () => {
   await client.send(callTo(quoteRoute, basket), 'query');
   expect(await client.send(callTo(quoteRoute, basket), 'query')).toMatchObject({data: {total: 2}});
 });
+
+test('an order that a busy server turns away is sent again after its pause, as the same order', async () => {
+  const {server, placed, order, keys} = await openCheckout();
+  server.fail(placeOrderRoute, new Refusal('busy', {retryAfterSeconds: 2}));
+  const ordering = order();
+  await jest.advanceTimersByTimeAsync(1900);
+  expect(server.callsTo(placeOrderRoute)).toHaveLength(1);
+  server.heal(placeOrderRoute);
+  await jest.advanceTimersByTimeAsync(1200);
+
+  expect(await ordering).toMatchObject({data: {checkoutId: placed[0]}});
+  expect(keys().size).toBe(1);
+});
+
+test('a server that stays busy is tried three times, and an edit that could overtake a later one once', async () => {
+  const {server, client, order} = await openCheckout();
+  [placeOrderRoute, editMeRoute].forEach(route =>
+    server.fail(route, new Refusal('busy', {retryAfterSeconds: 2})),
+  );
+  const calls = [order(), client.send(callTo(editMeRoute, {displayName: 'Lan'}), 'mutation')];
+  await jest.advanceTimersByTimeAsync(30_000);
+
+  expect(await Promise.all(calls)).toEqual(calls.map(() => ({error: {kind: 'server'}})));
+  expect(server.callsTo(placeOrderRoute)).toHaveLength(3);
+  expect(server.callsTo(editMeRoute)).toHaveLength(1);
+});

@@ -5,12 +5,13 @@ import {normalizeIP} from '@fastify/rate-limit';
 import Fastify, {type FastifyBaseLogger, type FastifyInstance, LogController} from 'fastify';
 import {Refusal} from '../../../models/refusals';
 import {MINUTE} from '../../../models/time';
+import type {Peers} from '../broadcast';
 import {Unavailable} from '../Unavailable';
 import {watchEventLoop} from './eventLoop';
 import {addAnswerHeaders, REQUEST_ID_HEADER, withAnswerHeaders} from './answerHeaders';
 import {closeConnectionsOnceIdle} from './draining';
 import {LARGEST_BODY_KB, sendFailure} from './failures';
-import type {CountRequest} from './requestLimit';
+import {limitRequests} from './requestLimit';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -27,10 +28,14 @@ export interface HttpOptions {
   log: FastifyBaseLogger;
   /** The proxies whose `X-Forwarded-For` is believed, as addresses or ranges with commas between. */
   trustedProxies?: string;
-  countRequest: CountRequest;
+  requestsPerMinute: number;
+  peers: Peers;
   /** Whether the database has too much waiting to take another request. */
   isBehind(writes: boolean): boolean;
 }
+
+// One partner's address reports on every payment or parcel of the market.
+const WEBHOOKS_PER_REQUEST = 20;
 
 const overloaded = new Unavailable('The server is overloaded.');
 
@@ -74,6 +79,9 @@ export async function createHttp(options: HttpOptions): Promise<FastifyInstance>
   });
   await http.register(multipart, {limits: {files: 1, parts: 10}});
 
+  const {requestsPerMinute, peers} = options;
+  const countRequest = limitRequests(requestsPerMinute, peers, 'requests');
+  const countWebhook = limitRequests(requestsPerMinute * WEBHOOKS_PER_REQUEST, peers, 'webhooks');
   const eventLoop = watchEventLoop();
   http.addHook('onClose', async () => eventLoop.stop());
   // Turned away at the door, so that no work is spent on a request that cannot be finished.
@@ -84,7 +92,8 @@ export async function createHttp(options: HttpOptions): Promise<FastifyInstance>
     if (eventLoop.isSwamped() || options.isBehind(request.method !== 'GET')) {
       return done(overloaded);
     }
-    const seconds = options.countRequest(normalizeIP(request.ip));
+    const count = request.url.startsWith('/webhooks/') ? countWebhook : countRequest;
+    const seconds = count(normalizeIP(request.ip));
     return seconds > 0
       ? done(new Refusal('too_many_requests', {values: {seconds}, retryAfterSeconds: seconds}))
       : done();

@@ -17,7 +17,7 @@ type Note = [address: string, requests: number, msLeft: number];
 export type CountRequest = (address: string) => number;
 
 /** A limit on an address's requests a minute over all processes. No request waits for the others. */
-export function limitRequests(perMinute: number, peers: Peers): CountRequest {
+export function limitRequests(perMinute: number, peers: Peers, topic: string): CountRequest {
   const share = Math.ceil(perMinute / SHARES);
   // In the order that their minutes began.
   const tallies = new Map<string, Tally>();
@@ -44,7 +44,7 @@ export function limitRequests(perMinute: number, peers: Peers): CountRequest {
     }
   }
 
-  const tell = peers<Note>('requests', ([address, requests, msLeft]) => {
+  const tell = peers<Note>(topic, ([address, requests, msLeft]) => {
     tallyOf(address, Date.now(), msLeft).requests += requests;
   });
 

@@ -1,0 +1,189 @@
+import {pino} from 'pino';
+import {afterAll, afterEach, expect, onTestFinished, test, vi} from 'vitest';
+import {withConnection} from '../../dev/server/postgres';
+import {startDevServer} from '../../dev/server/startDevServer';
+import {placeOrderRoute, quoteRoute} from '../../models/checkout';
+import {productRoute} from '../../models/products';
+import {SECOND} from '../../models/time';
+import {openBroadcast} from '../../server/platform/broadcast';
+import {systemClock} from '../../server/platform/clock';
+import {openDatabase, sql} from '../../server/platform/database';
+import {Unavailable} from '../../server/platform/Unavailable';
+import {Client, type Reply} from '../support/Client';
+import {openDatabaseLink} from '../support/databaseLink';
+import {migratedDatabaseUrl} from '../support/databases';
+import {openMarket} from '../support/market';
+import {during} from '../support/outages';
+import {lineOf} from '../support/people';
+import {tally, times} from '../support/races';
+import {listenAs} from '../support/sockets';
+
+const PATIENCE = {timeout: 20_000, interval: 20};
+const log = pino({level: 'silent'});
+
+const market = await openMarket();
+const link = await openDatabaseLink(market.databaseUrl);
+const distant = await startDevServer({databaseUrl: link.url, connections: 2, log});
+afterAll(distant.close);
+afterEach(() => {
+  link.mend();
+  vi.useRealTimers();
+});
+
+const seller = await market.seller();
+const product = await seller.list({stock: 1000});
+const look = () => market.guest.send(productRoute, {id: product.id});
+
+function expectBusy({status, headers, body}: Reply) {
+  expect([status, body.code, headers.get('retry-after')]).toEqual([503, 'busy', '2']);
+}
+
+/** Holds a lock until `meanwhile` is done. */
+function holding<T>(lock: string, meanwhile: () => Promise<T>) {
+  return withConnection(market.databaseUrl, async gate => {
+    await gate.query(`BEGIN; ${lock}`);
+    return meanwhile();
+  });
+}
+
+const waitingOnLocks = () =>
+  withConnection(market.databaseUrl, async client => {
+    const {rowCount} = await client.query(`
+      SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`);
+    return rowCount;
+  });
+
+test('a checkout cut off by an outage gets 503, and its repeat makes the one order', async () => {
+  const buyer = await market.buyer();
+  const own = await seller.list({stock: 5});
+  const checkout = await buyer.checkoutOf([lineOf(own)]);
+  const phone = new Client(distant.url, buyer.accessToken);
+  const order = () => phone.send(placeOrderRoute, checkout, {key: 'once'});
+  const line = await listenAs(phone);
+
+  await holding('LOCK TABLE stock_levels IN EXCLUSIVE MODE', async () => {
+    const cutOff = order();
+    await expect.poll(waitingOnLocks, PATIENCE).toBe(1);
+    link.cut();
+    expectBusy(await cutOff);
+  });
+  expectBusy(await order());
+  expectBusy(await phone.send(productRoute, {id: own.id}));
+
+  link.mend();
+  const {body} = await order();
+  expect(await seller.stockOf(own)).toBe(4);
+  await line.hears({type: 'ready'});
+  await seller.accept(body.orders[0]);
+  await line.hears({code: 'accepted'});
+});
+
+test('a crowd that waits for one product leaves connections for browsing', async () => {
+  const buyers = await times(8, market.buyer);
+  const checkouts = await times(8, at => buyers[at].checkoutOf([lineOf(product)]));
+  const {orders} = await holding('SELECT FROM stock_levels FOR NO KEY UPDATE', async () => {
+    const waiting = times(8, at => buyers[at].send(placeOrderRoute, checkouts[at]));
+    await expect.poll(waitingOnLocks, PATIENCE).toBe(4);
+    expect(tally(await times(10, look))).toEqual({ok: 10});
+    return {orders: waiting};
+  });
+  expect(tally(await orders)).toEqual({ok: 8});
+});
+
+test('a pool that stands still refuses those who wait, and serves again once it moves', async () => {
+  const {held} = await holding('LOCK TABLE stock_levels', async () => {
+    const stuck = times(5, () => market.database.run(sql`SELECT FROM stock_levels`));
+    await expect.poll(waitingOnLocks, PATIENCE).toBe(5);
+    const buyer = new Client(market.url, seller.accessToken);
+    expectBusy(await buyer.send(quoteRoute));
+    await expect(market.database.run(sql`SELECT`)).rejects.toThrow('takes no more');
+    return {held: stuck};
+  });
+  await held;
+  expect((await look()).status).toBe(200);
+});
+
+test('with 3,000 waiting a new request is turned away, and all who wait are served', async () => {
+  const {crowd} = await holding('LOCK TABLE stock_levels', async () => {
+    const waiting = times(3005, () => market.database.run(sql`SELECT FROM stock_levels LIMIT 1`));
+    expectBusy(await look());
+    return {crowd: waiting};
+  });
+  expect(new Set(await crowd)).toEqual(new Set([1]));
+});
+
+test('a carrier that hangs is sent 128 calls, and browsing goes on', async () => {
+  const {carrier} = market.standIns;
+  const buyer = await market.buyer();
+  const basket = {
+    addressId: buyer.address.id,
+    items: [lineOf(product)],
+    paymentMethod: 'cod' as const,
+  };
+  const held: (() => void)[] = [];
+  carrier.link.timeoutMs = 60 * SECOND;
+  const answerAgain = during(carrier, 'quote', () => new Promise<void>(go => held.push(go)));
+
+  const quotes = times(140, () => buyer.send(quoteRoute, basket));
+  await expect.poll(() => held.length, PATIENCE).toBe(128);
+  expect(tally(await times(10, look))).toEqual({ok: 10});
+  expect(held).toHaveLength(128);
+  answerAgain();
+  held.forEach(go => go());
+  expect(tally(await quotes)).toEqual({ok: 140});
+});
+
+test('connections to a host that has gone silent are dropped, and new ones serve', async () => {
+  vi.useFakeTimers({toFake: ['setInterval', 'clearInterval']});
+  const own = await openDatabaseLink(market.databaseUrl);
+  const database = openDatabase({url: own.url, connections: 1}, systemClock, log);
+  onTestFinished(database.close);
+  const ask = () => database.transaction(tx => tx.run(sql`SELECT`));
+  await ask();
+
+  own.silence();
+  const unanswered = Promise.allSettled([ask(), database.run(sql`SELECT`)]);
+  await vi.advanceTimersByTimeAsync(32 * SECOND);
+  for (const outcome of await unanswered) {
+    expect(outcome).toMatchObject({reason: expect.any(Unavailable)});
+  }
+  expect(await ask()).toBe(1);
+});
+
+test('a process that starts during an outage waits for the database', async () => {
+  const own = await openDatabaseLink(market.databaseUrl);
+  own.cut();
+  const opening = openBroadcast(own.url, log);
+  await expect.poll(() => own.state.refused).toBeGreaterThan(0);
+  own.mend();
+  await (await opening).close();
+});
+
+test.each([
+  ['dies', 1],
+  ['says goodbye', 0],
+])('when another process %s, there are %i gaps to tell of', async (how, expected) => {
+  vi.useFakeTimers({toFake: ['setInterval', 'clearInterval']});
+  const elsewhere = await migratedDatabaseUrl();
+  const own = await openDatabaseLink(elsewhere);
+  const survivor = await openBroadcast<string>(elsewhere, log);
+  const other = await openBroadcast<string>(own.url, log);
+  const onGap = vi.fn();
+  survivor.onGap(onGap);
+  const flush = (from: typeof other) =>
+    new Promise(heard => {
+      survivor.listen('marker', heard);
+      from.publish('marker', '');
+    });
+  await flush(other);
+
+  if (how === 'dies') {
+    own.cut();
+  }
+  await other.close();
+  const witness = await openBroadcast<string>(elsewhere, log);
+  await Promise.all([flush(witness), witness.close()]);
+  vi.advanceTimersByTime(12 * SECOND);
+  expect(onGap).toHaveBeenCalledTimes(expected);
+  await survivor.close();
+});

@@ -1,0 +1,105 @@
+import {pino} from 'pino';
+import {afterAll, expect, onTestFinished, test} from 'vitest';
+import {createDatabase, dropDatabase} from '../../dev/server/postgres';
+import {startDevServer} from '../../dev/server/startDevServer';
+import {testSignInRoute} from '../../dev/contracts/logins';
+import {meRoute, requestCodeRoute, signOutRoute} from '../../models/accounts';
+import {placeOrderRoute} from '../../models/checkout';
+import {categoriesRoute} from '../../models/products';
+import {bankWebhookRoute} from '../../models/webhooks';
+import {migrate} from '../../server/platform/migrate';
+import {openQueue} from '../../server/platform/queue';
+import {setEmail} from '../../server/records/users';
+import {Client} from '../support/Client';
+import {migratedDatabaseUrl, unusedDatabaseUrl} from '../support/databases';
+import {openMarket} from '../support/market';
+import {lineOf} from '../support/people';
+import {collide, tally, times} from '../support/races';
+import {newPhone} from '../support/samples';
+import {dial, listenAs} from '../support/sockets';
+
+const limits = {requestsPerMinute: 1_000_000, codesPerHour: 3};
+const market = await openMarket({limits});
+const second = await startDevServer({databaseUrl: market.databaseUrl, connections: 3, limits});
+afterAll(second.close);
+const urls = [market.url, second.url];
+const seller = await market.seller();
+
+test('processes that start together on an empty database all set it up', async () => {
+  const url = unusedDatabaseUrl();
+  await createDatabase(url);
+  onTestFinished(() => dropDatabase(url));
+  await times(4, () => migrate(url));
+  const log = pino({level: 'error'});
+  const queues = await times(4, () => openQueue(url, ['one', 'two', 'three'], log));
+  expect(queues).toHaveLength(4);
+  await Promise.all(queues.map(queue => queue.close()));
+});
+
+test('requests on both count towards one limit, and webhooks towards their own', async () => {
+  const options = {databaseUrl: await migratedDatabaseUrl(), connections: 2};
+  const start = () => startDevServer({...options, limits: {requestsPerMinute: 10}});
+  const [one, other] = [await start(), await start()];
+  onTestFinished(() => Promise.all([one.close(), other.close()]).then(() => {}));
+  const ask = (count: number, {url}) => times(count, () => new Client(url).send(categoriesRoute));
+
+  expect(tally(await ask(6, one))).toEqual({ok: 6});
+  // Messages keep their order, so the counts have arrived once this has.
+  await new Promise(heard => {
+    other.context.broadcast.peers('marker', heard);
+    one.context.broadcast.peers('marker', () => {})(true);
+  });
+  expect(tally(await ask(6, other))).toEqual({ok: 4, too_many_requests: 2});
+
+  const webhooks = await times(201, () => new Client(other.url).send(bankWebhookRoute));
+  expect(tally(webhooks)).toEqual({bad_signature: 200, too_many_requests: 1});
+});
+
+test('sign-in codes from both count towards one limit', async () => {
+  const ask = (at: number) => new Client(urls[at % 2]).send(requestCodeRoute, {phone: newPhone()});
+  expect(tally(await times(8, ask))).toEqual({ok: 3, too_many_codes: 5});
+});
+
+test("a user's sockets on both count towards one limit", async () => {
+  const {accessToken} = await market.newcomer();
+  const lines = await times(20, at => listenAs({url: urls[at % 2], accessToken}));
+  for (const url of urls) {
+    expect(await dial(`${url}/ws?token=${accessToken}`).closed).toBe(1013);
+  }
+  expect(lines.filter(({socket}) => socket.readyState === socket.OPEN)).toHaveLength(20);
+});
+
+test('a token that was signed out on one is refused by the other at once', async () => {
+  const {accessToken, refreshToken} = await market.guest.call(testSignInRoute, {phone: newPhone()});
+  const phone = new Client(second.url, accessToken);
+  await phone.call(meRoute);
+  await market.guest.call(signOutRoute, {refreshToken});
+  expect(await phone.refusal(meRoute)).toMatchObject({code: 'signed_out'});
+});
+
+test('one checkout sent to both at once makes one order', async () => {
+  const [buyer, product] = [await market.buyer(), await seller.list({stock: 5})];
+  const checkout = await buyer.checkoutOf([lineOf(product)], {buyNow: true});
+  const answers = await collide(
+    market,
+    'orders',
+    urls.map(
+      url => () =>
+        new Client(url, buyer.accessToken).call(placeOrderRoute, checkout, {key: 'once'}),
+    ),
+  );
+  expect(answers[1]).toEqual(answers[0]);
+  expect(await seller.stockOf(product)).toBe(4);
+});
+
+test("a process that only serves leaves its jobs to another's worker, which does each once", async () => {
+  const [buyer, product] = [await market.buyer(), await seller.list()];
+  await market.database.transaction(tx => setEmail(tx, buyer.id, 'buyer@market.test'));
+  market.server.startJobs('server');
+  await seller.accept(await buyer.order(product));
+
+  second.startJobs('worker');
+  await expect.poll(() => second.standIns.mail.letters, {timeout: 10_000}).toHaveLength(1);
+  await market.server.runDueJobs();
+  expect(market.standIns.mail.letters).toEqual([]);
+});
