@@ -6,7 +6,9 @@ import {limitRequests} from '../../server/platform/http/requestLimit';
 import {Unavailable} from '../../server/platform/Unavailable';
 import {WaitingLine} from '../../server/platform/WaitingLine';
 
-beforeEach(() => void vi.useFakeTimers());
+beforeEach(() => {
+  vi.useFakeTimers();
+});
 afterEach(() => {
   vi.restoreAllMocks();
   vi.useRealTimers();
