@@ -12,6 +12,7 @@ import type {ServerSettings} from '../platform/settings';
 type Problem = Promise<string | undefined>;
 
 const OLDEST_POSTGRES = 15;
+const STARTING_UP = '57P03';
 
 function reasonOf({message, code, name}: NodeJS.ErrnoException): string {
   return message || code || name;
@@ -37,7 +38,7 @@ async function unfitness(client: pg.Client): Problem {
   return mayCreate ? undefined : `does not let "${client.user}" create tables: make it the owner`;
 }
 
-/** Waits that long for a database that is starting, but not for one that refuses us. */
+/** Waits that long for a database that is out of reach, but not for one that refuses us. */
 export async function databaseProblem(url: string, waitSeconds: number): Problem {
   const giveUpAt = performance.now() + waitSeconds * SECOND;
   for (;;) {
@@ -48,6 +49,9 @@ export async function databaseProblem(url: string, waitSeconds: number): Problem
       const why = await unfitness(client);
       return why && `${server} ${why}`;
     } catch (error) {
+      if (error instanceof pg.DatabaseError && error.code === STARTING_UP && waitSeconds > 0) {
+        return undefined; // Recovery takes as long as it takes, and the server waits it out.
+      }
       if (!isOutage(error) || performance.now() >= giveUpAt) {
         const what = isOutage(error) ? 'cannot be reached' : 'cannot be used';
         return `${server} ${what} (${reasonOf(error as Error)})`;

@@ -20,7 +20,9 @@ const inDatabase = (statement: string) => withConnection(databaseUrl, db => db.q
 
 async function start(changes?: Record<string, string>) {
   const server = await production.start(changes);
-  onTestFinished(async () => void (await server.stop('SIGKILL')));
+  onTestFinished(async () => {
+    await server.stop('SIGKILL');
+  });
   return server;
 }
 

@@ -5,12 +5,10 @@ import {times} from './races';
 
 /** What the server expects of any store of uploads. */
 export function testFilesContract(files: Files) {
-  test('a file comes back byte for byte, whatever its size', async () => {
-    for (const size of [0, 1, 70_000, 5_000_000]) {
-      const bytes = randomBytes(size);
-      await files.put(`ab/size-${size}.jpg`, bytes);
-      expect((await files.get(`ab/size-${size}.jpg`)).equals(bytes)).toBe(true);
-    }
+  test.each([0, 1, 70_000, 5_000_000])('a file of %i bytes comes back as it was', async size => {
+    const bytes = randomBytes(size);
+    await files.put(`ab/size-${size}.jpg`, bytes);
+    expect((await files.get(`ab/size-${size}.jpg`)).equals(bytes)).toBe(true);
   });
 
   test('writing again replaces a file whole', async () => {
