@@ -1,4 +1,4 @@
-import {writeFileSync} from 'node:fs';
+import {rmSync, writeFileSync} from 'node:fs';
 import {join} from 'node:path';
 import {CreateBucketCommand} from '@aws-sdk/client-s3';
 import {execa} from 'execa';
@@ -36,7 +36,6 @@ export async function openSeaweedFs(): Promise<Bucket> {
     'master.telemetry': false,
     'master.peers': 'none',
     'master.volumeSizeLimitMB': 64,
-    'volume.preStopSeconds': 0,
     'volume.max': 30,
     'volume.minFreeSpace': 0,
     'filer.localSocket': join(folder, 'filer.sock'),
@@ -49,8 +48,12 @@ export async function openSeaweedFs(): Promise<Bucket> {
   const args = Object.entries(flags).map(([name, value]) => `-${name}=${value}`);
   const running = execa('weed', ['server', ...args], {cwd: folder, reject: false});
   afterAll(async () => {
-    running.kill();
+    running.kill('SIGKILL');
     await running;
+    // No flag moves these into the folder.
+    names.forEach((name, at) =>
+      rmSync(`/tmp/seaweedfs-${name.split('.')[0]}-grpc-${held[at].port}.sock`, {force: true}),
+    );
   });
 
   const patience = {timeout: 90_000, interval: 300};
