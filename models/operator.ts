@@ -25,6 +25,8 @@ export const auditActions = [
   'sheet_uploaded',
   'sheet_mapped',
   'sheet_applied',
+  'staffed_hours_set',
+  'transfer_given_up',
   'chat_joined',
   'chat_handed_back',
   'live_stopped',

@@ -153,6 +153,7 @@ export const resolveCaseRoute = route({
 
 const queuesSchema = z.object({
   stores: z.int(),
+  awaitedTransfers: z.int(),
   payouts: z.int(),
   refunds: z.int(),
   cases: z.int(),

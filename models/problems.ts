@@ -15,6 +15,10 @@ const problems = {
   tooFew: {vi: 'Cần ít nhất {limit} mục', en: 'Add at least {limit}'},
   tooMany: {vi: 'Tối đa {limit} mục', en: 'No more than {limit} are allowed'},
   unreadableText: {vi: 'Có ký tự không đọc được', en: 'This holds a character that cannot be read'},
+  shiftTooShort: {
+    vi: 'Giờ nghỉ phải sau giờ bắt đầu ít nhất một tiếng',
+    en: 'End at least an hour after the start',
+  },
   repeated: {vi: 'Mục này bị trùng', en: 'This is listed twice'},
   unknown: {vi: 'Không tìm thấy lựa chọn này', en: 'There is no such choice'},
   phone: {

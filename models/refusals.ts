@@ -74,6 +74,7 @@ const refusals = {
   parcel_too_heavy: refusal(422, 'Kiện hàng của {store} quá nặng. Hãy chia thành nhiều đơn', 'The parcel from {store} is too heavy. Split it into several orders'),
   cod_too_high: refusal(422, 'Đơn của {store} vượt mức thu hộ của đơn vị vận chuyển', 'The order from {store} is more than the carrier collects in cash'),
   payment_method_unavailable: refusal(422, 'Cách thanh toán này hiện không dùng được', 'This payment method is not available'),
+  transfers_closed: refusal(422, 'Đã hết giờ nhận chuyển khoản. Hãy chọn cách trả khác, hoặc đặt lại từ {moment}', 'Transfers are closed for now. Pay another way, or order from {moment}'),
   total_changed: refusal(409, 'Tổng tiền đã đổi thành {total}. Đơn hàng chưa được đặt', 'The total is now {total}. Nothing was ordered'),
   order_moved_on: refusal(409, 'Đơn hàng đã đổi trạng thái hoặc chưa tới bước này', 'The order has moved on, or has not reached this step'),
   order_unpaid: refusal(409, 'Người mua chưa thanh toán đơn này', 'The buyer has not paid for this order yet'),

@@ -1,3 +1,4 @@
+import {bank} from './bank.en';
 import {cases} from './cases.en';
 import {courses} from './courses.en';
 import {find, supportRequests, today} from './desk.en';
@@ -86,6 +87,7 @@ export const en: typeof vi = {
   },
   disputes,
   transfers,
+  bank,
   cases,
   sheets,
   support,
@@ -118,6 +120,8 @@ export const en: typeof vi = {
       sheet_uploaded: 'Uploaded a statement or sheet',
       sheet_mapped: 'Mapped a sheet’s columns',
       sheet_applied: 'Applied a statement or sheet',
+      staffed_hours_set: 'Set the staffed hours',
+      transfer_given_up: 'Cancelled as unpaid',
       chat_joined: 'Support: began answering',
       live_stopped: 'Live stream stopped',
       chat_handed_back: 'Support: handed back to the assistant',

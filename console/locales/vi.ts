@@ -1,3 +1,4 @@
+import {bank} from './bank.vi';
 import {cases} from './cases.vi';
 import {courses} from './courses.vi';
 import {find, supportRequests, today} from './desk.vi';
@@ -86,6 +87,7 @@ export const vi = {
   },
   disputes,
   transfers,
+  bank,
   cases,
   sheets,
   support,
@@ -118,6 +120,8 @@ export const vi = {
       sheet_uploaded: 'Tải sao kê hoặc bảng kê lên',
       sheet_mapped: 'Ghép cột của tệp',
       sheet_applied: 'Áp dụng sao kê hoặc bảng kê',
+      staffed_hours_set: 'Đặt giờ trực',
+      transfer_given_up: 'Hủy đơn chưa thấy tiền về',
       chat_joined: 'Hỗ trợ: nhận trả lời',
       live_stopped: 'Dừng buổi phát trực tiếp',
       chat_handed_back: 'Hỗ trợ: giao lại cho trợ lý',

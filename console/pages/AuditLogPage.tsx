@@ -41,6 +41,8 @@ const looks: Record<AuditAction, {name: IconName; tone: Accent}> = {
   sheet_uploaded: {name: 'file-upload-outline', tone: 'primary'},
   sheet_mapped: {name: 'table-column', tone: 'primary'},
   sheet_applied: {name: 'file-check-outline', tone: 'success'},
+  staffed_hours_set: {name: 'clock-edit-outline', tone: 'primary'},
+  transfer_given_up: {name: 'timer-off-outline', tone: 'danger'},
   chat_joined: {name: 'headset', tone: 'primary'},
   live_stopped: {name: 'video-off-outline', tone: 'danger'},
   chat_handed_back: {name: 'message-check-outline', tone: 'success'},

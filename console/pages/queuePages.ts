@@ -2,6 +2,7 @@ import type {ParseKeys} from 'i18next';
 import type {ComponentType} from 'react';
 import type {Queues} from '../../models/operatorMoney';
 import type {IconName} from '../../src/components';
+import {BankPage} from './bank/BankPage';
 import {DisputesPage} from './disputes/DisputesPage';
 import {CasesPage} from './cases/CasesPage';
 import {ReportsPage} from './reports/ReportsPage';
@@ -30,6 +31,13 @@ export const queuePages: Required<ConsolePage>[] = [
     queue: 'stores',
   },
   {path: 'support', title: 'support.title', icon: 'headset', Body: SupportPage, queue: 'chats'},
+  {
+    path: 'bank',
+    title: 'bank.title',
+    icon: 'bank-outline',
+    Body: BankPage,
+    queue: 'awaitedTransfers',
+  },
   {
     path: 'payouts',
     title: 'transfers.payouts.title',

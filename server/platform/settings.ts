@@ -66,7 +66,7 @@ export type Role = z.infer<typeof role>;
 
 const account = bankAccountInputSchema.shape;
 const allOrNone = [
-  ['BANK_BIN', 'BANK_ACCOUNT_NUMBER', 'BANK_ACCOUNT_HOLDER', 'BANK_SECRET'],
+  ['BANK_BIN', 'BANK_ACCOUNT_NUMBER', 'BANK_ACCOUNT_HOLDER'],
   ['CARRIER_URL', 'CARRIER_SECRET'],
   ['GATEWAY_URL', 'GATEWAY_SECRET'],
   ['OIDC_ISSUER', 'OIDC_NAME', 'OIDC_CLIENT_ID', 'OIDC_CLIENT_SECRET'],
@@ -131,6 +131,9 @@ export const serverSettings = databaseSettings
   .superRefine(
     ...acrossSettings((given, complain) => {
       allOrNone.forEach(names => needAllOrNone(names, given, complain));
+      if (given.BANK_SECRET && !given.BANK_BIN) {
+        complain('BANK_SECRET', 'needs BANK_BIN and the rest of the account');
+      }
       // A partner that knew SECRET could sign in as anyone.
       Object.keys(given)
         .filter(name => name.endsWith('_SECRET') && given[name] && given[name] === given.SECRET)

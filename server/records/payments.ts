@@ -80,6 +80,17 @@ export function markPaymentsStated(tx: Transaction, from: Date, until: Date): vo
       FOR UPDATE SKIP LOCKED)`);
 }
 
-export function stopAwaitingStatement(tx: Transaction, checkoutId: string): void {
-  tx.send(sql`UPDATE payments SET awaits_statement = false WHERE checkout_id = ${checkoutId}`);
+export async function isAwaitingStatement(db: Queries, checkoutId: string): Promise<boolean> {
+  return (
+    (await db.run(
+      sql`SELECT FROM payments WHERE checkout_id = ${checkoutId} AND awaits_statement`,
+    )) > 0
+  );
+}
+
+/** False if it awaited none. */
+export async function stopAwaitingStatement(tx: Transaction, checkoutId: string): Promise<boolean> {
+  const changed = await tx.run(sql`
+    UPDATE payments SET awaits_statement = false WHERE checkout_id = ${checkoutId} AND awaits_statement`);
+  return changed > 0;
 }

@@ -14,6 +14,7 @@ import {moneyEndpoints} from './money';
 import {notificationEndpoints} from './notifications';
 import {openApiOf} from './openApi';
 import {operatorEndpoints} from './operator';
+import {operatorBankEndpoints} from './operatorBank';
 import {operatorDeskEndpoints} from './operatorDesk';
 import {operatorMoneyEndpoints} from './operatorMoney';
 import {operatorSheetEndpoints} from './operatorSheets';
@@ -73,6 +74,7 @@ export const endpoints: Endpoint[] = [
   ...liveEndpoints,
   ...webhookEndpoints,
   ...operatorMoneyEndpoints,
+  ...operatorBankEndpoints,
   ...operatorSheetEndpoints,
   ...operatorDeskEndpoints,
   ...operatorEndpoints,

@@ -6,9 +6,7 @@ import {readTransferPage} from '../usecases/payments/transferPage';
 import {serve} from './endpoint';
 
 export const paymentEndpoints = [
-  serve(paymentMethodsRoute, async ({context, caller}) => ({
-    methods: await paymentMethodsOf(context, caller),
-  })),
+  serve(paymentMethodsRoute, ({context, caller}) => paymentMethodsOf(context, caller)),
   serve(startPaymentRoute, ({context, caller, body}) => startPayment(context, caller, body)),
   serve(transferPageRoute, ({context, params, query}) =>
     readTransferPage(context, params.id, query),

@@ -13,6 +13,8 @@ interface TransferPage {
   account: BankAccount;
   amount: number;
   reference: string;
+  /** No webhook will report the money. */
+  byStatement: boolean;
   language: Language;
   theme: 'dark' | 'light';
 }
@@ -29,7 +31,10 @@ function copyButton(words: Texts, label: string, value: string, shown = value): 
     ${escapeHtml(shown)}${icons.copy}</button>`;
 }
 
-async function openBody(words: Texts, {account, amount, reference}: TransferPage): Promise<string> {
+async function openBody(
+  words: Texts,
+  {account, amount, reference, byStatement}: TransferPage,
+): Promise<string> {
   const image = await drawVietQr(account, amount, reference);
   const row = (label: string, value: string, shown?: string): string =>
     `<div><dt>${label}</dt><dd>${copyButton(words, label, value, shown)}</dd></div>`;
@@ -46,7 +51,7 @@ async function openBody(words: Texts, {account, amount, reference}: TransferPage
       ${row(words.number, account.number, account.number.replace(/.{4}(?=.)/g, '$& '))}
       ${row(words.memo, reference)}
     </dl>
-    <p>${words.exactly}</p>
+    <p>${byStatement ? words.byStatement : words.exactly}</p>
   </main>
   <footer>
     <a download="${escapeHtml(reference)}.png">${icons.save}${words.save}</a>

@@ -10,6 +10,8 @@ const vi = {
   number: 'Số tài khoản',
   memo: 'Nội dung',
   exactly: 'Giữ nguyên số tiền và nội dung. Đơn tự cập nhật khi tiền về.',
+  byStatement:
+    'Giữ nguyên số tiền và nội dung, và chỉ chuyển một lần. Nhân viên sẽ đối chiếu sao kê rồi báo cho bạn, nên bạn có thể rời trang này.',
   copy: 'Sao chép',
   copied: 'Đã sao chép',
   save: 'Lưu mã QR',
@@ -32,6 +34,8 @@ const en: Texts = {
   number: 'Account number',
   memo: 'Memo',
   exactly: 'Keep the amount and memo as they are. Your order updates when the money arrives.',
+  byStatement:
+    'Keep the amount and memo as they are, and send it once. Our staff will find it on the statement and notify you, so you can leave this page.',
   copy: 'Copy',
   copied: 'Copied',
   save: 'Save QR code',

@@ -1,9 +1,10 @@
 import type {User} from '../../../models/accounts';
 import type {Checkout} from '../../../models/checkout';
 import {sumOf} from '../../../models/money';
-import {canPay} from '../../../models/orderFlow';
+import {awaitsPayment, canPay} from '../../../models/orderFlow';
 import {balanceOf} from '../../records/ledger';
 import {hasFailedPayment, type OrderRow, readOrdersOfCheckout} from '../../records/orderViews';
+import {isAwaitingStatement} from '../../records/payments';
 import type {Context} from '../context';
 import {asBuyer, ownedBy} from '../steps/parties';
 import {showOrder} from '../steps/showOrders';
@@ -11,7 +12,7 @@ import {showOrder} from '../steps/showOrders';
 export function showCheckout(
   context: Context,
   rows: OrderRow[],
-  state: Pick<Checkout, 'checkoutId' | 'receivedVnd' | 'paymentFailed'>,
+  state: Pick<Checkout, 'checkoutId' | 'receivedVnd' | 'paymentFailed' | 'awaitsStatement'>,
 ): Checkout {
   const now = context.clock.now();
   const payable = rows.filter(order => canPay(order, now));
@@ -30,11 +31,13 @@ export async function readCheckout(
   checkoutId: string,
 ): Promise<Checkout> {
   const {database} = context;
-  const [rows, receivedVnd, paymentFailed] = await Promise.all([
+  const [rows, receivedVnd, paymentFailed, unstated] = await Promise.all([
     readOrdersOfCheckout(database, checkoutId),
     balanceOf(database, ['checkout', checkoutId]),
     hasFailedPayment(database, checkoutId),
+    isAwaitingStatement(database, checkoutId),
   ]);
   ownedBy(asBuyer(buyer), rows[0]);
-  return showCheckout(context, rows, {checkoutId, receivedVnd, paymentFailed});
+  const awaitsStatement = (unstated && rows.some(awaitsPayment)) || undefined;
+  return showCheckout(context, rows, {checkoutId, receivedVnd, paymentFailed, awaitsStatement});
 }

@@ -1,11 +1,14 @@
 import type {User} from '../../../models/accounts';
+import type {PaymentChoices} from '../../../models/checkout';
 import {type PaymentMethod, paymentMethods} from '../../../models/orderFlow';
 import type {Payment} from '../../../models/payments';
 import {Refusal} from '../../../models/refusals';
-import {DAY, later} from '../../../models/time';
+import {transfersOpenAt} from '../../../models/staffedHours';
+import {DAY, formatMoment, later} from '../../../models/time';
 import type {Queries} from '../../platform/database';
 import {countRefusedParcels} from '../../records/orderViews';
 import {readPreferences} from '../../records/preferences';
+import {findStaffedHours} from '../../records/staffedHours';
 import type {Context} from '../context';
 
 const REFUSALS_THAT_END_COD = 2;
@@ -24,28 +27,52 @@ export function channelOf(context: Context, method: PaymentMethod): Payment['cha
   return context.operatorAccount && 'transfer';
 }
 
-async function canUse(
+interface Offer {
+  isOpen: boolean;
+  /** Where it is only closed for now. */
+  opensAt?: string;
+}
+
+/** Money that only a statement can show is asked for only while someone is there to upload one. */
+export async function transferOffer(context: Context, db: Queries): Promise<Offer> {
+  if (!context.operatorAccount || hasBankWebhook(context)) {
+    return {isOpen: context.operatorAccount !== undefined};
+  }
+  const hours = await findStaffedHours(db);
+  const now = context.clock.now();
+  const opensAt = hours && transfersOpenAt(hours, now);
+  return opensAt && opensAt > now
+    ? {isOpen: false, opensAt: opensAt.toISOString()}
+    : {isOpen: Boolean(opensAt)};
+}
+
+async function offerOf(
   context: Context,
   db: Queries,
   buyer: User,
   method: PaymentMethod,
-): Promise<boolean> {
+): Promise<Offer> {
   if (method !== 'cod') {
-    return channelOf(context, method) !== undefined;
+    return channelOf(context, method) === 'gateway' ? {isOpen: true} : transferOffer(context, db);
   }
   const since = later(context.clock.now(), -REFUSALS_COUNT_FOR);
-  return (await countRefusedParcels(db, buyer.id, since)) < REFUSALS_THAT_END_COD;
+  return {isOpen: (await countRefusedParcels(db, buyer.id, since)) < REFUSALS_THAT_END_COD};
 }
 
 /** The one that the buyer prefers is first, and a checkout starts from the first. */
-export async function paymentMethodsOf(context: Context, buyer: User): Promise<PaymentMethod[]> {
-  const usable = await Promise.all(
-    paymentMethods.map(method => canUse(context, context.database, buyer, method)),
+export async function paymentMethodsOf(context: Context, buyer: User): Promise<PaymentChoices> {
+  const offers = await Promise.all(
+    paymentMethods.map(async method => ({
+      method,
+      ...(await offerOf(context, context.database, buyer, method)),
+    })),
   );
   const {paymentMethod: preferred} = await readPreferences(context.database, buyer.id);
-  return paymentMethods
-    .filter((_, index) => usable[index])
+  const methods = offers
+    .flatMap(({method, isOpen}) => (isOpen ? method : []))
     .sort((one, other) => Number(other === preferred) - Number(one === preferred));
+  const paused = offers.flatMap(({method, opensAt}) => (opensAt ? {method, opensAt} : []));
+  return paused.length > 0 ? {methods, paused} : {methods};
 }
 
 export async function checkPaymentMethod(
@@ -54,8 +81,12 @@ export async function checkPaymentMethod(
   buyer: User,
   method: PaymentMethod,
 ): Promise<void> {
-  if (!(await canUse(context, db, buyer, method))) {
-    const code = method === 'cod' ? 'must_prepay' : 'payment_method_unavailable';
-    throw new Refusal(code, {field: 'paymentMethod'});
+  const {isOpen, opensAt} = await offerOf(context, db, buyer, method);
+  const field = 'paymentMethod';
+  if (opensAt) {
+    throw new Refusal('transfers_closed', {field, values: {moment: formatMoment(opensAt)}});
+  }
+  if (!isOpen) {
+    throw new Refusal(method === 'cod' ? 'must_prepay' : 'payment_method_unavailable', {field});
   }
 }

@@ -7,6 +7,7 @@ import type {Download} from '../../platform/http/downloads';
 import {findPayment} from '../../records/payments';
 import type {Context} from '../context';
 import {checkLink, signLink} from '../steps/signedLinks';
+import {hasBankWebhook} from './paymentMethods';
 
 type PageQuery = Received<typeof transferPageRoute, 'query'>;
 
@@ -29,6 +30,7 @@ export async function readTransferPage(
     account: found(context.operatorAccount),
     amount,
     reference,
+    byStatement: !hasBankWebhook(context),
     language: query.language,
     theme: query.theme,
   });

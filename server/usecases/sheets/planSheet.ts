@@ -1,7 +1,8 @@
-import limitConcurrency from 'p-limit';
 import {reportedText} from '../../../models/fields';
+import {MINUTE} from '../../../models/time';
 import {readMappedRows} from '../../documents/sheets/readMappedRows';
 import type {Transaction} from '../../platform/database';
+import {WaitingLine} from '../../platform/WaitingLine';
 import {deleteFindings, insertFindings, type SheetRecord} from '../../records/sheetUploads';
 import type {Context} from '../context';
 import {type Finding, type Plan, problemAt} from './kind';
@@ -14,10 +15,10 @@ const shifted = {
 };
 
 // A large file is large in memory too, so few are held at a time.
-const inTurn = limitConcurrency(2);
+const line = new WaitingLine({name: 'sheets', places: 2, patienceMs: MINUTE, mostWaiting: 20});
 
 export function planSheet(context: Context, sheet: SheetRecord, bytes: Buffer): Promise<Plan> {
-  return inTurn(async () => {
+  return line.run(async () => {
     const rows = await readMappedRows(bytes, sheet, sheet.mapping.columns);
     const whole = rows.filter(row => !row.shifted);
     const plan = await sheetKinds[sheet.kind].plan(context, whole, sheet.mapping.dateOrder);

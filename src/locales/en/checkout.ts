@@ -16,6 +16,7 @@ export const checkout: typeof vi = {
     ewallet: 'Pay in your wallet app',
     cod: 'Pay the courier (COD)',
   },
+  paused: 'Closed for now. Offered again from {{time}} on {{date}}',
   mustPrepay: {
     title: 'No cash on delivery for now',
     why: 'Two of your parcels were sent back in the last 90 days, so you need to pay in advance.',

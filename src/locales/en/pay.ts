@@ -19,6 +19,10 @@ export const pay: typeof viPay = {
     'Someone else has just bought an item in your order. Cancel it, or try again once the factory has more.',
   expired: 'The time to pay has run out',
   cancelled: 'The order is cancelled',
+  awaitsStatement: {
+    title: 'Waiting for the bank’s statement',
+    hint: 'The time to pay is over, so send nothing more. If you have paid, your goods are held, and you will be notified once our staff see the money.',
+  },
   sendNoMore: 'Please send no more money. Anything paid for a cancelled order is refunded in full.',
   unavailable: {
     title: 'The payment page didn’t open',

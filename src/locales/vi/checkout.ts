@@ -10,6 +10,7 @@ export const checkout = {
   noteHint: 'Ví dụ: gọi trước khi giao',
   method: 'Cách thanh toán',
   methodHint: {bank: 'Quét mã VietQR', ewallet: 'Mở ví để trả', cod: 'Trả tiền mặt (COD)'},
+  paused: 'Đang ngoài giờ nhận. Dùng lại được từ {{time}} ngày {{date}}',
   mustPrepay: {
     title: 'Tạm thời cần trả trước',
     why: 'Trong 90 ngày qua có hai kiện của bạn bị hoàn về xưởng, nên bạn chưa thể trả khi nhận hàng.',

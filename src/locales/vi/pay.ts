@@ -16,6 +16,10 @@ export const pay = {
   soldOut:
     'Có món trong đơn vừa được người khác mua mất. Bạn có thể hủy đơn, hoặc thử lại khi xưởng thêm hàng.',
   expired: 'Đã hết giờ thanh toán',
+  awaitsStatement: {
+    title: 'Đang chờ đối chiếu sao kê',
+    hint: 'Đã hết giờ trả, bạn đừng chuyển thêm. Nếu bạn đã chuyển, hàng vẫn được giữ và bạn sẽ nhận thông báo khi nhân viên thấy tiền về.',
+  },
   cancelled: 'Đơn đã hủy',
   sendNoMore: 'Bạn đừng chuyển tiền nữa. Tiền đã trả cho đơn bị hủy sẽ được hoàn đủ.',
   unavailable: {

@@ -120,6 +120,7 @@ function CheckoutForm({route, navigation}: ScreenProps<'Checkout'>): ReactElemen
         {methods ? (
           <PaymentMethods
             methods={methods}
+            paused={methodQuery.data?.paused}
             value={paymentMethod}
             disabled={locked}
             onChange={setPickedMethod}

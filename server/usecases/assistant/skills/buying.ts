@@ -4,7 +4,7 @@ import {type PaymentMethod, TIME_TO_PAY} from '../../../../models/orderFlow';
 import {type Place, placeSchema} from '../../../../models/places';
 import type {ProductDetail} from '../../../../models/products';
 import {Refusal} from '../../../../models/refusals';
-import {MINUTE} from '../../../../models/time';
+import {formatMoment, MINUTE} from '../../../../models/time';
 import {variantsAskedFor} from '../../../language/assistant/options';
 import {shortTitle} from '../../../language/assistant/passages';
 import {readAddresses} from '../../../records/addresses';
@@ -138,13 +138,18 @@ export const waysToPay: Skill = {
   purpose: 'The ways in which this user can pay',
   takes: [],
   async answer({context, user, t}) {
-    const methods = await paymentMethodsOf(context, user);
+    const {methods, paused: [closed] = []} = await paymentMethodsOf(context, user);
     const names = methods.map(method => methodNames[method][context.language]);
     const choice = new Intl.ListFormat(context.language, {type: 'disjunction'}).format(names);
     const minutes = TIME_TO_PAY / MINUTE;
     return {
       text: sentences(
         choice && t(`Bạn có thể trả bằng ${choice}.`, `You can pay by ${choice}.`),
+        closed !== undefined &&
+          t(
+            `Sàn nhận chuyển khoản trở lại từ ${formatMoment(closed.opensAt)}.`,
+            `Transfers are offered again from ${formatMoment(closed.opensAt)}.`,
+          ),
         !methods.includes('cod') &&
           `${new Refusal('must_prepay').bodyIn(context.language).message}.`,
         methods.some(method => method !== 'cod') &&

@@ -1,6 +1,8 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {PaymentChoices} from '../../../../models/checkout';
 import type {PaymentMethod} from '../../../../models/orderFlow';
+import {formatDate, formatTime} from '../../../../models/time';
 import {Card, type IconName, RadioRow, Row} from '../../../components';
 import type {Accent} from '../../../utils/theme';
 
@@ -10,14 +12,13 @@ const looks: Record<PaymentMethod, {icon: IconName; tone: Accent}> = {
   cod: {icon: 'cash', tone: 'success'},
 };
 
-interface Props {
-  methods: PaymentMethod[];
+interface Props extends PaymentChoices {
   value?: PaymentMethod;
   disabled: boolean;
   onChange: (method: PaymentMethod) => void;
 }
 
-export function PaymentMethods({methods, value, disabled, onChange}: Props): ReactElement {
+export function PaymentMethods({methods, paused, value, disabled, onChange}: Props): ReactElement {
   const {t} = useTranslation();
   return (
     <Card role="radiogroup" aria-label={t('checkout.method')} label={t('checkout.method')}>
@@ -30,6 +31,15 @@ export function PaymentMethods({methods, value, disabled, onChange}: Props): Rea
           checked={method === value}
           disabled={disabled}
           onPress={() => onChange(method)}
+        />
+      ))}
+      {paused?.map(({method, opensAt}) => (
+        <Row
+          key={method}
+          icon="clock-outline"
+          tone="muted"
+          title={t(`orders.method.${method}`)}
+          subtitle={t('checkout.paused', {time: formatTime(opensAt), date: formatDate(opensAt)})}
         />
       ))}
       {!methods.includes('cod') && (

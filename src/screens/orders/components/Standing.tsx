@@ -50,6 +50,16 @@ export function Standing({order, now}: {order: OrderDetail; now: Date}): ReactEl
   if (!unpaid) {
     return <StatusCard status={order.status} meaning={whatNext(t, order)} />;
   }
+  if (checkout?.awaitsStatement && !canPay(order, now)) {
+    return (
+      <EventCard
+        icon="bank-outline"
+        tone="gold"
+        title={t('pay.awaitsStatement.title')}
+        subtitle={t('pay.awaitsStatement.hint')}
+      />
+    );
+  }
   return order.deadline && canPay(order, now) ? (
     <CountdownCard
       title={t('pay.awaited')}

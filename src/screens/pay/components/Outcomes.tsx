@@ -69,12 +69,21 @@ export function Closed({checkout, now}: {checkout: Checkout; now: Date}): ReactE
   const expired = checkout.orders.some(
     order => order.paymentStatus === 'unpaid' && now > later(order.createdAt, TIME_TO_PAY),
   );
+  const state: Omit<OutcomeProps, 'children'> = checkout.awaitsStatement
+    ? {
+        tone: 'gold',
+        icon: 'bank-outline',
+        title: t('pay.awaitsStatement.title'),
+        message: t('pay.awaitsStatement.hint'),
+      }
+    : {
+        tone: 'danger',
+        icon: expired ? 'timer-off-outline' : 'close-circle-outline',
+        title: t(expired ? 'pay.expired' : 'pay.cancelled'),
+        message: t('pay.sendNoMore'),
+      };
   return (
-    <Outcome
-      tone="danger"
-      icon={expired ? 'timer-off-outline' : 'close-circle-outline'}
-      title={t(expired ? 'pay.expired' : 'pay.cancelled')}
-      message={t('pay.sendNoMore')}>
+    <Outcome {...state}>
       <SeeOrders checkout={checkout} />
       <Button fill label={t('checkout.placed.keepShopping')} onPress={() => openTab('Home')} />
     </Outcome>

@@ -26,9 +26,9 @@ export function PaymentPreference(): ReactElement {
       <Sheet visible={choosing} title={t('profile.payment')} onClose={close}>
         <Text tone="muted">{t('profile.paymentHint')}</Text>
         <QueryView query={query} skeleton={<CardSkeleton />}>
-          {({methods}) => (
+          {choices => (
             <PaymentMethods
-              methods={methods}
+              {...choices}
               value={saving.isLoading ? saving.originalArgs?.paymentMethod : first}
               disabled={saving.isLoading}
               onChange={paymentMethod =>
