@@ -6,6 +6,7 @@ import {lives} from './lives.en';
 import {memberships} from './memberships.en';
 import {reports} from './reports.en';
 import {sheets} from './sheets.en';
+import {startUp} from './startUp.en';
 import {support} from './support.en';
 import {transfers} from './transfers.en';
 import {disputes} from './disputes.en';
@@ -94,6 +95,7 @@ export const en: typeof vi = {
   memberships,
   reports,
   today,
+  startUp,
   find,
   supportRequests,
   courses,

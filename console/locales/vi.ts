@@ -6,6 +6,7 @@ import {lives} from './lives.vi';
 import {memberships} from './memberships.vi';
 import {reports} from './reports.vi';
 import {sheets} from './sheets.vi';
+import {startUp} from './startUp.vi';
 import {support} from './support.vi';
 import {transfers} from './transfers.vi';
 import {disputes} from './disputes.vi';
@@ -94,6 +95,7 @@ export const vi = {
   memberships,
   reports,
   today,
+  startUp,
   find,
   supportRequests,
   courses,

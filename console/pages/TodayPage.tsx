@@ -22,6 +22,7 @@ import type {Accent} from '../../src/utils/theme';
 import {goTo} from '../frame/address';
 import {keptFresh, useQueues} from '../frame/useQueues';
 import {queuePages} from './queuePages';
+import {StartUpList} from './StartUpList';
 
 const {useTodayQuery} = api.injectEndpoints({
   endpoints: build => ({today: query(build, todayRoute)}),
@@ -44,6 +45,7 @@ export function TodayPage(): ReactElement {
     <QueryView query={useTodayQuery(undefined, keptFresh)}>
       {({now, today, yesterday}) => (
         <ScrollBody>
+          <StartUpList />
           <Text variant="chip" tone="muted">
             {t('today.until', {moment: formatMoment(now)})}
           </Text>

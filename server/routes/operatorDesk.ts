@@ -1,4 +1,5 @@
 import * as desk from '../../models/operatorDesk';
+import {startUpRoute} from '../../models/startUp';
 import {findMatch} from '../records/deskViews';
 import {
   listUserOrders,
@@ -6,10 +7,12 @@ import {
   readToday,
   readUserFile,
 } from '../usecases/operator/readDesk';
+import {readStartUp} from '../usecases/operator/readStartUp';
 import {serve} from './endpoint';
 
 export const operatorDeskEndpoints = [
   serve(desk.todayRoute, ({context}) => readToday(context)),
+  serve(startUpRoute, ({context}) => readStartUp(context)),
   serve(desk.lookUpRoute, async ({context, query}) => ({
     match: (await findMatch(context.database, query.q)) ?? null,
   })),

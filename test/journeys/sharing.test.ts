@@ -2,7 +2,7 @@ import {readSheet} from 'read-excel-file/node';
 import {expect, test} from 'vitest';
 import {uploadRoute} from '../../models/uploads';
 import {openMarketInBrowser} from '../support/browser';
-import {press, see} from '../support/gestures';
+import {press} from '../support/gestures';
 import {photoFile} from '../support/samples';
 
 const market = await openMarketInBrowser();
@@ -15,13 +15,17 @@ test('a seller shares the store, and a stranger goes from its page to a product 
   const store = await market.openApp('seller/store', {as: seller, language: 'en'});
   await store.context().grantPermissions(['clipboard-read', 'clipboard-write']);
   await press(store, 'Share this factory');
-  await see(store, /Copied/);
+  await store
+    .getByText(/Copied/)
+    .first()
+    .waitFor();
   const message = await store.evaluate(() => navigator.clipboard.readText());
 
   const page = await market.openPage(message.split('\n')[1], PHONE);
   await page.getByRole('link', {name: product.title}).click();
-  await page.waitForFunction(() => document.querySelector('.gallery img')?.naturalWidth > 0);
-  await page.getByRole('link', {name: 'Buy in the app'}).click();
+  const photo = page.locator('.gallery img');
+  await expect.poll(() => photo.evaluate(image => image.naturalWidth)).toBeGreaterThan(0);
+  await page.getByRole('link', {name: 'Mua trong ứng dụng'}).click();
   await page.getByRole('button', {name: /^(Add to cart|Thêm vào giỏ)/}).waitFor();
 });
 
@@ -29,8 +33,8 @@ test('when no app takes the link, the page says what to do', async () => {
   const page = await market.openPage(`/p/${product.id}`, PHONE);
   // An answer with no content leaves the browser where it is, as a scheme that no app has does.
   await page.route('**/app/**', route => route.fulfill({status: 204}));
-  await page.getByRole('link', {name: 'Buy in the app'}).click({noWaitAfter: true});
-  await page.getByText(/For help getting the app/).waitFor();
+  await page.getByRole('link', {name: 'Mua trong ứng dụng'}).click({noWaitAfter: true});
+  await page.getByText(/Cần giúp cài ứng dụng/).waitFor();
 });
 
 test("the seller and the operator download a month's statement", async () => {

@@ -1,3 +1,4 @@
+import {startUpRoute} from '../../../models/startUp';
 import {healthRoute, openApiRoute} from '../../../models/system';
 import {accountSamples} from './accounts';
 import {catalogueSamples} from './catalogue';
@@ -41,6 +42,7 @@ export const samples = [
   ...courseSamples,
   ...communitySamples,
   ...deskSamples,
+  sample(startUpRoute),
   ...supportSamples,
   ...liveSamples,
   ...operatorSamples,
