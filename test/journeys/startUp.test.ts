@@ -15,9 +15,6 @@ test('the start-up list leads to what is unset, and goes once all is set', async
   await press(page, /^Approve the first factory/);
   await page.getByText('No store is waiting for review').first().waitFor();
   await page.goBack();
-  await page
-    .getByText(/^Yesterday/i)
-    .first()
-    .waitFor();
+  await page.getByText('All of yesterday').first().waitFor();
   await expect.poll(() => page.getByRole('region', {name: 'Before you open'}).count()).toBe(0);
 });

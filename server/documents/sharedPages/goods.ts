@@ -10,7 +10,7 @@ import {icons} from '../originPage/icons';
 import {clip, renderSharedPage, type Site} from './frame';
 import {fill, texts} from './texts';
 
-const LONGEST_TEXT = 600;
+const LONGEST_TEXT = 400;
 const MOST_OPTIONS = 6;
 
 function previewOf({publicUrl}: Site, picture?: string | null): string {
@@ -89,7 +89,7 @@ ${card(text.description, paragraph(product.description))}`,
 function tile({publicUrl}: Site, {id, title, price, images: [image]}: Product): string {
   const picture = image
     ? `<img src="${escapeHtml(smallPicture(image))}" alt="" loading="lazy">`
-    : '<i></i>';
+    : `<i>${icons.goods}</i>`;
   return `<a class="card" href="${escapeHtml(productLink(publicUrl, id))}">${picture}<span>${escapeHtml(clip(title, 50))}</span><b>${formatVnd(price)}</b></a>`;
 }
 

@@ -264,3 +264,12 @@ footer {
   padding: 12px 0 12px 12px;
   font-weight: 700;
 }
+.shelf i {
+  display: grid;
+  place-items: center;
+  background: var(--background);
+}
+.shelf svg {
+  width: 30%;
+  fill: var(--muted);
+}
