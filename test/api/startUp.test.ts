@@ -3,6 +3,7 @@ import {approveStoreRoute} from '../../models/operator';
 import {startUpRoute, startUpSteps} from '../../models/startUp';
 import {setPriceList} from '../support/counter';
 import {openMarket} from '../support/market';
+import {staffAllHours} from '../support/statements';
 
 const market = await openMarket({
   unconnected: true,
@@ -22,13 +23,15 @@ async function expectToSettle(step: string, act: () => unknown) {
 test('each step leaves the list when it is taken, until none is left', async () => {
   const seller = await market.pendingSeller();
   expect(await unset()).toEqual(startUpSteps);
+  await expectToSettle('transfers', () => (context.webhookSecrets.bank = 'a secret'));
+  delete context.webhookSecrets.bank;
 
   await expectToSettle('shipping', () => setPriceList(market));
   await expectToSettle(
     'bankAccount',
     () => (context.operatorAccount = market.standIns.bank.account),
   );
-  await expectToSettle('transfers', () => (context.webhookSecrets.bank = 'a secret'));
+  await expectToSettle('transfers', () => staffAllHours(market));
   await expectToSettle('firstStore', () => operator.call(approveStoreRoute, {id: seller.store.id}));
   await seller.list({status: 'draft'});
   await expectToSettle('firstProduct', () => seller.list());

@@ -11,7 +11,7 @@ export async function readPicture(
   context: Context,
   id: string,
   link: Received<typeof pictureRoute, 'query'>,
-): Promise<Download> {
+): Promise<Download & {content: Buffer}> {
   const isPublic = found(await findVisibility(context.database, id)) === 'public';
   if (!isPublic) {
     checkPictureLink(context, id, link);
