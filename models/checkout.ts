@@ -4,9 +4,11 @@ import {idSchema, lineOfText, momentSchema, vndSchema} from './fields';
 import {paymentMethods} from './orderFlow';
 import {orderLineSchema, orderSchema} from './orders';
 import {route} from './route';
+import {MINUTE} from './time';
 
 export const MOST_STORES = 20;
 export const LONGEST_NOTE = 300;
+export const FEES_HOLD_FOR = 10 * MINUTE;
 
 const basketSchema = z.object({
   addressId: idSchema,
@@ -30,6 +32,8 @@ export const quoteSchema = z.object({
   subtotal: vndSchema,
   shippingFee: vndSchema,
   total: vndSchema,
+  /** Sent with the order within ten minutes, it keeps these shipping fees. */
+  seal: z.string(),
 });
 export type Quote = z.infer<typeof quoteSchema>;
 
@@ -37,6 +41,8 @@ const newCheckoutSchema = basketSchema.extend({
   paymentMethod: z.enum(paymentMethods),
   /** The total that the buyer saw. If it no longer holds, nothing is placed. */
   expectedTotal: vndSchema,
+  /** The quote's. Without one that holds, the carrier is asked again. */
+  seal: z.string().max(500).optional(),
   /** A note for a store, by its id. */
   notes: z.record(idSchema, lineOfText(0, LONGEST_NOTE)).default({}),
   /** Leaves the cart alone. Otherwise what is ordered is taken out of it. */

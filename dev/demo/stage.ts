@@ -16,7 +16,7 @@ export function stageIn(tx: Transaction, context: Context): Ago {
     return {
       ...context,
       clock: {now: () => now},
-      database: {...context.database, ...tx, transaction},
+      database: {...context.database, ...tx, lookUps: tx, transaction},
       files: filesInDatabase(tx),
       transaction,
     };

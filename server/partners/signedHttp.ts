@@ -1,6 +1,6 @@
 import {createHmac} from 'node:crypto';
 import type {IncomingHttpHeaders} from 'node:http';
-import {request} from 'undici';
+import {Agent, request} from 'undici';
 import type {z} from 'zod';
 import {MINUTE, SECOND} from '../../models/time';
 import type {Clock} from '../platform/clock';
@@ -54,6 +54,8 @@ export function isSignedAndFresh(
   );
 }
 
+const dispatcher = new Agent();
+
 // One for each partner, so that one that hangs holds a bounded number of our sockets.
 const lines = new Map<string, WaitingLine>();
 
@@ -76,7 +78,13 @@ export function callPartner<Answer extends z.ZodType>(
     signal.throwIfAborted();
     const body = JSON.stringify(payload);
     const headers = signedHeaders(secret, clock.now(), {operation, body});
-    const response = await request(`${url}/${operation}`, {method: 'POST', headers, body, signal});
+    const response = await request(`${url}/${operation}`, {
+      method: 'POST',
+      headers,
+      body,
+      signal,
+      dispatcher,
+    });
     if (response.statusCode !== 200) {
       await response.body.dump();
       throw new Error(`The partner answered ${operation} with status ${response.statusCode}.`);

@@ -2,8 +2,10 @@ import pg from 'pg';
 import type {Logger} from 'pino';
 import sql, {type Sql} from 'sql-template-tag';
 import type {Clock} from './clock';
+import {gatherStatements} from './lookUps';
 import {type DatabaseOptions, openPool, type Pool} from './pool';
-import {type Queries, queriesOn, runStatement, type Statement} from './queries';
+import {type Outcome, runStatement, type Statement} from './preparedQuery';
+import {type Queries, queriesOn} from './queries';
 
 export {empty, join, raw, type Sql} from 'sql-template-tag';
 export {type DatabaseOptions, type Queries, sql};
@@ -24,6 +26,8 @@ export type Transact = <T>(work: (tx: Transaction) => Promise<T>) => Promise<T>;
 
 export interface Database extends Queries, Pick<Pool, 'isBehind' | 'load' | 'close'> {
   transaction: Transact;
+  /** For reads by key. Those of requests that arrive together share a round trip. */
+  lookUps: Queries;
 }
 
 async function runTransaction<T>(
@@ -35,7 +39,7 @@ async function runTransaction<T>(
   const statements: Promise<unknown>[] = [];
   let open = true;
 
-  const execute = (statement: Statement): Promise<pg.QueryArrayResult> => {
+  const execute = (statement: Statement): Promise<Outcome> => {
     if (!open) {
       throw new Error('A statement was sent after its transaction ended.');
     }
@@ -52,7 +56,7 @@ async function runTransaction<T>(
     await Promise.all(statements);
   };
 
-  await execute(sql`BEGIN`);
+  execute(sql`BEGIN`);
   const result = await work({
     ...queriesOn(execute),
     now,
@@ -87,6 +91,7 @@ export function openDatabase(options: DatabaseOptions, clock: Clock, log: Logger
 
   return {
     ...queriesOn(statement => forStatement(client => runStatement(client, statement))),
+    lookUps: queriesOn(gatherStatements(forStatement)),
     transaction: work => transact(work, MOST_TRIES),
     ...pool,
   };

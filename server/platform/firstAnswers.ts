@@ -17,7 +17,7 @@ export async function answerOnce(
   handle: (transaction: Transact) => Promise<unknown>,
 ): Promise<unknown> {
   const findFirst = (): Promise<{answer: unknown} | undefined> =>
-    database.row(sql`
+    database.lookUps.row(sql`
       SELECT answer FROM first_answers
       WHERE user_id = ${userId} AND key = ${key} AND request = ${request}`);
 

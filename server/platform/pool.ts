@@ -3,7 +3,6 @@ import type {Logger} from 'pino';
 import {SECOND} from '../../models/time';
 import {connectingTo, isOutage, PATIENCE} from './connections';
 import {GatheringSocket} from './GatheringSocket';
-import {valueTypes} from './queries';
 import {Unavailable} from './Unavailable';
 import {WaitingLine} from './WaitingLine';
 
@@ -50,10 +49,9 @@ export function openPool({url, connections}: DatabaseOptions, log: Logger): Pool
     idle_in_transaction_session_timeout: 60 * SECOND,
     lock_timeout: PATIENCE,
     // Compiling a plan takes longer than any of our statements.
-    options: '-c jit=off',
+    options: '-c jit=off -c timezone=UTC',
     pipeline: true,
     stream: openSocket,
-    types: valueTypes,
   });
   const reportLoss = (err: Error): void => log.warn({err}, 'A database connection was lost');
   pool.on('connect', client => client.on('error', reportLoss));

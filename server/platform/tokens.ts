@@ -28,7 +28,13 @@ export function createTokens(sign: Sign, clock: Clock): Tokens {
   const key = sign('access tokens', '');
   const signAccess = createSigner({key, algorithm: 'HS256', expiresIn: ACCESS_LIFETIME});
   // Expiry is judged below, by the clock that was handed in.
-  const verifyAccess = createVerifier({key, algorithms: ['HS256'], ignoreExpiration: true});
+  const verifyAccess = createVerifier({
+    key,
+    algorithms: ['HS256'],
+    ignoreExpiration: true,
+    // Only the signature's check is remembered. The session is looked up on every request.
+    cache: 5000,
+  });
 
   const refresh: Tokens['refresh'] = ({sessionId, generation}) =>
     `${sessionId}.${generation}.${sign('refresh token', `${sessionId}.${generation}`)}`;

@@ -1,8 +1,11 @@
 import type {Line} from '../../models/cart';
 import {lockName, sql, type Transaction} from '../platform/database';
 
-export function lockCart(tx: Transaction, userId: string): Promise<Line[]> {
+export function lockCart(tx: Transaction, userId: string): void {
   lockName(tx, `cart ${userId}`);
+}
+
+export function readCartLines(tx: Transaction, userId: string): Promise<Line[]> {
   return tx.rows(sql`SELECT variant_id, qty FROM cart_items WHERE user_id = ${userId}`);
 }
 

@@ -34,13 +34,16 @@ export function findOffer(db: Queries, variantId: string): Promise<Offer | undef
   return db.row(sql`SELECT ${columns} FROM ${tables} WHERE v.id = ${variantId}`);
 }
 
+// Here and below, a value in a subquery is hidden from the planner, so it plans once and not per call.
 export function readOffers(db: Queries, variantIds: string[]): Promise<Offer[]> {
-  return db.rows(sql`SELECT ${columns} FROM ${tables} WHERE v.id = ANY (${variantIds})`);
+  return db.rows(
+    sql`SELECT ${columns} FROM ${tables} WHERE v.id = ANY ((SELECT ${variantIds}::uuid[])::uuid[])`,
+  );
 }
 
 /** The latest added first. */
 export function readOffersInCart(db: Queries, userId: string): Promise<(Offer & {qty: number})[]> {
   return db.rows(sql`
     SELECT ${columns}, c.qty FROM ${tables} JOIN cart_items c ON c.variant_id = v.id
-    WHERE c.user_id = ${userId} ORDER BY c.position DESC`);
+    WHERE c.user_id = (SELECT ${userId}::uuid) ORDER BY c.position DESC`);
 }

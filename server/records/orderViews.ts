@@ -3,9 +3,8 @@ import type {OrderStatus, Party} from '../../models/orderFlow';
 import type {Order, OrderCounts, OrderEvent} from '../../models/orders';
 import {empty, type Queries, type Sql, sql} from '../platform/database';
 
-export type OrderRow = Omit<Order, 'items' | 'actions'> & {
-  lines: (Omit<Order['items'][number], 'image'> & {imageId: string | null})[];
-};
+/** Its lines' `image`s are still ids, and its `actions` are not yet worked out. */
+export type OrderRow = Order;
 
 function belongsTo({side, id}: Party): Sql {
   return side === 'buyer' ? sql`o.buyer_id = ${id}` : sql`o.store_id = ${id}`;
@@ -20,11 +19,12 @@ const columns = sql`
   EXISTS (SELECT FROM shipments WHERE id = o.id AND at_counter) AS at_counter,
   (SELECT json_agg(json_build_object(
      'variantId', l.variant_id, 'productId', l.product_id, 'title', l.title, 'label', l.label,
-     'imageId', l.image_id, 'price', l.price, 'unitPrice', l.unit_price, 'qty', l.qty,
+     'image', l.image_id, 'price', l.price, 'unitPrice', l.unit_price, 'qty', l.qty,
      'returnDays', l.return_days, 'claimedQty', l.claimed_qty, 'returnedQty', l.returned_qty,
      'refusedQty', l.refused_qty
    ) ORDER BY l.position)
-   FROM order_lines l WHERE l.order_id = o.id) AS lines`;
+   FROM order_lines l WHERE l.order_id = o.id) AS items,
+  '[]'::json AS actions`;
 
 function readWhere(db: Queries, condition: Sql): Promise<OrderRow[]> {
   return db.rows(sql`
@@ -116,7 +116,9 @@ export async function countOwnOrders(db: Queries, party: Party, ids: string[]): 
 }
 
 export function countRefusedParcels(db: Queries, buyerId: string, since: Date): Promise<number> {
-  return db.run(sql`SELECT FROM orders WHERE buyer_id = ${buyerId} AND refused_at > ${since}`);
+  return db.run(
+    sql`SELECT FROM orders WHERE buyer_id = (SELECT ${buyerId}::uuid) AND refused_at > (SELECT ${since}::timestamptz)`,
+  );
 }
 
 export async function hasFailedPayment(db: Queries, checkoutId: string): Promise<boolean> {

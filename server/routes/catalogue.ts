@@ -21,7 +21,7 @@ export const catalogueEndpoints = [
   serve(productsRoute, ({context, query}) => searchProducts(context, query)),
   serve(searchHintsRoute, ({context, query}) => hintAtSearch(context, query.q)),
   serve(productRoute, async ({context, params}) => ({
-    ...showProduct(context, found(await findProductOnSale(context.database, params.id))),
+    ...showProduct(context, found(await findProductOnSale(context.database.lookUps, params.id))),
     shareUrl: productLink(context.publicUrl, params.id),
   })),
 ];

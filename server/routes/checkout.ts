@@ -8,7 +8,7 @@ import {readCheckout} from '../usecases/checkout/readCheckout';
 import {serve} from './endpoint';
 
 export const checkoutEndpoints = [
-  serve(cartRoute, ({context, caller}) => readCart(context, context.database, caller)),
+  serve(cartRoute, ({context, caller}) => readCart(context, context.database.lookUps, caller)),
   serve(addToCartRoute, ({context, caller, body}) =>
     changeCart(context, caller, body.variantId, held => held + body.qty),
   ),

@@ -89,11 +89,20 @@ export function serve<R extends Route>(
         const client = (): string => normalizeIP(request.ip);
         const sessionId = (): string => sessionIdOf(context, bearerTokenOf(request));
         const idempotencyKey = (): string | undefined => idempotencyKeyOf(request);
-        const call = {caller, params, query, body, client, sessionId, idempotencyKey};
         const run = async (plain: Transact): Promise<unknown> => {
           const transaction = caller ? onBehalfOf(caller, plain) : plain;
-          const own = {...context, language, transaction};
-          return handle({...call, context: own} as Call<R>);
+          const own = {...context, language, transaction, log: request.log};
+          const call = {
+            context: own,
+            caller,
+            params,
+            query,
+            body,
+            client,
+            sessionId,
+            idempotencyKey,
+          };
+          return handle(call as Call<R>);
         };
 
         if (contract.download) {

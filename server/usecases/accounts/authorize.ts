@@ -34,7 +34,10 @@ export async function authorize(
   access: Exclude<Access, 'guest' | 'partner'>,
   accessToken: string,
 ): Promise<User | Seller> {
-  const caller = await findUserOfSession(context.database, sessionIdOf(context, accessToken));
+  const caller = await findUserOfSession(
+    context.database.lookUps,
+    sessionIdOf(context, accessToken),
+  );
   if (!caller) {
     throw new Refusal('signed_out');
   }

@@ -5,13 +5,13 @@ import type {Queries} from '../../platform/database';
 import {readOffersInCart} from '../../records/offers';
 import {shortProvinceName} from '../../records/places';
 import type {Context} from '../context';
-import {byStore, pricedLine} from '../steps/offers';
+import {byStore, pricedLine, type Wanted} from '../steps/offers';
 import {withPicture} from '../steps/pictures';
 
-export async function readCart(context: Context, db: Queries, buyer: User): Promise<Cart> {
+export function showCart(context: Context, buyer: User, inCart: Wanted[]): Cart {
   const member = isMember(buyer, context.clock.now());
   return cartOf(
-    byStore(await readOffersInCart(db, buyer.id)).map(({storeId, storeName, pickup, wanted}) => ({
+    byStore(inCart).map(({storeId, storeName, pickup, wanted}) => ({
       storeId,
       storeName,
       province: shortProvinceName(pickup.provinceCode),
@@ -23,4 +23,8 @@ export async function readCart(context: Context, db: Queries, buyer: User): Prom
       })),
     })),
   );
+}
+
+export async function readCart(context: Context, db: Queries, buyer: User): Promise<Cart> {
+  return showCart(context, buyer, await readOffersInCart(db, buyer.id));
 }

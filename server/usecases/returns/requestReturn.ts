@@ -21,7 +21,7 @@ import {announceReturnEvent, enterStage} from './moveReturn';
 import {readReturn} from './readReturn';
 
 /** What the lines cost, if each is still in its own window and not all of it is claimed. */
-function refundFor({deliveredAt, lines}: OrderRow, items: Line[], now: Date): number {
+function refundFor({deliveredAt, items: lines}: OrderRow, items: Line[], now: Date): number {
   if (!deliveredAt) {
     throw new Refusal('not_delivered');
   }

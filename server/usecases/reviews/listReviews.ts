@@ -30,7 +30,7 @@ export async function listOrderReviews(
   buyer: User,
   orderId: string,
 ): Promise<{reviews: Review[]}> {
-  const {lines} = ownedBy(asBuyer(buyer), await findOrder(context.database, orderId));
+  const {items: lines} = ownedBy(asBuyer(buyer), await findOrder(context.database, orderId));
   const productIds = lines.map(line => line.productId);
   const rows = await readReviewsBy(context.database, buyer.id, productIds);
   return {reviews: rows.map(row => showReview(context, row))};

@@ -19,7 +19,7 @@ async function labelOf({database, clock, publicUrl}: Context, id: string): Promi
     readShipment(database, id),
     issueOriginCode(database, id, clock.now()),
   ]);
-  const {code, storeName, note, lines, createdAt} = found(order);
+  const {code, storeName, note, items: lines, createdAt} = found(order);
   const origin = {code: originCode, link: originLink(publicUrl, originCode)};
   return {
     code,

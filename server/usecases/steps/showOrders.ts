@@ -8,16 +8,18 @@ import {readReturnsOfOrder} from '../../records/returnViews';
 import {readRefundsOf} from '../../records/transferViews';
 import type {Context} from '../context';
 import {ownedBy} from './parties';
-import {withPicture} from './pictures';
+import {pictureUrl} from './pictures';
 
-export function showOrder(context: Context, {lines, ...order}: OrderRow, side: Side): Order {
-  const items = lines.map(line => withPicture(context, line));
+export function showOrder(context: Context, order: OrderRow, side: Side): Order {
   return {
     ...order,
-    items,
+    items: order.items.map(line => ({
+      ...line,
+      image: line.image && pictureUrl(context, line.image),
+    })),
     // While the parcel travels, the deadline only reminds an operator.
     deadline: order.status === 'shipped' ? null : order.deadline,
-    actions: actionsOf({...order, items}, side, context.clock.now()),
+    actions: actionsOf(order, side, context.clock.now()),
   };
 }
 

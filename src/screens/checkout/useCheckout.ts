@@ -57,7 +57,7 @@ export function useCheckout(
     locked,
     place:
       online && basket && quote && !quoting
-        ? () => send({...basket, ...extras, expectedTotal: quote.total}, quote)
+        ? () => send({...basket, ...extras, expectedTotal: quote.total, seal: quote.seal}, quote)
         : undefined,
   };
 }

@@ -31,7 +31,7 @@ function quote(server: MemoryServer, user: User, lines: Line[]) {
   }));
   const subtotal = sumOf(stores, store => store.subtotal);
   const shippingFee = stores.length * FEE;
-  return {stores, subtotal, shippingFee, total: subtotal + shippingFee};
+  return {stores, subtotal, shippingFee, total: subtotal + shippingFee, seal: 'sealed'};
 }
 
 /** One pending COD order for each store. */
