@@ -8,6 +8,7 @@ export default defineConfig({
     maxWorkers: 2,
     // Each file has its own server and database, and need not load the code again.
     isolate: false,
+    experimental: {fsModuleCache: true, fsModuleCachePath: '.cache/vitest'},
     // Only there to end a hang: no test judges speed.
     testTimeout: 120_000,
     hookTimeout: 120_000,

@@ -37,7 +37,7 @@ async function runTransaction<T>(
 ): Promise<{result: T; effects: (() => void)[]}> {
   const effects: (() => void)[] = [];
   const statements: Promise<unknown>[] = [];
-  let open = true;
+  let [open, failed] = [true, false];
 
   const execute = (statement: Statement): Promise<Outcome> => {
     if (!open) {
@@ -60,9 +60,11 @@ async function runTransaction<T>(
   const result = await work({
     ...queriesOn(execute),
     now,
-    send: execute,
+    // After a failure elsewhere in the work, its other branches may still be running.
+    send: statement => failed || execute(statement),
     afterCommit: effect => effects.push(effect),
   }).catch(async (error: unknown) => {
+    failed = true;
     await end(sql`ROLLBACK`);
     throw error;
   });

@@ -2,7 +2,7 @@ import {expect, test} from 'vitest';
 import {sql} from '../../server/platform/database';
 import {openMarket} from '../support/market';
 
-const {database} = (await openMarket()).context;
+const {database} = await openMarket();
 
 test.for([
   ['2027-01-10 07:00:00+07', '2027-01-10T00:00:00.000Z'],
@@ -30,4 +30,15 @@ test('look-ups made together each get their own answer, and a failure stays its 
     ),
   );
   expect(answers).toEqual(divisors.map(divisor => (divisor ? {share: 420 / divisor} : '22012')));
+});
+
+test('a branch that writes after another has failed the transaction changes nothing', async () => {
+  let late;
+  const failing = database.transaction(tx => {
+    late = () => tx.send(sql`UPDATE categories SET popularity = 7`);
+    return Promise.reject(new Error('refused'));
+  });
+  await expect(failing).rejects.toThrow('refused');
+  late();
+  expect(await database.run(sql`SELECT FROM categories WHERE popularity = 7`)).toBe(0);
 });

@@ -33,7 +33,9 @@ const changes = {
   nonsense: () => ({seal: '..NaN'}),
   'more units': ({items}) => ({items: [{...items[0], qty: 2}], expectedTotal: 230_000}),
   'another way to pay': () => ({paymentMethod: 'bank'}),
-  'another address': async () => ({addressId: (await buyer.call(addAddressRoute, inSaigon)).id}),
+  'another address': async () => ({
+    addressId: (await buyer.call(addAddressRoute, {...inSaigon, line: '9 Hẻm Sâu'})).id,
+  }),
   'a heavier product': async ({items}) => {
     await seller.call(editVariantRoute, {id: items[0].variantId, weightGrams: 20_000});
   },
@@ -45,9 +47,6 @@ const changes = {
 test.for(Object.keys(changes))('a seal does not cover %s', async change => {
   const order = await quotedOrder();
   const changed = {...order, ...(await changes[change](order))};
-  await changingNothing(market, () =>
-    expect(buyer.call(placeOrderRoute, changed)).rejects.toMatchObject({
-      code: 'shipping_unavailable',
-    }),
-  );
+  const refusal = await changingNothing(market, () => buyer.refusal(placeOrderRoute, changed));
+  expect(refusal.code).toBe('shipping_unavailable');
 });
