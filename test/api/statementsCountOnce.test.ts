@@ -161,7 +161,7 @@ test('a membership that was recorded by its bank number is not counted again', a
   const member = await market.buyer();
   const transfer = {
     at: later(now(), -HOUR),
-    amount: 299_000,
+    amount: 499_000,
     memo: 'mua the',
     number: 'FT27011888',
   };

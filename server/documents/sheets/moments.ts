@@ -64,6 +64,14 @@ function partsOf(cell: Cell): {date?: Written; time?: RegExpExecArray} {
   return {date: writtenDate(date.replace(/[\s,-]+$/, '')), time: TIME.exec(lower) ?? undefined};
 }
 
+/** A date that has lost its format is a spreadsheet's count of days, here from 2009 to 2036. */
+function withFormat(cell: Cell = ''): Cell {
+  const days = /^4\d{4}([.,]\d+)?$/.test(`${cell}`)
+    ? Number(`${cell}`.replace(',', '.'))
+    : undefined;
+  return days ? new Date(Date.UTC(1899, 11, 30) + days * DAY).toJSON() : cell;
+}
+
 export function looksLikeDate(cell: Cell): boolean {
   return partsOf(cell).date !== undefined;
 }
@@ -119,7 +127,7 @@ export function momentReader(
   const today = vietnamDay(now);
 
   return (cell, timeCell) => {
-    const {date, time: ownTime} = partsOf(cell ?? '');
+    const {date, time: ownTime} = partsOf(withFormat(cell));
     if (!date) {
       return new CellProblem(cell === undefined ? 'noDate' : 'date', cell);
     }
