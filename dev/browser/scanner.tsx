@@ -1,4 +1,4 @@
-import {BrowserQRCodeReader} from '@zxing/library';
+import {BrowserMultiFormatReader, BrowserQRCodeReader} from '@zxing/library';
 import {type ReactElement, useEffect, useEffectEvent, useRef} from 'react';
 import type {Scanner, ViewfinderProps} from '../../src/device/scanner';
 import {accessTo, close, fill} from './webcam';
@@ -7,11 +7,11 @@ function openWebcam(): Promise<MediaStream> {
   return navigator.mediaDevices.getUserMedia({video: {facingMode: 'environment'}});
 }
 
-function Viewfinder({onRead}: ViewfinderProps): ReactElement {
+function Viewfinder({barcodes, onRead}: ViewfinderProps): ReactElement {
   const video = useRef<HTMLVideoElement>(null);
   const read = useEffectEvent(onRead);
   useEffect(() => {
-    const reader = new BrowserQRCodeReader();
+    const reader = barcodes ? new BrowserMultiFormatReader() : new BrowserQRCodeReader();
     const opening = openWebcam();
     void opening.then(
       stream =>
@@ -22,7 +22,7 @@ function Viewfinder({onRead}: ViewfinderProps): ReactElement {
       reader.reset();
       void opening.then(close);
     };
-  }, []);
+  }, [barcodes]);
   return <video ref={video} muted playsInline style={fill} />;
 }
 

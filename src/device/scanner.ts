@@ -2,7 +2,9 @@ import type {ComponentType} from 'react';
 import type {Guarded} from './access';
 
 export interface ViewfinderProps {
-  /** Called again and again while a QR is in view. */
+  /** Reads a carrier's barcodes as well as QRs. */
+  barcodes?: boolean;
+  /** Called again and again while a code is in view. */
   onRead: (text: string) => void;
 }
 

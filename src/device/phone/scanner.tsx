@@ -4,12 +4,11 @@ import {Camera} from 'react-native-camera-kit';
 import type {Scanner, ViewfinderProps} from '../scanner';
 import {requestCamera} from './cameraAccess';
 
-function Viewfinder({onRead}: ViewfinderProps): ReactElement {
+function Viewfinder({barcodes, onRead}: ViewfinderProps): ReactElement {
   return (
     <Camera
       scanBarcode
-      // The carrier's barcode is on the same label.
-      allowedBarcodeTypes={['qr']}
+      allowedBarcodeTypes={barcodes ? ['qr', 'code-128', 'code-39'] : ['qr']}
       resizeMode="cover"
       onReadCode={event => onRead(event.nativeEvent.codeStringValue)}
       style={StyleSheet.absoluteFill}

@@ -15,6 +15,7 @@ import {store} from './store';
 import {sellerProducts} from './sellerProducts';
 import {productForm} from './productForm';
 import {returnForm} from './returnForm';
+import {counter} from './counter';
 import {returns} from './returns';
 import {sellerReturns} from './sellerReturns';
 import {sellerOrders} from './sellerOrders';
@@ -55,6 +56,7 @@ export const en: typeof vi = {
   imports,
   stock,
   sellerOrders,
+  counter,
   returns,
   returnForm,
   sellerReturns,

@@ -20,7 +20,7 @@ export const returnForm: typeof vi = {
   accountHint: 'The factory never sees it',
   wallet: 'E-wallet',
   walletHint: 'The money goes back to the wallet that paid',
-  terms: 'Pickup from your door is free. You get back the price you paid, without shipping.',
+  terms: 'Sending it back is free. You get back the price you paid, without shipping.',
   send: 'Send request',
   discarded: 'Draft discarded',
   backToOrder: 'See the order',

@@ -93,7 +93,7 @@ export const returns: typeof vi = {
     seller: {
       with_seller: 'The order’s payout is on hold. Unless you answer in time, Tận Xưởng decides.',
       with_operator: 'Tận Xưởng is weighing both sides’ words and photos. Its decision is final.',
-      to_send: 'A pickup is booked at the buyer’s address, at no cost to you.',
+      to_send: 'The buyer is to send the parcel, at no cost to you.',
       on_its_way: 'When the parcel arrives, take photos as you open it.',
       arrived: 'Check the parcel. After the deadline it counts as received and is refunded.',
       parcel_disputed: 'Tận Xưởng is looking into the return parcel. Its decision is final.',
@@ -140,9 +140,9 @@ export const returns: typeof vi = {
       label: 'Approve',
       title: 'Take the goods back?',
       message:
-        'Tận Xưởng books and pays for the way back. Once you have checked the goods, {{amount}} is refunded out of your earnings.',
+        'Tận Xưởng pays for the way back. Once you have checked the goods, {{amount}} is refunded out of your earnings.',
       confirm: 'Confirm',
-      done: 'Approved, and the pickup is booked',
+      done: 'Return approved. The buyer can now send it',
     },
     reject: {
       label: 'Reject',

@@ -37,6 +37,8 @@ export const sellerOrders: typeof vi = {
     pending: 'Accept by {{deadline}}',
     confirmed: 'Hand over by {{deadline}}',
     handedOver: 'Handed over, waiting for the carrier’s scan',
+    handedIn: 'Handed in, waiting for the carrier to confirm',
+    unconfirmed: 'Not confirmed by the carrier. Check the code',
     overdue: 'Overdue, and about to be cancelled',
     restock: 'Sent back, and waiting for your check',
   },
@@ -79,6 +81,10 @@ export const sellerOrders: typeof vi = {
     pending: 'Accept it by {{deadline}}, or it is cancelled.',
     confirmed: 'Pack it, stick on its label and hand it over by {{deadline}}.',
     handedOver: 'You have handed it over. The carrier must scan it by {{deadline}}.',
+    handedIn:
+      'You have handed it in. Keep the receipt: the carrier usually confirms it in a day or two.',
+    unconfirmed:
+      'The carrier has not confirmed this tracking code. Check it against your receipt, and correct it if it is wrong.',
     overdue: 'It is overdue and about to be cancelled. Do not ship it.',
     restock:
       'It could not be delivered and has come back. Check it, and say whether it goes into stock.',

@@ -14,6 +14,7 @@ import {store} from './store';
 import {sellerProducts} from './sellerProducts';
 import {productForm} from './productForm';
 import {returnForm} from './returnForm';
+import {counter} from './counter';
 import {returns} from './returns';
 import {sellerReturns} from './sellerReturns';
 import {sellerOrders} from './sellerOrders';
@@ -54,6 +55,7 @@ export const vi = {
   imports,
   stock,
   sellerOrders,
+  counter,
   returns,
   returnForm,
   sellerReturns,

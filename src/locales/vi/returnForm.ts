@@ -18,7 +18,7 @@ export const returnForm = {
   accountHint: 'Xưởng không thấy thông tin này',
   wallet: 'Ví điện tử',
   walletHint: 'Tiền về đúng ví bạn đã dùng để thanh toán',
-  terms: 'Gửi trả miễn phí, lấy hàng tận nhà. Tiền hoàn theo giá bạn đã trả, không gồm phí giao.',
+  terms: 'Gửi trả miễn phí. Tiền hoàn theo giá bạn đã trả, không gồm phí giao.',
   send: 'Gửi yêu cầu',
   discarded: 'Đã xóa bản nháp',
   backToOrder: 'Xem đơn hàng',

@@ -91,7 +91,7 @@ export const returns = {
     seller: {
       with_seller: 'Tiền của đơn được giữ lại. Nếu bạn không trả lời kịp, Tận Xưởng sẽ quyết định.',
       with_operator: 'Tận Xưởng đang xem lý do và ảnh của hai bên để ra quyết định cuối cùng.',
-      to_send: 'Đã đặt lấy hàng tại nhà người mua. Xưởng không mất phí vận chuyển.',
+      to_send: 'Người mua sẽ gửi hàng về. Xưởng không mất phí vận chuyển.',
       on_its_way: 'Khi hàng đến, hãy chụp ảnh lúc mở kiện.',
       arrived:
         'Hãy mở kiện và kiểm tra. Hết hạn, hàng được tính là đã nhận và người mua được hoàn tiền.',
@@ -139,9 +139,9 @@ export const returns = {
       label: 'Chấp nhận',
       title: 'Nhận lại hàng?',
       message:
-        'Tận Xưởng đặt và trả phí vận chuyển về xưởng. Sau khi bạn kiểm hàng, {{amount}} được hoàn cho người mua từ tiền hàng của xưởng.',
+        'Tận Xưởng trả phí vận chuyển về xưởng. Sau khi bạn kiểm hàng, {{amount}} được hoàn cho người mua từ tiền hàng của xưởng.',
       confirm: 'Đồng ý',
-      done: 'Đã chấp nhận và đặt lấy hàng',
+      done: 'Đã chấp nhận, chờ người mua gửi hàng',
     },
     reject: {
       label: 'Từ chối',

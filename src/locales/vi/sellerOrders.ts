@@ -35,6 +35,8 @@ export const sellerOrders = {
     pending: 'Xác nhận trước {{deadline}}',
     confirmed: 'Bàn giao trước {{deadline}}',
     handedOver: 'Đã bàn giao, chờ bên vận chuyển quét mã',
+    handedIn: 'Đã gửi tại quầy, chờ bên vận chuyển xác nhận',
+    unconfirmed: 'Mã vận đơn chưa được xác nhận. Hãy kiểm tra lại',
     overdue: 'Đã quá hạn, đơn sắp tự hủy',
     restock: 'Hàng đã hoàn về, chờ bạn kiểm',
   },
@@ -80,6 +82,10 @@ export const sellerOrders = {
     pending: 'Hãy xác nhận trước {{deadline}}. Quá hạn, đơn sẽ tự hủy.',
     confirmed: 'Hãy đóng gói, dán nhãn và bàn giao trước {{deadline}}.',
     handedOver: 'Bạn đã bàn giao. Bên vận chuyển cần quét mã trước {{deadline}}.',
+    handedIn:
+      'Bạn đã gửi kiện tại quầy. Hãy giữ biên nhận: bên vận chuyển thường xác nhận sau một, hai ngày.',
+    unconfirmed:
+      'Bên vận chuyển chưa xác nhận mã vận đơn này. Hãy so với biên nhận và sửa lại nếu sai.',
     overdue: 'Đơn đã quá hạn và sắp tự hủy. Đừng gửi hàng.',
     restock:
       'Giao không thành nên kiện hàng đã hoàn về. Hãy kiểm hàng rồi cho biết có nhập lại kho không.',

@@ -10,6 +10,7 @@ import {useRefetchOnReturn} from '../../../hooks/useRefetchOnReturn';
 import {AppScreen} from '../../../navigations/AppScreen';
 import {OrderLines} from '../../orders/components/OrderLines';
 import {Refunds} from '../../orders/components/Refunds';
+import {CounterGuide} from './CounterGuide';
 import {Exchange} from './Exchange';
 import {ParcelGuide} from './ParcelGuide';
 import {RefundSummary} from './RefundSummary';
@@ -41,7 +42,12 @@ export function ReturnFrame({side, query, children: actions}: Props): ReactEleme
           <>
             <ScrollBody onRefresh={query.refetch}>
               <TurnCard request={request} side={side} query={query} />
-              {isBuyer && request.stage === 'to_send' && <ParcelGuide request={request} />}
+              {isBuyer && request.stage === 'to_send' && !request.counter && (
+                <ParcelGuide request={request} />
+              )}
+              {isBuyer && request.counter?.takesCode && (
+                <CounterGuide request={request} sendTo={request.counter.sendTo} />
+              )}
               <Refunds refunds={request.refunds ?? []} />
               <Exchange request={request} />
               <Card>

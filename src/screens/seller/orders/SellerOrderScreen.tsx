@@ -5,6 +5,7 @@ import {useCall} from '../../../hooks/useCall';
 import {AppScreen} from '../../../navigations/AppScreen';
 import type {ScreenProps} from '../../../navigations/routes';
 import {useSellerOrderQuery} from '../../../services/sellerOrdersApi';
+import {CounterRow} from '../../counter/CounterRow';
 import {Delivery} from '../../orders/components/Delivery';
 import {OrderLines} from '../../orders/components/OrderLines';
 import {Timeline} from '../../orders/components/Timeline';
@@ -12,7 +13,7 @@ import {OrderReturns} from '../../returns/components/OrderReturns';
 import {DeclineSheet} from './components/DeclineSheet';
 import {OrderActions} from './components/OrderActions';
 import {Proceeds} from './components/Proceeds';
-import {ReportSheet} from './components/ReportSheet';
+import {FulfilmentSheets} from './components/FulfilmentSheets';
 import {RestockSheet} from './components/RestockSheet';
 import {Situation} from './components/Situation';
 import {useFulfilment} from './useFulfilment';
@@ -34,6 +35,11 @@ export function SellerOrderScreen({route}: ScreenProps<'SellerOrder'>): ReactEle
           <>
             <ScrollBody onRefresh={query.refetch}>
               <Situation order={order} />
+              {order.atCounter && order.actions.includes('handOver') && (
+                <Card>
+                  <CounterRow />
+                </Card>
+              )}
               <OrderReturns order={order} side="seller" />
               <Card>
                 <OrderLines items={order.items} />
@@ -63,7 +69,7 @@ export function SellerOrderScreen({route}: ScreenProps<'SellerOrder'>): ReactEle
             )}
             {asking === 'decline' && <DeclineSheet order={order} onClose={close} />}
             {asking === 'restock' && <RestockSheet order={order} onClose={close} />}
-            <ReportSheet fulfilment={fulfilment} />
+            <FulfilmentSheets fulfilment={fulfilment} />
           </>
         )}
       </QueryView>

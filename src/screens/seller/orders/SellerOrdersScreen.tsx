@@ -16,7 +16,7 @@ import {
 import {OrderSkeleton} from '../../orders/components/OrderCard';
 import {OrderTabs} from '../../orders/components/OrderTabs';
 import {NoOrders} from './components/NoOrders';
-import {ReportSheet} from './components/ReportSheet';
+import {FulfilmentSheets} from './components/FulfilmentSheets';
 import {SelectionBar} from './components/SelectionBar';
 import {SellerOrderCard} from './components/SellerOrderCard';
 import {useFulfilment} from './useFulfilment';
@@ -103,7 +103,7 @@ export function SellerOrdersScreen({route, navigation}: ScreenProps<'SellerOrder
       {selection.chosen.length > 0 && (
         <SelectionBar orders={selection.chosen} fulfilment={fulfilment} />
       )}
-      <ReportSheet fulfilment={fulfilment} />
+      <FulfilmentSheets fulfilment={fulfilment} />
     </AppScreen>
   );
 }

@@ -1,7 +1,15 @@
 import {awaitsPayment, type OrderStatus} from '../../../../models/orderFlow';
 import type {Order, OrderDetail} from '../../../../models/orders';
 
-export type Task = 'unpaid' | 'pending' | 'confirmed' | 'handedOver' | 'overdue' | 'restock';
+export type Task =
+  | 'unpaid'
+  | 'pending'
+  | 'confirmed'
+  | 'handedOver'
+  | 'handedIn'
+  | 'unconfirmed'
+  | 'overdue'
+  | 'restock';
 
 /** What an order that is still at the factory is waiting for. */
 export function taskOf(order: Order): Task | undefined {
@@ -16,7 +24,7 @@ export function taskOf(order: Order): Task | undefined {
     return 'unpaid';
   }
   if (order.handedOverAt) {
-    return 'handedOver';
+    return !order.deadline ? 'unconfirmed' : order.atCounter ? 'handedIn' : 'handedOver';
   }
   return actions.includes('accept') || actions.includes('handOver') ? status : 'overdue';
 }

@@ -33,6 +33,13 @@ export interface Fulfilment {
   /** Of the last step, if it did not go through for every order. */
   report?: Report;
   closeReport: () => void;
+  /** Those being handed in at a counter, whose codes are asked for. */
+  handingIn?: Order[];
+  closeHandIn: () => void;
+}
+
+function isBooked({trackingCode, atCounter}: Order): boolean {
+  return atCounter || trackingCode !== null;
 }
 
 function refusedIn({refused}: OrderBatch, orders: Order[], step: Setback['step']): Setback[] {
@@ -49,6 +56,7 @@ export function useFulfilment(): Fulfilment {
   const [linkToLabels] = useLabelLinkMutation();
   const [handOverOrders] = useHandOverOrdersMutation();
   const [report, setReport] = useState<Report>();
+  const [handingIn, setHandingIn] = useState<Order[]>();
   const idsOf = (orders: Order[]): {ids: string[]} => ({ids: orders.map(({id}) => id)});
 
   function tell(outcome: Report): void {
@@ -69,7 +77,7 @@ export function useFulfilment(): Fulfilment {
   }
 
   async function fetchLabels(orders: Order[]): Promise<Omit<Report, 'title'>> {
-    const booked = orders.filter(order => order.trackingCode);
+    const booked = orders.filter(isBooked);
     // One parcel that the carrier will not book must not hold back the others' labels.
     const asked = booked.length > 0 ? booked : orders;
     const {data, error} = asked.length > 0 ? await linkToLabels(idsOf(asked)) : {};
@@ -79,7 +87,7 @@ export function useFulfilment(): Fulfilment {
         .map(order => ({
           order,
           step: 'print',
-          why: order.trackingCode ? failureText(error) : t('unbooked'),
+          why: isBooked(order) ? failureText(error) : t('unbooked'),
         })),
       openLabels: data && {
         label: t('openLabels', {count: asked.length}),
@@ -90,6 +98,14 @@ export function useFulfilment(): Fulfilment {
 
   function titleOf({done}: OrderBatch, step: 'accepted' | 'handedOver'): string {
     return done.length > 0 ? t(step, {count: done.length}) : t('nothingDone');
+  }
+
+  async function giveToCourier(orders: Order[]): Promise<void> {
+    const {data, error} = await handOverOrders(idsOf(orders));
+    if (!data) {
+      return toast.error(failureText(error));
+    }
+    tell({title: titleOf(data, 'handedOver'), setbacks: refusedIn(data, orders, 'handOver')});
   }
 
   return {
@@ -110,12 +126,16 @@ export function useFulfilment(): Fulfilment {
       tell({title: t(labels.openLabels ? 'labelsReady' : 'nothingDone'), ...labels});
     },
     async handOver(orders) {
-      const {data, error} = await handOverOrders(idsOf(orders));
-      if (!data) {
-        return toast.error(failureText(error));
+      const collected = orders.filter(({atCounter}) => !atCounter);
+      if (collected.length > 0) {
+        await giveToCourier(collected);
       }
-      tell({title: titleOf(data, 'handedOver'), setbacks: refusedIn(data, orders, 'handOver')});
+      if (collected.length < orders.length) {
+        setHandingIn(orders.filter(({atCounter}) => atCounter));
+      }
     },
+    handingIn,
+    closeHandIn: () => setHandingIn(undefined),
     report,
     closeReport: () => setReport(undefined),
   };

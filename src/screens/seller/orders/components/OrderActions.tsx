@@ -14,8 +14,8 @@ interface Props {
 
 /** The next things that the server says the factory may do with an order. */
 export function OrderActions({order, fulfilment, onAsk}: Props): ReactElement {
-  const {t} = useTranslation('translation', {keyPrefix: 'sellerOrders'});
-  const {actions} = order;
+  const {t} = useTranslation();
+  const {actions, atCounter} = order;
   const main = {fill: true, disabled: !useOnline()};
   const second = {...main, variant: 'outline'} as const;
   return (
@@ -24,27 +24,42 @@ export function OrderActions({order, fulfilment, onAsk}: Props): ReactElement {
         <Button
           {...second}
           icon="printer-outline"
-          label={t('print')}
+          label={t('sellerOrders.print')}
           onPress={() => fulfilment.print([order])}
         />
       ) : (
         actions.includes('decline') && (
-          <Button {...second} label={t('decline')} onPress={() => onAsk('decline')} />
+          <Button {...second} label={t('sellerOrders.decline')} onPress={() => onAsk('decline')} />
         )
       )}
       {actions.includes('accept') && (
         <Button
           {...main}
-          label={t('acceptAndPrint')}
+          label={t('sellerOrders.acceptAndPrint')}
           onPress={() => fulfilment.acceptAndPrint([order])}
           style={styles.wide}
         />
       )}
       {actions.includes('handOver') && (
-        <Button {...main} label={t('handOver')} onPress={() => fulfilment.handOver([order])} />
+        <Button
+          {...main}
+          label={atCounter ? t('counter.enterShort') : t('sellerOrders.handOver')}
+          onPress={() => fulfilment.handOver([order])}
+        />
+      )}
+      {atCounter && order.handedOverAt && actions.includes('printLabel') && (
+        <Button
+          {...second}
+          label={t('counter.correctShort')}
+          onPress={() => fulfilment.handOver([order])}
+        />
       )}
       {actions.includes('restock') && (
-        <Button {...main} label={t('restock.action')} onPress={() => onAsk('restock')} />
+        <Button
+          {...main}
+          label={t('sellerOrders.restock.action')}
+          onPress={() => onAsk('restock')}
+        />
       )}
     </BottomBar>
   );

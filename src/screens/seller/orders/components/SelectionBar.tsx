@@ -13,15 +13,17 @@ interface Props {
 }
 
 export function SelectionBar({orders, fulfilment}: Props): ReactElement {
-  const {t} = useTranslation('translation', {keyPrefix: 'sellerOrders'});
+  const {t} = useTranslation();
   const shared = {disabled: !useOnline(), small: useNarrow(), style: styles.button};
   return (
-    <FloatingTotal label={t('chosen')} total={t('orders', {count: orders.length})}>
+    <FloatingTotal
+      label={t('sellerOrders.chosen')}
+      total={t('sellerOrders.orders', {count: orders.length})}>
       {orders[0]?.status === 'pending' ? (
         <Button
           {...shared}
           icon="printer-outline"
-          label={t('acceptAndPrint')}
+          label={t('sellerOrders.acceptAndPrint')}
           onPress={() => fulfilment.acceptAndPrint(orders)}
         />
       ) : (
@@ -29,10 +31,18 @@ export function SelectionBar({orders, fulfilment}: Props): ReactElement {
           <Button
             {...shared}
             variant="outline"
-            label={t('print')}
+            label={t('sellerOrders.print')}
             onPress={() => fulfilment.print(orders)}
           />
-          <Button {...shared} label={t('handOver')} onPress={() => fulfilment.handOver(orders)} />
+          <Button
+            {...shared}
+            label={t(
+              orders.every(({atCounter}) => atCounter)
+                ? 'counter.enterShort'
+                : 'sellerOrders.handOver',
+            )}
+            onPress={() => fulfilment.handOver(orders)}
+          />
         </Stack>
       )}
     </FloatingTotal>

@@ -37,6 +37,8 @@ const taskLooks: Record<Task, {name: IconName; tone: Tone}> = {
   pending: {name: 'clock-outline', tone: 'muted'},
   confirmed: {name: 'clock-outline', tone: 'muted'},
   handedOver: {name: 'truck-check-outline', tone: 'success'},
+  handedIn: {name: 'truck-check-outline', tone: 'success'},
+  unconfirmed: {name: 'barcode-off', tone: 'gold'},
   overdue: {name: 'clock-alert-outline', tone: 'danger'},
   restock: {name: 'package-variant', tone: 'gold'},
 };

@@ -1,0 +1,26 @@
+import type {counter as vi} from '../vi/counter';
+
+export const counter: typeof vi = {
+  takeTo: 'Take it to a {{carrier}} counter',
+  takeToCarrier: 'Take it to the carrier’s counter',
+  keepReceipt: 'Tận Xưởng pays the postage. Keep the receipt, and enter the tracking code on it.',
+  address: 'Write {{code}} and this address on it',
+  enter: 'Enter the tracking code',
+  enterShort: 'Enter code',
+  correct: 'Correct the tracking code',
+  correctShort: 'Correct code',
+  oneOfMany: 'Tracking code · parcel {{at}} of {{all}}',
+  order: 'Order',
+  recipient: 'Recipient',
+  toCollect: 'Cash to collect',
+  nothing: 'None',
+  scan: 'Scan the receipt',
+  aim: 'Hold the barcode inside the frame.',
+  withoutCamera: 'Type the tracking code below.',
+  code: 'Tracking code',
+  codeHint: 'You can correct it until the carrier confirms it.',
+  skip: 'Skip',
+  save: 'Save code',
+  saved: 'Tracking code saved',
+  corrected: 'Tracking code corrected',
+};
