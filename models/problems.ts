@@ -42,6 +42,9 @@ const problems = {
     vi: 'Mã này đã thuộc về một kiện hàng khác',
     en: 'This code belongs to another parcel',
   },
+  unknownTrackingCode: {vi: 'Không kiện nào có mã này', en: 'No parcel has this code'},
+  beforeOrder: {vi: 'Ngày này có trước cả đơn hàng', en: 'This is before the order was made'},
+  futureDay: {vi: 'Ngày này chưa tới', en: 'This day has not come yet'},
   notHeavier: {vi: 'Phải nặng hơn nấc trước', en: 'Must be heavier than the step before'},
   belowLeastDays: {
     vi: 'Không thể ít hơn số ngày sớm nhất',

@@ -84,6 +84,7 @@ const refusals = {
   carrier_unavailable: refusal(503, 'Chưa kết nối được đơn vị vận chuyển. Vui lòng thử lại', 'The carrier did not answer. Please try again'),
   tracking_code_needed: refusal(409, 'Hãy gửi kiện tại quầy rồi nhập mã vận đơn trên biên nhận', 'Hand the parcel in at the counter, then enter the tracking code on its receipt'),
   tracking_code_fixed: refusal(409, 'Đơn vị vận chuyển đã ghi nhận kiện này nên không đổi được mã', 'The carrier already knows this parcel, so its code cannot be changed'),
+  event_already_counted: refusal(409, 'Tin này đã được ghi cho kiện hàng từ trước', 'This has already been counted for that parcel'),
   price_list_changed: refusal(409, 'Một người khác vừa lưu bảng giá. Hãy xem bản mới trước khi lưu', 'Someone else has just saved the price list. Look at theirs before you save'),
 
   not_delivered: refusal(409, 'Chỉ trả được hàng đã giao', 'Only a delivered order can be returned'),

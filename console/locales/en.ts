@@ -7,6 +7,7 @@ import {memberships} from './memberships.en';
 import {reports} from './reports.en';
 import {sheets} from './sheets.en';
 import {startUp} from './startUp.en';
+import {shipping} from './shipping.en';
 import {support} from './support.en';
 import {transfers} from './transfers.en';
 import {disputes} from './disputes.en';
@@ -93,6 +94,7 @@ export const en: typeof vi = {
   sheets,
   support,
   memberships,
+  shipping,
   reports,
   today,
   startUp,

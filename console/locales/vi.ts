@@ -7,6 +7,7 @@ import {memberships} from './memberships.vi';
 import {reports} from './reports.vi';
 import {sheets} from './sheets.vi';
 import {startUp} from './startUp.vi';
+import {shipping} from './shipping.vi';
 import {support} from './support.vi';
 import {transfers} from './transfers.vi';
 import {disputes} from './disputes.vi';
@@ -93,6 +94,7 @@ export const vi = {
   sheets,
   support,
   memberships,
+  shipping,
   reports,
   today,
   startUp,

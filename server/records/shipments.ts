@@ -73,16 +73,30 @@ export function readOverdueCash(db: Queries, now: Date, take: number): Promise<S
     SELECT ${columns} FROM shipments WHERE cash_due_at < ${now} ORDER BY cash_due_at LIMIT ${take}`);
 }
 
-/** False for an event that has been seen before. */
+export type EventSource = 'carrier' | 'recorded';
+
+/**
+ * False for an event that has been seen before, or whose code the parcel has just lost. The carrier's
+ * report of cash that an operator has recorded takes that event over.
+ */
 export async function insertCarrierEvent(
   tx: Transaction,
   shipmentId: string,
   event: CarrierEvent,
+  source: EventSource,
 ): Promise<boolean> {
   const amount = event.code === 'cod_remitted' ? event.amountVnd : null;
   const inserted = await tx.run(sql`
-    INSERT INTO carrier_events (shipment_id, event_id, code, amount, at)
-    VALUES (${shipmentId}, ${event.eventId}, ${event.code}, ${amount}, ${new Date(event.at)})
+    WITH taken_over AS (
+      UPDATE carrier_events SET event_id = ${event.eventId}, recorded = false
+      WHERE shipment_id = ${shipmentId} AND ${source === 'carrier'} AND event_id = (
+        SELECT min(event_id) FILTER (WHERE recorded AND amount = ${amount}) FROM carrier_events
+        WHERE shipment_id = ${shipmentId} HAVING NOT bool_or(event_id = ${event.eventId}))
+      RETURNING event_id)
+    INSERT INTO carrier_events (shipment_id, event_id, code, amount, at, recorded)
+    SELECT id, ${event.eventId}, ${event.code}, ${amount}, ${new Date(event.at)}, ${source === 'recorded'}
+    FROM shipments
+    WHERE id = ${shipmentId} AND tracking_code = ${event.trackingCode} AND NOT EXISTS (TABLE taken_over)
     ON CONFLICT DO NOTHING`);
   return inserted > 0;
 }

@@ -18,6 +18,7 @@ import {operatorBankEndpoints} from './operatorBank';
 import {operatorDeskEndpoints} from './operatorDesk';
 import {operatorMoneyEndpoints} from './operatorMoney';
 import {operatorSheetEndpoints} from './operatorSheets';
+import {operatorShippingEndpoints} from './operatorShipping';
 import {orderEndpoints} from './orders';
 import {originEndpoints} from './origin';
 import {paymentEndpoints} from './payments';
@@ -76,6 +77,7 @@ export const endpoints: Endpoint[] = [
   ...operatorMoneyEndpoints,
   ...operatorBankEndpoints,
   ...operatorSheetEndpoints,
+  ...operatorShippingEndpoints,
   ...operatorDeskEndpoints,
   ...operatorEndpoints,
   serve(aboutRoute, ({context: {contact, identityProvider, media}}) => ({

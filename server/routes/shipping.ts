@@ -1,5 +1,5 @@
 import {acceptOrderRoute} from '../../models/orders';
-import {counterRoute, priceListRoute, savePriceListRoute} from '../../models/priceList';
+import {counterRoute} from '../../models/priceList';
 import {
   acceptOrdersRoute,
   handInOrderRoute,
@@ -12,7 +12,7 @@ import {
   restockOrderRoute,
 } from '../../models/shipping';
 import {acceptOrder} from '../usecases/shipping/acceptOrder';
-import {readShippingSetup, savePriceList} from '../usecases/shipping/editPriceList';
+import {readShippingSetup} from '../usecases/shipping/editPriceList';
 import {forEachOrder} from '../usecases/shipping/forEachOrder';
 import {handInOrder, handInReturn} from '../usecases/shipping/handIn';
 import {handOver} from '../usecases/shipping/handOver';
@@ -39,8 +39,6 @@ export const shippingEndpoints = [
     const list = (await readShippingSetup(context)).saved?.list;
     return {counter: list ? {carrierName: list.carrierName, counterNote: list.counterNote} : null};
   }),
-  serve(priceListRoute, ({context}) => readShippingSetup(context)),
-  serve(savePriceListRoute, ({context, caller, body}) => savePriceList(context, caller, body)),
   serve(restockOrderRoute, ({context, caller, params, body}) =>
     restockOrder(context, caller, params.id, body.restock),
   ),

@@ -15,6 +15,7 @@ export interface FieldProps extends FieldTexts, TextInputProps {
 
 export function Field({
   label,
+  labelHidden,
   hint,
   error,
   icon,
@@ -29,7 +30,7 @@ export function Field({
   const {colors, dark} = useTheme();
   const [focused, setFocused] = useState(false);
   return (
-    <FieldFrame label={label} hint={hint} error={error}>
+    <FieldFrame label={label} labelHidden={labelHidden} hint={hint} error={error}>
       <View style={[styles.box, boxStyle, focused && styles.focused, !!error && styles.wrong]}>
         {icon && <Icon name={icon} tone="muted" />}
         <TextInput

@@ -7,6 +7,8 @@ import {Text} from './Text';
 
 export interface FieldTexts {
   label: string;
+  /** In a table, whose headings say it. It is still read out. */
+  labelHidden?: boolean;
   hint?: string;
   error?: string;
 }
@@ -22,13 +24,14 @@ export function FieldError({error}: Pick<FieldTexts, 'error'>): ReactElement | n
 /** The label above an input, and its error or hint below. */
 export function FieldFrame({
   label,
+  labelHidden,
   hint,
   error,
   children,
 }: FieldTexts & {children: ReactNode}): ReactElement {
   return (
     <Stack gap={6}>
-      <Label>{label}</Label>
+      {!labelHidden && <Label>{label}</Label>}
       {children}
       <FieldError error={error} />
       {hint && !error ? (

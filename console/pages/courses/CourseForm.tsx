@@ -8,7 +8,7 @@ import {Card, Chip, FormField, Stack, SwitchRow} from '../../../src/components';
 import {subjectLooks} from '../../../src/screens/learn/components/SubjectHeading';
 import {Column} from '../../frame/parts';
 import {useAddCourseMutation, useEditCourseMutation} from './coursesApi';
-import {Editor, useDraft} from './Editor';
+import {Editor, useCourseDraft} from './Editor';
 
 const blank: CourseInput = {
   subject: 'marketing',
@@ -21,7 +21,7 @@ export function CourseForm({course}: {course?: CourseSource}): ReactElement {
   const {t} = useTranslation('console', {keyPrefix: 'courses'});
   const [add] = useAddCourseMutation();
   const [edit] = useEditCourseMutation();
-  const form = useDraft<CourseInput>({
+  const form = useCourseDraft<CourseInput>({
     schema: addCourseRoute.body,
     defaultValues: course ?? blank,
     save: typed => (course ? edit({...typed, id: course.id}) : add(typed)).unwrap(),

@@ -14,7 +14,7 @@ import {useSettings} from '../../../src/hooks/useStore';
 import {LessonText} from '../../../src/screens/learn/components/LessonText';
 import {Column} from '../../frame/parts';
 import {useAddLessonMutation, useEditLessonMutation} from './coursesApi';
-import {Editor, useDraft} from './Editor';
+import {Editor, useCourseDraft} from './Editor';
 
 const blank: LessonInput = {
   title: {vi: '', en: ''},
@@ -34,7 +34,7 @@ export function LessonForm({
   const [settings] = useSettings();
   const [add] = useAddLessonMutation();
   const [edit] = useEditLessonMutation();
-  const form = useDraft<LessonInput>({
+  const form = useCourseDraft<LessonInput>({
     schema: lessonReplacing(lesson),
     defaultValues: lesson ?? blank,
     save: typed =>

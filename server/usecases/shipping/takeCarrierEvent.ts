@@ -6,7 +6,13 @@ import type {Transaction} from '../../platform/database';
 import {closeCase, openCase} from '../../records/cases';
 import {moveMoney} from '../../records/ledger';
 import {type LockedOrder, lockOrder, updateOrder} from '../../records/orders';
-import {findShipmentByCode, insertCarrierEvent, readShipment} from '../../records/shipments';
+import {
+  type EventSource,
+  findShipmentByCode,
+  insertCarrierEvent,
+  readShipment,
+  type Shipment,
+} from '../../records/shipments';
 import type {Context} from '../context';
 import {trackReturn} from '../returns/trackReturn';
 import {finishIfDue} from '../steps/earnings';
@@ -71,37 +77,41 @@ async function track(
   return watchForSilence(tx, order);
 }
 
-/** Events come twice, late and out of order, by webhook and by asking. Each counts once. */
+/** Events come twice, late and out of order: by webhook, by asking, and from operators. Each counts once. */
+export async function countCarrierEvent(
+  context: Context,
+  tx: Transaction,
+  {id, orderId}: Pick<Shipment, 'id' | 'orderId'>,
+  event: CarrierEvent,
+  source: EventSource,
+): Promise<void> {
+  const [deal, isNew] = await Promise.all([
+    lockOrder(tx, orderId),
+    insertCarrierEvent(tx, id, event, source),
+  ]);
+  const {order} = found(deal);
+  if (!isNew) {
+    return;
+  }
+  if (event.code !== 'cod_remitted') {
+    const timed = {...event, at: timeOf(event, tx.now)};
+    await (id === orderId
+      ? (isUnderWay(order) ? track : trackClosed)(context, tx, order, timed)
+      : trackReturn(context, tx, id, timed));
+    return;
+  }
+  moveMoney(tx, event.amountVnd, ['outside', id], ['carrier', id], 'cash remitted');
+  if (isUnderWay(order)) {
+    awaitCarrierBalance(tx, id, tx.now);
+  } else {
+    await reviewCarrierBalance(tx, id, 'short');
+    await finishIfDue(context, tx, order);
+  }
+}
+
 export async function takeCarrierEvent(context: Context, event: CarrierEvent): Promise<Done> {
   const {database} = context;
-  const {id, orderId} = found(
-    await findShipmentByCode(database, event.trackingCode),
-    'trackingCode',
-  );
-
-  await database.transaction(async tx => {
-    const [deal, isNew] = await Promise.all([
-      lockOrder(tx, orderId),
-      insertCarrierEvent(tx, id, event),
-    ]);
-    const {order} = found(deal);
-    if (!isNew) {
-      return;
-    }
-    if (event.code !== 'cod_remitted') {
-      const timed = {...event, at: timeOf(event, tx.now)};
-      await (id === orderId
-        ? (isUnderWay(order) ? track : trackClosed)(context, tx, order, timed)
-        : trackReturn(context, tx, id, timed));
-      return;
-    }
-    moveMoney(tx, event.amountVnd, ['outside', id], ['carrier', id], 'cash remitted');
-    if (isUnderWay(order)) {
-      awaitCarrierBalance(tx, id, tx.now);
-    } else {
-      await reviewCarrierBalance(tx, id, 'short');
-      await finishIfDue(context, tx, order);
-    }
-  });
+  const shipment = found(await findShipmentByCode(database, event.trackingCode), 'trackingCode');
+  await database.transaction(tx => countCarrierEvent(context, tx, shipment, event, 'carrier'));
   return {};
 }

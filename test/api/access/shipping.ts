@@ -1,9 +1,13 @@
 import {demoPriceList} from '../../../dev/demo/seedPriceList';
+import * as desk from '../../../models/operatorShipping';
 import {counterRoute, priceListRoute, savePriceListRoute} from '../../../models/priceList';
 import * as shipping from '../../../models/shipping';
 import {approveReturnRoute} from '../../../models/sellerReturns';
+import {vietnamDay} from '../../../models/time';
 import {carrierWebhookRoute} from '../../../models/webhooks';
+import {statusSheet} from '../../support/counter';
 import {ago} from '../../support/moments';
+import {previewSheet} from '../../support/sheetUploads';
 import {linkedSample, ownedSample, queryOf, sample, type Scene} from './scene';
 
 const accepted = async ({buyer, seller, product}: Scene) =>
@@ -39,6 +43,19 @@ export const shippingSamples = [
   sample(savePriceListRoute, async ({market}) => ({
     list: demoPriceList,
     version: (await market.operator.call(priceListRoute)).saved?.version ?? 0,
+  })),
+  sample(desk.carrierWordsRoute),
+  sample(desk.saveCarrierWordsRoute, () => ({
+    words: [{word: 'Đã giao', step: 'delivered' as const}],
+  })),
+  sample(desk.unknownWordsRoute, async ({market}) => ({
+    id: (await previewSheet(market, 'parcel_statuses', statusSheet([]))).id,
+  })),
+  sample(desk.recordParcelEventRoute, async scene => ({
+    trackingCode: (await accepted(scene)).trackingCode,
+    code: 'in_transit' as const,
+    day: vietnamDay(ago(scene.market, 0)),
+    note: 'Đã tra cứu',
   })),
   sample(carrierWebhookRoute, async scene => ({
     eventId: 'e-1',
