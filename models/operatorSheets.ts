@@ -4,7 +4,7 @@ import {pageOf, pageQuerySchema} from './paging';
 import {route} from './route';
 import {LARGEST_SHEET_MB} from './sheets';
 
-export const sheetKindNames = ['bank'] as const;
+export const sheetKindNames = ['bank', 'parcel_statuses', 'parcel_cash'] as const;
 export type SheetKindName = (typeof sheetKindNames)[number];
 
 export const dateOrders = ['dayFirst', 'monthFirst'] as const;

@@ -1,6 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {type SheetKindName, SHEETS_KEPT_DAYS} from '../../models/operatorSheets';
+import {type SheetDetail, type SheetKindName, SHEETS_KEPT_DAYS} from '../../models/operatorSheets';
 import {formatMoment} from '../../models/time';
 import {
   Card,
@@ -24,13 +24,18 @@ interface Props {
   path: string[];
   /** Above the file box. */
   top?: ReactNode;
+  abovePreview?: (sheet: SheetDetail) => ReactNode;
 }
 
 /** Uploading, mapping, previewing and applying one kind of sheet, and the recent ones. */
 export function SheetUploads(props: Props): ReactElement {
-  const {path} = props;
+  const {path, abovePreview} = props;
   const id = useAddress()[path.length];
-  return id ? <SheetView key={id} id={id} onBack={() => goTo(...path)} /> : <Recent {...props} />;
+  return id ? (
+    <SheetView key={id} id={id} abovePreview={abovePreview} onBack={() => goTo(...path)} />
+  ) : (
+    <Recent {...props} />
+  );
 }
 
 function Recent({kind, path, top}: Props): ReactElement {

@@ -1,5 +1,6 @@
-import {type ReactElement, useEffect, useState} from 'react';
+import {type ReactElement, type ReactNode, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {SheetDetail} from '../../models/operatorSheets';
 import {SECOND} from '../../models/time';
 import {ListTop, QueryView} from '../../src/components';
 import {useAppDispatch} from '../../src/hooks/useStore';
@@ -10,7 +11,13 @@ import {ColumnMapper} from './ColumnMapper';
 import {Findings} from './Findings';
 import {useSheetUploadQuery} from './sheetsApi';
 
-export function SheetView({id, onBack}: {id: string; onBack: () => void}): ReactElement {
+interface Props {
+  id: string;
+  abovePreview?: (sheet: SheetDetail) => ReactNode;
+  onBack: () => void;
+}
+
+export function SheetView({id, abovePreview, onBack}: Props): ReactElement {
   const {t} = useTranslation('console', {keyPrefix: 'sheets'});
   const dispatch = useAppDispatch();
   const [remapping, setRemapping] = useState(false);
@@ -35,6 +42,7 @@ export function SheetView({id, onBack}: {id: string; onBack: () => void}): React
         <BackHeading title={sheet?.name || t('unnamed')} onBack={onBack}>
           {sheet && <StatusBadge status={sheet.status} />}
         </BackHeading>
+        {sheet?.status === 'previewed' && !remapping && abovePreview?.(sheet)}
       </ListTop>
       <QueryView query={query}>
         {shown =>
