@@ -24,15 +24,20 @@ interface Props {
   path: string[];
   /** Above the file box. */
   top?: ReactNode;
-  abovePreview?: (sheet: SheetDetail) => ReactNode;
+  renderAbovePreview?: (sheet: SheetDetail) => ReactNode;
 }
 
 /** Uploading, mapping, previewing and applying one kind of sheet, and the recent ones. */
 export function SheetUploads(props: Props): ReactElement {
-  const {path, abovePreview} = props;
+  const {path, renderAbovePreview} = props;
   const id = useAddress()[path.length];
   return id ? (
-    <SheetView key={id} id={id} abovePreview={abovePreview} onBack={() => goTo(...path)} />
+    <SheetView
+      key={id}
+      id={id}
+      renderAbovePreview={renderAbovePreview}
+      onBack={() => goTo(...path)}
+    />
   ) : (
     <Recent {...props} />
   );

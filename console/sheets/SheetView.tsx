@@ -13,11 +13,11 @@ import {useSheetUploadQuery} from './sheetsApi';
 
 interface Props {
   id: string;
-  abovePreview?: (sheet: SheetDetail) => ReactNode;
+  renderAbovePreview?: (sheet: SheetDetail) => ReactNode;
   onBack: () => void;
 }
 
-export function SheetView({id, abovePreview, onBack}: Props): ReactElement {
+export function SheetView({id, renderAbovePreview, onBack}: Props): ReactElement {
   const {t} = useTranslation('console', {keyPrefix: 'sheets'});
   const dispatch = useAppDispatch();
   const [remapping, setRemapping] = useState(false);
@@ -42,7 +42,7 @@ export function SheetView({id, abovePreview, onBack}: Props): ReactElement {
         <BackHeading title={sheet?.name || t('unnamed')} onBack={onBack}>
           {sheet && <StatusBadge status={sheet.status} />}
         </BackHeading>
-        {sheet?.status === 'previewed' && !remapping && abovePreview?.(sheet)}
+        {sheet?.status === 'previewed' && !remapping && renderAbovePreview?.(sheet)}
       </ListTop>
       <QueryView query={query}>
         {shown =>

@@ -1,13 +1,12 @@
 import type {CarrierEvent} from '../../models/webhooks';
 import {type Queries, sql} from '../platform/database';
-import type {Outcome} from './shipments';
 
 export interface TrackedParcel {
   id: string;
   orderId: string;
   orderCode: string;
   trackingCode: string;
-  outcome: Outcome | null;
+  outcome: 'delivered' | 'returned_to_sender' | 'lost' | 'cancelled' | null;
   /** When its order or its return was made. */
   createdAt: string;
   /** The cash that the carrier has still to hand in, or a claim on it. */

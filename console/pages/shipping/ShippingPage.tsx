@@ -29,7 +29,7 @@ export function ShippingPage(): ReactElement {
           kind="parcel_statuses"
           path={['shipping', tab]}
           top={<Notice icon="truck-fast-outline" text={t('statusesHint')} action={byHand} />}
-          abovePreview={sheet => <UnknownWords sheet={sheet} />}
+          renderAbovePreview={sheet => <UnknownWords sheet={sheet} />}
         />
       )}
       {tab === 'cash' && (

@@ -27,7 +27,10 @@ function Table({corner, children}: {corner: string; children: ReactNode}): React
   return (
     <ScrollView horizontal contentContainerStyle={styles.table}>
       <Stack fill gap={8}>
-        <Line first={<Label>{corner}</Label>} cell={zone => <Label>{t(`zones.${zone}`)}</Label>} />
+        <Line
+          first={<Label>{corner}</Label>}
+          renderCell={zone => <Label>{t(`zones.${zone}`)}</Label>}
+        />
         <Divider />
         {children}
       </Stack>
@@ -37,17 +40,17 @@ function Table({corner, children}: {corner: string; children: ReactNode}): React
 
 interface LineProps {
   first: ReactNode;
-  cell: (zone: Zone) => ReactNode;
+  renderCell: (zone: Zone) => ReactNode;
   last?: ReactNode;
 }
 
-function Line({first, cell, last}: LineProps): ReactElement {
+function Line({first, renderCell, last}: LineProps): ReactElement {
   return (
     <Stack row gap={8} align="flex-start">
       <View style={styles.cell}>{first}</View>
       {zones.map(zone => (
         <View key={zone} style={styles.cell}>
-          {cell(zone)}
+          {renderCell(zone)}
         </View>
       ))}
       <View style={styles.last}>{last}</View>
@@ -96,7 +99,7 @@ export function FeeTable({control, list: {steps, further}, onChange}: FeeProps):
                   suffix="g"
                 />
               }
-              cell={zone => feeCell(`steps.${at}`, name, zone)}
+              renderCell={zone => feeCell(`steps.${at}`, name, zone)}
               last={
                 steps.length > 1 && (
                   <IconButton
@@ -152,7 +155,7 @@ export function FeeTable({control, list: {steps, further}, onChange}: FeeProps):
                   suffix="g"
                 />
               }
-              cell={zone => feeCell('further', t('every'), zone)}
+              renderCell={zone => feeCell('further', t('every'), zone)}
             />
           </Table>
           <View style={styles.alone}>
@@ -183,7 +186,7 @@ export function DaysTable({control}: Form): ReactElement {
               {t(end)}
             </Text>
           }
-          cell={zone => (
+          renderCell={zone => (
             <Figure
               control={control}
               name={`list.days.${zone}.${end}`}

@@ -1,7 +1,6 @@
 import type {Wording} from '../../../models/language';
 import type {TableRow} from '../../documents/sheets/readTable';
 import {plainText} from '../../documents/sheets/values';
-import {fold} from '../../language/fold';
 import type {TrackedParcel} from '../../records/parcelViews';
 import type {Context} from '../context';
 import {type Finding, problemAt, type SheetKind, worded} from '../sheets/kind';
@@ -29,8 +28,6 @@ export const parcelProblems = {
   too_early: {vi: 'Ngày này có trước cả đơn hàng. Hãy kiểm tra mã và cách ghi ngày', en: 'This is dated before its order. Check the code and the date order'},
 } satisfies Record<string, Wording>;
 
-const totalsNote = {vi: 'Dòng tổng cộng', en: 'A row of totals'};
-
 function codeIn({cells}: Row): string {
   return plainText(cells.trackingCode ?? '')
     .replace(/\p{C}/gu, '')
@@ -41,23 +38,12 @@ function codeIn({cells}: Row): string {
 export async function parcelsOfRows(
   {database}: Context,
   rows: Row[],
-): Promise<(row: Row) => TrackedParcel | Finding<'passed_over'>> {
+): Promise<(row: Row) => TrackedParcel | Finding<never>> {
   const find = await parcelFinder(database, rows.map(codeIn));
   return row => {
     const code = codeIn(row);
-    // The word for totals may stand in a column that is not read, which leaves a figure alone.
-    const isTotals = code ? /^(tong|cong|total)\b/.test(fold(code)) : row === rows.at(-1);
     const problem = !code ? 'noCode' : /^[\d.,]+e\+\d+$/i.test(code) ? 'rounded' : 'unknown';
-    return (
-      find(code) ??
-      (isTotals
-        ? {
-            row: row.shownAt,
-            outcome: 'passed_over',
-            note: code ? totalsNote : parcelProblems.noCode,
-          }
-        : problemAt(row, worded(parcelProblems[problem], {code})))
-    );
+    return find(code) ?? problemAt(row, worded(parcelProblems[problem], {code}));
   };
 }
 
