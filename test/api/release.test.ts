@@ -1,4 +1,4 @@
-import {existsSync, readFileSync} from 'node:fs';
+import {existsSync, readdirSync, readFileSync} from 'node:fs';
 import {join} from 'node:path';
 import {build} from 'esbuild';
 import {expect, test} from 'vitest';
@@ -68,7 +68,17 @@ test('neither the server nor the console holds anything from dev/ or test/', () 
   expect(toolingIn(join(folder, 'dist/console'))).toEqual([]);
 });
 
-test('that check finds a test login in a bundle, and refuses a folder with no source maps', async () => {
+test('the S3 client is in a file of its own, which only a market that chooses it loads', () => {
+  const code = join(folder, 'server/dist/code');
+  const holding = (text: RegExp) =>
+    readdirSync(code).filter(
+      name => name.endsWith('.js') && text.test(readFileSync(join(code, name), 'utf8')),
+    );
+  expect(holding(/from "@aws-sdk/)).toEqual([expect.stringMatching(/^s3Files-/)]);
+  expect(holding(/(from|import) ".\/s3Files-/)).toEqual([]);
+});
+
+test('the release check finds a test login in a bundle, and refuses a folder with no source maps', async () => {
   expect(() => toolingIn(mistakenBuild)).toThrow('no source map');
   await build({
     entryPoints: ['dev/contracts/logins.ts'],
