@@ -79,8 +79,8 @@ export function insertMessage(
 
 export function saveMode(tx: Transaction, id: string, mode: ChatMode): Promise<ThreadRow> {
   return tx.one(sql`
-    UPDATE chat_threads SET mode = ${mode}, mode_position = last_position, operator_id = NULL,
-      waiting_since = ${mode === 'human' ? tx.now : null}, memory = NULL
+    UPDATE chat_threads SET mode = ${mode}, mode_position = last_position, mode_at = ${tx.now},
+      operator_id = NULL, waiting_since = ${mode === 'human' ? tx.now : null}, memory = NULL
     WHERE id = ${id} RETURNING ${threadColumns}`);
 }
 

@@ -25,11 +25,12 @@ export function readEarnings(
   return db.rows(sql`
     SELECT o.id, o.code, o.total, o.shipping_fee, ${earned} AS amount_vnd, o.created_at,
       o.refunded_vnd, o.delivered_at, o.deadline, t.status AS payout_status, t.paid_at,
-      EXISTS (
-        SELECT FROM returns WHERE order_id = o.id AND stage = ANY (${undecidedStages})
-      ) AS has_open_return
+      (SELECT count(*) > 0 FROM returns
+       WHERE order_id = o.id AND stage = ANY (${undecidedStages})) AS has_open_return
     FROM orders o LEFT JOIN transfers t ON t.id = o.payout_id
-    WHERE o.store_id = ${storeId} AND ((${isPaidFor}) OR o.payout_id IS NOT NULL) AND o.id < ${before}
+    -- Hidden in a subquery, a large store's id cannot tempt the planner to read everyone's orders.
+    WHERE o.store_id = (SELECT ${storeId}::uuid) AND o.id < ${before}
+      AND ((${isPaidFor}) OR o.payout_id IS NOT NULL)
     ORDER BY o.id DESC LIMIT ${take}`);
 }
 

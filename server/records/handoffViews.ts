@@ -24,9 +24,16 @@ export function readHandoffs(
   skip: number,
   take: number,
 ): Promise<Handoff[]> {
-  return db.rows(sql`
-    ${handoffs} AND t.mode = ${tab === 'open' ? 'human' : 'bot'}
-    ORDER BY t.waiting_since, m.id DESC OFFSET ${skip} LIMIT ${take}`);
+  const page = sql`OFFSET ${skip} LIMIT ${take}`;
+  return db.rows(
+    tab === 'open'
+      ? sql`${handoffs} AND t.mode = 'human' ORDER BY t.waiting_since, m.id DESC ${page}`
+      : sql`
+        ${handoffs} AND t.id = ANY (ARRAY(
+          SELECT id FROM chat_threads WHERE mode = 'bot' AND mode_position > 0
+          ORDER BY mode_at DESC, id DESC ${page}))
+        ORDER BY t.mode_at DESC, t.id DESC`,
+  );
 }
 
 export function readOperators(db: Queries): Promise<{id: string}[]> {

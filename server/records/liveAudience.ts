@@ -51,10 +51,14 @@ export async function forgetOldPresence(db: Queries, now: Date): Promise<void> {
   await db.run(sql`DELETE FROM live_presence WHERE counts_until < ${now}`);
 }
 
+/** The lock keeps a stream from starting unnoticed by a reminder that is being added. */
 export function putReminder(tx: Transaction, liveId: string, userId: string, on: boolean): void {
   tx.send(
     on
-      ? sql`INSERT INTO live_reminders VALUES (${liveId}, ${userId}) ON CONFLICT DO NOTHING`
+      ? sql`
+        INSERT INTO live_reminders
+        SELECT id, ${userId}, status <> 'scheduled' FROM lives WHERE id = ${liveId} FOR SHARE
+        ON CONFLICT DO NOTHING`
       : sql`DELETE FROM live_reminders WHERE live_id = ${liveId} AND user_id = ${userId}`,
   );
 }
@@ -69,9 +73,7 @@ export function readDueReminders(
   db: Queries,
   take: number,
 ): Promise<{id: string; liveId: string}[]> {
-  return db.rows(sql`
-    SELECT r.user_id AS id, r.live_id FROM live_reminders r JOIN lives l ON l.id = r.live_id
-    WHERE l.status IN ('live', 'ended') LIMIT ${take}`);
+  return db.rows(sql`SELECT user_id AS id, live_id FROM live_reminders WHERE due LIMIT ${take}`);
 }
 
 /** False if another process has taken it. */

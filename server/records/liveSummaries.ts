@@ -1,6 +1,7 @@
 import type {LiveSummary} from '../../models/lives';
 import {orderStatuses} from '../../models/orderFlow';
 import {type Queries, sql} from '../platform/database';
+import {forEachValue} from '../platform/eachValue';
 import {firstIdAt} from '../platform/ids';
 
 const LATEST_ORDERS = 20;
@@ -22,12 +23,14 @@ function readAudience(db: Queries, liveId: string): Promise<Audience> {
  * one. They are worked out here so that a checkout has nothing to write.
  */
 function readSales(db: Queries, liveId: string, startedAt: string): Promise<Sale[]> {
+  const since = sql`
+    SELECT * FROM orders
+    WHERE store_id = l.store_id AND status = wanted AND id >= ${firstIdAt(new Date(startedAt))}`;
   return db.rows(sql`
     SELECT o.id, o.code, o.address ->> 'recipient' AS buyer_name, o.subtotal, o.created_at,
       count(*) OVER () AS orders, sum(o.subtotal) OVER () AS revenue_vnd
     FROM lives l
-    JOIN orders o ON o.store_id = l.store_id AND o.status = ANY (${standing})
-      AND o.id >= ${firstIdAt(new Date(startedAt))}
+    CROSS JOIN LATERAL (${forEachValue(standing, since)}) o
     JOIN live_viewers v ON v.live_id = l.id AND v.user_id = o.buyer_id
     WHERE l.id = ${liveId} AND o.created_at >= greatest(l.started_at, v.joined_at)
       AND o.created_at < least('infinity', l.ended_at + interval '30 minutes', (

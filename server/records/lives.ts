@@ -63,8 +63,13 @@ export function readPublicLives(
   take: number,
 ): Promise<LiveRow[]> {
   return db.rows(sql`
-    ${lives} WHERE s.status = 'approved' ${having(query)}
-      AND (l.status = 'live' OR l.status = 'scheduled' AND l.scheduled_at IS NOT NULL)
+    ${lives} WHERE s.status = 'approved' ${having(query)} AND l.id = ANY (ARRAY(
+      SELECT id FROM lives WHERE status = 'live'
+      UNION ALL (
+        SELECT id FROM lives
+        WHERE status = 'scheduled' AND scheduled_at IS NOT NULL
+          AND (SELECT status FROM stores WHERE id = store_id) = 'approved'
+        ORDER BY scheduled_at, id LIMIT ${skip + take})))
     ORDER BY l.status = 'live' DESC, viewers DESC, l.scheduled_at, l.id
     OFFSET ${skip} LIMIT ${take}`);
 }
@@ -125,7 +130,7 @@ export function readChangedSignals(
 
 export function readSilentLives(db: Queries, now: Date, take: number): Promise<{id: string}[]> {
   return db.rows(sql`
-    SELECT id FROM lives WHERE status IN ('scheduled', 'live') AND deadline <= ${now} LIMIT ${take}`);
+    SELECT id FROM lives WHERE deadline <= ${now} ORDER BY deadline LIMIT ${take}`);
 }
 
 /** Only those that are on sale: the one being shown, then the rest by number. */

@@ -2,6 +2,7 @@ import type {OrderEventCode} from '../../models/orderEvents';
 import type {OrderStatus, Party} from '../../models/orderFlow';
 import type {Order, OrderCounts, OrderEvent} from '../../models/orders';
 import {empty, type Queries, type Sql, sql} from '../platform/database';
+import {forEachValue} from '../platform/eachValue';
 
 /** Its lines' `image`s are still ids, and its `actions` are not yet worked out. */
 export type OrderRow = Order;
@@ -95,11 +96,15 @@ export async function readOrdersBetween(
 }
 
 export function countOrdersOf(db: Queries, party: Party): Promise<OrderCounts> {
+  const open = forEachValue(
+    ['pending', 'confirmed', 'shipped'],
+    sql`SELECT status FROM orders o WHERE ${belongsTo(party)} AND status = wanted`,
+  );
   return db.one(sql`
     SELECT count(*) FILTER (WHERE status = 'pending') AS pending,
       count(*) FILTER (WHERE status = 'confirmed') AS confirmed,
       count(*) FILTER (WHERE status = 'shipped') AS shipped
-    FROM orders o WHERE ${belongsTo(party)} AND status IN ('pending', 'confirmed', 'shipped')`);
+    FROM (${open}) open`);
 }
 
 export function readOrderEvents(

@@ -5,6 +5,7 @@ import {type ReturnStage, stagesWith} from '../../models/returnFlow';
 import type {ReturnDetail, ReturnRequest} from '../../models/returns';
 import type {ReturnRate} from '../../models/sellerReturns';
 import {empty, type Queries, type Sql, sql} from '../platform/database';
+import {forEachValue} from '../platform/eachValue';
 
 type WithImageId<Shown> = Omit<Shown, 'image'> & {imageId: string | null};
 
@@ -58,6 +59,13 @@ function seenBy(viewer: Party | 'operator'): Sql {
   return viewer.side === 'buyer' ? sql`buyer_id = ${viewer.id}` : sql`store_id = ${viewer.id}`;
 }
 
+function atStages(viewer: Party | 'operator', stages: ReturnStage[], columns: Sql): Sql {
+  return forEachValue(
+    stages,
+    sql`SELECT ${columns} FROM returns WHERE ${seenBy(viewer)} AND stage = wanted`,
+  );
+}
+
 export function readReturnsOf(
   db: Queries,
   viewer: Party | 'operator',
@@ -83,8 +91,8 @@ export function readReturnsByDeadline(
 ): Promise<ReturnRow[]> {
   return db.rows(sql`
     ${select()} WHERE r.id = ANY (ARRAY(
-      SELECT id FROM returns WHERE ${seenBy(viewer)} AND stage = ANY (${stages})
-        ${after ? sql`AND (deadline, id) > (${after.deadline}, ${after.id})` : empty}
+      SELECT id FROM (${atStages(viewer, stages, sql`id, deadline`)}) waiting
+        ${after ? sql`WHERE (deadline, id) > (${after.deadline}, ${after.id})` : empty}
       ORDER BY deadline, id LIMIT ${take}))
     ORDER BY r.deadline, r.id`);
 }
@@ -95,7 +103,7 @@ export async function countReturnsOf(
   stages: ReturnStage[],
 ): Promise<number> {
   const {count} = await db.one<{count: number}>(sql`
-    SELECT count(*) FROM returns WHERE ${seenBy(party)} AND stage = ANY (${stages})`);
+    SELECT count(*) FROM (${atStages(party, stages, sql`id`)}) counted`);
   return count;
 }
 

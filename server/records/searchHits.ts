@@ -122,13 +122,20 @@ export function hitsInStore(
   before: string,
   take: number,
 ): Sql {
-  const matches = sql`
-    AND (SELECT terms @@ ${condition}::tsquery FROM search_entries WHERE product_id = id)`;
-  return hitsIn(sql`
-    SELECT 1, 0::bigint, 0::bigint, id FROM products
-    WHERE store_id = ${storeId} AND status <> 'archived' AND id < ${before}
-      ${status ? sql`AND status = ${status}` : empty} ${condition ? matches : empty}
-    ORDER BY id DESC LIMIT ${take}`);
+  // Written out, so that a prepared plan can use the index of drafts.
+  const hasStatus = status === 'draft' ? sql`AND status = 'draft'` : sql`AND status = ${status}`;
+  const listed = sql`status <> 'archived' AND id < ${before} ${status ? hasStatus : empty}`;
+  return hitsIn(
+    condition
+      ? sql`
+        SELECT 1, 0::bigint, 0::bigint, met.id FROM (
+          SELECT unnest(search_in_store(${storeId}, ${condition})) AS id ORDER BY 1 DESC) met,
+          LATERAL (SELECT FROM products WHERE id = met.id AND ${listed} OFFSET 0) p
+        ORDER BY met.id DESC LIMIT ${take}`
+      : sql`
+        SELECT 1, 0::bigint, 0::bigint, id FROM products WHERE store_id = ${storeId} AND ${listed}
+        ORDER BY id DESC LIMIT ${take}`,
+  );
 }
 
 export async function isMet(db: Queries, condition: Condition): Promise<boolean> {

@@ -37,20 +37,49 @@ export async function countLowStock(db: Queries, storeId: string): Promise<numbe
   return count;
 }
 
-export function readStockItems(
+export interface StockSearch {
+  /** Empty when nothing is sought. */
+  sku: string;
+  condition: Condition | null;
+}
+
+function meeting(storeId: string, {sku, condition}: StockSearch): Sql {
+  const byTitle = sql`search_in_store(${storeId}, ${condition})`;
+  const bySku = sql`
+    SELECT variant_id FROM skus WHERE store_id = ${storeId} AND lower(sku) = lower(${sku})`;
+  const matches = sql`
+    AND p.id = ANY (ARRAY(
+      SELECT unnest(${byTitle}) UNION SELECT product_id FROM variants WHERE id IN (${bySku})))
+    AND (v.id IN (${bySku})
+      OR (SELECT terms @@ ${condition}::tsquery FROM search_entries WHERE product_id = p.id))`;
+  return sku ? matches : empty;
+}
+
+export function readLowStockItems(
   db: Queries,
   storeId: string,
-  {onlyLow, sku, condition}: {onlyLow: boolean; sku: string; condition: Condition | null},
+  search: StockSearch,
   skip: number,
   take: number,
 ): Promise<StockRow[]> {
-  const matches = sql`
-    AND (lower(k.sku) = lower(${sku})
-      OR (SELECT terms @@ ${condition}::tsquery FROM search_entries WHERE product_id = p.id))`;
   return db.rows(sql`
-    ${itemsOf(storeId, onlyLow ? lowVariantsOf : variantsOf)} ${sku ? matches : empty}
-    ORDER BY ${onlyLow ? sql`l.available,` : empty} p.id DESC, v.position
-    OFFSET ${skip} LIMIT ${take}`);
+    ${itemsOf(storeId, lowVariantsOf)} ${meeting(storeId, search)}
+    ORDER BY l.available, p.id DESC, v.position OFFSET ${skip} LIMIT ${take}`);
+}
+
+/** Those that follow the variant `last`, or the first if there is no such variant. */
+export function readStockItems(
+  db: Queries,
+  storeId: string,
+  search: StockSearch,
+  last: string,
+  take: number,
+): Promise<StockRow[]> {
+  const itsProduct = sql`coalesce((SELECT product_id FROM variants WHERE id = ${last}), ${last})`;
+  return db.rows(sql`
+    ${itemsOf(storeId)} ${meeting(storeId, search)} AND p.id <= ${itsProduct}
+      AND (p.id < ${itsProduct} OR v.position > (SELECT position FROM variants WHERE id = ${last}))
+    ORDER BY p.id DESC, v.position LIMIT ${take}`);
 }
 
 export function findStockItem(

@@ -24,7 +24,8 @@ function movementsOf({id, ownerId}: Owned): Sql {
         WHEN 'refund: return' THEN 'return'
         WHEN 'refund: cancelled' THEN 'cancellation' WHEN 'cover undone' THEN 'cancellation'
         ELSE 'other' END AS kind
-    FROM orders o JOIN ledger l ON l.subject_id = o.id AND l.account = 'order'
+    -- OFFSET keeps the planner off the whole market's ledger.
+    FROM orders o, LATERAL (SELECT * FROM ledger WHERE subject_id = o.id AND account = 'order' OFFSET 0) l
     WHERE o.store_id = ${id} AND l.reason <> 'earned'
     UNION ALL
     SELECT l.at, l.movement_id, -l.amount, o.code, '', 'return'

@@ -28,8 +28,8 @@ export const communityHoldings: Holding[] = [
   },
   {
     table: 'notifications',
-    where: sql`notice -> 'values' ->> 'replyId' IN (${myPosts}) AND user_id IN (
-      SELECT p.author_id FROM posts r JOIN posts p ON p.id = r.parent_id WHERE r.author_id = ${me})`,
+    where: sql`notice -> 'values' ->> 'replyId' = ANY (ARRAY(${myPosts}))
+      AND notice -> 'values' ->> 'replyId' IS NOT NULL`,
     exported: {not: "Others' notices of these replies, which name their author"},
     erased: 'rows',
   },

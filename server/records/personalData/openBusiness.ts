@@ -1,26 +1,33 @@
 import type {Obstacle, ObstacleKind} from '../../../models/security';
 import {join, type Queries, type Sql, sql} from '../../platform/database';
+import {forEachValue} from '../../platform/eachValue';
 import {me, mine, withOwnRows} from './holding';
 import {aboutMyMoney} from './money';
 
-const underWay = sql`status IN ('pending', 'confirmed', 'shipped')`;
+const sides = {buying: sql`buyer_id = ${me}`, selling: sql`store_id = (TABLE my_store)`};
+const eitherSide = sql`(${sides.buying} OR ${sides.selling})`;
+const underWay = (side: Sql): Sql =>
+  forEachValue(
+    ['pending', 'confirmed', 'shipped'],
+    sql`SELECT NULL AS ending FROM orders WHERE ${side} AND status = wanted`,
+  );
 const unsent = sql`transfers WHERE ${mine} AND status <> 'paid'`;
 const windowEnd = sql`delivered_at + longest_return_days * interval '24 hours'`;
 
 /** Each gives a row for every open thing: when it ends by itself, or null. */
 function openThings(now: Date): Record<ObstacleKind, Sql> {
   return {
-    orders: sql`SELECT NULL FROM orders WHERE buyer_id = ${me} AND ${underWay}`,
-    sales: sql`SELECT NULL FROM orders WHERE store_id = (TABLE my_store) AND ${underWay}`,
+    orders: underWay(sides.buying),
+    sales: underWay(sides.selling),
     payments: sql`
       SELECT CASE WHEN expires_at > ${now} THEN expires_at END FROM payments
       WHERE checkout_id IN (TABLE my_checkouts) AND status <> 'paid'
         AND (check_at IS NOT NULL OR expires_at > ${now})`,
     returnWindows: sql`
       SELECT ${windowEnd} FROM orders
-      WHERE id IN (TABLE my_orders) AND ${windowEnd} >= ${now} AND refunded_vnd < subtotal`,
+      WHERE ${eitherSide} AND ${windowEnd} >= ${now} AND refunded_vnd < subtotal`,
     returns: sql`
-      SELECT NULL FROM returns WHERE id IN (TABLE my_returns) AND stage NOT IN ('refunded', 'closed')`,
+      SELECT NULL FROM returns WHERE ${eitherSide} AND stage NOT IN ('refunded', 'closed')`,
     refunds: sql`SELECT NULL FROM ${unsent} AND NOT is_payout`,
     payouts: sql`
       SELECT NULL FROM ${unsent} AND is_payout AND amount > 0

@@ -58,9 +58,8 @@ export const tradeHoldings: Holding[] = [
   {table: 'return_events', where: ofMyReturns, exported: {as: 'return_events'}, erased: noNote},
   {
     table: 'notifications',
-    where: sql`user_id IN (TABLE my_counterparts) AND notice #>> '{values,note}' <> ''
-      AND right(notice ->> 'link', 36) IN (
-        SELECT id::text FROM my_orders UNION SELECT id::text FROM my_returns)`,
+    where: sql`notice #>> '{values,note}' <> '' AND right(notice ->> 'link', 36) = ANY (ARRAY(
+      SELECT id::text FROM my_orders UNION SELECT id::text FROM my_returns))`,
     exported: {not: "The other side's copies of the notes in timelines"},
     erased: {set: sql`notice = jsonb_set(notice, '{values,note}', '""')`},
   },

@@ -4,9 +4,14 @@ import {found} from '../../../models/refusals';
 import type {StockItem, StockMove, StockQuery} from '../../../models/stock';
 import {matchesAtAll} from '../../language/tiers';
 import {wordsOf} from '../../language/words';
-import {byOffset, mapPage, pageFrom, readCursor} from '../../platform/cursors';
+import {byOffset, mapPage, newestFirst, pageFrom, readCursor} from '../../platform/cursors';
 import type {Queries} from '../../platform/database';
-import {findStockItem, readStockItems, readStockMoves} from '../../records/stockViews';
+import {
+  findStockItem,
+  readLowStockItems,
+  readStockItems,
+  readStockMoves,
+} from '../../records/stockViews';
 import type {Context, Seller} from '../context';
 import {withPicture} from '../steps/pictures';
 
@@ -16,14 +21,11 @@ export async function listStock(
   query: StockQuery,
 ): Promise<Page<StockItem>> {
   const words = wordsOf(query.q);
-  const wanted = {
-    onlyLow: query.tab === 'low',
-    sku: query.q,
-    condition: words.length > 0 ? matchesAtAll(words) : null,
-  };
-  const page = await byOffset(query, (skip, take) =>
-    readStockItems(context.database, seller.storeId, wanted, skip, take),
-  );
+  const search = {sku: query.q, condition: words.length > 0 ? matchesAtAll(words) : null};
+  const [{database}, {storeId}] = [context, seller];
+  const page = await (query.tab === 'low'
+    ? byOffset(query, (skip, take) => readLowStockItems(database, storeId, search, skip, take))
+    : newestFirst(query, (last, take) => readStockItems(database, storeId, search, last, take)));
   return mapPage(page, row => withPicture(context, row));
 }
 
