@@ -83,7 +83,10 @@ export async function createServer({
   });
   const rooms = openRooms(context);
   const closeExpiredSockets = await mountSocket(http, context, rooms);
-  endpoints.forEach(endpoint => endpoint.mount(http, context));
+  const reading = {...context, database: {...database, ...database.forReaders}};
+  endpoints.forEach(({contract, mount}) =>
+    mount(http, contract.method === 'GET' ? reading : context),
+  );
   if (consoleFolder) {
     const root = resolve(consoleFolder);
     await http.register(staticFiles, {root, prefix: '/console', redirect: true});

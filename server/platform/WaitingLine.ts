@@ -10,6 +10,8 @@ export interface LineRules {
   /** A line that has not moved for this long turns everyone away, until it moves again. */
   patienceMs: number;
   mostWaiting?: number;
+  /** Lanes take turns, so that a crowd in one does not hold up the others. */
+  lanes?: number;
 }
 
 interface Waiter {
@@ -21,20 +23,25 @@ interface Waiter {
 /** Serves a few at a time, in order. A long line that moves is a burst; one that stands is a fault. */
 export class WaitingLine {
   private taken = 0;
-  private readonly waiters: Waiter[] = [];
+  private readonly lanes: Waiter[][];
+  private turn = 0;
   // Counted in looks and not by the clock, so that a pause of this process is not taken for a stall.
   private stillForMs = 0;
   private watch?: NodeJS.Timeout;
 
-  constructor(private readonly rules: LineRules) {}
-
-  get waiting(): number {
-    return this.waiters.length;
+  constructor(private readonly rules: LineRules) {
+    this.lanes = Array.from({length: rules.lanes ?? 1}, () => []);
   }
 
-  get longestWaitMs(): number {
-    const [first] = this.waiters;
-    return first ? performance.now() - first.since : 0;
+  get waiting(): number {
+    return this.lanes.reduce((sum, lane) => sum + lane.length, 0);
+  }
+
+  /** Whether a lane is this long, or its first has waited this long. */
+  isPast(length: number, waitMs: number, lane = 0): boolean {
+    const waiters = this.lanes[lane];
+    const first = waiters?.[0];
+    return !!first && (waiters.length >= length || performance.now() - first.since >= waitMs);
   }
 
   /** For how long every place has been held while others wanted one. */
@@ -42,12 +49,12 @@ export class WaitingLine {
     return this.stillForMs;
   }
 
-  /** Rejects with `Unavailable` if there is no place to be had. `ahead` passes those who wait. */
-  async run<T>(work: () => Promise<T>, ahead = false): Promise<T> {
+  /** Rejects with `Unavailable` if there is no place to be had. */
+  async run<T>(work: () => Promise<T>, lane = 0): Promise<T> {
     if (this.taken < this.rules.places) {
       this.taken += 1;
     } else {
-      await this.wait(ahead);
+      await this.wait(lane);
     }
     try {
       return await work();
@@ -56,26 +63,27 @@ export class WaitingLine {
     }
   }
 
-  private wait(ahead: boolean): Promise<void> {
+  private wait(lane: number): Promise<void> {
     const {name, patienceMs, mostWaiting = Infinity} = this.rules;
     if (this.stillForMs >= patienceMs || this.waiting >= mostWaiting) {
       throw new Unavailable(`The line for ${name} takes no more.`);
     }
     this.watch ??= setInterval(() => this.look(), LOOK_EVERY_MS).unref();
     return new Promise((admit, refuse) => {
-      const since = (ahead ? this.waiters[0]?.since : undefined) ?? performance.now();
-      this.waiters[ahead ? 'unshift' : 'push']({since, admit, refuse});
+      this.lanes[lane]?.push({since: performance.now(), admit, refuse});
     });
   }
 
   private handOn(): void {
     this.stillForMs = 0;
-    const next = this.waiters.shift();
-    if (next) {
-      next.admit();
-    } else {
-      this.taken -= 1;
+    for (let tried = 0; tried < this.lanes.length; tried++) {
+      this.turn = (this.turn + 1) % this.lanes.length;
+      const next = this.lanes[this.turn]?.shift();
+      if (next) {
+        return next.admit();
+      }
     }
+    this.taken -= 1;
   }
 
   private look(): void {
@@ -87,7 +95,12 @@ export class WaitingLine {
     this.stillForMs += LOOK_EVERY_MS;
     if (this.stillForMs >= this.rules.patienceMs) {
       const why = new Unavailable(`The line for ${this.rules.name} has stopped moving.`);
-      this.waiters.splice(0).forEach(waiter => waiter.refuse(why));
+      this.lanes.flatMap(lane => lane.splice(0)).forEach(waiter => waiter.refuse(why));
     }
   }
+}
+
+/** For work that takes much memory or CPU, such as drawing a picture or reading a workbook. */
+export function lineForHeavyWork(name: string, places: number): WaitingLine {
+  return new WaitingLine({name, places, patienceMs: 30_000, mostWaiting: 200});
 }

@@ -15,13 +15,13 @@ export function connectingTo(url: string): pg.ClientConfig {
   };
 }
 
-// A broken connection, a shutdown or start-up, no room for us, or a standby after a failover.
-const OUTAGE_STATES = /^(08|57P0[1235]|53|25P03|25006)/;
+// A broken connection, a shutdown or start-up, no room for us, a lock that never came, or a standby.
+const OUTAGE_STATES = /^(08|57P0[1235]|53|55P03|25P03|25006)/;
 const NETWORK_CODES = /^(ECONN|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENETUNREACH|EAI_AGAIN)/;
 // pg gives these no code.
 const LOST = /^(Connection terminated|timeout e|Query read timeout|Client .* not queryable)/;
 
-/** Whether an error of pg's says that the database is out of reach, and nothing of the statement. */
+/** Whether an error of pg's says that the database cannot serve us now, and nothing of the statement. */
 export function isOutage(error: unknown): boolean {
   if (!(error instanceof Error)) {
     return false;

@@ -24,10 +24,22 @@ export interface Transaction extends Queries {
 /** `work` runs again after a deadlock, so it must act only through `tx`. */
 export type Transact = <T>(work: (tx: Transaction) => Promise<T>) => Promise<T>;
 
-export interface Database extends Queries, Pick<Pool, 'isBehind' | 'load' | 'close'> {
-  transaction: Transact;
+interface Statements extends Queries {
   /** For reads by key. Those of requests that arrive together share a round trip. */
   lookUps: Queries;
+}
+
+export interface Database extends Statements, Pick<Pool, 'isBehind' | 'load' | 'close'> {
+  transaction: Transact;
+  /** The same, for a request that only reads. They do not wait behind a crowd of buyers. */
+  forReaders: Statements;
+}
+
+function statementsOver(lend: Pool['forStatement']): Statements {
+  return {
+    ...queriesOn(statement => lend(client => runStatement(client, statement))),
+    lookUps: queriesOn(gatherStatements(lend)),
+  };
 }
 
 async function runTransaction<T>(
@@ -73,7 +85,7 @@ async function runTransaction<T>(
 }
 
 export function openDatabase(options: DatabaseOptions, clock: Clock, log: Logger): Database {
-  const {forStatement, forTransaction, ...pool} = openPool(options, log);
+  const {forStatement, forReader, forTransaction, ...pool} = openPool(options, log);
 
   async function transact<T>(work: (tx: Transaction) => Promise<T>, tries: number): Promise<T> {
     try {
@@ -92,8 +104,8 @@ export function openDatabase(options: DatabaseOptions, clock: Clock, log: Logger
   }
 
   return {
-    ...queriesOn(statement => forStatement(client => runStatement(client, statement))),
-    lookUps: queriesOn(gatherStatements(forStatement)),
+    ...statementsOver(forStatement),
+    forReaders: statementsOver(forReader),
     transaction: work => transact(work, MOST_TRIES),
     ...pool,
   };

@@ -6,11 +6,11 @@ import {GatheringSocket} from './GatheringSocket';
 import {Unavailable} from './Unavailable';
 import {WaitingLine} from './WaitingLine';
 
-const LOCK_NOT_GRANTED = '55P03';
 const SHARE_KEPT_FOR_READS = 0.2;
 // More than the largest crowd that we promise to serve, so that a burst waits its turn.
 const MOST_WAITING = 3000;
 const DEAD_AFTER = 30 * SECOND;
+const [READING, CHANGING, BEGINNING] = [0, 1, 2];
 
 export interface DatabaseOptions {
   url: string;
@@ -22,6 +22,8 @@ type Work<T> = (client: pg.PoolClient) => Promise<T>;
 /** Lends connections. A wait that is hopeless and an outage both reject with `Unavailable`. */
 export interface Pool {
   forStatement<T>(work: Work<T>): Promise<T>;
+  /** In a lane of its own. */
+  forReader<T>(work: Work<T>): Promise<T>;
   /** Transactions can wait on each other's locks, so they never get every connection. */
   forTransaction<T>(work: Work<T>): Promise<T>;
   /** Whether a new request would wait for longer than a client does. */
@@ -30,8 +32,8 @@ export interface Pool {
   close(): Promise<void>;
 }
 
-function isTooLong(line: WaitingLine): boolean {
-  return line.waiting >= MOST_WAITING || line.longestWaitMs >= PATIENCE;
+function isTooLong(line: WaitingLine, lane?: number): boolean {
+  return line.isPast(MOST_WAITING, PATIENCE, lane);
 }
 
 export function openPool({url, connections}: DatabaseOptions, log: Logger): Pool {
@@ -57,7 +59,12 @@ export function openPool({url, connections}: DatabaseOptions, log: Logger): Pool
   pool.on('connect', client => client.on('error', reportLoss));
   pool.on('error', () => {}); // The connection has reported it.
 
-  const everyone = new WaitingLine({name: 'a connection', places: connections, patienceMs: 2500});
+  const everyone = new WaitingLine({
+    name: 'a connection',
+    places: connections,
+    patienceMs: 2500,
+    lanes: 3,
+  });
   const transactions = new WaitingLine({
     name: 'a transaction',
     places: connections - Math.round(connections * SHARE_KEPT_FOR_READS),
@@ -82,7 +89,7 @@ export function openPool({url, connections}: DatabaseOptions, log: Logger): Pool
       return await work(client);
     } catch (error) {
       isBroken = isOutage(error);
-      if (isBroken || (error instanceof pg.DatabaseError && error.code === LOCK_NOT_GRANTED)) {
+      if (isBroken) {
         unavailable(error);
       }
       throw error;
@@ -92,10 +99,13 @@ export function openPool({url, connections}: DatabaseOptions, log: Logger): Pool
   }
 
   return {
-    forStatement: work => everyone.run(() => lend(work)),
-    // It has waited once already.
-    forTransaction: work => transactions.run(() => everyone.run(() => lend(work), true)),
-    isBehind: writes => isTooLong(everyone) || (writes && isTooLong(transactions)),
+    forStatement: work => everyone.run(() => lend(work), CHANGING),
+    forReader: work => everyone.run(() => lend(work), READING),
+    forTransaction: work => transactions.run(() => everyone.run(() => lend(work), BEGINNING)),
+    isBehind: writes =>
+      writes
+        ? isTooLong(everyone, CHANGING) || isTooLong(transactions)
+        : isTooLong(everyone, READING),
     load: () => ({
       open: pool.totalCount,
       idle: pool.idleCount,

@@ -103,12 +103,17 @@ test('a pool that stands still refuses those who wait, and serves again once it 
   expect((await look()).status).toBe(200);
 });
 
-test('with 3,000 waiting a new request is turned away, and all who wait are served', async () => {
-  const {crowd} = await holding('LOCK TABLE stock_levels', async () => {
-    const waiting = times(3005, () => market.database.run(sql`SELECT FROM stock_levels LIMIT 1`));
-    expectBusy(await look());
-    return {crowd: waiting};
+test('with 3,000 changes waiting, another is turned away, a reader goes ahead, and all are served', async () => {
+  let served = 0;
+  const read = () => sql`SELECT FROM stock_levels LIMIT 1`;
+  const {crowd, reader} = await holding('LOCK TABLE stock_levels', async () => {
+    const waiting = times(3005, () => market.database.run(read()).finally(() => served++));
+    expectBusy(await market.guest.send(quoteRoute));
+    return {crowd: waiting, reader: look().then(({status}) => ({status, after: served}))};
   });
+  const {status, after} = await reader;
+  expect(status).toBe(200);
+  expect(after).toBeLessThan(1500);
   expect(new Set(await crowd)).toEqual(new Set([1]));
 });
 

@@ -44,6 +44,14 @@ test('a line that stands turns everyone away until it moves, and loses no place'
   expect(line.waiting).toBe(1);
 });
 
+test('lanes take turns', async () => {
+  const line = new WaitingLine({...rules, places: 1, lanes: 2});
+  const served: number[] = [];
+  [0, 0, 0, 0, 1, 1].forEach(lane => line.run(taking(10), lane).then(() => served.push(lane)));
+  await vi.runAllTimersAsync();
+  expect(served).toEqual([0, 1, 0, 1, 0, 0]);
+});
+
 test('a full line takes no more', async () => {
   const line = new WaitingLine({...rules, mostWaiting: 1});
   [1, 2, 3].forEach(() => line.run(taking(100)));

@@ -1,5 +1,4 @@
 import {readFile} from 'node:fs/promises';
-import limitConcurrency from 'p-limit';
 import type {Fault} from '../../../models/importFaults';
 import {
   IMPORT_SAMPLE,
@@ -12,6 +11,7 @@ import {sumOf} from '../../../models/money';
 import {RETURN_DAYS, WEIGHT} from '../../../models/sellerProducts';
 import {fold} from '../../language/fold';
 import {newIdAt} from '../../platform/ids';
+import {lineForHeavyWork} from '../../platform/WaitingLine';
 import {findProductsByKeys, readKeyedProducts} from '../../records/catalogueViews';
 import {readCategories} from '../../records/categories';
 import {deleteOlderPreviews, insertBatch, insertFaults, insertImport} from '../../records/imports';
@@ -28,7 +28,7 @@ const PREVIEWS_KEPT = 3;
 const trialChoices = {category: 'other', returnDays: RETURN_DAYS.least, weightGrams: WEIGHT.least};
 
 // A large file is large in memory too, so few are held at a time.
-const inTurn = limitConcurrency(2);
+const line = lineForHeavyWork('an import', 2);
 
 function* batchesOf(products: SheetProduct[]): Generator<SheetProduct[]> {
   let [start, variants] = [0, 0];
@@ -84,7 +84,7 @@ export function previewImport(
   path: string,
   view: 'whole' | 'brief',
 ): Promise<ImportDetail> {
-  return inTurn(async () => {
+  return line.run(async () => {
     const categories = (await readCategories(context.database)).flatMap(({id, vi, en}) =>
       [vi, en].map(name => [fold(name), id] as const),
     );

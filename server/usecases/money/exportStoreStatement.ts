@@ -1,4 +1,3 @@
-import limitConcurrency from 'p-limit';
 import type {User} from '../../../models/accounts';
 import {groupDigits} from '../../../models/money';
 import {found, invalidField, Refusal} from '../../../models/refusals';
@@ -13,6 +12,7 @@ import {
 import {later, MINUTE} from '../../../models/time';
 import {MOST_MOVEMENTS, renderStoreStatement} from '../../documents/storeStatement';
 import type {Download} from '../../platform/http/downloads';
+import {lineForHeavyWork} from '../../platform/WaitingLine';
 import {audit} from '../../records/auditLog';
 import {findStore} from '../../records/stores';
 import {readMovements, readOpening} from '../../records/storeStatementViews';
@@ -21,7 +21,7 @@ import {checkLink, signLink} from '../steps/signedLinks';
 
 const LINK_LIFETIME = 2 * MINUTE;
 // Each holds a database connection until its last row is packed.
-const inTurn = limitConcurrency(2);
+const line = lineForHeavyWork('a statement', 2);
 
 export async function listStatementMonths(
   {database, clock}: Context,
@@ -62,13 +62,15 @@ export async function exportStoreStatement(
 ): Promise<Download> {
   checkLink(context, `statement ${storeId} ${month}`, link);
   const span = spanOfMonth(month);
-  return inTurn(context.database.transaction<Download>, async tx => {
-    const store = found(await findStore(tx, storeId));
-    const {balance: opening, movements: count} = await readOpening(tx, store, span);
-    if (count > MOST_MOVEMENTS) {
-      throw new Refusal('statement_too_long', {values: {limit: groupDigits(MOST_MOVEMENTS)}});
-    }
-    const movements = readMovements(tx, store, span);
-    return renderStoreStatement({store, month, now: tx.now, opening, movements}, lang);
-  });
+  return line.run(() =>
+    context.database.transaction<Download>(async tx => {
+      const store = found(await findStore(tx, storeId));
+      const {balance: opening, movements: count} = await readOpening(tx, store, span);
+      if (count > MOST_MOVEMENTS) {
+        throw new Refusal('statement_too_long', {values: {limit: groupDigits(MOST_MOVEMENTS)}});
+      }
+      const movements = readMovements(tx, store, span);
+      return renderStoreStatement({store, month, now: tx.now, opening, movements}, lang);
+    }),
+  );
 }

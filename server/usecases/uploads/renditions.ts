@@ -1,7 +1,8 @@
 import {readFile} from 'node:fs/promises';
-import limitConcurrency from 'p-limit';
 import {Refusal} from '../../../models/refusals';
 import {PICTURE_SIDE} from '../../../models/uploads';
+import {Unavailable} from '../../platform/Unavailable';
+import {lineForHeavyWork} from '../../platform/WaitingLine';
 
 const MOST_MEGAPIXELS = 52;
 const SMALL_SIDE = 384;
@@ -18,7 +19,7 @@ export function fileNameOf(id: string, size: Size): string {
 }
 
 // Decoded pictures are large, so few are held at a time.
-const inTurn = limitConcurrency(2);
+const line = lineForHeavyWork('a picture', 2);
 
 /** Bytes, or the path of a file. */
 export type Original = Buffer | string;
@@ -48,7 +49,10 @@ async function render(original: Original): Promise<Record<Size, Buffer>> {
 
 /** The picture upright, resized and without its metadata, whatever its file was called. */
 export function renderPicture(original: Original): Promise<Record<Size, Buffer>> {
-  return inTurn(render, original).catch((error: unknown) => {
-    throw error instanceof Refusal ? error : new Refusal('not_a_picture', {field: 'file'});
-  });
+  return line
+    .run(() => render(original))
+    .catch((error: unknown) => {
+      const isKnown = error instanceof Refusal || error instanceof Unavailable;
+      throw isKnown ? error : new Refusal('not_a_picture', {field: 'file'});
+    });
 }
