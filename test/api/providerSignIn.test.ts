@@ -1,5 +1,6 @@
 import {createHash} from 'node:crypto';
 import {expect, onTestFinished, test} from 'vitest';
+import {startDevServer} from '../../dev/server/startDevServer';
 import {meRoute, requestCodeRoute, verifyCodeRoute} from '../../models/accounts';
 import {
   finishProviderSignInRoute as finishRoute,
@@ -12,12 +13,13 @@ import {notificationsRoute} from '../../models/notifications';
 import {aboutRoute} from '../../models/system';
 import {MINUTE} from '../../models/time';
 import {changingNothing} from '../support/audits';
+import {Client} from '../support/Client';
 import {signInByCode, ticketFrom, visitProvider} from '../support/identity';
 import {openMarket} from '../support/market';
 import {newPhone} from '../support/samples';
 
 const market = await openMarket();
-const {guest, standIns, server} = market;
+const {guest, standIns} = market;
 const stale = {status: 400, code: 'provider_answer_stale'};
 
 async function linked(email: string) {
@@ -126,11 +128,14 @@ test('the return page leads only to the app, whatever it is given', async () => 
 });
 
 test('without an issuer it is neither named nor served', async () => {
-  const {identityProvider} = server.context;
-  server.context.identityProvider = undefined;
-  onTestFinished(() => {
-    server.context.identityProvider = identityProvider;
+  const surroundings = {identityProvider: undefined};
+  const plain = await startDevServer({
+    databaseUrl: market.databaseUrl,
+    connections: 2,
+    surroundings,
   });
-  expect(await guest.call(aboutRoute)).toMatchObject({identityProvider: null});
-  expect(await guest.refusal(startRoute)).toMatchObject({status: 404});
+  onTestFinished(plain.close);
+  const visitor = new Client(plain.url);
+  expect(await visitor.call(aboutRoute)).toMatchObject({identityProvider: null});
+  expect(await visitor.refusal(startRoute)).toMatchObject({status: 404});
 });
