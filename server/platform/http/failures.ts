@@ -6,6 +6,8 @@ import {languageOf} from './requests';
 
 export const LARGEST_BODY_KB = 256;
 
+const PARTNER_PAUSE_SECONDS = 5;
+
 export const busy = new Refusal('busy', {retryAfterSeconds: 2});
 
 function refusalFor(error: Error & {code?: string; statusCode?: number}): Refusal {
@@ -33,8 +35,9 @@ export function sendFailure(error: Error, request: FastifyRequest, reply: Fastif
     quietUntil = performance.now() + SECOND;
     request.log.warn({err: error}, 'Requests are being refused with 503');
   }
-  if (refusal.details.retryAfterSeconds !== undefined) {
-    reply.header('retry-after', refusal.details.retryAfterSeconds);
+  const {retryAfterSeconds = refusal.status === 503 ? PARTNER_PAUSE_SECONDS : 0} = refusal.details;
+  if (retryAfterSeconds > 0) {
+    reply.header('retry-after', retryAfterSeconds);
   }
   reply
     .status(refusal.status)
