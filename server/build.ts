@@ -16,6 +16,9 @@ export async function buildServer(folder: string): Promise<void> {
     format: 'esm',
     // What is imported only when needed stays in a file of its own.
     splitting: true,
+    // Node keeps the text in memory. Names stay, for the stacks in logs.
+    minifyWhitespace: true,
+    lineLimit: 200,
     sourcemap: true,
   });
   for (const name of ['migrations', 'documents']) {

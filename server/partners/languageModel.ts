@@ -1,6 +1,6 @@
-import {Agent, request} from 'undici';
 import {z} from 'zod';
 import {SECOND} from '../../models/time';
+import {httpPoster} from './httpClient';
 
 const LARGEST_ANSWER_BYTES = 256 * 1024;
 const MOST_TOKENS = 1024;
@@ -54,12 +54,11 @@ export function modelOverHttp({
   key,
   timeoutMs = 12 * SECOND,
 }: ModelLink): LanguageModel {
-  const dispatcher = new Agent({maxResponseSize: LARGEST_ANSWER_BYTES, connections: 128});
+  const post = httpPoster({maxResponseSize: LARGEST_ANSWER_BYTES, connections: 128});
   return {
     timeoutMs,
     async complete(messages, tools, signal) {
-      const response = await request(`${url}/chat/completions`, {
-        method: 'POST',
+      const response = await post(`${url}/chat/completions`, {
         headers: {'content-type': 'application/json', authorization: key && `Bearer ${key}`},
         body: JSON.stringify({
           model,
@@ -70,7 +69,6 @@ export function modelOverHttp({
           temperature: 0,
           max_tokens: MOST_TOKENS,
         }),
-        dispatcher,
         signal,
       });
       if (response.statusCode !== 200) {

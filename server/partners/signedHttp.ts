@@ -1,11 +1,11 @@
 import {createHmac} from 'node:crypto';
 import type {IncomingHttpHeaders} from 'node:http';
-import {Agent, request} from 'undici';
 import type {z} from 'zod';
 import {MINUTE, SECOND} from '../../models/time';
 import type {Clock} from '../platform/clock';
 import {sameSecretText} from '../platform/signing';
 import {WaitingLine} from '../platform/WaitingLine';
+import {httpPoster} from './httpClient';
 
 const LARGEST_CLOCK_GAP = 5 * MINUTE;
 const TIME_OUT = 5 * SECOND;
@@ -54,7 +54,7 @@ export function isSignedAndFresh(
   );
 }
 
-const dispatcher = new Agent();
+const post = httpPoster();
 
 // One for each partner, so that one that hangs holds a bounded number of our sockets.
 const lines = new Map<string, WaitingLine>();
@@ -78,13 +78,7 @@ export function callPartner<Answer extends z.ZodType>(
     signal.throwIfAborted();
     const body = JSON.stringify(payload);
     const headers = signedHeaders(secret, clock.now(), {operation, body});
-    const response = await request(`${url}/${operation}`, {
-      method: 'POST',
-      headers,
-      body,
-      signal,
-      dispatcher,
-    });
+    const response = await post(`${url}/${operation}`, {headers, body, signal});
     if (response.statusCode !== 200) {
       await response.body.dump();
       throw new Error(`The partner answered ${operation} with status ${response.statusCode}.`);

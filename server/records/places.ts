@@ -3,6 +3,7 @@ import type {default as addresses, Ward, WardMapping} from 'vietnam-address-data
 import {withoutKind} from '../../models/places';
 import {found} from '../../models/refusals';
 import {fold} from '../language/fold';
+import {once} from '../platform/once';
 
 export interface Name {
   text: string;
@@ -115,10 +116,10 @@ function loadParts(): Map<string, Parts> {
   );
 }
 
-let parts: Map<string, Parts> | undefined;
+const parts = once(loadParts);
 
 function partsOf(code: string): Parts {
-  return found((parts ??= loadParts()).get(code));
+  return found(parts().get(code));
 }
 
 export const provinces = byCodeInNameOrder<ProvinceRegion>(

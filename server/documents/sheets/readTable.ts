@@ -2,7 +2,6 @@ import {Refusal} from '../../../models/refusals';
 import {MOST_SHEET_ROWS, tooManyRows} from '../../../models/sheets';
 import {fold} from '../../language/fold';
 import {csvReadings, isText} from './readCsv';
-import {workbookSheets} from './readWorkbook';
 import {type Cell, isFilled, type Sheet, type SheetRow} from './sheet';
 
 export const ROWS_ABOVE_HEADER = 50;
@@ -54,7 +53,9 @@ export function isWorkbook(bytes: Buffer): boolean {
 
 /** A workbook's sheets, or each way to read a text. */
 export async function sheetsOf(bytes: Buffer): Promise<Sheet[]> {
-  return isWorkbook(bytes) ? workbookSheets(bytes) : csvReadings(bytes);
+  return isWorkbook(bytes)
+    ? (await import('./readWorkbook')).workbookSheets(bytes)
+    : csvReadings(bytes);
 }
 
 /** `refusal`, unless the file is no sheet at all. */

@@ -1,5 +1,4 @@
 import escapeXml from 'escape-html';
-import {Zip, ZipDeflate} from 'fflate';
 import type {Cell} from './sheet';
 
 const SCHEMAS = 'http://schemas.openxmlformats.org';
@@ -73,6 +72,7 @@ export async function writeWorkbook(
   columns: WorkbookColumn[],
   pages: AsyncIterable<(Cell | null)[][]> | Iterable<(Cell | null)[][]>,
 ): Promise<Buffer> {
+  const {Zip, ZipDeflate} = await import('fflate');
   const packed: Uint8Array[] = [];
   const zip = new Zip((error, piece) => {
     if (error) {

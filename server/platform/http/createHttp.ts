@@ -39,6 +39,10 @@ const WEBHOOKS_PER_REQUEST = 20;
 
 const overloaded = new Unavailable('The server is overloaded.');
 
+function noSchemas(): never {
+  throw new Error('Routes take their schemas from their contracts.');
+}
+
 export async function createHttp(options: HttpOptions): Promise<FastifyInstance> {
   const http = Fastify({
     loggerInstance: options.log,
@@ -52,6 +56,8 @@ export async function createHttp(options: HttpOptions): Promise<FastifyInstance>
     requestTimeout: 2 * MINUTE,
     // While it stops, it answers what still comes and then closes the connection.
     return503OnClosing: false,
+    // Contracts validate with zod, so Fastify need not load its own compilers.
+    schemaController: {compilersFactory: {buildValidator: noSchemas, buildSerializer: noSchemas}},
     frameworkErrors: (error, request, reply) =>
       sendFailure(error, request, withAnswerHeaders(reply)),
   });

@@ -1,6 +1,7 @@
 import {withoutKind} from '../../../models/places';
 import {spell} from '../../language/assistant/names';
 import {saysAt, type Word, wordsOf} from '../../language/words';
+import {once} from '../../platform/once';
 import {type ProvinceRegion, provinces, type Region} from '../../records/places';
 
 /** A province, and a ward that stands for the part of it that was named. */
@@ -23,7 +24,7 @@ const LEADS_TO_PLACE = new Set(
   'o tai ve ra vao di den toi len xuong ship giao tp pho xa huyen quan vuc to in'.split(' '),
 );
 
-let placesByFirstWord: Map<string, PlaceName[]> | undefined;
+const placesByFirstWord = once(indexPlaces);
 
 /** Provinces come before the former provinces, and those before the former districts. */
 function indexPlaces(): Map<string, PlaceName[]> {
@@ -58,7 +59,7 @@ function indexPlaces(): Map<string, PlaceName[]> {
 
 /** The last place that a message names, since addresses end in the province, and the rest of it. */
 export function readDestination(text: string): {destination?: Destination; rest: string} {
-  const index = (placesByFirstWord ??= indexPlaces());
+  const index = placesByFirstWord();
   const words = wordsOf(text);
   let destination: Destination | undefined;
   let rest = text;
