@@ -1,4 +1,6 @@
+import {LRUCache} from 'lru-cache';
 import type {Product, Variant} from '../../models/products';
+import {found} from '../../models/refusals';
 import {type Queries, type Sql, sql} from '../platform/database';
 
 /** Its `images` are still ids and its `province` a code. */
@@ -59,18 +61,66 @@ interface RankedProduct {
   rank: [tier: number, key: number, position: number];
 }
 
-/** The products of a set of `search_hit` rows, in its order, as they are now. */
+/** PostgreSQL's own stamps, which change with every write to the product's row or its store's. */
+const version = sql`p.xmin::text || ' ' || s.xmin::text`;
+
+interface Described {
+  version: string;
+  product: ProductRow;
+}
+
+// Building a product's text costs the database twice as much as finding it.
+const described = new LRUCache<string, Described>({
+  maxSize: 16 * 2 ** 20,
+  sizeCalculation: ({product: {title, description, images}}) =>
+    600 + 2 * (title.length + description.length) + 64 * images.length,
+});
+
+function describe(db: Queries, ids: string[]): Promise<Described[]> {
+  return db.rows(sql`
+    SELECT ${version} AS version, to_json(product) AS product
+    FROM products p JOIN stores s ON s.id = p.store_id,
+    LATERAL (SELECT ${totals} ${itsVariants}) t, LATERAL (SELECT ${columns}) product
+    WHERE p.id = ANY ((SELECT ${ids}::uuid[])::uuid[])`);
+}
+
+type Hit = [
+  id: string,
+  version: string,
+  price: number,
+  memberPrice: number | null,
+  stock: number,
+  sold: number,
+  ...rank: RankedProduct['rank'],
+];
+
+/**
+ * The products of a set of `search_hit` rows, in its order, as they are now. Prices and stock are
+ * read every time, and the rest whenever its rows have changed.
+ */
 export async function readProducts(db: Queries, hits: Sql): Promise<RankedProduct[]> {
-  // One JSON value is much cheaper for this process to read than some hundred fields.
-  const {page} = await db.one<{page: RankedProduct[]}>(sql`
+  // One value is much cheaper for this process to read than some hundred fields.
+  const {page} = await db.one<{page: Hit[]}>(sql`
     SELECT array_to_json(ARRAY(
-      SELECT ranked FROM ${hits} WITH ORDINALITY AS hit
+      SELECT json_build_array(p.id, ${version}, t.price, t.member_price, t.stock, t.sold,
+        hit.tier, hit.key, hit.position)
+      FROM ${hits} WITH ORDINALITY AS hit
       JOIN products p ON p.id = hit.product_id JOIN stores s ON s.id = p.store_id,
-      LATERAL (SELECT ${totals} ${itsVariants}) t,
-      LATERAL (SELECT ${columns}) product,
-      LATERAL (SELECT product, ARRAY[hit.tier, hit.key, hit.position] AS rank) ranked
+      LATERAL (SELECT ${totals} ${itsVariants}) t
       ORDER BY hit.ordinality)) AS page`);
-  return page;
+
+  const known = page.map(([id, current]) => {
+    const kept = described.get(id);
+    return kept?.version === current ? kept : undefined;
+  });
+  const missing = page.filter((_, at) => !known[at]).map(([id]) => id);
+  const fresh = missing.length > 0 ? await describe(db, missing) : [];
+  fresh.forEach(one => described.set(one.product.id, one));
+
+  return page.map(([id, , price, memberPrice, stock, sold, tier, key, position], at) => {
+    const {product} = found(known[at] ?? fresh.find(one => one.product.id === id));
+    return {product: {...product, price, memberPrice, stock, sold}, rank: [tier, key, position]};
+  });
 }
 
 export async function countProductsOnSale(db: Queries, storeId: string): Promise<number> {

@@ -204,3 +204,19 @@ describe('odd requests', () => {
     }
   });
 });
+
+test('a list that has been shown before shows each change at once', async () => {
+  const owner = await market.seller();
+  const {id, variants} = await owner.list({title: 'Chiếu cói', price: 90_000, stock: 5});
+  const listed = async () => (await guest.call(productsRoute, {storeId: owner.store.id})).items;
+  expect(await listed()).toMatchObject([{title: 'Chiếu cói', price: 90_000, stock: 5}]);
+
+  await owner.call(editProductRoute, {id, title: 'Chiếu cói Nga Sơn'});
+  expect(await listed()).toMatchObject([{title: 'Chiếu cói Nga Sơn'}]);
+  await owner.call(editVariantRoute, {id: variants[0].id, price: 80_000, memberPrice: 70_000});
+  expect(await listed()).toMatchObject([{price: 80_000, memberPrice: 70_000}]);
+  await (await market.buyer()).order({id, variants}, 2);
+  expect(await listed()).toMatchObject([{stock: 3, sold: 2}]);
+  await owner.call(editStoreRoute, {pickup: inSaigon});
+  expect(await listed()).toMatchObject([{province: 'TP.HCM'}]);
+});
