@@ -217,6 +217,6 @@ test('a list that has been shown before shows each change at once', async () => 
   expect(await listed()).toMatchObject([{price: 80_000, memberPrice: 70_000}]);
   await (await market.buyer()).order({id, variants}, 2);
   expect(await listed()).toMatchObject([{stock: 3, sold: 2}]);
-  await owner.call(editStoreRoute, {pickup: inSaigon});
+  await owner.call(editStoreRoute, storeInput({pickup: inSaigon}));
   expect(await listed()).toMatchObject([{province: 'TP.HCM'}]);
 });
