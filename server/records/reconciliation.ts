@@ -163,9 +163,12 @@ const checks: Record<string, Sql> = {
       SELECT kind, subject_id, part, sum(amount) AS amount
       FROM (TABLE tallies UNION ALL TABLE tally_changes) t GROUP BY 1, 2, 3
     ) kept USING (kind, subject_id, part)`,
-  'A variant is noted as low exactly while it is': sql`
-    SELECT variant_id::text, (available < ${LOW_STOCK_BELOW})::integer, (store_id IS NOT NULL)::integer
-    FROM stock_levels LEFT JOIN low_stock USING (variant_id)`,
+  'A variant on sale is noted as low while it is, with its stock (plus one)': sql`
+    SELECT v.id::text,
+      (l.available < ${LOW_STOCK_BELOW} AND NOT v.archived AND p.status = 'active')::integer * (l.available + 1),
+      low.available + 1
+    FROM variants v JOIN products p ON p.id = v.product_id JOIN stock_levels l ON l.variant_id = v.id
+    LEFT JOIN low_stock low USING (variant_id)`,
 };
 
 export interface Difference {

@@ -4,36 +4,21 @@ import {empty, type Queries, type Sql, sql} from '../platform/database';
 
 type StockRow = Omit<StockItem, 'image'> & {imageId: string | null};
 
-function variantsOf(storeId: string): Sql {
-  return sql`
-    FROM products p JOIN variants v ON v.product_id = p.id AND NOT v.archived
-    JOIN stock_levels l ON l.variant_id = v.id LEFT JOIN skus k ON k.variant_id = v.id
-    WHERE p.store_id = ${storeId} AND p.status <> 'archived'`;
-}
-
-// OFFSET keeps the planner on the few that are low, and off the store's whole catalogue.
-function lowVariantsOf(storeId: string): Sql {
-  return sql`
-    FROM low_stock low,
-      LATERAL (SELECT * FROM variants WHERE id = low.variant_id AND NOT archived OFFSET 0) v
-      LEFT JOIN stock_levels l ON l.variant_id = v.id LEFT JOIN skus k ON k.variant_id = v.id,
-      LATERAL (SELECT * FROM products WHERE id = v.product_id AND status = 'active' OFFSET 0) p
-    WHERE low.store_id = ${storeId}`;
-}
-
-function itemsOf(storeId: string, variants = variantsOf): Sql {
+function itemsOf(storeId: string): Sql {
   return sql`
     WITH waiting AS MATERIALIZED (SELECT * FROM unshipped_units(${storeId}))
     SELECT v.id, v.product_id, p.title, v.label, k.sku, p.image_ids[1] AS image_id,
       l.available AS stock,
       coalesce((SELECT units FROM waiting WHERE variant_id = v.id), 0) AS unshipped
-    ${variants(storeId)}`;
+    FROM products p JOIN variants v ON v.product_id = p.id AND NOT v.archived
+    JOIN stock_levels l ON l.variant_id = v.id LEFT JOIN skus k ON k.variant_id = v.id
+    WHERE p.store_id = ${storeId} AND p.status <> 'archived'`;
 }
 
 /** Variants on sale that are low or sold out. */
 export async function countLowStock(db: Queries, storeId: string): Promise<number> {
   const {count} = await db.one<{count: number}>(sql`
-    SELECT count(*) ${lowVariantsOf(storeId)}`);
+    SELECT count(*) FROM low_stock WHERE store_id = ${storeId}`);
   return count;
 }
 
@@ -43,15 +28,16 @@ export interface StockSearch {
   condition: Condition | null;
 }
 
-function meeting(storeId: string, {sku, condition}: StockSearch): Sql {
-  const byTitle = sql`search_in_store(${storeId}, ${condition})`;
+/** For a row with this product and variant. */
+function meeting(storeId: string, {sku, condition}: StockSearch, product: Sql, variant: Sql): Sql {
   const bySku = sql`
     SELECT variant_id FROM skus WHERE store_id = ${storeId} AND lower(sku) = lower(${sku})`;
   const matches = sql`
-    AND p.id = ANY (ARRAY(
-      SELECT unnest(${byTitle}) UNION SELECT product_id FROM variants WHERE id IN (${bySku})))
-    AND (v.id IN (${bySku})
-      OR (SELECT terms @@ ${condition}::tsquery FROM search_entries WHERE product_id = p.id))`;
+    AND ${product} = ANY (ARRAY(
+      SELECT unnest(search_in_store(${storeId}, ${condition}))
+      UNION SELECT product_id FROM variants WHERE id IN (${bySku})))
+    AND (${variant} IN (${bySku})
+      OR (SELECT terms @@ ${condition}::tsquery FROM search_entries WHERE product_id = ${product}))`;
   return sku ? matches : empty;
 }
 
@@ -63,8 +49,11 @@ export function readLowStockItems(
   take: number,
 ): Promise<StockRow[]> {
   return db.rows(sql`
-    ${itemsOf(storeId, lowVariantsOf)} ${meeting(storeId, search)}
-    ORDER BY l.available, p.id DESC, v.position OFFSET ${skip} LIMIT ${take}`);
+    ${itemsOf(storeId)} AND v.id = ANY (ARRAY(
+      SELECT variant_id FROM low_stock low
+      WHERE store_id = ${storeId} ${meeting(storeId, search, sql`low.product_id`, sql`low.variant_id`)}
+      ORDER BY available, product_id DESC, position OFFSET ${skip} LIMIT ${take}))
+    ORDER BY l.available, p.id DESC, v.position`);
 }
 
 /** Those that follow the variant `last`, or the first if there is no such variant. */
@@ -77,7 +66,7 @@ export function readStockItems(
 ): Promise<StockRow[]> {
   const itsProduct = sql`coalesce((SELECT product_id FROM variants WHERE id = ${last}), ${last})`;
   return db.rows(sql`
-    ${itemsOf(storeId)} ${meeting(storeId, search)} AND p.id <= ${itsProduct}
+    ${itemsOf(storeId)} ${meeting(storeId, search, sql`p.id`, sql`v.id`)} AND p.id <= ${itsProduct}
       AND (p.id < ${itsProduct} OR v.position > (SELECT position FROM variants WHERE id = ${last}))
     ORDER BY p.id DESC, v.position LIMIT ${take}`);
 }

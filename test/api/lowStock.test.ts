@@ -2,7 +2,7 @@ import {expect, test} from 'vitest';
 import {placeOrderRoute} from '../../models/checkout';
 import {notificationsRoute} from '../../models/notifications';
 import {cancelOrderRoute} from '../../models/orders';
-import {MOST_STOCK} from '../../models/sellerProducts';
+import {editProductRoute, MOST_STOCK} from '../../models/sellerProducts';
 import {
   restockVariantRoute,
   stockCountsRoute,
@@ -32,8 +32,26 @@ test('the low list and its count hold what is on sale and short, fewest first', 
   ]);
   expect(await seller.call(stockCountsRoute)).toEqual({low: 2});
   expect(await seller.everyItem(stockRoute, {limit: 3})).toHaveLength(7);
+  expect(await seller.everyItem(stockRoute, {limit: 1})).toEqual(await list({}));
+  expect(await list({q: 'ban nhap'})).toMatchObject([{title: 'Bản nháp'}]);
   expect(await list({q: 'sp000003'})).toMatchObject([{title: KIOTVIET_TITLES[1]}]);
   expect(await list({q: 'ao thun', tab: 'low'})).toMatchObject([{sku: 'SP000002'}]);
+});
+
+test('a product that is withdrawn while its stock moves is not counted, until it is back', async () => {
+  const seller = await market.seller();
+  const product = await seller.list({stock: 5});
+  const setStatus = status => seller.call(editProductRoute, {id: product.id, status});
+  const order = await buyer.order(product, 3);
+  await collide(market, 'stock_levels', [
+    () => setStatus('draft'),
+    () => seller.call(restockVariantRoute, {id: product.variants[0].id, direction: 'out', qty: 1}),
+  ]);
+  expect(await seller.call(stockCountsRoute)).toEqual({low: 0});
+  await setStatus('active');
+  expect((await seller.call(stockRoute, {tab: 'low'})).items).toMatchObject([{stock: 1}]);
+  await buyer.call(cancelOrderRoute, {id: order.id});
+  expect((await seller.call(stockRoute, {tab: 'low'})).items).toMatchObject([{stock: 4}]);
 });
 
 test('a seller is told once when sales leave little, once when none, and anew after restocking', async () => {

@@ -86,6 +86,15 @@ test("an export is a file with all of one's own data and none of the other side'
   expect(statuses).toEqual(photos.buyer.map(() => 200));
 });
 
+test('an export holds every row of a part that is longer than one batch', async () => {
+  const person = await market.newcomer();
+  await market.database.run(sql`
+    INSERT INTO notifications (user_id, id, notice, created_at)
+    SELECT ${person.id}, gen_random_uuid(), '{}', now() FROM generate_series(1, 1999)`);
+  // The download itself adds one.
+  expect((await (await download(person)).json()).notifications).toHaveLength(2000);
+});
+
 test('a link dies with the sign-in that asked for it', async () => {
   const person = await market.newcomer();
   const {url} = await (await signInByCode(market, {phone: person.phone})).call(exportLinkRoute);

@@ -1,7 +1,10 @@
+import assert from 'node:assert/strict';
 import type {DevServer} from '../../dev/server/startDevServer';
+import {customerSheetLinkRoute} from '../../models/customers';
+import {catalogueLinkRoute} from '../../models/imports';
 import {suspendStoreRoute} from '../../models/operator';
 import {deleteAddressRoute} from '../../models/places';
-import {exportRoute, signOutDeviceRoute} from '../../models/security';
+import {exportLinkRoute, exportRoute, signOutDeviceRoute} from '../../models/security';
 import {deleteProductRoute, editProductRoute, editVariantRoute} from '../../models/sellerProducts';
 import {openStoreRoute} from '../../models/stores';
 import {samples} from '../api/access';
@@ -58,5 +61,15 @@ export async function rehearseOn(server: DevServer) {
     }
   }
 
-  return {play};
+  /** The samples of these download from a new account. */
+  const downloads = [exportLinkRoute, catalogueLinkRoute, customerSheetLinkRoute].map(route => ({
+    name: `The file of ${nameOf(route)}`,
+    async download() {
+      const response = await fetch((await busiest.seller.call(route)).url);
+      assert.equal(response.status, 200);
+      await response.body.pipeTo(new WritableStream());
+    },
+  }));
+
+  return {play, downloads};
 }
