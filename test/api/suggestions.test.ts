@@ -78,6 +78,19 @@ test.each([{views: false}, {personal: false}])('%o deletes the views', async cho
   expect(await suggestedTo(buyer)).toEqual([]);
 });
 
+test('on a small market, it takes more than two shoppers to outrank goods of the same kind', async () => {
+  const viewer = await viewerOf(teapot);
+  const shoppers = await Promise.all(Array.from({length: 6}, () => viewerOf(teapot)));
+  const firstAfterTeaFor = async count => {
+    await Promise.all(shoppers.slice(0, count).map(shopper => viewerOf(tea, shopper)));
+    await rebuildAfter(2 * HOUR);
+    return (await suggestedTo(viewer))[0].id;
+  };
+  expect(await firstAfterTeaFor(2)).toBe(otherTeapot.id);
+  expect(await firstAfterTeaFor(6)).toBe(tea.id);
+  await Promise.all(shoppers.map(shopper => shopper.call(clearHistoryRoute)));
+});
+
 test('the model learns what is bought next, but not from someone who has opted out', async () => {
   const [buyer, viewer] = [await market.buyer(), await viewerOf(teapot)];
   const reasonForTea = async () => (await suggestedTo(viewer)).find(({id}) => id === tea.id).reason;

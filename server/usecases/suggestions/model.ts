@@ -6,22 +6,26 @@ const WINDOW = 20;
 const KEPT = 100;
 const MOST_SHOPPERS = 2000;
 const MOST_WITH_ATTRIBUTE = 100;
-const DISTANCE_POWER = 0.6;
-const BACKWARDS = 0.15;
-const LENGTH_POWER = 0.13;
-const AGE_POWER = 0.07;
-const PAIR_DOUBT = 0.75;
-const TREND_POWER = 0.4;
-const TREND_DOUBT = 5;
-const SOURCE_POWER = 0.5;
-const SOURCE_DOUBT = 3;
-const TARGET_POWER = 0.15;
-const TOGETHER_AND_ALIKE = 1.3;
-const ALIKE = 0.05;
-const ALIKE_POWER = 1.5;
-const ALIKE_POPULARITY_POWER = 0.17;
-const FINAL_POWER = 0.72;
-const RECENCY_POWER = 1.1;
+const DISTANCE_POWER = 0.36;
+const BACKWARDS = 0.22;
+const BACKWARDS_POWER = 0.7;
+const LENGTH_POWER = 0.1;
+const PAIR_DOUBT = 2.5;
+const SMALL_MARKET = 300;
+const MOST_MARKET_DOUBT = 80;
+const TREND_POWER = 0.43;
+const TREND_DOUBT = 1.7;
+const SOURCE_POWER = 0.53;
+const SOURCE_DOUBT = 7;
+const TARGET_POWER = 0.13;
+const TOGETHER_AND_ALIKE = 1.1;
+const ALIKE = 0.075;
+const ALIKE_POWER = 1.05;
+const ALIKE_POPULARITY_POWER = 0.15;
+const RARITY_POWER = 3.3;
+const FINAL_POWER = 0.69;
+const RECENCY_START = 1.9;
+const RECENCY_POWER = 1.2;
 
 /** What a likeness from 0 to 1 is worth when no shopper has linked the two items. */
 export function weightOfLikeness(likeness: number): number {
@@ -49,6 +53,7 @@ interface Item {
 export class Evidence {
   private readonly items: Item[] = [];
   private readonly attributes = new Map<string | number, Attribute>();
+  private historiesWithPairs = 0;
 
   /** Items are numbered from 0 in the order that they are added. */
   addItem(names: (string | number)[]): number {
@@ -74,6 +79,7 @@ export class Evidence {
 
   /** One shopper's items, the oldest first. */
   addHistory(history: number[]): void {
+    this.historiesWithPairs += Number(history.length > 1);
     history.forEach((number, at) => {
       const item = this.items[number] as Item;
       item.histories.push(history);
@@ -83,7 +89,7 @@ export class Evidence {
 
   weigh(): Model {
     for (const attribute of this.attributes.values()) {
-      attribute.rarity = Math.log(1 + this.items.length / attribute.holders.length) ** 2;
+      attribute.rarity = Math.log(1 + this.items.length / attribute.holders.length) ** RARITY_POWER;
       attribute.holders.sort((a, b) => b.histories.length - a.histories.length);
     }
     for (const item of this.items) {
@@ -93,7 +99,9 @@ export class Evidence {
       item.asTarget = trend * (shoppers + 1) ** -TARGET_POWER;
       item.asLookalike = trend * (shoppers + 1) ** ALIKE_POPULARITY_POWER;
     }
-    return new Model(this.items);
+    // Among a few shoppers, a pair that one or two have made is mostly chance.
+    const doubt = Math.min((SMALL_MARKET / this.historiesWithPairs) ** 2, MOST_MARKET_DOUBT);
+    return new Model(this.items, doubt);
   }
 }
 
@@ -110,7 +118,10 @@ class Model {
   private readonly together: Tally;
   private readonly weights: Tally;
 
-  constructor(private readonly items: Item[]) {
+  constructor(
+    private readonly items: Item[],
+    private readonly marketDoubt: number,
+  ) {
     this.together = new Tally(items.length);
     this.weights = new Tally(items.length);
   }
@@ -123,8 +134,9 @@ class Model {
       history.forEach((item, at) => {
         const distance = Math.abs(at - from);
         if (item !== number && distance <= WINDOW) {
-          const nearness = distance ** -DISTANCE_POWER * (at < from ? BACKWARDS : 1);
-          this.together.add(item, voice * nearness * (history.length - at) ** -AGE_POWER);
+          const nearness =
+            at < from ? BACKWARDS * distance ** -BACKWARDS_POWER : distance ** -DISTANCE_POWER;
+          this.together.add(item, voice * nearness);
         }
       });
     }
@@ -138,7 +150,7 @@ class Model {
       if (target !== source && this.weights.of(target.number) === 0) {
         const likeness = likenessOf(source, target);
         const count = this.together.of(target.number);
-        const trust = (count * (1 + PAIR_DOUBT)) / (count + PAIR_DOUBT);
+        const trust = (count * (1 + PAIR_DOUBT)) / (count + PAIR_DOUBT + this.marketDoubt);
         const together = count * trust * asSource * target.asTarget;
         const alike = weightOfLikeness(likeness) * target.asLookalike;
         this.weights.add(target.number, together * (1 + TOGETHER_AND_ALIKE * likeness) + alike);
@@ -148,9 +160,14 @@ class Model {
     this.together.items.forEach(item => weigh(this.items[item] as Item));
     source.attributes.forEach(({holders}) => holders.slice(0, MOST_WITH_ATTRIBUTE).forEach(weigh));
     this.together.clear();
-    const {items, weights} = this.weights.take(KEPT);
-    return {items, weights: weights.map(weight => weight ** FINAL_POWER)};
+    return this.weights.take(KEPT);
   }
+}
+
+/** Gives each item of a history the same say, and lets several votes outweigh one large one. */
+export function asVotes({items, weights}: Neighbours): Neighbours {
+  const total = weights.reduce((sum, weight) => sum + weight, 0);
+  return {items, weights: weights.map(weight => (weight / total) ** FINAL_POWER)};
 }
 
 export interface Scored<Source> {
@@ -167,7 +184,7 @@ export function scoreNeighbours<Source extends {item: number; neighbours: Neighb
 ): Scored<Source>[] {
   const scores = new Map<number, Scored<Source>>();
   history.slice(0, RECENT).forEach((source, age) => {
-    const recency = (age + 1) ** -RECENCY_POWER;
+    const recency = (age + RECENCY_START) ** -RECENCY_POWER;
     source.neighbours.items.forEach((item, at) => {
       const share = recency * (source.neighbours.weights[at] ?? 0);
       const known = scores.get(item);

@@ -9,7 +9,7 @@ import {
   type Source,
 } from '../../records/candidates';
 import {mixStores} from './mixStores';
-import {RECENT, type Scored, scoreNeighbours, weightOfLikeness} from './model';
+import {asVotes, RECENT, type Scored, scoreNeighbours, weightOfLikeness} from './model';
 import type {Neighbours} from './Tally';
 
 const MOST_RANKED = 160;
@@ -44,7 +44,7 @@ function neighboursOf(source: Source): Neighbours {
     const at = learnt < 0 ? items.push(item) - 1 : learnt;
     weights[at] = Math.max(weight, weights[at] ?? 0);
   });
-  return {items, weights};
+  return asVotes({items, weights});
 }
 
 type Ranked<From> = Scored<{from: From}>;
