@@ -151,8 +151,9 @@ test('doubtful cash is held back, and a person can vouch for it', async () => {
     [settled.code, 230_000, date()],
     [unpaid.code, 230_000, ''],
     [unpaid.code, -30_000, date()],
+    [unpaid.code, '', date()],
   );
-  expect(outcomesOf(sheet)).toEqual(Array(4).fill('problem'));
+  expect(outcomesOf(sheet)).toEqual(Array(5).fill('problem'));
   expect(await Promise.all([half, settled, unpaid].map(({order}) => owed(order)))).toEqual([
     115_000, 0, 230_000,
   ]);

@@ -22,6 +22,7 @@ async function preview(desk: Page, tab: string, sheet: string) {
   await (
     await choosing
   ).setFiles({name: 'bang.csv', mimeType: 'text/csv', buffer: Buffer.from(sheet)});
+  await press(desk, 'Cách ghi ngày');
   await press(desk, 'Ngày/tháng/năm', 'radio');
   await press(desk, 'Xem trước');
 }

@@ -22,6 +22,7 @@ type Outcome = Taken | keyof typeof sharedOutcomes;
 // prettier-ignore
 const problems = {
   too_early: parcelProblems.too_early,
+  no_amount: {vi: 'Dòng này không có số tiền, trong khi kiện còn tiền phải nộp', en: 'This row has no amount, though cash is due on its parcel'},
   negative: {vi: 'Số tiền âm không phải là tiền thu hộ', en: 'A negative amount is not cash on delivery'},
   same_amount: {vi: 'Kiện này đã được nộp đúng số tiền đó vào ngày khác. Nếu thật sự có lần nộp thứ hai, hãy ghi tay', en: 'This amount was counted for this parcel on another day. If it really came twice, record it by hand'},
   nothing_owed: {vi: 'Bên vận chuyển không nợ gì cho kiện này. Nếu tiền thật sự đã về, hãy ghi tay', en: 'The carrier owes nothing on this parcel. If the money really came, record it by hand'},
@@ -87,7 +88,9 @@ export const cashSheet: SheetKind<Field, Outcome> = {
       const shown = {row: row.shownAt, subject: subjectOf(parcel)};
       const amountVnd = amountIn(row.cells.amount);
       if (amountVnd === 0) {
-        return {...shown, outcome: 'passed_over'};
+        return parcel.owedVnd > 0
+          ? {...shown, ...problemAt(row, problems.no_amount)}
+          : {...shown, outcome: 'passed_over'};
       }
       if (amountVnd instanceof CellProblem || amountVnd < 0) {
         return {

@@ -23,8 +23,11 @@ export function taskOf(order: Order): Task | undefined {
   if (awaitsPayment(order)) {
     return 'unpaid';
   }
+  if (status === 'confirmed' && order.trackingCode && !order.deadline) {
+    return 'unconfirmed';
+  }
   if (order.handedOverAt) {
-    return !order.deadline ? 'unconfirmed' : order.atCounter ? 'handedIn' : 'handedOver';
+    return order.atCounter ? 'handedIn' : 'handedOver';
   }
   return actions.includes('accept') || actions.includes('handOver') ? status : 'overdue';
 }
