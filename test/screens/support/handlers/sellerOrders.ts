@@ -1,5 +1,5 @@
 import type {User} from '../../../../models/accounts';
-import {actionsOf, type OrderAction} from '../../../../models/orderFlow';
+import {actionsOf, type OrderAction, TIME_TO_PICK_UP} from '../../../../models/orderFlow';
 import {
   declineOrderRoute,
   type OrderDetail,
@@ -14,6 +14,7 @@ import {
   labelLinkRoute,
   restockOrderRoute,
 } from '../../../../models/shipping';
+import {later} from '../../../../models/time';
 import type {MemoryServer} from '../MemoryServer';
 import {page} from '../tables';
 import {countsOf, inTab, moveOrder} from './orders';
@@ -56,7 +57,10 @@ export function serveSellerOrders(server: MemoryServer) {
   server.on(sellerOrderRoute, ({user, params}) => shown(one(user, params.id)));
   server.on(acceptOrdersRoute, ({user, body}) =>
     forEach(user, body.ids, 'accept', order =>
-      Object.assign(moveOrder(order, 'accepted'), {trackingCode: `VN${order.code.slice(3)}`}),
+      Object.assign(moveOrder(order, 'accepted'), {
+        trackingCode: `VN${order.code.slice(3)}`,
+        deadline: later(new Date(), TIME_TO_PICK_UP).toISOString(),
+      }),
     ),
   );
   server.on(handOverOrdersRoute, ({user, body}) =>
