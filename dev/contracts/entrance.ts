@@ -6,7 +6,7 @@ export const entranceSchema = z.object({
   /** Signs in as this number first. On the way to the console, it is made an operator. */
   phone: z.string().optional(),
   signOut: z.literal('yes').optional(),
-  theme: z.enum(['dark', 'light']).optional(),
+  theme: z.enum(['dark', 'light', 'system']).optional(),
   language: z.enum(languages).optional(),
 });
 export type Entrance = z.infer<typeof entranceSchema>;

@@ -2,18 +2,10 @@ import {join} from 'node:path';
 import type {Browser, Page} from 'playwright-core';
 import {afterAll, afterEach, expect, inject} from 'vitest';
 import {type Entrance, entranceLink} from '../../dev/contracts/entrance';
-import {type Camera, launchChromium} from './chromium';
+import {type Camera, HARMLESS, launchChromium} from './chromium';
 import {type MarketOptions, openMarket} from './market';
 
 const SCREENSHOTS = process.env.SCREENSHOTS_FOLDER || '.cache/screenshots';
-
-const HARMLESS = [
-  // Chromium logs every refusal and every call made offline, which the app handles.
-  /Failed to load resource: .*(status of 4\d\d|ERR_INTERNET_DISCONNECTED)/,
-  /WebSocket connection to .*(ERR_INTERNET_DISCONNECTED|closed before the connection)/,
-  // From the ⋮ menu's library, which listens for Android's back button.
-  /BackHandler is not supported on web/,
-];
 
 interface PageOptions {
   width?: number;

@@ -20,6 +20,15 @@ const CAMERAS = {
 };
 export type Camera = keyof typeof CAMERAS;
 
+/** Errors in a page's log that are no fault of ours. */
+export const HARMLESS = [
+  // Chromium logs every refusal and every call made offline, which the app handles.
+  /Failed to load resource: .*(status of 4\d\d|ERR_INTERNET_DISCONNECTED)/,
+  /WebSocket connection to .*(ERR_INTERNET_DISCONNECTED|closed before the connection)/,
+  // From the ⋮ menu's library, which listens for Android's back button.
+  /BackHandler is not supported on web/,
+];
+
 export function launchChromium(camera: Camera = 'none') {
   const folders = (process.env.PATH ?? '').split(delimiter);
   const onPath = NAMES.flatMap(name => folders.map(folder => join(folder, name)));
