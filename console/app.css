@@ -40,3 +40,15 @@ body,
   display: flex;
   flex-direction: column;
 }
+
+/* Hinted glyphs close up the spaces between small capitals. */
+body,
+button,
+input,
+textarea {
+  text-rendering: geometricPrecision;
+}
+
+input {
+  text-overflow: ellipsis;
+}

@@ -33,7 +33,7 @@ export type BankAccount = z.infer<typeof bankAccountSchema>;
 
 /** `Vietcombank •••• 4567`. */
 export function maskedAccount({bankName, number}: BankAccount): string {
-  return `${bankName} •••• ${number.slice(-4)}`;
+  return `${bankName} ••••\u00a0${number.slice(-4)}`;
 }
 
 type Destination = Pick<BankAccount, 'bankBin' | 'number'>;

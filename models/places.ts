@@ -39,6 +39,11 @@ export function withoutKind(area: string): string {
   return area.replace(/^(Thành phố|Phường|Xã|Đặc khu) /, '');
 }
 
+/** `Hà Nội`, `TP.HCM`. */
+export function shortProvince(name: string): string {
+  return withoutKind(name).replace('Hồ Chí Minh', 'TP.HCM');
+}
+
 export const addressInputSchema = placeInputSchema.extend({isDefault: z.boolean().default(false)});
 export type AddressInput = z.output<typeof addressInputSchema>;
 

@@ -76,6 +76,8 @@ const reportSchema = z.object({
   subject: z.string(),
   /** As it was when first reported. */
   exhibit: exhibitSchema,
+  /** Who wrote it, or owns the store that sells it. Nobody for a code, or once it is gone. */
+  authorId: idSchema.nullable(),
   status: z.enum(['open', ...reportOutcomes]),
   /** The operator's reason. */
   note: z.string(),

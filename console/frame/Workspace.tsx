@@ -4,6 +4,7 @@ import {useWindowDimensions, View} from 'react-native';
 import type {User} from '../../models/accounts';
 import {Header, Mark, Screen, ScrollBody, Sheet, Stack, Text} from '../../src/components';
 import {makeStyles} from '../../src/context/ThemeContext';
+import {WayOutContext} from '../../src/context/WayOutContext';
 import {webSockets} from '../../src/device/socket';
 import {useSocket} from '../../src/hooks/useSocket';
 import {useAppDispatch} from '../../src/hooks/useStore';
@@ -70,7 +71,9 @@ export function Workspace({operator}: {operator: User}): ReactElement {
               ]}
             />
           }>
-          <page.Body />
+          <WayOutContext value={() => goTo(page.path)}>
+            <page.Body />
+          </WayOutContext>
         </Screen>
       </Stack>
     </Stack>

@@ -10,23 +10,34 @@ export function Column({children}: {children: ReactNode}): ReactElement {
 
 interface HeadingProps {
   title: string;
+  subtitle?: string;
   onBack: () => void;
   children?: ReactNode;
 }
 
-export function BackHeading({title, onBack, children}: HeadingProps): ReactElement {
+export function BackHeading({title, subtitle, onBack, children}: HeadingProps): ReactElement {
   const {t} = useTranslation();
   return (
     <Stack row>
       <IconButton icon="arrow-left" label={t('common.back')} onPress={onBack} />
-      <Stack fill>
-        <Text selectable role="heading" variant="heading">
-          {title}
-        </Text>
+      <Stack fill row wrap gap={6}>
+        <Stack gap={0} style={styles.titles}>
+          <Text selectable role="heading" variant="heading">
+            {title}
+          </Text>
+          {subtitle && (
+            <Text variant="caption" tone="muted">
+              {subtitle}
+            </Text>
+          )}
+        </Stack>
+        {children}
       </Stack>
-      {children}
     </Stack>
   );
 }
 
-const styles = StyleSheet.create({column: {flexGrow: 1, flexShrink: 1, flexBasis: 360}});
+const styles = StyleSheet.create({
+  column: {flexGrow: 1, flexShrink: 1, flexBasis: 360},
+  titles: {flexGrow: 1, flexShrink: 1, flexBasis: 200},
+});

@@ -12,6 +12,7 @@ export const cases: typeof vi = {
     buyer: 'Buyer',
     memo: 'Memo',
   },
+  openOrder: 'See the order',
   noMemo: 'Left empty',
   resolve: 'Resolve',
   remedy: 'Remedy',

@@ -10,6 +10,7 @@ export const cases = {
     buyer: 'Người mua',
     memo: 'Nội dung chuyển',
   },
+  openOrder: 'Xem đơn hàng',
   noMemo: 'Để trống',
   resolve: 'Xử lý',
   remedy: 'Cách xử lý',

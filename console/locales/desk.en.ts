@@ -9,7 +9,7 @@ export const today: typeof vi.today = {
     salesVnd: 'Value of goods',
     receivedVnd: 'Received by bank, wallet',
     users: 'New users',
-    memberships: 'Memberships sold',
+    memberships: 'Member cards sold',
     posts: 'Posts and replies',
   },
   waiting: 'Waiting for you',

@@ -12,6 +12,7 @@ export const disputes: typeof vi = {
   silent: 'Nothing has been said.',
   theReturn: 'The return',
   theOrder: 'The order',
+  openOrder: 'See the order and both sides',
   amount: 'Refund',
   amountHint: 'It can be a part. At most {{amount}}.',
   reason: 'Grounds',

@@ -10,6 +10,7 @@ export const disputes = {
   silent: 'Chưa nêu ý kiến nào.',
   theReturn: 'Yêu cầu trả hàng',
   theOrder: 'Đơn hàng gốc',
+  openOrder: 'Xem đơn, người mua và xưởng',
   amount: 'Tiền hoàn',
   amountHint: 'Có thể hoàn một phần. Tối đa {{amount}}.',
   reason: 'Căn cứ',

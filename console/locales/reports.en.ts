@@ -14,6 +14,8 @@ export const reports: typeof vi = {
   },
   reporters_one: '{{count}} reporter',
   reporters_other: '{{count}} reporters',
+  openAuthor: 'See who wrote it',
+  openOwner: 'See the factory’s owner',
   guest: 'Anonymous',
   reply: 'The factory replied: {{reply}}',
   reason: 'Reason',

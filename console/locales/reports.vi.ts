@@ -12,6 +12,8 @@ export const reports = {
   },
   reporters_one: '{{count}} người báo cáo',
   reporters_other: '{{count}} người báo cáo',
+  openAuthor: 'Xem người viết',
+  openOwner: 'Xem chủ xưởng',
   guest: 'Ẩn danh',
   reply: 'Xưởng trả lời: {{reply}}',
   reason: 'Lý do',

@@ -50,5 +50,6 @@ export const browserServices: Services = {
   images,
   backgroundTicker: foregroundTicker,
   push: localPush,
+  soundNeedsTap: () => !navigator.userActivation.hasBeenActive,
   linkBase: 'app',
 };

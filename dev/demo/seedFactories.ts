@@ -61,15 +61,17 @@ export async function seedFactories(ago: Ago): Promise<void> {
   const upload: Upload = async (context, owner, shot) =>
     (await uploadPicture(context, owner, pictureOf(shot))).url;
 
-  await setOperator(ago(90 * DAY), demoPhones.operator, true);
+  await setOperator(ago(140 * DAY), demoPhones.operator, true);
   const listings: Listing[] = [];
   for (const [at, factory] of factories.entries()) {
-    const age = factory.awaitsApproval ? DAY : (80 - 5 * at) * DAY;
+    const age = factory.awaitsApproval ? DAY : (130 - 5 * at) * DAY;
     const seller = await open(ago(age), upload, factory);
     listings.push(...factory.products.map((product, rank) => ({seller, factory, product, rank})));
   }
   // Every factory's first product is listed last, so the newest products are a mix of them all.
   for (const listing of listings.toSorted((a, b) => a.rank - b.rank).reverse()) {
-    await list(ago((1 + listing.rank) * DAY), upload, listing);
+    // Before the oldest demo order, so that a stock history reads in order.
+    const days = listing.factory.awaitsApproval ? 1 : 70 + listing.rank;
+    await list(ago(days * DAY), upload, listing);
   }
 }

@@ -55,6 +55,11 @@ export function readReports(
 ): Promise<Report[]> {
   return db.rows(sql`
     SELECT id, kind, subject, exhibit, status, note, created_at, decided_at,
+      CASE WHEN kind IN ('post', 'reply') THEN (SELECT author_id FROM posts WHERE id = subject::uuid)
+        WHEN kind = 'review' THEN (SELECT buyer_id FROM reviews WHERE id = subject::uuid)
+        WHEN kind = 'product' THEN (
+          SELECT owner_id FROM products p JOIN stores s ON s.id = p.store_id WHERE p.id = subject::uuid)
+      END AS author_id,
       (SELECT count(DISTINCT reporter) FROM complaints WHERE report_id = r.id) AS reporters,
       array_to_json(ARRAY(
         SELECT json_build_object('reason', c.reason, 'note', c.note, 'phone', u.phone)

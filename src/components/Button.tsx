@@ -88,7 +88,7 @@ export function Button({
 const useStyles = makeStyles(({colors}) => ({
   button: {
     minHeight: 56,
-    paddingHorizontal: 12,
+    paddingHorizontal: 14,
     paddingVertical: 6,
     borderRadius: 18,
     justifyContent: 'center',

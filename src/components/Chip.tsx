@@ -1,5 +1,5 @@
 import {useEffect, useRef, useState, type ReactElement, type ReactNode, type Ref} from 'react';
-import {ScrollView, useWindowDimensions, View} from 'react-native';
+import {ScrollView, useWindowDimensions, View, type ViewProps} from 'react-native';
 import {sumOf} from '../../models/money';
 import {makeStyles} from '../context/ThemeContext';
 import {layout} from '../utils/theme';
@@ -46,7 +46,7 @@ interface ChipProps {
 export function Chip({
   label,
   onPress,
-  selected = false,
+  selected,
   count,
   icon,
   iconAfter,
@@ -56,7 +56,12 @@ export function Chip({
   const styles = useStyles();
   const restingTone = unavailable ? 'muted' : 'text';
   const tone = selected ? 'onFill' : restingTone;
-  const state = access.role === 'radio' ? {'aria-checked': selected} : {'aria-selected': selected};
+  const state = {
+    radio: {'aria-checked': !!selected},
+    tab: {'aria-selected': !!selected},
+    // A phone reads the first and a browser the second.
+    button: {accessibilityState: {selected}, 'aria-pressed': selected},
+  }[access.role ?? 'button'];
   return (
     <Touchable
       {...access}
@@ -75,6 +80,11 @@ export function Chip({
       </View>
     </Touchable>
   );
+}
+
+/** Chips that go on in the next line. Their targets already keep the lines apart. */
+export function ChipWrap(props: Pick<ViewProps, 'role' | 'aria-label' | 'children'>): ReactElement {
+  return <View {...props} style={useStyles().wrap} />;
 }
 
 interface RowProps {
@@ -149,6 +159,7 @@ const useStyles = makeStyles(({colors}) => ({
   },
   selected: {borderColor: colors.primaryFill, backgroundColor: colors.primaryFill},
   label: {flexShrink: 1},
+  wrap: {flexDirection: 'row', flexWrap: 'wrap', columnGap: GAP},
   scroller: {flexGrow: 0, flexShrink: 0},
   row: {paddingHorizontal: layout.gutter, paddingTop: 10, gap: GAP},
 }));

@@ -1,10 +1,13 @@
 import type {ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import type {Accent} from '../utils/theme';
 import {Button, type Action} from './Button';
 import {IconTile, type IconName} from './Icon';
 import {Stack} from './Stack';
 import {Text} from './Text';
+
+/** In a shorter window it shrinks, so that its button stays in view under a list's header. */
+const ROOMY = 700;
 
 interface Props {
   icon: IconName;
@@ -16,9 +19,14 @@ interface Props {
 }
 
 export function EmptyState({icon, tone, title, message, action}: Props): ReactElement {
+  const short = useWindowDimensions().height < ROOMY;
   return (
-    <Stack align="center" justify="center" gap={20} style={styles.state}>
-      <IconTile name={icon} tone={tone} size={88} />
+    <Stack
+      align="center"
+      justify="center"
+      gap={short ? 14 : 20}
+      style={[styles.state, short && styles.short]}>
+      <IconTile name={icon} tone={tone} size={short ? 64 : 88} />
       <Stack gap={6} style={styles.texts}>
         <Text center role="heading" variant="heading">
           {title}
@@ -36,6 +44,7 @@ export function EmptyState({icon, tone, title, message, action}: Props): ReactEl
 
 const styles = StyleSheet.create({
   state: {flexGrow: 1, paddingHorizontal: 28, paddingVertical: 48},
+  short: {paddingVertical: 20},
   texts: {width: '100%', maxWidth: 340},
   action: {minWidth: 180, paddingHorizontal: 24},
 });

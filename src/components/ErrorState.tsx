@@ -1,7 +1,9 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, use} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useOnline} from '../context/ConnectivityContext';
+import {WayOutContext} from '../context/WayOutContext';
 import {failureText} from '../utils/failureText';
+import {isGone} from '../utils/refusalOf';
 import {EmptyState} from './EmptyState';
 import {Notice} from './EventCard';
 
@@ -14,7 +16,19 @@ interface Props {
 export function ErrorState({error, onRetry}: Props): ReactElement {
   const {t} = useTranslation();
   const action = {label: t('common.retry'), icon: 'refresh', onPress: onRetry} as const;
-  return useOnline() ? (
+  const online = useOnline();
+  const leave = use(WayOutContext);
+  if (isGone(error)) {
+    return (
+      <EmptyState
+        icon="file-question-outline"
+        title={t('common.gone.title')}
+        message={t('common.gone.hint')}
+        action={leave && {label: t('common.gone.leave'), onPress: leave}}
+      />
+    );
+  }
+  return online ? (
     <EmptyState
       icon="alert-circle-outline"
       tone="danger"

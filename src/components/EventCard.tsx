@@ -50,13 +50,15 @@ export function Notice({
       role={tone === 'danger' ? 'alert' : 'status'}
       style={[useStrip(tone), styles.notice, style]}>
       <Icon name={icon} tone={tone} />
-      <View style={styles.text}>
-        {!!title && <Text variant="strong">{title}</Text>}
-        <Text variant="chip" weight={400}>
-          {text}
-        </Text>
+      <View style={styles.body}>
+        <View style={styles.text}>
+          {!!title && <Text variant="strong">{title}</Text>}
+          <Text variant="chip" weight={400}>
+            {text}
+          </Text>
+        </View>
+        {action && <Button small variant="link" {...action} style={styles.action} />}
       </View>
-      {action && <Button small variant="link" {...action} style={styles.action} />}
     </Card>
   );
 }
@@ -69,6 +71,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
   },
-  text: {flex: 1, gap: 2, paddingVertical: 10},
-  action: {maxWidth: '40%'},
+  // The action moves beneath the text rather than squeeze it.
+  body: {flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 10},
+  text: {flexGrow: 1, flexShrink: 1, flexBasis: 156, gap: 2, paddingVertical: 10},
+  action: {maxWidth: '100%', marginLeft: 'auto', marginVertical: -4},
 });

@@ -75,7 +75,7 @@ export function FileBox({documents, upload, onRead}: Props): ReactElement {
           </Text>
         </View>
       ) : (
-        <Touchable aria-label={t('imports.choose')} onPress={choose} style={styles.box}>
+        <Touchable onPress={choose} style={styles.box}>
           <IconTile name="file-upload-outline" size={64} />
           <Text center variant="heading" tone="primary">
             {t('imports.choose')}

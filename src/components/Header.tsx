@@ -8,6 +8,7 @@ import type {IconName} from './Icon';
 import {IconButton} from './IconButton';
 import {MoreMenu, type MenuAction} from './MoreMenu';
 import {Text} from './Text';
+import {useNarrow} from './useNarrow';
 
 export interface HeaderAction {
   icon: IconName;
@@ -36,6 +37,7 @@ export function Header({
 }: HeaderProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
+  const narrow = useNarrow();
   const {top} = useSafeAreaInsets();
   return (
     <View style={[styles.header, {paddingTop: top}]}>
@@ -52,7 +54,7 @@ export function Header({
           tone="onFill"
           numberOfLines={2}
           maxFontSizeMultiplier={1.3}
-          style={styles.title}>
+          style={[styles.title, narrow && styles.tight]}>
           {title}
         </Text>
         {actions.map(action => (
@@ -74,5 +76,6 @@ const useStyles = makeStyles(({colors}) => ({
   bar: {minHeight: layout.header, paddingHorizontal: 6, flexDirection: 'row', alignItems: 'center'},
   // The top of a capital such as Ỗ rises above its line, where it would be cut off.
   title: {flex: 1, marginLeft: 10, marginTop: -4, paddingTop: 4},
+  tight: {marginLeft: 4, fontSize: 15, letterSpacing: 0.8},
   beneath: {paddingHorizontal: layout.gutter, paddingBottom: 14},
 }));

@@ -14,7 +14,7 @@ interface Props {
 
 export function KeyValue({label, value, tone, strong}: Props): ReactElement {
   return (
-    <Stack row align="baseline">
+    <Stack row wrap gap={0} align="baseline">
       <Text
         variant={strong ? 'strong' : 'body'}
         tone={strong ? 'text' : 'muted'}
@@ -29,6 +29,7 @@ export function KeyValue({label, value, tone, strong}: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  label: {maxWidth: '55%'},
-  value: {flex: 1, textAlign: 'right'},
+  // An amount or a number moves down whole rather than break in the middle.
+  label: {flexGrow: 1, flexShrink: 1, flexBasis: 96, paddingRight: 12},
+  value: {maxWidth: '100%', marginLeft: 'auto', textAlign: 'right'},
 });

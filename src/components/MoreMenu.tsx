@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {Menu, MenuOption, MenuOptions, MenuTrigger} from 'react-native-popup-menu';
 import {makeStyles} from '../context/ThemeContext';
 import {layout, type Tone} from '../utils/theme';
@@ -41,14 +42,16 @@ export function MoreMenu({actions, label, tone = 'muted'}: Props): ReactElement 
           optionsContainer: styles.menu,
           optionWrapper: styles.option,
         }}>
-        {actions.map(action => (
-          <MenuOption key={action.label} onSelect={() => action.onPress()}>
-            <Icon name={action.icon} tone={action.danger ? 'danger' : 'muted'} />
-            <Text weight={600} tone={action.danger ? 'danger' : 'text'} style={styles.label}>
-              {action.label}
-            </Text>
-          </MenuOption>
-        ))}
+        <View role="menu">
+          {actions.map(action => (
+            <MenuOption key={action.label} onSelect={() => action.onPress()}>
+              <Icon name={action.icon} tone={action.danger ? 'danger' : 'muted'} />
+              <Text weight={600} tone={action.danger ? 'danger' : 'text'} style={styles.label}>
+                {action.label}
+              </Text>
+            </MenuOption>
+          ))}
+        </View>
       </MenuOptions>
     </Menu>
   );

@@ -107,6 +107,7 @@ export function PagedList<Item extends {id: string}>({
   return (
     <FlashList
       data={rows}
+      tabIndex={0}
       CellRendererComponent={ListCell}
       {...useSeenRows(rows, onSeen)}
       keyExtractor={row => row.map(item => item.id).join()}

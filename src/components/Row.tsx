@@ -20,15 +20,17 @@ function Content({title, subtitle, icon, tone, leading, trailing}: RowContent): 
   return (
     <>
       {icon ? <IconTile name={icon} tone={tone} /> : leading}
-      <View style={styles.texts}>
-        <Text variant="strong">{title}</Text>
-        {subtitle ? (
-          <Text variant="caption" tone="muted">
-            {subtitle}
-          </Text>
-        ) : null}
+      <View style={styles.body}>
+        <View style={styles.texts}>
+          <Text variant="strong">{title}</Text>
+          {subtitle ? (
+            <Text variant="caption" tone="muted">
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {trailing}
       </View>
-      {trailing}
     </>
   );
 }
@@ -82,12 +84,13 @@ export function SwitchRow({checked, onChange, disabled, ...content}: SwitchProps
       aria-checked={checked}
       disabled={disabled}
       onPress={() => onChange(!checked)}
-      style={[styles.row, disabled && styles.disabled]}>
+      style={styles.row}>
       <Content {...content} />
       <View
         style={[
           styles.track,
           checked && styles.trackOn,
+          disabled && styles.disabled,
           {backgroundColor: checked ? colors.primaryFill : colors.muted},
         ]}>
         <View style={[styles.thumb, {backgroundColor: colors.onFill}]} />
@@ -98,7 +101,16 @@ export function SwitchRow({checked, onChange, disabled, ...content}: SwitchProps
 
 const styles = StyleSheet.create({
   row: {minHeight: layout.target, flexDirection: 'row', alignItems: 'center', gap: 12},
-  texts: {flex: 1},
+  // What trails moves beneath the texts rather than squeeze them.
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 12,
+    rowGap: 4,
+  },
+  texts: {flexGrow: 1, flexShrink: 1, flexBasis: 108},
   disabled: {opacity: 0.5},
   track: {width: 46, padding: 3, borderRadius: 14},
   trackOn: {alignItems: 'flex-end'},

@@ -44,6 +44,7 @@ export function ScrollBody({onRefresh, bleed, ref, children}: BodyProps): ReactE
   return (
     <ScrollView
       ref={ref}
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       refreshControl={useRefreshControl(onRefresh)}
       contentContainerStyle={[styles.content, !bleed && styles.margins, {paddingBottom}]}>

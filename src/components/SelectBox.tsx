@@ -29,11 +29,12 @@ export function SelectBox({
 }: Props): ReactElement {
   const {t} = useTranslation();
   const field = useFieldStyles();
+  const shown = chosen ?? placeholder;
   const error = texts.error && !chosen ? t('common.chooseOne') : texts.error;
   return (
     <FieldFrame {...texts} error={error}>
       <Touchable
-        aria-label={chosen ? `${texts.label}: ${chosen}` : texts.label}
+        aria-label={shown ? `${texts.label}: ${shown}` : texts.label}
         aria-expanded={open}
         disabled={disabled}
         onPress={() => {
@@ -42,7 +43,7 @@ export function SelectBox({
         }}
         style={[field.box, !!error && field.wrong, disabled && styles.disabled]}>
         <Text tone={chosen ? 'text' : 'muted'} numberOfLines={2} style={styles.value}>
-          {chosen ?? placeholder ?? t('common.choose')}
+          {shown}
         </Text>
         <Icon name="chevron-down" tone="muted" />
       </Touchable>

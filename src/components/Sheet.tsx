@@ -1,4 +1,4 @@
-import {useContext, useRef, type ReactElement, type ReactNode} from 'react';
+import {useContext, useRef, useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   Animated,
@@ -81,6 +81,8 @@ function Panel({title, onClose, footer, pinned, children}: Omit<Props, 'visible'
   const {top, bottom} = useSafeAreaInsets();
   const dialog = useWindowDimensions().width >= DIALOG_WIDTH;
   const translateY = useEntrance(dialog ? PADDING : 320);
+  const [room, setRoom] = useState(0);
+  const [length, setLength] = useState(0);
   const drag = useDragToClose(translateY, onClose);
   return (
     <KeyboardAvoidingView
@@ -112,12 +114,19 @@ function Panel({title, onClose, footer, pinned, children}: Omit<Props, 'visible'
         </View>
         {pinned ? <View style={styles.content}>{pinned}</View> : null}
         <ScrollView
+          tabIndex={0}
           keyboardShouldPersistTaps="handled"
+          onLayout={({nativeEvent}) => setRoom(nativeEvent.layout.height)}
+          onContentSizeChange={(_, height) => setLength(height)}
           alwaysBounceVertical={false}
           contentContainerStyle={styles.content}>
           {children}
         </ScrollView>
-        {footer ? <View style={[styles.content, styles.footer]}>{footer}</View> : null}
+        {footer ? (
+          <View style={[styles.content, styles.footer, length > room + 1 && styles.overContent]}>
+            {footer}
+          </View>
+        ) : null}
       </Animated.View>
     </KeyboardAvoidingView>
   );
@@ -153,4 +162,6 @@ const useStyles = makeStyles(({colors}) => ({
   title: {flex: 1},
   content: {paddingHorizontal: PADDING, paddingBottom: layout.gap, gap: layout.gap},
   footer: {flexDirection: 'row', paddingTop: 8},
+  // Shows that the content goes on beneath the buttons.
+  overContent: {boxShadow: `0 -1px 0 ${colors.border}`},
 }));

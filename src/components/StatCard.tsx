@@ -23,8 +23,8 @@ export function StatCard({icon, tone, label, value, change, footer, onPress}: Pr
   const narrow = useNarrow();
   return (
     <Card onPress={onPress} style={styles.card}>
-      <Stack row gap={8}>
-        <IconTile name={icon} tone={tone} size={32} />
+      <Stack row gap={narrow ? 6 : 8}>
+        <IconTile name={icon} tone={tone} size={narrow ? 24 : 32} />
         <Stack fill>
           <Label>{label}</Label>
         </Stack>
@@ -46,7 +46,7 @@ export function StatCard({icon, tone, label, value, change, footer, onPress}: Pr
             <Text variant="caption" tone="muted">
               {footer.label}
             </Text>
-            <Text variant="caption" weight={800} tone={footer.tone}>
+            <Text variant="caption" weight={800} tone={footer.tone} style={styles.end}>
               {footer.value}
             </Text>
           </Stack>
@@ -56,4 +56,7 @@ export function StatCard({icon, tone, label, value, change, footer, onPress}: Pr
   );
 }
 
-const styles = StyleSheet.create({card: {flex: 1, alignSelf: 'stretch', padding: 12, gap: 6}});
+const styles = StyleSheet.create({
+  card: {flex: 1, alignSelf: 'stretch', padding: 12, gap: 6},
+  end: {marginLeft: 'auto'},
+});

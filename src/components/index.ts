@@ -6,7 +6,7 @@ export {BottomBar, FloatingTotal, TotalBar} from './BottomBar';
 export {Button, type Action} from './Button';
 export {Card, Divider} from './Card';
 export {Checkbox, ChooseAll} from './Checkbox';
-export {Chip, ChipRow, ChipTabs, type Option} from './Chip';
+export {Chip, ChipRow, ChipTabs, ChipWrap, type Option} from './Chip';
 export {CodeField} from './CodeField';
 export {ConfirmSheet} from './ConfirmSheet';
 export {EmptyState} from './EmptyState';

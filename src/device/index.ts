@@ -62,6 +62,8 @@ export interface Services extends DataServices {
   push?: PushService;
   /** Without one, a membership is paid for by bank transfer. */
   billing?: BillingService;
+  /** Where a video may start by itself only in silence, whether that holds now. */
+  soundNeedsTap?(): boolean;
   /** The path that every screen's link sits under, where the app does not own the whole address. */
   linkBase?: string;
 }

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {sumOf} from '../../models/money';
 import {Header, type HeaderAction, type MenuAction, Screen} from '../components';
 import {useTheme} from '../context/ThemeContext';
+import {WayOutContext} from '../context/WayOutContext';
 import {useOpenTab} from '../hooks/useOpenTab';
 import {useMode, useSettings, useUser} from '../hooks/useStore';
 import {useBell} from '../screens/notifications/useBell';
@@ -56,7 +57,7 @@ export function AppScreen({
           {beneathTitle}
         </Header>
       }>
-      {children}
+      <WayOutContext value={inTab ? undefined : navigation.goBack}>{children}</WayOutContext>
     </Screen>
   );
 }

@@ -43,6 +43,9 @@ export function TabBar({state, descriptors, navigation, insets}: BottomTabBarPro
             aria-label={count ? `${label}, ${count}` : label}
             onPress={open}
             style={styles.tab}>
+            <Text variant="tab" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+              {label}
+            </Text>
             <View style={[styles.icon, selected && styles.selected]}>
               <Icon name={icons[tab]} size={24} tone={tone} />
               {count > 0 && (
@@ -56,9 +59,6 @@ export function TabBar({state, descriptors, navigation, insets}: BottomTabBarPro
                 </Text>
               )}
             </View>
-            <Text variant="tab" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.3}>
-              {label}
-            </Text>
           </Touchable>
         );
       })}
@@ -73,7 +73,15 @@ const useStyles = makeStyles(theme => ({
     borderTopColor: theme.colors.border,
     backgroundColor: theme.colors.card,
   },
-  tab: {flex: 1, height: 69, alignItems: 'center', justifyContent: 'center', gap: 3},
+  // Reversed, so that the name is read before the count.
+  tab: {
+    flex: 1,
+    flexDirection: 'column-reverse',
+    height: 69,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 3,
+  },
   icon: {width: 52, height: 32, borderRadius: 12, alignItems: 'center', justifyContent: 'center'},
   selected: {backgroundColor: tint(theme, 'primary')},
   count: {

@@ -26,11 +26,12 @@ async function newSale() {
 }
 
 test('complaints about one thing are one report, and dismissing it changes nothing else', async () => {
-  const {buyer, product} = await newSale();
+  const {seller, buyer, product} = await newSale();
   await times(2, () =>
     buyer.call(reportContentRoute, {kind: 'product', subject: product.id, reason: 'resold'}),
   );
-  const {id, reporters, complaints} = await reported(market, 'product', product);
+  const {id, reporters, complaints, authorId} = await reported(market, 'product', product);
+  expect(authorId).toBe(seller.id);
   expect([reporters, complaints.length, (await operator.call(queuesRoute)).reports]).toEqual([
     2, 2, 1,
   ]);
@@ -46,7 +47,8 @@ test('a review that two operators take down leaves lists, totals and its photos 
   const {url} = await buyer.call(uploadRoute, {file: await photoFile()});
   const review = await reviewed(market, sale, {stars: 1, photos: [url]});
   await reviewed(market, {...sale, buyer: await market.buyer()});
-  const {id, exhibit} = await reported(market, 'review', review);
+  const {id, exhibit, authorId} = await reported(market, 'review', review);
+  expect(authorId).toBe(buyer.id);
   const seen = async () => [
     (await guest.call(productReviewsRoute, {id: product.id})).items.length,
     (await guest.call(productRoute, {id: product.id})).rating.average,

@@ -161,7 +161,7 @@ test("a product's pictures are swiped through, and a tap opens the one on show",
   await see(page, '2 / 2');
   expect(await page.getByRole('dialog').count()).toBe(0);
 
-  await button(page, 'Ảnh 2 trên 2').click();
+  await button(page, 'Ảnh 2 / 2').click();
   await button(page, 'Ảnh trước').click();
   const viewer = page.getByRole('dialog');
   await viewer.getByText('1 / 2').waitFor();

@@ -43,6 +43,9 @@ test('a seller posts and replies, has a reply taken down, and blocks its author'
   await press(desk, /Báo cáo vi phạm.*1 đang chờ/);
   await sees(desk.getByRole('article').filter({hasText: name}), markup);
   await screenshot(desk, 'console reported reply');
+  await press(desk, 'Xem người viết');
+  await desk.waitForURL(new RegExp(`find/user/${pest.id}`));
+  await desk.goBack();
   await press(desk, 'Gỡ xuống');
   await desk.getByLabel('Lý do').fill('Mời vay nặng lãi');
   await press(desk, 'Gỡ xuống');

@@ -1,14 +1,11 @@
 import type {Page} from 'playwright-core';
 import {expect, test} from 'vitest';
-import {liveRoute, myLivesRoute} from '../../models/lives';
+import {liveRoute, myLivesRoute, stopLiveRoute} from '../../models/lives';
 import {ordersRoute} from '../../models/orders';
 import {openMarketInBrowser} from '../support/browser';
 import {onAir} from '../support/streams';
 
 const market = await openMarketInBrowser();
-
-// react-native-video leaves the promise of `play()` uncaught, and the room recovers by itself.
-const expectedErrors = [/play\(\)/, /no supported source/];
 
 const button = (page: Page, name: string | RegExp) => page.getByRole('button', {name, exact: true});
 const see = (page: Page, text: string | RegExp) =>
@@ -52,7 +49,7 @@ test('a seller goes live, the video plays, a question gets a badged answer, and 
   await button(studio, 'Lên sóng').click();
   await see(studio, /^LIVE/);
 
-  const room = await market.openApp('home', {as: buyer, camera: 'allowed', expectedErrors});
+  const room = await market.openApp('home', {as: buyer, camera: 'allowed'});
   await button(room, /^Mở lò gốm mới/).click();
   await videoAdvances(room);
   await comment(room, 'bình này bn v shop');
@@ -79,10 +76,27 @@ test('a seller goes live, the video plays, a question gets a badged answer, and 
   await see(studio, '640.000 ₫');
 });
 
+test('a room opened by its link plays at once, and a tap brings the sound', async () => {
+  const {id} = await onAir(await market.seller(), []);
+  const room = await market.openApp('home');
+  // Playwright's own calls count as a tap, so the browser is made to say that there was none.
+  await room.addInitScript(() =>
+    Object.defineProperty(navigator, 'userActivation', {value: {hasBeenActive: false}}),
+  );
+  await room.goto(`/app/lives/${id}`);
+  await videoAdvances(room);
+  const muted = () => room.locator('video').evaluate((video: HTMLVideoElement) => video.muted);
+  expect(await muted()).toBe(true);
+  await see(room, 'Chạm để bật tiếng');
+  await room.mouse.click(195, 135);
+  await expect.poll(muted).toBe(false);
+  await market.operator.call(stopLiveRoute, {id, reason: 'Hết giờ'});
+});
+
 test('an operator stops a stream, and its viewer is told that it has ended', async () => {
   const [seller, buyer] = [await market.seller(), await market.buyer()];
   const {id} = await onAir(seller, []);
-  const room = await market.openApp(`lives/${id}`, {as: buyer, expectedErrors});
+  const room = await market.openApp(`lives/${id}`, {as: buyer});
   await see(room, /^LIVE/);
 
   const desk = await market.openConsole('#/lives', {as: market.operator});

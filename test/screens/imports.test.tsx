@@ -14,7 +14,7 @@ import {SECOND} from '../../models/time';
 import {createServer, fillIn, press, renderApp, wait} from './support';
 import {addSeller} from './support/handlers/stores';
 
-const CHOOSE = 'Chọn tệp Excel hoặc CSV';
+const CHOOSE = /^Chọn tệp Excel hoặc CSV/;
 
 async function openImport(terms: Partial<ImportDetail> = {}) {
   const server = createServer();

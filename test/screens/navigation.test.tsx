@@ -63,6 +63,14 @@ test.each([
   expect(selectedTab()).toHaveAccessibleName(tab);
 });
 
+test('a link to what does not exist offers the way back, not a retry', async () => {
+  await openAsSeller(`orders/${id}`);
+  expect(screen.getByText('Không tìm thấy nội dung này')).toBeOnTheScreen();
+  expect(screen.queryByText('Thử lại')).toBeNull();
+  await press('Về trang trước');
+  expect(selectedTab()).toHaveAccessibleName('Đơn hàng');
+});
+
 test('a seller link that arrives while buying opens seller mode', async () => {
   await openAsSeller('home');
   await follow('seller/customers');

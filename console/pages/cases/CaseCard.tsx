@@ -16,6 +16,7 @@ import {
   Text,
 } from '../../../src/components';
 import type {Accent} from '../../../src/utils/theme';
+import {goTo} from '../../frame/address';
 import {MembershipHint} from '../memberships/MembershipHint';
 import {useCaseWords} from './useCaseWords';
 
@@ -37,7 +38,7 @@ export function CaseCard({
 }): ReactElement {
   const {t} = useTranslation('console', {keyPrefix: 'cases'});
   const words = useCaseWords(subject);
-  const {kind, buyerPhone, closedAt, remedy} = subject;
+  const {kind, buyerPhone, closedAt, remedy, orderId} = subject;
   const facts = [
     ['order', subject.orderCode],
     ['tracking', subject.trackingCode],
@@ -60,6 +61,13 @@ export function CaseCard({
           value ? <KeyValue key={name} label={t(`facts.${name}`)} value={value} /> : null,
         )}
       </Stack>
+      {orderId && (
+        <Row
+          icon="text-box-search-outline"
+          title={t('openOrder')}
+          onPress={() => goTo('find', 'order', orderId)}
+        />
+      )}
       {!closedAt && kind === 'unmatched_payment' && <MembershipHint memo={subject.detail} />}
       {closedAt ? (
         <Notice

@@ -1,5 +1,6 @@
 import {Fragment, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import type {CourseSource, Direction, LessonSource} from '../../../models/operatorCourses';
 import {Badge, Button, Card, Divider, Icon, IconButton, Stack, Text} from '../../../src/components';
 import {useAttempt} from '../../../src/hooks/useAttempt';
@@ -40,7 +41,7 @@ export function CourseCard({
             <Divider />
             <Stack row wrap justify="flex-end" gap={0}>
               <Column>
-                <Stack row>
+                <Stack row style={styles.lesson}>
                   <Icon name={lesson.videoUrl ? 'play-circle-outline' : 'text-long'} tone="muted" />
                   <Stack fill>
                     <Text weight={600}>
@@ -118,3 +119,5 @@ function Controls({
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({lesson: {paddingVertical: 10}});

@@ -2,13 +2,12 @@ import type {ReactElement} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {courseSubjects} from '../../../models/courses';
-import {languages} from '../../../models/language';
 import {addCourseRoute, type CourseInput, type CourseSource} from '../../../models/operatorCourses';
-import {Card, Chip, FormField, Stack, SwitchRow} from '../../../src/components';
+import {Card, Chip, ChipWrap, FormField} from '../../../src/components';
 import {subjectLooks} from '../../../src/screens/learn/components/SubjectHeading';
-import {Column} from '../../frame/parts';
 import {useAddCourseMutation, useEditCourseMutation} from './coursesApi';
 import {Editor, useCourseDraft} from './Editor';
+import {LanguageColumns, PublishedSwitch} from './fields';
 
 const blank: CourseInput = {
   subject: 'marketing',
@@ -28,28 +27,20 @@ export function CourseForm({course}: {course?: CourseSource}): ReactElement {
   });
   const {control} = form;
   const {field: subject} = useController({control, name: 'subject'});
-  const {field: published} = useController({control, name: 'published'});
   return (
     <Editor title={t(course ? 'editCourse' : 'addCourse')} form={form}>
-      <Stack row wrap align="flex-start">
-        {languages.map(language => (
-          <Column key={language}>
-            <FormField
-              control={control}
-              name={`title.${language}`}
-              label={t(`fields.${language}.title`)}
-            />
-            <FormField
-              multiline
-              control={control}
-              name={`summary.${language}`}
-              label={t(`fields.${language}.summary`)}
-            />
-          </Column>
-        ))}
-      </Stack>
+      <LanguageColumns control={control}>
+        {language => (
+          <FormField
+            multiline
+            control={control}
+            name={`summary.${language}`}
+            label={t(`fields.${language}.summary`)}
+          />
+        )}
+      </LanguageColumns>
       <Card role="radiogroup" aria-label={t('subject')} label={t('subject')}>
-        <Stack row wrap gap={8}>
+        <ChipWrap>
           {courseSubjects.map(one => (
             <Chip
               key={one}
@@ -60,16 +51,9 @@ export function CourseForm({course}: {course?: CourseSource}): ReactElement {
               onPress={() => subject.onChange(one)}
             />
           ))}
-        </Stack>
+        </ChipWrap>
       </Card>
-      <Card>
-        <SwitchRow
-          title={t('published')}
-          subtitle={t('keepsProgress')}
-          checked={published.value}
-          onChange={published.onChange}
-        />
-      </Card>
+      <PublishedSwitch control={control} />
     </Editor>
   );
 }

@@ -1,20 +1,18 @@
 import type {ReactElement} from 'react';
-import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {languages} from '../../../models/language';
 import {
   type CourseSource,
   type LessonInput,
   lessonReplacing,
   type LessonSource,
 } from '../../../models/operatorCourses';
-import {Card, FormField, Stack, SwitchRow} from '../../../src/components';
+import {Card, FormField} from '../../../src/components';
 import {useSettings} from '../../../src/hooks/useStore';
 import {LessonText} from '../../../src/screens/learn/components/LessonText';
-import {Column} from '../../frame/parts';
 import {useAddLessonMutation, useEditLessonMutation} from './coursesApi';
 import {Editor, useCourseDraft} from './Editor';
+import {LanguageColumns, PublishedSwitch} from './fields';
 
 const blank: LessonInput = {
   title: {vi: '', en: ''},
@@ -41,20 +39,12 @@ export function LessonForm({
       (lesson ? edit({...typed, id: lesson.id}) : add({...typed, id: course.id})).unwrap(),
   });
   const {control} = form;
-  const {field: published} = useController({control, name: 'published'});
   const body = form.watch('body');
   return (
     <Editor
       title={`${t(lesson ? 'editLesson' : 'addLesson')} · ${course.title[settings.language]}`}
       form={form}>
-      <Card>
-        <SwitchRow
-          title={t('published')}
-          subtitle={t('keepsProgress')}
-          checked={published.value}
-          onChange={published.onChange}
-        />
-      </Card>
+      <PublishedSwitch control={control} />
       <FormField
         control={control}
         name="videoUrl"
@@ -64,14 +54,9 @@ export function LessonForm({
         label={t('video')}
         hint={t('videoHint')}
       />
-      <Stack row wrap align="flex-start">
-        {languages.map(language => (
-          <Column key={language}>
-            <FormField
-              control={control}
-              name={`title.${language}`}
-              label={t(`fields.${language}.title`)}
-            />
+      <LanguageColumns control={control}>
+        {language => (
+          <>
             <FormField
               multiline
               control={control}
@@ -85,9 +70,9 @@ export function LessonForm({
                 <LessonText body={body[language]} />
               </Card>
             ) : null}
-          </Column>
-        ))}
-      </Stack>
+          </>
+        )}
+      </LanguageColumns>
     </Editor>
   );
 }

@@ -7,8 +7,8 @@ import type {ReturnActor} from '../../../models/returnFlow';
 import {
   Card,
   Divider,
-  IconButton,
   QueryView,
+  Row,
   ScrollBody,
   SectionHeading,
   Stack,
@@ -22,6 +22,8 @@ import {StageBadge, turnOf} from '../../../src/screens/returns/components/Return
 import {ReturnTimeline} from '../../../src/screens/returns/components/ReturnTimeline';
 import {StatementView} from '../../../src/screens/returns/components/StatementView';
 import {statementsOf} from '../../../src/screens/returns/statements';
+import {goTo} from '../../frame/address';
+import {BackHeading} from '../../frame/parts';
 import {useDisputeQuery} from './disputesApi';
 import {Rulings} from './Rulings';
 
@@ -64,6 +66,12 @@ export function DisputeView({id, onBack}: {id: string; onBack: () => void}): Rea
                 <SectionHeading title={t('theOrder')} />
                 <Card>
                   <OrderLines items={dispute.order.items} />
+                  <Divider />
+                  <Row
+                    icon="text-box-search-outline"
+                    title={t('openOrder')}
+                    onPress={() => goTo('find', 'order', dispute.order.id)}
+                  />
                 </Card>
                 <Timeline order={dispute.order} />
                 <OrderTotals order={dispute.order} />
@@ -81,20 +89,12 @@ function Heading({dispute, onBack}: {dispute: Dispute; onBack: () => void}): Rea
   const {t} = useTranslation();
   const turn = turnOf(t, dispute, 'operator');
   return (
-    <Stack row>
-      <IconButton icon="arrow-left" label={t('common.back')} onPress={onBack} />
-      <Stack fill gap={0}>
-        <Text selectable role="heading" variant="heading">
-          {dispute.orderCode} · {dispute.storeName}
-        </Text>
-        {turn && (
-          <Text variant="caption" tone="muted">
-            {turn.who} · {turn.by}
-          </Text>
-        )}
-      </Stack>
+    <BackHeading
+      title={`${dispute.orderCode} · ${dispute.storeName}`}
+      subtitle={turn ? `${turn.who} · ${turn.by}` : undefined}
+      onBack={onBack}>
       <StageBadge stage={dispute.stage} />
-    </Stack>
+    </BackHeading>
   );
 }
 

@@ -24,6 +24,7 @@ import {makeStyles} from '../../../src/context/ThemeContext';
 import {LongText} from '../../../src/screens/product/components/LongText';
 import {Thumbnails} from '../../../src/screens/product/components/Thumbnails';
 import {Stars} from '../../../src/screens/reviews/components/Stars';
+import {goTo} from '../../frame/address';
 
 const icons: Record<ReportKind, IconName> = {
   review: 'comment-text-outline',
@@ -42,7 +43,7 @@ export function ReportCard({report, onDecide}: Props): ReactElement {
   const {t} = useTranslation('console', {keyPrefix: 'reports'});
   const {t: inApp} = useTranslation();
   const styles = useStyles();
-  const {kind, status, decidedAt} = report;
+  const {kind, status, decidedAt, authorId} = report;
   return (
     <Card role="article" aria-label={report.exhibit.title} style={styles.card}>
       <Row
@@ -58,6 +59,13 @@ export function ReportCard({report, onDecide}: Props): ReactElement {
         }
       />
       <ExhibitView key={report.id} {...report.exhibit} />
+      {authorId && (
+        <Row
+          icon="account-search-outline"
+          title={t(kind === 'product' ? 'openOwner' : 'openAuthor')}
+          onPress={() => goTo('find', 'user', authorId)}
+        />
+      )}
       {report.complaints.map(({reason, note, phone}, at) => (
         <Stack key={at} gap={0}>
           <Text variant="caption" tone="muted">
@@ -126,5 +134,5 @@ const useStyles = makeStyles(({colors}) => ({
   card: {flexGrow: 1, padding: 18},
   exhibit: {padding: 14, borderRadius: 14, backgroundColor: colors.background},
   last: {marginTop: 'auto'},
-  button: {minWidth: 130},
+  button: {flexGrow: 1, maxWidth: 260},
 }));

@@ -27,8 +27,6 @@ export const ads: typeof vi.ads = {
   feeHint:
     'The budget only limits views and is never charged. Factories get equal turns, whatever their budgets.',
   product: 'Product',
-  noProducts: 'Publish a product before you advertise.',
-  moreProducts: 'Show more',
   copy: 'Ad text',
   copyHint: '{{length}}/{{limit}} characters. Say only what is true.',
   askDrafts: 'Draft it with AI',

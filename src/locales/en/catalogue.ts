@@ -39,7 +39,7 @@ export const catalogue: typeof vi = {
   },
   product: {
     title: 'Product',
-    picture: 'Picture {{at}} of {{of}}',
+    picture: 'Picture {{at}} / {{of}}',
     previousPicture: 'Previous picture',
     nextPicture: 'Next picture',
     memberPrice: 'Members {{amount}}',

@@ -124,7 +124,7 @@ export const returns: typeof vi = {
       title: 'Withdraw this return?',
       message:
         'You keep the goods, and {{amount}} is not refunded. You can ask again only while the return window is open.',
-      confirm: 'Confirm',
+      confirm: 'Withdraw',
       done: 'Request withdrawn',
     },
     appeal: {
@@ -149,7 +149,7 @@ export const returns: typeof vi = {
       title: 'Reject this return?',
       message: 'The buyer reads your reason, and may ask Tận Xưởng to decide.',
       placeholder: 'Say why you will not take the goods back',
-      confirm: 'Confirm',
+      confirm: 'Reject',
       done: 'Return rejected',
     },
     receive: {

@@ -25,8 +25,6 @@ export const ads = {
   feeHint:
     'Ngân sách chỉ là hạn mức lượt xem và không bao giờ bị trừ tiền. Các xưởng được chia lượt như nhau, dù ngân sách lớn hay nhỏ.',
   product: 'Sản phẩm',
-  noProducts: 'Hãy đăng bán một sản phẩm trước khi quảng cáo.',
-  moreProducts: 'Xem thêm',
   copy: 'Lời quảng cáo',
   copyHint: '{{length}}/{{limit}} ký tự. Chỉ viết điều đúng về sản phẩm.',
   askDrafts: 'Nhờ AI viết giúp',

@@ -37,7 +37,7 @@ export const catalogue = {
   },
   product: {
     title: 'Sản phẩm',
-    picture: 'Ảnh {{at}} trên {{of}}',
+    picture: 'Ảnh {{at}} / {{of}}',
     previousPicture: 'Ảnh trước',
     nextPicture: 'Ảnh sau',
     memberPrice: 'Thành viên {{amount}}',

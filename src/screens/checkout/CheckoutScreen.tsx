@@ -50,6 +50,8 @@ function CheckoutForm({route, navigation}: ScreenProps<'Checkout'>): ReactElemen
 
   const methodQuery = usePaymentMethodsQuery();
   const methods = methodQuery.data?.methods;
+  const refetchChoices = (): unknown =>
+    Promise.all([addressQuery.refetch(), methodQuery.refetch()]);
   const paymentMethod = methods?.find(method => method === pickedMethod) ?? methods?.[0];
 
   const checkout = useCheckout(
@@ -87,11 +89,7 @@ function CheckoutForm({route, navigation}: ScreenProps<'Checkout'>): ReactElemen
           />
         </TotalBar>
       }>
-      <ScrollBody
-        ref={body}
-        onRefresh={() =>
-          Promise.all([addressQuery.refetch(), methodQuery.refetch(), checkout.requote()])
-        }>
+      <ScrollBody ref={body} onRefresh={() => Promise.all([refetchChoices(), checkout.requote()])}>
         <Obstacle
           checkout={checkout}
           lines={lines}
@@ -100,7 +98,7 @@ function CheckoutForm({route, navigation}: ScreenProps<'Checkout'>): ReactElemen
         />
         {!locked && <EarlierOrder lines={lines} />}
         {addressAwaited ? (
-          <Awaited query={addressQuery} />
+          <Awaited query={{...addressQuery, refetch: refetchChoices}} />
         ) : (
           <AddressCard
             address={address}
@@ -126,7 +124,8 @@ function CheckoutForm({route, navigation}: ScreenProps<'Checkout'>): ReactElemen
             onChange={setPickedMethod}
           />
         ) : (
-          <Awaited query={methodQuery} />
+          // One failure is enough to show, and its retry asks for both.
+          !(addressAwaited && addressQuery.isError) && <Awaited query={methodQuery} />
         )}
         {quote && <OrderTotals order={quote} />}
       </ScrollBody>

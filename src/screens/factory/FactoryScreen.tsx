@@ -7,7 +7,7 @@ import {useShareActions} from '../../hooks/useShare';
 import {AppScreen} from '../../navigations/AppScreen';
 import type {ScreenProps} from '../../navigations/routes';
 import {useFactoryQuery, useProductsInfiniteQuery} from '../../services/catalogueApi';
-import {refusalOf} from '../../utils/refusalOf';
+import {isGone} from '../../utils/refusalOf';
 import {layout} from '../../utils/theme';
 import {BrowseInstead} from '../product/components/BrowseInstead';
 import {ProductGrid} from '../product/components/ProductGrid';
@@ -21,14 +21,14 @@ export function FactoryScreen({route}: ScreenProps<'Factory'>): ReactElement {
   const products = useProductsInfiniteQuery({storeId: id});
   const refetch = (): Promise<unknown> => Promise.all([query.refetch(), products.refetch()]);
   const share = useShareActions();
-  const isGone = refusalOf(query.error)?.code === 'not_found';
+  const gone = isGone(query.error);
   return (
     <AppScreen
       cart
-      actions={query.currentData && !isGone ? [share.store(query.currentData)] : []}
+      actions={query.currentData && !gone ? [share.store(query.currentData)] : []}
       title={t('catalogue.factory.title')}
       savedAt={query.fulfilledTimeStamp}>
-      {isGone ? (
+      {gone ? (
         <BrowseInstead icon="store-off-outline" title={t('catalogue.factory.gone')} />
       ) : (
         <QueryView query={{...query, refetch}}>

@@ -8,7 +8,7 @@ import {useAppSelector} from '../../hooks/useStore';
 import {AppScreen} from '../../navigations/AppScreen';
 import type {ScreenProps} from '../../navigations/routes';
 import {selectListed, useProductQuery} from '../../services/catalogueApi';
-import {refusalOf} from '../../utils/refusalOf';
+import {isGone} from '../../utils/refusalOf';
 import {layout} from '../../utils/theme';
 import {useReporting} from '../reports/useReporting';
 import {ProductReviews} from '../reviews/components/ProductReviews';
@@ -32,14 +32,14 @@ export function ProductScreen({route}: ScreenProps<'Product'>): ReactElement {
   const choice = useChoice(detail?.variants, route.params.variantId);
   const [report, reportSheet] = useReporting('product');
   const share = useShareActions();
-  const isGone = refusalOf(query.error)?.code === 'not_found';
+  const gone = isGone(query.error);
   useRefetchOnReturn(query);
   useNoteView(detail?.id);
 
   return (
     <AppScreen
       cart
-      actions={known && !isGone ? [share.product(known)] : []}
+      actions={known && !gone ? [share.product(known)] : []}
       menu={
         detail && [
           {icon: 'flag-outline', label: t('reports.titles.product'), onPress: () => report(id)},
@@ -47,7 +47,7 @@ export function ProductScreen({route}: ScreenProps<'Product'>): ReactElement {
       }
       title={t('catalogue.product.title')}
       savedAt={query.fulfilledTimeStamp}>
-      {isGone ? (
+      {gone ? (
         <BrowseInstead
           icon="package-variant-remove"
           title={t('catalogue.product.gone')}

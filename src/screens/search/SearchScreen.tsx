@@ -94,15 +94,19 @@ export function SearchScreen({route, navigation}: ScreenProps<'Search'>): ReactE
           </>
         }
         empty={
-          <EmptyState
-            icon="magnify-close"
-            title={t('catalogue.search.none')}
-            message={rangeProblem(filters) ?? t('catalogue.search.noneHint')}
-            action={{
-              label: t('catalogue.search.reset'),
-              onPress: () => navigation.setParams({...noFilters, q: undefined}),
-            }}
-          />
+          Object.values(filters).every(value => value === undefined) ? (
+            <EmptyState icon="factory" title={t('catalogue.home.empty')} />
+          ) : (
+            <EmptyState
+              icon="magnify-close"
+              title={t('catalogue.search.none')}
+              message={rangeProblem(filters) ?? t('catalogue.search.noneHint')}
+              action={{
+                label: t('catalogue.search.reset'),
+                onPress: () => navigation.setParams({...noFilters, q: undefined}),
+              }}
+            />
+          )
         }
       />
     </AppScreen>

@@ -62,6 +62,7 @@ export function Comments({comments, onChoose}: Props): ReactElement {
       <FlatList
         inverted
         aria-label={t('live.comments')}
+        tabIndex={0}
         data={comments}
         renderItem={({item}) => <Bubble comment={item} onChoose={onChoose} />}
         windowSize={3}

@@ -28,7 +28,7 @@ export function LiveCard({live, onPress, children}: Props): ReactElement {
             <Text variant="strong" numberOfLines={2}>
               {live.title}
             </Text>
-            <Text variant="caption" tone="muted" numberOfLines={1}>
+            <Text variant="caption" tone="muted" numberOfLines={2}>
               {live.storeName} · {live.province}
             </Text>
             {moment && (

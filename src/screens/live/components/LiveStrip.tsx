@@ -21,7 +21,6 @@ export function LiveStrip(): ReactElement {
       {query.currentData?.pages[0]?.items.map(live => (
         <Touchable
           key={live.id}
-          aria-label={`${live.title}, ${live.storeName}`}
           onPress={() => navigation.navigate('LiveRoom', {id: live.id})}
           style={styles.tile}>
           <Picture
@@ -30,10 +29,10 @@ export function LiveStrip(): ReactElement {
           />
           <Shade edge="bottom" height={76} />
           <View style={[StyleSheet.absoluteFill, styles.words]}>
-            <LiveBadge live={live} />
             <Text variant="caption" weight={700} tone="onFill" numberOfLines={2}>
               {live.title}
             </Text>
+            <LiveBadge live={live} />
           </View>
         </Touchable>
       ))}
@@ -43,5 +42,6 @@ export function LiveStrip(): ReactElement {
 
 const styles = StyleSheet.create({
   tile: {width: 132, borderRadius: 16, overflow: 'hidden'},
-  words: {padding: 8, justifyContent: 'space-between'},
+  // Reversed, so that the title is read first.
+  words: {padding: 8, flexDirection: 'column-reverse', justifyContent: 'space-between'},
 });

@@ -4,7 +4,7 @@ import {ScrollView, StyleSheet} from 'react-native';
 import type {CartOutcome, PostedComment} from '../../../../models/liveComments';
 import type {Pin} from '../../../../models/lives';
 import {formatVnd} from '../../../../models/money';
-import {Card, Chip, IconButton, Notice, Stack, Text, useStrip} from '../../../components';
+import {Card, Chip, ChipWrap, IconButton, Notice, Stack, Text, useStrip} from '../../../components';
 import {useAttempt} from '../../../hooks/useAttempt';
 import {useUndoLiveCommentMutation} from '../../../services/livesApi';
 import {useAddToCart} from '../../cart/useAddToCart';
@@ -76,11 +76,11 @@ function Question({
         />
       </Stack>
       <ScrollView keyboardShouldPersistTaps="handled" style={styles.answers}>
-        <Stack row wrap gap={6}>
+        <ChipWrap>
           {answers.map(({label, stock, choose}) => (
             <Chip key={label} label={label} unavailable={stock === 0} onPress={choose} />
           ))}
-        </Stack>
+        </ChipWrap>
       </ScrollView>
     </Card>
   );

@@ -3,7 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Video, type VideoRef} from 'react-native-video';
 import {SECOND} from '../../../../models/time';
-import {Touchable} from '../../../components';
+import {Badge, Touchable} from '../../../components';
+import {useServices} from '../../../context/ServicesContext';
 import {Curtain} from './Curtain';
 
 /** How long each trouble lasts before the stream is loaded afresh, at its newest moment. */
@@ -14,6 +15,10 @@ function Attempt({uri, onGiveUp}: {uri: string; onGiveUp: () => void}): ReactEle
   const video = useRef<VideoRef>(null);
   const [source] = useState({uri});
   const [trouble, setTrouble] = useState<keyof typeof PATIENCE | undefined>('buffering');
+  const {soundNeedsTap} = useServices();
+  const [muted, setMuted] = useState(() => soundNeedsTap?.() ?? false);
+  // A browser throws if it is told to play what then fails to load.
+  const [loaded, setLoaded] = useState(false);
   const [playing, setPlaying] = useState(true);
 
   const giveUp = useEffectEvent(onGiveUp);
@@ -27,6 +32,9 @@ function Attempt({uri, onGiveUp}: {uri: string; onGiveUp: () => void}): ReactEle
       <Video
         ref={video}
         source={source}
+        paused={!loaded}
+        muted={muted}
+        onLoad={() => setLoaded(true)}
         resizeMode="cover"
         ignoreSilentSwitch="ignore"
         onBuffer={({isBuffering}) =>
@@ -41,7 +49,12 @@ function Attempt({uri, onGiveUp}: {uri: string; onGiveUp: () => void}): ReactEle
         style={[StyleSheet.absoluteFill, styles.video]}
       />
       {trouble && <Curtain title={t(`live.${trouble}`)} />}
-      {/* The system stopped it: a call came, or sound needs a tap first. */}
+      {!trouble && playing && muted && (
+        <Touchable onPress={() => setMuted(false)} style={[StyleSheet.absoluteFill, styles.sound]}>
+          <Badge sentence tone="onFill" icon="volume-off" label={t('live.soundOn')} />
+        </Touchable>
+      )}
+      {/* The system stopped it, as it does for a call. */}
       {!trouble && !playing && (
         <Touchable onPress={() => video.current?.resume()} style={StyleSheet.absoluteFill}>
           <Curtain icon="play" title={t('live.play')} />
@@ -56,4 +69,7 @@ export function Player({uri}: {uri: string}): ReactElement {
   return <Attempt key={attempt} uri={uri} onGiveUp={() => setAttempt(attempt + 1)} />;
 }
 
-const styles = StyleSheet.create({video: {width: '100%', objectFit: 'cover'}});
+const styles = StyleSheet.create({
+  video: {width: '100%', objectFit: 'cover'},
+  sound: {alignItems: 'center', paddingTop: 120},
+});

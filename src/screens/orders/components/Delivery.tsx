@@ -6,8 +6,8 @@ import {formatPlace, type Place} from '../../../../models/places';
 import {Card, Row} from '../../../components';
 
 export function placeTexts(place: Place): {title: string; subtitle: string} {
-  const unbrokenPhone = formatPhone(place.phone).replaceAll(' ', '\u00a0');
-  return {title: `${place.recipient} · ${unbrokenPhone}`, subtitle: formatPlace(place)};
+  const lines = [place.phone && formatPhone(place.phone), formatPlace(place)];
+  return {title: place.recipient, subtitle: lines.filter(Boolean).join('\n')};
 }
 
 /** Where an order goes, and the buyer's note. */

@@ -40,6 +40,9 @@ export function Gallery({images}: {images: string[]}): ReactElement {
   return (
     <View onStartShouldSetResponderCapture={watchTouch}>
       <Carousel
+        // It would keep the size that its pictures were first drawn at.
+        key={`${size.width}×${size.height}`}
+        defaultIndex={shown}
         data={images}
         {...swiping}
         style={size}

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {groupDigits} from '../../../../models/money';
 import type {Variant} from '../../../../models/products';
-import {Chip, Label, Stack, Stepper, Text} from '../../../components';
+import {Chip, ChipWrap, Label, Stack, Stepper, Text} from '../../../components';
 import {cartApi} from '../../../services/cartApi';
 import type {Choice} from '../useChoice';
 
@@ -17,7 +17,7 @@ export function Options({variants, choice}: {variants: Variant[]; choice: Choice
       {variants.some(({label}) => label !== '') && (
         <Stack gap={4}>
           <Label>{t('catalogue.product.variant')}</Label>
-          <Stack row wrap gap={6} role="radiogroup" aria-label={t('catalogue.product.variant')}>
+          <ChipWrap role="radiogroup" aria-label={t('catalogue.product.variant')}>
             {variants.map(({id, label, stock}) => (
               <Chip
                 key={id}
@@ -28,7 +28,7 @@ export function Options({variants, choice}: {variants: Variant[]; choice: Choice
                 onPress={() => choice.setVariantId(id)}
               />
             ))}
-          </Stack>
+          </ChipWrap>
         </Stack>
       )}
       {choice.line && (

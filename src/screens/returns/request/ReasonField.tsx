@@ -1,9 +1,8 @@
 import type {ReactElement} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 import {returnReasons} from '../../../../models/returns';
-import {Chip, FieldFrame} from '../../../components';
+import {Chip, ChipWrap, FieldFrame} from '../../../components';
 import {FieldAnchor} from '../../forms/FieldAnchor';
 import type {Values} from './values';
 
@@ -14,7 +13,7 @@ export function ReasonField(): ReactElement {
   return (
     <FieldAnchor ref={field.ref}>
       <FieldFrame label={label} error={fieldState.error?.message}>
-        <View role="radiogroup" aria-label={label} style={styles.chips}>
+        <ChipWrap role="radiogroup" aria-label={label}>
           {returnReasons.map(code => (
             <Chip
               key={code}
@@ -24,10 +23,8 @@ export function ReasonField(): ReactElement {
               onPress={() => field.onChange(code)}
             />
           ))}
-        </View>
+        </ChipWrap>
       </FieldFrame>
     </FieldAnchor>
   );
 }
-
-const styles = StyleSheet.create({chips: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 8}});

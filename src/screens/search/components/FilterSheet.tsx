@@ -1,7 +1,16 @@
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {sayProblem} from '../../../../models/problems';
-import {Button, Chip, NumberField, SelectField, Sheet, Stack} from '../../../components';
+import {
+  Button,
+  Chip,
+  ChipWrap,
+  Label,
+  Stack,
+  NumberField,
+  SelectField,
+  Sheet,
+} from '../../../components';
 import {useSettings} from '../../../hooks/useStore';
 import type {SearchFilters} from '../../../navigations/routes';
 import {type PriceRange, rangeProblem, rangeText} from '../priceRange';
@@ -84,15 +93,18 @@ export function FilterSheet({
           onChange={value => setTyped({...typed, [picker.name]: value || undefined})}
         />
       ))}
-      <Stack row wrap gap={6}>
-        {commonRanges.map(common => (
-          <Chip
-            key={rangeText(common)}
-            label={rangeText(common) ?? ''}
-            selected={bounds.every(bound => common[bound] === typed[bound])}
-            onPress={() => pickRange(common)}
-          />
-        ))}
+      <Stack gap={2}>
+        {pickers.length > 0 && <Label>{t('catalogue.search.price')}</Label>}
+        <ChipWrap>
+          {commonRanges.map(common => (
+            <Chip
+              key={rangeText(common)}
+              label={rangeText(common) ?? ''}
+              selected={bounds.every(bound => common[bound] === typed[bound])}
+              onPress={() => pickRange(common)}
+            />
+          ))}
+        </ChipWrap>
       </Stack>
       {bounds.map(bound => (
         <NumberField

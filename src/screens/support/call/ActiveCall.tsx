@@ -71,14 +71,13 @@ export function ActiveCall({messages, onEnd}: Props): ReactElement {
       </ScrollBody>
       <Stack gap={8} style={styles.offers}>
         {reply && <CancelButton message={reply} />}
-        {saying?.offerHandoff && (
-          <Button
-            small
-            icon="headset"
-            label={t('support.handoff')}
-            onPress={() => chooseMode('human', onEnd)}
-          />
-        )}
+        <Button
+          variant={saying?.offerHandoff ? 'main' : 'link'}
+          small
+          icon="headset"
+          label={t('support.handoff')}
+          onPress={() => chooseMode('human', onEnd)}
+        />
       </Stack>
       <BottomBar>
         <CallButton

@@ -46,6 +46,7 @@ export function MessageList({
 
   return (
     <FlatList
+      tabIndex={0}
       inverted
       ref={list}
       data={messages}

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {declineOrderRoute, type Order} from '../../../../../models/orders';
-import {Chip, ConfirmSheet, ErrorNotice, FormField, Stack} from '../../../../components';
+import {Chip, ChipWrap, ConfirmSheet, ErrorNotice, FormField} from '../../../../components';
 import {useToast} from '../../../../context/ToastContext';
 import {useApiForm} from '../../../../hooks/useApiForm';
 import {useDeclineOrderMutation} from '../../../../services/sellerOrdersApi';
@@ -38,7 +38,7 @@ export function DeclineSheet({
       cancelLabel={t('orders.cancel.keep')}
       onConfirm={form.submit}
       onClose={onClose}>
-      <Stack row wrap gap={6} role="radiogroup">
+      <ChipWrap role="radiogroup">
         {quickReasons
           .map(name => t(`sellerOrders.reasons.${name}`))
           .map(text => (
@@ -50,7 +50,7 @@ export function DeclineSheet({
               onPress={() => form.setValue('reason', text, {shouldValidate: true})}
             />
           ))}
-      </Stack>
+      </ChipWrap>
       <FormField
         control={form.control}
         name="reason"

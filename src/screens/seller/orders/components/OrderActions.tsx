@@ -29,7 +29,12 @@ export function OrderActions({order, fulfilment, onAsk}: Props): ReactElement {
         />
       ) : (
         actions.includes('decline') && (
-          <Button {...second} label={t('sellerOrders.decline')} onPress={() => onAsk('decline')} />
+          <Button
+            {...main}
+            variant="dangerOutline"
+            label={t('sellerOrders.decline')}
+            onPress={() => onAsk('decline')}
+          />
         )
       )}
       {actions.includes('accept') && (

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {formatVnd} from '../../../../../models/money';
 import type {Order} from '../../../../../models/orders';
-import {withoutKind} from '../../../../../models/places';
+import {shortProvince} from '../../../../../models/places';
 import {formatMoment} from '../../../../../models/time';
 import {smallPicture} from '../../../../../models/uploads';
 import {
@@ -19,7 +19,6 @@ import {
 } from '../../../../components';
 import type {Selection} from '../../../../hooks/useSelection';
 import {layout, type Tone} from '../../../../utils/theme';
-import {nameOf} from '../../../orders/components/OrderLines';
 import {StatusBadge} from '../../../orders/components/OrderStatus';
 import {ageOf} from '../ageOf';
 import {type Task, taskOf} from '../situation';
@@ -101,16 +100,21 @@ function Goods({order}: {order: Order}): ReactElement | null {
       <Stack fill gap={2}>
         <Stack row gap={8} align="flex-start">
           <Text variant="strong" numberOfLines={2} style={styles.text}>
-            {nameOf(first)}
+            {first.title}
           </Text>
           <Text variant="strong">× {first.qty}</Text>
         </Stack>
+        {first.label ? (
+          <Text variant="caption" weight={700}>
+            {first.label}
+          </Text>
+        ) : null}
         {others.length > 0 && (
           <Text variant="caption">{t('orders.moreLines', {count: others.length})}</Text>
         )}
         <Stack row wrap gap={2}>
           <Text variant="caption" tone="muted">
-            {withoutKind(order.address.province)} · {ageOf(order.createdAt, t)}
+            {shortProvince(order.address.province)} · {ageOf(order.createdAt, t)}
           </Text>
           <Text variant="price" style={styles.total}>
             {formatVnd(order.total)}
