@@ -1,6 +1,7 @@
 import type {LiveSummary} from '../../models/lives';
 import {orderStatuses} from '../../models/orderFlow';
-import {type Queries, sql} from '../platform/database';
+import {later, SECOND} from '../../models/time';
+import {empty, type Queries, sql} from '../platform/database';
 import {forEachValue} from '../platform/eachValue';
 import {firstIdAt} from '../platform/ids';
 
@@ -22,21 +23,24 @@ function readAudience(db: Queries, liveId: string): Promise<Audience> {
  * A viewer's orders with a product of the stream, until half an hour after it or the store's next
  * one. They are worked out here so that a checkout has nothing to write.
  */
-function readSales(db: Queries, liveId: string, startedAt: string): Promise<Sale[]> {
-  const since = sql`
+async function readSales(db: Queries, liveId: string, startedAt: string): Promise<Sale[]> {
+  const {until} = await db.one<{until: string | null}>(sql`
+    SELECT least(l.ended_at + interval '30 minutes', (
+      SELECT min(started_at) FROM lives WHERE store_id = l.store_id AND started_at > l.started_at
+    )) AS until FROM lives l WHERE l.id = ${liveId}`);
+  const meanwhile = sql`
     SELECT * FROM orders
-    WHERE store_id = l.store_id AND status = wanted AND id >= ${firstIdAt(new Date(startedAt))}`;
+    WHERE store_id = l.store_id AND status = wanted AND id >= ${firstIdAt(new Date(startedAt))}
+      ${until ? sql`AND id < ${firstIdAt(later(until, SECOND))} AND created_at < ${until}` : empty}`;
+  // Subqueries, because a join that expects few viewers reads all the orders for each of them.
   return db.rows(sql`
     SELECT o.id, o.code, o.address ->> 'recipient' AS buyer_name, o.subtotal, o.created_at,
       count(*) OVER () AS orders, sum(o.subtotal) OVER () AS revenue_vnd
-    FROM lives l
-    CROSS JOIN LATERAL (${forEachValue(standing, since)}) o
-    JOIN live_viewers v ON v.live_id = l.id AND v.user_id = o.buyer_id
-    WHERE l.id = ${liveId} AND o.created_at >= greatest(l.started_at, v.joined_at)
-      AND o.created_at < least('infinity', l.ended_at + interval '30 minutes', (
-        SELECT min(started_at) FROM lives WHERE store_id = l.store_id AND started_at > l.started_at))
-      AND EXISTS (
-        SELECT FROM order_lines WHERE order_id = o.id AND product_id = ANY (l.numbered_product_ids))
+    FROM lives l, LATERAL (${forEachValue(standing, meanwhile)}) o
+    WHERE l.id = ${liveId} AND o.created_at >= (
+        SELECT greatest(l.started_at, joined_at) FROM live_viewers
+        WHERE live_id = l.id AND user_id = o.buyer_id)
+      AND ARRAY(SELECT product_id FROM order_lines WHERE order_id = o.id) && l.numbered_product_ids
     ORDER BY o.id DESC LIMIT ${LATEST_ORDERS}`);
 }
 

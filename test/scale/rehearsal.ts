@@ -6,6 +6,7 @@ import {suspendStoreRoute} from '../../models/operator';
 import {deleteAddressRoute} from '../../models/places';
 import {exportLinkRoute, exportRoute, signOutDeviceRoute} from '../../models/security';
 import {deleteProductRoute, editProductRoute, editVariantRoute} from '../../models/sellerProducts';
+import {restockOrderRoute} from '../../models/shipping';
 import {openStoreRoute} from '../../models/stores';
 import {samples} from '../api/access';
 import {nameOf, rightfulCaller, type Scene, setScene} from '../api/access/scene';
@@ -17,7 +18,7 @@ const casts = ['busiest', 'new buyer', 'new buyer and product', 'all new'];
 /** These would spoil the busiest for the routes that follow. */
 const firstCasts = new Map(
   [
-    [openStoreRoute, deleteAddressRoute, signOutDeviceRoute, exportRoute],
+    [openStoreRoute, deleteAddressRoute, signOutDeviceRoute, exportRoute, restockOrderRoute],
     [deleteProductRoute, editProductRoute, editVariantRoute],
     [suspendStoreRoute],
   ].flatMap((routes, index) => routes.map(route => [nameOf(route), index + 1])),
