@@ -8,7 +8,7 @@ import {setPriceList, statusSheet} from '../support/counter';
 import {press, sees} from '../support/gestures';
 import {lineOf} from '../support/people';
 import {workbookOf} from '../support/sheets';
-import {statementRows} from '../support/statements';
+import {staffAllHours, statementRows} from '../support/statements';
 
 const market = await openMarketInBrowser({unconnected: true});
 
@@ -135,4 +135,19 @@ test('with nothing connected, a bank order goes from checkout to its payout by u
   await factory.goto('/app/payouts');
   await factory.getByRole('button', {name: /Đã chuyển lúc.*Xưởng nhận 490\.000\s₫/}).waitFor();
   await expectBooksToAgree(market);
+});
+
+test('an operator cancels a waiting order that the bank does not show', async () => {
+  await staffAllHours(market);
+  await setPriceList(market);
+  const buyer = await market.buyer();
+  const order = await buyer.order(await (await market.seller()).list(), 1, {paymentMethod: 'bank'});
+  await buyer.startPayment(order);
+  await market.advance(HOUR);
+
+  const desk = await market.openConsole('#/bank/awaited', {as: market.operator, language: 'en'});
+  await press(desk, 'Cancel as unpaid');
+  await press(desk.getByRole('dialog'), 'Cancel as unpaid');
+  await sees(desk, 'No order is waiting for a statement');
+  expect(await buyer.read(order)).toMatchObject({status: 'cancelled'});
 });
