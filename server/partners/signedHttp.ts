@@ -54,7 +54,7 @@ export function isSignedAndFresh(
   );
 }
 
-const post = httpPoster();
+const post = httpPoster({connectTimeout: TIME_OUT});
 
 // One for each partner, so that one that hangs holds a bounded number of our sockets.
 const lines = new Map<string, WaitingLine>();

@@ -9,6 +9,7 @@ export interface LineRules {
   places: number;
   /** A line that has not moved for this long turns everyone away, until it moves again. */
   patienceMs: number;
+  /** In each lane. */
   mostWaiting?: number;
   /** Lanes take turns, so that a crowd in one does not hold up the others. */
   lanes?: number;
@@ -65,7 +66,7 @@ export class WaitingLine {
 
   private wait(lane: number): Promise<void> {
     const {name, patienceMs, mostWaiting = Infinity} = this.rules;
-    if (this.stillForMs >= patienceMs || this.waiting >= mostWaiting) {
+    if (this.stillForMs >= patienceMs || this.isPast(mostWaiting, Infinity, lane)) {
       throw new Unavailable(`The line for ${name} takes no more.`);
     }
     this.watch ??= setInterval(() => this.look(), LOOK_EVERY_MS).unref();

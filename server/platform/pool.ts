@@ -64,11 +64,14 @@ export function openPool({url, connections}: DatabaseOptions, log: Logger): Pool
     places: connections,
     patienceMs: 2500,
     lanes: 3,
+    mostWaiting: 2 * MOST_WAITING,
   });
   const transactions = new WaitingLine({
     name: 'a transaction',
     places: connections - Math.round(connections * SHARE_KEPT_FOR_READS),
     patienceMs: 5 * SECOND,
+    // A flood that arrives in one instant is past the door before the line has grown.
+    mostWaiting: MOST_WAITING,
   });
 
   // A host that vanishes leaves its connections silent for many minutes, even once another has its address.

@@ -117,6 +117,14 @@ test('with 3,000 changes waiting, another is turned away, a reader goes ahead, a
   expect(new Set(await crowd)).toEqual(new Set([1]));
 });
 
+test('of transactions that arrive in one instant, those past 3,000 are refused at once', async () => {
+  const outcomes = await times(3010, () =>
+    market.database.transaction(async () => 'served').catch(error => error.constructor.name),
+  );
+  expect(outcomes.slice(0, 3004)).toEqual(Array(3004).fill('served'));
+  expect(outcomes.slice(3004)).toEqual(Array(6).fill('Unavailable'));
+});
+
 test('a carrier that hangs is sent 128 calls, and browsing goes on', async () => {
   const {carrier} = market.standIns;
   const buyer = await market.buyer();
