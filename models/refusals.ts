@@ -37,6 +37,7 @@ const refusals = {
   not_a_picture: refusal(400, 'Tệp này không phải ảnh JPEG, PNG hoặc WebP đọc được', 'This file is not a readable JPEG, PNG or WebP picture'),
   heic_picture: refusal(400, 'Chưa nhận ảnh HEIC hoặc AVIF. Hãy lưu ảnh thành JPEG rồi gửi lại', 'HEIC and AVIF pictures are not taken. Save it as JPEG and send it again'),
   too_many_pixels: refusal(413, 'Ảnh vượt quá {limit} megapixel', 'This picture has more than {limit} megapixels'),
+  picture_too_long: refusal(413, 'Một cạnh của ảnh dài hơn {limit} điểm ảnh', 'A side of this picture is longer than {limit} pixels'),
   too_many_uploads: refusal(429, 'Bạn đã tải lên quá nhiều ảnh chưa dùng. Hãy thử lại sau một giờ', 'Too many unused pictures were uploaded. Try again in an hour'),
 
   store_exists: refusal(409, 'Bạn đã có gian hàng', 'You already have a store'),

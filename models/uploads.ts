@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {signedLinkSchema} from './fields';
+import {lineOfText, signedLinkSchema} from './fields';
 import {route} from './route';
 import {DAY} from './time';
 
@@ -14,7 +14,7 @@ export const PRIVATE_LINK_LIFETIME = DAY;
 /** An upload that nothing has attached by then is removed. */
 export const UNUSED_UPLOAD_LIFETIME = 3 * DAY;
 
-export const pictureUrlSchema = z.string().min(1).max(500);
+export const pictureUrlSchema = lineOfText(1, 500);
 
 /** The address of the same picture at the size that lists show. */
 export function smallPicture(url: string): string {

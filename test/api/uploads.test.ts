@@ -64,6 +64,7 @@ function claimingSide(pixels: number) {
   return copy;
 }
 
+const stretched = (width: number, height: number) => plainPicture().resize(width, height);
 const avif = await plainPicture().avif({effort: 0}).toBuffer();
 
 test.for([
@@ -75,6 +76,12 @@ test.for([
   ['a file branded HEIC', 'heic_picture', Buffer.from(avif).fill('heic', 8, 12)],
   ['a byte over 10 MB', 'too_large', Buffer.concat([jpeg], LARGEST_UPLOAD_BYTES + 1)],
   ['a small file of 900 megapixels', 'too_many_pixels', claimingSide(30_000)],
+  ['a very wide picture', 'picture_too_long', await stretched(20_001, 1).png().toBuffer()],
+  [
+    'an interlaced one of 26 megapixels',
+    'too_many_pixels',
+    await stretched(6500, 4000).png({progressive: true}).toBuffer(),
+  ],
 ] as const)('%s is refused as %s', async ([, code, bytes]) => {
   const refusal = await changingNothing(market, () => seller.refusal(uploadRoute, asPhoto(bytes)));
   expect(refusal).toMatchObject({code, fields: {file: refusal.message}});

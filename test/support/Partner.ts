@@ -1,6 +1,6 @@
 import type {Route} from '../../models/route';
 import {signedHeaders} from '../../server/partners/signedHttp';
-import {type Args, Client} from './Client';
+import {type Args, type CallOptions, Client} from './Client';
 import type {Market} from './market';
 
 function partnerOf({path}: Route) {
@@ -21,10 +21,10 @@ export class Partner extends Client {
     return new Partner(market, {secret: partnerOf(route) === 'bank' ? carrier : bank});
   }
 
-  override send<R extends Route>(route: R, args?: Args<R>) {
+  override send<R extends Route>(route: R, args?: Args<R>, options?: CallOptions) {
     const {webhookSecrets, clock} = this.market.server.context;
     const operation = partnerOf(route);
-    const rawBody = JSON.stringify(args);
+    const rawBody = String(options?.rawBody ?? JSON.stringify(args));
     const {secret = webhookSecrets[operation], body = rawBody, secondsAhead = 0} = this.wrongly;
     const at = new Date(clock.now().getTime() + secondsAhead * 1000);
     return super.send(route, args, {

@@ -3,8 +3,8 @@ import {Refusal} from '../../../models/refusals';
 import {PICTURE_SIDE} from '../../../models/uploads';
 import {Unavailable} from '../../platform/Unavailable';
 import {lineForHeavyWork} from '../../platform/WaitingLine';
+import {checkSize} from './checkSize';
 
-const MOST_MEGAPIXELS = 52;
 const SMALL_SIDE = 384;
 
 export const renditions = {
@@ -27,13 +27,11 @@ export type Original = Buffer | string;
 async function render(original: Original): Promise<Record<Size, Buffer>> {
   const {sharp} = await import('./imageLibrary');
   const bytes = typeof original === 'string' ? await readFile(original) : original;
-  const {format, width, height} = await sharp(bytes, {limitInputPixels: false}).metadata();
-  if (format === 'heif') {
+  const header = await sharp(bytes, {limitInputPixels: false}).metadata();
+  if (header.format === 'heif') {
     throw new Refusal('heic_picture', {field: 'file'});
   }
-  if (width * height > MOST_MEGAPIXELS * 1_000_000) {
-    throw new Refusal('too_many_pixels', {values: {limit: MOST_MEGAPIXELS}, field: 'file'});
-  }
+  checkSize(header);
   // Cameras write files that a strict decoder warns about, so only real damage is refused.
   const full = await sharp(bytes, {autoOrient: true, failOn: 'error'})
     .resize(PICTURE_SIDE, PICTURE_SIDE, {fit: 'inside', withoutEnlargement: true})
