@@ -57,6 +57,29 @@ module.exports = {
       },
     },
     {
+      // tsconfig.json's `lib` keeps out the rest of what Hermes lacks, but declares these.
+      files: ['src/**', 'models/**', 'App.tsx', 'store.ts', 'dev/phone/**', 'dev/device/**'],
+      rules: {
+        'no-restricted-properties': [
+          'error',
+          ...['RelativeTimeFormat', 'DisplayNames', 'Locale'].map(property => ({
+            object: 'Intl',
+            property,
+            message: 'Hermes lacks it.',
+          })),
+          {property: 'formatToParts', message: 'Hermes lacks it for numbers on iOS.'},
+        ],
+        'no-restricted-globals': [
+          'error',
+          ...['FinalizationRegistry', 'SharedArrayBuffer', 'Atomics'].map(name => ({
+            name,
+            message: 'Hermes lacks it.',
+          })),
+          {name: 'URL', message: "React Native's URL parses far less than a browser's."},
+        ],
+      },
+    },
+    {
       files: ['server/records/*.ts'],
       rules: {
         'no-restricted-imports': [

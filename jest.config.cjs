@@ -1,5 +1,6 @@
 const publishedUncompiled = [
   '@?react-native',
+  '@api.video',
   '@react-navigation',
   '@shopify/flash-list',
   'react-redux',

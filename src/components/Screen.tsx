@@ -17,10 +17,13 @@ interface ScreenProps {
 
 export function Screen({header, footer, savedAt, children}: ScreenProps): ReactElement {
   const styles = useStyles();
-  const {bottom} = useSafeAreaInsets();
+  const {bottom, left, right} = useSafeAreaInsets();
   return (
     // Edge-to-edge Android doesn't resize for the keyboard either. The keyboard covers the inset.
-    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.screen}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-bottom}
+      style={[styles.screen, {paddingLeft: left, paddingRight: right}]}>
       {header}
       <OfflineBanner savedAt={savedAt} />
       <View style={styles.body}>{children}</View>

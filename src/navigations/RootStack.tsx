@@ -112,7 +112,9 @@ export function RootStack(): ReactElement {
       theme={theme}
       onReady={() => setReady(true)}
       documentTitle={{enabled: false}}>
-      <Navigator initialRouteName={rootOfMode[mode]} screenOptions={{headerShown: false}}>
+      <Navigator
+        initialRouteName={rootOfMode[mode]}
+        screenOptions={{headerShown: false, orientation: 'portrait_up'}}>
         <Screen name="Buyer" component={BuyerDrawer} layout={afterWelcome} />
         <Screen name="SignIn" component={SignInScreen} />
         <Screen name="ProviderReturn" component={ProviderReturnScreen} />
@@ -139,7 +141,7 @@ export function RootStack(): ReactElement {
           <Screen name="Referrals" component={ReferralsScreen} />
           <Screen name="Learn" component={LearnScreen} />
           <Screen name="Course" component={CourseScreen} />
-          <Screen name="Lesson" component={LessonScreen} />
+          <Screen name="Lesson" component={LessonScreen} options={{orientation: 'default'}} />
           <Screen name="Community" component={CommunityScreen} />
           <Screen name="Group" component={GroupScreen} />
           <Screen name="PostForm" component={PostFormScreen} />

@@ -2,7 +2,7 @@ import {
   type ApiVideoLiveStreamMethods,
   ApiVideoLiveStreamView,
 } from '@api.video/react-native-livestream';
-import {type ReactElement, useEffect, useEffectEvent, useRef} from 'react';
+import {type ReactElement, useEffect, useEffectEvent, useLayoutEffect, useRef} from 'react';
 import {Linking, Platform, requireNativeComponent, StyleSheet, type ViewStyle} from 'react-native';
 import InCallManager from 'react-native-incall-manager';
 import {useInForeground} from '../../hooks/useSocket';
@@ -15,7 +15,8 @@ function IosCamera({facing, muted = false, publishing, onDrop, style}: NativePro
   const view = useRef<ApiVideoLiveStreamMethods>(null);
   const {url, streamKey} = publishing ?? {};
   const drop = useEffectEvent(() => onDrop?.());
-  useEffect(() => {
+  // A plain effect is cleaned up after the view has gone, too late to stop it sending.
+  useLayoutEffect(() => {
     const stream = view.current;
     if (!stream || !streamKey) {
       return;

@@ -1,6 +1,6 @@
 import {type ReactElement, type ReactNode, useEffect, useEffectEvent, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet} from 'react-native';
+import {BackHandler, Platform, ScrollView, StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Button, Mark, Stack, Text, Touchable} from '../../components';
 import {makeStyles} from '../../context/ThemeContext';
@@ -47,6 +47,18 @@ export function LockScreen({onUnlock}: {onUnlock: () => void}): ReactElement {
   const askAtOnce = useEffectEvent(unlock);
   useEffect(() => {
     void askAtOnce();
+  }, []);
+
+  // Otherwise Android's Back would close the screens hidden beneath.
+  useEffect(() => {
+    if (Platform.OS === 'web') {
+      return;
+    }
+    const back = BackHandler.addEventListener('hardwareBackPress', () => {
+      BackHandler.exitApp();
+      return true;
+    });
+    return () => back.remove();
   }, []);
 
   return (

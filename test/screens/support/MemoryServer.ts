@@ -48,6 +48,10 @@ export class MemoryServer {
     this.handlers.set(route, handler);
   }
 
+  serves(route: Route) {
+    return this.handlers.has(route);
+  }
+
   callsTo(route: Route) {
     return this.calls.filter(call => call.route === route);
   }

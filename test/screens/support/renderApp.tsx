@@ -3,6 +3,7 @@ import {act, fireEvent, render, screen, within} from '@testing-library/react-nat
 import {Linking, Modal} from 'react-native';
 import {App} from '../../../App';
 import type {User} from '../../../models/accounts';
+import type {Services} from '../../../src/device';
 import type {MemoryServer} from './MemoryServer';
 import {saveSignIn} from './saveSignIn';
 import {TestPhone} from './TestPhone';
@@ -31,20 +32,21 @@ export async function fillIn(label: string | RegExp, text: string) {
 /** Starts the real app on a link such as `products/ID`, as `user` or else as a guest. */
 export async function renderApp(
   server: MemoryServer,
-  options: {user?: User; link?: string; push?: TestPhone['push']} = {},
+  options: {user?: User; link?: string; push?: TestPhone['push']; services?: Services} = {},
 ) {
   const phone = new TestPhone(server);
   phone.push = options.push;
+  const services = options.services ?? phone;
 
   async function open(link?: string) {
     jest.mocked(Linking.getInitialURL).mockResolvedValue(link ? `tanxuong://${link}` : null);
-    render(<App services={phone} />);
+    render(<App services={services} />);
     await wait();
     await wait();
   }
 
   if (options.user) {
-    await saveSignIn(phone, server.issueTokens(options.user));
+    await saveSignIn(services, server.issueTokens(options.user));
   }
   await open(options.link);
 

@@ -47,6 +47,17 @@
             <category android:name="android.intent.category.BROWSABLE" />
             <data android:scheme="tanxuong" />
         </intent-filter>
+        <!-- Shared links only: labels, exports and payment pages stay in the browser. -->
+        <intent-filter android:autoVerify="true">
+            <action android:name="android.intent.action.VIEW" />
+            <category android:name="android.intent.category.DEFAULT" />
+            <category android:name="android.intent.category.BROWSABLE" />
+            <data android:scheme="https" />
+            <data android:host="${linkHost}" />
+            <data android:pathPrefix="/p/" />
+            <data android:pathPrefix="/s/" />
+            <data android:path="/join" />
+        </intent-filter>
       </activity>
       <!-- Has Google Play install the system photo picker on older phones. -->
       <service
