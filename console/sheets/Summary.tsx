@@ -13,6 +13,7 @@ import {
   Stack,
   Text,
 } from '../../src/components';
+import {Column} from '../frame/parts';
 import {OutcomeBadges} from './badges';
 import {useApplySheetMutation} from './sheetsApi';
 
@@ -53,11 +54,11 @@ export function Summary({sheet, onRemap}: {sheet: SheetDetail; onRemap: () => vo
       )}
       {status === 'previewed' && (
         <Stack row wrap justify="flex-end">
-          <Stack fill>
+          <Column>
             <Text variant="caption" tone="muted">
               {t('nothingChanged')}
             </Text>
-          </Stack>
+          </Column>
           <Button variant="outline" icon="table-column" label={t('remap')} onPress={onRemap} />
           <Button icon="check" label={t('apply')} onPress={() => setAsking(true)} />
         </Stack>

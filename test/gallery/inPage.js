@@ -6,7 +6,7 @@
   const TARGETS =
     'button, a[href], input, textarea, [role=button], [role=tab], [role=radio], [role=checkbox], [role=switch], [role=menuitem], [role=combobox]';
   const RAW =
-    /\b[a-z]+(?:[.:][a-z][a-zA-Z_]+){1,}\b(?<!\.(?:example|com|vn))|\b[a-z]+_[a-z_]+\b|{{|\b(?:undefined|null|NaN|Invalid Date)\b|\[object|[\da-f]{8}-[\da-f]{4}-/;
+    /\b[a-z]+(?:[.:][a-z][a-zA-Z_]+){1,}\b(?<!\.(?:example|com|vn|csv|xlsx))|\b[a-z]+_[a-z_]+\b|{{|\b(?:undefined|null|NaN|Invalid Date)\b|\[object|[\da-f]{8}-[\da-f]{4}-/;
 
   const top = () => [...document.querySelectorAll('[aria-modal=true]')].at(-1) ?? document.body;
   const shown = element =>

@@ -89,9 +89,9 @@ test('with nothing connected, a COD order goes from checkout to its payout by pr
   await sees(factory, 'Đã sửa mã vận đơn');
 
   await press(desk, 'Bảng trạng thái', 'tab');
-  await press(desk, 'Ghi tay một tin');
+  await press(desk, 'Cập nhật thủ công');
   await fillIn(desk, 'Mã vận đơn', 'SM20270081');
-  await press(desk, 'Điều đã xảy ra');
+  await press(desk, 'Trạng thái');
   await press(desk, 'Đã nhận kiện', 'radio');
   await fillIn(desk, 'Căn cứ', 'Đã xem biên nhận');
   await press(desk, 'Ghi nhận');

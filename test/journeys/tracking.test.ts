@@ -32,7 +32,10 @@ test('Tracking: a delivery event from the carrier makes the order delivered, and
   await market.advance(HOUR); // The socket's token expires.
   await market.reportParcel(order, 'delivered');
   await page.getByText('Giao thành công', exact).waitFor();
-  await page.getByText(/^Đã giao( hàng)?$/).waitFor();
+  await page
+    .getByText(/^Đã giao( hàng)?$/)
+    .filter({visible: true})
+    .waitFor();
   expect((await buyer.read(order)).status).toBe('delivered');
 
   await page.getByRole('button', {name: 'Quay lại'}).click();

@@ -97,7 +97,13 @@ test('a change that a later one overtook is really made again', async () => {
 test('a quote is never answered from an earlier attempt', async () => {
   const {server, client} = await openStore();
   let total = 0;
-  server.on(quoteRoute, () => ({stores: [], subtotal: 0, shippingFee: 0, total: ++total}));
+  server.on(quoteRoute, () => ({
+    stores: [],
+    subtotal: 0,
+    shippingFee: 0,
+    total: ++total,
+    seal: '',
+  }));
   server.loseAnswer(quoteRoute);
   await client.send(callTo(quoteRoute, basket), 'query');
   expect(await client.send(callTo(quoteRoute, basket), 'query')).toMatchObject({data: {total: 2}});

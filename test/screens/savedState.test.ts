@@ -74,7 +74,7 @@ test('closing the app during requests leaves nothing pending, and keeps the last
 
 test('a quote is never saved', async () => {
   const {server, store, persistor, reopen} = await openStore();
-  server.on(quoteRoute, () => ({stores: [], subtotal: 0, shippingFee: 0, total: 0}));
+  server.on(quoteRoute, () => ({stores: [], subtotal: 0, shippingFee: 0, total: 0, seal: ''}));
   const basket = {addressId: randomUUID(), items: [{variantId: randomUUID(), qty: 1}]};
   await store.dispatch(checkoutApi.endpoints.quote.initiate(basket)).unwrap();
   await persistor.flush();

@@ -3,7 +3,16 @@ import {useTranslation} from 'react-i18next';
 import {LARGEST_PAGE} from '../../../models/paging';
 import {withoutKind} from '../../../models/places';
 import {type Coverage, coverageOf, coverages, type PriceList} from '../../../models/priceList';
-import {Chip, Label, QueryView, RadioRow, Sheet, Stack, Text} from '../../../src/components';
+import {
+  Chip,
+  ChipWrap,
+  Label,
+  QueryView,
+  RadioRow,
+  Sheet,
+  Stack,
+  Text,
+} from '../../../src/components';
 import {useProvincesQuery} from '../../../src/services/placesApi';
 
 interface Props {
@@ -32,7 +41,7 @@ export function Provinces({list, onChange}: Props): ReactElement {
             return (
               <Stack key={coverage} gap={2} role="group" aria-label={name}>
                 <Label>{`${name} · ${own.length}`}</Label>
-                <Stack row wrap gap={4}>
+                <ChipWrap>
                   {own.map(province => (
                     <Chip
                       key={province.code}
@@ -41,7 +50,7 @@ export function Provinces({list, onChange}: Props): ReactElement {
                       onPress={() => setMoving(province)}
                     />
                   ))}
-                </Stack>
+                </ChipWrap>
               </Stack>
             );
           })

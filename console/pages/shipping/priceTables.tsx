@@ -204,7 +204,7 @@ const styles = StyleSheet.create({
   table: {flexGrow: 1, minWidth: 600},
   cell: {flex: 1, width: 0},
   last: {width: layout.target},
-  box: {minHeight: layout.target},
+  box: {minHeight: layout.target + 2},
   figure: {textAlign: 'right'},
   rowName: {paddingTop: 11},
   add: {alignSelf: 'flex-start'},

@@ -2,7 +2,7 @@ import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {formatVnd} from '../../../../../models/money';
 import type {Order} from '../../../../../models/orders';
-import {withoutKind} from '../../../../../models/places';
+import {shortProvince} from '../../../../../models/places';
 import {Card, KeyValue} from '../../../../components';
 import {useToast} from '../../../../context/ToastContext';
 import {useHandInOrderMutation} from '../../../../services/counterApi';
@@ -53,7 +53,7 @@ export function HandInSheet({orders, onClose}: Props): ReactElement | null {
         <KeyValue label={t('counter.order')} value={code} />
         <KeyValue
           label={t('counter.recipient')}
-          value={`${address.recipient} · ${withoutKind(address.province)}`}
+          value={`${address.recipient} · ${shortProvince(address.province)}`}
         />
         <KeyValue
           label={t('counter.toCollect')}
