@@ -37,7 +37,7 @@ export async function servePages(http: FastifyInstance, {folder, refresh}: Pages
   for (const [path, file] of Object.entries(previewPages)) {
     // A phone has no such policy, and this one would stop the app from showing a picked photo.
     http.get(path, (_, reply) => {
-      reply.raw.removeHeader('content-security-policy');
+      reply.removeHeader('content-security-policy');
       return reply.sendFile(file, root);
     });
   }
