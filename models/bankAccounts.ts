@@ -4,6 +4,10 @@ import {lineOfText, momentSchema} from './fields';
 import {pageOf, pageQuerySchema} from './paging';
 import {reporting} from './problems';
 import {route} from './route';
+import {DAY} from './time';
+
+/** Time for the owner to notice that someone else has redirected their money. */
+export const HOLD_AFTER_CHANGE = DAY;
 
 // Beyond the Latin letters, the Vietnamese ones and common punctuation.
 const NOT_LATIN = /[^ -\u024f\u1e00-\u1eff\u2010-\u201f]/;

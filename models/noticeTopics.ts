@@ -51,6 +51,7 @@ const topics: Record<OwnKind, Topic> = {
   data_exported: 'security',
   bank_account_added: 'security',
   bank_account_changed: 'security',
+  refund_account_given: 'security',
   // An operator's decision about what is yours.
   store_approved: 'security',
   store_stopped: 'security',

@@ -65,6 +65,10 @@ const notices = {
     title: {vi: 'Đã thêm tài khoản nhận tiền', en: 'A bank account was added'},
     body: {vi: 'Tiền của bạn sẽ được chuyển vào {account}. Nếu không phải bạn thêm, hãy sửa lại ngay.', en: 'Your money will go to {account}. If this was not you, change it now.'},
   },
+  refund_account_given: {
+    title: {vi: 'Tài khoản mới nhận tiền hoàn của đơn {code}', en: 'A new account for the refund of order {code}'},
+    body: {vi: 'Tiền hoàn sẽ vào {account}, sớm nhất sau 24 giờ. Nếu không phải bạn nhập, hãy rút yêu cầu trả hàng hoặc báo hỗ trợ ngay.', en: 'The refund will go to {account}, in 24 hours at the earliest. If this was not you, withdraw the return or tell support now.'},
+  },
   chat_answered: {
     title: {vi: 'Nhân viên hỗ trợ đã trả lời bạn', en: 'Support has answered you'},
     body: {vi: 'Mở cuộc trò chuyện để đọc.', en: 'Open the chat to read it.'},

@@ -120,12 +120,6 @@ export async function countOwnOrders(db: Queries, party: Party, ids: string[]): 
   return db.run(sql`SELECT FROM orders o WHERE o.id = ANY (${ids}) AND ${belongsTo(party)}`);
 }
 
-export function countRefusedParcels(db: Queries, buyerId: string, since: Date): Promise<number> {
-  return db.run(
-    sql`SELECT FROM orders WHERE buyer_id = (SELECT ${buyerId}::uuid) AND refused_at > (SELECT ${since}::timestamptz)`,
-  );
-}
-
 export async function hasFailedPayment(db: Queries, checkoutId: string): Promise<boolean> {
   return (await db.run(sql`SELECT FROM checkouts WHERE id = ${checkoutId} AND payment_failed`)) > 0;
 }

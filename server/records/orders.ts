@@ -109,6 +109,13 @@ export function updateOrder(
     WHERE id = ${order.id}`);
 }
 
+export function switchToBank(tx: Transaction, orders: LockedOrder[]): void {
+  orders.forEach(order => Object.assign(order, {paymentMethod: 'bank'}));
+  tx.send(
+    sql`UPDATE orders SET payment_method = 'bank' WHERE id = ANY (${orders.map(({id}) => id)})`,
+  );
+}
+
 export function setPaymentFailed(tx: Transaction, checkout: LockedCheckout, failed: boolean): void {
   Object.assign(checkout, {paymentFailed: failed});
   tx.send(sql`UPDATE checkouts SET payment_failed = ${failed} WHERE id = ${checkout.id}`);

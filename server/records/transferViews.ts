@@ -1,4 +1,6 @@
+import {HOLD_AFTER_CHANGE} from '../../models/bankAccounts';
 import type {OperatorTransfer} from '../../models/operatorMoney';
+import {later} from '../../models/time';
 import type {Transfer, TransferStatus} from '../../models/transfers';
 import {empty, type Queries, type Sql, sql} from '../platform/database';
 
@@ -14,6 +16,11 @@ const forOperator = sql`,
   t.order_id, o.code AS order_code, t.batch_id, t.note,
   CASE WHEN t.receipt_id IS NULL THEN coalesce(t.sent_to, t.account, b.account) END AS account`;
 
+/** An account given with a return took no code, so it waits as a change of the saved one does. */
+const toUnsavedAccount = sql`
+  t.account IS NOT NULL AND t.account - '{holder,bankName}'::text[]
+    IS DISTINCT FROM b.account - '{holder,bankName}'::text[]`;
+
 function select(now: Date, moreColumns: Sql = empty): Sql {
   return sql`
     SELECT t.id, t.reason, t.amount AS amount_vnd, t.status, t.created_at, t.paid_at,
@@ -22,7 +29,9 @@ function select(now: Date, moreColumns: Sql = empty): Sql {
         WHEN t.receipt_id IS NOT NULL THEN 'gateway'
         WHEN t.amount <= 0 THEN 'balance'
         WHEN t.is_payout AND s.status = 'suspended' AND s.verified_at IS NOT NULL THEN 'suspension'
-        WHEN t.account IS NOT NULL THEN NULL
+        WHEN ${toUnsavedAccount} THEN (
+          SELECT 'account_change' FROM returns r
+          WHERE r.id = t.return_id AND r.created_at > ${later(now, -HOLD_AFTER_CHANGE)})
         WHEN b.account IS NULL THEN 'account'
         WHEN b.held_until > ${now} THEN 'account_change'
       END AS waiting_for ${moreColumns}

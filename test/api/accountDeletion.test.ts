@@ -1,6 +1,6 @@
 import {describe, expect, test} from 'vitest';
 import {meRoute, requestCodeRoute} from '../../models/accounts';
-import {placeOrderRoute} from '../../models/checkout';
+import {paymentMethodsRoute, placeOrderRoute} from '../../models/checkout';
 import {formatPhone} from '../../models/fields';
 import {checkPlanChoiceRoute} from '../../models/memberships';
 import {approveStoreRoute} from '../../models/operator';
@@ -18,7 +18,7 @@ import {DAY, HOUR, later} from '../../models/time';
 import {join as joinSql, raw, sql} from '../../server/platform/database';
 import {changingNothing, expectBooksToAgree} from '../support/audits';
 import {Client, type Person} from '../support/Client';
-import {claimedDeal, deliveredDeal, placedDeal} from '../support/deals';
+import {acceptedDeal, claimedDeal, deliveredDeal, placedDeal} from '../support/deals';
 import {signInByCode} from '../support/identity';
 import {livedIn} from '../support/lives';
 import {openMarket} from '../support/market';
@@ -254,4 +254,28 @@ test("money paid to a deleted buyer's old QR goes to an operator", async () => {
   expect(await market.operator.everyItem(casesRoute)).toContainEqual(
     expect.objectContaining({kind: 'unmatched_payment', amountVnd: order.total}),
   );
+});
+
+test('refused parcels follow the phone through deletions, as a hash and for 90 days', async () => {
+  const {buyer, seller, product, order} = await acceptedDeal(market);
+  const second = await seller.accept(await buyer.order(product));
+  await market.reportParcel(order, 'returned_to_sender');
+  await market.advance(DAY);
+  await market.reportParcel(second, 'returned_to_sender');
+  const offersCod = async (person: Person) =>
+    (await person.call(paymentMethodsRoute)).methods.includes('cod');
+  const kept = () => market.database.run(sql`SELECT FROM former_refusals`);
+
+  await leave(buyer);
+  expect(await whereabouts({phone: buyer.phone.slice(3)})).toEqual({});
+  await leave(await signInByCode(market, {phone: buyer.phone}));
+  const again = await signInByCode(market, {phone: buyer.phone});
+  expect(await offersCod(again)).toBe(false);
+  expect(await offersCod(await market.newcomer())).toBe(true);
+  expect(await kept()).toBe(2);
+
+  await market.advance(89 * DAY);
+  expect(await offersCod(await signInByCode(market, {phone: buyer.phone}))).toBe(true);
+  await market.advance(DAY);
+  expect(await kept()).toBe(0);
 });

@@ -59,6 +59,34 @@ test('a gateway that gives no page can be tried again, for the same payment', as
   expect(await database.run(sql`SELECT FROM payments WHERE checkout_id = ${checkoutId}`)).toBe(1);
 });
 
+test('with the gateway down, a wallet order is paid by transfer, and a wallet that paid too is refunded', async () => {
+  const {buyer, order} = await placedDeal(market, 'ewallet');
+  const {checkoutId} = order;
+  const byWallet = await buyer.startPayment(order);
+  const restore = takeDown(market, 'payments');
+  const payment = await buyer.call(startPaymentRoute, {checkoutId, paymentMethod: 'bank'});
+  expect(payment).toMatchObject({
+    channel: 'transfer',
+    amount: order.total,
+    expiresAt: byWallet.expiresAt,
+  });
+  expect((await buyer.startPayment(order)).id).toBe(payment.id);
+  restore();
+  await market.reportPayment(payment);
+  expect(await buyer.read(order)).toMatchObject({paymentMethod: 'bank', paymentStatus: 'paid'});
+
+  await market.reportPayment(byWallet);
+  await market.advance(0);
+  expect((await buyer.read(order)).refunds).toMatchObject([{reason: 'double', status: 'paid'}]);
+});
+
+test('a COD order cannot be switched to a transfer', async () => {
+  const {buyer, order} = await placedDeal(market, 'cod');
+  const asked = {checkoutId: order.checkoutId, paymentMethod: 'bank'} as const;
+  expect((await buyer.refusal(startPaymentRoute, asked)).code).toBe('nothing_to_pay');
+  expect((await buyer.read(order)).paymentMethod).toBe('cod');
+});
+
 test('a wallet refund whose answer is lost is asked for again, and never also sent by bank', async () => {
   const {buyer, order} = await placedDeal(market, 'ewallet');
   const payment = await market.pay(buyer, order);

@@ -1,6 +1,7 @@
 import {describe, expect, test} from 'vitest';
 import {decideDisputeRoute, disputeRoute, disputesRoute} from '../../models/disputes';
 import {balanceRoute, earningsRoute} from '../../models/earnings';
+import {notificationsRoute} from '../../models/notifications';
 import {auditLogRoute} from '../../models/operator';
 import {failTransfersRoute, startTransfersRoute} from '../../models/operatorMoney';
 import {confirmReceiptRoute} from '../../models/orders';
@@ -12,6 +13,7 @@ import {claimedDeal, codesOf, deliveredDeal} from '../support/deals';
 import {openMarket} from '../support/market';
 import {returnOf} from '../support/people';
 import {takeReturnTo} from '../support/returnStages';
+import {bankAccount} from '../support/samples';
 
 const market = await openMarket();
 const {operator, reportParcel} = market;
@@ -35,6 +37,7 @@ test('a COD order is returned in two parts, and its shipping is not refunded', a
   await takeReturnTo(market, {...deal, request}, 'arrived');
   expect((await buyer.read(order)).status).toBe('returning');
   await seller.call(receiveReturnRoute, {id: request.id, restock: false});
+  await market.advance(DAY);
   await market.payOut(buyer);
   expect(await buyer.read(order)).toMatchObject({status: 'returned', paymentStatus: 'refunded'});
   await buyer.refusal(requestReturnRoute, returnOf(order, {qty: 1}));
@@ -90,10 +93,40 @@ test('an order with two returns is returning until both have ended', async () =>
   expect((await buyer.read(order)).status).toBe('returned');
 });
 
+test.for([
+  {account: 'that was never saved', saved: [], told: 1, held: true},
+  {account: 'other than the saved one', saved: ['999888777'], told: 1, held: true},
+  {account: 'that is the saved one', saved: [bankAccount.number], told: 0, held: false},
+  {
+    account: 'saved a moment ago in place of another',
+    saved: ['999888777', bankAccount.number],
+    told: 0,
+    held: true,
+  },
+])('a refund to a typed account $account: held for a day is $held', async ({saved, told, held}) => {
+  const deal = await deliveredDeal(market);
+  const {buyer, order} = deal;
+  for (const number of saved) {
+    await buyer.saveBankAccount({number});
+  }
+  const request = await buyer.requestReturn(order);
+  const notices = await buyer.everyItem(notificationsRoute);
+  expect(notices.filter(({kind}) => kind === 'refund_account_given')).toHaveLength(told);
+
+  const {refunds} = await takeReturnTo(market, {...deal, request}, 'refund_due');
+  if (held) {
+    await market.advance(23 * HOUR);
+    await operator.refusal(startTransfersRoute, {ids: [refunds[0].id]});
+    await market.advance(HOUR);
+  }
+  expect(await market.payOut(buyer)).toMatchObject([{account: {number: bankAccount.number}}]);
+});
+
 test('a refund that fails no longer shows the wrong account, and waits for a saved one', async () => {
   const deal = await claimedDeal(market);
   const {id, refunds} = await takeReturnTo(market, deal, 'refund_due');
   const ids = [refunds[0].id];
+  await market.advance(DAY);
   await operator.call(startTransfersRoute, {ids});
   await operator.call(failTransfersRoute, {ids, note: 'Sai số tài khoản'});
   expect(await deal.buyer.call(returnRoute, {id})).toMatchObject({

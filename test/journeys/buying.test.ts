@@ -36,7 +36,7 @@ async function openCart(qty: number, terms?: ProductTerms) {
   return {seller, buyer, product, page, orders};
 }
 
-test('COD checkout: two units and 30,000 ₫ of shipping make a pending order, and stock drops by 2', async () => {
+test('COD checkout', async () => {
   const [seller, buyer] = [await market.seller(), await market.buyer()];
   const product = await seller.list({title: 'Tủ lạnh mini 50 lít', price: 2_450_000, stock: 5});
   const page = await market.openApp('home', {as: buyer});
@@ -61,7 +61,7 @@ test('COD checkout: two units and 30,000 ₫ of shipping make a pending order, a
   await see(page, 'Giỏ hàng đang trống');
 });
 
-test('Offline checkout: Place Order is disabled and the banner is shown', async () => {
+test('Offline checkout', async () => {
   const {page, orders} = await openCart(1);
   await page.context().setOffline(true);
   await button(page, 'Check out').click();

@@ -4,7 +4,7 @@ import {newPhone} from '../support/samples';
 
 const market = await openMarketInBrowser();
 
-test('New account, empty app: Home shows popular categories, with no suggestions and no errors', async () => {
+test('New account, empty app', async () => {
   const phone = newPhone();
   const page = await market.openApp('home');
   const failedCalls: string[] = [];

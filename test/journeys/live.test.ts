@@ -24,7 +24,7 @@ async function videoAdvances(page: Page) {
   });
 }
 
-test('Go Live permission: with the microphone denied there is an explanation, a settings link and no session', async () => {
+test('Go Live permission', async () => {
   const seller = await market.seller();
   const page = await market.openApp('seller/go-live', {
     as: seller,

@@ -2,6 +2,7 @@ import type {FrameLocator, Locator, Page} from 'playwright-core';
 import {expect, test} from 'vitest';
 import {MINUTE} from '../../models/time';
 import {openMarketInBrowser} from '../support/browser';
+import {takeDown} from '../support/outages';
 import {lineOf} from '../support/people';
 
 const market = await openMarketInBrowser();
@@ -72,6 +73,21 @@ test('a wallet payment that fails frees the stock, and the retry pays', async ()
   expect(await stock()).toBe(3);
 });
 
+test('with the wallet gateway down, the buyer pays the same order by transfer', async () => {
+  const {buyer, order} = await unpaid('ewallet');
+  const restore = takeDown(market, 'payments');
+  const page = await market.openApp(`pay/${order.checkoutId}`, {
+    as: buyer,
+    expectedErrors: [/status of 503/],
+  });
+  await button(page, 'Trả bằng chuyển khoản').click();
+  await frameIn(page).getByRole('img', {name: 'Mã VietQR'}).waitFor();
+  restore();
+  await market.reportPayment(await buyer.startPayment(order));
+  await see(page, 'Đặt hàng thành công');
+  expect(await buyer.read(order)).toMatchObject({paymentMethod: 'bank', paymentStatus: 'paid'});
+});
+
 test('from the panel, a newcomer fails a payment, pays half and pays the rest', async () => {
   const {buyer, order} = await unpaid('bank');
   await buyer.startPayment(order);
@@ -92,7 +108,7 @@ test('from the panel, a newcomer fails a payment, pays half and pays the rest', 
   expect(await buyer.read(order)).toMatchObject({paymentStatus: 'paid', refunds: []});
 });
 
-test('Unpaid bank order: left for 31 minutes, it is cancelled and the stock is restored', async () => {
+test('Unpaid bank order', async () => {
   const {buyer, order, stock} = await unpaid('bank');
   const page = await market.openApp(`orders/${order.id}`, {as: buyer});
   await button(page, 'Thanh toán').click();

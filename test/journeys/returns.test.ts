@@ -191,7 +191,7 @@ test('a rejected return is appealed, and the operator overturns it', async () =>
   expect(logged).toMatchObject({action: 'ruled_return', subjectId: id});
 });
 
-test('Late return: the Return button is hidden and the reason is shown', async () => {
+test('Late return', async () => {
   const {buyer, order} = await deliveredTeapots(1);
   const phone = await market.openApp(`orders/${order.id}`, {as: buyer});
   const button = phone.getByRole('button', {name: 'Trả hàng', exact: true});

@@ -33,7 +33,7 @@ async function chooseArea(page: Page, picker: string, typed: string, shown: RegE
   await press(page, shown, 'radio');
 }
 
-test('Approved store: a new product appears in buyer Search', async () => {
+test('Approved store', async () => {
   const seller = await market.seller();
   const page = await market.openApp('seller/products', {as: seller});
   await press(page, 'Thêm sản phẩm');

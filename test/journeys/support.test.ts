@@ -14,7 +14,7 @@ async function write(page, text: string) {
   await button(page, 'Gửi').click();
 }
 
-test('Chatbot down: with the AI answering 503, a message brings up the handoff to a person', async () => {
+test('Chatbot down', async () => {
   takeDown(market, 'ai');
   const buyer = await market.buyer();
   const page = await market.openApp('support', {as: buyer, expectedErrors: [/status of 503/]});

@@ -20,7 +20,7 @@ async function panelOnParcel() {
   return {buyer, order, panel, app, parcel, press};
 }
 
-test('Tracking: a delivery event from the carrier makes the order delivered, and its timeline moves by itself', async () => {
+test('Tracking', async () => {
   const buyer = await market.buyer();
   const order = await seller.accept(await buyer.order(product));
   await market.reportParcel(order, 'picked_up');

@@ -1,6 +1,7 @@
 import type {ReturnStage} from '../../models/returnFlow';
 import {appealReturnRoute, returnRoute, withdrawReturnRoute} from '../../models/returns';
 import * as selling from '../../models/sellerReturns';
+import {DAY} from '../../models/time';
 import type {Market} from './market';
 import type {Buyer, Seller} from './people';
 
@@ -17,6 +18,12 @@ export async function takeReturnTo(market: Market, claim: Claim, wanted: ReturnS
   const {buyer, seller} = claim;
   const {id} = claim.request;
   const read = () => buyer.call(returnRoute, {id});
+  async function payRefund() {
+    if ((await read()).refunds.some(({waitingFor}) => waitingFor === 'account_change')) {
+      await market.advance(DAY);
+    }
+    await market.payOut(buyer);
+  }
   const ways: Partial<Record<ReturnStage, [from: ReturnStage, step: () => Promise<unknown>]>> = {
     rejected: ['with_seller', () => seller.call(selling.rejectReturnRoute, {id, reason})],
     with_operator: ['rejected', () => buyer.call(appealReturnRoute, {id, reason})],
@@ -26,7 +33,7 @@ export async function takeReturnTo(market: Market, claim: Claim, wanted: ReturnS
     arrived: ['on_its_way', async () => market.reportParcel(await read(), 'delivered')],
     parcel_disputed: ['arrived', () => seller.call(selling.disputeReturnRoute, {id, reason})],
     refund_due: ['arrived', () => seller.call(selling.receiveReturnRoute, {id, restock: true})],
-    refunded: ['refund_due', () => market.payOut(buyer)],
+    refunded: ['refund_due', payRefund],
   };
   async function reach(stage: ReturnStage) {
     if (ways[stage]) {

@@ -6,6 +6,7 @@ import {obstacleReasons} from '../../../models/security';
 import type {Queries, Transaction} from '../../platform/database';
 import {erasePersonalData} from '../../records/personalData';
 import {readObstacles} from '../../records/personalData/openBusiness';
+import {keepRefusals} from '../../records/refusedParcels';
 import {indexStore} from '../../records/searchEntries';
 import {readSessionIds} from '../../records/sessions';
 import {lockStoreOf, type StoreRow, updateStore} from '../../records/stores';
@@ -13,6 +14,7 @@ import {lockAccount} from '../../records/users';
 import type {Context} from '../context';
 import {closeLivesOf} from '../steps/lives';
 import {confirmationBy, sendCode, spendCode} from '../steps/oneTimeCodes';
+import {asRefuser} from '../steps/refusedParcels';
 import {endSession} from './signOut';
 
 const CLAIM = 'deletion';
@@ -63,6 +65,7 @@ export async function deleteAccount(context: Context, user: User, code: string):
       await closeLivesOf(context, tx, store.id, 'seller');
     }
     (await readSessionIds(tx, user.id)).forEach(id => endSession(context, tx, id));
+    keepRefusals(tx, asRefuser(context, user));
     erasePersonalData(tx, user.id);
     return {};
   });

@@ -1,21 +1,19 @@
 import type {CodeSent, User} from '../../../models/accounts';
 import {
   type BankAccountInput,
+  HOLD_AFTER_CHANGE,
   maskedAccount,
   type MyBankAccount,
   redirectsMoney,
 } from '../../../models/bankAccounts';
 import {say} from '../../../models/language';
 import {Refusal} from '../../../models/refusals';
-import {DAY, later} from '../../../models/time';
+import {later} from '../../../models/time';
 import {lockBankAccount, putBankAccount, readBankAccount} from '../../records/bankAccounts';
 import type {Context} from '../context';
 import {notify} from '../steps/announce';
 import {BANK_ACCOUNT_LINK, resolveBankAccount} from '../steps/bankAccounts';
 import {type Challenge, confirmationBy, sendCode, spendCode} from '../steps/oneTimeCodes';
-
-// Time for the owner to notice a change that someone else made.
-const HOLD_AFTER_CHANGE = DAY;
 
 const message = {
   vi: '{code} la ma CHUYEN TIEN Tan Xuong CUA BAN ve {bank} so cuoi {ending}, dung trong {minutes} phut. Khong dua ma nay cho bat ky ai.',

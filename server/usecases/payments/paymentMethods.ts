@@ -4,15 +4,15 @@ import {type PaymentMethod, paymentMethods} from '../../../models/orderFlow';
 import type {Payment} from '../../../models/payments';
 import {Refusal} from '../../../models/refusals';
 import {transfersOpenAt} from '../../../models/staffedHours';
-import {DAY, formatMoment, later} from '../../../models/time';
+import {formatMoment} from '../../../models/time';
 import type {Queries} from '../../platform/database';
-import {countRefusedParcels} from '../../records/orderViews';
 import {readPreferences} from '../../records/preferences';
+import {countRefusedParcels} from '../../records/refusedParcels';
 import {findStaffedHours} from '../../records/staffedHours';
 import type {Context} from '../context';
+import {asRefuser} from '../steps/refusedParcels';
 
 const REFUSALS_THAT_END_COD = 2;
-const REFUSALS_COUNT_FOR = 90 * DAY;
 
 /** Without one, transfers are learnt of from the statements that operators upload. */
 export function hasBankWebhook(context: Context): boolean {
@@ -55,8 +55,9 @@ async function offerOf(
   if (method !== 'cod') {
     return channelOf(context, method) === 'gateway' ? {isOpen: true} : transferOffer(context, db);
   }
-  const since = later(context.clock.now(), -REFUSALS_COUNT_FOR);
-  return {isOpen: (await countRefusedParcels(db, buyer.id, since)) < REFUSALS_THAT_END_COD};
+  return {
+    isOpen: (await countRefusedParcels(db, asRefuser(context, buyer))) < REFUSALS_THAT_END_COD,
+  };
 }
 
 /** The one that the buyer prefers is first, and a checkout starts from the first. */

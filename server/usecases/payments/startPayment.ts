@@ -7,7 +7,7 @@ import type {Received} from '../../../models/route';
 import {later} from '../../../models/time';
 import type {Transaction} from '../../platform/database';
 import {balanceOf} from '../../records/ledger';
-import {lockCheckout} from '../../records/orders';
+import {lockCheckout, switchToBank} from '../../records/orders';
 import {
   findOpenPayment,
   insertPayment,
@@ -18,22 +18,28 @@ import type {Context} from '../context';
 import {asBuyer, ownedBy} from '../steps/parties';
 import {reserveAgain} from '../steps/settleCheckout';
 import {ASK_GATEWAY_EVERY} from './checkPayments';
-import {channelOf, hasBankWebhook} from './paymentMethods';
+import {channelOf, checkPaymentMethod, hasBankWebhook} from './paymentMethods';
 import {transferPageUrl} from './transferPage';
+
+type Asked = Received<typeof startPaymentRoute, 'body'>;
 
 async function openPayment(
   context: Context,
   tx: Transaction,
   buyer: User,
-  checkoutId: string,
+  {checkoutId, paymentMethod: instead}: Asked,
 ): Promise<PaymentRow> {
   const checkout = found(await lockCheckout(tx, checkoutId));
   const {paymentMethod} = ownedBy(asBuyer(buyer), checkout.orders[0]);
   const payable = checkout.orders.filter(order => canPay(order, tx.now));
   const expiresAt = payable[0]?.deadline;
-  const channel = channelOf(context, paymentMethod);
+  const channel = channelOf(context, instead ?? paymentMethod);
   if (!expiresAt || !channel) {
     throw new Refusal(expiresAt ? 'payment_method_unavailable' : 'nothing_to_pay');
+  }
+  if (instead && instead !== paymentMethod) {
+    await checkPaymentMethod(context, tx, buyer, instead);
+    switchToBank(tx, checkout.orders);
   }
 
   await reserveAgain(tx, checkout);
@@ -69,18 +75,12 @@ async function gatewayPageUrl(context: Context, payment: PaymentRow): Promise<st
 }
 
 /** Asking again gives the same payment for as long as it is open. */
-export async function startPayment(
-  context: Context,
-  buyer: User,
-  {checkoutId, theme}: Received<typeof startPaymentRoute, 'body'>,
-): Promise<Payment> {
-  const payment = await context.database.transaction(tx =>
-    openPayment(context, tx, buyer, checkoutId),
-  );
-  const {id, channel, amount, reference, expiresAt} = payment;
+export async function startPayment(context: Context, buyer: User, asked: Asked): Promise<Payment> {
+  const payment = await context.database.transaction(tx => openPayment(context, tx, buyer, asked));
+  const {id, checkoutId, channel, amount, reference, expiresAt} = payment;
   const url =
     channel === 'gateway'
       ? await gatewayPageUrl(context, payment)
-      : transferPageUrl(context, id, theme);
+      : transferPageUrl(context, id, asked.theme);
   return {id, checkoutId, channel, url, amount, reference, expiresAt};
 }

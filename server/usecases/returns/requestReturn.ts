@@ -1,5 +1,5 @@
 import type {User} from '../../../models/accounts';
-import type {BankAccount} from '../../../models/bankAccounts';
+import {type BankAccount, maskedAccount, redirectsMoney} from '../../../models/bankAccounts';
 import type {Line} from '../../../models/cart';
 import {returnWindowEnd} from '../../../models/orderFlow';
 import {subtotalOf} from '../../../models/pricing';
@@ -14,7 +14,9 @@ import {findOrder, type OrderRow} from '../../records/orderViews';
 import {insertReturn, type LockedReturn} from '../../records/returns';
 import type {Context} from '../context';
 import {lockOwnOrder} from '../steps/actOnOrder';
+import {notify} from '../steps/announce';
 import {resolveBankAccount} from '../steps/bankAccounts';
+import {orderLink} from '../steps/moveOrders';
 import {asBuyer} from '../steps/parties';
 import {attachPrivatePictures} from '../steps/pictures';
 import {announceReturnEvent, enterStage} from './moveReturn';
@@ -43,22 +45,29 @@ function refundFor({deliveredAt, items: lines}: OrderRow, items: Line[], now: Da
   return subtotalOf(priced);
 }
 
-/** Only cash has no way back of its own. */
+/** Only cash has no way back of its own. The owner hears of any account but their saved one. */
 async function accountFor(
+  context: Context,
   tx: Transaction,
   order: LockedOrder,
   given: NewReturn['refundAccount'],
 ): Promise<BankAccount | null> {
-  if (given) {
-    return resolveBankAccount(given, 'refundAccount.');
+  const {account: saved} = await readBankAccount(tx, tx.now, order.buyerId);
+  if (!given) {
+    if (order.paymentMethod === 'cod' && !saved) {
+      throw invalidField('refundAccount', 'required');
+    }
+    return null;
   }
-  if (
-    order.paymentMethod === 'cod' &&
-    !(await readBankAccount(tx, tx.now, order.buyerId)).account
-  ) {
-    throw invalidField('refundAccount', 'required');
+  const account = resolveBankAccount(given, 'refundAccount.');
+  if (redirectsMoney(saved, account)) {
+    await notify(context, tx, order.buyerId, {
+      kind: 'refund_account_given',
+      values: {code: order.code, account: maskedAccount(account)},
+      link: orderLink(order, 'buyer'),
+    });
   }
-  return null;
+  return account;
 }
 
 export function requestReturn(
@@ -74,7 +83,7 @@ export function requestReturn(
       ...enterStage('with_seller', tx.now),
       lines: asked.items,
       refundVnd: refundFor(found(await findOrder(tx, orderId)), asked.items, tx.now),
-      refundAccount: await accountFor(tx, order, asked.refundAccount),
+      refundAccount: await accountFor(context, tx, order, asked.refundAccount),
       sellerPhotoIds: [],
       wasDisputed: false,
       awaitsRestock: false,

@@ -10,6 +10,7 @@ export const pay: typeof viPay = {
   by: 'By {{time}}',
   together: 'One payment covers {{together}} orders.',
   short: '{{received}} has arrived. Please pay the remaining {{due}}.',
+  byTransfer: 'Pay by bank transfer',
   seeOrder: 'View order',
   failed: {
     title: 'The payment didn’t go through',
@@ -69,7 +70,7 @@ export const refunds: typeof viRefunds = {
     paid: 'Refunded at {{at}}',
     gateway: 'On its way back to your wallet',
     account: 'Add a bank account to receive it',
-    account_change: 'Held for 24 hours for safety, as your account has just changed',
+    account_change: 'Held for 24 hours for safety, as the account is new',
   },
   addAccount: 'Add bank account',
 };

@@ -125,7 +125,7 @@ export const policies: typeof vi = {
       },
       {
         heading: 'Downloading and deleting',
-        body: 'Under Security and data you can download all of it, or delete your account once no order or money is open. Deleting erases your personal data. We keep the amounts, goods, province and stars of past orders, a store’s name, company tax code and listings, and the log of our staff’s decisions. Carriers and banks keep their own records.',
+        body: 'Under Security and data you can download all of it, or delete your account once no order or money is open. Deleting erases your personal data. We keep the amounts, goods, province and stars of past orders, a store’s name, company tax code and listings, and the log of our staff’s decisions. If you refused a parcel, we keep when, with a scrambled form of your phone number, until 90 days after the refusal and only to decide on cash on delivery. Carriers and banks keep their own records.',
       },
       {
         heading: 'On this device',

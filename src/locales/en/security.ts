@@ -75,7 +75,8 @@ export const security: typeof vi = {
       membership: {title: 'Your membership ends', subtitle: 'The days left are not refunded.'},
       kept: {
         title: 'The books are kept',
-        subtitle: 'The amounts, goods and stars of past orders, without your name or number.',
+        subtitle:
+          'The amounts, goods and stars of past orders, without your name or number. A refused parcel counts against this number for its 90 days.',
       },
     },
     getCode: 'Get a code to delete',

@@ -8,6 +8,7 @@ export const pay = {
   by: 'Trước {{time}}',
   together: 'Trả một lần cho cả {{together}} đơn đặt cùng nhau.',
   short: 'Đã nhận {{received}}. Bạn trả nốt {{due}} nhé.',
+  byTransfer: 'Trả bằng chuyển khoản',
   seeOrder: 'Xem đơn',
   failed: {
     title: 'Thanh toán chưa thành công',
@@ -67,7 +68,7 @@ export const refunds = {
     paid: 'Đã hoàn lúc {{at}}',
     gateway: 'Đang hoàn về ví của bạn',
     account: 'Bạn cần thêm tài khoản ngân hàng để nhận',
-    account_change: 'Tạm giữ 24 giờ cho an toàn vì bạn vừa đổi tài khoản',
+    account_change: 'Tạm giữ 24 giờ cho an toàn vì đây là tài khoản mới',
   },
   addAccount: 'Thêm tài khoản',
 };

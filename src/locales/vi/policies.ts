@@ -123,7 +123,7 @@ export const policies = {
       },
       {
         heading: 'Tải về và xóa',
-        body: 'Trong mục Bảo mật và dữ liệu, bạn tải được toàn bộ dữ liệu, hoặc xóa tài khoản khi không còn đơn hay khoản tiền nào dang dở. Khi đó dữ liệu cá nhân bị xóa. Chúng tôi giữ số tiền, mặt hàng, tỉnh thành và số sao của các đơn cũ; tên, mã số thuế doanh nghiệp và tin đăng của gian hàng; cùng nhật ký quyết định của nhân viên. Đơn vị vận chuyển và ngân hàng có hồ sơ riêng của họ.',
+        body: 'Trong mục Bảo mật và dữ liệu, bạn tải được toàn bộ dữ liệu, hoặc xóa tài khoản khi không còn đơn hay khoản tiền nào dang dở. Khi đó dữ liệu cá nhân bị xóa. Chúng tôi giữ số tiền, mặt hàng, tỉnh thành và số sao của các đơn cũ; tên, mã số thuế doanh nghiệp và tin đăng của gian hàng; cùng nhật ký quyết định của nhân viên. Nếu bạn từng từ chối nhận hàng, chúng tôi giữ thời điểm đó cùng một mã băm của số điện thoại, đến hết 90 ngày kể từ lần từ chối, chỉ để xét việc trả tiền khi nhận hàng. Đơn vị vận chuyển và ngân hàng có hồ sơ riêng của họ.',
       },
       {
         heading: 'Trên máy này',

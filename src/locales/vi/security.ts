@@ -74,7 +74,7 @@ export const security = {
       kept: {
         title: 'Sổ sách được giữ lại',
         subtitle:
-          'Số tiền, mặt hàng và số sao của các đơn cũ, không kèm tên hay số điện thoại của bạn.',
+          'Số tiền, mặt hàng và số sao của các đơn cũ, không kèm tên hay số điện thoại của bạn. Lần từ chối nhận hàng vẫn tính cho số này trong 90 ngày.',
       },
     },
     getCode: 'Nhận mã để xóa',

@@ -21,7 +21,7 @@ const looks: (Look & {kinds: NoticeKind[]})[] = [
   {icon: 'cash-check', tone: 'success', kinds: ['paid', 'refund_paid', 'payout_paid']},
   {icon: 'cash-clock', tone: 'gold', kinds: ['payment_short', 'refund_due', 'return.ruled_refund']},
   {icon: 'cash-remove', tone: 'danger', kinds: ['payment_failed', 'transfer_failed']},
-  {icon: 'bank-outline', tone: 'gold', kinds: ['bank_account_needed', 'bank_account_added', 'bank_account_changed']},
+  {icon: 'bank-outline', tone: 'gold', kinds: ['bank_account_needed', 'bank_account_added', 'bank_account_changed', 'refund_account_given']},
   {icon: 'shield-alert-outline', tone: 'gold', kinds: ['new_sign_in', 'identity_linked', 'data_exported']},
   {icon: 'broadcast', tone: 'primary', kinds: ['live_started']},
   {icon: 'video-off-outline', tone: 'danger', kinds: ['live_stopped']},

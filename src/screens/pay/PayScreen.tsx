@@ -57,7 +57,7 @@ export function PayScreen({route, navigation}: ScreenProps<'Pay'>): ReactElement
         {paymentFailed ? (
           <Failed checkout={checkout} />
         ) : (
-          <Paying key={dueVnd} checkoutId={checkoutId} onReturn={query.refetch} />
+          <Paying key={`${method} ${dueVnd}`} checkoutId={checkoutId} onReturn={query.refetch} />
         )}
       </>
     );

@@ -34,8 +34,8 @@ function progressOf(asker: Asker, {status, waitingFor, paidAt}: Transfer): strin
       );
     case 'account_change':
       return t(
-        'đang được tạm giữ vì bạn vừa đổi tài khoản ngân hàng',
-        'is on hold because you have just changed your bank account',
+        'đang được tạm giữ 24 giờ vì tài khoản ngân hàng còn mới',
+        'is on hold for 24 hours because the bank account is new',
       );
     default:
       return status === 'sending'

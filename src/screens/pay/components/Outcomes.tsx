@@ -4,26 +4,36 @@ import {useTranslation} from 'react-i18next';
 import type {Checkout} from '../../../../models/checkout';
 import {TIME_TO_PAY} from '../../../../models/orderFlow';
 import {later} from '../../../../models/time';
-import {BottomBar, Button, EmptyState, ScrollBody} from '../../../components';
+import {BottomBar, Button, EmptyState, ScrollBody, Stack} from '../../../components';
 import {useOnline} from '../../../context/ConnectivityContext';
 import {useOpenTab} from '../../../hooks/useOpenTab';
 import {useRetryPaymentMutation} from '../../../services/checkoutApi';
 import {failureText} from '../../../utils/failureText';
 import {refusalOf} from '../../../utils/refusalOf';
+import {PayByTransfer} from './PayByTransfer';
 
 interface OutcomeProps extends ComponentProps<typeof EmptyState> {
   /** Buttons. */
   children: ReactNode;
+  /** A button on a line of its own, above the others. */
+  otherWay?: ReactNode;
 }
 
 /** Takes the place of the payment's page. */
-export function Outcome({children, ...state}: OutcomeProps): ReactElement {
+export function Outcome({children, otherWay, ...state}: OutcomeProps): ReactElement {
   return (
     <>
       <ScrollBody bleed>
         <EmptyState {...state} />
       </ScrollBody>
-      <BottomBar>{children}</BottomBar>
+      <BottomBar>
+        <Stack fill gap={10}>
+          {otherWay}
+          <Stack row align="stretch" gap={10}>
+            {children}
+          </Stack>
+        </Stack>
+      </BottomBar>
     </>
   );
 }
@@ -51,7 +61,8 @@ export function Failed({checkout}: {checkout: Checkout}): ReactElement {
       tone="danger"
       icon={soldOut ? 'package-variant-remove' : 'credit-card-remove-outline'}
       title={soldOut ? reason : t('pay.failed.title')}
-      message={soldOut ? t('pay.soldOut') : reason}>
+      message={soldOut ? t('pay.soldOut') : reason}
+      otherWay={!soldOut && <PayByTransfer checkoutId={checkout.checkoutId} />}>
       <SeeOrders checkout={checkout} />
       <Button
         fill

@@ -36,6 +36,7 @@ export function Paying({checkoutId, onReturn}: Props): ReactElement {
 
   const meanwhile = error ? (
     <PageUnavailable
+      checkoutId={checkoutId}
       reason={refusalOf(error)?.message}
       onRetry={() => start({checkoutId, theme})}
     />

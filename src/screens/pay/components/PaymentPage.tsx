@@ -9,6 +9,7 @@ import {makeStyles} from '../../../context/ThemeContext';
 import {layout} from '../../../utils/theme';
 import {usePageBridge} from '../usePageBridge';
 import {Outcome} from './Outcomes';
+import {PayByTransfer} from './PayByTransfer';
 
 interface Props {
   payment: Payment;
@@ -29,7 +30,7 @@ export function PaymentPage({payment, onReturn}: Props): ReactElement {
   });
 
   if (state === 'failed') {
-    return <PageUnavailable onRetry={reopen} />;
+    return <PageUnavailable checkoutId={payment.checkoutId} onRetry={reopen} />;
   }
   if (state === 'left') {
     return (
@@ -54,9 +55,11 @@ export function PaymentPage({payment, onReturn}: Props): ReactElement {
 }
 
 export function PageUnavailable({
+  checkoutId,
   reason,
   onRetry,
 }: {
+  checkoutId: string;
   reason?: string;
   onRetry: () => unknown;
 }): ReactElement {
@@ -66,7 +69,8 @@ export function PageUnavailable({
       icon="cloud-alert-outline"
       tone="danger"
       title={t('pay.unavailable.title')}
-      message={reason ?? t('pay.unavailable.hint')}>
+      message={reason ?? t('pay.unavailable.hint')}
+      otherWay={<PayByTransfer checkoutId={checkoutId} />}>
       <Button fill icon="refresh" label={t('common.retry')} onPress={onRetry} />
     </Outcome>
   );
