@@ -2,6 +2,7 @@ import {
   combineSlices,
   configureStore,
   createListenerMiddleware,
+  type ThunkAction,
   type ThunkDispatch,
   type Store,
   type UnknownAction,
@@ -13,9 +14,12 @@ import {
   type Persistor,
   persistReducer,
   persistStore,
+  REHYDRATE,
 } from 'redux-persist';
 import type {DataServices} from './src/device';
+import {cartSlice} from './src/features/cartSlice';
 import {connectionSlice} from './src/features/connectionSlice';
+import {glimpsesSlice} from './src/features/glimpsesSlice';
 import {learningSlice} from './src/features/learningSlice';
 import {recentSearchesSlice} from './src/features/recentSearchesSlice';
 import {returnDraftsSlice} from './src/features/returnDraftsSlice';
@@ -42,11 +46,14 @@ const reducer = combineSlices(
   learningSlice,
   supportSlice,
   recentSearchesSlice,
+  cartSlice,
+  glimpsesSlice,
   api,
 );
 
 export type RootState = ReturnType<typeof reducer>;
 export type AppDispatch = ThunkDispatch<RootState, ApiClient, UnknownAction>;
+export type AppThunk<Result> = ThunkAction<Result, RootState, ApiClient, UnknownAction>;
 
 export interface AppStore {
   store: Store<RootState> & {dispatch: AppDispatch};
@@ -105,13 +112,14 @@ export function createAppStore(services: DataServices): AppStore {
   const persistor = persistStore(store);
 
   startListening({
-    predicate: (_, now, before) =>
-      now.session !== before.session ||
-      now.settings !== before.settings ||
-      now.recentSearches.length < before.recentSearches.length ||
-      now.learning.unsent !== before.learning.unsent ||
-      now.support.outbox !== before.support.outbox ||
-      Object.keys(now.returnDrafts).length < Object.keys(before.returnDrafts).length,
+    predicate: (action, now, before) =>
+      action.type !== REHYDRATE &&
+      (now.session !== before.session ||
+        now.settings !== before.settings ||
+        now.recentSearches.length < before.recentSearches.length ||
+        now.learning.unsent !== before.learning.unsent ||
+        now.support.outbox !== before.support.outbox ||
+        Object.keys(now.returnDrafts).length < Object.keys(before.returnDrafts).length),
     effect: () => persistor.flush(),
   });
   startListening({

@@ -68,7 +68,12 @@ export type ProductSort = (typeof productSorts)[number];
 
 const priceBoundSchema = z.coerce.number<number>().int().min(0).optional();
 
-export const productQuerySchema = pageQuerySchema.extend({
+export const productPageQuerySchema = pageQuerySchema.extend({
+  /** Cuts longer descriptions to this many characters and an ellipsis. They are most of a page's weight. */
+  excerpt: z.coerce.number<number>().int().min(1).max(1000).optional(),
+});
+
+export const productQuerySchema = productPageQuerySchema.extend({
   q: lineOfText(0, LONGEST_QUERY).default(''),
   category: categoryIdSchema.optional(),
   minPrice: priceBoundSchema,

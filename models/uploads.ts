@@ -7,6 +7,8 @@ export const LARGEST_UPLOAD_MB = 10;
 export const LARGEST_UPLOAD_BYTES = LARGEST_UPLOAD_MB * 1024 * 1024;
 /** The longest side of a stored picture, in pixels. */
 export const PICTURE_SIDE = 1600;
+/** What lists show of any picture is under this many bytes. */
+export const LARGEST_SMALL_PICTURE = 25_000;
 
 /** A private picture's link ends on the last full hour within this time. */
 export const PRIVATE_LINK_LIFETIME = DAY;

@@ -1,4 +1,4 @@
-import {BrowserMultiFormatReader, BrowserQRCodeReader} from '@zxing/library';
+import type * as ZXing from '@zxing/library';
 import {type ReactElement, useEffect, useEffectEvent, useRef} from 'react';
 import type {Scanner, ViewfinderProps} from '../../src/device/scanner';
 import {accessTo, close, fill} from './webcam';
@@ -11,6 +11,7 @@ function Viewfinder({barcodes, onRead}: ViewfinderProps): ReactElement {
   const video = useRef<HTMLVideoElement>(null);
   const read = useEffectEvent(onRead);
   useEffect(() => {
+    const {BrowserMultiFormatReader, BrowserQRCodeReader}: typeof ZXing = require('@zxing/library');
     const reader = barcodes ? new BrowserMultiFormatReader() : new BrowserQRCodeReader();
     const opening = openWebcam();
     void opening.then(

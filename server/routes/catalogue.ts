@@ -7,7 +7,7 @@ import {readCategories} from '../records/categories';
 import {findProductOnSale} from '../records/productViews';
 import {hintAtSearch} from '../usecases/catalogue/hintAtSearch';
 import {searchProducts} from '../usecases/catalogue/searchProducts';
-import {showProduct} from '../usecases/steps/showProducts';
+import {showProduct, withExcerpts} from '../usecases/steps/showProducts';
 import {serve} from './endpoint';
 
 export const catalogueEndpoints = [
@@ -18,7 +18,9 @@ export const catalogueEndpoints = [
       icon: category.icon,
     })),
   ),
-  serve(productsRoute, ({context, query}) => searchProducts(context, query)),
+  serve(productsRoute, async ({context, query}) =>
+    withExcerpts(await searchProducts(context, query), query.excerpt),
+  ),
   serve(searchHintsRoute, ({context, query}) => hintAtSearch(context, query.q)),
   serve(productRoute, async ({context, params}) => ({
     ...showProduct(context, found(await findProductOnSale(context.database.lookUps, params.id))),

@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import {smallPicture} from '../../models/uploads';
 import {useTheme} from '../context/ThemeContext';
 import {Icon} from './Icon';
 import {Picture} from './Picture';
@@ -28,7 +29,7 @@ export function Avatar({name, uri, size = 44, onFill}: Props): ReactElement {
   const tone = onFill ? 'onFill' : 'primary';
   return (
     <Picture
-      uri={uri}
+      uri={uri && smallPicture(uri)}
       size={size}
       style={[{borderRadius: size * 0.3}, onFill && {backgroundColor: colors.primaryDeep}]}
       placeholder={

@@ -23,13 +23,13 @@ export function useTheme(): Theme {
   return useContext(ThemeContext);
 }
 
-/** Builds a style sheet for each theme, and returns the hook that picks the current one. */
+/** Returns the hook that gives the current theme's style sheet, which is built when first used. */
 export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   build: (theme: Theme) => Styles,
 ): () => Styles {
-  const dark = StyleSheet.create(build(darkTheme));
-  const light = StyleSheet.create(build(lightTheme));
+  const sheets: {dark?: Styles; light?: Styles} = {};
   return function useStyles() {
-    return useTheme().dark ? dark : light;
+    const theme = useTheme();
+    return (sheets[theme.dark ? 'dark' : 'light'] ??= StyleSheet.create(build(theme)));
   };
 }

@@ -6,9 +6,9 @@ import {Header, type HeaderAction, type MenuAction, Screen} from '../components'
 import {useTheme} from '../context/ThemeContext';
 import {WayOutContext} from '../context/WayOutContext';
 import {useOpenTab} from '../hooks/useOpenTab';
-import {useMode, useSettings, useUser} from '../hooks/useStore';
+import {useAppSelector, useMode, useSettings, useUser} from '../hooks/useStore';
 import {useBell} from '../screens/notifications/useBell';
-import {useCartQuery} from '../services/cartApi';
+import {cartApi, selectCart} from '../services/cartApi';
 import {homeOfMode} from './routes';
 import {useOtherLanguage} from '../hooks/useOtherLanguage';
 
@@ -65,14 +65,17 @@ export function AppScreen({
 export function useCartAction(shown: boolean): HeaderAction {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {currentData: cart} = useCartQuery(undefined, {
+  const count = useAppSelector(state =>
+    shown ? sumOf(selectCart(state)?.stores ?? [], store => store.items.length) : 0,
+  );
+  cartApi.endpoints.cart.useQuerySubscription(undefined, {
     skip: !useUser() || !shown,
     refetchOnMountOrArgChange: CART_FRESH_SECONDS,
   });
   return {
     icon: 'cart-outline',
     label: t('navigation.cart'),
-    count: sumOf(cart?.stores ?? [], store => store.items.length),
+    count,
     onPress: () => navigation.navigate('Cart'),
   };
 }

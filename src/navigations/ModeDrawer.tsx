@@ -3,6 +3,7 @@ import {type ReactElement, useLayoutEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions} from 'react-native';
 import {type Mode, modeEntered} from '../features/sessionSlice';
+import {useAfterFirstFrame} from '../hooks/useAfterFirstFrame';
 import {useAppDispatch} from '../hooks/useStore';
 import {DrawerContent} from './DrawerContent';
 import {afterStoreSetup} from './gates';
@@ -13,8 +14,13 @@ const {Navigator, Screen} = createDrawerNavigator();
 const WIDEST = 320;
 const SQUARE = {borderTopRightRadius: 0, borderBottomRightRadius: 0};
 
+/** A closed drawer is out of view, so Home is drawn first. */
+function LateContent(props: DrawerContentComponentProps): ReactElement | null {
+  return useAfterFirstFrame() ? <DrawerContent {...props} /> : null;
+}
+
 function drawerContent(props: DrawerContentComponentProps): ReactElement {
-  return <DrawerContent {...props} />;
+  return <LateContent {...props} />;
 }
 
 function ModeDrawer({mode, children}: {mode: Mode; children: ReactElement}): ReactElement {

@@ -10,69 +10,11 @@ import {useServices} from '../context/ServicesContext';
 import {useTheme} from '../context/ThemeContext';
 import {useLanguageOnServer} from '../hooks/useLanguageOnServer';
 import {useMode, useUser} from '../hooks/useStore';
-import {AddressesScreen} from '../screens/addresses/AddressesScreen';
-import {AddressFormScreen} from '../screens/addresses/AddressFormScreen';
-import {ProviderReturnScreen} from '../screens/auth/ProviderReturnScreen';
-import {SignInScreen} from '../screens/auth/SignInScreen';
-import {BankAccountScreen} from '../screens/bankAccount/BankAccountScreen';
-import {CartScreen} from '../screens/cart/CartScreen';
-import {CheckoutScreen} from '../screens/checkout/CheckoutScreen';
-import {OrderPlacedScreen} from '../screens/checkout/OrderPlacedScreen';
-import {BlockedScreen} from '../screens/community/BlockedScreen';
-import {CommunityScreen} from '../screens/community/CommunityScreen';
-import {GroupScreen} from '../screens/community/GroupScreen';
-import {PostScreen} from '../screens/community/PostScreen';
-import {PostFormScreen} from '../screens/community/PostFormScreen';
-import {FactoryScreen} from '../screens/factory/FactoryScreen';
-import {CourseScreen} from '../screens/learn/CourseScreen';
-import {LearnScreen} from '../screens/learn/LearnScreen';
-import {LessonScreen} from '../screens/learn/LessonScreen';
 import {ProgressSender} from '../screens/learn/ProgressSender';
-import {LiveRoomScreen} from '../screens/live/LiveRoomScreen';
-import {MemberDealsScreen} from '../screens/membership/MemberDealsScreen';
-import {MembershipScreen} from '../screens/membership/MembershipScreen';
 import {PurchaseResumer} from '../screens/membership/PurchaseResumer';
 import {Announcer} from '../screens/notifications/Announcer';
-import {NotificationsScreen} from '../screens/notifications/NotificationsScreen';
-import {OrderScreen} from '../screens/orders/OrderScreen';
-import {PayScreen} from '../screens/pay/PayScreen';
-import {OriginScreen} from '../screens/origin/OriginScreen';
-import {ScanScreen} from '../screens/origin/ScanScreen';
-import {ProductScreen} from '../screens/product/ProductScreen';
-import {ReferralsScreen} from '../screens/referrals/ReferralsScreen';
-import {NotificationSettingsScreen} from '../screens/profile/NotificationSettingsScreen';
-import {ReturnRequestScreen} from '../screens/returns/ReturnRequestScreen';
-import {ReturnScreen} from '../screens/returns/ReturnScreen';
-import {ReturnsScreen} from '../screens/returns/ReturnsScreen';
-import {ReviewScreen} from '../screens/reviews/ReviewScreen';
-import {ReviewsScreen} from '../screens/reviews/ReviewsScreen';
-import {DeleteAccountScreen} from '../screens/security/DeleteAccountScreen';
-import {DevicesScreen} from '../screens/security/DevicesScreen';
-import {SecurityScreen} from '../screens/security/SecurityScreen';
-import {AdFormScreen} from '../screens/seller/ads/AdFormScreen';
-import {AdsScreen} from '../screens/seller/ads/AdsScreen';
-import {CustomerScreen} from '../screens/seller/customers/CustomerScreen';
-import {MyLivesScreen} from '../screens/seller/live/MyLivesScreen';
-import {StudioScreen} from '../screens/seller/live/StudioScreen';
-import {ImportProblemsScreen} from '../screens/seller/imports/ImportProblemsScreen';
-import {ImportRunScreen} from '../screens/seller/imports/ImportRunScreen';
-import {ImportScreen} from '../screens/seller/imports/ImportScreen';
-import {SellerOrderScreen} from '../screens/seller/orders/SellerOrderScreen';
-import {PayoutsScreen} from '../screens/seller/payouts/PayoutsScreen';
-import {ProductFormScreen} from '../screens/seller/products/ProductFormScreen';
-import {ReturnRatesScreen} from '../screens/seller/returns/ReturnRatesScreen';
-import {SellerReturnScreen} from '../screens/seller/returns/SellerReturnScreen';
-import {SellerReturnsScreen} from '../screens/seller/returns/SellerReturnsScreen';
-import {SellerReviewsScreen} from '../screens/seller/reviews/SellerReviewsScreen';
-import {StockHistoryScreen} from '../screens/seller/stock/StockHistoryScreen';
-import {StockScreen} from '../screens/seller/stock/StockScreen';
-import {StoreScreen} from '../screens/seller/store/StoreScreen';
-import {StoreSetupScreen} from '../screens/seller/store/StoreSetupScreen';
-import {SupportFormScreen} from '../screens/supportRequests/SupportFormScreen';
-import {SupportRequestsScreen} from '../screens/supportRequests/SupportRequestsScreen';
-import {CallScreen} from '../screens/support/CallScreen';
-import {SupportScreen} from '../screens/support/SupportScreen';
 import {afterSignIn, afterStoreSetup, afterWelcome} from './gates';
+import {lazyScreens} from './lazyScreens';
 import {linksUnder} from './links';
 import {BuyerDrawer, SellerDrawer} from './ModeDrawer';
 import {rootOfMode, type StackParams} from './routes';
@@ -116,70 +58,74 @@ export function RootStack(): ReactElement {
         initialRouteName={rootOfMode[mode]}
         screenOptions={{headerShown: false, orientation: 'portrait_up'}}>
         <Screen name="Buyer" component={BuyerDrawer} layout={afterWelcome} />
-        <Screen name="SignIn" component={SignInScreen} />
-        <Screen name="ProviderReturn" component={ProviderReturnScreen} />
-        <Screen name="Product" component={ProductScreen} />
-        <Screen name="Factory" component={FactoryScreen} />
-        <Screen name="ProductReviews" component={ReviewsScreen} />
-        <Screen name="FactoryReviews" component={ReviewsScreen} />
-        <Screen name="Scan" component={ScanScreen} />
-        <Screen name="Origin" component={OriginScreen} />
-        <Screen name="Membership" component={MembershipScreen} />
-        <Screen name="MemberDeals" component={MemberDealsScreen} />
-        <Screen name="LiveRoom" component={LiveRoomScreen} />
+        <Screen name="SignIn" getComponent={lazyScreens.SignIn} />
+        <Screen name="ProviderReturn" getComponent={lazyScreens.ProviderReturn} />
+        <Screen name="Product" getComponent={lazyScreens.Product} />
+        <Screen name="Factory" getComponent={lazyScreens.Factory} />
+        <Screen name="ProductReviews" getComponent={lazyScreens.Reviews} />
+        <Screen name="FactoryReviews" getComponent={lazyScreens.Reviews} />
+        <Screen name="Scan" getComponent={lazyScreens.Scan} />
+        <Screen name="Origin" getComponent={lazyScreens.Origin} />
+        <Screen name="Membership" getComponent={lazyScreens.Membership} />
+        <Screen name="MemberDeals" getComponent={lazyScreens.MemberDeals} />
+        <Screen name="LiveRoom" getComponent={lazyScreens.LiveRoom} />
         <Group screenLayout={afterSignIn}>
           <Screen name="Seller" component={SellerDrawer} />
-          <Screen name="Cart" component={CartScreen} />
-          <Screen name="Checkout" component={CheckoutScreen} />
-          <Screen name="Pay" component={PayScreen} />
-          <Screen name="OrderPlaced" component={OrderPlacedScreen} />
-          <Screen name="Order" component={OrderScreen} />
-          <Screen name="ReturnRequest" component={ReturnRequestScreen} />
-          <Screen name="Returns" component={ReturnsScreen} />
-          <Screen name="Return" component={ReturnScreen} />
-          <Screen name="Review" component={ReviewScreen} />
-          <Screen name="Referrals" component={ReferralsScreen} />
-          <Screen name="Learn" component={LearnScreen} />
-          <Screen name="Course" component={CourseScreen} />
-          <Screen name="Lesson" component={LessonScreen} options={{orientation: 'default'}} />
-          <Screen name="Community" component={CommunityScreen} />
-          <Screen name="Group" component={GroupScreen} />
-          <Screen name="PostForm" component={PostFormScreen} />
-          <Screen name="Post" component={PostScreen} />
-          <Screen name="Blocked" component={BlockedScreen} />
-          <Screen name="SupportRequests" component={SupportRequestsScreen} />
-          <Screen name="SupportForm" component={SupportFormScreen} />
-          <Screen name="BankAccount" component={BankAccountScreen} />
-          <Screen name="Notifications" component={NotificationsScreen} />
-          <Screen name="NotificationSettings" component={NotificationSettingsScreen} />
-          <Screen name="Support" component={SupportScreen} />
-          <Screen name="SupportCall" component={CallScreen} />
-          <Screen name="Security" component={SecurityScreen} />
-          <Screen name="Devices" component={DevicesScreen} />
-          <Screen name="DeleteAccount" component={DeleteAccountScreen} />
-          <Screen name="Addresses" component={AddressesScreen} />
-          <Screen name="AddressForm" component={AddressFormScreen} />
-          <Screen name="StoreSetup" component={StoreSetupScreen} />
+          <Screen name="Cart" getComponent={lazyScreens.Cart} />
+          <Screen name="Checkout" getComponent={lazyScreens.Checkout} />
+          <Screen name="Pay" getComponent={lazyScreens.Pay} />
+          <Screen name="OrderPlaced" getComponent={lazyScreens.OrderPlaced} />
+          <Screen name="Order" getComponent={lazyScreens.Order} />
+          <Screen name="ReturnRequest" getComponent={lazyScreens.ReturnRequest} />
+          <Screen name="Returns" getComponent={lazyScreens.Returns} />
+          <Screen name="Return" getComponent={lazyScreens.Return} />
+          <Screen name="Review" getComponent={lazyScreens.Review} />
+          <Screen name="Referrals" getComponent={lazyScreens.Referrals} />
+          <Screen name="Learn" getComponent={lazyScreens.Learn} />
+          <Screen name="Course" getComponent={lazyScreens.Course} />
+          <Screen
+            name="Lesson"
+            getComponent={lazyScreens.Lesson}
+            options={{orientation: 'default'}}
+          />
+          <Screen name="Community" getComponent={lazyScreens.Community} />
+          <Screen name="Group" getComponent={lazyScreens.Group} />
+          <Screen name="PostForm" getComponent={lazyScreens.PostForm} />
+          <Screen name="Post" getComponent={lazyScreens.Post} />
+          <Screen name="Blocked" getComponent={lazyScreens.Blocked} />
+          <Screen name="SupportRequests" getComponent={lazyScreens.SupportRequests} />
+          <Screen name="SupportForm" getComponent={lazyScreens.SupportForm} />
+          <Screen name="BankAccount" getComponent={lazyScreens.BankAccount} />
+          <Screen name="Notifications" getComponent={lazyScreens.Notifications} />
+          <Screen name="NotificationSettings" getComponent={lazyScreens.NotificationSettings} />
+          <Screen name="Support" getComponent={lazyScreens.Support} />
+          <Screen name="SupportCall" getComponent={lazyScreens.Call} />
+          <Screen name="Security" getComponent={lazyScreens.Security} />
+          <Screen name="Devices" getComponent={lazyScreens.Devices} />
+          <Screen name="DeleteAccount" getComponent={lazyScreens.DeleteAccount} />
+          <Screen name="Addresses" getComponent={lazyScreens.Addresses} />
+          <Screen name="AddressForm" getComponent={lazyScreens.AddressForm} />
+          <Screen name="StoreSetup" getComponent={lazyScreens.StoreSetup} />
         </Group>
         <Group screenLayout={afterStoreSetup}>
-          <Screen name="ProductForm" component={ProductFormScreen} />
-          <Screen name="Import" component={ImportScreen} />
-          <Screen name="ImportRun" component={ImportRunScreen} />
-          <Screen name="ImportProblems" component={ImportProblemsScreen} />
-          <Screen name="Stock" component={StockScreen} />
-          <Screen name="StockHistory" component={StockHistoryScreen} />
-          <Screen name="Store" component={StoreScreen} />
-          <Screen name="Customer" component={CustomerScreen} />
-          <Screen name="Ads" component={AdsScreen} />
-          <Screen name="AdForm" component={AdFormScreen} />
-          <Screen name="Payouts" component={PayoutsScreen} />
-          <Screen name="SellerOrder" component={SellerOrderScreen} />
-          <Screen name="SellerReturns" component={SellerReturnsScreen} />
-          <Screen name="SellerReturn" component={SellerReturnScreen} />
-          <Screen name="ReturnRates" component={ReturnRatesScreen} />
-          <Screen name="SellerReviews" component={SellerReviewsScreen} />
-          <Screen name="MyLives" component={MyLivesScreen} />
-          <Screen name="Studio" component={StudioScreen} />
+          <Screen name="ProductForm" getComponent={lazyScreens.ProductForm} />
+          <Screen name="Import" getComponent={lazyScreens.Import} />
+          <Screen name="ImportRun" getComponent={lazyScreens.ImportRun} />
+          <Screen name="ImportProblems" getComponent={lazyScreens.ImportProblems} />
+          <Screen name="Stock" getComponent={lazyScreens.Stock} />
+          <Screen name="StockHistory" getComponent={lazyScreens.StockHistory} />
+          <Screen name="Store" getComponent={lazyScreens.Store} />
+          <Screen name="Customer" getComponent={lazyScreens.Customer} />
+          <Screen name="Ads" getComponent={lazyScreens.Ads} />
+          <Screen name="AdForm" getComponent={lazyScreens.AdForm} />
+          <Screen name="Payouts" getComponent={lazyScreens.Payouts} />
+          <Screen name="SellerOrder" getComponent={lazyScreens.SellerOrder} />
+          <Screen name="SellerReturns" getComponent={lazyScreens.SellerReturns} />
+          <Screen name="SellerReturn" getComponent={lazyScreens.SellerReturn} />
+          <Screen name="ReturnRates" getComponent={lazyScreens.ReturnRates} />
+          <Screen name="SellerReviews" getComponent={lazyScreens.SellerReviews} />
+          <Screen name="MyLives" getComponent={lazyScreens.MyLives} />
+          <Screen name="Studio" getComponent={lazyScreens.Studio} />
         </Group>
       </Navigator>
       {ready && <Announcer />}

@@ -2,19 +2,10 @@ import {type BottomTabBarProps, createBottomTabNavigator} from '@react-navigatio
 import type {ReactElement} from 'react';
 import {SafeAreaInsetsContext, useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useUser} from '../hooks/useStore';
-import {GuestOrdersScreen} from '../screens/auth/GuestOrdersScreen';
 import {HomeScreen} from '../screens/home/HomeScreen';
-import {LiveScreen} from '../screens/live/LiveScreen';
-import {OrdersScreen} from '../screens/orders/OrdersScreen';
-import {ProfileScreen} from '../screens/profile/ProfileScreen';
-import {SearchScreen} from '../screens/search/SearchScreen';
-import {CustomersScreen} from '../screens/seller/customers/CustomersScreen';
-import {GoLiveScreen} from '../screens/seller/live/GoLiveScreen';
-import {SellerOrdersScreen} from '../screens/seller/orders/SellerOrdersScreen';
-import {OverviewScreen} from '../screens/seller/overview/OverviewScreen';
-import {SellerProductsScreen} from '../screens/seller/products/SellerProductsScreen';
 import {useAboutQuery} from '../services/authApi';
 import {useSellerOrderCountsQuery} from '../services/sellerOrdersApi';
+import {lazyScreens} from './lazyScreens';
 import type {TabParams} from './routes';
 import {TabBar} from './TabBar';
 
@@ -45,10 +36,10 @@ export function BuyerTabs(): ReactElement {
   return (
     <Navigator {...shared}>
       <Screen name="Home" component={HomeScreen} />
-      <Screen name="Search" component={SearchScreen} />
-      {hasLives && <Screen name="Live" component={LiveScreen} />}
-      <Screen name="Orders" component={user ? OrdersScreen : GuestOrdersScreen} />
-      <Screen name="Profile" component={ProfileScreen} />
+      <Screen name="Search" getComponent={lazyScreens.Search} />
+      {hasLives && <Screen name="Live" getComponent={lazyScreens.Live} />}
+      <Screen name="Orders" getComponent={user ? lazyScreens.Orders : lazyScreens.GuestOrders} />
+      <Screen name="Profile" getComponent={lazyScreens.Profile} />
     </Navigator>
   );
 }
@@ -58,11 +49,15 @@ export function SellerTabs(): ReactElement {
   const waiting = useSellerOrderCountsQuery().data?.pending;
   return (
     <Navigator {...shared}>
-      <Screen name="Overview" component={OverviewScreen} />
-      <Screen name="SellerProducts" component={SellerProductsScreen} />
-      <Screen name="SellerOrders" component={SellerOrdersScreen} options={{tabBarBadge: waiting}} />
-      {hasLives && <Screen name="GoLive" component={GoLiveScreen} />}
-      <Screen name="Customers" component={CustomersScreen} />
+      <Screen name="Overview" getComponent={lazyScreens.Overview} />
+      <Screen name="SellerProducts" getComponent={lazyScreens.SellerProducts} />
+      <Screen
+        name="SellerOrders"
+        getComponent={lazyScreens.SellerOrders}
+        options={{tabBarBadge: waiting}}
+      />
+      {hasLives && <Screen name="GoLive" getComponent={lazyScreens.GoLive} />}
+      <Screen name="Customers" getComponent={lazyScreens.Customers} />
     </Navigator>
   );
 }

@@ -1,7 +1,6 @@
-import type {ReactElement} from 'react';
+import {createElement, type ReactElement} from 'react';
 import {useAppSelector, useUser} from '../hooks/useStore';
-import {WelcomeScreen} from '../screens/auth/WelcomeScreen';
-import {StoreSetupScreen} from '../screens/seller/store/StoreSetupScreen';
+import {lazyScreens} from './lazyScreens';
 
 // A gate shows the missing step in its screen's place, so the user carries on where they were going.
 
@@ -10,15 +9,17 @@ interface Props {
 }
 
 function AfterWelcome({children}: Props): ReactElement {
-  return useAppSelector(state => state.session.welcomed) ? children : <WelcomeScreen />;
+  return useAppSelector(state => state.session.welcomed)
+    ? children
+    : createElement(lazyScreens.Welcome());
 }
 
 function AfterSignIn({children}: Props): ReactElement {
-  return useUser() ? children : <WelcomeScreen />;
+  return useUser() ? children : createElement(lazyScreens.Welcome());
 }
 
 function AfterStoreSetup({children}: Props): ReactElement {
-  return useUser()?.roles.includes('seller') ? children : <StoreSetupScreen />;
+  return useUser()?.roles.includes('seller') ? children : createElement(lazyScreens.StoreSetup());
 }
 
 export function afterWelcome(props: Props): ReactElement {

@@ -9,7 +9,7 @@ import type {ProductQuery} from '../../models/products';
 import type {CameraProps} from '../device/broadcaster';
 import type {Mode} from '../features/sessionSlice';
 
-export type SearchFilters = Partial<Omit<ProductQuery, 'limit' | 'cursor' | 'storeId'>>;
+export type SearchFilters = Partial<Omit<ProductQuery, 'limit' | 'cursor' | 'storeId' | 'excerpt'>>;
 
 export type BuyerTabParams = {
   Home: undefined;

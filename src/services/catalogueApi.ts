@@ -1,7 +1,6 @@
 import {LARGEST_PAGE} from '../../models/paging';
 import {
   categoriesRoute,
-  type Product,
   type ProductDetail,
   productRoute,
   productsRoute,
@@ -32,18 +31,6 @@ export const {useCategoriesQuery, useProductsInfiniteQuery, useProductQuery, use
 export const {useLazyProductQuery} = catalogueApi;
 export const {useSuggestionsInfiniteQuery, useSimilarProductsQuery, useSearchHintsQuery} =
   catalogueApi;
-
-/** A product as the latest list to show it knew it. */
-export function selectListed(state: RootState, id: string): Product | undefined {
-  const {products, suggestions} = catalogueApi.endpoints;
-  const searches = catalogueApi.util
-    .selectCachedArgsForQuery(state, 'products')
-    .map(args => products.select(args)(state));
-  return [...searches, suggestions.select({})(state)]
-    .sort((a, b) => (b.fulfilledTimeStamp ?? 0) - (a.fulfilledTimeStamp ?? 0))
-    .flatMap(list => list.data?.pages.flatMap(page => page.items) ?? [])
-    .find(product => product.id === id);
-}
 
 /** The product that has this variant, if its page was opened lately. */
 export function selectOpened(state: RootState, variantId?: string): ProductDetail | undefined {

@@ -8,6 +8,7 @@ import {LiveLine} from './LiveLine';
 import {createHttp, type Http, isRefusal, type Outcome, type Request, withHeader} from './http';
 import {UnansweredCalls} from './idempotency';
 import {Tokens} from './tokens';
+import {Turns} from './Turns';
 
 /** The client's view of the Redux store. */
 interface SessionHolder {
@@ -22,6 +23,7 @@ export class ApiClient {
   readonly deviceName: string;
   readonly chatLine = new ChatLine();
   readonly liveLine = new LiveLine();
+  readonly cartTurns = new Turns();
   private readonly http: Http;
   private readonly tokens: Tokens;
   private readonly unanswered: UnansweredCalls;

@@ -39,12 +39,22 @@ type Mutation<R extends Route, Tag extends string> = MutationDefinition<
 
 type ReadOption = 'providesTags' | 'keepUnusedDataFor' | 'onQueryStarted';
 
+/** A list of products needs only the start of each description, until one is opened. */
+const EXCERPT = 160;
+
+function asListed<R extends Route>(route: R, args: ArgsOf<R>): ArgsOf<R> {
+  return route.query?.shape.excerpt ? {...args, excerpt: EXCERPT} : args;
+}
+
 export function query<R extends Route, Tag extends string>(
   build: Builder<Tag>,
   route: R,
   options?: NoInfer<Pick<Query<R, Tag>, ReadOption>>,
 ): Query<R, Tag> {
-  return build.query<AnswerOf<R>, ArgsOf<R>>({...options, query: args => callTo(route, args)});
+  return build.query<AnswerOf<R>, ArgsOf<R>>({
+    ...options,
+    query: args => callTo(route, asListed(route, args)),
+  });
 }
 
 export function pagedQuery<R extends PagedRoute, Tag extends string>(
@@ -55,7 +65,8 @@ export function pagedQuery<R extends PagedRoute, Tag extends string>(
   return build.infiniteQuery<AnswerOf<R>, ArgsOf<R>, Cursor>({
     ...options,
     infiniteQueryOptions: {initialPageParam: null, getNextPageParam: page => page.nextCursor},
-    query: ({queryArg, pageParam}) => callTo(route, {...queryArg, cursor: pageParam}),
+    query: ({queryArg, pageParam}) =>
+      callTo(route, {...asListed(route, queryArg), cursor: pageParam}),
   });
 }
 

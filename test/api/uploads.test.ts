@@ -6,7 +6,12 @@ import {expect, test, vi} from 'vitest';
 import {createProductRoute} from '../../models/sellerProducts';
 import {editStoreRoute} from '../../models/stores';
 import {DAY} from '../../models/time';
-import {LARGEST_UPLOAD_BYTES, smallPicture, uploadRoute} from '../../models/uploads';
+import {
+  LARGEST_SMALL_PICTURE,
+  LARGEST_UPLOAD_BYTES,
+  smallPicture,
+  uploadRoute,
+} from '../../models/uploads';
 import {changingNothing} from '../support/audits';
 import {openMarket} from '../support/market';
 import {plainPicture, productInput, storeInput} from '../support/samples';
@@ -51,6 +56,19 @@ test.for(['png', 'webp'] as const)(
     expect(channels.map(({min}) => min)).toEqual([255, 255, 255]);
   },
 );
+
+test.for([
+  [384, 384],
+  [400, 3000],
+  [3000, 20],
+])('the small copy of %i × %i pixels of noise is under 25 KB', async ([width, height]) => {
+  const noise = {type: 'gaussian', mean: 128, sigma: 120} as const;
+  const photo = sharp({create: {width, height, channels: 3, background: 'grey', noise}});
+  const small = await download(smallPicture(await upload(await photo.png().toBuffer())));
+  const {size, width: shown} = await small.metadata();
+  expect(size).toBeLessThan(LARGEST_SMALL_PICTURE);
+  expect(shown).toBeGreaterThan(150);
+});
 
 test('exactly 10 MB is taken', async () => {
   expect(await statusOf(await upload(Buffer.concat([jpeg], LARGEST_UPLOAD_BYTES)))).toBe(200);

@@ -1,7 +1,8 @@
 import {expect, test} from '@jest/globals';
 import {screen} from '@testing-library/react-native';
-import {cartRoute, setCartItemRoute} from '../../models/cart';
+import {addToCartRoute, cartRoute, setCartItemRoute} from '../../models/cart';
 import {quoteRoute} from '../../models/checkout';
+import {productRoute} from '../../models/products';
 import {press, renderApp, wait} from './support';
 import {putInCart} from './support/handlers/cart';
 import {addProduct, addStore} from './support/handlers/catalogue';
@@ -53,6 +54,68 @@ test("a refused change is rolled back with the server's words, and is not checke
   expect(screen.getByText('Chỉ còn 2 trong kho')).toBeOnTheScreen();
   expect(quantity()).toHaveDisplayValue('2');
   expect(server.callsTo(quoteRoute)).toHaveLength(0);
+});
+
+test('adding shows in the badge and the cart before any answer, and ends on the right quantity', async () => {
+  const {server, user, product} = openShop();
+  await renderApp(server, {user, link: `products/${product.id}`});
+  const answer = server.hang(addToCartRoute);
+  await press('Thêm vào giỏ');
+  await press('Thêm vào giỏ');
+  expect(screen.getByText('Trong giỏ đã có 2')).toBeOnTheScreen();
+
+  // Opening the cart reads it, and that answer already counts the first of the two.
+  await press('Giỏ hàng, 1');
+  expect(quantity()).toHaveDisplayValue('2');
+  await press('Tăng số lượng');
+  expect(quantity()).toHaveDisplayValue('3');
+
+  server.heal(addToCartRoute);
+  answer();
+  await wait();
+  expect(server.db.cartLines).toMatchObject([{qty: 3}]);
+  expect(quantity()).toHaveDisplayValue('3');
+});
+
+test('a refused add leaves the badge again, and says why', async () => {
+  const {server, user, product, teapot} = openShop();
+  await renderApp(server, {user, link: `products/${product.id}`});
+  await press('Tăng số lượng');
+  teapot.stock = 1;
+  const answer = server.hang(addToCartRoute);
+  await press('Thêm vào giỏ');
+  expect(screen.getByRole('button', {name: 'Giỏ hàng, 1'})).toBeOnTheScreen();
+  answer();
+  await wait();
+  expect(screen.getByText('Chỉ còn 1 trong kho')).toBeOnTheScreen();
+  expect(screen.getByRole('button', {name: 'Giỏ hàng'})).toBeOnTheScreen();
+});
+
+test('a removal and its undoing show before any answer, and outlast leaving the cart', async () => {
+  const {server} = await openCart(3);
+  const answer = server.hang(setCartItemRoute);
+  await press('Xóa Ấm trà');
+  expect(screen.getByText('Giỏ hàng đang trống')).toBeOnTheScreen();
+  answer();
+  await wait();
+  await press('Hoàn tác');
+  expect(quantity()).toHaveDisplayValue('3');
+  await press('Xóa Ấm trà');
+  await press('Quay lại');
+  expect(screen.getByRole('button', {name: 'Giỏ hàng'})).toBeOnTheScreen();
+
+  server.heal(setCartItemRoute);
+  answer();
+  await wait();
+  expect(server.db.cartLines).toEqual([]);
+});
+
+test("a line's product shows its title and price before the server answers", async () => {
+  const {server} = await openCart();
+  server.hang(productRoute);
+  await press('Ấm trà', 'link');
+  expect(screen.getByRole('heading', {name: 'Ấm trà'})).toBeOnTheScreen();
+  expect(screen.getByText('100.000 ₫')).toBeOnTheScreen();
 });
 
 test('a removed line comes back with Undo', async () => {

@@ -1,11 +1,19 @@
 import {readFile} from 'node:fs/promises';
 import {Refusal} from '../../../models/refusals';
-import {PICTURE_SIDE} from '../../../models/uploads';
+import {LARGEST_SMALL_PICTURE, PICTURE_SIDE} from '../../../models/uploads';
 import {Unavailable} from '../../platform/Unavailable';
 import {lineForHeavyWork} from '../../platform/WaitingLine';
 import {checkSize} from './checkSize';
 
-const SMALL_SIDE = 384;
+const SMALL = {side: 384, quality: 70};
+/** For a picture too detailed to fit. The last has fewer raw bytes than the limit. */
+const COARSER = [
+  {side: 384, quality: 45},
+  {side: 320, quality: 35},
+  {side: 256, quality: 30},
+  {side: 176, quality: 30},
+  {side: 88, quality: 30},
+];
 
 export const renditions = {
   full: {ending: '.jpg', mediaType: 'image/jpeg'},
@@ -38,10 +46,12 @@ async function render(original: Original): Promise<Record<Size, Buffer>> {
     .flatten({background: 'white'})
     .jpeg({quality: 82})
     .toBuffer();
-  const small = await sharp(full)
-    .resize(SMALL_SIDE, SMALL_SIDE, {withoutEnlargement: true})
-    .webp({quality: 70})
-    .toBuffer();
+  const shrink = ({side, quality}: typeof SMALL): Promise<Buffer> =>
+    sharp(full).resize(side, side, {withoutEnlargement: true}).webp({quality}).toBuffer();
+  let small = await shrink(SMALL);
+  for (const step of COARSER) {
+    small = small.length < LARGEST_SMALL_PICTURE ? small : await shrink(step);
+  }
   return {full, small};
 }
 

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {EmptyState, IconButton, SearchButton, SectionHeading, Stack} from '../../components';
@@ -15,6 +15,26 @@ import {ProductGrid} from '../product/components/ProductGrid';
 import {ConsentCard} from '../suggestions/ConsentCard';
 import {Categories} from './components/Categories';
 import {useHomeFeed} from './useHomeFeed';
+
+function PlainSections({
+  suggested,
+  hasProducts,
+}: {
+  suggested: boolean;
+  hasProducts: boolean;
+}): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <Stack gap={4} style={styles.header}>
+      <LiveStrip />
+      {!suggested && <Categories />}
+      <DealStrip />
+      {hasProducts && <ConsentCard />}
+      <SectionHeading title={t(suggested ? 'suggestions.title' : 'catalogue.home.newest')} />
+    </Stack>
+  );
+}
+const Sections = memo(PlainSections);
 
 export function HomeScreen(): ReactElement {
   const {t} = useTranslation();
@@ -52,15 +72,10 @@ export function HomeScreen(): ReactElement {
         {...ads}
         query={{...products, refetch}}
         header={
-          <Stack gap={4} style={styles.header}>
-            <LiveStrip />
-            {!products.suggested && <Categories />}
-            <DealStrip />
-            {!!products.currentData?.pages[0]?.items.length && <ConsentCard />}
-            <SectionHeading
-              title={t(products.suggested ? 'suggestions.title' : 'catalogue.home.newest')}
-            />
-          </Stack>
+          <Sections
+            suggested={products.suggested}
+            hasProducts={!!products.currentData?.pages[0]?.items.length}
+          />
         }
         empty={
           <EmptyState

@@ -7,6 +7,7 @@ import {useServerNow} from '../../hooks/useServerNow';
 import {AppScreen} from '../../navigations/AppScreen';
 import type {ScreenProps} from '../../navigations/routes';
 import {useOrderQuery} from '../../services/ordersApi';
+import {useOpenProduct} from '../product/useOpenProduct';
 import {LineStanding} from '../returns/components/LineStanding';
 import {OrderReturns} from '../returns/components/OrderReturns';
 import {OrderReviews} from '../reviews/components/OrderReviews';
@@ -21,6 +22,7 @@ import {Timeline} from './components/Timeline';
 
 export function OrderScreen({route, navigation}: ScreenProps<'Order'>): ReactElement {
   const {t} = useTranslation();
+  const openProduct = useOpenProduct();
   const query = useOrderQuery({id: route.params.id});
   const now = useServerNow(query);
   const call = useCall();
@@ -63,7 +65,9 @@ export function OrderScreen({route, navigation}: ScreenProps<'Order'>): ReactEle
                   renderNote={line => (
                     <LineStanding line={line} deliveredAt={order.deliveredAt} now={now} />
                   )}
-                  onPress={line => navigation.navigate('Product', {id: line.productId})}
+                  onPress={({productId, title, image}) =>
+                    openProduct({id: productId, title, image})
+                  }
                 />
               </Card>
               {(order.deliveredAt || order.status === 'shipped') && (

@@ -1,13 +1,14 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {CardSkeleton, QueryView, ScrollBody, Skeleton, Stack} from '../../components';
+import {QueryView, ScrollBody, Skeleton, Stack} from '../../components';
+import {useAfterFirstFrame} from '../../hooks/useAfterFirstFrame';
 import {useRefetchOnReturn} from '../../hooks/useRefetchOnReturn';
 import {useShareActions} from '../../hooks/useShare';
 import {useAppSelector} from '../../hooks/useStore';
 import {AppScreen} from '../../navigations/AppScreen';
 import type {ScreenProps} from '../../navigations/routes';
-import {selectListed, useProductQuery} from '../../services/catalogueApi';
+import {useProductQuery} from '../../services/catalogueApi';
 import {isGone} from '../../utils/refusalOf';
 import {layout} from '../../utils/theme';
 import {useReporting} from '../reports/useReporting';
@@ -17,9 +18,10 @@ import {useNoteView} from '../suggestions/useHistory';
 import {AskCard} from '../support/components/AskCard';
 import {BrowseInstead} from './components/BrowseInstead';
 import {BuyBar} from './components/BuyBar';
-import {Gallery, useGallerySize} from './components/Gallery';
+import {Gallery} from './components/Gallery';
 import {Options} from './components/Options';
 import {ProductFacts} from './components/ProductFacts';
+import {ProductSkeleton} from './components/ProductSkeleton';
 import {ProductSummary} from './components/ProductSummary';
 import {useChoice} from './useChoice';
 
@@ -28,7 +30,10 @@ export function ProductScreen({route}: ScreenProps<'Product'>): ReactElement {
   const {id} = route.params;
   const query = useProductQuery({id});
   const detail = query.currentData;
-  const known = useAppSelector(state => detail ?? selectListed(state, id));
+  const tapped = useAppSelector(state => state.glimpses.find(product => product.id === id));
+  const known = detail ?? (tapped && 'images' in tapped ? tapped : undefined);
+  // The outline is much quicker to draw than the page, so it always goes first.
+  const outlined = !useAfterFirstFrame() || (!known && !query.isError);
   const choice = useChoice(detail?.variants, route.params.variantId);
   const [report, reportSheet] = useReporting('product');
   const share = useShareActions();
@@ -53,6 +58,8 @@ export function ProductScreen({route}: ScreenProps<'Product'>): ReactElement {
           title={t('catalogue.product.gone')}
           message={t('catalogue.product.goneHint')}
         />
+      ) : tapped && outlined ? (
+        <ProductSkeleton known={known ?? tapped} />
       ) : (
         <QueryView query={{...query, currentData: known}} skeleton={<ProductSkeleton />}>
           {product => (
@@ -69,27 +76,13 @@ export function ProductScreen({route}: ScreenProps<'Product'>): ReactElement {
                   <SimilarProducts id={id} />
                 </Stack>
               </ScrollBody>
-              <BuyBar product={product} line={choice.line} />
+              <BuyBar product={product} variants={detail?.variants} line={choice.line} />
             </>
           )}
         </QueryView>
       )}
       {reportSheet}
     </AppScreen>
-  );
-}
-
-function ProductSkeleton(): ReactElement {
-  return (
-    <Stack>
-      <Skeleton {...useGallerySize()} radius={0} />
-      <Stack style={styles.margins}>
-        <Skeleton width="50%" height={34} />
-        <Skeleton width="85%" height={18} />
-        <Skeleton width="35%" />
-        <CardSkeleton />
-      </Stack>
-    </Stack>
   );
 }
 

@@ -7,6 +7,7 @@ import type {ScreenProps} from '../../navigations/routes';
 import {useOrderQuery} from '../../services/ordersApi';
 import {useOrderReviewsQuery} from '../../services/reviewsApi';
 import {OrderLines} from '../orders/components/OrderLines';
+import {useOpenProduct} from '../product/useOpenProduct';
 import {ReviewCard} from './components/ReviewCard';
 import {ReviewForm} from './components/ReviewForm';
 import {useReviewActions} from './useReviewActions';
@@ -14,6 +15,7 @@ import {useReviewActions} from './useReviewActions';
 /** The buyer's own review of a product: the form, and once it is sent, the review and its reply. */
 export function ReviewScreen({route, navigation}: ScreenProps<'Review'>): ReactElement {
   const {t} = useTranslation();
+  const openProduct = useOpenProduct();
   const {orderId, productId} = route.params;
   const order = useOrderQuery({id: orderId});
   const written = useOrderReviewsQuery({id: orderId});
@@ -37,7 +39,7 @@ export function ReviewScreen({route, navigation}: ScreenProps<'Review'>): ReactE
         <Card>
           <OrderLines
             items={[line]}
-            onPress={() => navigation.navigate('Product', {id: productId})}
+            onPress={({title, image}) => openProduct({id: productId, title, image})}
           />
         </Card>
         <ReviewCard review={review} onOpenPhoto={onOpenPhoto} />

@@ -6,9 +6,11 @@ import {formatVnd, sumOf} from '../../../../models/money';
 import {subtotalOf} from '../../../../models/pricing';
 import {Button, FloatingTotal, Notice, ScrollBody, useNarrow} from '../../../components';
 import {useToast} from '../../../context/ToastContext';
+import {useAppDispatch} from '../../../hooks/useStore';
+import {cartSaved, setCartItem} from '../../../services/cartApi';
 import {BrowseInstead} from '../../product/components/BrowseInstead';
+import {cartFailureText} from '../cartFailureText';
 import {flagOf} from '../flagOf';
-import {useCartChanges} from '../useCartChanges';
 import {CartStore} from './CartStore';
 
 export function CartContents({
@@ -22,10 +24,10 @@ export function CartContents({
   const navigation = useNavigation();
   const toast = useToast();
   const narrow = useNarrow();
-  const changes = useCartChanges();
+  const dispatch = useAppDispatch();
   const [ticks, setTicks] = useState<Record<string, boolean>>({});
 
-  const {stores} = changes.applyTo(cart);
+  const {stores} = cart;
   const isTicked = (item: CartItem): boolean => !flagOf(item) && (ticks[item.variantId] ?? true);
   const chosen = stores.flatMap(store => store.items).filter(isTicked);
   const units = t('orders.units', {count: sumOf(chosen, item => item.qty)});
@@ -35,11 +37,13 @@ export function CartContents({
     setTicks({...ticks, ...Object.fromEntries(items.map(item => [item.variantId, ticked]))});
   }
 
-  function setQty(item: CartItem, qty: number): void {
-    changes.setQty(item.variantId, qty);
+  function setQty(store: Cart['stores'][number], item: CartItem, qty: number): void {
+    dispatch(setCartItem(store, {...item, qty})).catch((error: unknown) =>
+      toast.error(cartFailureText(error)),
+    );
     if (qty === 0) {
       // The server takes back only what it could sell.
-      const undo = (): void => changes.setQty(item.variantId, Math.min(item.qty, item.stock));
+      const undo = (): void => setQty(store, item, Math.min(item.qty, item.stock));
       toast.info(
         t('cart.removed'),
         item.soldOut ? undefined : {label: t('common.undo'), onPress: undo},
@@ -48,7 +52,7 @@ export function CartContents({
   }
 
   async function checkOut(): Promise<void> {
-    if ((await changes.saved()) && navigation.isFocused()) {
+    if ((await dispatch(cartSaved())) && navigation.isFocused()) {
       toast.dismiss();
       navigation.navigate('Checkout', {
         lines: chosen.map(({variantId, qty}) => ({variantId, qty})),
@@ -72,7 +76,7 @@ export function CartContents({
             store={store}
             isTicked={isTicked}
             onTick={tick}
-            onQty={setQty}
+            onQty={(item, qty) => setQty(store, item, qty)}
           />
         ))}
         {stores.length === 0 && (

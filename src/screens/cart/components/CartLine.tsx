@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -19,6 +18,7 @@ import {
 } from '../../../components';
 import {layout} from '../../../utils/theme';
 import {nameOf} from '../../orders/components/OrderLines';
+import {useOpenProduct} from '../../product/useOpenProduct';
 import {flagOf} from '../flagOf';
 
 interface Props {
@@ -31,12 +31,12 @@ interface Props {
 
 export function CartLine({item, ticked, onTick, onQty}: Props): ReactElement {
   const {t} = useTranslation();
-  const navigation = useNavigation();
+  const openProduct = useOpenProduct();
   const pictureSize = useNarrow() ? 56 : 64;
   const flag = flagOf(item);
   const {stock} = item;
   const name = nameOf(item);
-  const open = (): void => navigation.navigate('Product', {id: item.productId});
+  const open = (): void => openProduct({...item, id: item.productId}, item.variantId);
   return (
     <Stack row gap={10} align="flex-start">
       <Stack row gap={10}>

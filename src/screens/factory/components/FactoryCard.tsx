@@ -2,7 +2,6 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Factory} from '../../../../models/stores';
 import {formatDate} from '../../../../models/time';
-import {smallPicture} from '../../../../models/uploads';
 import {Avatar, Badge, Card, Divider, KeyValue, Stack, Text} from '../../../components';
 import {LongText} from '../../product/components/LongText';
 
@@ -11,11 +10,7 @@ export function FactoryCard({factory}: {factory: Factory}): ReactElement {
   return (
     <Card>
       <Stack row>
-        <Avatar
-          name={factory.name}
-          uri={factory.logoUrl && smallPicture(factory.logoUrl)}
-          size={64}
-        />
+        <Avatar name={factory.name} uri={factory.logoUrl} size={64} />
         <Stack fill gap={4}>
           <Text role="heading" variant="heading">
             {factory.name}

@@ -2,6 +2,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
 import type {LiveSession} from '../../../../models/lives';
 import {formatMoment} from '../../../../models/time';
+import {smallPicture} from '../../../../models/uploads';
 import {Card, Icon, Picture, Stack, Text, Touchable, useNarrow} from '../../../components';
 import {LiveBadge} from './LiveBadge';
 
@@ -19,7 +20,7 @@ export function LiveCard({live, onPress, children}: Props): ReactElement {
       <Frame onPress={onPress}>
         <Stack row>
           <Picture
-            uri={live.coverUrl}
+            uri={live.coverUrl && smallPicture(live.coverUrl)}
             size={useNarrow() ? 80 : 96}
             placeholder={<Icon name="video-outline" size={36} tone="primary" />}
           />

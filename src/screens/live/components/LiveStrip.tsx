@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {smallPicture} from '../../../../models/uploads';
 import {Icon, Picture, Text, Touchable} from '../../../components';
 import {useOpenTab} from '../../../hooks/useOpenTab';
 import {useRefetchOnReturn} from '../../../hooks/useRefetchOnReturn';
@@ -24,7 +25,7 @@ export function LiveStrip(): ReactElement {
           onPress={() => navigation.navigate('LiveRoom', {id: live.id})}
           style={styles.tile}>
           <Picture
-            uri={live.coverUrl}
+            uri={live.coverUrl && smallPicture(live.coverUrl)}
             placeholder={<Icon name="video-outline" size={36} tone="primary" />}
           />
           <Shade edge="bottom" height={76} />

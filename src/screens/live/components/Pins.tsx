@@ -3,9 +3,9 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import type {Pin} from '../../../../models/lives';
 import {formatVnd, groupDigits} from '../../../../models/money';
-import {isMember, unitPriceOf} from '../../../../models/pricing';
+import {smallPicture} from '../../../../models/uploads';
 import {Card, Picture, Stack, Text, Touchable, useNarrow, useStrip} from '../../../components';
-import {useUser} from '../../../hooks/useStore';
+import {usePriceOf} from '../../../hooks/usePriceOf';
 import {layout} from '../../../utils/theme';
 
 const GAP = 8;
@@ -18,11 +18,6 @@ export interface PinControls {
 
 export function numbered({number, title}: Pick<Pin, 'number' | 'title'>): string {
   return `${number} · ${title}`;
-}
-
-export function usePriceOf(): (goods: Pick<Pin, 'price' | 'memberPrice'>) => number {
-  const user = useUser();
-  return goods => unitPriceOf(goods, !!user && isMember(user, new Date()));
 }
 
 export function PinCard({
@@ -38,7 +33,7 @@ export function PinCard({
   return (
     <Card style={[pin.isShown && strip, styles.card, {width}]}>
       <Frame onPress={onOpen && (() => onOpen(pin))} style={styles.product}>
-        <Picture uri={pin.image} size={useNarrow() ? 48 : 60} />
+        <Picture uri={pin.image && smallPicture(pin.image)} size={useNarrow() ? 48 : 60} />
         <Stack fill gap={0}>
           {pin.isShown && (
             <Text variant="tab" weight={700} tone="danger">

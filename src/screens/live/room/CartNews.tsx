@@ -1,28 +1,30 @@
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
+import type {Line} from '../../../../models/cart';
 import type {CartOutcome, PostedComment} from '../../../../models/liveComments';
 import type {Pin} from '../../../../models/lives';
 import {formatVnd} from '../../../../models/money';
 import {Card, Chip, ChipWrap, IconButton, Notice, Stack, Text, useStrip} from '../../../components';
 import {useAttempt} from '../../../hooks/useAttempt';
+import {usePriceOf} from '../../../hooks/usePriceOf';
 import {useUndoLiveCommentMutation} from '../../../services/livesApi';
-import {useAddToCart} from '../../cart/useAddToCart';
-import {numbered, usePriceOf} from '../components/Pins';
+import {numbered} from '../components/Pins';
 
 interface QuestionProps {
   outcome: Extract<CartOutcome, {kind: 'choose'}>;
   pins: Pin[];
+  onAdd: (line: Line) => unknown;
 }
 
 /** Asks which product was meant, and then which of its variants. */
 function Question({
   outcome: {productIds, variantIds, qty},
   pins,
+  onAdd,
 }: QuestionProps): ReactElement | null {
   const {t} = useTranslation();
   const strip = useStrip('gold');
-  const addToCart = useAddToCart();
   const priceOf = usePriceOf();
   const [open, setOpen] = useState(productIds);
   const candidates = pins
@@ -38,7 +40,7 @@ function Question({
 
   function add(variantId: string): void {
     setOpen([]);
-    void addToCart({variantId, qty});
+    onAdd({variantId, qty});
   }
 
   function narrowTo({productId, variants: [only, another]}: Pin): void {
@@ -87,7 +89,10 @@ function Question({
 }
 
 /** What a viewer's comment did to their cart. */
-export function CartNews({comment, pins}: {comment: PostedComment; pins: Pin[]}): ReactElement {
+export function CartNews({
+  comment,
+  ...asking
+}: {comment: PostedComment} & Omit<QuestionProps, 'outcome'>): ReactElement {
   const {t} = useTranslation();
   const attempt = useAttempt();
   const [undo, {isSuccess: undone}] = useUndoLiveCommentMutation();
@@ -112,7 +117,7 @@ export function CartNews({comment, pins}: {comment: PostedComment; pins: Pin[]})
         outcome.kind === 'refused' ? (
           <Notice key={at} icon="cart-off" tone="danger" text={outcome.message} />
         ) : (
-          outcome.kind === 'choose' && <Question key={at} outcome={outcome} pins={pins} />
+          outcome.kind === 'choose' && <Question key={at} outcome={outcome} {...asking} />
         ),
       )}
     </>

@@ -1,6 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {ActivityIndicator, Image, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {smallPicture} from '../../../../models/uploads';
 import {type IconName, IconTile, Stack, Text} from '../../../components';
 import {makeStyles, useTheme} from '../../../context/ThemeContext';
 
@@ -27,7 +28,11 @@ export function Curtain({coverUrl, icon, title, message, centred, children}: Pro
   return (
     <View style={StyleSheet.absoluteFill}>
       {coverUrl && (
-        <Image source={{uri: coverUrl}} blurRadius={24} style={StyleSheet.absoluteFill} />
+        <Image
+          source={{uri: smallPicture(coverUrl)}}
+          blurRadius={24}
+          style={StyleSheet.absoluteFill}
+        />
       )}
       <View style={[StyleSheet.absoluteFill, styles.veil]} />
       <Stack

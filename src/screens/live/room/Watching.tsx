@@ -6,10 +6,12 @@ import type {PostedComment} from '../../../../models/liveComments';
 import type {LiveRoom, Pin} from '../../../../models/lives';
 import {Badge, Button, IconButton, Notice, Sheet, Stack} from '../../../components';
 import {useOnline} from '../../../context/ConnectivityContext';
+import {usePriceOf} from '../../../hooks/usePriceOf';
 import {useUser} from '../../../hooks/useStore';
 import {useWhenSignedIn} from '../../../hooks/useWhenSignedIn';
 import {useCartAction} from '../../../navigations/AppScreen';
 import {useAddToCart} from '../../cart/useAddToCart';
+import {useOpenProduct} from '../../product/useOpenProduct';
 import {CommentBox} from '../components/CommentBox';
 import {Comments} from '../components/Comments';
 import {PinCard, type PinControls, Pins} from '../components/Pins';
@@ -27,6 +29,8 @@ export function Watching({live, room}: {live: LiveRoom; room: Room}): ReactEleme
   const cart = useCartAction(true);
   const whenSignedIn = useWhenSignedIn();
   const addToCart = useAddToCart();
+  const openProduct = useOpenProduct();
+  const priceOf = usePriceOf();
   const [posted, setPosted] = useState<PostedComment>();
   const [sheet, setSheet] = useState<{variantsOf?: string}>();
   const {pins} = live;
@@ -36,7 +40,9 @@ export function Watching({live, room}: {live: LiveRoom; room: Room}): ReactEleme
 
   function add(line: Line): unknown {
     closeSheet();
-    return whenSignedIn(() => addToCart(line));
+    const pin = pins.find(({variants}) => variants.some(({id}) => id === line.variantId));
+    const images = pin?.image ? [pin.image] : [];
+    return pin && whenSignedIn(() => addToCart({...live, ...pin, images}, line));
   }
 
   function buy({productId, variants: [only, another]}: Pin): unknown {
@@ -44,9 +50,9 @@ export function Watching({live, room}: {live: LiveRoom; room: Room}): ReactEleme
   }
 
   const controls: PinControls = {
-    onOpen({productId}) {
+    onOpen(pin) {
       closeSheet();
-      navigation.navigate('Product', {id: productId});
+      openProduct({...pin, id: pin.productId, unitPrice: priceOf(pin)});
     },
     renderAction: pin => (
       <Button
@@ -102,7 +108,7 @@ export function Watching({live, room}: {live: LiveRoom; room: Room}): ReactEleme
       {onAir && online && room.lost && (
         <Notice icon="sync" tone="gold" text={t('live.commentsLost')} />
       )}
-      {onAir && posted && <CartNews key={posted.id} comment={posted} pins={pins} />}
+      {onAir && posted && <CartNews key={posted.id} comment={posted} pins={pins} onAdd={add} />}
       {onAir && !posted && pins[0] && (
         <Badge
           sentence

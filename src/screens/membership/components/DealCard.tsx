@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
@@ -6,16 +5,19 @@ import type {MemberDeal} from '../../../../models/memberships';
 import {formatVnd} from '../../../../models/money';
 import {smallPicture} from '../../../../models/uploads';
 import {Badge, Card, Picture, Stack, Text} from '../../../components';
+import {usePriceOf} from '../../../hooks/usePriceOf';
+import {useOpenProduct} from '../../product/useOpenProduct';
 
 /** `compact` is for a row that scrolls sideways. */
 export function DealCard({deal, compact}: {deal: MemberDeal; compact?: boolean}): ReactElement {
   const {t} = useTranslation();
-  const navigation = useNavigation();
-  const {id, variantId, image, label, price, memberPrice} = deal;
+  const open = useOpenProduct();
+  const priceOf = usePriceOf();
+  const {variantId, image, label, price, memberPrice} = deal;
   return (
     <Card
       style={[styles.card, compact && styles.compact]}
-      onPress={() => navigation.navigate('Product', {id, variantId})}>
+      onPress={() => open({...deal, unitPrice: priceOf(deal)}, variantId)}>
       <Picture uri={image && smallPicture(image)} size={compact ? 60 : 96} />
       <Stack fill gap={2}>
         <Text variant="strong" numberOfLines={compact ? 1 : 2}>

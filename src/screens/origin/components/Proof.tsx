@@ -32,7 +32,7 @@ export function Proof({origin}: {origin: Origin}): ReactElement {
       <EventCard icon="history" tone={history.tone} title={history.title} subtitle={history.hint} />
       <Card>
         <Row
-          leading={<Avatar name={name} uri={logoUrl && smallPicture(logoUrl)} size={48} />}
+          leading={<Avatar name={name} uri={logoUrl} size={48} />}
           title={name}
           subtitle={t(suspended ? 'origin.suspended' : 'origin.verified')}
           trailing={

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Line} from '../../../../models/cart';
-import type {Product} from '../../../../models/products';
+import type {Product, Variant} from '../../../../models/products';
 import {type Action, BottomBar, Button, Stack, Text} from '../../../components';
 import {useOpenTab} from '../../../hooks/useOpenTab';
 import {useUser} from '../../../hooks/useStore';
@@ -12,10 +12,11 @@ import {useAddToCart} from '../../cart/useAddToCart';
 
 interface Props {
   product: Product;
+  variants?: Variant[];
   line?: Line;
 }
 
-export function BuyBar({product, line}: Props): ReactElement {
+export function BuyBar({product, variants = [], line}: Props): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const openTab = useOpenTab();
@@ -51,7 +52,7 @@ export function BuyBar({product, line}: Props): ReactElement {
         variant="outline"
         label={t('catalogue.product.addToCart')}
         disabled={!line}
-        onPress={() => line && whenSignedIn(() => add(line))}
+        onPress={() => line && whenSignedIn(() => add({...product, variants}, line))}
       />
       <Button
         fill

@@ -25,6 +25,8 @@ export function Gallery({images}: {images: string[]}): ReactElement {
   const size = useGallerySize();
   const frame = {aspectRatio: size.width / size.height};
   const [shown, setShown] = useState(0);
+  // Full pictures that nobody has swiped to would hold up a slow link.
+  const [furthest, setFurthest] = useState(0);
   const [enlarged, setEnlarged] = useState<number>();
   // A mouse drag ends in a click, which must not open the picture.
   const dragged = useRef(false);
@@ -49,7 +51,10 @@ export function Gallery({images}: {images: string[]}): ReactElement {
         scrollEnabled={images.length > 1}
         onConfigurePanGesture={sidewaysOnly}
         onScrollStart={() => (dragged.current = true)}
-        onSnapToItem={setShown}
+        onSnapToItem={index => {
+          setShown(index);
+          setFurthest(Math.max(furthest, index));
+        }}
         renderItem={({item, index}) => (
           <Touchable
             aria-hidden
@@ -57,7 +62,7 @@ export function Gallery({images}: {images: string[]}): ReactElement {
             onPress={() => dragged.current || setEnlarged(index)}>
             {/* The list's small copy is already here, and shows until the full one has loaded. */}
             <Picture uri={smallPicture(item)} style={frame} />
-            <Image source={{uri: item}} style={StyleSheet.absoluteFill} />
+            {index <= furthest && <Image source={{uri: item}} style={StyleSheet.absoluteFill} />}
           </Touchable>
         )}
       />

@@ -3,15 +3,13 @@ import {useTranslation} from 'react-i18next';
 import {groupDigits} from '../../../../models/money';
 import type {Variant} from '../../../../models/products';
 import {Chip, ChipWrap, Label, Stack, Stepper, Text} from '../../../components';
-import {cartApi} from '../../../services/cartApi';
+import {useAppSelector} from '../../../hooks/useStore';
+import {selectHeld} from '../../../services/cartApi';
 import type {Choice} from '../useChoice';
 
 export function Options({variants, choice}: {variants: Variant[]; choice: Choice}): ReactElement {
   const {t} = useTranslation();
-  const {data: cart} = cartApi.endpoints.cart.useQueryState();
-  const held = cart?.stores
-    .flatMap(store => store.items)
-    .find(item => item.variantId === choice.variant?.id);
+  const held = useAppSelector(state => selectHeld(state, choice.variant?.id));
   return (
     <>
       {variants.some(({label}) => label !== '') && (
@@ -35,9 +33,9 @@ export function Options({variants, choice}: {variants: Variant[]; choice: Choice
         <Stack row justify="space-between">
           <Stack fill gap={0}>
             <Label>{t('common.quantity')}</Label>
-            {held && (
+            {held > 0 && (
               <Text variant="caption" tone="muted">
-                {t('catalogue.product.inCart', {units: groupDigits(held.qty)})}
+                {t('catalogue.product.inCart', {units: groupDigits(held)})}
               </Text>
             )}
           </Stack>

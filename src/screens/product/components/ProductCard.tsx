@@ -1,5 +1,4 @@
-import {StackActions, useNavigation} from '@react-navigation/native';
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Advertised} from '../../../../models/adPlaces';
@@ -10,17 +9,17 @@ import {Badge, Card, Icon, Picture, Skeleton, Stack, Text} from '../../../compon
 import {shortVnd} from '../../../utils/shortVnd';
 import {Average} from '../../reviews/components/Average';
 import {ReasonStrip} from '../../suggestions/ReasonStrip';
+import {useOpenProduct} from '../useOpenProduct';
 
 interface Props {
   product: Advertised & {reason?: Reason};
   onTapAd?: (adId: string) => void;
 }
 
-export function ProductCard({product, onTapAd}: Props): ReactElement {
+function PlainProductCard({product, onTapAd}: Props): ReactElement {
   const {t} = useTranslation();
-  const navigation = useNavigation();
+  const openProduct = useOpenProduct();
   const {
-    id,
     ad,
     memberPrice,
     images: [cover],
@@ -31,11 +30,11 @@ export function ProductCard({product, onTapAd}: Props): ReactElement {
     if (ad) {
       onTapAd?.(ad.id);
     }
-    navigation.dispatch(StackActions.push('Product', {id}));
+    openProduct(product);
   }
 
   return (
-    <Card grid style={styles.card} onPress={open}>
+    <Card grid testID="product-card" style={styles.card} onPress={open}>
       <Picture uri={cover && smallPicture(cover)} style={product.stock === 0 && styles.faded} />
       <Stack gap={4} style={styles.texts}>
         <Text variant="chip" weight={700} numberOfLines={headline ? 5 : 2}>
@@ -92,6 +91,9 @@ export function ProductCard({product, onTapAd}: Props): ReactElement {
     </Card>
   );
 }
+
+/** A list draws again whenever its query stirs, and its cards are most of that work. */
+export const ProductCard = memo(PlainProductCard);
 
 export function ProductCardSkeleton(): ReactElement {
   return (

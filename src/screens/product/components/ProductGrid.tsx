@@ -21,7 +21,9 @@ export function ProductGrid({query, ads, noteAd, ...list}: Props): ReactElement 
       columns={2}
       skeleton={<ProductCardSkeleton />}
       onSeen={noteAd && (({ad}) => ad && noteAd(ad.id, false))}
-      renderItem={product => <ProductCard product={product} onTapAd={id => noteAd?.(id, true)} />}
+      renderItem={product => (
+        <ProductCard product={product} onTapAd={product.ad && (id => noteAd?.(id, true))} />
+      )}
     />
   );
 }

@@ -3,10 +3,9 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {formatVnd, groupDigits} from '../../../../models/money';
-import {isMember, unitPriceOf} from '../../../../models/pricing';
 import type {Product, Variant} from '../../../../models/products';
 import {Badge, Stack, Text, Touchable} from '../../../components';
-import {useUser} from '../../../hooks/useStore';
+import {usePriceOf} from '../../../hooks/usePriceOf';
 import {layout} from '../../../utils/theme';
 import {RatingLink} from '../../reviews/components/RatingLink';
 
@@ -20,10 +19,9 @@ export function ProductSummary({
   variant?: Variant;
 }): ReactElement {
   const {t} = useTranslation();
-  const user = useUser();
   const navigation = useNavigation();
   const offer = variant ?? product;
-  const unitPrice = unitPriceOf(offer, !!user && isMember(user, new Date()));
+  const unitPrice = usePriceOf()(offer);
   const reduced = unitPrice < offer.price;
   return (
     <Stack gap={6}>

@@ -1,6 +1,5 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {smallPicture} from '../../../../models/uploads';
 import {
   Avatar,
   Button,
@@ -44,11 +43,7 @@ export function StoreScreen({navigation}: ScreenProps<'Store'>): ReactElement {
             {store.status === 'pending' && <NextSteps />}
             <Card>
               <Stack row>
-                <Avatar
-                  size={64}
-                  name={store.name}
-                  uri={store.logoUrl && smallPicture(store.logoUrl)}
-                />
+                <Avatar size={64} name={store.name} uri={store.logoUrl} />
                 <Stack fill gap={2}>
                   <Text variant="heading">{store.name}</Text>
                   <Text variant="caption" tone="muted">

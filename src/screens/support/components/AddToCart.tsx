@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Product} from '../../../../models/products';
@@ -8,20 +7,20 @@ import {useAttempt} from '../../../hooks/useAttempt';
 import {useLazyProductQuery} from '../../../services/catalogueApi';
 import {layout} from '../../../utils/theme';
 import {useAddToCart} from '../../cart/useAddToCart';
+import {useOpenProduct} from '../../product/useOpenProduct';
 
 /** Adds one, or opens the product when there is an option to choose first. */
 export function AddToCart({product: {id, title, stock}}: {product: Product}): ReactElement | null {
   const {t} = useTranslation();
-  const navigation = useNavigation();
+  const open = useOpenProduct();
   const attempt = useAttempt();
   const add = useAddToCart();
   const [fetchProduct] = useLazyProductQuery();
   const [busy, press] = usePending(() =>
     attempt(async () => {
-      const [only, another] = (await fetchProduct({id}).unwrap()).variants;
-      return only && !another
-        ? add({variantId: only.id, qty: 1})
-        : navigation.navigate('Product', {id});
+      const detail = await fetchProduct({id}).unwrap();
+      const [only, another] = detail.variants;
+      return only && !another ? add(detail, {variantId: only.id, qty: 1}) : open(detail);
     }),
   );
   return stock > 0 ? (

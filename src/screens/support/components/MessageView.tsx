@@ -10,7 +10,7 @@ interface Props {
   message: ChatMessage;
   reader: 'user' | 'operator';
   onOpenOrder: (id: string) => void;
-  onOpenProduct?: (id: string) => void;
+  onOpenProduct?: (product: Product) => void;
   renderProductAction?: (product: Product) => ReactNode;
   /** Buttons, at the foot of an answer. */
   children?: ReactNode;
@@ -47,7 +47,7 @@ export function MessageView({
       <ProductRow
         key={product.id}
         product={product}
-        onPress={onOpenProduct && (() => onOpenProduct(product.id))}
+        onPress={onOpenProduct && (() => onOpenProduct(product))}
         action={!asked && renderProductAction?.(product)}
       />
     )),

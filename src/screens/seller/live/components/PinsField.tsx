@@ -1,6 +1,7 @@
 import {type ReactElement, useState} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {smallPicture} from '../../../../../models/uploads';
 import {Card, FieldFrame, IconButton, Picture, Row} from '../../../../components';
 import {FieldAnchor} from '../../../forms/FieldAnchor';
 import {numbered} from '../../../live/components/Pins';
@@ -27,7 +28,7 @@ export function PinsField({control}: LiveFieldProps): ReactElement {
           {pinned.map((pin, at) => (
             <Row
               key={pin.productId}
-              leading={<Picture uri={pin.image} size={40} />}
+              leading={<Picture uri={pin.image && smallPicture(pin.image)} size={40} />}
               title={numbered({...pin, number: at + 1})}
               trailing={
                 <IconButton

@@ -9,6 +9,7 @@ import {useToast} from '../../../../context/ToastContext';
 import {useShareActions} from '../../../../hooks/useShare';
 import {useEditProductMutation} from '../../../../services/sellerProductsApi';
 import {failureText} from '../../../../utils/failureText';
+import {useOpenProduct} from '../../../product/useOpenProduct';
 import type {Listing} from '../listing';
 import {ProductSummary} from './ProductSummary';
 
@@ -24,6 +25,7 @@ interface Props {
 export function ProductRow({product, suspended, onDelete}: Props): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const openProduct = useOpenProduct();
   const toast = useToast();
   const share = useShareActions();
   const [editProduct] = useEditProductMutation();
@@ -59,7 +61,7 @@ export function ProductRow({product, suspended, onDelete}: Props): ReactElement 
     view: {
       label: t('store.viewAsBuyer'),
       icon: 'eye-outline',
-      onPress: () => navigation.navigate('Product', {id}),
+      onPress: () => openProduct(product),
     },
   } satisfies Record<string, MenuAction>;
   const whileActive = suspended ? [unpublish] : [view, share.product(product), unpublish];
