@@ -95,6 +95,7 @@ test('a price range is read as people type it, and one that cannot be is explain
   expect(server.callsTo(productsRoute).at(-1)?.query).toEqual({
     minPrice: '150000',
     maxPrice: '1200000',
+    excerpt: '160',
   });
 });
 
@@ -109,11 +110,11 @@ test('the filter sheet sets several filters in one search, and clears them but n
   await press('Tối đa 100K');
   await press('Áp dụng');
   expect(queries().slice(before)).toEqual([
-    {category: 'food', maxPrice: '100000', province: '79', sort: 'priceAsc'},
+    {category: 'food', maxPrice: '100000', province: '79', sort: 'priceAsc', excerpt: '160'},
   ]);
   await press('Lọc · 3');
   await press('Bỏ lọc');
-  expect(queries().at(-1)).toEqual({sort: 'priceAsc'});
+  expect(queries().at(-1)).toEqual({sort: 'priceAsc', excerpt: '160'});
 });
 
 test("a factory's name gives its goods, and is not corrected to other words", async () => {
