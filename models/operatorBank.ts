@@ -42,6 +42,8 @@ const awaitedTransferSchema = z.object({
   createdAt: momentSchema,
   deadline: momentSchema,
   overdue: z.boolean(),
+  /** An open case holds a transfer of this amount that names no order. */
+  mayBePaid: z.boolean(),
 });
 export type AwaitedTransfer = z.infer<typeof awaitedTransferSchema>;
 

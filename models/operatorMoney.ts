@@ -86,7 +86,7 @@ export const failTransfersRoute = route({
 /** What an operator can do about each kind of case. */
 export const remediesOfCase = {
   short_payment: ['cover', 'refund'],
-  unmatched_payment: ['match', 'sent_back', 'keep'],
+  unmatched_payment: ['match', 'counted', 'sent_back', 'keep'],
   carrier_balance: ['settled', 'cover'],
   silent_parcel: ['delivered', 'lost', 'noted'],
   unscanned_parcel: ['noted', 'not_picked_up'],

@@ -58,6 +58,8 @@ export type SheetUpload = z.infer<typeof sheetUploadSchema>;
 export const sheetDetailSchema = sheetUploadSchema.extend({
   fields: z.array(z.object({name: z.string(), label: z.string(), required: z.boolean()})),
   columns: z.array(sheetColumnSchema),
+  /** What applying it does beyond its rows, such as cancelling orders. */
+  warning: z.string().nullable(),
   /** A guess while it is `unmapped`. */
   mapping: sheetMappingSchema,
 });

@@ -56,6 +56,8 @@ export const bank: typeof vi = {
     memo: 'Memo: {{references}}',
     payBy: 'Can be paid until {{time}}',
     heldUntil: 'Time to pay is over. Cancels itself at {{moment}}',
+    mayBePaid: 'This amount came with no order in its memo. Ask the buyer before you cancel.',
+    seeCases: 'See the case',
     cancel: 'Cancel as unpaid',
     cancelAll: 'Cancel {{total}} whose time is over',
     keep: 'Keep waiting',

@@ -54,6 +54,9 @@ export const bank = {
     memo: 'Nội dung: {{references}}',
     payBy: 'Được trả đến {{time}}',
     heldUntil: 'Đã hết giờ trả. Tự hủy lúc {{moment}}',
+    mayBePaid:
+      'Có một khoản đúng số tiền này nhưng không ghi mã đơn. Hãy hỏi người mua trước khi hủy.',
+    seeCases: 'Xem vụ việc',
     cancel: 'Hủy vì chưa trả',
     cancelAll: 'Hủy {{total}} đơn đã hết giờ trả',
     keep: 'Chờ tiếp',

@@ -80,6 +80,11 @@ export const cases: typeof vi = {
       result:
         '{{amount}} counts towards that order. Any excess, or all of it if the order is cancelled, is refunded to its buyer.',
     },
+    counted: {
+      title: 'It is recorded elsewhere',
+      result:
+        'For the carrier’s COD payment, or a payout that the bank sent back. {{amount}} is not counted a second time.',
+    },
     sent_back: {
       title: 'It was sent back',
       result: 'This only records it. First return {{amount}} at the bank yourself.',

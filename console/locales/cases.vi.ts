@@ -78,6 +78,11 @@ export const cases = {
       result:
         '{{amount}} được tính cho đơn đó. Nếu dư hoặc đơn đã hủy, tiền được hoàn cho người mua của đơn.',
     },
+    counted: {
+      title: 'Đã ghi ở chỗ khác',
+      result:
+        'Dùng cho tiền thu hộ bên vận chuyển nộp về, hoặc khoản chi bị ngân hàng trả lại. {{amount}} không bị tính hai lần.',
+    },
     sent_back: {
       title: 'Đã trả lại người gửi',
       result: 'Chỉ ghi sổ. Bạn phải tự chuyển trả {{amount}} ở ngân hàng trước.',

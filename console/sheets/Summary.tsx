@@ -25,6 +25,7 @@ export function Summary({sheet, onRemap}: {sheet: SheetDetail; onRemap: () => vo
   const {id, status, outcomes, firstAt, lastAt, toApply} = sheet;
   const problems = outcomes.find(({name}) => name === 'problem')?.count ?? 0;
   const days = new Set([firstAt, lastAt].flatMap(at => (at ? formatDate(at) : [])));
+  const warning = sheet.warning && <Notice tone="gold" icon="alert-outline" text={sheet.warning} />;
 
   return (
     <Stack>
@@ -52,6 +53,7 @@ export function Summary({sheet, onRemap}: {sheet: SheetDetail; onRemap: () => vo
       {status === 'applying' && (
         <Notice icon="progress-clock" text={t('applying', {rows: groupDigits(toApply)})} />
       )}
+      {status === 'previewed' && warning}
       {status === 'previewed' && (
         <Stack row wrap justify="flex-end">
           <Column>
@@ -71,6 +73,7 @@ export function Summary({sheet, onRemap}: {sheet: SheetDetail; onRemap: () => vo
         onConfirm={() => apply({id})}
         onClose={() => setAsking(false)}>
         <OutcomeBadges outcomes={outcomes} />
+        {warning}
         {problems > 0 && <Notice tone="gold" icon="alert-outline" text={t('problemsLeftOut')} />}
         <ErrorNotice error={error} />
       </ConfirmSheet>

@@ -73,10 +73,16 @@ export async function recordPaymentCheck(
 }
 
 /** A statement has shown all that came between the two moments. */
-export function markPaymentsStated(tx: Transaction, from: Date, until: Date): void {
+export function markPaymentsStated(
+  tx: Transaction,
+  from: Date,
+  until: Date,
+  exceptCheckoutIds: string[],
+): void {
   tx.send(sql`
     UPDATE payments SET awaits_statement = false WHERE id IN (
       SELECT id FROM payments WHERE awaits_statement AND created_at >= ${from} AND expires_at < ${until}
+        AND checkout_id <> ALL (${exceptCheckoutIds})
       FOR UPDATE SKIP LOCKED)`);
 }
 

@@ -52,6 +52,7 @@ const expectedMovements = sql`
   UNION ALL SELECT amount, 'transfer', id, 'outside', id FROM transfers WHERE status = 'paid'
   UNION ALL SELECT amount, source, subject_id, target, subject_id FROM cases JOIN (VALUES
     ('short_payment', 'cover', 'operator', 'checkout'),
+    ('unmatched_payment', 'counted', 'unmatched', 'outside'),
     ('unmatched_payment', 'sent_back', 'unmatched', 'outside'),
     ('unmatched_payment', 'keep', 'unmatched', 'operator'),
     ('carrier_balance', 'settled', 'outside', 'carrier'),

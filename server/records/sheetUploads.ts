@@ -77,6 +77,15 @@ export function moveSheet(
     WHERE id = ${id} AND status = ANY (${from}) RETURNING ${sheetColumns}`);
 }
 
+export function setWarning(tx: Transaction, id: string, warning: Wording | undefined): void {
+  tx.send(sql`UPDATE sheet_uploads SET warning = ${JSON.stringify(warning)} WHERE id = ${id}`);
+}
+
+export async function readWarning(db: Queries, id: string): Promise<Wording | null> {
+  const query = sql`SELECT warning FROM sheet_uploads WHERE id = ${id}`;
+  return (await db.one<{warning: Wording | null}>(query)).warning;
+}
+
 export async function deleteSheetsBefore(db: Queries, moment: Date): Promise<void> {
   await db.run(sql`DELETE FROM sheet_uploads WHERE created_at < ${moment}`);
 }

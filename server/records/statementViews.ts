@@ -1,3 +1,4 @@
+import {NIL} from 'uuid';
 import type {AwaitedTransfer} from '../../models/operatorBank';
 import {type Queries, sql} from '../platform/database';
 
@@ -32,13 +33,14 @@ export async function readOpening(db: Queries): Promise<string> {
   return (await db.one<{at: string}>(sql`SELECT min(created_at) AS at FROM users`)).at;
 }
 
+/** All of them, unless a page is asked for. */
 export function readAwaitedTransfers(
   db: Queries,
   now: Date,
-  after: string,
-  take: number,
+  after: string = NIL,
+  take: number | null = null,
 ): Promise<AwaitedTransfer[]> {
-  return db.rows(sql`
+  const awaited = sql`
     SELECT o.checkout_id AS id, string_agg(o.code, ', ' ORDER BY o.id) AS order_codes,
       u.phone AS buyer_phone, sum(o.total) - ${received} AS due_vnd, min(o.created_at) AS created_at,
       min(o.deadline) AS deadline, min(o.deadline) < ${now} AS overdue,
@@ -46,5 +48,11 @@ export function readAwaitedTransfers(
     FROM orders o JOIN users u ON u.id = o.buyer_id
     WHERE ${unpaid} AND o.checkout_id IN (
       SELECT checkout_id FROM payments WHERE awaits_statement AND checkout_id > ${after})
-    GROUP BY o.checkout_id, u.phone ORDER BY o.checkout_id LIMIT ${take}`);
+    GROUP BY o.checkout_id, u.phone ORDER BY o.checkout_id LIMIT ${take}`;
+  return db.rows(sql`
+    SELECT *, EXISTS (
+      SELECT FROM receipts r JOIN cases c ON c.subject_id = r.id
+      WHERE channel = 'transfer' AND r.amount = due_vnd::bigint AND r.at > awaited.created_at - interval '1 day'
+        AND c.kind = 'unmatched_payment' AND c.closed_at IS NULL) AS may_be_paid
+    FROM (${awaited}) awaited ORDER BY id`);
 }

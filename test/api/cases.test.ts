@@ -115,6 +115,7 @@ describe('an unmatched payment', () => {
   });
 
   test.for([
+    ['counted', 'outside'],
     ['sent_back', 'outside'],
     ['keep', 'operator'],
   ] as const)('from a wallet can be closed with %s', async ([remedy, account]) => {

@@ -6,7 +6,7 @@ import {
   giveUpTransfersRoute,
   saveStaffedHoursRoute,
 } from '../../models/operatorBank';
-import {casesRoute, queuesRoute} from '../../models/operatorMoney';
+import {casesRoute, queuesRoute, resolveCaseRoute} from '../../models/operatorMoney';
 import {
   applySheetRoute,
   mapSheetRoute,
@@ -214,14 +214,60 @@ describe('at any hour', () => {
     await applySheet(
       market,
       'bank',
-      `${statementOf([early, fee()])}\n${formatDate(now())},,,"1,5",x`,
+      `${statementOf([early, {...fee(), amount: 11}])}\n${formatDate(now())},,,"1,5",x`,
     );
     expect(await isWaiting()).toBe(true);
     await market.advance(DAY);
     await apply([fee()]);
     expect(await isWaiting()).toBe(true);
     await apply([early, fee()]);
+    expect(await isWaiting()).toBe(true);
+    await apply([early, {...fee(), amount: 12, memo: 'Tra lai'}]);
     expect(await isWaiting()).toBe(false);
+  });
+
+  test('the preview names the orders that it would cancel, and spares one that may be paid', async () => {
+    const [paid, abandoned] = [await unpaid(), await unpaid()];
+    const forgetful = await market.buyer();
+    const order = await forgetful.order(product, 3, {paymentMethod: 'bank'});
+    await forgetful.startPayment(order);
+    const transfers = [paid.transfer(), {at: now(), amount: order.total, memo: 'AN chuyen tien'}];
+    await market.advance(2 * HOUR);
+    transfers.push(fee());
+
+    const preview = await previewSheet(market, 'bank', statementOf(transfers));
+    expect(preview.warning?.match(/TX-\w+/g)).toEqual([abandoned.order.code]);
+    expect(preview.rows[1].note).toContain(order.code);
+    await apply(transfers);
+    await market.advance(0);
+    expect((await abandoned.read()).status).toBe('cancelled');
+
+    expect((await apply(transfers)).warning).toBeNull();
+    await market.advance(0);
+    expect(await operator.everyItem(awaitedTransfersRoute)).toMatchObject([
+      {orderCodes: order.code, mayBePaid: true},
+    ]);
+    const [{id, amountVnd}] = await operator.everyItem(casesRoute, {status: 'open'});
+    const match = {remedy: 'match', orderCode: order.code, note: 'Đã gọi người mua'};
+    await operator.call(resolveCaseRoute, {id, amountVnd, ...match});
+    expect(await forgetful.read(order)).toMatchObject({paymentStatus: 'paid', refunds: []});
+  });
+
+  test('a transfer that the bank dates by a later booking day pays its order, once', async () => {
+    const [one, counted] = [await unpaid(), await unpaid()];
+    await apply([counted.transfer()]);
+    await market.advance(2 * DAY);
+    const rows = [one, counted].map(({amount, reference}) => [
+      formatDate(now()),
+      amount,
+      reference,
+    ]);
+    const file = csvOf([['Ngày', 'Số tiền', 'Nội dung'], ...rows]);
+    expect(outcomesOf(await applySheet(market, 'bank', file))).toEqual(['paid', 'counted']);
+    expect(outcomesOf(await applySheet(market, 'bank', file))).toEqual(['counted', 'counted']);
+    for (const {read} of [one, counted]) {
+      expect(await read()).toMatchObject({status: 'pending', paymentStatus: 'paid', refunds: []});
+    }
   });
 
   test('or until an operator gives it up, or three days have passed', async () => {

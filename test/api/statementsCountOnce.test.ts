@@ -66,6 +66,22 @@ test('like transfers both count, in one file or in two, and a pasted repeat does
   expect(counts).toEqual([1, 2, 2, 3, 1, 2, 2]);
 });
 
+test('a webhook whose clock is in another zone counts once, before or after the statement', async () => {
+  for (const hookFirst of [true, false]) {
+    const transfer = {at: now(), amount: ++lastAmount, memo: (await newPayment()).reference};
+    const reports = [
+      () => report({...transfer, at: later(now(), -7 * HOUR)}),
+      () => apply([transfer]),
+    ];
+    for (const tell of hookFirst ? reports : reports.toReversed()) {
+      await tell();
+    }
+    expect(await receiptsOf(transfer.amount)).toBe(1);
+    await apply([transfer, transfer]);
+    expect(await receiptsOf(transfer.amount)).toBe(2);
+  }
+});
+
 const step = fc.oneof(
   fc.record({hook: fc.nat(5)}),
   fc.record({

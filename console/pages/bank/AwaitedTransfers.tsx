@@ -33,7 +33,9 @@ export function AwaitedTransfers(): ReactElement {
   const [giveUp, {error, reset}] = useGiveUpTransfersMutation();
   const [chosen, setChosen] = useState<AwaitedTransfer[]>([]);
   const waiting = itemsOf(query.currentData?.pages);
-  const overdue = waiting.filter(transfer => transfer.overdue).slice(0, LARGEST_PAGE);
+  const overdue = waiting
+    .filter(transfer => transfer.overdue && !transfer.mayBePaid)
+    .slice(0, LARGEST_PAGE);
 
   function close(): void {
     setChosen([]);
@@ -128,6 +130,14 @@ function AwaitedCard({
           </Text>
         </Stack>
       </Stack>
+      {transfer.mayBePaid && (
+        <Notice
+          tone="gold"
+          icon="help-circle-outline"
+          text={t('mayBePaid')}
+          action={{label: t('seeCases'), onPress: () => goTo('cases')}}
+        />
+      )}
       <Stack row wrap justify="space-between">
         <Badge
           sentence

@@ -22,7 +22,7 @@ function joined(...parts: (string | false | null | undefined)[]): string {
 }
 
 function stars(rating: Rating | null): string | null {
-  return rating && `★ ${rating.average.toFixed(1)} (${groupDigits(rating.count)})`;
+  return rating && `★\u00a0${rating.average.toFixed(1)}\u00a0(${groupDigits(rating.count)})`;
 }
 
 function paragraph(text: string): string {

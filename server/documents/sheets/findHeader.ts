@@ -44,13 +44,38 @@ function isWords({cells}: SheetRow): boolean {
   );
 }
 
-/** `Số tiền ghi có/Credit (VND)` is known by any of its parts, of which the last says most. */
-function meaningOf(known: Known, heading: Cell | undefined): ReturnType<Known['get']> {
+/** Without its marks, `Nợ` would be the `No.` that numbers the rows. */
+function nameOf(heading: string): string {
+  const key = keyOf(heading);
+  return key.length > 2 ? key : heading.normalize('NFC').toLowerCase().replace(/\P{L}/gu, '');
+}
+
+/** The halves of `Ngày giao dịch Transaction date`, where both name one field. */
+function halvesOf(known: Known, part: string): string[] {
+  const words = part.trim().split(/\s+/);
+  return words.flatMap((_, at) => {
+    const halves = [words.slice(0, at).join(' '), words.slice(at).join(' ')];
+    const [one, other] = halves.map(half => known.get(nameOf(half)));
+    return one && one.field === other?.field ? halves : [];
+  });
+}
+
+/**
+ * `Số tiền ghi có/Credit (VND)` is known by any of its parts, of which the last says most. A column
+ * of dates is the date, though its heading may also name the voucher's number beside each.
+ */
+function meaningOf(
+  known: Known,
+  heading: Cell | undefined,
+  holdsDates = false,
+): ReturnType<Known['get']> {
   const whole = String(heading ?? '').slice(0, 200);
-  const lines = whole.split(/[\n()]/).reverse();
-  return [whole, ...lines, ...whole.split(/[\n()/]/).reverse()]
-    .map(part => known.get(keyOf(part)))
-    .find(Boolean);
+  const parts = whole.split(/[\n()/]/).reverse();
+  const meanings = [whole, ...whole.split(/[\n()]/).reverse(), ...parts]
+    .concat(parts.flatMap(part => halvesOf(known, part)))
+    .flatMap(part => known.get(nameOf(part)) ?? []);
+  const named = meanings.find(({field}) => holdsDates && field === 'date') ?? meanings[0];
+  return meanings.filter(({field}) => field === named?.field).sort((a, b) => a.rank - b.rank)[0];
 }
 
 function headerOf(known: Known, sheet: number, rows: SheetRow[], body: SheetRow[]): Header {
@@ -68,7 +93,7 @@ function headerOf(known: Known, sheet: number, rows: SheetRow[], body: SheetRow[
       const shown = samples.slice(0, SAMPLES).map(cell => sampleSchema.parse(headingIn(cell)));
       header.columns.push({key, letter: letterOf(index), heading, samples: shown, index});
     }
-    const meaning = meaningOf(known, written);
+    const meaning = meaningOf(known, written, samples.slice(0, SAMPLES).some(looksLikeDate));
     if (meaning && meaning.rank < (ranks.get(meaning.field) ?? Infinity)) {
       ranks.set(meaning.field, meaning.rank);
       header.guess[meaning.field] = key;
@@ -94,7 +119,7 @@ async function topOf(sheet: Sheet): Promise<SheetRow[]> {
 export async function findHeader(bytes: Buffer, headings: Headings): Promise<Header> {
   const known: Known = new Map(
     Object.entries(headings).flatMap(([field, names]) =>
-      names.map((name, rank) => [keyOf(name), {field, rank}] as const),
+      names.map((name, rank) => [nameOf(name), {field, rank}] as const),
     ),
   );
   const scoreOf = ({guess, columns}: Header): number =>

@@ -56,11 +56,11 @@ function partsOf(cell: Cell): {date?: Written; time?: RegExpExecArray} {
     return partsOf(rounded.toJSON()?.slice(0, 19) ?? '');
   }
   const lower = text.toLowerCase();
-  // Some banks put a voucher's number on a second line.
+  // Some banks put a voucher's number on a second line, or after a slash.
   const [date = ''] = lower
     .replace(TIME, '')
     .replace(/^[\s,-]+/, '')
-    .split('\n');
+    .split(/\n|(?<=\d{4}) \/ /);
   return {date: writtenDate(date.replace(/[\s,-]+$/, '')), time: TIME.exec(lower) ?? undefined};
 }
 

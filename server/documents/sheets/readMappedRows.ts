@@ -6,9 +6,9 @@ import {isWorkbook, readBody, sheetsOf, type TableRow} from './readTable';
 import {isFilled, type Sheet, type SheetRow} from './sheet';
 
 const SUM =
-  /^(tong|cong phat sinh|cong trang|cong$|so du|doanh so|(grand |sub ?)?total|\w+ balance)\b/;
+  /^(tong|cong (phat sinh|trang|doanh so)|cong$|so du|doanh so|(grand |sub ?)?total|\w+ balance)\b/;
 
-/** Totals, balances, signatures and small print. A row with a date is never one. */
+/** Totals, balances, column numbers, signatures and small print. A row with a date is never one. */
 function isRemark({cells}: SheetRow): boolean {
   const filled = cells.filter(isFilled);
   if (filled.some(looksLikeDate)) {
@@ -16,7 +16,10 @@ function isRemark({cells}: SheetRow): boolean {
   }
   const texts = filled.map(cell => fold(String(cell).slice(0, 100)));
   const isSentence = texts.length === 1 && /\p{L}{2} \p{L}|\p{L}{2} \d.* /u.test(texts.join());
-  return isSentence || texts.some(text => SUM.test(text)) || !/\d/.test(texts.join());
+  const numbersColumns = texts.length > 2 && texts.every((text, at) => text === `${at + 1}`);
+  return (
+    isSentence || numbersColumns || texts.some(text => SUM.test(text)) || !/\d/.test(texts.join())
+  );
 }
 
 async function* withoutRemarks(rows: Sheet): Sheet {

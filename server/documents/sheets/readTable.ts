@@ -58,9 +58,12 @@ export async function sheetsOf(bytes: Buffer): Promise<Sheet[]> {
     : csvReadings(bytes);
 }
 
-/** `refusal`, unless the file is no sheet at all. */
+/** `refusal`, unless the file is no sheet at all, as when a bank's `.xls` is a web page. */
 export function orNotASheet(bytes: Buffer, refusal: Refusal): Refusal {
-  return isWorkbook(bytes) || isText(bytes) ? refusal : new Refusal('not_a_sheet', {field: 'file'});
+  const isMarkup = /^\s*<[!?a-z]/i.test(bytes.toString('utf8', 0, 100));
+  return isWorkbook(bytes) || (isText(bytes) && !isMarkup)
+    ? refusal
+    : new Refusal('not_a_sheet', {field: 'file'});
 }
 
 function columnsIn<Field>({cells}: SheetRow, fields: Map<string, Field>): Column<Field>[] {

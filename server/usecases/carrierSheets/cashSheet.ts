@@ -27,6 +27,10 @@ const problems = {
   same_amount: {vi: 'Kiện này đã được nộp đúng số tiền đó vào ngày khác. Nếu thật sự có lần nộp thứ hai, hãy ghi tay', en: 'This amount was counted for this parcel on another day. If it really came twice, record it by hand'},
   nothing_owed: {vi: 'Bên vận chuyển không nợ gì cho kiện này. Nếu tiền thật sự đã về, hãy ghi tay', en: 'The carrier owes nothing on this parcel. If the money really came, record it by hand'},
 };
+const undeliveredNote = {
+  vi: 'Kiện này chưa được báo là đã giao. Hãy chắc rằng tiền đã về tài khoản',
+  en: 'This parcel has not been reported delivered. Make sure that the money is in your account',
+};
 const owedNote = {vi: 'Số phải nộp là {owed}', en: '{owed} is due'};
 
 function isTaken(verdict?: CashVerdict): verdict is Taken {
@@ -42,8 +46,8 @@ function findingOf(
   if (!isTaken(outcome)) {
     return outcome === 'counted' ? {outcome} : {outcome: 'problem', note: problems[outcome]};
   }
-  const note =
-    outcome === 'remitted' ? undefined : worded(owedNote, {owed: formatVnd(parcel.owedVnd)});
+  const doubt = parcel.outcome ? undefined : undeliveredNote;
+  const note = outcome === 'remitted' ? doubt : worded(owedNote, {owed: formatVnd(parcel.owedVnd)});
   foresee(parcel, news, context.clock.now());
   const act = (): Promise<Outcome> =>
     context.database.transaction(async tx => {

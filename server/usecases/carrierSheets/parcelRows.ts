@@ -11,7 +11,7 @@ type Row = TableRow<'trackingCode'>;
 // prettier-ignore
 export const trackingCodeField: SheetKind['fields'][string] = {
   label: {vi: 'Mã vận đơn', en: 'Tracking code'},
-  headings: ['Mã vận đơn', 'Số vận đơn', 'Vận đơn', 'Mã bưu gửi', 'Số hiệu bưu gửi', 'Mã phiếu gửi', 'Tracking code', 'Tracking number', 'Tracking no', 'Waybill', 'AWB', 'Mã đơn hàng'],
+  headings: ['Mã vận đơn', 'Số vận đơn', 'Vận đơn', 'Mã bưu gửi', 'Số hiệu bưu gửi', 'Mã phiếu gửi', 'Tracking code', 'Tracking number', 'Tracking no', 'Waybill', 'AWB', 'Mã đơn GHN', 'Mã GHTK', 'Mã ĐH', 'Mã đơn hàng'],
 };
 
 // prettier-ignore

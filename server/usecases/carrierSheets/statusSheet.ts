@@ -66,7 +66,7 @@ export const statusSheet: SheetKind<Field, Outcome> = {
   fields: {
     trackingCode: trackingCodeField,
     status: {label: {vi: 'Trạng thái', en: 'Status'}, headings: ['Trạng thái', 'Trạng thái đơn hàng', 'Trạng thái vận đơn', 'Tình trạng', 'Status']},
-    date: {label: {vi: 'Ngày của trạng thái', en: 'Date of the status'}, headings: ['Ngày cập nhật', 'Thời gian cập nhật', 'Ngày chuyển trạng thái', 'Ngày trạng thái', 'Cập nhật lần cuối', 'Last updated', 'Updated', 'Thời gian', 'Ngày', 'Date']},
+    date: {label: {vi: 'Ngày của trạng thái', en: 'Date of the status'}, headings: ['Ngày cập nhật', 'Thời gian cập nhật', 'Ngày chuyển trạng thái', 'Ngày trạng thái', 'Cập nhật lần cuối', 'Last updated', 'Updated', 'Ngày giao/trả', 'Thời gian', 'Ngày', 'Date']},
     time: {label: {vi: 'Giờ', en: 'Time'}, headings: ['Giờ cập nhật', 'Giờ', 'Time']},
   },
   required: [['trackingCode'], ['status'], ['date']],

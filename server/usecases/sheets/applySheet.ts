@@ -12,7 +12,7 @@ import {
   readSheetBytes,
 } from '../../records/sheetUploads';
 import type {Context, Jobs} from '../context';
-import {planSheet, saveFindings} from './planSheet';
+import {planSheet, savePlan} from './planSheet';
 import {showSheet} from './readSheet';
 
 // Well within the minute after which the queue takes a job for lost.
@@ -39,22 +39,21 @@ export async function applySheet(context: Context, {sheetId}: Jobs['applySheet']
   if (!sheet || !bytes) {
     return;
   }
-  const {findings, finish} = await planSheet(context, sheet, bytes);
+  const plan = await planSheet(context, sheet, bytes);
   const due = await database.transaction(tx => {
-    saveFindings(tx, sheetId, findings);
+    savePlan(tx, sheetId, plan);
     return readDueRows(tx, sheetId);
   });
   const until = performance.now() + LONGEST_TURN;
-  for (const {row, act} of findings.filter(finding => due.has(finding.row))) {
+  for (const {row, act} of plan.findings.filter(finding => due.has(finding.row))) {
     if (performance.now() > until) {
       return database.transaction(tx => context.queue.add(tx, 'applySheet', {sheetId}));
     }
     await markApplied(database, sheetId, row, (await act?.()) ?? undefined);
   }
   await database.transaction(async tx => {
-    const isWhole = findings.every(({outcome}) => outcome !== 'problem');
-    if ((await moveSheet(tx, sheetId, ['applying'], 'applied')) && isWhole) {
-      finish?.(tx);
+    if (await moveSheet(tx, sheetId, ['applying'], 'applied')) {
+      plan.finish?.(tx);
     }
   });
 }

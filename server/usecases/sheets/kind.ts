@@ -26,6 +26,8 @@ export interface Finding<Outcome extends string = string> {
 export interface Plan<Outcome extends string = string> {
   /** In the order to apply them. */
   findings: Finding<Outcome>[];
+  /** What `finish` will do. */
+  warning?: Wording;
   /** Runs once the whole sheet is applied, unless a row had a problem. */
   finish?: (tx: Transaction) => void;
 }

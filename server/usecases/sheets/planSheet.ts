@@ -3,9 +3,14 @@ import {MINUTE} from '../../../models/time';
 import {readMappedRows} from '../../documents/sheets/readMappedRows';
 import type {Transaction} from '../../platform/database';
 import {WaitingLine} from '../../platform/WaitingLine';
-import {deleteFindings, insertFindings, type SheetRecord} from '../../records/sheetUploads';
+import {
+  deleteFindings,
+  insertFindings,
+  setWarning,
+  type SheetRecord,
+} from '../../records/sheetUploads';
 import type {Context} from '../context';
-import {type Finding, type Plan, problemAt} from './kind';
+import {type Plan, problemAt} from './kind';
 import {sheetKinds} from './kinds';
 
 const shownSchema = reportedText(300);
@@ -23,11 +28,12 @@ export function planSheet(context: Context, sheet: SheetRecord, bytes: Buffer): 
     const whole = rows.filter(row => !row.shifted);
     const plan = await sheetKinds[sheet.kind].plan(context, whole, sheet.mapping.dateOrder);
     const problems = rows.filter(row => row.shifted).map(row => problemAt(row, shifted));
-    return {...plan, findings: [...plan.findings, ...problems]};
+    const findings = [...plan.findings, ...problems];
+    return findings.some(({outcome}) => outcome === 'problem') ? {findings} : {...plan, findings};
   });
 }
 
-export function saveFindings(tx: Transaction, sheetId: string, findings: Finding[]): void {
+export function savePlan(tx: Transaction, sheetId: string, {findings, warning}: Plan): void {
   const records = findings.map(finding => ({
     row: finding.row,
     outcome: finding.outcome,
@@ -41,6 +47,7 @@ export function saveFindings(tx: Transaction, sheetId: string, findings: Finding
       : null,
     step: finding.act ? ('due' as const) : ('none' as const),
   }));
+  setWarning(tx, sheetId, warning);
   deleteFindings(tx, sheetId);
   insertFindings(tx, sheetId, records);
 }

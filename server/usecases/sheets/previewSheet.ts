@@ -16,7 +16,7 @@ import {
 } from '../../records/sheetUploads';
 import type {Context} from '../context';
 import {sheetKinds} from './kinds';
-import {planSheet, saveFindings} from './planSheet';
+import {planSheet, savePlan} from './planSheet';
 import {showSheet} from './readSheet';
 
 /** A guess is never acted on: the operator confirms each new set of headings once. */
@@ -46,10 +46,10 @@ export async function uploadSheet(
     columns,
     mapping: remembered ?? {columns: guess, dateOrder: null},
   };
-  const findings = remembered ? (await planSheet(context, sheet, bytes)).findings : [];
+  const plan = remembered ? await planSheet(context, sheet, bytes) : {findings: []};
   return context.transaction(tx => {
     insertSheet(tx, sheet, bytes);
-    saveFindings(tx, sheet.id, findings);
+    savePlan(tx, sheet.id, plan);
     audit(tx, operator, {action: 'sheet_uploaded', subjectId: sheet.id, subject: name, note: ''});
     return showSheet(context, tx, sheet);
   });
@@ -91,7 +91,7 @@ export async function mapSheet(
       throw new Refusal('sheet_moved_on');
     }
     rememberMapping(tx, sheet.kind, signatureOf(sheet.columns), mapping);
-    saveFindings(tx, id, plan.findings);
+    savePlan(tx, id, plan);
     audit(tx, operator, {action: 'sheet_mapped', subjectId: id, subject: sheet.name, note: ''});
     return showSheet(context, tx, moved);
   });

@@ -15,6 +15,7 @@ import {
   type OutcomeSum,
   readFindings,
   readSheets,
+  readWarning,
   type SheetRecord,
   sumFindings,
 } from '../../records/sheetUploads';
@@ -59,8 +60,13 @@ export async function showSheet(
   sheet: SheetRecord,
 ): Promise<SheetDetail> {
   const {fields, required} = sheetKinds[sheet.kind];
+  const [sums, warning] = await Promise.all([
+    sumFindings(db, [sheet.id]),
+    readWarning(db, sheet.id),
+  ]);
   return {
-    ...summarize(context, sheet, await sumFindings(db, [sheet.id])),
+    ...summarize(context, sheet, sums),
+    warning: warning?.[context.language] ?? null,
     fields: Object.entries(fields).map(([name, {label}]) => ({
       name,
       label: label[context.language],

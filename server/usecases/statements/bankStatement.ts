@@ -1,15 +1,8 @@
 import {readMembershipMemo} from '../../../models/operatorMemberships';
-import {
-  formatDate,
-  HOUR,
-  later,
-  notAfter,
-  startOfVietnamDay,
-  vietnamDay,
-} from '../../../models/time';
-import {markPaymentsStated} from '../../records/payments';
+import {formatDate, HOUR, later, vietnamDay} from '../../../models/time';
 import {
   type CheckoutStanding,
+  readAwaitedTransfers,
   readCheckoutStandings,
   readOpening,
 } from '../../records/statementViews';
@@ -19,6 +12,7 @@ import {type StatementField, statementFields} from './columns';
 import {foresee} from './foresee';
 import {type Credit, matchCredits, takeCredit} from './matchStatement';
 import {readStatement, type StatementLine} from './readStatement';
+import {type WaitingOrders, waitingOrders} from './waitingOrders';
 
 // prettier-ignore
 const outcomes = {
@@ -40,6 +34,7 @@ const notes = {
   tooEarly: {vi: 'Mã {reference} tới ngày {day} mới được cấp. Hãy kiểm tra cách ghi ngày', en: '{reference} was not issued until {day}. Check the date order'},
   several: {vi: 'Nội dung ghi mã của nhiều đơn. Hãy xử lý ở trang Vụ việc', en: 'Its memo names several orders. Resolve it under Cases'},
   unmatched: {vi: 'Hãy xử lý ở trang Vụ việc', en: 'Resolve it under Cases'},
+  alike: {vi: 'Đúng số tiền của đơn đang chờ {codes}. Đơn sẽ chờ tiếp để bạn ghép ở trang Vụ việc', en: 'The amount that {codes} is waiting for. The order goes on waiting, so that you can match it under Cases'},
   membership: {vi: 'Nếu chưa ghi nhận thẻ, hãy ghi nhận ở trang Thành viên', en: 'Record it under Members, unless that is done'},
 };
 
@@ -68,6 +63,7 @@ function judge(
   credit: Credit,
   standing: CheckoutStanding | undefined,
   openingDay: string,
+  waiting: WaitingOrders,
 ): Finding<Outcome> {
   const {payment, pairing, sighting} = credit;
   const basics = {...about(credit), subject: standing?.codes};
@@ -86,14 +82,17 @@ function judge(
   if (credit.day < openingDay) {
     return {...basics, outcome: 'earlier'};
   }
-  return readMembershipMemo(credit.memo)
-    ? {...basics, outcome: 'membership', note: notes.membership, act}
-    : {
-        ...basics,
-        outcome: 'unmatched',
-        note: credit.namesSeveral ? notes.several : notes.unmatched,
-        act,
-      };
+  if (readMembershipMemo(credit.memo)) {
+    return {...basics, outcome: 'membership', note: notes.membership, act};
+  }
+  const codes = waiting.holdFor(credit).slice(0, 5).join(' / ');
+  const unnamed = codes ? worded(notes.alike, {codes}) : notes.unmatched;
+  return {
+    ...basics,
+    outcome: 'unmatched',
+    note: credit.namesSeveral ? notes.several : unnamed,
+    act,
+  };
 }
 
 export const bankStatement: SheetKind<StatementField, Outcome> = {
@@ -102,7 +101,8 @@ export const bankStatement: SheetKind<StatementField, Outcome> = {
   outcomes,
   async plan(context, rows, dateOrder) {
     const {database} = context;
-    const {lines, problems} = readStatement(rows, dateOrder, context.clock.now());
+    const now = context.clock.now();
+    const {lines, problems} = readStatement(rows, dateOrder, now);
     const incoming = lines.filter(({amount}) => amount > 0);
     const repeats = repeatsIn(incoming);
     const credits = await matchCredits(
@@ -110,17 +110,25 @@ export const bankStatement: SheetKind<StatementField, Outcome> = {
       incoming.filter(line => !repeats.has(line)),
     );
     const checkoutIds = credits.flatMap(({payment}) => payment?.checkoutId ?? []);
-    const [standings, opening] = await Promise.all([
+    const [standings, opening, awaited] = await Promise.all([
       readCheckoutStandings(database, checkoutIds),
       readOpening(database),
+      readAwaitedTransfers(database, now),
     ]);
     const standingOf = new Map(standings.map(standing => [standing.id, standing]));
     const openingDay = vietnamDay(opening);
+    const waiting = waitingOrders(awaited, now);
 
     const findings: Finding<Outcome>[] = [
       ...problems,
       ...credits.map(credit =>
-        judge(context, credit, standingOf.get(credit.payment?.checkoutId ?? ''), openingDay),
+        judge(
+          context,
+          credit,
+          standingOf.get(credit.payment?.checkoutId ?? ''),
+          openingDay,
+          waiting,
+        ),
       ),
       ...[...repeats].map(([line, row]) => ({
         ...about(line),
@@ -131,16 +139,6 @@ export const bankStatement: SheetKind<StatementField, Outcome> = {
         .filter(({amount}) => amount < 0)
         .map(line => ({...about(line), outcome: 'outgoing' as const})),
     ];
-    const [first, last] = [lines[0], lines.at(-1)];
-    return {
-      findings,
-      // Banks export whole days, and only the last row proves how far a file reaches.
-      finish(tx) {
-        if (first && last) {
-          const until = new Date(notAfter(last.at, tx.now));
-          markPaymentsStated(tx, startOfVietnamDay(new Date(first.at)), until);
-        }
-      },
-    };
+    return {findings, ...waiting.close(lines, standingOf)};
   },
 };

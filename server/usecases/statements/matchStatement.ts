@@ -1,4 +1,5 @@
 import {found} from '../../../models/refusals';
+import {later} from '../../../models/time';
 import {referencesIn} from '../../language/memos';
 import type {Queries} from '../../platform/database';
 import {randomCode} from '../../platform/ids';
@@ -9,7 +10,7 @@ import {clearlyNamed, takeMoney} from '../payments/takePaymentEvent';
 import {lockIfNew, periodAround, sightingsOf} from './countOnce';
 import {Pairing} from './Pairing';
 import type {StatementLine} from './readStatement';
-import {type Sighting, sightingOf} from './sameTransfer';
+import {LONGEST_TO_BOOK, type Sighting, sightingOf} from './sameTransfer';
 
 export interface Credit extends StatementLine {
   payment?: NamedPayment;
@@ -27,6 +28,10 @@ function byAmount<Item extends {amount: number}>(items: Item[]): Map<number, Ite
   return groups;
 }
 
+function mayBeInTime({hasTime, at}: StatementLine, {createdAt}: NamedPayment): boolean {
+  return !hasTime && new Date(at) <= later(createdAt, LONGEST_TO_BOOK);
+}
+
 /** Finds the payment that each line names, and the receipt of each that has been counted. */
 export async function matchCredits(db: Queries, lines: StatementLine[]): Promise<Credit[]> {
   const [first, last] = [lines[0], lines.at(-1)];
@@ -42,8 +47,7 @@ export async function matchCredits(db: Queries, lines: StatementLine[]): Promise
   const named = lines.map(line => {
     const all = referencesIn(line.memo).flatMap(reference => byReference.get(reference) ?? []);
     const payment = clearlyNamed(all);
-    const paidAt =
-      !line.hasTime && payment && payment.createdAt > line.at ? payment.createdAt : line.at;
+    const paidAt = payment && mayBeInTime(line, payment) ? payment.createdAt : line.at;
     const sighting = sightingOf(
       {...line, eventId: '', reference: payment?.reference ?? null},
       line,

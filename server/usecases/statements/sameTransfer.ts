@@ -44,6 +44,10 @@ function dayOf({at}: Sighting): number {
   return startOfVietnamDay(new Date(at)).getTime();
 }
 
+/** A bank may date a Friday night's transfer by the Monday on which it books it. */
+export const LONGEST_TO_BOOK = 4 * DAY;
+export const FARTHEST_APART = LONGEST_TO_BOOK + DAY;
+
 function sameTime(one: Sighting, other: Sighting): boolean {
   const apart = Math.abs(one.at - other.at);
   if (one.byWebhook || other.byWebhook) {
@@ -73,14 +77,29 @@ export function shareNumber(one: Sighting, other: Sighting): boolean {
   return one.number !== '' && one.number === other.number;
 }
 
-export const FARTHEST_APART = 2 * DAY;
+/**
+ * A payment is seldom paid twice, and counting it twice would refund money that never came. So its
+ * reports may differ as much as their sources can: by a clock in another zone, or by the booking day.
+ */
+function differOnlyBySource(one: Sighting, other: Sighting): boolean {
+  if (!(one.reference ?? other.reference)) {
+    return false;
+  }
+  if (one.hasTime === other.hasTime) {
+    return one.byWebhook !== other.byWebhook && Math.abs(one.at - other.at) <= DAY;
+  }
+  const [timed, booked] = one.hasTime ? [one, other] : [other, one];
+  return booked.at >= dayOf(timed) && booked.at <= timed.at + LONGEST_TO_BOOK;
+}
 
 /** Nothing in the two reports says that they are of different transfers. */
 export function mayBeSame(one: Sighting, other: Sighting): boolean {
   if (one.amount !== other.amount || Math.abs(one.at - other.at) > FARTHEST_APART) {
     return false;
   }
-  return shareNumber(one, other)
-    ? sameWords(one, other) || sameTime(one, other)
-    : sameWords(one, other) && sameTime(one, other) && !differInNumber(one, other);
+  if (shareNumber(one, other)) {
+    return sameWords(one, other) || sameTime(one, other);
+  }
+  const isNear = sameTime(one, other) || differOnlyBySource(one, other);
+  return isNear && sameWords(one, other) && !differInNumber(one, other);
 }

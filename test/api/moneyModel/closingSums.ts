@@ -145,7 +145,8 @@ export async function expectSumsToAgree(world: World) {
   }
 
   const cameIn = sum('paid') + sum('remitted') + sum('settled');
-  const wentOut = sum('sent') + sum('sent_back') + sumOf(toWallets, ({amount}) => amount);
+  const wentOut =
+    sum('sent') + sum('sent_back') + sum('counted') + sumOf(toWallets, ({amount}) => amount);
   const borne = sum('cover', entry => !entry.orderId || among(delivered)(entry));
   const forShipping = sumOf(delivered, ({shippingFee}) => shippingFee);
   expect(cameIn - wentOut, "what is left in the operator's bank").toBe(

@@ -12,7 +12,7 @@ export const STOCK = 9;
 
 /** Money that crossed the operator's bank, or that the operator chose to bear or keep. */
 interface Entry {
-  what: 'paid' | 'remitted' | 'sent' | 'sent_back' | 'keep' | 'settled' | 'cover';
+  what: 'paid' | 'remitted' | 'sent' | 'sent_back' | 'counted' | 'keep' | 'settled' | 'cover';
   amount: number;
   checkoutId?: string;
   orderId?: string;

@@ -1,0 +1,2 @@
+-- What applying a sheet does beyond its rows.
+ALTER TABLE sheet_uploads ADD warning jsonb;
