@@ -3,6 +3,7 @@ import type {Sweep} from '../platform/schedule';
 import {forgetExpired} from '../usecases/accounts/forgetExpired';
 import {forgetAdViewers} from '../usecases/ads/showAds';
 import {countSales} from '../usecases/catalogue/countSales';
+import {rereadTitles} from '../usecases/catalogue/reindex';
 import type {Context} from '../usecases/context';
 import {fetchPictures} from '../usecases/imports/fetchPictures';
 import {forgetOldImports, runImports} from '../usecases/imports/runImports';
@@ -39,6 +40,7 @@ export const sweeps: Sweep<Context>[] = [
   {run: forgetAdViewers, everyMs: HOUR},
   {run: sumSales, everyMs: 2 * SECOND},
   {run: countSales, everyMs: MINUTE},
+  {run: rereadTitles, everyMs: 2 * SECOND},
   {run: warnOfLowStock, everyMs: MINUTE},
   {run: runImports, everyMs: SECOND / 2},
   {run: fetchPictures, everyMs: 2 * SECOND},

@@ -36,6 +36,11 @@ export function headTerm(term: string): string {
   return `^${term}`;
 }
 
+/** The title has this word, but starts with another of the same letters: `đẹp` in "Dép đẹp". */
+export function notHeadTerm(word: Word): string {
+  return headTerm(`-${accentedTerm(word)}`);
+}
+
 export function beginningTerm(letters: string): string {
   return `${letters}*`;
 }

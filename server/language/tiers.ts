@@ -11,9 +11,9 @@ import {
   startsWith,
 } from './conditions';
 import {otherMeaningsOf, wordingsOf} from './dialects';
-import {ACCESSORY, joinedTerm} from './terms';
+import {ACCESSORY, joinedTerm, notHeadTerm} from './terms';
 import {longerNamesFor} from './titleHeads';
-import {type Word, wordsOf} from './words';
+import {hasAccents, type Word, wordsOf} from './words';
 
 const FOR = wordsOf('cho for');
 
@@ -27,7 +27,7 @@ export function anywhere(words: Asked[]): Condition {
 }
 
 export function asPhrase(words: Asked[]): Condition {
-  return allOf(sameTones(words), sideBySide(words));
+  return allOf(sideBySide(words), sameTones(words));
 }
 
 /** The title starts as an accessory does, or says "cho iPhone". */
@@ -35,14 +35,23 @@ function isMadeFor(words: Word[]): Condition {
   return anyOf(has(ACCESSORY), ...FOR.map(word => has(joinedTerm([word, ...words.slice(0, 1)]))));
 }
 
+/** A lone word's accents must be on the title's first word, and not only on a later one. */
+function startsWithSameAccents(words: Word[]): Condition {
+  const lone = words.length === 1 ? words.filter(hasAccents) : [];
+  const notLater = lone.map(word => `!${has(notHeadTerm(word))}`);
+  return allOf(startsWith(words, 2), sameAccents(words), ...notLater);
+}
+
+/** The rarest condition leads each tier, since a title is tested only until it fails one. */
 function tiersOf(words: Word[], typing: Asked[]): Condition[] {
   const accents = sameAccents(words);
-  const named = allOf(accents, startsWith(words, 2));
+  const named = startsWithSameAccents(words);
   const phrase = sideBySide(words);
-  const mentioned = [`!${isMadeFor(words)}`, ''].map(kind => allOf(accents, phrase, kind));
+  const mentioned = [`!${isMadeFor(words)}`, ''].map(kind => allOf(phrase, accents, kind));
   const loosely = anywhere(typing);
+  const loosest = anyOf(loosely, words.length > 2 ? '' : named);
   if (words.length === 1) {
-    return [named, ...mentioned, allOf(loosely, startsWith(typing, 1)), loosely];
+    return [named, ...mentioned, allOf(startsWith(typing, 1), loosely), loosest];
   }
 
   const scattered = everyWord(words);
@@ -51,12 +60,12 @@ function tiersOf(words: Word[], typing: Asked[]): Condition[] {
   const namedAtLength = allOf(startsWith(words, 1), sideBySide(words.slice(1)));
   return [
     ...(words.length === 2
-      ? [allOf(named, ...notLonger), allOf(phraseBegun, startsWith(typing, 2))]
+      ? [allOf(named, ...notLonger), allOf(startsWith(typing, 2), phraseBegun)]
       : [allOf(named, phrase), allOf(anyOf(startsWith(words, 2), namedAtLength), loosely)]),
     ...mentioned,
     phraseBegun,
-    allOf(accents, scattered, startsWith(words, 1)),
-    loosely,
+    allOf(startsWith(words, 1), accents, scattered),
+    loosest,
   ];
 }
 
@@ -66,7 +75,10 @@ function inSameSense(words: Word[], typed: Word[], condition: Condition): Condit
   return allOf(condition, ...others.map(phrase => `!${has(joinedTerm(phrase))}`));
 }
 
-/** From the best kind of match to the weakest. A title belongs to the first that it meets. */
+/**
+ * From the best kind of match to the weakest, which includes them all. A title belongs to the first
+ * that it meets. `search_tier_of` tells up to seven apart.
+ */
 export function relevanceTiers(typed: Word[]): Condition[] {
   const [own = [], ...others] = wordingsOf(typed).map(words =>
     tiersOf(words, stillTyping(words, typed)).map(tier => inSameSense(words, typed, tier)),

@@ -8,10 +8,14 @@ import {
   joinedTerm,
   leadingTerm,
   LONGEST_BEGINNING,
+  notHeadTerm,
   partedTerm,
 } from './terms';
 import {firstSyllableNamesIt, headsOf, isAccessory} from './titleHeads';
 import {hasAccents, isSyllable, type Word, wordsOf} from './words';
+
+/** Raise it with any change that gives a title other terms. The servers then read every title again. */
+export const TERMS_EDITION = 1;
 
 function beginningsOf({plain}: Word): string[] {
   const terms: string[] = [];
@@ -51,6 +55,11 @@ function termsOfHead(head: Word[]): string[] {
   return isAccessory(head) ? [...terms, ACCESSORY] : terms;
 }
 
+function isMistakenForHead(word: Word, heads: Word[][]): boolean {
+  const alike = heads.flatMap(([first]) => (first?.plain === word.plain ? first : []));
+  return alike.length > 0 && alike.every(first => accentedTerm(first) !== accentedTerm(word));
+}
+
 /** Everything that a title can be found by. It is a set, so repeating a word gains nothing. */
 export function readTitle(title: string): {terms: string[]; words: Word[]; kind: string} {
   const words = wordsOf(title);
@@ -63,6 +72,9 @@ export function readTitle(title: string): {terms: string[]; words: Word[]; kind:
       terms.add(compoundTerm(word.plain));
     } else if (hasAccents(word)) {
       [accentedTerm(word), ...tonedBeginningsOf(word)].forEach(term => terms.add(term));
+      if (isMistakenForHead(word, heads)) {
+        terms.add(notHeadTerm(word));
+      }
     }
   });
   if (!words.some(hasAccents)) {

@@ -52,3 +52,12 @@ test('a catalogue that is large enough to be sampled gives the same list', async
   expect(small).toHaveLength(33);
   expect(await titlesFound(guest, 'nồi', {limit: 7})).toEqual(small);
 });
+
+test.each([
+  ['đẹp', 'Đẹp từng centimet', 'Dép quai ngang đẹp'],
+  ['kẽm', 'Kẽm hữu cơ', 'Kem bôi có kẽm'],
+])('%s does not name a thing that starts with other accents', async (q, thing, other) => {
+  await seller.list({title: thing});
+  await seller.list({title: other});
+  expect(await titlesFound(guest, q)).toEqual([thing, other]);
+});
