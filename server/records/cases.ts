@@ -79,8 +79,10 @@ export function countQueues(db: Queries): Promise<Queues> {
   return db.one(sql`
     SELECT (SELECT count(*) FROM stores WHERE status = 'pending') AS stores,
       (${unpaid} AND is_payout) AS payouts, (${unpaid} AND NOT is_payout) AS refunds,
-      (SELECT count(DISTINCT checkout_id) FROM payments JOIN orders o USING (checkout_id)
-        WHERE awaits_statement AND o.status = 'pending' AND payment_status = 'unpaid') AS awaited_transfers,
+      (SELECT count(DISTINCT checkout_id) FROM payments p WHERE awaits_statement AND 0 < (
+        SELECT count(*) FROM orders
+        WHERE checkout_id = p.checkout_id AND status = 'pending' AND payment_status = 'unpaid')
+      ) AS awaited_transfers,
       (SELECT count(*) FROM cases WHERE closed_at IS NULL) AS cases,
       (SELECT count(*) FROM chat_threads WHERE waiting_since IS NOT NULL) AS chats,
       (SELECT count(*) FROM reports WHERE status = 'open') AS reports,

@@ -179,13 +179,16 @@ export interface Difference {
   actual: number;
 }
 
+/** MATERIALIZED hides the limit from the planner, which would count on meeting it in the first rows. */
 export async function findDifferences(db: Queries, mostPerRule: number): Promise<Difference[]> {
   const found = await Promise.all(
     Object.entries(checks).map(([rule, check]) =>
       db.rows<Difference>(sql`
-        SELECT ${rule}::text AS rule, subject, coalesce(should, 0) AS expected, coalesce(has, 0) AS actual
-        FROM (${check}) AS checked (subject, should, has)
-        WHERE coalesce(should, 0) <> coalesce(has, 0) ORDER BY subject LIMIT ${mostPerRule}`),
+        WITH differing AS MATERIALIZED (
+          SELECT subject, coalesce(should, 0) AS expected, coalesce(has, 0) AS actual
+          FROM (${check}) AS checked (subject, should, has)
+          WHERE coalesce(should, 0) <> coalesce(has, 0))
+        SELECT ${rule}::text AS rule, * FROM differing ORDER BY subject LIMIT ${mostPerRule}`),
     ),
   );
   return found.flat();

@@ -12,6 +12,7 @@ export interface Reconciliation {
 export function reconcile(database: Database): Promise<Reconciliation> {
   return database.transaction(async tx => {
     await tx.run(sql`SET TRANSACTION ISOLATION LEVEL REPEATABLE READ, READ ONLY`);
+    await tx.run(sql`SET LOCAL work_mem = '64MB'`);
     return {
       totals: await readAccountTotals(tx),
       differences: await findDifferences(tx, MOST_SHOWN_PER_RULE),
