@@ -46,8 +46,8 @@ export function readAwaitedTransfers(
       min(o.deadline) AS deadline, min(o.deadline) < ${now} AS overdue,
       ARRAY(SELECT reference FROM payments WHERE checkout_id = o.checkout_id ORDER BY id) AS "references"
     FROM orders o JOIN users u ON u.id = o.buyer_id
-    WHERE ${unpaid} AND o.checkout_id IN (
-      SELECT checkout_id FROM payments WHERE awaits_statement AND checkout_id > ${after})
+    WHERE ${unpaid} AND o.checkout_id = ANY (ARRAY(
+      SELECT checkout_id FROM payments WHERE awaits_statement AND checkout_id > ${after}))
     GROUP BY o.checkout_id, u.phone ORDER BY o.checkout_id LIMIT ${take}`;
   return db.rows(sql`
     SELECT *, EXISTS (
