@@ -8,7 +8,6 @@ import {type Photo, writeContactSheets} from './contactSheets';
 import {Device, type Finding} from './Device';
 import {openMarkets, phones} from './markets';
 import {planRounds, type Round} from './plan';
-import {readmeShots, writeReadmePicture} from './readmePicture';
 import {
   appPatterns,
   appScreens,
@@ -26,13 +25,11 @@ const {values: flags, positionals: filters} = parseArgs({
   options: {
     quick: {type: 'boolean', default: false},
     again: {type: 'boolean'},
-    readme: {type: 'boolean'},
   },
 });
 
 expectEntriesFor(Object.keys(appPatterns), appScreens);
-const names = flags.readme ? readmeShots.map(([name]) => `^${name}$`) : filters;
-const chosen = scenes.filter(({name}) => new RegExp(names.join('|'), 'i').test(name));
+const chosen = scenes.filter(({name}) => new RegExp(filters.join('|'), 'i').test(name));
 if (chosen.length === 0) {
   console.error(`No screen has such a name. There are:\n${scenes.map(({name}) => name).join(' ')}`);
   process.exit(1);
@@ -49,8 +46,6 @@ const [markets, browser] = await Promise.all([
 
 const photos = new Map<string, (Photo & {place: number})[]>();
 const findings = new Set<string>();
-
-const pathOf = (name: string, kind: string) => join(FOLDER, 'screens', `${name}-${kind}.png`);
 
 /** Each is told once, where it is first seen. */
 function note(where: string, found: Finding[]) {
@@ -78,7 +73,7 @@ async function photograph(device: Device, round: Round, scene: Scene) {
     // Vietnamese comes in both themes, and English has the same roles.
     note(`${scene.name} ${kind}`, await device.inspect(round.language === 'vi'));
     if (!flags.quick) {
-      const path = pathOf(scene.name, kind);
+      const path = join(FOLDER, 'screens', `${scene.name}-${kind}.png`);
       await device.page.screenshot({path});
       const photo = {path, caption: scene.name, ...device.page.viewportSize()!};
       photos.set(kind, [...(photos.get(kind) ?? []), {...photo, place: scenes.indexOf(scene)}]);
@@ -126,9 +121,6 @@ for (const [kind, taken] of photos) {
     join(FOLDER, kind),
     taken.toSorted((a, b) => a.place - b.place),
   );
-}
-if (flags.readme) {
-  await writeReadmePicture(readmeShots.map(([name, kind]) => pathOf(name, kind)));
 }
 console.log(`\n${findings.size} findings.${flags.quick ? '' : ` The pictures are in ${FOLDER}.`}`);
 process.exitCode = findings.size > 0 ? 1 : 0;
