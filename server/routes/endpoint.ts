@@ -1,4 +1,3 @@
-import {normalizeIP} from '@fastify/rate-limit';
 import type {FastifyInstance, FastifyRequest} from 'fastify';
 import type {User} from '../../models/accounts';
 import {parseOrRefuse, Refusal} from '../../models/refusals';
@@ -6,6 +5,7 @@ import {type AnswerOf, type ParamsOf, pathOf, type Received, type Route} from '.
 import {isSignedAndFresh} from '../partners/signedHttp';
 import type {Transact} from '../platform/database';
 import {answerOnce} from '../platform/firstAnswers';
+import {clientOf} from '../platform/http/clientOf';
 import {type Download, sendDownload} from '../platform/http/downloads';
 import {
   bearerTokenOf,
@@ -86,7 +86,7 @@ export function serve<R extends Route>(
           ? await fileOf(request, contract.largestUploadMb)
           : contract.body && parseOrRefuse(contract.body, request.body ?? {}, language);
 
-        const client = (): string => normalizeIP(request.ip);
+        const client = (): string => clientOf(request.ip);
         const sessionId = (): string => sessionIdOf(context, bearerTokenOf(request));
         const idempotencyKey = (): string | undefined => idempotencyKeyOf(request);
         const run = async (plain: Transact): Promise<unknown> => {

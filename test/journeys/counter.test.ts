@@ -8,6 +8,7 @@ import {openMarketInBrowser} from '../support/browser';
 import {cashSheet, statusSheet} from '../support/counter';
 import {press, sees} from '../support/gestures';
 import {lineOf} from '../support/people';
+import {payTheOneDue} from '../support/transferDesk';
 
 const market = await openMarketInBrowser({unconnected: true});
 
@@ -114,14 +115,7 @@ test('with nothing connected, a COD order goes from checkout to its payout by pr
   await market.advance(11 * DAY);
 
   await desk.goto('/console/#/payouts');
-  await press(desk, 'Chọn 1 khoản chuyển được', 'checkbox');
-  await press(desk, 'Tạo lô chuyển');
-  await press(desk.getByRole('dialog'), 'Tạo lô chuyển');
-  await press(desk, /Chọn cả lô/, 'checkbox');
-  await press(desk, 'Đã chuyển xong');
-  await fillIn(desk, 'Mã giao dịch của ngân hàng', 'FT27023');
-  await press(desk, 'Ghi nhận');
-  await desk.getByRole('dialog').waitFor({state: 'detached'});
+  await payTheOneDue(desk, 'FT27023');
 
   await factory.goto('/app/payouts');
   await factory.getByRole('button', {name: /Đã chuyển lúc.*Xưởng nhận 490\.000\s₫/}).waitFor();

@@ -6,6 +6,7 @@ import {approveReturnRoute, receiveReturnRoute} from '../../models/sellerReturns
 import {DAY, formatDate, later} from '../../models/time';
 import {openMarketInBrowser} from '../support/browser';
 import {plainPicture} from '../support/samples';
+import {payTheOneDue} from '../support/transferDesk';
 
 const market = await openMarketInBrowser();
 const photo = await plainPicture(1200, 900).jpeg().toBuffer();
@@ -89,15 +90,11 @@ test('a partial COD return goes from the request to the refund recorded as paid'
   await press(workshop, /Hàng còn tốt/, 'radio');
   await press(workshop, 'Xác nhận');
   await see(phone, 'Chờ hoàn tiền');
+  await see(phone, /Tạm giữ 24 giờ/);
+  await market.advance(DAY);
 
   const desk = await market.openConsole('#/refunds', {as: market.operator});
-  await press(desk, 'Chọn 1 khoản chuyển được', 'checkbox');
-  await press(desk, 'Tạo lô chuyển');
-  await press(desk.getByRole('dialog'), 'Tạo lô chuyển');
-  await press(desk, /Chọn cả lô/, 'checkbox');
-  await press(desk, 'Đã chuyển xong');
-  await field(desk, 'Mã giao dịch của ngân hàng').fill('FT27008');
-  await press(desk, 'Ghi nhận');
+  await payTheOneDue(desk, 'FT27008');
 
   await see(phone, 'Tiền đã được chuyển cho bạn.');
   expect(await market.transfers('paid')).toMatchObject([

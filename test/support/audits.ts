@@ -1,10 +1,13 @@
 import {expect} from 'vitest';
-import {join, raw, sql} from '../../server/platform/database';
+import {type Database, join, raw, sql} from '../../server/platform/database';
 import {reconcile} from '../../server/usecases/money/reconcile';
-import type {Market} from './market';
+
+interface Books {
+  database: Database;
+}
 
 /** A digest of every row of every table. */
-async function fingerprint({database}: Market) {
+async function fingerprint({database}: Books) {
   const tables = await database.rows<{name: string}>(sql`
     SELECT format('%I.%I', schemaname, tablename) AS name FROM pg_tables
     WHERE schemaname IN ('public', 'dev')`);
@@ -15,7 +18,7 @@ async function fingerprint({database}: Market) {
   return database.rows(sql`${join(digests, ' UNION ALL ')} ORDER BY name`);
 }
 
-export async function changingNothing<T>(market: Market, act: () => Promise<T>) {
+export async function changingNothing<T>(market: Books, act: () => Promise<T>) {
   const before = await fingerprint(market);
   const result = await act();
   expect(await fingerprint(market), 'the database').toEqual(before);
@@ -23,7 +26,7 @@ export async function changingNothing<T>(market: Market, act: () => Promise<T>) 
 }
 
 /** Variants whose stock is not the sum of their ledger, or whose ledger disagrees with orders. */
-export function unbalancedStock({database}: Market) {
+export function unbalancedStock({database}: Books) {
   return database.rows(sql`
     SELECT l.variant_id FROM stock_levels l LEFT JOIN stock_ledger m USING (variant_id)
     GROUP BY l.variant_id
@@ -31,6 +34,6 @@ export function unbalancedStock({database}: Market) {
       OR l.sold <> -coalesce(sum(m.change) FILTER (WHERE m.order_id IS NOT NULL), 0)`);
 }
 
-export async function expectBooksToAgree({database}: Pick<Market, 'database'>) {
+export async function expectBooksToAgree({database}: Books) {
   expect((await reconcile(database)).differences, 'differences in the books').toEqual([]);
 }

@@ -1,12 +1,12 @@
 import {randomUUID} from 'node:crypto';
 import cors from '@fastify/cors';
 import multipart from '@fastify/multipart';
-import {normalizeIP} from '@fastify/rate-limit';
 import Fastify, {type FastifyBaseLogger, type FastifyInstance, LogController} from 'fastify';
 import {Refusal} from '../../../models/refusals';
 import {MINUTE} from '../../../models/time';
 import type {Peers} from '../broadcast';
 import {Unavailable} from '../Unavailable';
+import {clientOf} from './clientOf';
 import {watchEventLoop} from './eventLoop';
 import {addAnswerHeaders, REQUEST_ID_HEADER, withAnswerHeaders} from './answerHeaders';
 import {closeConnectionsOnceIdle} from './draining';
@@ -99,7 +99,7 @@ export async function createHttp(options: HttpOptions): Promise<FastifyInstance>
       return done(overloaded);
     }
     const count = request.url.startsWith('/webhooks/') ? countWebhook : countRequest;
-    const seconds = count(normalizeIP(request.ip));
+    const seconds = count(clientOf(request.ip));
     return seconds > 0
       ? done(new Refusal('too_many_requests', {values: {seconds}, retryAfterSeconds: seconds}))
       : done();

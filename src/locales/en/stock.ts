@@ -5,7 +5,6 @@ export const stock: typeof vi = {
   search: 'Search by name or SKU',
   tabs: {low: 'Running low', all: 'All'},
   low: '{{low}} low',
-  see: 'See stock',
   left: '{{stock}} left',
   waiting: '{{units}} to ship',
   noneLow: 'Nothing is running low',

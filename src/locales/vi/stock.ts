@@ -3,7 +3,6 @@ export const stock = {
   search: 'Tìm theo tên hoặc mã hàng',
   tabs: {low: 'Sắp hết', all: 'Tất cả'},
   low: '{{low}} sắp hết',
-  see: 'Xem kho',
   left: 'Còn {{stock}}',
   waiting: '{{units}} chờ gửi',
   noneLow: 'Không có mẫu nào sắp hết',
