@@ -1,11 +1,10 @@
 import {createDrawerNavigator, type DrawerContentComponentProps} from '@react-navigation/drawer';
-import {type ReactElement, useLayoutEffect} from 'react';
+import {createElement, type ReactElement, useLayoutEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions} from 'react-native';
 import {type Mode, modeEntered} from '../features/sessionSlice';
 import {useAfterFirstFrame} from '../hooks/useAfterFirstFrame';
 import {useAppDispatch} from '../hooks/useStore';
-import {DrawerContent} from './DrawerContent';
 import {afterStoreSetup} from './gates';
 import {BuyerTabs, SellerTabs} from './Tabs';
 
@@ -16,7 +15,9 @@ const SQUARE = {borderTopRightRadius: 0, borderBottomRightRadius: 0};
 
 /** A closed drawer is out of view, so Home is drawn first. */
 function LateContent(props: DrawerContentComponentProps): ReactElement | null {
-  return useAfterFirstFrame() ? <DrawerContent {...props} /> : null;
+  return useAfterFirstFrame()
+    ? createElement(require('./DrawerContent').DrawerContent, props)
+    : null;
 }
 
 function drawerContent(props: DrawerContentComponentProps): ReactElement {

@@ -29,7 +29,9 @@ function brokenAtComma(name: string): string {
 export function Categories(): ReactElement {
   const {t} = useTranslation();
   const openTab = useOpenTab();
-  const {currentData, error, refetch} = useCategoriesQuery(allCategories);
+  const {currentData, error, refetch} = useCategoriesQuery(allCategories, {
+    selectFromResult: result => ({currentData: result.currentData, error: result.error}),
+  });
   const [allShown, setAllShown] = useState(false);
   const columns = useNarrow() ? 3 : 4;
   const cell: ViewStyle[] = [styles.cell, {width: `${100 / columns}%`}];
@@ -82,7 +84,7 @@ export function Categories(): ReactElement {
         visible={allShown}
         title={t('catalogue.home.allCategories')}
         onClose={() => setAllShown(false)}>
-        {grid(currentData?.items ?? [])}
+        {allShown && grid(currentData?.items ?? [])}
       </Sheet>
     </>
   );

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import type {MemberDeal} from '../../../../models/memberships';
@@ -9,7 +9,7 @@ import {usePriceOf} from '../../../hooks/usePriceOf';
 import {useOpenProduct} from '../../product/useOpenProduct';
 
 /** `compact` is for a row that scrolls sideways. */
-export function DealCard({deal, compact}: {deal: MemberDeal; compact?: boolean}): ReactElement {
+function PlainDealCard({deal, compact}: {deal: MemberDeal; compact?: boolean}): ReactElement {
   const {t} = useTranslation();
   const open = useOpenProduct();
   const priceOf = usePriceOf();
@@ -48,6 +48,8 @@ export function DealCard({deal, compact}: {deal: MemberDeal; compact?: boolean})
     </Card>
   );
 }
+
+export const DealCard = memo(PlainDealCard);
 
 const styles = StyleSheet.create({
   card: {flexDirection: 'row', alignItems: 'center', padding: 10, gap: 12},
