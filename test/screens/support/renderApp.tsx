@@ -41,8 +41,10 @@ export async function renderApp(
   async function open(link?: string) {
     jest.mocked(Linking.getInitialURL).mockResolvedValue(link ? `tanxuong://${link}` : null);
     render(<App services={services} />);
-    await wait();
-    await wait();
+    // The app starts in steps, and React draws each only when a wait ends.
+    for (let step = 0; step < 5; step++) {
+      await wait(40);
+    }
   }
 
   if (options.user) {
