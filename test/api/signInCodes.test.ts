@@ -7,7 +7,7 @@ import {openMarket} from '../support/market';
 import {collide, tally, times} from '../support/races';
 import {newPhone} from '../support/samples';
 
-const market = await openMarket();
+const market = await openMarket({connections: 7});
 const {guest} = market;
 
 async function askForCode(phone = newPhone()) {
