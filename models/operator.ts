@@ -39,6 +39,7 @@ export const auditActions = [
   'price_list_saved',
   'carrier_word_set',
   'parcel_event_recorded',
+  'tracking_code_corrected',
   'ruled_return',
   'ruled_refund',
   'ruled_out',

@@ -2,6 +2,7 @@ import {z} from 'zod';
 import {daySchema, doneSchema, lineOfText, reasonSchema, reportedText} from './fields';
 import {reporting} from './problems';
 import {route} from './route';
+import {handInSchema} from './shipping';
 import {trackingCodes} from './webhooks';
 
 export const MOST_WORDS_AT_ONCE = 100;
@@ -67,5 +68,21 @@ export const recordParcelEventRoute = route({
   summary: "Record by hand one of a parcel's steps, or its cash",
   access: 'operator',
   body: handEventSchema,
+  answer: doneSchema,
+});
+
+export const codeCorrectionSchema = handInSchema.extend({
+  /** As its sender entered it. */
+  mistyped: lineOfText(1, 60),
+  note: reasonSchema,
+});
+export type CodeCorrection = z.output<typeof codeCorrectionSchema>;
+
+export const correctTrackingCodeRoute = route({
+  method: 'POST',
+  path: '/operator/tracking-codes',
+  summary: 'Correct the code that a seller or a buyer gave a parcel, unless it has been confirmed',
+  access: 'operator',
+  body: codeCorrectionSchema,
   answer: doneSchema,
 });

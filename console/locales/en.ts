@@ -143,6 +143,7 @@ export const en: typeof vi = {
       order_viewed: 'Order looked up',
       price_list_saved: 'Price list saved',
       carrier_word_set: 'Carrier’s status given a meaning',
+      tracking_code_corrected: 'Tracking code corrected',
       parcel_event_recorded: 'Parcel event recorded by hand',
       ruled_return: 'Dispute: return allowed',
       ruled_refund: 'Dispute: buyer refunded',

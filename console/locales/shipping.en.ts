@@ -88,6 +88,16 @@ export const shipping: typeof vi = {
     rows_other: '{{count}} rows',
     save: 'Remember',
   },
+  correction: {
+    hint: 'If a sheet has an unknown code and its sender does not correct theirs, you can.',
+    action: 'Correct a tracking code',
+    message:
+      'Only while nothing is recorded under the old code. Then upload the carrier’s sheet again.',
+    mistyped: 'The code that its sender entered',
+    right: 'The right code',
+    confirm: 'Save the code',
+    done: 'The code is corrected',
+  },
   byHand: {
     action: 'Record one by hand',
     title: 'Record a parcel event',

@@ -91,6 +91,16 @@ export const shipping = {
     rows_other: '{{count}} dòng',
     save: 'Ghi nhớ',
   },
+  correction: {
+    hint: 'Bảng báo một mã lạ mà người gửi không sửa? Bạn có thể sửa thay họ.',
+    action: 'Sửa mã vận đơn',
+    message:
+      'Chỉ sửa được khi chưa có tin nào cho mã cũ. Sau đó hãy tải lại bảng của đơn vị vận chuyển.',
+    mistyped: 'Mã người gửi đã nhập',
+    right: 'Mã đúng',
+    confirm: 'Lưu mã',
+    done: 'Đã sửa mã',
+  },
   byHand: {
     action: 'Cập nhật thủ công',
     title: 'Cập nhật thủ công một vận đơn',

@@ -143,6 +143,7 @@ export const vi = {
       order_viewed: 'Xem đơn hàng',
       price_list_saved: 'Lưu bảng giá vận chuyển',
       carrier_word_set: 'Gán nghĩa cho trạng thái vận chuyển',
+      tracking_code_corrected: 'Sửa mã vận đơn',
       parcel_event_recorded: 'Cập nhật thủ công một vận đơn',
       ruled_return: 'Tranh chấp: cho trả hàng',
       ruled_refund: 'Tranh chấp: hoàn tiền cho người mua',

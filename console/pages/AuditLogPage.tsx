@@ -61,6 +61,7 @@ const looks: Record<AuditAction, {name: IconName; tone: Accent}> = {
   price_list_saved: {name: 'table-edit', tone: 'primary'},
   carrier_word_set: {name: 'translate', tone: 'primary'},
   parcel_event_recorded: {name: 'truck-check-outline', tone: 'gold'},
+  tracking_code_corrected: {name: 'barcode', tone: 'primary'},
   ruled_return: {name: 'backup-restore', tone: 'primary'},
   ruled_refund: {name: 'cash-refund', tone: 'gold'},
   ruled_out: {name: 'gavel', tone: 'danger'},

@@ -54,9 +54,13 @@ export function readReceipt(db: Queries, id: string): Promise<Receipt> {
   return db.one(sql`SELECT ${columns} FROM receipts WHERE id = ${id}`);
 }
 
-export function matchReceipt(tx: Transaction, id: string, checkoutId: string): Promise<Receipt> {
+export function matchReceipt(
+  tx: Transaction,
+  id: string,
+  checkoutId: string,
+): Promise<Receipt & Pick<BankReceipt, 'stated'>> {
   return tx.one(sql`
-    UPDATE receipts SET checkout_id = ${checkoutId} WHERE id = ${id} RETURNING ${columns}`);
+    UPDATE receipts SET checkout_id = ${checkoutId} WHERE id = ${id} RETURNING ${columns}, stated`);
 }
 
 /** A checkout's wallet payments, with how much of each has not been refunded. */

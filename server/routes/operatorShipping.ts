@@ -1,5 +1,6 @@
 import {
   carrierWordsRoute,
+  correctTrackingCodeRoute,
   recordParcelEventRoute,
   saveCarrierWordsRoute,
   unknownWordsRoute,
@@ -7,6 +8,7 @@ import {
 import {priceListRoute, savePriceListRoute} from '../../models/priceList';
 import {readCarrierWords} from '../records/carrierWords';
 import {listUnknownWords, saveCarrierWords} from '../usecases/carrierSheets/carrierWords';
+import {correctCode} from '../usecases/carrierSheets/correctCode';
 import {recordByHand} from '../usecases/carrierSheets/recordNews';
 import {readShippingSetup, savePriceList} from '../usecases/shipping/editPriceList';
 import {serve} from './endpoint';
@@ -22,4 +24,5 @@ export const operatorShippingEndpoints = [
   ),
   serve(unknownWordsRoute, ({context, params}) => listUnknownWords(context, params.id)),
   serve(recordParcelEventRoute, ({context, caller, body}) => recordByHand(context, caller, body)),
+  serve(correctTrackingCodeRoute, ({context, caller, body}) => correctCode(context, caller, body)),
 ];

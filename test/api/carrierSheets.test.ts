@@ -1,7 +1,11 @@
 import fc from 'fast-check';
 import {expect, test} from 'vitest';
 import {auditLogRoute} from '../../models/operator';
-import {saveCarrierWordsRoute, unknownWordsRoute} from '../../models/operatorShipping';
+import {
+  correctTrackingCodeRoute,
+  saveCarrierWordsRoute,
+  unknownWordsRoute,
+} from '../../models/operatorShipping';
 import {handInOrderRoute} from '../../models/shipping';
 import {addDays, DAY, formatDate, vietnamDay} from '../../models/time';
 import {carrierWebhookRoute} from '../../models/webhooks';
@@ -162,6 +166,22 @@ test('doubtful cash is held back, and a person can vouch for it', async () => {
   expect(await owed(half.order)).toBe(0);
   const [entry] = (await operator.call(auditLogRoute)).items;
   expect(entry).toMatchObject({action: 'parcel_event_recorded', note: 'Đã tra'});
+});
+
+test('an operator corrects a mistyped code until it is confirmed, but not to another parcel’s', async () => {
+  const [{order, buyer}, other] = [await handedInDeal(market), await handedInDeal(market)];
+  const correct = async (mistyped, trackingCode) =>
+    (await operator.send(correctTrackingCodeRoute, {mistyped, trackingCode, note: 'Đã tra'})).body;
+  expect((await correct('NOSUCHCODE', 'GYK7ABCD')).fields).toHaveProperty('mistyped');
+  const taken = await correct(order.trackingCode, other.order.trackingCode);
+  expect(taken.fields).toHaveProperty('trackingCode');
+
+  await correct(order.trackingCode, 'gyk7 abcd');
+  const [entry] = (await operator.call(auditLogRoute)).items;
+  expect(entry).toMatchObject({action: 'tracking_code_corrected', note: 'Đã tra'});
+  await byHand(market, {trackingCode: 'GYK7ABCD'}, 'picked_up');
+  expect(await buyer.read(order)).toMatchObject({status: 'shipped', trackingCode: 'GYK7ABCD'});
+  expect((await correct('GYK7ABCD', 'GYK7ABCE')).code).toBe('tracking_code_fixed');
 });
 
 test('a workbook without dates, whose codes are numbers, counts once on any day', async () => {

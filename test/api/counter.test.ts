@@ -5,6 +5,7 @@ import {declineOrderRoute} from '../../models/orders';
 import {priceListRoute, savePriceListRoute} from '../../models/priceList';
 import {returnRoute} from '../../models/returns';
 import {approveReturnRoute, receiveReturnRoute} from '../../models/sellerReturns';
+import {correctTrackingCodeRoute} from '../../models/operatorShipping';
 import * as shipping from '../../models/shipping';
 import {DAY, HOUR, MINUTE} from '../../models/time';
 import {sql} from '../../server/platform/database';
@@ -153,6 +154,14 @@ test('a buyer sends a return from the counter, and its postage is booked at the 
   expect(await read()).toMatchObject({stage: 'refund_due', counter: {takesCode: false}});
   expect(await balanceOf(market.database, ['shipping', id])).toBe(30_000);
   expect(await market.casesOf(order)).toEqual([]);
+});
+
+test('an operator corrects the code of a return', async () => {
+  const {buyer, id, read} = await approvedReturn();
+  const [mistyped, trackingCode] = [newTrackingCode(), newTrackingCode()];
+  await buyer.call(shipping.handInReturnRoute, {id, trackingCode: mistyped});
+  await market.operator.call(correctTrackingCodeRoute, {mistyped, trackingCode, note: 'Đã tra'});
+  expect(await read()).toMatchObject({stage: 'on_its_way', trackingCode});
 });
 
 test('a return with no code lapses, and one that is never confirmed goes to an operator', async () => {

@@ -270,6 +270,20 @@ describe('at any hour', () => {
     }
   });
 
+  test('and so it does when an operator has to match it', async () => {
+    const one = await unpaid();
+    await market.advance(DAY);
+    await applySheet(
+      market,
+      'bank',
+      `Ngày,Số tiền,Nội dung\n${formatDate(now())},${one.amount},CK`,
+    );
+    const [{id, amountVnd}] = await operator.everyItem(casesRoute, {status: 'open'});
+    const match = {remedy: 'match', orderCode: one.order.code, note: 'Đã gọi người mua'};
+    await operator.call(resolveCaseRoute, {id, amountVnd, ...match});
+    expect(await one.read()).toMatchObject({paymentStatus: 'paid', refunds: []});
+  });
+
   test('or until an operator gives it up, or three days have passed', async () => {
     const [givenUp, paid, forgotten] = [await unpaid(), await unpaid(), await unpaid()];
     const neverOpened = await givenUp.buyer.order(product, 1, {paymentMethod: 'bank'});

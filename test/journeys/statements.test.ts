@@ -4,7 +4,7 @@ import {ordersRoute} from '../../models/orders';
 import {DAY, formatDate, HOUR, later, MINUTE, startOfVietnamDay} from '../../models/time';
 import {expectBooksToAgree} from '../support/audits';
 import {openMarketInBrowser} from '../support/browser';
-import {setPriceList, statusSheet} from '../support/counter';
+import {handedInDeal, setPriceList, statusSheet} from '../support/counter';
 import {press, sees} from '../support/gestures';
 import {lineOf} from '../support/people';
 import {workbookOf} from '../support/sheets';
@@ -144,4 +144,17 @@ test('an operator cancels a waiting order that the bank does not show', async ()
   await press(desk.getByRole('dialog'), 'Cancel as unpaid');
   await sees(desk, 'No order is waiting for a statement');
   expect(await buyer.read(order)).toMatchObject({status: 'cancelled'});
+});
+
+test('an operator corrects a tracking code', async () => {
+  await setPriceList(market);
+  const {buyer, order} = await handedInDeal(market);
+  const desk = await market.openConsole('#/shipping/statuses', {as: market.operator});
+  await press(desk, 'Sửa mã vận đơn');
+  await fillIn(desk, 'Mã người gửi đã nhập', order.trackingCode);
+  await fillIn(desk, 'Mã đúng', 'GYK7ABCD');
+  await fillIn(desk, 'Căn cứ', 'Xem ảnh biên nhận');
+  await press(desk, 'Lưu mã');
+  await sees(desk, 'Đã sửa mã');
+  expect((await buyer.read(order)).trackingCode).toBe('GYK7ABCD');
 });

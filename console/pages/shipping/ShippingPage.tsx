@@ -1,9 +1,10 @@
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ChipTabs, Notice, QueryView} from '../../../src/components';
+import {ChipTabs, Notice, QueryView, Stack} from '../../../src/components';
 import {goTo, useAddress} from '../../frame/address';
 import {SheetUploads} from '../../sheets/SheetUploads';
 import {CarrierWords, UnknownWords} from './CarrierWords';
+import {CodeCorrectionSheet} from './CodeCorrectionSheet';
 import {HandEventSheet} from './HandEventSheet';
 import {PriceListForm} from './PriceListForm';
 import {usePriceListQuery} from './shippingApi';
@@ -15,6 +16,8 @@ export function ShippingPage(): ReactElement {
   const [, named] = useAddress();
   const tab = tabs.find(each => each === named) ?? 'prices';
   const [recording, setRecording] = useState(false);
+  const [correcting, setCorrecting] = useState(false);
+  const correct = {label: t('correction.action'), onPress: () => setCorrecting(true)};
   const byHand = {label: t('byHand.action'), onPress: () => setRecording(true)};
   return (
     <>
@@ -28,7 +31,12 @@ export function ShippingPage(): ReactElement {
         <SheetUploads
           kind="parcel_statuses"
           path={['shipping', tab]}
-          top={<Notice icon="truck-fast-outline" text={t('statusesHint')} action={byHand} />}
+          top={
+            <Stack>
+              <Notice icon="truck-fast-outline" text={t('statusesHint')} action={byHand} />
+              <Notice icon="barcode" text={t('correction.hint')} action={correct} />
+            </Stack>
+          }
           renderAbovePreview={sheet => <UnknownWords sheet={sheet} />}
         />
       )}
@@ -40,6 +48,7 @@ export function ShippingPage(): ReactElement {
         />
       )}
       {tab === 'words' && <CarrierWords />}
+      {correcting && <CodeCorrectionSheet onClose={() => setCorrecting(false)} />}
       {recording && <HandEventSheet isCash={tab === 'cash'} onClose={() => setRecording(false)} />}
     </>
   );

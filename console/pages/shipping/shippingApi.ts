@@ -1,5 +1,6 @@
 import {
   carrierWordsRoute,
+  correctTrackingCodeRoute,
   recordParcelEventRoute,
   saveCarrierWordsRoute,
   unknownWordsRoute,
@@ -15,6 +16,7 @@ export const {
   useSaveCarrierWordsMutation,
   useUnknownWordsQuery,
   useRecordParcelEventMutation,
+  useCorrectTrackingCodeMutation,
 } = api.injectEndpoints({
   endpoints: build => ({
     priceList: query(build, priceListRoute, {providesTags: ['Quote']}),
@@ -22,6 +24,9 @@ export const {
     carrierWords: query(build, carrierWordsRoute, {providesTags: ['Sheet']}),
     saveCarrierWords: mutation(build, saveCarrierWordsRoute, {invalidatesTags: ['Sheet']}),
     unknownWords: query(build, unknownWordsRoute, {providesTags: ['Sheet']}),
+    correctTrackingCode: mutation(build, correctTrackingCodeRoute, {
+      invalidatesTags: ['Order', 'Money'],
+    }),
     recordParcelEvent: mutation(build, recordParcelEventRoute, {
       invalidatesTags: ['Order', 'Money'],
     }),

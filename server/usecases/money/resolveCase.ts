@@ -21,6 +21,7 @@ import type {Context} from '../context';
 import {creditCheckout} from '../payments/takePaymentEvent';
 import {endJourney, isEnding} from '../shipping/endJourney';
 import {watchForSilence} from '../shipping/takeCarrierEvent';
+import {timePaid} from '../statements/sameTransfer';
 import {mustAllow} from '../steps/actOnOrder';
 import {cancelOrders} from '../steps/cancelOrders';
 import {finishIfDue} from '../steps/earnings';
@@ -69,13 +70,9 @@ const applyRemedy: Record<CaseKind, Apply> = {
     }
     const code = `TX-${orderCode.replace(/^tx[\s-]*/i, '')}`;
     const checkout = found(await lockCheckoutOfCode(tx, code), 'orderCode');
-    return creditCheckout(
-      context,
-      tx,
-      checkout,
-      await matchReceipt(tx, subjectId, checkout.id),
-      from,
-    );
+    const {stated, ...receipt} = await matchReceipt(tx, subjectId, checkout.id);
+    const at = stated ? timePaid(stated, checkout.orders[0].createdAt) : receipt.at;
+    return creditCheckout(context, tx, checkout, {...receipt, at}, from);
   },
 
   carrier_balance(context, tx, {deal, subjectId, amount}, {remedy}) {

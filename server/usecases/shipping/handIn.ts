@@ -21,7 +21,11 @@ import {recordEvent} from '../steps/moveOrders';
 import {asBuyer, asSeller, ownedBy} from '../steps/parties';
 
 /** False when the parcel has that code already. One that the carrier has confirmed is final. */
-async function giveCode(tx: Transaction, id: string, trackingCode: string): Promise<boolean> {
+export async function giveCode(
+  tx: Transaction,
+  id: string,
+  trackingCode: string,
+): Promise<boolean> {
   lockName(tx, `tracking code ${trackingCode}`);
   const [shipment, holder, isConfirmed] = await Promise.all([
     readShipment(tx, id),

@@ -1,5 +1,4 @@
 import {found} from '../../../models/refusals';
-import {later} from '../../../models/time';
 import {referencesIn} from '../../language/memos';
 import type {Queries} from '../../platform/database';
 import {randomCode} from '../../platform/ids';
@@ -10,12 +9,11 @@ import {clearlyNamed, takeMoney} from '../payments/takePaymentEvent';
 import {lockIfNew, periodAround, sightingsOf} from './countOnce';
 import {Pairing} from './Pairing';
 import type {StatementLine} from './readStatement';
-import {LONGEST_TO_BOOK, type Sighting, sightingOf} from './sameTransfer';
+import {type Sighting, sightingOf, timePaid} from './sameTransfer';
 
 export interface Credit extends StatementLine {
   payment?: NamedPayment;
   namesSeveral: boolean;
-  /** With only its day to go by, a transfer is taken to have been made as soon as it could be. */
   paidAt: string;
   sighting: Sighting;
   pairing: Pairing;
@@ -26,10 +24,6 @@ function byAmount<Item extends {amount: number}>(items: Item[]): Map<number, Ite
   const groups = new Map<number, Item[]>();
   items.forEach(item => groups.get(item.amount)?.push(item) ?? groups.set(item.amount, [item]));
   return groups;
-}
-
-function mayBeInTime({hasTime, at}: StatementLine, {createdAt}: NamedPayment): boolean {
-  return !hasTime && new Date(at) <= later(createdAt, LONGEST_TO_BOOK);
 }
 
 /** Finds the payment that each line names, and the receipt of each that has been counted. */
@@ -47,7 +41,7 @@ export async function matchCredits(db: Queries, lines: StatementLine[]): Promise
   const named = lines.map(line => {
     const all = referencesIn(line.memo).flatMap(reference => byReference.get(reference) ?? []);
     const payment = clearlyNamed(all);
-    const paidAt = payment && mayBeInTime(line, payment) ? payment.createdAt : line.at;
+    const paidAt = payment ? timePaid(line, payment.createdAt) : line.at;
     const sighting = sightingOf(
       {...line, eventId: '', reference: payment?.reference ?? null},
       line,

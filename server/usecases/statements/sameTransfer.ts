@@ -1,4 +1,4 @@
-import {DAY, HOUR, MINUTE, startOfVietnamDay} from '../../../models/time';
+import {DAY, HOUR, later, MINUTE, startOfVietnamDay} from '../../../models/time';
 import {bareMemo, referencesIn} from '../../language/memos';
 import type {BankReceipt, Stated} from '../../records/receipts';
 
@@ -45,8 +45,13 @@ function dayOf({at}: Sighting): number {
 }
 
 /** A bank may date a Friday night's transfer by the Monday on which it books it. */
-export const LONGEST_TO_BOOK = 4 * DAY;
+const LONGEST_TO_BOOK = 4 * DAY;
 export const FARTHEST_APART = LONGEST_TO_BOOK + DAY;
+
+/** With only its day to go by, a transfer is taken to have been made as soon as it could be. */
+export function timePaid({hasTime, at}: Omit<Stated, 'number'>, askedAt: string): string {
+  return !hasTime && new Date(at) <= later(askedAt, LONGEST_TO_BOOK) ? askedAt : at;
+}
 
 function sameTime(one: Sighting, other: Sighting): boolean {
   const apart = Math.abs(one.at - other.at);

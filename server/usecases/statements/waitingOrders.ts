@@ -8,7 +8,7 @@ import type {StatementLine} from './readStatement';
 const MOST_NAMED = 10;
 
 const willCancel = {
-  vi: 'Tệp này không có tiền của {count} đơn đã hết giờ trả, nên áp dụng sẽ hủy chúng: {codes}. Hãy chắc rằng đây là sao kê đầy đủ của tài khoản nhận tiền.',
+  vi: 'Tệp này không có tiền của {count} đơn đã hết giờ trả, nên khi áp dụng sẽ hủy: {codes}. Hãy chắc rằng đây là sao kê đầy đủ của tài khoản nhận tiền.',
   en: 'Applying cancels the overdue orders that this file does not pay ({count}): {codes}. Make sure that it is the whole statement of the account that buyers pay.',
 };
 

@@ -57,6 +57,10 @@ export const shippingSamples = [
     day: vietnamDay(ago(scene.market, 0)),
     note: 'Đã tra cứu',
   })),
+  sample(desk.correctTrackingCodeRoute, async scene => {
+    const {trackingCode} = await accepted(scene);
+    return {mistyped: trackingCode, trackingCode, note: 'Đã tra cứu'};
+  }),
   sample(carrierWebhookRoute, async scene => ({
     eventId: 'e-1',
     trackingCode: (await accepted(scene)).trackingCode,
