@@ -5,7 +5,8 @@ import * as shipping from '../../../models/shipping';
 import {approveReturnRoute} from '../../../models/sellerReturns';
 import {vietnamDay} from '../../../models/time';
 import {carrierWebhookRoute} from '../../../models/webhooks';
-import {statusSheet} from '../../support/counter';
+import {sql} from '../../../server/platform/database';
+import {newTrackingCode, statusSheet} from '../../support/counter';
 import {ago} from '../../support/moments';
 import {previewSheet} from '../../support/sheetUploads';
 import {linkedSample, ownedSample, queryOf, sample, type Scene} from './scene';
@@ -58,8 +59,9 @@ export const shippingSamples = [
     note: 'Đã tra cứu',
   })),
   sample(desk.correctTrackingCodeRoute, async scene => {
-    const {trackingCode} = await accepted(scene);
-    return {mistyped: trackingCode, trackingCode, note: 'Đã tra cứu'};
+    const {id, trackingCode} = await accepted(scene);
+    await scene.market.database.run(sql`UPDATE shipments SET at_counter = true WHERE id = ${id}`);
+    return {mistyped: trackingCode, trackingCode: newTrackingCode(), note: 'Đã tra cứu'};
   }),
   sample(carrierWebhookRoute, async scene => ({
     eventId: 'e-1',
