@@ -14,7 +14,6 @@ import {
   type Persistor,
   persistReducer,
   persistStore,
-  REHYDRATE,
 } from 'redux-persist';
 import type {DataServices} from './src/device';
 import {cartSlice} from './src/features/cartSlice';
@@ -112,14 +111,13 @@ export function createAppStore(services: DataServices): AppStore {
   const persistor = persistStore(store);
 
   startListening({
-    predicate: (action, now, before) =>
-      action.type !== REHYDRATE &&
-      (now.session !== before.session ||
-        now.settings !== before.settings ||
-        now.recentSearches.length < before.recentSearches.length ||
-        now.learning.unsent !== before.learning.unsent ||
-        now.support.outbox !== before.support.outbox ||
-        Object.keys(now.returnDrafts).length < Object.keys(before.returnDrafts).length),
+    predicate: (_, now, before) =>
+      now.session !== before.session ||
+      now.settings !== before.settings ||
+      now.recentSearches.length < before.recentSearches.length ||
+      now.learning.unsent !== before.learning.unsent ||
+      now.support.outbox !== before.support.outbox ||
+      Object.keys(now.returnDrafts).length < Object.keys(before.returnDrafts).length,
     effect: () => persistor.flush(),
   });
   startListening({

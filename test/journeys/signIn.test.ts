@@ -45,7 +45,7 @@ test('a guest who follows a link to an order signs in and sees that order', asyn
   expect(page.url()).toContain(`/app/orders/${order.id}`);
 
   await press(page, 'Quay lại');
-  await page.waitForURL('**/app/home');
+  await page.waitForURL('**/app/orders');
 });
 
 test('an expired access token is renewed without the user noticing', async () => {
