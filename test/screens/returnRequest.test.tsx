@@ -45,8 +45,10 @@ test('the days left follow the server’s clock, line by line', async () => {
   const {server, user, order, clock} = delivered(0);
   clock.ahead = 8 * DAY;
   await renderApp(server, {user, link: `orders/${order.id}`});
-  expect(screen.getByRole('button', {name: /Ấm trà.*Hết hạn trả/})).toBeOnTheScreen();
-  expect(screen.getByRole('button', {name: /Bình.*Còn 6 ngày/})).toBeOnTheScreen();
+  // The list of orders is mounted beneath, and names the goods too.
+  const line = (name: RegExp) => screen.getAllByRole('button', {name}).at(-1);
+  expect(line(/Ấm trà/)).toHaveTextContent(/Hết hạn trả/);
+  expect(line(/Bình/)).toHaveTextContent(/Còn 6 ngày/);
 
   await press('Trả hàng');
   expect(within(screen.getByLabelText('Ấm trà')).getByText(/Hết hạn trả/)).toBeOnTheScreen();
