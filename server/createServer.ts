@@ -83,10 +83,7 @@ export async function createServer({
   });
   const rooms = openRooms(context);
   const closeExpiredSockets = await mountSocket(http, context, rooms);
-  const reading = {...context, database: {...database, ...database.forReaders}};
-  endpoints.forEach(({contract, mount}) =>
-    mount(http, contract.method === 'GET' ? reading : context),
-  );
+  endpoints.forEach(endpoint => endpoint.mount(http, context));
   if (consoleFolder) {
     const root = resolve(consoleFolder);
     await http.register(staticFiles, {root, prefix: '/console', redirect: true});

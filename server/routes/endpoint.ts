@@ -1,4 +1,5 @@
 import type {FastifyInstance, FastifyRequest} from 'fastify';
+import type {Logger} from 'pino';
 import type {User} from '../../models/accounts';
 import {parseOrRefuse, Refusal} from '../../models/refusals';
 import {type AnswerOf, type ParamsOf, pathOf, type Received, type Route} from '../../models/route';
@@ -72,14 +73,17 @@ export function serve<R extends Route>(
 ): Endpoint {
   const {method, path} = contract;
 
-  const mount: Endpoint['mount'] = (http, context) =>
+  const mount: Endpoint['mount'] = (http, shared) => {
+    const database =
+      method === 'GET' ? {...shared.database, ...shared.database.forReaders} : shared.database;
     http.route({
       method,
       url: path,
       async handler(request, reply) {
         reply.header('cache-control', 'no-store');
-        const caller = await admit(context, contract, request);
         const language = languageOf(request);
+        const context = {...shared, database, language, log: request.log as Logger};
+        const caller = await admit(context, contract, request);
         const params = paramsOf(request);
         const query = contract.query && parseOrRefuse(contract.query, queryOf(request), language);
         const body = contract.upload
@@ -90,8 +94,7 @@ export function serve<R extends Route>(
         const sessionId = (): string => sessionIdOf(context, bearerTokenOf(request));
         const idempotencyKey = (): string | undefined => idempotencyKeyOf(request);
         const run = async (plain: Transact): Promise<unknown> => {
-          const transaction = caller ? onBehalfOf(caller, plain) : plain;
-          const own = {...context, language, transaction, log: request.log};
+          const own = caller ? {...context, transaction: onBehalfOf(caller, plain)} : context;
           const call = {
             context: own,
             caller,
@@ -120,6 +123,7 @@ export function serve<R extends Route>(
         return answerOnce(context.database, repeatable, run);
       },
     });
+  };
 
   return {contract, mount};
 }

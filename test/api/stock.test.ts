@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import {expect, test} from 'vitest';
-import {placeOrderRoute} from '../../models/checkout';
+import {placeOrderRoute, quoteRoute} from '../../models/checkout';
 import {suspendStoreRoute} from '../../models/operator';
 import {
   acceptOrderRoute,
@@ -32,10 +32,16 @@ function formOf({id, variants: [variant]}, stockChange = 0) {
 test('200 buyers race for 50 units', async () => {
   const product = await seller.list({stock: 50});
   const checkout = await buyer.checkoutOf([lineOf(product)]);
+  // They all send the same parcel to the same place, so a busy carrier decides nothing here.
+  const {seal} = await buyer.call(quoteRoute, checkout);
   const racers = await times(200, market.buyer);
   const replies = await Promise.all(
     racers.map(racer =>
-      racer.send(placeOrderRoute, {...checkout, addressId: racer.address.id}, {language: 'en'}),
+      racer.send(
+        placeOrderRoute,
+        {...checkout, seal, addressId: racer.address.id},
+        {language: 'en'},
+      ),
     ),
   );
 

@@ -1,8 +1,5 @@
 import {execaNode} from 'execa';
-import {expect, onTestFinished} from 'vitest';
-import {holdPort, LOOPBACK} from '../../dev/server/ports';
-import {healthRoute} from '../../models/system';
-import {MINUTE} from '../../models/time';
+import {onTestFinished} from 'vitest';
 import {Client} from './Client';
 
 type Settings = Record<string, string>;
@@ -23,17 +20,18 @@ export function runProgram(file: string, args: string[], settings: Settings) {
   return program;
 }
 
-/** The same for a server, once it answers. */
+/** The same for a server, once it has printed its address. */
 export async function startProgram(file: string, args: string[], settings: Settings) {
-  const {port, release} = await holdPort(0);
-  release();
-  const program = runProgram(file, args, {PORT: String(port), ...settings});
-  const guest = new Client(`http://${LOOPBACK}:${port}`);
-  const settled = () => program.exitCode !== null || guest.call(healthRoute);
-  await expect.poll(settled, {timeout: 4 * MINUTE}).toBeTruthy();
-  if (program.exitCode !== null) {
-    throw new Error(`${file} stopped: ${(await program).stderr}`);
-  }
+  const program = runProgram(file, args, {PORT: '0', ...settings});
+  const address = new Promise<string>((found, failed) => {
+    program.stdout.on('data', text =>
+      String(text)
+        .match(/http:\S+/)
+        ?.forEach(found),
+    );
+    program.then(({stderr}) => failed(new Error(`${file} stopped: ${stderr}`)));
+  });
+  const guest = new Client(await address);
   return {
     guest,
     stop(signal: NodeJS.Signals) {
