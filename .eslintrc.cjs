@@ -5,8 +5,12 @@ function oneWay(layers) {
     .map((target, index) => ({target, from: layers.slice(0, index + 1).flat()}));
 }
 
+const extensions = ['.ts', '.tsx', '.js'];
 const app = ['./src', './App.tsx', './store.ts'];
 const serverLayers = [
+  ['./server/main.ts', './server/commands'],
+  ['./server/operations', './server/build.ts'],
+  './server/createServer.ts',
   ['./server/routes', './server/jobs'],
   './server/usecases',
   './server/records',
@@ -22,7 +26,13 @@ module.exports = {
   extends: '@react-native',
   plugins: ['import'],
   ignorePatterns: ['dist/', 'android/', 'ios/', '!.eslintrc.cjs'],
-  settings: {'import/resolver': {node: {extensions: ['.ts', '.tsx', '.js']}}},
+  settings: {
+    'import/resolver': {node: {extensions}},
+    // Without these, the search for cycles would not read TypeScript and would find none.
+    'import/extensions': extensions,
+    'import/parsers': {'@typescript-eslint/parser': extensions},
+    'import/ignore': ['node_modules'],
+  },
   rules: {
     'no-void': ['error', {allowAsStatement: true}],
     'import/no-restricted-paths': [
@@ -34,7 +44,12 @@ module.exports = {
           ...oneWay([...tooling, './index.js']),
           ...oneWay(serverLayers),
           {target: './server', from: ['./console', ...app]},
-          {target: ['./console', ...app], from: './server'},
+          {target: ['./console', ...app, './index.js'], from: './server'},
+          {
+            target: './src/!(screens|navigations)/**',
+            from: './src/screens',
+            message: 'What screens share imports no screen.',
+          },
           {
             target: ['./console', './dev/browser', './App.tsx', './store.ts', './src/!(device)/**'],
             from: './src/device/phone',
@@ -78,6 +93,11 @@ module.exports = {
           {name: 'URL', message: "React Native's URL parses far less than a browser's."},
         ],
       },
+    },
+    {
+      files: ['*.ts', '*.tsx'],
+      excludedFiles: ['*.test.*'],
+      rules: {'import/no-cycle': ['error', {ignoreExternal: true, disableScc: true}]},
     },
     {
       files: ['server/records/*.ts'],
