@@ -54,7 +54,7 @@ export type RootState = ReturnType<typeof reducer>;
 export type AppDispatch = ThunkDispatch<RootState, ApiClient, UnknownAction>;
 export type AppThunk<Result> = ThunkAction<Result, RootState, ApiClient, UnknownAction>;
 
-export interface AppStore {
+interface AppStore {
   store: Store<RootState> & {dispatch: AppDispatch};
   persistor: Persistor;
   client: ApiClient;

@@ -17,7 +17,6 @@ const lessonSchema = z.object({
   /** Plain text. A line that starts with `# `, `- ` or `> ` is a heading, a point or an example. */
   body: z.string(),
 });
-export type Lesson = z.infer<typeof lessonSchema>;
 
 const courseSchema = z.object({
   id: idSchema,

@@ -7,7 +7,7 @@ import {route} from './route';
 import {addDays} from './time';
 import {transferSchema} from './transfers';
 
-export const DAYS_A_YEAR = 365;
+const DAYS_A_YEAR = 365;
 export const REMINDER_DAYS = 7;
 export const MOST_DEALS_COUNTED = 1000;
 

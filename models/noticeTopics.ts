@@ -14,8 +14,8 @@ export const optionalTopics = [
   'support',
   'lives',
 ] as const;
-export type OptionalTopic = (typeof optionalTopics)[number];
-export type Topic = OptionalTopic | 'security';
+type OptionalTopic = (typeof optionalTopics)[number];
+type Topic = OptionalTopic | 'security';
 
 export const channels = ['app', 'email'] as const;
 export type Channel = (typeof channels)[number];

@@ -76,7 +76,6 @@ const storeQuerySchema = pageQuerySchema.extend({
   /** Part of a name, a registration number or the owner's phone. */
   q: lineOfText(0, 100).default(''),
 });
-export type StoreQuery = z.output<typeof storeQuerySchema>;
 
 export const reviewedStoresRoute = route({
   method: 'GET',

@@ -22,7 +22,6 @@ export const operatorTransferSchema = transferSchema.extend({
 export type OperatorTransfer = z.infer<typeof operatorTransferSchema>;
 
 const transferQuerySchema = pageQuerySchema.extend({status: z.enum(transferStatuses).optional()});
-export type TransferQuery = z.output<typeof transferQuerySchema>;
 
 export const MOST_TRANSFERS_AT_ONCE = LARGEST_PAGE * 10;
 

@@ -83,7 +83,7 @@ export function isOverdue({deadline}: {deadline: string | null}, now: Date): boo
 }
 
 export const canPay: Rule = (order, now) => awaitsPayment(order) && !isOverdue(order, now);
-export const canShip: Rule = (order, now) => order.status === 'confirmed' && !isOverdue(order, now);
+const canShip: Rule = (order, now) => order.status === 'confirmed' && !isOverdue(order, now);
 
 // The carrier's events may be lost, so each later one also stands for the pickup.
 const withCarrier = ['confirmed', 'shipped'] as const;

@@ -8,7 +8,7 @@ export type Period = (typeof periods)[number];
 /** Days in Vietnam, of which today is the last. */
 export const daysOfPeriod: Record<Period, number> = {today: 1, week: 7, month: 30};
 
-export const HIGHEST_COMPARISON_PERCENT = 50;
+const HIGHEST_COMPARISON_PERCENT = 50;
 
 /** What a fee of that rate would have taken, rounded down. */
 export function feeAt(percent: number, revenueVnd: number): number {

@@ -81,7 +81,7 @@ interface Trip {
   codVnd: number;
 }
 
-export type ListedQuote =
+type ListedQuote =
   | {feeVnd: number; deliveryDays: PriceList['days'][Zone]}
   | {refused: 'not_served' | 'too_heavy' | 'cod_too_high'};
 

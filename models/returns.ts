@@ -109,7 +109,6 @@ export const stagesOfTab: Record<ReturnTab, ReturnStage[]> = {
 };
 
 const returnQuerySchema = pageQuerySchema.extend({tab: z.enum(returnTabs).default('all')});
-export type ReturnQuery = z.output<typeof returnQuerySchema>;
 
 export const requestReturnRoute = route({
   method: 'POST',

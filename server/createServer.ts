@@ -21,7 +21,7 @@ import {openRooms} from './routes/liveFrames';
 import {mountSocket} from './routes/socket';
 import type {ClientLimits, Context, Jobs, Surroundings} from './usecases/context';
 
-export interface ServerOptions extends Surroundings {
+interface ServerOptions extends Surroundings {
   database: DatabaseOptions;
   /** Signs tokens, sign-in codes and private links. */
   secret: string;

@@ -6,7 +6,7 @@ import type {Context} from '../../server/usecases/context';
 import {resolvePlace} from '../../server/usecases/steps/places';
 
 /** 0900 100 079 owns the store in province 79. */
-export function ownerPhoneIn(provinceCode: string): string {
+function ownerPhoneIn(provinceCode: string): string {
   return `+849001000${provinceCode}`;
 }
 

@@ -12,7 +12,7 @@ import {type SmtpServer, startSmtpServer} from '../standIns/smtpServer';
 import {type Launch, type ServerProcess, type Settings, startServerProcess} from './serverProcess';
 import {clientAddress, signInByMail} from './signInByMail';
 
-export interface ProductionOptions {
+interface ProductionOptions {
   /** Created if it is missing. */
   databaseUrl: string;
   /** Where the stand-ins remember things. The market's database by default. */

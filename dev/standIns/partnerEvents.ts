@@ -3,7 +3,7 @@ import {signedHeaders} from '../../server/partners/signedHttp';
 import {type Queries, sql} from '../../server/platform/database';
 import type {PartnerSetup} from './signedPartner';
 
-export interface EventOptions {
+interface EventOptions {
   eventId: string;
   /** The partner knows of the event, and tells of it only when it is asked. */
   loseWebhook: boolean;

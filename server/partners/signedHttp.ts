@@ -18,7 +18,7 @@ export interface PartnerLink {
 }
 
 /** What is signed. The operation is, so that a call cannot be replayed as another. */
-export interface SignedMessage {
+interface SignedMessage {
   /** The last part of the path: `quote`, `carrier`. */
   operation: string;
   body: string;

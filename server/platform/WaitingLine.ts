@@ -2,7 +2,7 @@ import {Unavailable} from './Unavailable';
 
 const LOOK_EVERY_MS = 250;
 
-export interface LineRules {
+interface LineRules {
   /** What is waited for, as a log should name it. */
   name: string;
   /** How many are served at once. */

@@ -1,11 +1,6 @@
 import {type Queries, type Sql, sql} from './database';
 
-export type ClaimChecks<Row> = (
-  db: Queries,
-  now: Date,
-  retryAt: Date,
-  take: number,
-) => Promise<Row[]>;
+type ClaimChecks<Row> = (db: Queries, now: Date, retryAt: Date, take: number) => Promise<Row[]>;
 
 /** Takes rows whose `check_at` has come, putting the next check off in case this one fails. */
 export function claimingChecks<Row>(table: Sql, columns: Sql): ClaimChecks<Row> {

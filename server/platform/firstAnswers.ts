@@ -1,6 +1,6 @@
 import {type Database, type Queries, sql, type Transact} from './database';
 
-export interface RepeatableRequest {
+interface RepeatableRequest {
   userId: string;
   /** Its method and path. */
   request: string;

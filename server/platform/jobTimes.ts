@@ -1,7 +1,7 @@
 import {channel} from 'node:diagnostics_channel';
 import {SECOND} from '../../models/time';
 
-export interface JobTime {
+interface JobTime {
   job: string;
   outcome: 'done' | 'failed';
   seconds: number;

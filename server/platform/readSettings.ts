@@ -1,6 +1,6 @@
 import type {z} from 'zod';
 
-export type Complain = (name: string, message: string) => void;
+type Complain = (name: string, message: string) => void;
 
 /** A rule about several settings. It also runs when others are wrong, so the list is whole. */
 export function acrossSettings(

@@ -9,7 +9,7 @@ export interface Sweep<Context> {
   everyMs: number;
 }
 
-export interface Schedule<Context> {
+interface Schedule<Context> {
   /** From now on runs these of its sweeps, each at its own pace. */
   start(chosen: Sweep<Context>[]): void;
   /** Runs a sweep ahead of its time, if it has been started. */

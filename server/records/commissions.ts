@@ -1,7 +1,7 @@
 import type {Commission, CommissionTotals} from '../../models/referrals';
 import {type Queries, type Sql, sql, type Transaction} from '../platform/database';
 
-export interface CommissionRow {
+interface CommissionRow {
   /** Its membership's. */
   id: string;
   referrerId: string;

@@ -1,6 +1,6 @@
 import {type Queries, sql, type Transaction} from '../platform/database';
 
-export interface OneTimeCode {
+interface OneTimeCode {
   id: string;
   codeHash: string;
   tries: number;

@@ -21,7 +21,7 @@ export interface Viewer {
   userId?: string;
 }
 
-export type ScanHistory = Pick<Origin, 'earlierScans' | 'firstScannedAt'>;
+type ScanHistory = Pick<Origin, 'earlierScans' | 'firstScannedAt'>;
 
 /** An order keeps its first code, however often its label is printed. */
 export async function issueOriginCode(db: Queries, orderId: string, now: Date): Promise<string> {

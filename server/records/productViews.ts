@@ -5,7 +5,7 @@ import {type Queries, type Sql, sql} from '../platform/database';
 
 /** Its `images` are still ids and its `province` a code. */
 export type ProductRow = Product;
-export type ProductDetailRow = ProductRow & {variants: Variant[]};
+type ProductDetailRow = ProductRow & {variants: Variant[]};
 
 const columns = sql`
   p.id, p.store_id AS "storeId", s.name AS "storeName", s.province_code AS province, p.title,

@@ -11,7 +11,7 @@ export type ProductRecord = Pick<
   code?: string | null;
 };
 
-export type VariantRecord = VariantTerms & {id: string; productId: string; position: number};
+type VariantRecord = VariantTerms & {id: string; productId: string; position: number};
 
 const columns = sql`id, store_id, title, description, category, image_ids, return_days, status`;
 

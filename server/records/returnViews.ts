@@ -18,7 +18,7 @@ export type ReturnRow = Omit<
   lacksAccount: boolean;
 };
 
-export type ReturnDetailRow = ReturnRow &
+type ReturnDetailRow = ReturnRow &
   Pick<ReturnDetail, 'pickup' | 'refundAccount'> & {
     sellerPhotoIds: string[];
     sendTo: Place | null;

@@ -8,7 +8,7 @@ import {empty, type Queries, raw, type Sql, sql} from '../platform/database';
 /** Where a product stands in a list. */
 export type Rank = [tier: number, key: number, position: number];
 
-export interface Search extends Pick<
+interface Search extends Pick<
   ProductQuery,
   'category' | 'province' | 'storeId' | 'minPrice' | 'maxPrice' | 'sort'
 > {

@@ -17,8 +17,8 @@ export interface SheetRecord extends Pick<
   mapping: SheetMapping;
 }
 
-export type FindingRecord = Omit<SheetFinding, 'id' | 'note'> & {note: Wording | null};
-export type Step = 'none' | 'due' | 'done';
+type FindingRecord = Omit<SheetFinding, 'id' | 'note'> & {note: Wording | null};
+type Step = 'none' | 'due' | 'done';
 
 export interface OutcomeSum {
   sheetId: string;

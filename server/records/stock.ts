@@ -2,12 +2,12 @@ import type {Line} from '../../models/cart';
 import type {StockMove} from '../../models/stock';
 import {sql, type Transaction} from '../platform/database';
 
-export interface StockChange {
+interface StockChange {
   variantId: string;
   change: number;
 }
 
-export type Reservation = Line & {orderId: string};
+type Reservation = Line & {orderId: string};
 
 /** A variant that has too little, and how much it has. */
 export interface Shortage {

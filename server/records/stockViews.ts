@@ -22,7 +22,7 @@ export async function countLowStock(db: Queries, storeId: string): Promise<numbe
   return count;
 }
 
-export interface StockSearch {
+interface StockSearch {
   /** Empty when nothing is sought. */
   sku: string;
   condition: Condition | null;

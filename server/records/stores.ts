@@ -12,7 +12,7 @@ import {newId} from '../platform/ids';
 
 export type StoreRow = Omit<Store, 'logoUrl'> & {logoId: string | null};
 export type StoreDetails = Pick<StoreRow, 'name' | 'regNumber' | 'logoId' | 'about' | 'pickup'>;
-export type ReviewedStoreRow = StoreRow & {ownerPhone: string; sameRegNumber: number};
+type ReviewedStoreRow = StoreRow & {ownerPhone: string; sameRegNumber: number};
 
 const columns = sql`
   s.id, s.owner_id, s.name, s.reg_number, s.logo_id, s.about, s.pickup,

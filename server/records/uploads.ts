@@ -1,6 +1,6 @@
 import {type Queries, sql, type Transaction} from '../platform/database';
 
-export type Visibility = 'unused' | 'private' | 'public' | 'discarded';
+type Visibility = 'unused' | 'private' | 'public' | 'discarded';
 
 export function insertUpload(tx: Transaction, id: string, ownerId: string): void {
   tx.send(sql`

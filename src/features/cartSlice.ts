@@ -5,7 +5,7 @@ import {signedOut} from './sessionSlice';
 export type CartStore = Omit<Cart['stores'][number], 'items'>;
 
 /** A line as it will be once the server has the change. A quantity of 0 removes it. */
-export interface CartChange {
+interface CartChange {
   id: string;
   store: CartStore;
   item: CartItem;

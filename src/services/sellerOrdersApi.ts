@@ -13,7 +13,7 @@ import {
 import {api} from '.';
 import {mutation, pagedQuery, query} from './endpoints';
 
-export const sellerOrdersApi = api.injectEndpoints({
+const sellerOrdersApi = api.injectEndpoints({
   endpoints: build => ({
     sellerOrders: pagedQuery(build, sellerOrdersRoute, {providesTags: ['Order']}),
     sellerOrderCounts: query(build, sellerOrderCountsRoute, {providesTags: ['Order']}),

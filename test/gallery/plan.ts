@@ -35,7 +35,7 @@ const looks: Record<Language, {wide: Look; narrow: Look; desk: Look}> = {
   },
 };
 
-export const isUsual = ({name, screen}: Scene) => name.endsWith(screen);
+const isUsual = ({name, screen}: Scene) => name.endsWith(screen);
 
 function shotsIn(language: Language, states: State[], scene: Scene): Shot[] {
   const {wide, narrow, desk} = looks[language];

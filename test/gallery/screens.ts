@@ -14,7 +14,7 @@ export type DemoIds = Record<(typeof demoThings)[number], string>;
 export type Visitor = 'guest' | 'buyer' | 'member' | 'seller' | 'applicant' | 'operator';
 
 /** One way in which a screen is seen. */
-export interface View {
+interface View {
   /** The buyer by default. A seller's link is opened by the pottery, the console by the operator. */
   as?: Visitor;
   /** `{thing}` stands for one of `demoThings`. */
@@ -26,7 +26,7 @@ export interface View {
 }
 
 /** A screen's usual view, and its other views by name. */
-export type Entry = View & {views?: Record<string, View>};
+type Entry = View & {views?: Record<string, View>};
 
 const id = (thing: keyof DemoIds) => ({params: {id: `{${thing}}`}});
 const pressing = (...press: string[]) => ({press});

@@ -6,7 +6,7 @@ import {kiotVietRows, workbookOf} from './sheets';
 
 export {KIOTVIET_TITLES} from './sheets';
 
-export async function chooseWorkbook(page: Page, rows = kiotVietRows) {
+async function chooseWorkbook(page: Page, rows = kiotVietRows) {
   const buffer = await workbookOf(rows);
   const chooser = page.waitForEvent('filechooser');
   await press(page, /CSV/);

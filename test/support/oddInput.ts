@@ -79,7 +79,7 @@ function partsOf(schema): [string | number, object][] {
 }
 
 /** Changes one part of a good call. */
-export interface Spoiling {
+interface Spoiling {
   name: string;
   isText: boolean;
   spoil(good): any;

@@ -22,7 +22,7 @@ export interface Paragraph {
   bold?: boolean;
 }
 
-export interface Box {
+interface Box {
   x: number;
   y: number;
   width: number;

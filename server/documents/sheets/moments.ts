@@ -106,7 +106,7 @@ function timeIn(cell: Cell): RegExpExecArray | undefined {
   ).time;
 }
 
-export type MomentReader = (date: Cell | undefined, time?: Cell) => SheetMoment | CellProblem;
+type MomentReader = (date: Cell | undefined, time?: Cell) => SheetMoment | CellProblem;
 
 /**
  * Reads one column of dates, in Vietnam's time unless they name a zone. `13/01` anywhere in the

@@ -31,7 +31,7 @@ export interface Table<Field extends string> {
   rows: TableRow<Field>[];
 }
 
-export interface Column<Field> {
+interface Column<Field> {
   field: Field;
   heading: string;
   index: number;

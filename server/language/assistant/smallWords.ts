@@ -2,7 +2,7 @@ import {phrasesOf, saysAt, type Word, wordsOf} from '../words';
 import {isShorthand} from './shorthand';
 
 /** `doubtful` words belong to a name only beside one: `ban` is bán, bạn or bàn. */
-export type Role = 'small' | 'doubtful' | 'naming';
+type Role = 'small' | 'doubtful' | 'naming';
 
 const SMALL_WORDS = wordsOf(`
   mình tôi em anh chị bạn shop xưởng bên ơi ạ à á ừ dạ vâng nhé nha nhỉ hả hở chứ đi với vậy thế sao thì mà

@@ -24,7 +24,7 @@ declare module 'fastify' {
   }
 }
 
-export interface HttpOptions {
+interface HttpOptions {
   log: FastifyBaseLogger;
   /** The proxies whose `X-Forwarded-For` is believed, as addresses or ranges with commas between. */
   trustedProxies?: string;

@@ -5,7 +5,7 @@ const LATE_MS = SECOND / 2;
 const PATIENCE = 5 * SECOND;
 const LATE_LOOKS = 3;
 
-export interface EventLoopWatch {
+interface EventLoopWatch {
   /** One long pause, or a burst's first seconds, is not enough. */
   isSwamped(): boolean;
   stop(): void;

@@ -14,7 +14,7 @@ interface Tally {
 type Note = [address: string, requests: number, msLeft: number];
 
 /** Counts a request, and gives the seconds that its address must wait, or 0. */
-export type CountRequest = (address: string) => number;
+type CountRequest = (address: string) => number;
 
 /** A limit on an address's requests a minute over all processes. No request waits for the others. */
 export function limitRequests(perMinute: number, peers: Peers, topic: string): CountRequest {

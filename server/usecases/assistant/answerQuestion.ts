@@ -7,7 +7,7 @@ import {answerByModel, type Said} from './answerByModel';
 import {recall, remember} from './memory';
 import {askerOf} from './skill';
 
-export interface Question {
+interface Question {
   text: string;
   subject?: Subject;
   /** What the last answer in this thread returned. */
@@ -16,7 +16,7 @@ export interface Question {
   history?: Said[];
 }
 
-export interface Answered {
+interface Answered {
   answer: AssistantAnswer;
   memory: object;
 }

@@ -5,7 +5,7 @@ import {once} from '../../platform/once';
 import {type ProvinceRegion, provinces, type Region} from '../../records/places';
 
 /** A province, and a ward that stands for the part of it that was named. */
-export interface Destination {
+interface Destination {
   province: ProvinceRegion;
   ward: Region;
 }

@@ -2,7 +2,7 @@ import type {Wording} from '../../../models/language';
 import type {Intent} from '../../language/assistant/examples';
 import {openers, suggest} from './suggestions';
 
-export interface Remark extends Wording {
+interface Remark extends Wording {
   offerHandoff: boolean;
   suggestions: Wording[];
 }

@@ -17,7 +17,7 @@ export interface CashNews {
   at?: string;
 }
 
-export type StepVerdict = 'new' | 'contradicts' | 'counted' | 'too_early';
+type StepVerdict = 'new' | 'contradicts' | 'counted' | 'too_early';
 export type CashVerdict =
   'remitted' | 'short' | 'excess' | 'counted' | 'too_early' | 'same_amount' | 'nothing_owed';
 

@@ -3,7 +3,7 @@ import {type Difference, findDifferences, readAccountTotals} from '../../records
 
 const MOST_SHOWN_PER_RULE = 20;
 
-export interface Reconciliation {
+interface Reconciliation {
   totals: {account: string; total: number}[];
   differences: Difference[];
 }

@@ -11,7 +11,7 @@ import {notify} from './announce';
 import {askForBankAccount} from './bankAccounts';
 import {orderLink} from './moveOrders';
 
-export type Refund = Pick<NewRefund, 'amount' | 'reason' | 'returnId' | 'account'> & {
+type Refund = Pick<NewRefund, 'amount' | 'reason' | 'returnId' | 'account'> & {
   from: Account;
 };
 

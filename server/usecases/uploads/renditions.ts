@@ -19,7 +19,7 @@ export const renditions = {
   full: {ending: '.jpg', mediaType: 'image/jpeg'},
   small: {ending: '-small.webp', mediaType: 'image/webp'},
 };
-export type Size = keyof typeof renditions;
+type Size = keyof typeof renditions;
 
 /** Spread over folders by the id's random end. */
 export function fileNameOf(id: string, size: Size): string {

@@ -8,7 +8,7 @@ import {fileNameOf} from './renditions';
 const BATCH = 500;
 const AT_ONCE = 16;
 
-export interface Survey {
+interface Survey {
   found: number;
   copied: number;
   /** Only those in use: a picture that nothing shows may be removed at any moment. */
