@@ -48,7 +48,8 @@ async function runTransaction<T>(
   work: (tx: Transaction) => Promise<T>,
 ): Promise<{result: T; effects: (() => void)[]}> {
   const effects: (() => void)[] = [];
-  const statements: Promise<unknown>[] = [];
+  // One that succeeds is let go with its rows, so reading through a cursor holds only one page.
+  const unconfirmed = new Set<Promise<Outcome>>();
   let [open, failed] = [true, false];
 
   const execute = (statement: Statement): Promise<Outcome> => {
@@ -56,8 +57,11 @@ async function runTransaction<T>(
       throw new Error('A statement was sent after its transaction ended.');
     }
     const running = runStatement(client, statement);
-    statements.push(running);
-    running.catch(() => {}); // Reported when the transaction ends.
+    unconfirmed.add(running);
+    running.then(
+      () => unconfirmed.delete(running),
+      () => {}, // Reported when the transaction ends.
+    );
     return running;
   };
   // Rejects with the first statement that failed, which is the cause of any later failure.
@@ -65,7 +69,7 @@ async function runTransaction<T>(
     const ended = execute(ending);
     open = false;
     await Promise.allSettled([ended]);
-    await Promise.all(statements);
+    await Promise.all(unconfirmed);
   };
 
   execute(sql`BEGIN`);

@@ -75,9 +75,15 @@ export function readCampaigns(
   before: string,
   take: number,
 ): Promise<AdCampaign[]> {
+  // Written out, so that drafts and running campaigns are read from their own indexes.
+  const having: Record<AdStatus, Sql> = {
+    draft: sql`c.started_at IS NULL`,
+    running: isRunning(now),
+    ended: sql`${statusAt(now)} = 'ended'`,
+  };
   return db.rows(sql`
     ${campaignsOf(storeId, now)} AND c.id < ${before}
-      ${status ? sql`AND ${statusAt(now)} = ${status}` : empty}
+      ${status ? sql`AND ${having[status]}` : empty}
     ORDER BY c.id DESC LIMIT ${take}`);
 }
 

@@ -13,7 +13,7 @@ function shown(chosen: Sql): Sql {
     SELECT c.buyer_id AS id, o.address ->> 'recipient' AS name, o.address ->> 'phone' AS phone,
       c.province_code AS province, u.deleted, c.orders, c.spent AS spent_vnd,
       c.first_at AS first_order_at, c.last_at AS last_order_at
-    FROM (SELECT * FROM customers c WHERE ${chosen}) c
+    FROM (${chosen}) c
     JOIN orders o ON o.id = c.last_order_id JOIN users u ON u.id = c.buyer_id`;
 }
 
@@ -34,7 +34,11 @@ export function readCustomers(
     store_id = ${storeId} ${who === 'repeat' ? sql`AND c.orders > 1` : empty}
     ${words.length > 0 ? sql`AND words LIKE ALL (${words.map(word => `%${word}%`)})` : empty}
     ORDER BY ${orderings[sort]} OFFSET ${skip} LIMIT ${take}`;
-  return db.rows(sql`${shown(chosen)} ORDER BY ${orderings[sort]}`);
+  // The page is picked from an index alone, and only then are its rows read.
+  const page = sql`
+    SELECT c.* FROM (SELECT buyer_id FROM customers c WHERE ${chosen}) picked,
+      LATERAL (SELECT * FROM customers WHERE buyer_id = picked.buyer_id AND store_id = ${storeId} OFFSET 0) c`;
+  return db.rows(sql`${shown(page)} ORDER BY ${orderings[sort]}`);
 }
 
 export function findCustomer(
@@ -42,7 +46,9 @@ export function findCustomer(
   storeId: string,
   id: string,
 ): Promise<Customer | undefined> {
-  return db.row(shown(sql`store_id = ${storeId} AND buyer_id = ${id}`));
+  return db.row(
+    shown(sql`SELECT * FROM customers WHERE store_id = ${storeId} AND buyer_id = ${id}`),
+  );
 }
 
 export function tallyProvinces(

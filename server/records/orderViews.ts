@@ -1,7 +1,7 @@
 import type {OrderEventCode} from '../../models/orderEvents';
 import type {OrderStatus, Party} from '../../models/orderFlow';
 import type {Order, OrderCounts, OrderEvent} from '../../models/orders';
-import {empty, type Queries, type Sql, sql} from '../platform/database';
+import {empty, type Queries, raw, type Sql, sql} from '../platform/database';
 import {forEachValue} from '../platform/eachValue';
 
 /** Its lines' `image`s are still ids, and its `actions` are not yet worked out. */
@@ -41,17 +41,54 @@ export function readOrdersOfCheckout(db: Queries, checkoutId: string): Promise<O
   return readWhere(db, sql`o.checkout_id = ${checkoutId}`);
 }
 
-function matches(typed: string): Sql {
+const searched = sql`replace(o.code, '-', '') || ' 0' || substr(o.address ->> 'phone', 4)`;
+/** Those that the index `finished_orders_by_digits` holds. */
+const FINISHED: readonly OrderStatus[] = ['completed', 'cancelled', 'returned'];
+
+interface Wanted {
+  party: Party;
+  statuses: readonly OrderStatus[];
+  before: string;
+  take: number;
+}
+
+/** Takes a page from each status's part of the index, so a long history costs nothing. */
+function newestIds({party, statuses, before, take}: Wanted, condition = empty): Sql {
+  return sql`
+    SELECT newest.id FROM unnest(${statuses}::text[]) AS wanted (status), LATERAL (
+      SELECT o.id FROM orders o
+      WHERE ${belongsTo(party)} AND o.status = wanted.status AND o.id < ${before} ${condition}
+      ORDER BY o.id DESC LIMIT ${take}) newest`;
+}
+
+/** By a whole tracking code, or any part of the order's code or phone. */
+function matchingIds(wanted: Wanted, typed: string): Sql {
+  const {party, statuses, before} = wanted;
   const part = typed
     .replace(/[\s.-]/g, '')
     .replace(/^\+84/, '0')
     .toUpperCase();
-  return sql`(
-    strpos(replace(o.code, '-', '') || ' 0' || substr(o.address ->> 'phone', 4), ${part}) > 0
-    OR o.id IN (SELECT id FROM shipments WHERE tracking_code IN (${typed}, ${typed.toUpperCase()})))`;
+  const hasPart = sql`AND strpos(${searched}, ${part}) > 0`;
+  // OFFSET keeps the planner on the candidates' index, and off the store's.
+  const among = (candidates: Sql, condition = empty): Sql => sql`
+    SELECT id FROM (SELECT * FROM orders o WHERE ${candidates} OFFSET 0) o
+    WHERE ${belongsTo(party)} AND status = ANY (${statuses}) AND id < ${before} ${condition}`;
+
+  const tracked = among(sql`id = ANY (ARRAY(
+    SELECT id FROM shipments WHERE tracking_code IN (${typed}, ${typed.toUpperCase()})))`);
+  if (!/^T?X?\d*$/.test(part)) {
+    return tracked;
+  }
+  // Fewer digits are in so many orders that a page fills at once.
+  if (party.side === 'buyer' || !/\d{4}/.test(part)) {
+    return sql`${tracked} UNION ${newestIds(wanted, hasPart)}`;
+  }
+  const open = {...wanted, statuses: statuses.filter(status => !FINISHED.includes(status))};
+  const finished = sql`status IN (${raw(`'${FINISHED.join("', '")}'`)})
+    AND digit_runs(store_id, ${searched}) @> (SELECT digit_runs(${party.id}, ${part}))`;
+  return sql`${tracked} UNION ${newestIds(open, hasPart)} UNION ${among(finished, hasPart)}`;
 }
 
-/** Takes a page from each status's part of the index, so a long history costs nothing. */
 export function readOrdersOf(
   db: Queries,
   party: Party,
@@ -60,15 +97,11 @@ export function readOrdersOf(
   take: number,
   typed = '',
 ): Promise<OrderRow[]> {
+  const wanted = {party, statuses, before, take};
   return db.rows(sql`
     SELECT ${columns} FROM orders o JOIN stores s ON s.id = o.store_id
     WHERE o.id = ANY (ARRAY(
-      SELECT newest.id FROM unnest(${statuses}::text[]) AS wanted (status), LATERAL (
-        SELECT o.id FROM orders o
-        WHERE ${belongsTo(party)} AND o.status = wanted.status AND o.id < ${before}
-          ${typed ? sql`AND ${matches(typed)}` : empty}
-        ORDER BY o.id DESC LIMIT ${take}) newest
-      ORDER BY newest.id DESC LIMIT ${take}))
+      ${typed ? matchingIds(wanted, typed) : newestIds(wanted)} ORDER BY id DESC LIMIT ${take}))
     ORDER BY o.id DESC`);
 }
 

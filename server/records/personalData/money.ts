@@ -6,8 +6,8 @@ const myReceipts = sql`
   UNION SELECT receipt_id FROM memberships WHERE ${mine}`;
 
 // As arrays, each side of the OR can use its index.
-export const aboutMyMoney = sql`(order_id = ANY (ARRAY(TABLE my_orders))
-  OR subject_id = ANY (ARRAY(TABLE my_checkouts UNION ${myReceipts})))`;
+export const aboutMyPayments = sql`subject_id = ANY (ARRAY(TABLE my_checkouts UNION ${myReceipts}))`;
+const aboutMyMoney = sql`(order_id = ANY (ARRAY(TABLE my_orders)) OR ${aboutMyPayments})`;
 
 export const moneyHoldings: Holding[] = [
   {

@@ -1,8 +1,9 @@
+import {returnStages} from '../../../models/returnFlow';
 import type {Obstacle, ObstacleKind} from '../../../models/security';
 import {join, type Queries, type Sql, sql} from '../../platform/database';
 import {forEachValue} from '../../platform/eachValue';
 import {me, mine, withOwnRows} from './holding';
-import {aboutMyMoney} from './money';
+import {aboutMyPayments} from './money';
 
 const sides = {buying: sql`buyer_id = ${me}`, selling: sql`store_id = (TABLE my_store)`};
 const eitherSide = sql`(${sides.buying} OR ${sides.selling})`;
@@ -12,7 +13,8 @@ const underWay = (side: Sql): Sql =>
     sql`SELECT NULL AS ending FROM orders WHERE ${side} AND status = wanted`,
   );
 const unsent = sql`transfers WHERE ${mine} AND status <> 'paid'`;
-const windowEnd = sql`delivered_at + longest_return_days * interval '24 hours'`;
+const windowEnd = sql`window_end(delivered_at, longest_return_days)`;
+const openStages = returnStages.filter(stage => stage !== 'refunded' && stage !== 'closed');
 
 /** Each gives a row for every open thing: when it ends by itself, or null. */
 function openThings(now: Date): Record<ObstacleKind, Sql> {
@@ -25,19 +27,26 @@ function openThings(now: Date): Record<ObstacleKind, Sql> {
         AND (check_at IS NOT NULL OR expires_at > ${now})`,
     returnWindows: sql`
       SELECT ${windowEnd} FROM orders
-      WHERE ${eitherSide} AND ${windowEnd} >= ${now} AND refunded_vnd < subtotal`,
-    returns: sql`
-      SELECT NULL FROM returns WHERE ${eitherSide} AND stage NOT IN ('refunded', 'closed')`,
+      WHERE ${eitherSide} AND delivered_at IS NOT NULL AND ${windowEnd} >= ${now}
+        AND refunded_vnd < subtotal`,
+    returns: forEachValue(
+      openStages,
+      sql`SELECT NULL AS ending FROM returns WHERE ${eitherSide} AND stage = wanted`,
+    ),
     refunds: sql`SELECT NULL FROM ${unsent} AND NOT is_payout`,
     payouts: sql`
       SELECT NULL FROM ${unsent} AND is_payout AND amount > 0
       UNION ALL SELECT NULL FROM orders o WHERE store_id = (TABLE my_store) AND payout_id IS NULL
+        AND payment_status = 'paid' AND status <> 'cancelled'
         AND (SELECT sum(amount) FROM ledger WHERE subject_id = o.id AND account = 'order') > 0`,
     debts: sql`SELECT NULL FROM ${unsent} AND amount < 0`,
     commissions: sql`
       SELECT NULL FROM commissions
       WHERE referrer_id = ${me} AND payout_id IS NULL AND reversed_at IS NULL`,
-    cases: sql`SELECT NULL FROM cases WHERE closed_at IS NULL AND ${aboutMyMoney}`,
+    // The market has fewer open cases than a large store has orders.
+    cases: sql`
+      SELECT NULL FROM cases c WHERE closed_at IS NULL AND (${aboutMyPayments}
+        OR (SELECT ${eitherSide} FROM orders WHERE id = c.order_id))`,
     operator: sql`SELECT NULL FROM users WHERE id = ${me} AND 'operator' = ANY (roles)`,
   };
 }

@@ -8,6 +8,7 @@ import {exportRoute} from '../../../models/security';
 import {HOUR, later, MINUTE, vietnamDay} from '../../../models/time';
 import {lockName, type Queries, sql, type Transaction} from '../../platform/database';
 import type {Download} from '../../platform/http/downloads';
+import {lineForHeavyWork} from '../../platform/WaitingLine';
 import {countNoticesSince} from '../../records/notifications';
 import {type PersonalRow, readPersonalData} from '../../records/personalData';
 import {findUserOfSession} from '../../records/users';
@@ -19,6 +20,8 @@ import {DEVICES_LINK} from './startSession';
 
 const LINK_LIFETIME = 2 * MINUTE;
 const EXPORTS_PER_HOUR = 5;
+// Each holds a database connection until its last row is packed.
+const line = lineForHeavyWork('an export', 2);
 
 async function refuseIfTooOften(db: Queries, now: Date, userId: string): Promise<void> {
   if (
@@ -60,6 +63,21 @@ async function* jsonOf(context: Context, tx: Transaction, userId: string): Async
   yield '\n}\n';
 }
 
+async function packData(context: Context, id: string): Promise<Buffer> {
+  const {database} = context;
+  await database.transaction(async tx => {
+    lockName(tx, `exports of ${id}`);
+    await refuseIfTooOften(tx, tx.now, id);
+    await notify(context, tx, id, {kind: 'data_exported', values: {}, link: DEVICES_LINK});
+  });
+
+  // Held packed, so that a slow download keeps no transaction open and a large store fits in memory.
+  return database.transaction(tx => {
+    tx.send(sql`SET TRANSACTION ISOLATION LEVEL REPEATABLE READ, READ ONLY`);
+    return pipeline(jsonOf(context, tx, id), createGzip({level: 1}), buffer);
+  });
+}
+
 export async function exportData(
   context: Context,
   sessionId: string,
@@ -68,17 +86,7 @@ export async function exportData(
   const {database, clock} = context;
   checkLink(context, `export ${sessionId}`, link);
   const {id} = found(await findUserOfSession(database, sessionId));
-  await database.transaction(async tx => {
-    lockName(tx, `exports of ${id}`);
-    await refuseIfTooOften(tx, tx.now, id);
-    await notify(context, tx, id, {kind: 'data_exported', values: {}, link: DEVICES_LINK});
-  });
-
-  // Held packed, so that a slow download keeps no transaction open and a large store fits in memory.
-  const packed = await database.transaction(tx => {
-    tx.send(sql`SET TRANSACTION ISOLATION LEVEL REPEATABLE READ, READ ONLY`);
-    return pipeline(jsonOf(context, tx, id), createGzip({level: 1}), buffer);
-  });
+  const packed = await line.run(() => packData(context, id));
   const name = `tan-xuong-${vietnamDay(clock.now())}.json`;
   return {
     content: createGunzip().end(packed),
