@@ -41,9 +41,11 @@ export function listSoldMemberships(
   before: string,
   take: number,
 ): Promise<SoldMembership[]> {
-  const matches = sql`AND (
-    m.user_id = (SELECT id FROM users WHERE phone = ${normalizePhone(q)})
-    OR (m.channel, m.reference) IN (('billing', ${q}), ('transfer', upper(${q}))))`;
+  // As an array, so that the planner does not walk every membership in order.
+  const matches = sql`AND m.id = ANY (ARRAY(
+    SELECT id FROM memberships
+    WHERE user_id = (SELECT id FROM users WHERE phone = ${normalizePhone(q)})
+      OR (channel, reference) IN (('billing', ${q}), ('transfer', upper(${q})))))`;
   return db.rows(sql`
     ${sold} WHERE m.id < ${before} ${q ? matches : empty} ORDER BY m.id DESC LIMIT ${take}`);
 }

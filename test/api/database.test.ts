@@ -1,3 +1,5 @@
+import {setFlagsFromString} from 'node:v8';
+import {runInNewContext} from 'node:vm';
 import {expect, test} from 'vitest';
 import {sql} from '../../server/platform/database';
 import {openMarket} from '../support/market';
@@ -41,4 +43,16 @@ test('a branch that writes after another has failed the transaction changes noth
   await expect(failing).rejects.toThrow('refused');
   late();
   expect(await database.run(sql`SELECT FROM categories WHERE popularity = 7`)).toBe(0);
+});
+
+test('a transaction lets go of the rows that it has read', async () => {
+  setFlagsFromString('--expose-gc');
+  const collectGarbage = runInNewContext('gc');
+  await database.transaction(async tx => {
+    const page = await tx.rows(sql`SELECT generate_series(1, 100)`).then(rows => new WeakRef(rows));
+    await tx.run(sql`SELECT 1`);
+    await tx.run(sql`SELECT 2`);
+    collectGarbage();
+    expect(page.deref()).toBeUndefined();
+  });
 });
