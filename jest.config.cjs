@@ -18,5 +18,7 @@ module.exports = {
   setupFilesAfterEnv: ['<rootDir>/test/screens/support/setup.ts'],
   // Waiting costs no real time, and a slow machine cannot make a test fail.
   fakeTimers: {enableGlobally: true, doNotFake: ['nextTick', 'queueMicrotask']},
+  // Jest would leave a core idle, which is half of a small machine.
+  maxWorkers: 2,
   testTimeout: 120000,
 };

@@ -28,9 +28,17 @@ test('Go Live permission', async () => {
   const seller = await market.seller();
   const page = await market.openApp('seller/go-live', {
     as: seller,
-    camera: 'denied',
+    camera: 'allowed',
     language: 'en',
   });
+  // Headless Chromium can only deny both devices, so its answer for the microphone is played here.
+  await page.addInitScript(() => {
+    const {mediaDevices} = navigator;
+    const open = mediaDevices.getUserMedia.bind(mediaDevices);
+    mediaDevices.getUserMedia = wanted =>
+      wanted.audio ? Promise.reject(new DOMException('Denied', 'NotAllowedError')) : open(wanted);
+  });
+  await page.reload();
   await see(page, 'Allow both the camera and the microphone in settings');
   expect(await button(page, 'Go live').count()).toBe(0);
   await button(page, 'Open settings').click();
