@@ -29,11 +29,20 @@ export function stopWith(problems: string[]): never {
   process.exit(1);
 }
 
+function plainWords(issue: z.core.$ZodRawIssue): string | undefined {
+  if (issue.input === undefined) {
+    return 'is not set';
+  }
+  return issue.code === 'invalid_type' && issue.expected === 'number'
+    ? 'must be a number'
+    : undefined;
+}
+
 /** Stops the process with a line for each setting that is missing or weak. */
 export function readSettings<S extends z.ZodType>(schema: S): z.output<S> {
   const given = Object.fromEntries(Object.entries(process.env).filter(([, value]) => value));
   const parsed = schema.safeParse(given, {
-    error: issue => (issue.input === undefined ? 'is not set' : undefined),
+    error: plainWords,
   });
   if (parsed.success) {
     return parsed.data;

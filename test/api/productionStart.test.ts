@@ -51,11 +51,13 @@ test('missing, weak and contradictory settings are named together, without their
     BANK_BIN: '123456',
     CARRIER_SECRET: production.settings.SECRET,
     SMS_ADDRESS: 'sms@sms.example',
+    DRAIN_SECONDS: '5s',
     METRICS_PORT: production.settings.PORT,
   };
   const lines = await complaintsAbout({...wrong, S3_BUCKET: 'pictures'});
   const aboutUploads = ['S3_URL', 'S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY', 'UPLOADS_FOLDER'];
   expect(namesIn(lines)).toEqual([...Object.keys(wrong), ...aboutUploads].sort());
+  expect(lines).toContain('DRAIN_SECONDS: must be a number');
   expect(lines.join()).not.toMatch(new RegExp(`pass#word|abab|${wrong.CARRIER_SECRET}`));
 });
 
@@ -98,6 +100,11 @@ test('the operator command gives and takes the role at once, and is logged', asy
     stderr: expect.stringMatching(/^Usage/),
   });
   await run('add', person.phone);
+  expect((await run('add', person.phone)).stdout).toContain('is already an operator');
+  expect(await run('remove', '0912 000 404')).toMatchObject({
+    exitCode: 1,
+    stderr: expect.stringContaining('0912 000 404 is not an operator'),
+  });
   expect((await person.send(auditLogRoute)).status).toBe(200);
   await run('remove', person.phone);
   expect((await person.send(auditLogRoute)).status).toBe(403);
