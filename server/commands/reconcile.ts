@@ -5,9 +5,14 @@ import {openDatabase} from '../platform/database';
 import {databaseSettings} from '../platform/settings';
 import {reconcile} from '../usecases/money/reconcile';
 
-function giveUp(why: string): never {
-  const example = 'postgres://USER:PASSWORD@HOST:5432/tanxuong';
-  console.error(`${why}. Run it as: DATABASE_URL=${example} npm run reconcile`);
+const SET_ADDRESS =
+  'Run it as: DATABASE_URL=postgres://USER:PASSWORD@HOST:5432/tanxuong npm run reconcile';
+const MIGRATE = "If this is the market's database, it is behind this release: run npm run migrate";
+/** PostgreSQL's codes for an unknown table, column and function. */
+const NOT_IN_SCHEMA = new Set<unknown>(['42P01', '42703', '42883']);
+
+function giveUp(why: string, remedy = SET_ADDRESS): never {
+  console.error(`${why}. ${remedy}`);
   process.exit(2);
 }
 
@@ -17,7 +22,12 @@ const url =
 const database = openDatabase({url, connections: 1}, systemClock, pino());
 const {totals, differences} = await reconcile(database)
   .finally(database.close)
-  .catch((error: Error) => giveUp(`The books could not be read (${error.message})`));
+  .catch(({message, code}: NodeJS.ErrnoException) =>
+    giveUp(
+      `The books could not be read (${message})`,
+      NOT_IN_SCHEMA.has(code) ? MIGRATE : SET_ADDRESS,
+    ),
+  );
 
 for (const {account, total} of totals) {
   console.log(`${account.padEnd(10)} ${formatVnd(total).padStart(24)}`);

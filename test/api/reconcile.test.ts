@@ -1,6 +1,6 @@
 import {execa} from 'execa';
 import {expect, onTestFinished, test} from 'vitest';
-import {withConnection} from '../../dev/server/postgres';
+import {createDatabase, withConnection} from '../../dev/server/postgres';
 import {DAY} from '../../models/time';
 import {raw} from '../../server/platform/database';
 import {findDifferences} from '../../server/records/reconciliation';
@@ -95,6 +95,17 @@ test.for([
   const {exitCode, stderr} = await reconcile(url);
   expect(exitCode).toBe(2);
   expect(stderr).toMatch(/^.*DATABASE_URL=postgres:\S+\/tanxuong npm run reconcile$/);
+});
+
+test('a database that is behind the release is told to migrate, and then reconciles', async () => {
+  const DATABASE_URL = unusedDatabaseUrl();
+  await createDatabase(DATABASE_URL);
+  expect(await reconcile(DATABASE_URL)).toMatchObject({
+    exitCode: 2,
+    stderr: expect.stringMatching(/^.*npm run migrate$/),
+  });
+  await execa({env: {DATABASE_URL}})`npm run --silent migrate`;
+  expect((await reconcile(DATABASE_URL)).exitCode).toBe(0);
 });
 
 test('with nothing set, the command is handed the address that `npm run dev` uses', async () => {
