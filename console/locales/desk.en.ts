@@ -19,11 +19,11 @@ export const today: typeof vi.today = {
 
 export const find: typeof vi.find = {
   title: 'Find',
-  placeholder: 'Phone, order code or tracking code',
+  placeholder: 'Phone or code',
   action: 'Search',
   invitation: 'Find a user or an order',
   nothing: 'No user or order matches',
-  hint: 'Type the whole of the phone that they sign in with, the order’s code or a tracking code.',
+  hint: 'Type the full phone number that they sign in with, an order code or a tracking code.',
   deleted: 'Deleted account',
   none: 'None',
   membership: 'Membership',

@@ -17,7 +17,7 @@ export const today = {
 
 export const find = {
   title: 'Tra cứu',
-  placeholder: 'Số điện thoại, mã đơn hoặc mã vận đơn',
+  placeholder: 'Điện thoại hoặc mã',
   action: 'Tìm',
   invitation: 'Tìm một người dùng hoặc đơn hàng',
   nothing: 'Không có người dùng hay đơn hàng nào khớp',

@@ -21,7 +21,7 @@ export const disputes: typeof vi = {
   confirm: 'Decide',
   decided: 'Order {{code}} is decided',
   return: {
-    action: 'Approve the return',
+    action: 'Approve return',
     question: 'Let the buyer return the goods?',
     consequences:
       'The carrier is booked now, and the buyer has 7 days to send the parcel. Once it is back, the buyer is refunded {{amount}}.',

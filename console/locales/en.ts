@@ -40,7 +40,7 @@ export const en: typeof vi = {
     },
     openedAt: 'Applied at {{moment}}',
     taxCode: 'Tax code',
-    personalNumber: 'Personal number',
+    personalNumber: 'Personal ID number',
     ownerPhone: 'Owner’s phone',
     verifiedAt: 'Verified on',
     pickup: 'Pickup address',

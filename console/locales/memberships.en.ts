@@ -3,7 +3,7 @@ import type {memberships as vi} from './memberships.vi';
 export const memberships: typeof vi = {
   title: 'Members',
   tabs: {sold: 'Cards sold', plans: 'Plans and referrals'},
-  search: 'Phone number or payment reference',
+  search: 'Phone or reference',
   empty: 'No card has been sold',
   emptyHint: 'Cards bought in the app, and those that you record, appear here.',
   noMatch: 'No card found',

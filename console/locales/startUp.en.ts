@@ -21,7 +21,7 @@ export const startUp: typeof vi = {
       blocks: 'With nobody to confirm that money came, Checkout offers no transfers.',
     },
     appStores: {
-      title: 'Say where the app is installed from',
+      title: 'Add the app’s download links',
       blocks: 'Until then a shared page has no button to install the app.',
     },
     appLinks: {

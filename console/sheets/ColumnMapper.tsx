@@ -49,7 +49,7 @@ export function ColumnMapper({
     <ScrollBody>
       <Notice icon="table-column" title={t('title')} text={t('hint')} />
       <Card>
-        <Stack row wrap align="flex-start">
+        <Stack row wrap gap={20} align="flex-start">
           {sheet.fields.map(({name, label}) => (
             <Column key={name}>
               <SelectField

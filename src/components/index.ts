@@ -38,6 +38,7 @@ export {SearchBox, SearchButton} from './SearchBox';
 export {Segments} from './Segments';
 export {SelectBox} from './SelectBox';
 export {SelectField} from './SelectField';
+export {SendButton} from './SendButton';
 export {Sheet} from './Sheet';
 export {CardSkeleton, Loading, Skeleton} from './Skeleton';
 export {Stack} from './Stack';

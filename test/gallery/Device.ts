@@ -8,6 +8,7 @@ import {meRoute, refreshRoute} from '../../models/accounts';
 import type {Language} from '../../models/language';
 import {SECOND} from '../../models/time';
 import {i18n} from '../../src/locales';
+import {en} from '../../src/locales/en';
 import {HARMLESS} from '../support/chromium';
 
 export const IN_PAGE_SCRIPTS = [
@@ -17,6 +18,9 @@ export const IN_PAGE_SCRIPTS = [
 const LONGEST_WAIT = 5 * SECOND;
 const TALLEST = 1500;
 const EXPECTED = [...HARMLESS, /Failed to load resource: .*status of 500/];
+
+// The app loads English only when it is chosen.
+i18n.addResourceBundle('en', 'translation', en);
 
 export interface Look {
   theme: 'dark' | 'light';
@@ -36,6 +40,8 @@ interface Visit {
   site: 'app' | 'console';
   phone?: string;
   language: Language;
+  /** That of its first picture: a change of theme is missed while the page is starting. */
+  colorScheme: Look['theme'];
   /** Every call fails but those that keep the user signed in. */
   failing: boolean;
 }
@@ -59,8 +65,8 @@ export class Device {
   }
 
   static async open(browser: Browser, visit: Visit, link: string) {
-    const {url, site, phone, language, failing} = visit;
-    const page = await browser.newPage({baseURL: url});
+    const {url, site, phone, language, colorScheme, failing} = visit;
+    const page = await browser.newPage({baseURL: url, colorScheme});
     for (const path of IN_PAGE_SCRIPTS) {
       await page.addInitScript({path});
     }
@@ -130,10 +136,11 @@ export class Device {
     await this.rest();
   }
 
-  async show({theme, width, height, whole}: Look) {
+  async show({theme, width, height, whole}: Look, offline = false) {
     await this.page.emulateMedia({colorScheme: theme});
-    // React Native Web can miss a change of theme that comes in one frame with a change of size.
+    // React Native Web can miss a change of theme that comes in one frame with another change.
     await this.page.evaluate('gallery.isAtRest()');
+    await this.page.context().setOffline(offline);
     await this.page.setViewportSize({width, height});
     await this.rest();
     const hidden = whole ? await this.page.evaluate<number>('gallery.hiddenHeight()') : 0;
@@ -141,10 +148,6 @@ export class Device {
       await this.page.setViewportSize({width, height: Math.min(TALLEST, height + hidden)});
       await this.rest();
     }
-  }
-
-  async setOffline(offline: boolean) {
-    await this.page.context().setOffline(offline);
   }
 
   async inspect(forAccess: boolean) {

@@ -75,11 +75,25 @@
     );
   }
 
+  const ruler = document.createElement('canvas').getContext('2d');
+
+  function cutsPlaceholder(input) {
+    const {fontWeight, fontSize, fontFamily, paddingLeft, paddingRight} = getComputedStyle(input);
+    ruler.font = `${fontWeight} ${fontSize} ${fontFamily}`;
+    const room = input.clientWidth - parseFloat(paddingLeft) - parseFloat(paddingRight);
+    return !input.value && ruler.measureText(input.placeholder).width > room + 1;
+  }
+
   function layoutFindings() {
     const found = [];
     for (const text of textsIn(top())) {
       const kinds = [cutOf(text), RAW.test(text.data) && 'raw', breaksAWord(text) && 'split word'];
       found.push(...kinds.filter(Boolean).map(kind => ({kind, what: text.data.slice(0, 60)})));
+    }
+    for (const input of [...top().querySelectorAll('input[placeholder]')].filter(shown)) {
+      if (cutsPlaceholder(input)) {
+        found.push({kind: 'cut placeholder', what: input.placeholder});
+      }
     }
     for (const target of [...top().querySelectorAll(TARGETS)].filter(shown)) {
       const {width, height} = target.getBoundingClientRect();

@@ -60,15 +60,13 @@ function note(where: string, found: Finding[]) {
 
 async function photograph(device: Device, round: Round, scene: Scene) {
   const shots = round.shotsOf(scene);
-  await device.setOffline(false);
   await device.show({...shots[0], whole: false});
   await device.follow(scene.link(markets.ids));
   for (const key of scene.press) {
     await device.press(key);
   }
   for (const {state, ...look} of shots) {
-    await device.setOffline(state === 'offline' || state === 'unreachable');
-    await device.show(look);
+    await device.show(look, state === 'offline' || state === 'unreachable');
     const kind = `${state}-${round.language}-${look.theme}-${look.width}`;
     // Vietnamese comes in both themes, and English has the same roles.
     note(`${scene.name} ${kind}`, await device.inspect(round.language === 'vi'));
@@ -83,10 +81,19 @@ async function photograph(device: Device, round: Round, scene: Scene) {
 
 async function play(round: Round) {
   const {site, as, market, language, failing} = round;
-  const visit = {url: markets.urls[market], site, phone: phones[as], language, failing};
-  const device = await Device.open(browser, visit, round.scenes[0].link(markets.ids));
+  const [first] = round.scenes;
+  const colorScheme = round.shotsOf(first)[0].theme;
+  const visit = {
+    url: markets.urls[market],
+    site,
+    phone: phones[as],
+    language,
+    colorScheme,
+    failing,
+  };
+  const device = await Device.open(browser, visit, first.link(markets.ids));
   if (as === 'operator') {
-    await device.show({theme: 'dark', width: 1280, height: 860});
+    await device.show({theme: colorScheme, width: 1280, height: 860});
     expectEntriesFor(await device.sidebarPages(), consolePages);
   }
   for (const scene of round.scenes) {

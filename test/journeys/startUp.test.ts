@@ -7,7 +7,7 @@ const market = await openMarketInBrowser({unconnected: true});
 test('the start-up list leads to what is unset, and goes once all is set', async () => {
   const page = await market.openConsole('', {as: market.operator, language: 'en'});
   await page.getByText('With no shipping price, nobody can place an order.').first().waitFor();
-  await press(page, /^Say where the app is installed from/);
+  await press(page, /^Add the app’s download links/);
   await page.getByText('PLAY_STORE_URL').first().waitFor();
   await press(page, 'Close');
 

@@ -18,7 +18,6 @@ import {
   FormField,
   FormNumberField,
   RadioRow,
-  Segments,
 } from '../../../src/components';
 import {useToast} from '../../../src/context/ToastContext';
 import {useApiForm} from '../../../src/hooks/useApiForm';
@@ -126,15 +125,16 @@ export function RecordSheet({onClose}: {onClose: () => void}): ReactElement {
       )}
       <FormField control={control} name="phone" label={t('record.phone')} inputMode="tel" />
       <FieldFrame label={t('record.plan')} error={plan.fieldState.error?.message}>
-        <Segments
-          label={t('record.plan')}
-          options={plans.map(({id, years, priceVnd}) => ({
-            value: id,
-            label: `${t('plan', {count: years})} · ${formatVnd(priceVnd)}`,
-          }))}
-          value={plan.field.value}
-          onChange={plan.field.onChange}
-        />
+        <Card role="radiogroup" aria-label={t('record.plan')}>
+          {plans.map(({id, years, priceVnd}) => (
+            <RadioRow
+              key={id}
+              title={`${t('plan', {count: years})} · ${formatVnd(priceVnd)}`}
+              checked={id === plan.field.value}
+              onPress={() => plan.field.onChange(id)}
+            />
+          ))}
+        </Card>
       </FieldFrame>
       {settings.data?.referralsOn && (
         <FormField control={control} name="referralCode" label={t('record.code')} />

@@ -82,7 +82,7 @@ export function StoreCard({store, onDecide}: Props): ReactElement {
           text={t('because', {reason: store.statusReason})}
         />
       ) : null}
-      <Stack row justify="flex-end" style={styles.actions}>
+      <Stack row wrap justify="flex-end" style={styles.actions}>
         {store.verifiedAt && <StoreStatements id={store.id} name={store.name} />}
         {decisionsFor[standing].map(decision => (
           <Button
@@ -113,5 +113,5 @@ const styles = StyleSheet.create({
   card: {flexGrow: 1, padding: 18},
   name: {flexShrink: 1},
   actions: {marginTop: 'auto', paddingTop: 6},
-  action: {maxWidth: 170},
+  action: {minWidth: 110, maxWidth: 170},
 });

@@ -54,7 +54,7 @@ export const imports: typeof vi = {
     title: 'Problems',
     count_one: '{{total}} problem',
     count_other: '{{total}} problems',
-    hint: 'These rows are left out. Mend them and import the whole file again: nothing is doubled.',
+    hint: 'These rows are left out. Fix them and import the whole file again: nothing is added twice.',
     row: 'Row {{row}}',
     none: 'This file has no problems',
   },

@@ -56,7 +56,7 @@ export const goLive: typeof vi.goLive = {
   none: 'No streams here yet',
   noneHint: 'Show your goods from the factory floor. A viewer’s “chốt” fills their cart.',
   create: 'New stream',
-  notApproved: 'Your store cannot go live',
+  notApproved: 'Your store can’t go live for now',
   standing: {
     pending: 'Your application is being reviewed. You can go live as soon as it is approved.',
     turnedDown: 'Your application was turned down. Correct it and send it again.',

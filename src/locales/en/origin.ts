@@ -5,7 +5,7 @@ export const origin: typeof vi = {
   ...originTexts.en,
   screen: 'Origin',
   scanHint: 'Scan the code on the parcel',
-  aim: 'Hold the QR in the label’s corner inside the frame',
+  aim: 'Point the camera at the QR on the label',
   notOurs: 'This QR is not from Tận Xưởng, so it was not opened.',
   denied: 'The camera is not allowed',
   deniedHint: 'Allow the camera in your settings to scan, or type the code below.',

@@ -26,7 +26,7 @@ export const profile: typeof vi = {
   notices: {
     title: 'Alerts',
     name: 'Notification settings',
-    hint: 'Choose what you hear, and where',
+    hint: 'Choose what you are told, and how',
     channels: {app: 'App', email: 'E-mail'},
     quietHint: 'What you turn off still reaches your inbox, silently.',
     topics: {
@@ -38,7 +38,7 @@ export const profile: typeof vi = {
       reviews: {title: 'Reviews', subtitle: 'New reviews and replies'},
       membership: {title: 'Membership', subtitle: 'Renewal and commission'},
       community: {title: 'Community', subtitle: 'Replies and support answers'},
-      lives: {title: 'Live streams', subtitle: 'When one you asked to be reminded of starts'},
+      lives: {title: 'Live streams', subtitle: 'Reminders that you have set'},
       support: {title: 'Support', subtitle: 'Answers from our staff'},
       security: {
         title: 'Security notices are always on',

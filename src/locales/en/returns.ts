@@ -5,7 +5,7 @@ export const returns: typeof vi = {
   mine: 'Returns and refunds',
   one: 'Return request',
   ask: 'Return',
-  askedOn: 'Return of {{date}}',
+  askedOn: 'Return requested {{date}}',
   askedBecause: 'Reason: {{reason}}',
   reason: 'Reason',
   photos: 'Photos',

@@ -34,10 +34,10 @@ export const reviews: typeof vi = {
       of4: 'Good',
       of5: 'Excellent',
     },
-    text: 'Your words (optional)',
-    textExample: 'Is it as described? How is it in use?',
+    text: 'Comment (optional)',
+    textExample: 'Is it as described? How well does it work?',
     photos: 'Photos',
-    photosHint: 'Anyone can see them. Keep the label with your address out of view.',
+    photosHint: 'Anyone can see them. Keep your address label out of view.',
     shownAs:
       'Your review is public under the name “{{name}}”, without your phone number, and cannot be edited once sent.',
     send: 'Send review',

@@ -11,7 +11,7 @@ export const overview: typeof vi.overview = {
   orders: 'Orders',
   orderCount_one: '{{count}} order',
   orderCount_other: '{{count}} orders',
-  versus: 'vs before',
+  versus: 'vs previous',
   repeatBuyers: 'Repeat buyers',
   chart: 'Revenue by day',
   units: {

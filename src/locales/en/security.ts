@@ -21,7 +21,7 @@ export const security: typeof vi = {
     now: 'Now',
     signOut: 'Sign out',
     signOutOne: 'Sign out {{name}}',
-    signOutOthers: 'Sign out all others',
+    signOutOthers: 'Sign out other devices',
     signOutMessage:
       'It takes effect at once. If a device was not yours, check your bank account and linked accounts too.',
     signedOut: 'Signed out remotely',

@@ -27,7 +27,7 @@ export const stock: typeof vi = {
     adjusted: 'Adjusted by you',
     restocked: 'Restocked',
     imported: 'Counted from a file',
-    reserved: 'Sold in {{code}}',
+    reserved: 'Sold · {{code}}',
     released: 'Put back from {{code}}',
     returned: 'Returned from {{code}}',
   },

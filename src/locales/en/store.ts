@@ -52,6 +52,6 @@ export const store: typeof vi = {
     draftsHint: 'Add photos, prices and stock, and save drafts.',
     sell: 'Sell once approved',
     sellHint: 'Publish your drafts from the Products tab.',
-    start: 'Prepare a product',
+    start: 'Draft a product',
   },
 };

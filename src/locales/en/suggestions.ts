@@ -12,7 +12,7 @@ export const suggestions: typeof vi = {
   },
   details: {newFactory: 'Just joined us', newest: 'Listed lately'},
   consent: {
-    title: 'Suggest from what you view?',
+    title: 'Suggestions based on what you view?',
     hint: 'We would remember the products you open for 90 days. You can turn it off in Profile.',
     yes: 'Allow',
     no: 'No thanks',

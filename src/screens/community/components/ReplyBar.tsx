@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import {writeReplyRoute} from '../../../../models/community';
-import {BottomBar, ErrorNotice, FormField, IconButton, Stack} from '../../../components';
+import {BottomBar, ErrorNotice, FormField, SendButton, Stack} from '../../../components';
 import {useToast} from '../../../context/ToastContext';
 import {useApiForm} from '../../../hooks/useApiForm';
 import {LeaveGuard} from '../../../navigations/LeaveGuard';
@@ -27,7 +27,7 @@ export function ReplyBar({postId}: {postId: string}): ReactElement {
     <BottomBar>
       <Stack fill gap={8}>
         <ErrorNotice {...form.failure} />
-        <Stack row gap={4} align="flex-start">
+        <Stack row gap={8} align="flex-start">
           <Stack fill>
             <FormField
               multiline
@@ -39,13 +39,9 @@ export function ReplyBar({postId}: {postId: string}): ReactElement {
             />
           </Stack>
           <View style={styles.send}>
-            <IconButton
-              icon="send"
-              size={28}
-              tone="primary"
+            <SendButton
               label={t('community.reply.send')}
-              disabled={!form.unsaved || isSubmitting}
-              onPress={form.submit}
+              onPress={form.unsaved && !isSubmitting ? form.submit : undefined}
             />
           </View>
         </Stack>
@@ -57,5 +53,5 @@ export function ReplyBar({postId}: {postId: string}): ReactElement {
 
 const styles = StyleSheet.create({
   input: {minHeight: 0, maxHeight: 130, paddingTop: 8, paddingBottom: 8},
-  send: {marginTop: 26},
+  send: {marginTop: 24},
 });

@@ -4,13 +4,12 @@ import {TextInput, type TextInputKeyPressEvent, View} from 'react-native';
 import {LONGEST_MESSAGE, messageTextSchema} from '../../../../models/chat';
 import {groupDigits} from '../../../../models/money';
 import {wordedIn} from '../../../../models/problems';
-import {BottomBar, FieldError, Icon, Stack, Text, Touchable} from '../../../components';
+import {BottomBar, FieldError, SendButton, Stack, Text} from '../../../components';
 import {useFieldStyles} from '../../../components/FieldFrame';
 import {makeStyles, useTheme} from '../../../context/ThemeContext';
 import {useSettings} from '../../../hooks/useStore';
 
 const COUNT_FROM = LONGEST_MESSAGE - 200;
-const HEIGHT = 48;
 
 interface Props {
   text: string;
@@ -66,13 +65,7 @@ export function Composer({text, onChangeText, onSend, busy}: Props): ReactElemen
               style={[field.input, styles.words, styles.input]}
             />
           </View>
-          <Touchable
-            aria-label={t('support.send')}
-            disabled={!send}
-            onPress={send}
-            style={[styles.send, !send && styles.disabled]}>
-            <Icon name="send" size={22} tone="onFill" />
-          </Touchable>
+          <SendButton label={t('support.send')} onPress={send} />
         </Stack>
         <FieldError error={problem} />
         {text.length > COUNT_FROM && (
@@ -104,13 +97,4 @@ const useStyles = makeStyles(({colors}) => ({
     paddingBottom: 12,
     textAlignVertical: 'top',
   },
-  send: {
-    width: HEIGHT,
-    height: HEIGHT,
-    borderRadius: 16,
-    alignItems: 'center',
-    justifyContent: 'center',
-    backgroundColor: colors.primaryFill,
-  },
-  disabled: {opacity: 0.45},
 }));
