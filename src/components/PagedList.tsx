@@ -108,6 +108,7 @@ export function PagedList<Item extends {id: string}>({
     <FlashList
       data={rows}
       tabIndex={0}
+      contentContainerStyle={rows.length === 0 ? styles.filling : undefined}
       CellRendererComponent={ListCell}
       {...useSeenRows(rows, onSeen)}
       keyExtractor={row => row.map(item => item.id).join()}
@@ -154,6 +155,7 @@ export function PagedList<Item extends {id: string}>({
 }
 
 const styles = StyleSheet.create({
+  filling: {flexGrow: 1},
   row: {flexDirection: 'row'},
   top: {paddingHorizontal: layout.gutter, paddingTop: layout.gutter, gap: layout.gap},
 });

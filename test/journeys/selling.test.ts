@@ -36,7 +36,7 @@ async function chooseArea(page: Page, picker: string, typed: string, shown: RegE
 test('Approved store', async () => {
   const seller = await market.seller();
   const page = await market.openApp('seller/products', {as: seller});
-  await press(page, 'Thêm sản phẩm');
+  await press(page, 'Tạo sản phẩm đầu tiên');
   await addPhoto(page, photo);
   await field(page, 'Tên sản phẩm').fill('Bình gốm nung củi');
   await press(page, 'Danh mục');

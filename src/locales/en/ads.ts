@@ -4,7 +4,6 @@ export const ads: typeof vi.ads = {
   title: 'Ads',
   label: 'Ad',
   create: 'New ad',
-  advertise: 'Choose a product',
   none: 'Advertise for free',
   noneHere: 'No ads here',
   noneHint: 'Show a product on Home and in the searches that it suits.',

@@ -3,7 +3,7 @@ import type {sellerProducts as vi} from '../vi/sellerProducts';
 export const sellerProducts: typeof vi = {
   search: 'Search your products',
   add: 'Add a product',
-  addFirst: 'Create your first product',
+  addFirst: 'Add your first product',
   status: {
     active: 'On sale',
     draft: 'Draft',

@@ -2,7 +2,6 @@ export const ads = {
   title: 'Quảng cáo',
   label: 'Quảng cáo',
   create: 'Tạo quảng cáo',
-  advertise: 'Chọn sản phẩm',
   none: 'Quảng cáo không mất phí',
   noneHere: 'Không có quảng cáo nào ở đây',
   noneHint: 'Đưa sản phẩm lên Trang chủ và vào những lượt tìm kiếm phù hợp.',

@@ -65,7 +65,7 @@ export function GroupScreen({route, navigation}: ScreenProps<'Group'>): ReactEle
             ) : (
               posts.isSuccess && <ErrorNotice error={error} onRetry={refetch} />
             )}
-            <SectionHeading title={t('community.latest')} />
+            {(group || posts.currentData) && <SectionHeading title={t('community.latest')} />}
           </ListTop>
         }
         renderItem={post => (

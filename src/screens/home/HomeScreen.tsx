@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {EmptyState, IconButton, SearchButton, SectionHeading, Stack} from '../../components';
+import {IconButton, SearchButton, SectionHeading, Stack} from '../../components';
 import {useOpenTab} from '../../hooks/useOpenTab';
 import {useAppDispatch} from '../../hooks/useStore';
 import {AppScreen} from '../../navigations/AppScreen';
@@ -14,6 +14,7 @@ import {DealStrip} from '../membership/components/DealStrip';
 import {ProductGrid} from '../product/components/ProductGrid';
 import {ConsentCard} from '../suggestions/ConsentCard';
 import {Categories} from './components/Categories';
+import {NoProducts} from './components/NoProducts';
 import {useHomeFeed} from './useHomeFeed';
 
 function PlainSections({
@@ -77,14 +78,7 @@ export function HomeScreen(): ReactElement {
             hasProducts={!!products.currentData?.pages[0]?.items.length}
           />
         }
-        empty={
-          <EmptyState
-            icon="factory"
-            title={t('catalogue.home.empty')}
-            message={t('catalogue.home.emptyHint')}
-            action={{label: t('catalogue.home.sell'), onPress: () => openTab('SellerProducts')}}
-          />
-        }
+        empty={<NoProducts />}
       />
     </AppScreen>
   );

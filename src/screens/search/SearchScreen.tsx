@@ -7,6 +7,7 @@ import {AppScreen} from '../../navigations/AppScreen';
 import type {ScreenProps} from '../../navigations/routes';
 import {layout} from '../../utils/theme';
 import {useAds} from '../ads/useAds';
+import {NoProducts} from '../home/components/NoProducts';
 import {ProductGrid} from '../product/components/ProductGrid';
 import {Filters, noFilters} from './components/Filters';
 import {Hints} from './components/Hints';
@@ -95,7 +96,7 @@ export function SearchScreen({route, navigation}: ScreenProps<'Search'>): ReactE
         }
         empty={
           Object.values(filters).every(value => value === undefined) ? (
-            <EmptyState icon="factory" title={t('catalogue.home.empty')} />
+            <NoProducts />
           ) : (
             <EmptyState
               icon="magnify-close"

@@ -22,6 +22,8 @@ export function AdsScreen({navigation}: ScreenProps<'Ads'>): ReactElement {
   const [end] = useEndCampaignMutation();
   const [discard] = useDeleteCampaignMutation();
   const campaigns = useCampaignsInfiniteQuery({status: tab === 'all' ? undefined : tab});
+  const create = {label: t('ads.create'), onPress: () => openForm()};
+  const floats = campaigns.currentData?.pages[0]?.items.length !== 0;
   useRefetchOnReturn(campaigns);
 
   // What is saved may belong under another tab.
@@ -64,9 +66,9 @@ export function AdsScreen({navigation}: ScreenProps<'Ads'>): ReactElement {
     <AppScreen
       title={t('ads.title')}
       savedAt={campaigns.fulfilledTimeStamp}
-      footer={<AddButton label={t('ads.create')} onPress={() => openForm()} />}>
+      footer={floats && <AddButton {...create} />}>
       <PagedList
-        underAddButton
+        underAddButton={floats}
         query={campaigns}
         header={
           <ChipTabs
@@ -83,7 +85,7 @@ export function AdsScreen({navigation}: ScreenProps<'Ads'>): ReactElement {
             icon="bullhorn-outline"
             title={t(tab === 'all' ? 'ads.none' : 'ads.noneHere')}
             message={t('ads.noneHint')}
-            action={{label: t('ads.advertise'), onPress: () => openForm()}}
+            action={create}
           />
         }
         renderItem={campaign => (

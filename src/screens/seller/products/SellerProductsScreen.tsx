@@ -32,6 +32,9 @@ export function SellerProductsScreen({navigation}: ScreenProps<'SellerProducts'>
   const q = useDebounced(typed.trim());
   const products = useMyProductsInfiniteQuery({q, status: tab === 'all' ? undefined : tab});
   const add = {label: t('sellerProducts.add'), onPress: () => navigation.navigate('ProductForm')};
+  const filtered = q !== '' || tab !== 'all';
+  // An empty catalogue has a button of its own, which the floating one would cover.
+  const floats = filtered || products.currentData?.pages[0]?.items.length !== 0;
   useRefetchOnReturn(products);
 
   function showAll(): void {
@@ -39,21 +42,20 @@ export function SellerProductsScreen({navigation}: ScreenProps<'SellerProducts'>
     setTab('all');
   }
 
-  const empty =
-    q || tab !== 'all' ? (
-      <EmptyState
-        icon="magnify"
-        title={t('sellerProducts.noMatch')}
-        action={{label: t('sellerProducts.showAll'), onPress: showAll}}
-      />
-    ) : (
-      <EmptyState
-        icon="tag-plus-outline"
-        title={t('sellerProducts.none')}
-        message={t('sellerProducts.noneHint')}
-        action={{...add, label: t('sellerProducts.addFirst')}}
-      />
-    );
+  const empty = filtered ? (
+    <EmptyState
+      icon="magnify"
+      title={t('sellerProducts.noMatch')}
+      action={{label: t('sellerProducts.showAll'), onPress: showAll}}
+    />
+  ) : (
+    <EmptyState
+      icon="tag-plus-outline"
+      title={t('sellerProducts.none')}
+      message={t('sellerProducts.noneHint')}
+      action={{...add, label: t('sellerProducts.addFirst')}}
+    />
+  );
 
   return (
     <AppScreen
@@ -70,9 +72,9 @@ export function SellerProductsScreen({navigation}: ScreenProps<'SellerProducts'>
           onChangeText={setTyped}
         />
       }
-      footer={<AddButton {...add} />}>
+      footer={floats && <AddButton {...add} />}>
       <PagedList
-        underAddButton
+        underAddButton={floats}
         query={products}
         empty={empty}
         header={
