@@ -1,3 +1,4 @@
+import {readFileSync} from 'node:fs';
 import sharp, {type OverlayOptions} from 'sharp';
 
 const SHEET = {width: 2000, height: 1800};
@@ -41,7 +42,8 @@ export async function writeContactSheets(name: string, photos: Photo[]) {
   for (const [at, placed] of arrange(photos).entries()) {
     const layers = placed.flatMap(({path, caption, left, top}): OverlayOptions[] => [
       {input: {text: {text: caption, font: 'sans bold 15', rgba: true}}, left, top: top + 4},
-      {input: path, left, top: top + CAPTION},
+      // The server, which runs in this process, stops sharp from opening files.
+      {input: readFileSync(path), left, top: top + CAPTION},
     ]);
     await canvasFor(placed, GAP, '#C9CEDC')
       .composite(layers)

@@ -20,18 +20,22 @@ import {useHomeFeed} from './useHomeFeed';
 function PlainSections({
   suggested,
   hasProducts,
+  failed,
 }: {
   suggested: boolean;
   hasProducts: boolean;
+  failed: boolean;
 }): ReactElement {
   const {t} = useTranslation();
   return (
     <Stack gap={4} style={styles.header}>
       <LiveStrip />
-      {!suggested && <Categories />}
+      {!suggested && <Categories failureShown={failed} />}
       <DealStrip />
       {hasProducts && <ConsentCard />}
-      <SectionHeading title={t(suggested ? 'suggestions.title' : 'catalogue.home.newest')} />
+      {!failed && (
+        <SectionHeading title={t(suggested ? 'suggestions.title' : 'catalogue.home.newest')} />
+      )}
     </Stack>
   );
 }
@@ -75,6 +79,7 @@ export function HomeScreen(): ReactElement {
         header={
           <Sections
             suggested={products.suggested}
+            failed={!!products.error && !products.currentData}
             hasProducts={!!products.currentData?.pages[0]?.items.length}
           />
         }

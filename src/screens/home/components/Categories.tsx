@@ -25,8 +25,13 @@ function brokenAtComma(name: string): string {
   return name.replace(/, (?=[^,]*$)/, ',\n');
 }
 
+interface Props {
+  /** The screen already says that it could not load, and offers the retry. */
+  failureShown: boolean;
+}
+
 /** The most popular categories, and a sheet with all of them. */
-export function Categories(): ReactElement {
+export function Categories({failureShown}: Props): ReactElement | null {
   const {t} = useTranslation();
   const openTab = useOpenTab();
   const {currentData, error, refetch} = useCategoriesQuery(allCategories, {
@@ -56,6 +61,9 @@ export function Categories(): ReactElement {
     );
   }
 
+  if (failureShown && !currentData) {
+    return null;
+  }
   return (
     <>
       <SectionHeading

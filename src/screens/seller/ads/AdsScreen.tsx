@@ -23,7 +23,7 @@ export function AdsScreen({navigation}: ScreenProps<'Ads'>): ReactElement {
   const [discard] = useDeleteCampaignMutation();
   const campaigns = useCampaignsInfiniteQuery({status: tab === 'all' ? undefined : tab});
   const create = {label: t('ads.create'), onPress: () => openForm()};
-  const floats = campaigns.currentData?.pages[0]?.items.length !== 0;
+  const floats = !!campaigns.currentData?.pages[0]?.items.length;
   useRefetchOnReturn(campaigns);
 
   // What is saved may belong under another tab.

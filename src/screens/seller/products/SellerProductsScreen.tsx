@@ -32,9 +32,8 @@ export function SellerProductsScreen({navigation}: ScreenProps<'SellerProducts'>
   const q = useDebounced(typed.trim());
   const products = useMyProductsInfiniteQuery({q, status: tab === 'all' ? undefined : tab});
   const add = {label: t('sellerProducts.add'), onPress: () => navigation.navigate('ProductForm')};
-  const filtered = q !== '' || tab !== 'all';
-  // An empty catalogue has a button of its own, which the floating one would cover.
-  const floats = filtered || products.currentData?.pages[0]?.items.length !== 0;
+  // An empty or failed list has a button of its own, which the floating one would cover.
+  const floats = !!products.currentData?.pages[0]?.items.length;
   useRefetchOnReturn(products);
 
   function showAll(): void {
@@ -42,20 +41,21 @@ export function SellerProductsScreen({navigation}: ScreenProps<'SellerProducts'>
     setTab('all');
   }
 
-  const empty = filtered ? (
-    <EmptyState
-      icon="magnify"
-      title={t('sellerProducts.noMatch')}
-      action={{label: t('sellerProducts.showAll'), onPress: showAll}}
-    />
-  ) : (
-    <EmptyState
-      icon="tag-plus-outline"
-      title={t('sellerProducts.none')}
-      message={t('sellerProducts.noneHint')}
-      action={{...add, label: t('sellerProducts.addFirst')}}
-    />
-  );
+  const empty =
+    q || tab !== 'all' ? (
+      <EmptyState
+        icon="magnify"
+        title={t('sellerProducts.noMatch')}
+        action={{label: t('sellerProducts.showAll'), onPress: showAll}}
+      />
+    ) : (
+      <EmptyState
+        icon="tag-plus-outline"
+        title={t('sellerProducts.none')}
+        message={t('sellerProducts.noneHint')}
+        action={{...add, label: t('sellerProducts.addFirst')}}
+      />
+    );
 
   return (
     <AppScreen
