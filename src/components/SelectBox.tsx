@@ -43,7 +43,7 @@ export function SelectBox({
         }}
         style={[field.box, !!error && field.wrong, disabled && styles.disabled]}>
         <Text tone={chosen ? 'text' : 'muted'} numberOfLines={2} style={styles.value}>
-          {shown ?? t('common.choose')}
+          {shown}
         </Text>
         <Icon name="chevron-down" tone="muted" />
       </Touchable>

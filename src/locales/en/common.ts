@@ -22,7 +22,6 @@ export const common: typeof vi = {
   search: 'Search',
   clearSearch: 'Clear search',
   noMatches: 'Nothing matches. Try another word.',
-  choose: 'Choose',
   chooseOne: 'Please choose one',
   quantity: 'Quantity',
   decrease: 'Decrease quantity',
