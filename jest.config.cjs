@@ -18,7 +18,8 @@ module.exports = {
   setupFilesAfterEnv: ['<rootDir>/test/screens/support/setup.ts'],
   // Waiting costs no real time, and a slow machine cannot make a test fail.
   fakeTimers: {enableGlobally: true, doNotFake: ['nextTick', 'queueMicrotask']},
-  // Jest would leave a core idle, which is half of a small machine.
-  maxWorkers: 2,
+  // It runs beside Vitest, and a second worker would compile React Native again.
+  maxWorkers: 1,
+  workerIdleMemoryLimit: '1500MB',
   testTimeout: 120000,
 };
