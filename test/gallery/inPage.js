@@ -154,5 +154,8 @@
     );
   }
 
+  // React reports an error that it recovered from by a number, with the real one as its cause.
+  addEventListener('error', ({error}) => error?.cause && console.error(error.cause));
+
   window.gallery = {layoutFindings, accessFindings, hiddenHeight, isAtRest};
 })();

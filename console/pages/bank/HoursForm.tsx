@@ -134,6 +134,6 @@ function ShiftRow({day, shift, error, onChange}: RowProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  day: {flexGrow: 1, flexBasis: 260, maxWidth: 360},
+  day: {flexGrow: 1, flexBasis: 240, maxWidth: 360},
   clock: {flexGrow: 1, flexBasis: 120, maxWidth: 220},
 });
