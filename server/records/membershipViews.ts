@@ -44,7 +44,7 @@ export function listSoldMemberships(
   // As an array, so that the planner does not walk every membership in order.
   const matches = sql`AND m.id = ANY (ARRAY(
     SELECT id FROM memberships
-    WHERE user_id = (SELECT id FROM users WHERE phone = ${normalizePhone(q)})
+    WHERE user_id = (SELECT id FROM users WHERE phone = ${normalizePhone(q)} AND NOT deleted)
       OR (channel, reference) IN (('billing', ${q}), ('transfer', upper(${q})))))`;
   return db.rows(sql`
     ${sold} WHERE m.id < ${before} ${q ? matches : empty} ORDER BY m.id DESC LIMIT ${take}`);
