@@ -112,7 +112,8 @@ export function PagedList<Item extends {id: string}>({
       CellRendererComponent={ListCell}
       {...useSeenRows(rows, onSeen)}
       keyExtractor={row => row.map(item => item.id).join()}
-      renderItem={({item: row}) => (
+      // After an interrupted transition, FlashList can ask for a row that the data does not have yet.
+      renderItem={({item: row = []}) => (
         <GridRow cells={row.map(item => renderItem(item))} columns={columns} />
       )}
       // New items at the top should come into view, not be scrolled past.
