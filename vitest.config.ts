@@ -5,7 +5,8 @@ const pages = 'test/support/setUpPages.ts';
 
 export default defineConfig({
   test: {
-    maxWorkers: 2,
+    // One more than a small machine has cores, since a test often waits.
+    maxWorkers: 3,
     // Each file has its own server and database, and need not load the code again.
     isolate: false,
     experimental: {fsModuleCache: true, fsModuleCachePath: '.cache/vitest'},

@@ -55,32 +55,48 @@ export async function withConnection<T>(
   return work(client).finally(() => client.end());
 }
 
-/** Runs a statement about a database from outside it. */
-async function administer(databaseUrl: string, statement: (name: string) => string): Promise<void> {
+/** Works on a database from outside it. */
+async function administer(
+  databaseUrl: string,
+  work: (client: pg.Client, name: string) => Promise<unknown>,
+): Promise<void> {
   const url = new URL(databaseUrl);
-  const name = pg.escapeIdentifier(decodeURI(url.pathname.slice(1)));
+  const name = decodeURI(url.pathname.slice(1));
   url.pathname = '/postgres';
-  await withConnection(url.href, client =>
-    client.query(statement(name)).catch((error: unknown) => {
-      throw codeOf(error) === NOT_ALLOWED
-        ? new SetupProblem(
-            `The PostgreSQL user "${client.user}" may not create databases. ` +
-              `Run ALTER ROLE "${client.user}" CREATEDB, or set ${SETTING}`,
-          )
-        : error;
-    }),
-  );
+  await withConnection(url.href, client => work(client, name));
 }
 
 export function createDatabase(url: string, template = 'template0'): Promise<void> {
-  return administer(
-    url,
-    name => `CREATE DATABASE ${name} ENCODING 'UTF8' TEMPLATE ${pg.escapeIdentifier(template)}`,
+  const quoted = pg.escapeIdentifier;
+  return administer(url, (client, name) =>
+    client
+      .query(`CREATE DATABASE ${quoted(name)} ENCODING 'UTF8' TEMPLATE ${quoted(template)}`)
+      .catch((error: unknown) => {
+        throw codeOf(error) === NOT_ALLOWED
+          ? new SetupProblem(
+              `The PostgreSQL user "${client.user}" may not create databases. ` +
+                `Run ALTER ROLE "${client.user}" CREATEDB, or set ${SETTING}`,
+            )
+          : error;
+      }),
   );
 }
 
 export function dropDatabase(url: string): Promise<void> {
-  return administer(url, name => `DROP DATABASE IF EXISTS ${name} WITH (FORCE)`);
+  return administer(url, async (client, name) => {
+    const drop = `DROP DATABASE IF EXISTS ${pg.escapeIdentifier(name)}`;
+    // Only a superuser may force out an autovacuum worker, but a plain drop asks it to leave.
+    await client.query(`${drop} WITH (FORCE)`).catch(async (error: unknown) => {
+      if (codeOf(error) !== NOT_ALLOWED) {
+        throw error;
+      }
+      await client.query(
+        'SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = current_user',
+        [name],
+      );
+      await client.query(drop);
+    });
+  });
 }
 
 export function createDatabaseIfMissing(url: string): Promise<void> {

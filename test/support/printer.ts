@@ -4,10 +4,10 @@ import {
   Code128Reader,
   GlobalHistogramBinarizer,
   NotFoundException,
-  QRCodeReader,
   RGBLuminanceSource,
 } from '@zxing/library';
 import sharp from 'sharp';
+import {readQr} from './qr';
 
 // As coarse as a thermal printer.
 const DPI = 203;
@@ -41,9 +41,7 @@ function scanCorner(dots: Uint8Array, width: number, height: number) {
     side,
     side,
   );
-  return new QRCodeReader()
-    .decode(new BinaryBitmap(new GlobalHistogramBinarizer(corner)))
-    .getText();
+  return readQr(corner.getMatrix(), side);
 }
 
 /** What each page of a PDF would be on paper. */
