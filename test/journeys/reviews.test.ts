@@ -16,23 +16,23 @@ async function holdUp(page: Page, png: Buffer) {
       const picture = Object.assign(new Image(), {src: source});
       await picture.decode();
       const canvas = Object.assign(document.createElement('canvas'), {width: 640, height: 640});
-      setInterval(
-        () =>
-          canvas
-            .getContext('2d')
-            .drawImage(
-              picture,
-              picture.width - 320,
-              picture.height - 320,
-              320,
-              320,
-              0,
-              0,
-              640,
-              640,
-            ),
-        100,
-      );
+      const pen = canvas.getContext('2d');
+      pen.translate(320, 320);
+      // ZXing misses a few good codes in a hundred, so the label turns as it would in a hand.
+      setInterval(() => {
+        pen.rotate(Math.PI / 2 + 0.01);
+        pen.drawImage(
+          picture,
+          picture.width - 320,
+          picture.height - 320,
+          320,
+          320,
+          -320,
+          -320,
+          640,
+          640,
+        );
+      }, 100);
       navigator.mediaDevices.getUserMedia = async () => canvas.captureStream();
     },
     `data:image/png;base64,${png.toString('base64')}`,
