@@ -72,6 +72,7 @@ export const productPageQuerySchema = pageQuerySchema.extend({
   /** Cuts longer descriptions to this many characters and an ellipsis. They are most of a page's weight. */
   excerpt: z.coerce.number<number>().int().min(1).max(1000).optional(),
 });
+export type ProductPageQuery = z.output<typeof productPageQuerySchema>;
 
 export const productQuerySchema = productPageQuerySchema.extend({
   q: lineOfText(0, LONGEST_QUERY).default(''),

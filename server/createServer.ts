@@ -20,6 +20,7 @@ import {endpoints} from './routes';
 import {openRooms} from './routes/liveFrames';
 import {mountSocket} from './routes/socket';
 import type {ClientLimits, Context, Jobs, Surroundings} from './usecases/context';
+import {keepProductTexts} from './usecases/steps/productTexts';
 
 interface ServerOptions extends Surroundings {
   database: DatabaseOptions;
@@ -70,6 +71,7 @@ export async function createServer({
     limits,
     sign,
     tokens: createTokens(sign, clock),
+    productTexts: keepProductTexts(),
     queue: await openQueue<Jobs>(databaseOptions.url, Object.keys(workers), log),
     broadcast: await openBroadcast(databaseOptions.url, log),
   };

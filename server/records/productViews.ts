@@ -1,18 +1,17 @@
-import {LRUCache} from 'lru-cache';
 import type {Product, Variant} from '../../models/products';
-import {found} from '../../models/refusals';
 import {type Queries, type Sql, sql} from '../platform/database';
 
 /** Its `images` are still ids and its `province` a code. */
 export type ProductRow = Product;
 type ProductDetailRow = ProductRow & {variants: Variant[]};
 
-const columns = sql`
+const text = sql`
   p.id, p.store_id AS "storeId", s.name AS "storeName", s.province_code AS province, p.title,
-  p.description, p.category, p.image_ids AS images, t.price, t.member_price AS "memberPrice",
-  t.stock, t.sold, p.return_days AS "returnDays", p.status,
+  p.description, p.category, p.image_ids AS images, p.return_days AS "returnDays", p.status,
   rating_of(p.spread) AS rating, p.taken_down_for AS "takenDownFor",
   to_char(p.created_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') AS "createdAt"`;
+
+const columns = sql`${text}, t.price, t.member_price AS "memberPrice", t.stock, t.sold`;
 
 const totals = sql`
   min(v.price) FILTER (WHERE NOT v.archived) AS price,
@@ -56,51 +55,32 @@ export function findProductOf(
   return findDetail(db, sql`p.id = ${id} AND p.store_id = ${storeId} AND p.status <> 'archived'`);
 }
 
-interface RankedProduct {
-  product: ProductRow;
-  rank: [tier: number, key: number, position: number];
-}
-
 /** PostgreSQL's own stamps, which change with every write to the product's row or its store's. */
 const version = sql`p.xmin::text || ' ' || s.xmin::text`;
 
-interface Described {
+export type Figures = Pick<Product, 'price' | 'memberPrice' | 'stock' | 'sold'>;
+
+export interface Hit {
+  id: string;
   version: string;
-  product: ProductRow;
+  figures: Figures;
+  rank: [tier: number, key: number, position: number];
 }
 
-// Building a product's text costs the database twice as much as finding it.
-const described = new LRUCache<string, Described>({
-  maxSize: 16 * 2 ** 20,
-  sizeCalculation: ({product: {title, description, images}}) =>
-    600 + 2 * (title.length + description.length) + 64 * images.length,
-});
-
-function describe(db: Queries, ids: string[]): Promise<Described[]> {
-  return db.rows(sql`
-    SELECT ${version} AS version, to_json(product) AS product
-    FROM products p JOIN stores s ON s.id = p.store_id,
-    LATERAL (SELECT ${totals} ${itsVariants}) t, LATERAL (SELECT ${columns}) product
-    WHERE p.id = ANY ((SELECT ${ids}::uuid[])::uuid[])`);
-}
-
-type Hit = [
+type HitRow = [
   id: string,
   version: string,
   price: number,
   memberPrice: number | null,
   stock: number,
   sold: number,
-  ...rank: RankedProduct['rank'],
+  ...rank: Hit['rank'],
 ];
 
-/**
- * The products of a set of `search_hit` rows, in its order, as they are now. Prices and stock are
- * read every time, and the rest whenever its rows have changed.
- */
-export async function readProducts(db: Queries, hits: Sql): Promise<RankedProduct[]> {
+/** For a set of `search_hit` rows, in its order. */
+export async function readHits(db: Queries, hits: Sql): Promise<Hit[]> {
   // One value is much cheaper for this process to read than some hundred fields.
-  const {page} = await db.one<{page: Hit[]}>(sql`
+  const {page} = await db.one<{page: HitRow[]}>(sql`
     SELECT array_to_json(ARRAY(
       SELECT json_build_array(p.id, ${version}, t.price, t.member_price, t.stock, t.sold,
         hit.tier, hit.key, hit.position)
@@ -108,19 +88,24 @@ export async function readProducts(db: Queries, hits: Sql): Promise<RankedProduc
       JOIN products p ON p.id = hit.product_id JOIN stores s ON s.id = p.store_id,
       LATERAL (SELECT ${totals} ${itsVariants}) t
       ORDER BY hit.ordinality)) AS page`);
+  return page.map(([id, stamp, price, memberPrice, stock, sold, tier, key, position]) => ({
+    id,
+    version: stamp,
+    figures: {price, memberPrice, stock, sold},
+    rank: [tier, key, position],
+  }));
+}
 
-  const known = page.map(([id, current]) => {
-    const kept = described.get(id);
-    return kept?.version === current ? kept : undefined;
-  });
-  const missing = page.filter((_, at) => !known[at]).map(([id]) => id);
-  const fresh = missing.length > 0 ? await describe(db, missing) : [];
-  fresh.forEach(one => described.set(one.product.id, one));
-
-  return page.map(([id, , price, memberPrice, stock, sold, tier, key, position], at) => {
-    const {product} = found(known[at] ?? fresh.find(one => one.product.id === id));
-    return {product: {...product, price, memberPrice, stock, sold}, rank: [tier, key, position]};
-  });
+export async function describeProducts(
+  db: Queries,
+  ids: string[],
+): Promise<{version: string; product: Omit<ProductRow, keyof Figures>}[]> {
+  return ids.length === 0
+    ? []
+    : db.rows(sql`
+      SELECT ${version} AS version, to_json(product) AS product
+      FROM products p JOIN stores s ON s.id = p.store_id, LATERAL (SELECT ${text}) product
+      WHERE p.id = ANY ((SELECT ${ids}::uuid[])::uuid[])`);
 }
 
 export async function countProductsOnSale(db: Queries, storeId: string): Promise<number> {

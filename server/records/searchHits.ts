@@ -81,12 +81,12 @@ function hitsIn(query: Sql): Sql {
   return sql`unnest(ARRAY(SELECT hit::search_hit FROM (${query}) hit))`;
 }
 
-/** The next products on sale, for `readProducts`. */
+/** The next products on sale, for `listProducts`. */
 export function hitsOf(search: Search): Sql {
   return isShelved(search) ? hitsIn(fromShelf(search)) : fromTerms(search);
 }
 
-/** Those of these products that are on sale, for `readProducts`. */
+/** Those of these products that are on sale, for `listProducts`. */
 export function hitsAmong(ids: string[]): Sql {
   return hitsIn(sql`
     SELECT 1, 0::bigint, position, product_id FROM search_entries
@@ -115,7 +115,7 @@ export async function readFactoriesNamed(
       ORDER BY strpos(folded_name, ${words}) = 0, length(folded_name), id LIMIT 3`);
 }
 
-/** A store's own products, drafts too, by descending id, for `readProducts`. */
+/** A store's own products, drafts too, by descending id, for `listProducts`. */
 export function hitsInStore(
   storeId: string,
   {status, condition}: Pick<MyProductsQuery, 'status'> & {condition?: Condition},

@@ -3,11 +3,12 @@ import {found} from '../../models/refusals';
 import {searchHintsRoute} from '../../models/searchHints';
 import {productLink} from '../../models/sharing';
 import {mapPage, pageOfAll} from '../platform/cursors';
+import {Written} from '../platform/Written';
 import {readCategories} from '../records/categories';
 import {findProductOnSale} from '../records/productViews';
 import {hintAtSearch} from '../usecases/catalogue/hintAtSearch';
 import {searchProducts} from '../usecases/catalogue/searchProducts';
-import {showProduct, withExcerpts} from '../usecases/steps/showProducts';
+import {showProduct} from '../usecases/steps/showProducts';
 import {serve} from './endpoint';
 
 export const catalogueEndpoints = [
@@ -19,7 +20,7 @@ export const catalogueEndpoints = [
     })),
   ),
   serve(productsRoute, async ({context, query}) =>
-    withExcerpts(await searchProducts(context, query), query.excerpt),
+    Written.page(await searchProducts(context, query)),
   ),
   serve(searchHintsRoute, ({context, query}) => hintAtSearch(context, query.q)),
   serve(productRoute, async ({context, params}) => ({

@@ -16,8 +16,11 @@ import {
   paramsOf,
   queryOf,
 } from '../platform/http/requests';
+import {Written} from '../platform/Written';
 import {authorize, onBehalfOf, sessionIdOf} from '../usecases/accounts/authorize';
 import type {Context, Seller} from '../usecases/context';
+
+const JSON_TYPE = 'application/json; charset=utf-8';
 
 interface Callers {
   guest: undefined;
@@ -41,7 +44,9 @@ interface Call<R extends Route> {
   idempotencyKey: () => string | undefined;
 }
 
-type Answer<R extends Route> = R['download'] extends string ? Download : AnswerOf<R>;
+type Answer<R extends Route> = R['download'] extends string
+  ? Download
+  : AnswerOf<R> | (R['method'] extends 'GET' ? Written<AnswerOf<R> & object> : never);
 
 export interface Endpoint {
   contract: Route;
@@ -113,7 +118,8 @@ export function serve<R extends Route>(
         }
         const key = method === 'GET' ? undefined : idempotencyKey();
         if (!caller || !key) {
-          return run(context.transaction);
+          const answer = await run(context.transaction);
+          return answer instanceof Written ? reply.type(JSON_TYPE).send(answer.toBuffer()) : answer;
         }
         const repeatable = {
           userId: caller.id,

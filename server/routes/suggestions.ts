@@ -7,18 +7,13 @@ import {
   suggestionsRoute,
 } from '../../models/suggestions';
 import {readChoices} from '../records/histories';
-import {withExcerpts} from '../usecases/steps/showProducts';
 import {chooseHistory, clearHistory, viewProduct} from '../usecases/suggestions/changeHistory';
 import {listSimilar, listSuggestions} from '../usecases/suggestions/listSuggestions';
 import {serve} from './endpoint';
 
 export const suggestionEndpoints = [
-  serve(suggestionsRoute, async ({context, caller, query}) =>
-    withExcerpts(await listSuggestions(context, caller.id, query), query.excerpt),
-  ),
-  serve(similarProductsRoute, async ({context, params, query}) =>
-    withExcerpts(await listSimilar(context, params.id, query), query.excerpt),
-  ),
+  serve(suggestionsRoute, ({context, caller, query}) => listSuggestions(context, caller.id, query)),
+  serve(similarProductsRoute, ({context, params, query}) => listSimilar(context, params.id, query)),
   serve(historyChoicesRoute, ({context, caller}) => readChoices(context.database, caller.id)),
   serve(chooseHistoryRoute, ({context, caller, body}) => chooseHistory(context, caller.id, body)),
   serve(clearHistoryRoute, ({context, caller}) => clearHistory(context, caller.id)),

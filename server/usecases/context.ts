@@ -21,6 +21,7 @@ import type {Database, Transact} from '../platform/database';
 import type {Queue} from '../platform/queue';
 import type {Sign} from '../platform/signing';
 import type {Tokens} from '../platform/tokens';
+import type {ProductTexts} from './steps/productTexts';
 import type {Recommender} from './suggestions/recommend';
 
 /** Limits on one client address, which many people may share behind a mobile network. */
@@ -93,6 +94,7 @@ export interface Context extends Surroundings {
   limits: ClientLimits;
   sign: Sign;
   tokens: Tokens;
+  productTexts: ProductTexts;
   queue: Queue<Jobs>;
   broadcast: Broadcast<Record<Language, ServerMessage>>;
 }

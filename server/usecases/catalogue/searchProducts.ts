@@ -1,18 +1,25 @@
 import {z} from 'zod';
-import {type ProductPage, type ProductQuery, productSorts} from '../../../models/products';
+import {
+  type Product,
+  type ProductPage,
+  type ProductQuery,
+  productSorts,
+} from '../../../models/products';
 import {invalidField} from '../../../models/refusals';
 import type {Condition} from '../../language/conditions';
 import {nameIn} from '../../language/names';
 import {matchesAtAll, matchesWholeWords, relevanceTiers} from '../../language/tiers';
 import {wordsOf} from '../../language/words';
 import {mapPage, pageFrom, readCursor} from '../../platform/cursors';
-import {readProducts} from '../../records/productViews';
+import type {Written} from '../../platform/Written';
 import {hitsOf, isMet, type Rank, readFactoriesNamed} from '../../records/searchHits';
 import type {Context} from '../context';
-import {showProduct} from '../steps/showProducts';
+import {listProducts} from '../steps/listProducts';
 import {correctSpelling} from './correctSpelling';
 
-const NOTHING: ProductPage = {items: [], nextCursor: null};
+type Found = Omit<ProductPage, 'items'> & {items: Written<Product>[]};
+
+const NOTHING: Found = {items: [], nextCursor: null};
 
 const cursorSchema = z.object({
   sort: z.enum(productSorts),
@@ -35,23 +42,23 @@ async function readPage(
   query: ProductQuery,
   corrected: boolean,
   after?: Rank,
-): Promise<ProductPage> {
+): Promise<Found> {
   const {q, category, sort, limit} = query;
   const name = sort === 'relevance' && !category ? nameIn(wordsOf(q)) : undefined;
   const hits = hitsOf({...query, tiers: tiersFor(query), name, after, take: limit + 1});
-  const rows = await readProducts(context.database, hits);
+  const rows = await listProducts(context, hits, query.excerpt);
   // A list by price must not start over, so it takes "mũi" for "mũ" only when there is no "mũ".
   const [firstTier] = after ?? rows[0]?.rank ?? [];
   const listed = sort === 'relevance' ? rows : rows.filter(({rank}) => rank[0] === firstTier);
   const page = pageFrom(listed, query, ({rank}) => ({sort, corrected, after: rank}));
-  return mapPage(page, ({product}) => showProduct(context, product));
+  return mapPage(page, ({product}) => product);
 }
 
 async function readCorrectedPage(
   context: Context,
   query: ProductQuery,
   after?: Rank,
-): Promise<ProductPage> {
+): Promise<Found> {
   const q = await correctSpelling(context.database, query.q);
   const page = q ? await readPage(context, {...query, q}, true, after) : NOTHING;
   return page.items.length > 0 ? {...page, correctedQuery: q} : NOTHING;
@@ -67,7 +74,7 @@ async function isMeantAsTyped({database}: Context, query: ProductQuery): Promise
   );
 }
 
-export async function searchProducts(context: Context, asked: ProductQuery): Promise<ProductPage> {
+export async function searchProducts(context: Context, asked: ProductQuery): Promise<Found> {
   const query: ProductQuery =
     !asked.q && asked.sort === 'relevance' ? {...asked, sort: 'newest'} : asked;
   const cursor = readCursor(query, cursorSchema);

@@ -17,7 +17,9 @@ export async function showProductPage(context: Context, id: string): Promise<Dow
 
 export async function showStorePage(context: Context, storeId: string): Promise<Download> {
   const first = async (limit: number, sort: ProductSort): Promise<Product[]> =>
-    (await searchProducts(context, productQuerySchema.parse({storeId, sort, limit}))).items;
+    (await searchProducts(context, productQuerySchema.parse({storeId, sort, limit}))).items.map(
+      item => item.read(),
+    );
   const [factory, bestSellers, [cheapest]] = await Promise.all([
     readFactory(context, storeId),
     first(SHELF, 'bestSelling'),

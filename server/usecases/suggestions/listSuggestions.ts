@@ -1,36 +1,36 @@
-import type {Page, PageQuery} from '../../../models/paging';
-import type {Product} from '../../../models/products';
+import type {Page} from '../../../models/paging';
+import type {Product, ProductPageQuery} from '../../../models/products';
 import {found, Refusal} from '../../../models/refusals';
 import type {Suggestion} from '../../../models/suggestions';
 import {byOffset, pageOfAll} from '../../platform/cursors';
+import {Written} from '../../platform/Written';
 import {findSource, readInCategory} from '../../records/candidates';
-import {readProducts} from '../../records/productViews';
 import {hitsAmong} from '../../records/searchHits';
 import type {Context} from '../context';
-import {showProduct} from '../steps/showProducts';
+import {listProducts} from '../steps/listProducts';
 import {mixStores} from './mixStores';
 import {inOrderOf, rankFrom} from './recommend';
 
 /** The index learns of a last sale within a minute, so stock is checked again here. */
-async function showPage<Entry extends {id: string}>(
+async function showPage<Entry extends {id: string}, Item extends object>(
   context: Context,
-  {items, nextCursor}: Page<Entry>,
-): Promise<Page<Product & Entry>> {
-  const rows = await readProducts(context.database, hitsAmong(items.map(({id}) => id)));
-  return {
-    items: items.flatMap(entry => {
-      const row = rows.find(({product}) => product.id === entry.id && product.stock > 0);
-      return row ? {...showProduct(context, row.product), ...entry} : [];
-    }),
-    nextCursor,
-  };
+  {items: entries, nextCursor}: Page<Entry>,
+  {excerpt}: ProductPageQuery,
+  show: (product: Written<Product>, entry: Entry) => Written<Item>,
+): Promise<Written<Page<Item>>> {
+  const listed = await listProducts(context, hitsAmong(entries.map(({id}) => id)), excerpt);
+  const items = entries.flatMap(entry => {
+    const inStock = listed.find(({id, figures}) => id === entry.id && figures.stock > 0);
+    return inStock ? show(inStock.product, entry) : [];
+  });
+  return Written.page({items, nextCursor});
 }
 
 export async function listSuggestions(
   context: Context,
   userId: string,
-  query: PageQuery,
-): Promise<Page<Suggestion>> {
+  query: ProductPageQuery,
+): Promise<Written<Page<Suggestion>>> {
   const {recommender, database, clock, log} = context;
   const page = await byOffset(query, async (skip, take) => {
     const list = await recommender(database, userId, clock.now(), skip + take).catch(
@@ -41,19 +41,18 @@ export async function listSuggestions(
     );
     return list.slice(skip, skip + take).map(({id, reason}) => ({id, reason}));
   });
-  return showPage(context, page);
+  return showPage(context, page, query, (product, {reason}) => product.with({reason}));
 }
 
 export async function listSimilar(
   context: Context,
   productId: string,
-  query: PageQuery,
-): Promise<Page<Product>> {
+  query: ProductPageQuery,
+): Promise<Written<Page<Product>>> {
   const source = found(await findSource(context.database, productId));
   const ranked = rankFrom([source]);
   const items = ranked.map(({item}) => item);
   const offered = await readInCategory(context.database, items, source.category);
   const alike = inOrderOf(ranked, offered).map(([candidate]) => candidate);
-  const entries = mixStores(alike).map(({id}) => ({id}));
-  return showPage(context, pageOfAll(entries, query));
+  return showPage(context, pageOfAll(mixStores(alike), query), query, product => product);
 }

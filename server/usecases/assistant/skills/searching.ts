@@ -53,7 +53,8 @@ export async function searchGoods(
   name: Word[],
   query: Omit<ProductQuery, 'q'>,
 ): Promise<Product[]> {
-  const {items} = await searchProducts(context, {...query, q: spell(name).slice(0, LONGEST_QUERY)});
+  const page = await searchProducts(context, {...query, q: spell(name).slice(0, LONGEST_QUERY)});
+  const items = page.items.map(item => item.read());
   return name.length > 0 ? closestTo(name, items) : items;
 }
 
