@@ -67,22 +67,32 @@ function lineTo(url: string): WaitingLine {
 }
 
 /** Rejects unless the partner answers 200 in time, with a body of the expected shape. */
-export function callPartner<Answer extends z.ZodType>(
+export async function callPartner<Answer extends z.ZodType>(
   {url, secret, clock, timeoutMs = TIME_OUT}: PartnerLink,
   operation: string,
   payload: object,
   answer: Answer,
 ): Promise<z.output<Answer>> {
-  const signal = AbortSignal.timeout(timeoutMs);
-  return lineTo(url).run(async () => {
-    signal.throwIfAborted();
-    const body = JSON.stringify(payload);
-    const headers = signedHeaders(secret, clock.now(), {operation, body});
-    const response = await post(`${url}/${operation}`, {headers, body, signal});
-    if (response.statusCode !== 200) {
-      await response.body.dump();
-      throw new Error(`The partner answered ${operation} with status ${response.statusCode}.`);
-    }
-    return answer.parse(await response.body.json());
-  });
+  // `AbortSignal.timeout` would keep each call's timer for the whole time, however soon it ends.
+  const deadline = new AbortController();
+  const {signal} = deadline;
+  const timer = setTimeout(
+    () => deadline.abort(new Error(`The partner did not answer ${operation} in time.`)),
+    timeoutMs,
+  );
+  try {
+    return await lineTo(url).run(async () => {
+      signal.throwIfAborted();
+      const body = JSON.stringify(payload);
+      const headers = signedHeaders(secret, clock.now(), {operation, body});
+      const response = await post(`${url}/${operation}`, {headers, body, signal});
+      if (response.statusCode !== 200) {
+        await response.body.dump();
+        throw new Error(`The partner answered ${operation} with status ${response.statusCode}.`);
+      }
+      return answer.parse(await response.body.json());
+    });
+  } finally {
+    clearTimeout(timer);
+  }
 }
