@@ -1,16 +1,20 @@
 import {cp, rm} from 'node:fs/promises';
 import {join, resolve} from 'node:path';
 import {build} from 'esbuild';
+import manifest from './package.json';
 import {serverFile} from './platform/serverFile';
 
-/** `folder` is replaced. Packages are left out, so it runs only from somewhere under `server/`. */
+// Every start needs these, and loading their hundreds of files leaves the process a tenth larger.
+const BUNDLED = ['libphonenumber-js', 'uuid', 'zod'];
+
+/** `folder` is replaced. Most packages are left out, so it runs only from under `server/`. */
 export async function buildServer(folder: string): Promise<void> {
   await rm(folder, {recursive: true, force: true});
   await build({
     entryPoints: [serverFile('main.ts')],
     outdir: resolve(folder, 'code'),
     bundle: true,
-    packages: 'external',
+    external: Object.keys(manifest.dependencies).filter(name => !BUNDLED.includes(name)),
     platform: 'node',
     target: 'node20.19',
     format: 'esm',
