@@ -6,6 +6,7 @@ import {
   MOST_ADDRESSES,
   provincesRoute,
   wardsRoute,
+  withoutKind,
 } from '../../models/places';
 import {provinces as allProvinces} from '../../server/records/places';
 import {openMarket} from '../support/market';
@@ -28,6 +29,15 @@ test('there are 34 provinces and 3,321 wards, under official codes and in NFC', 
     '06978',
   ]);
   expect(wards.filter(({name}) => name !== name.normalize('NFC'))).toEqual([]);
+});
+
+test('provinces and wards come in alphabetical order, whatever their kind', async () => {
+  const {compare} = new Intl.Collator('vi', {numeric: true});
+  const lists = [guest.everyItem(provincesRoute), guest.everyItem(wardsRoute, {code: '79'})];
+  for (const areas of await Promise.all(lists)) {
+    const names = areas.map(({name}) => withoutKind(name));
+    expect(names).toEqual(names.toSorted(compare));
+  }
 });
 
 test.for([
