@@ -81,7 +81,7 @@ export async function createServer({
     trustedProxies,
     requestsPerMinute: limits.requestsPerMinute,
     peers: context.broadcast.peers,
-    isBehind: database.isBehind,
+    isDatabaseBusy: database.isBusy,
   });
   const rooms = openRooms(context);
   const closeExpiredSockets = await mountSocket(http, context, rooms);

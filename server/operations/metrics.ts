@@ -46,6 +46,15 @@ function gaugesOf({http, context: {database, queue}}: Server): Gauge[] {
       },
     }),
     new Gauge({
+      name: 'tanxuong_waiting_requests',
+      help: 'Requests that wait to be let in',
+      labelNames: ['kind'],
+      registers: [],
+      collect() {
+        Object.entries(http.door.waiting).forEach(([kind, count]) => this.set({kind}, count));
+      },
+    }),
+    new Gauge({
       name: 'tanxuong_queued_jobs',
       help: 'Jobs waiting for their first or next try, in the whole market',
       labelNames: ['kind'],

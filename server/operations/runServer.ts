@@ -33,7 +33,8 @@ export async function runServer(server: Server, settings: ServerSettings): Promi
   if (role !== 'worker') {
     mountProbes(server.http, database, stopping);
     // Node's default would make most of a crowd that connects at once try again a second later.
-    await server.http.listen({host: settings.HOST, port: settings.PORT, backlog: 4096});
+    // The kernel cuts this to its own limit.
+    await server.http.listen({host: settings.HOST, port: settings.PORT, backlog: 65_535});
   }
   server.startJobs(role);
   log.info({role}, 'The server has started');

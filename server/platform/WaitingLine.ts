@@ -16,7 +16,6 @@ interface LineRules {
 }
 
 interface Waiter {
-  since: number;
   admit(): void;
   refuse(why: Unavailable): void;
 }
@@ -38,11 +37,8 @@ export class WaitingLine {
     return this.lanes.reduce((sum, lane) => sum + lane.length, 0);
   }
 
-  /** Whether a lane is this long, or its first has waited this long. */
-  isPast(length: number, waitMs: number, lane = 0): boolean {
-    const waiters = this.lanes[lane];
-    const first = waiters?.[0];
-    return !!first && (waiters.length >= length || performance.now() - first.since >= waitMs);
+  waitingIn(lane: number): number {
+    return this.lanes[lane]?.length ?? 0;
   }
 
   /** For how long every place has been held while others wanted one. */
@@ -66,12 +62,12 @@ export class WaitingLine {
 
   private wait(lane: number): Promise<void> {
     const {name, patienceMs, mostWaiting = Infinity} = this.rules;
-    if (this.stillForMs >= patienceMs || this.isPast(mostWaiting, Infinity, lane)) {
+    if (this.stillForMs >= patienceMs || this.waitingIn(lane) >= mostWaiting) {
       throw new Unavailable(`The line for ${name} takes no more.`);
     }
     this.watch ??= setInterval(() => this.look(), LOOK_EVERY_MS).unref();
     return new Promise((admit, refuse) => {
-      this.lanes[lane]?.push({since: performance.now(), admit, refuse});
+      this.lanes[lane]?.push({admit, refuse});
     });
   }
 

@@ -29,7 +29,7 @@ interface Statements extends Queries {
   lookUps: Queries;
 }
 
-export interface Database extends Statements, Pick<Pool, 'isBehind' | 'load' | 'close'> {
+export interface Database extends Statements, Pick<Pool, 'isBusy' | 'load' | 'close'> {
   transaction: Transact;
   /** The same, for a request that only reads. They do not wait behind a crowd of buyers. */
   forReaders: Statements;

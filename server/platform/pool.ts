@@ -7,7 +7,9 @@ import {Unavailable} from './Unavailable';
 import {WaitingLine} from './WaitingLine';
 
 const SHARE_KEPT_FOR_READS = 0.2;
-// More than the largest crowd that we promise to serve, so that a burst waits its turn.
+// So many that no connection idles, and more than sweeps alone ever leave waiting.
+const ENOUGH_WAITING = 64;
+// The door keeps requests far below this. It bounds work that comes another way, as from sockets.
 const MOST_WAITING = 3000;
 const DEAD_AFTER = 30 * SECOND;
 const [READING, CHANGING, BEGINNING] = [0, 1, 2];
@@ -26,14 +28,10 @@ export interface Pool {
   forReader<T>(work: Work<T>): Promise<T>;
   /** Transactions can wait on each other's locks, so they never get every connection. */
   forTransaction<T>(work: Work<T>): Promise<T>;
-  /** Whether a new request would wait for longer than a client does. */
-  isBehind(writes: boolean): boolean;
+  /** Whether enough waits already that a new request had better not begin. */
+  isBusy(writes: boolean): boolean;
   load(): {open: number; idle: number; waiting: number};
   close(): Promise<void>;
-}
-
-function isTooLong(line: WaitingLine, lane?: number): boolean {
-  return line.isPast(MOST_WAITING, PATIENCE, lane);
 }
 
 export function openPool({url, connections}: DatabaseOptions, log: Logger): Pool {
@@ -64,13 +62,12 @@ export function openPool({url, connections}: DatabaseOptions, log: Logger): Pool
     places: connections,
     patienceMs: 2500,
     lanes: 3,
-    mostWaiting: 2 * MOST_WAITING,
+    mostWaiting: MOST_WAITING,
   });
   const transactions = new WaitingLine({
     name: 'a transaction',
     places: connections - Math.round(connections * SHARE_KEPT_FOR_READS),
     patienceMs: 5 * SECOND,
-    // A flood that arrives in one instant is past the door before the line has grown.
     mostWaiting: MOST_WAITING,
   });
 
@@ -105,10 +102,10 @@ export function openPool({url, connections}: DatabaseOptions, log: Logger): Pool
     forStatement: work => everyone.run(() => lend(work), CHANGING),
     forReader: work => everyone.run(() => lend(work), READING),
     forTransaction: work => transactions.run(() => everyone.run(() => lend(work), BEGINNING)),
-    isBehind: writes =>
-      writes
-        ? isTooLong(everyone, CHANGING) || isTooLong(transactions)
-        : isTooLong(everyone, READING),
+    isBusy: writes =>
+      (writes
+        ? everyone.waitingIn(CHANGING) + transactions.waiting
+        : everyone.waitingIn(READING)) >= ENOUGH_WAITING,
     load: () => ({
       open: pool.totalCount,
       idle: pool.idleCount,

@@ -1,19 +1,27 @@
 import {randomUUID} from 'node:crypto';
 import cors from '@fastify/cors';
 import multipart from '@fastify/multipart';
-import Fastify, {type FastifyBaseLogger, type FastifyInstance, LogController} from 'fastify';
+import Fastify, {
+  type FastifyBaseLogger,
+  type FastifyInstance,
+  type FastifyRequest,
+  LogController,
+} from 'fastify';
 import {Refusal} from '../../../models/refusals';
+import {SOCKET_PATH} from '../../../models/socket';
 import {MINUTE} from '../../../models/time';
 import type {Peers} from '../broadcast';
-import {Unavailable} from '../Unavailable';
 import {clientOf} from './clientOf';
-import {watchEventLoop} from './eventLoop';
 import {addAnswerHeaders, REQUEST_ID_HEADER, withAnswerHeaders} from './answerHeaders';
+import {Door, type Kind, overloaded} from './Door';
 import {closeConnectionsOnceIdle} from './draining';
 import {LARGEST_BODY_KB, sendFailure} from './failures';
 import {limitRequests} from './requestLimit';
 
 declare module 'fastify' {
+  interface FastifyInstance {
+    door: Door;
+  }
   interface FastifyRequest {
     /** The JSON as it was sent, which is what a partner signs. */
     bodyText: string;
@@ -30,14 +38,18 @@ interface HttpOptions {
   trustedProxies?: string;
   requestsPerMinute: number;
   peers: Peers;
-  /** Whether the database has too much waiting to take another request. */
-  isBehind(writes: boolean): boolean;
+  isDatabaseBusy(writes: boolean): boolean;
 }
 
 // One partner's address reports on every payment or parcel of the market.
 const WEBHOOKS_PER_REQUEST = 20;
 
-const overloaded = new Unavailable('The server is overloaded.');
+function kindOf({url, method}: FastifyRequest): Kind {
+  if (method === 'GET' || method === 'HEAD') {
+    return 'read';
+  }
+  return url.startsWith('/webhooks/') ? 'webhook' : 'change';
+}
 
 function noSchemas(): never {
   throw new Error('Routes take their schemas from their contracts.');
@@ -88,21 +100,28 @@ export async function createHttp(options: HttpOptions): Promise<FastifyInstance>
   const {requestsPerMinute, peers} = options;
   const countRequest = limitRequests(requestsPerMinute, peers, 'requests');
   const countWebhook = limitRequests(requestsPerMinute * WEBHOOKS_PER_REQUEST, peers, 'webhooks');
-  const eventLoop = watchEventLoop();
-  http.addHook('onClose', async () => eventLoop.stop());
-  // Turned away at the door, so that no work is spent on a request that cannot be finished.
+  const door = new Door(options.isDatabaseBusy);
+  http.decorate('door', door);
+  http.server.on('connection', () => door.noteConnection());
   http.addHook('onRequest', (request, _, done) => {
     if (request.url.startsWith('/health/') && request.routeOptions.config.isProbe) {
       return done();
     }
-    if (eventLoop.isSwamped() || options.isBehind(request.method !== 'GET')) {
+    const kind = kindOf(request);
+    // Sockets have their own line, so a crowd that reconnects takes no place from readers.
+    const isSocket =
+      request.url.startsWith(SOCKET_PATH) && request.routeOptions.url === SOCKET_PATH;
+    if (!isSocket && door.refuses(kind)) {
       return done(overloaded);
     }
-    const count = request.url.startsWith('/webhooks/') ? countWebhook : countRequest;
+    const count = kind === 'webhook' ? countWebhook : countRequest;
     const seconds = count(clientOf(request.ip));
-    return seconds > 0
-      ? done(new Refusal('too_many_requests', {values: {seconds}, retryAfterSeconds: seconds}))
-      : done();
+    if (seconds > 0) {
+      return done(
+        new Refusal('too_many_requests', {values: {seconds}, retryAfterSeconds: seconds}),
+      );
+    }
+    return isSocket ? done() : door.enter(kind, request.raw, done);
   });
 
   http.setErrorHandler(sendFailure);
