@@ -1,7 +1,7 @@
 import {HOUR, MINUTE, SECOND} from '../../models/time';
 import type {Sweep} from '../platform/schedule';
 import {forgetExpired} from '../usecases/accounts/forgetExpired';
-import {forgetAdViewers} from '../usecases/ads/showAds';
+import {forgetFinishedAds} from '../usecases/ads/showAds';
 import {countSales} from '../usecases/catalogue/countSales';
 import {rereadTitles} from '../usecases/catalogue/reindex';
 import type {Context} from '../usecases/context';
@@ -37,7 +37,7 @@ export const sweeps: Sweep<Context>[] = [
   {run: releaseCommissions, everyMs: MINUTE},
   {run: remindMembers, everyMs: MINUTE},
   {run: forgetExpired, everyMs: HOUR},
-  {run: forgetAdViewers, everyMs: HOUR},
+  {run: forgetFinishedAds, everyMs: HOUR},
   {run: sumSales, everyMs: 2 * SECOND},
   {run: countSales, everyMs: MINUTE},
   {run: rereadTitles, everyMs: 2 * SECOND},

@@ -7,8 +7,9 @@ import {
   VND_PER_VIEW,
 } from '../../models/ads';
 import {vietnamDay} from '../../models/time';
-import type {Condition} from '../language/conditions';
+import {allOf, type Condition, has} from '../language/conditions';
 import {empty, type Queries, type Sql, sql} from '../platform/database';
+import {newestIdsIn} from '../platform/newestIds';
 
 const allowedViews = sql`(c.budget / ${VND_PER_VIEW}::integer)`;
 
@@ -39,7 +40,7 @@ function statusAt(now: Date): Sql {
 }
 
 /** Each `image` is still an id. */
-function campaignsOf(storeId: string, now: Date): Sql {
+function campaignsAmong(ids: Sql, storeId: string, now: Date): Sql {
   return sql`
     SELECT c.id, c.store_id, c.product_id, c.copy, c.budget AS budget_vnd, c.first_day AS starts_at,
       c.last_day AS ends_at, p.title AS product_title, p.image_ids[1] AS image, 0 AS fee_vnd,
@@ -50,7 +51,8 @@ function campaignsOf(storeId: string, now: Date): Sql {
         WHEN NOT ${inStock} THEN 'sold_out'
         WHEN c.first_day > ${vietnamDay(now)} THEN 'not_yet'
         WHEN c.views >= ${allowedViews} THEN 'used_up' END AS stopped_for
-    FROM ad_campaigns c JOIN products p ON p.id = c.product_id JOIN stores s ON s.id = c.store_id,
+    FROM (SELECT * FROM ad_campaigns WHERE id = ANY (${ids}) OFFSET 0) c
+    JOIN products p ON p.id = c.product_id JOIN stores s ON s.id = c.store_id,
     LATERAL (
       SELECT count(*) AS orders, coalesce(sum(sale.revenue), 0) AS revenue_vnd
       FROM ad_viewers w JOIN sales sale ON sale.buyer_id = w.user_id
@@ -66,7 +68,7 @@ export function findCampaign(
   id: string,
   now: Date,
 ): Promise<AdCampaign | undefined> {
-  return db.row(sql`${campaignsOf(storeId, now)} AND c.id = ${id}`);
+  return db.row(campaignsAmong(sql`ARRAY[${id}::uuid]`, storeId, now));
 }
 
 export function readCampaigns(
@@ -75,16 +77,19 @@ export function readCampaigns(
   before: string,
   take: number,
 ): Promise<AdCampaign[]> {
-  // Written out, so that drafts and running campaigns are read from their own indexes.
-  const having: Record<AdStatus, Sql> = {
-    draft: sql`c.started_at IS NULL`,
-    running: isRunning(now),
-    ended: sql`${statusAt(now)} = 'ended'`,
+  const table = sql`ad_campaigns c`;
+  const newest = (also = empty): Sql =>
+    newestIdsIn({table, key: sql`store_id`, value: storeId, also}, before, take);
+  const ids: Record<AdStatus | 'all', Sql> = {
+    all: newest(),
+    draft: newest(sql`AND c.started_at IS NULL`),
+    ended: newest(sql`AND ${statusAt(now)} = 'ended'`),
+    // They are few and have their own index, which an order would lead the planner away from.
+    running: sql`ARRAY(
+      SELECT id FROM ${table} WHERE store_id = ${storeId} AND ${isRunning(now)} AND id < ${before})`,
   };
   return db.rows(sql`
-    ${campaignsOf(storeId, now)} AND c.id < ${before}
-      ${status ? sql`AND ${having[status]}` : empty}
-    ORDER BY c.id DESC LIMIT ${take}`);
+    ${campaignsAmong(ids[status ?? 'all'], storeId, now)} ORDER BY c.id DESC LIMIT ${take}`);
 }
 
 export function readRunning(
@@ -110,6 +115,25 @@ export function findAudience(
 
 type Drawn = Pick<Ad, 'id' | 'copy'> & {productId: string; due: boolean};
 
+/** So many advertised products that suit a list are soon met in any order. */
+const PLENTY = 100;
+
+/** The campaigns that are in their days, less some whose products do not meet `wanted`. */
+function campaignsFor(wanted: Condition, now: Date): Sql {
+  const all = sql`SELECT id, store_id FROM ad_campaigns c WHERE ${isInItsDays(now)}`;
+  if (!wanted) {
+    return all;
+  }
+  const arePlenty = sql`(SELECT count(*) = ${PLENTY} FROM suited)`;
+  return sql`
+    WITH suited AS (
+      SELECT product_id FROM search_entries
+      WHERE advertised_until IS NOT NULL AND (terms || facets) @@ (SELECT ${wanted}::tsquery)
+      LIMIT ${PLENTY})
+    ${all} AND ${arePlenty}
+    UNION ALL ${all} AND NOT ${arePlenty} AND product_id = ANY (ARRAY(TABLE suited))`;
+}
+
 /** Shuffles the stores that have a suitable ad, and takes one ad from each. Budgets play no part. */
 export function drawAds(
   db: Queries,
@@ -117,10 +141,14 @@ export function drawAds(
   now: Date,
   take: number,
 ): Promise<Drawn[]> {
+  const facets = Object.entries({category, province}).map(([name, value]) =>
+    value ? has(`#${name}${value}`) : '',
+  );
   return db.rows(sql`
     SELECT ad.* FROM (
-      SELECT array_agg(id) AS ids, random() AS lot FROM ad_campaigns c
-      WHERE ${isInItsDays(now)} GROUP BY store_id ORDER BY lot) store,
+      SELECT array_agg(id) AS ids, random() AS lot
+      FROM (${campaignsFor(allOf(matching ?? '', ...facets), now)}) c
+      GROUP BY store_id ORDER BY lot) store,
     LATERAL (
       SELECT c.id, c.copy, c.product_id, ${isBehindPace(now)} AS due
       FROM ad_campaigns c JOIN search_entries e ON e.product_id = c.product_id

@@ -1,5 +1,6 @@
 import type {Commission, CommissionTotals} from '../../models/referrals';
 import {type Queries, type Sql, sql, type Transaction} from '../platform/database';
+import {newestIdsIn} from '../platform/newestIds';
 
 interface CommissionRow {
   /** Its membership's. */
@@ -63,12 +64,12 @@ export function readCommissions(
   before: string,
   take: number,
 ): Promise<Commission[]> {
+  const own = {table: sql`commissions`, key: sql`referrer_id`, value: referrerId};
   return db.rows(sql`
     SELECT page.*, m.id AS membership_id, m.created_at, right(u.phone, 3) AS member_phone_end FROM (
       SELECT c.id, c.referrer_id, c.amount AS amount_vnd, ${statusAt(now)} AS status, c.payable_at,
         t.paid_at, c.reversed_at
-      FROM ${withPayouts} WHERE c.referrer_id = ${referrerId} AND c.id < ${before}
-      ORDER BY c.id DESC LIMIT ${take}
+      FROM ${withPayouts} WHERE c.id = ANY (${newestIdsIn(own, before, take)})
     ) page JOIN memberships m USING (id) JOIN users u ON u.id = m.user_id ORDER BY page.id DESC`);
 }
 

@@ -1,10 +1,11 @@
 import type {Customer, CustomerQuery, CustomerSort, CustomerTally} from '../../models/customers';
 import {empty, type Queries, type Sql, sql} from '../platform/database';
+import {firstMatches, hasRuns} from '../platform/rareMatches';
 
-const orderings: Record<CustomerSort, Sql> = {
-  spent: sql`c.spent DESC, c.buyer_id DESC`,
-  orders: sql`c.orders DESC, c.buyer_id DESC`,
-  recent: sql`c.last_at DESC, c.buyer_id DESC`,
+const sortedBy: Record<CustomerSort, Sql> = {
+  spent: sql`spent`,
+  orders: sql`orders`,
+  recent: sql`last_at`,
 };
 
 /** Each `province` is still a code. */
@@ -28,17 +29,31 @@ export function readCustomers(
   storeId: string,
   {words, sort, who}: Wanted,
   skip = 0,
-  take: number | null = null,
+  take = Number.MAX_SAFE_INTEGER,
 ): Promise<Customer[]> {
-  const chosen = sql`
-    store_id = ${storeId} ${who === 'repeat' ? sql`AND c.orders > 1` : empty}
-    ${words.length > 0 ? sql`AND words LIKE ALL (${words.map(word => `%${word}%`)})` : empty}
-    ORDER BY ${orderings[sort]} OFFSET ${skip} LIMIT ${take}`;
+  const order = sql`${sortedBy[sort]} DESC, buyer_id DESC`;
+  const all = sql`
+    SELECT buyer_id, ${sortedBy[sort]}, words FROM customers
+    WHERE store_id = ${storeId} ${who === 'repeat' ? sql`AND orders > 1` : empty}`;
+  const typed = words.join(' ');
+  const candidates = sql`
+    SELECT one.* FROM customer_words w, LATERAL (${all} AND buyer_id = w.buyer_id OFFSET 0) one
+    WHERE text_runs(w.words, w.store_id) @> (SELECT text_runs(${typed}, ${storeId}))`;
+  const chosen = typed
+    ? firstMatches({
+        all,
+        order,
+        candidates: hasRuns(typed) ? candidates : undefined,
+        condition: sql`words LIKE ALL (${words.map(word => `%${word}%`)})`,
+        take: skip + take,
+        patience: 100,
+      })
+    : all;
   // The page is picked from an index alone, and only then are its rows read.
   const page = sql`
-    SELECT c.* FROM (SELECT buyer_id FROM customers c WHERE ${chosen}) picked,
+    SELECT c.* FROM (SELECT buyer_id FROM (${chosen}) c ORDER BY ${order} OFFSET ${skip} LIMIT ${take}) picked,
       LATERAL (SELECT * FROM customers WHERE buyer_id = picked.buyer_id AND store_id = ${storeId} OFFSET 0) c`;
-  return db.rows(sql`${shown(page)} ORDER BY ${orderings[sort]}`);
+  return db.rows(sql`${shown(page)} ORDER BY c.${sortedBy[sort]} DESC, c.buyer_id DESC`);
 }
 
 export function findCustomer(

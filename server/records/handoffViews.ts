@@ -24,16 +24,21 @@ export function readHandoffs(
   skip: number,
   take: number,
 ): Promise<Handoff[]> {
-  const page = sql`OFFSET ${skip} LIMIT ${take}`;
-  return db.rows(
+  // Those that wait longest are first, and then those that an operator has taken, by their last message.
+  const lastMessage = sql`
+    SELECT id FROM chat_messages WHERE thread_id = t.id AND position = t.last_position`;
+  const [mode, order] =
     tab === 'open'
-      ? sql`${handoffs} AND t.mode = 'human' ORDER BY t.waiting_since, m.id DESC ${page}`
-      : sql`
-        ${handoffs} AND t.id = ANY (ARRAY(
-          SELECT id FROM chat_threads WHERE mode = 'bot' AND mode_position > 0
-          ORDER BY mode_at DESC, id DESC ${page}))
-        ORDER BY t.mode_at DESC, t.id DESC`,
-  );
+      ? [
+          sql`'human'`,
+          sql`t.waiting_since, CASE WHEN t.waiting_since IS NULL THEN (${lastMessage}) ELSE t.id END DESC`,
+        ]
+      : [sql`'bot'`, sql`t.mode_at DESC, t.id DESC`];
+  return db.rows(sql`
+    ${handoffs} AND t.id = ANY (ARRAY(
+      SELECT id FROM chat_threads t WHERE mode = ${mode} AND mode_position > 0
+      ORDER BY ${order} OFFSET ${skip} LIMIT ${take}))
+    ORDER BY ${order}`);
 }
 
 export function readOperators(db: Queries): Promise<{id: string}[]> {

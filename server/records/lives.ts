@@ -1,5 +1,6 @@
 import type {LiveQuery, LiveSession, Pin} from '../../models/lives';
 import {empty, type Queries, type Sql, sql, type Transaction} from '../platform/database';
+import {newestIdsIn} from '../platform/newestIds';
 
 export interface LiveRow extends Omit<LiveSession, 'storeLogoUrl' | 'coverUrl' | 'streamUrl'> {
   ownerId: string;
@@ -80,9 +81,14 @@ export function readLives(
   before: string,
   take: number,
 ): Promise<LiveRow[]> {
+  const {storeId, status} = query;
+  const table = sql`lives`;
+  const ofStore = storeId ? sql`AND store_id = ${storeId}` : empty;
+  const group = status
+    ? {table, key: sql`status`, value: status, also: ofStore}
+    : storeId && {table, key: sql`store_id`, value: storeId};
   return db.rows(sql`
-    ${lives} WHERE l.id < ${before} ${having(query)}
-      ${query.storeId ? sql`AND l.store_id = ${query.storeId}` : empty}
+    ${lives} WHERE ${group ? sql`l.id = ANY (${newestIdsIn(group, before, take)})` : sql`l.id < ${before}`}
     ORDER BY l.id DESC LIMIT ${take}`);
 }
 

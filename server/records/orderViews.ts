@@ -1,7 +1,7 @@
 import type {OrderEventCode} from '../../models/orderEvents';
 import type {OrderStatus, Party} from '../../models/orderFlow';
 import type {Order, OrderCounts, OrderEvent} from '../../models/orders';
-import {empty, type Queries, raw, type Sql, sql} from '../platform/database';
+import {empty, join, type Queries, raw, type Sql, sql} from '../platform/database';
 import {forEachValue} from '../platform/eachValue';
 
 /** Its lines' `image`s are still ids, and its `actions` are not yet worked out. */
@@ -42,8 +42,11 @@ export function readOrdersOfCheckout(db: Queries, checkoutId: string): Promise<O
 }
 
 const searched = sql`replace(o.code, '-', '') || ' 0' || substr(o.address ->> 'phone', 4)`;
-/** Those that the index `finished_orders_by_digits` holds. */
-const FINISHED: readonly OrderStatus[] = ['completed', 'cancelled', 'returned'];
+/** What `finished_orders_by_digits` and `moving_orders_by_digits` hold: all but the pending. */
+const INDEXED_BY_DIGITS: OrderStatus[][] = [
+  ['completed', 'cancelled', 'returned'],
+  ['confirmed', 'shipped', 'delivered', 'returning'],
+];
 
 interface Wanted {
   party: Party;
@@ -83,10 +86,15 @@ function matchingIds(wanted: Wanted, typed: string): Sql {
   if (party.side === 'buyer' || !/\d{4}/.test(part)) {
     return sql`${tracked} UNION ${newestIds(wanted, hasPart)}`;
   }
-  const open = {...wanted, statuses: statuses.filter(status => !FINISHED.includes(status))};
-  const finished = sql`status IN (${raw(`'${FINISHED.join("', '")}'`)})
-    AND digit_runs(store_id, ${searched}) @> (SELECT digit_runs(${party.id}, ${part}))`;
-  return sql`${tracked} UNION ${newestIds(open, hasPart)} UNION ${among(finished, hasPart)}`;
+  const indexed = INDEXED_BY_DIGITS.map(held =>
+    among(
+      sql`status IN (${raw(`'${held.join("', '")}'`)})
+        AND digit_runs(store_id, ${searched}) @> (SELECT digit_runs(${party.id}, ${part}))`,
+      hasPart,
+    ),
+  );
+  const rest = statuses.filter(status => !INDEXED_BY_DIGITS.flat().includes(status));
+  return join([tracked, newestIds({...wanted, statuses: rest}, hasPart), ...indexed], ' UNION ');
 }
 
 export function readOrdersOf(
@@ -107,10 +115,12 @@ export function readOrdersOf(
 
 type Pair = Pick<Order, 'storeId' | 'buyerId'>;
 
-// OFFSET keeps the planner on the buyer's few orders, and off the store's many.
+// The pending are in no index of pairs. OFFSET keeps the planner on the buyer's few, and off the store's many.
 function between({storeId, buyerId}: Pair): Sql {
   return sql`
-    SELECT id FROM (SELECT id, store_id FROM orders WHERE buyer_id = ${buyerId} OFFSET 0) bought
+    SELECT id FROM orders WHERE buyer_id = ${buyerId} AND store_id = ${storeId} AND status <> 'pending'
+    UNION ALL SELECT id FROM (
+      SELECT id, store_id FROM orders WHERE buyer_id = ${buyerId} AND status = 'pending' OFFSET 0) waiting
     WHERE store_id = ${storeId}`;
 }
 
@@ -124,7 +134,7 @@ export async function readOrdersBetween(
   before: string,
   take: number,
 ): Promise<OrderRow[]> {
-  const newest = sql`${between(pair)} AND id < ${before} ORDER BY id DESC LIMIT ${take}`;
+  const newest = sql`SELECT id FROM (${between(pair)}) o WHERE id < ${before} ORDER BY id DESC LIMIT ${take}`;
   return (await readWhere(db, sql`o.id = ANY (ARRAY(${newest}))`)).reverse();
 }
 

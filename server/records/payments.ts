@@ -16,9 +16,10 @@ export async function insertPayment(
 ): Promise<PaymentRow> {
   const inserted = await tx.row<PaymentRow>(sql`
     INSERT INTO payments (id, checkout_id, channel, reference, amount, expires_at, check_at,
-      awaits_statement, created_at)
+      awaits_statement, created_at, buyer_id)
     VALUES (${newId()}, ${payment.checkoutId}, ${payment.channel}, ${`TX${randomCode(7)}`},
-      ${payment.amount}, ${payment.expiresAt}, ${checkAt}, ${awaitsStatement}, ${tx.now})
+      ${payment.amount}, ${payment.expiresAt}, ${checkAt}, ${awaitsStatement}, ${tx.now},
+      (SELECT buyer_id FROM checkouts WHERE id = ${payment.checkoutId}))
     ON CONFLICT (reference) DO NOTHING RETURNING ${columns}`);
   return inserted ?? insertPayment(tx, payment, checkAt, awaitsStatement);
 }
@@ -35,8 +36,8 @@ export function findOpenPayment(db: Queries, checkoutId: string): Promise<Paymen
 /** Not a deleted buyer's, who has no account left to refund to: that money goes to an operator. */
 export function readNamedPayments(db: Queries, references: string[]): Promise<NamedPayment[]> {
   return db.rows(sql`
-    SELECT ${columns}, created_at FROM payments WHERE reference = ANY (${references}) AND NOT (
-      SELECT deleted FROM checkouts c JOIN users u ON u.id = c.buyer_id WHERE c.id = checkout_id)`);
+    SELECT ${columns}, created_at FROM payments WHERE reference = ANY (${references})
+      AND NOT (SELECT deleted FROM users WHERE id = buyer_id)`);
 }
 
 export function markPaymentPaid(tx: Transaction, id: string): void {

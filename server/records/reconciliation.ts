@@ -164,6 +164,10 @@ const checks: Record<string, Sql> = {
       SELECT kind, subject_id, part, sum(amount) AS amount
       FROM (TABLE tallies UNION ALL TABLE tally_changes) t GROUP BY 1, 2, 3
     ) kept USING (kind, subject_id, part)`,
+  "A store's statement lists its movements in the ledger": sql`
+    SELECT concat_ws(' ', kind, nullif(reference, ''), movement_id), moved.amount, kept.amount
+    FROM restated_entries moved
+    FULL JOIN statement_entries kept USING (owner_id, at, movement_id, kind, reference, note)`,
   'A variant on sale is noted as low while it is, with its stock (plus one)': sql`
     SELECT v.id::text,
       (l.available < ${LOW_STOCK_BELOW} AND NOT v.archived AND p.status = 'active')::integer * (l.available + 1),

@@ -1,6 +1,7 @@
 import type {Complaint, Report, ReportDecision} from '../../models/reports';
 import {type Queries, sql, type Transaction} from '../platform/database';
 import {newId} from '../platform/ids';
+import {newestIdsIn} from '../platform/newestIds';
 
 const COMPLAINTS_SHOWN = 10;
 
@@ -53,6 +54,7 @@ export function readReports(
   before: string,
   take: number,
 ): Promise<Report[]> {
+  const group = {table: sql`reports`, key: sql`(status = 'open')`, value: open};
   return db.rows(sql`
     SELECT id, kind, subject, exhibit, status, note, created_at, decided_at,
       CASE WHEN kind IN ('post', 'reply') THEN (SELECT author_id FROM posts WHERE id = subject::uuid)
@@ -65,6 +67,5 @@ export function readReports(
         SELECT json_build_object('reason', c.reason, 'note', c.note, 'phone', u.phone)
         FROM complaints c LEFT JOIN users u ON u.id = c.user_id
         WHERE c.report_id = r.id ORDER BY c.at DESC LIMIT ${COMPLAINTS_SHOWN})) AS complaints
-    FROM reports r WHERE (status = 'open') = ${open} AND id < ${before}
-    ORDER BY id DESC LIMIT ${take}`);
+    FROM reports r WHERE id = ANY (${newestIdsIn(group, before, take)}) ORDER BY id DESC`);
 }

@@ -142,10 +142,11 @@ export function readReturnRates(
         json_agg(json_build_object('code', reason_code, 'qty', asked)
           ORDER BY asked DESC, reason_code) AS reasons
       FROM (
-        SELECT r.reason_code, sum(l.qty) AS asked,
-          sum(l.qty) FILTER (WHERE r.stage = ANY (${stagesWith('received', 'refunded')})) AS returned
-        FROM variants v JOIN return_lines l ON l.variant_id = v.id JOIN returns r ON r.id = l.return_id
-        WHERE v.product_id = p.id GROUP BY 1
+        SELECT reason_code, sum(kept.amount) AS asked,
+          sum(kept.amount) FILTER (WHERE stage = ANY (${stagesWith('received', 'refunded')})) AS returned
+        FROM (TABLE tallies UNION ALL TABLE tally_changes) kept,
+          split_part(kept.part, ' ', 1) AS reason_code, split_part(kept.part, ' ', 2) AS stage
+        WHERE subject_id = p.id AND kind = 'in returns' GROUP BY 1
       ) by_reason
     ) t
     ORDER BY most.amount DESC, p.id`);

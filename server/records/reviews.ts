@@ -1,6 +1,8 @@
 import type {Rating, Review, SellerReviewFilter} from '../../models/reviews';
 import {empty, type Queries, type Sql, sql, type Transaction} from '../platform/database';
+import {forEachValue} from '../platform/eachValue';
 import {newId} from '../platform/ids';
+import {newestIdsIn} from '../platform/newestIds';
 
 /** Its `author` is still the whole name and its `photos` are ids. */
 export type ReviewRow = Review & {buyerId: string; storeId: string; orderId: string};
@@ -33,11 +35,15 @@ export function readReviews(
   before: string,
   take: number,
 ): Promise<ReviewRow[]> {
+  const table = sql`reviews r`;
+  const [key, value] =
+    'productId' in of ? [sql`product_id`, of.productId] : [sql`store_id`, of.storeId];
+  const condition = conditions[filter];
+  const group = condition
+    ? {table, key, value, also: sql`AND shown ${condition}`}
+    : {table, key: sql`stars`, value: filter, also: sql`AND shown AND ${key} = ${value}`};
   return db.rows(sql`
-    ${reviews}
-    WHERE ${'productId' in of ? sql`r.product_id = ${of.productId}` : sql`r.store_id = ${of.storeId}`}
-      AND r.shown AND r.id < ${before} ${conditions[filter] ?? sql`AND r.stars = ${filter}`}
-    ORDER BY r.id DESC LIMIT ${take}`);
+    ${reviews} WHERE r.id = ANY (${newestIdsIn(group, before, take)}) ORDER BY r.id DESC`);
 }
 
 export function findRating(
@@ -60,9 +66,8 @@ export function readReviewsBy(
   buyerId: string,
   productIds: string[],
 ): Promise<ReviewRow[]> {
-  return db.rows(
-    sql`${reviews} WHERE r.buyer_id = ${buyerId} AND r.product_id = ANY (${productIds})`,
-  );
+  const own = sql`SELECT id FROM reviews WHERE buyer_id = ${buyerId} AND product_id = wanted::uuid`;
+  return db.rows(sql`${reviews} WHERE r.id = ANY (ARRAY(${forEachValue(productIds, own)}))`);
 }
 
 export function countUnanswered(db: Queries, storeId: string): Promise<{unanswered: number}> {

@@ -69,9 +69,7 @@ export function readCustomerSums(
     FROM unnest(${buyerIds}::uuid[]) AS buyer (id), LATERAL (
       SELECT sum(orders) AS orders, sum(revenue) AS spent, min(at) AS first_at, max(at) AS last_at,
         (array_agg(order_id ORDER BY at DESC, order_id DESC))[1] AS last_order_id
-      -- OFFSET keeps the planner off the store's index, which a new store makes look cheap.
-      FROM (SELECT * FROM sales WHERE buyer_id = buyer.id OFFSET 0) bought
-      WHERE store_id = ${storeId}) sums,
+      FROM sales WHERE buyer_id = buyer.id AND store_id = ${storeId}) sums,
     jsonb_to_record((SELECT address FROM orders WHERE id = sums.last_order_id))
       AS place (recipient text, phone text, "provinceCode" text)
     WHERE sums.orders > 0`);
@@ -105,4 +103,12 @@ export function replaceCustomers(
       "lastOrderId" uuid, "provinceCode" text, words text)`;
   tx.send(carryToProvinces(asTheyWere, -1));
   tx.send(carryToProvinces(asTheyAre, 1));
+  tx.send(sql`
+    MERGE INTO customer_words held USING (
+      SELECT id, (SELECT words FROM customers WHERE buyer_id = id AND store_id = ${storeId})
+      FROM unnest(${buyerIds}::uuid[]) id) fresh
+    ON held.buyer_id = fresh.id AND held.store_id = ${storeId}
+    WHEN MATCHED AND fresh.words IS NULL THEN DELETE
+    WHEN MATCHED AND fresh.words <> held.words THEN UPDATE SET words = fresh.words
+    WHEN NOT MATCHED AND fresh.words IS NOT NULL THEN INSERT VALUES (fresh.id, ${storeId}, fresh.words)`);
 }

@@ -127,6 +127,22 @@ export async function rescoreProducts(
   return gains;
 }
 
+/** An ad is drawn for a search only among products so marked. */
+export function indexAdvertised(tx: Transaction, productId: string, lastDay: string): void {
+  tx.send(sql`
+    UPDATE search_entries SET advertised_until = greatest(advertised_until, ${lastDay})
+    WHERE product_id = ${productId}`);
+  mergeNewTerms(tx);
+}
+
+export function unmarkAdvertisedBefore(tx: Transaction, day: string): void {
+  tx.send(sql`
+    UPDATE search_entries SET advertised_until = NULL WHERE product_id = ANY (ARRAY(
+      SELECT product_id FROM search_entries WHERE advertised_until < ${day}
+      FOR NO KEY UPDATE SKIP LOCKED))`);
+  mergeNewTerms(tx);
+}
+
 /** Five imagined four-star reviews are mixed in, so that one real review cannot swing the order. */
 export function indexRating(tx: Transaction, productId: string): void {
   tx.send(sql`

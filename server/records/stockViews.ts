@@ -1,6 +1,7 @@
 import type {StockItem, StockMove} from '../../models/stock';
 import type {Condition} from '../language/conditions';
 import {empty, type Queries, type Sql, sql} from '../platform/database';
+import {newestIdsIn} from '../platform/newestIds';
 
 type StockRow = Omit<StockItem, 'image'> & {imageId: string | null};
 
@@ -65,8 +66,18 @@ export function readStockItems(
   take: number,
 ): Promise<StockRow[]> {
   const itsProduct = sql`coalesce((SELECT product_id FROM variants WHERE id = ${last}), ${last})`;
+  const own = {
+    table: sql`products`,
+    key: sql`store_id`,
+    value: storeId,
+    also: sql`AND status <> 'archived'`,
+  };
+  // Each product has a variant, so a page needs no more products than it has rows.
+  const among = search.sku
+    ? meeting(storeId, search, sql`p.id`, sql`v.id`)
+    : sql`AND p.id = ANY (${newestIdsIn(own, itsProduct, take)} || ${itsProduct})`;
   return db.rows(sql`
-    ${itemsOf(storeId)} ${meeting(storeId, search, sql`p.id`, sql`v.id`)} AND p.id <= ${itsProduct}
+    ${itemsOf(storeId)} ${among} AND p.id <= ${itsProduct}
       AND (p.id < ${itsProduct} OR v.position > (SELECT position FROM variants WHERE id = ${last}))
     ORDER BY p.id DESC, v.position LIMIT ${take}`);
 }

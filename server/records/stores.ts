@@ -5,10 +5,12 @@ import {
   lockName,
   type Queries,
   shareName,
+  type Sql,
   sql,
   type Transaction,
 } from '../platform/database';
 import {newId} from '../platform/ids';
+import {firstMatches, hasRuns} from '../platform/rareMatches';
 
 export type StoreRow = Omit<Store, 'logoUrl'> & {logoId: string | null};
 export type StoreDetails = Pick<StoreRow, 'name' | 'regNumber' | 'logoId' | 'about' | 'pickup'>;
@@ -82,30 +84,54 @@ export function readReviewedStore(db: Queries, id: string): Promise<ReviewedStor
   return db.one(sql`${reviewedStores} WHERE s.id = ${id}`);
 }
 
+/** Those of `stores` with that part of a name, a registration number or the owner's phone. */
+function matchingStores(stores: Sql, typed: string, take: number): Sql {
+  const words = fold(typed);
+  // A stored phone has no leading zero.
+  const packed = words.replaceAll(' ', '').replace(/^0(?=\d)/, '');
+  const inName = sql`strpos(folded_name, ${words}) > 0`;
+  const runs = sql`(SELECT text_runs(${packed}))`;
+  // OFFSET keeps the planner on the candidates' indexes.
+  const candidates = sql`
+    SELECT one.* FROM (
+      SELECT id FROM stores WHERE text_runs(translate(folded_name || reg_number, ' -', '')) @> ${runs}
+      UNION SELECT (SELECT id FROM stores WHERE owner_id = u.id) FROM users u
+      WHERE 'seller' = ANY (roles) AND text_runs(phone) @> ${runs}
+    ) offered, LATERAL (SELECT * FROM (${stores}) s WHERE id = offered.id OFFSET 0) one`;
+  return firstMatches({
+    all: stores,
+    order: sql`id DESC`,
+    candidates: hasRuns(packed) ? candidates : undefined,
+    condition: /^\d+$/.test(packed) ? sql`(${inName} OR strpos(numbers, ${packed}) > 0)` : inName,
+    take,
+    patience: 5,
+  });
+}
+
 export function readReviewedStores(
   db: Queries,
   {status, q}: {status?: StoreStatus; q: string},
   before: string,
   take: number,
 ): Promise<ReviewedStoreRow[]> {
-  const words = fold(q);
-  // A stored phone has no leading zero.
-  const digits = words.replaceAll(' ', '').replace(/^0(?=\d)/, '');
-  const matches = sql`AND (strpos(s.folded_name, ${words}) > 0
-    OR strpos(replace(s.reg_number, '-', '') || u.phone, ${digits}) > 0)`;
-  return db.rows(sql`
-    ${reviewedStores}
-    WHERE s.id < ${before} ${status ? sql`AND s.status = ${status}` : empty} ${q ? matches : empty}
-    ORDER BY s.id DESC LIMIT ${take}`);
+  const listed = sql`s.id < ${before} ${status ? sql`AND s.status = ${status}` : empty}`;
+  const searched = sql`
+    SELECT s.id, s.folded_name, replace(s.reg_number, '-', '') || u.phone AS numbers
+    FROM ${ownedStores} WHERE ${listed}`;
+  const found = sql`s.id = ANY (ARRAY(SELECT id FROM (${matchingStores(searched, q, take)}) found))`;
+  return db.rows(
+    sql`${reviewedStores} WHERE ${q ? found : listed} ORDER BY s.id DESC LIMIT ${take}`,
+  );
 }
+
+/** The subject of the tallies that are nobody's. */
+const MARKET = '00000000-0000-0000-0000-000000000000';
 
 /** A deleted user's store is always suspended. */
 export function countStores(db: Queries): Promise<Record<StoreStatus, number>> {
   return db.one(sql`
-    SELECT count(*) FILTER (WHERE status = 'pending') AS pending,
-      count(*) FILTER (WHERE status = 'approved') AS approved,
-      (SELECT count(*) FROM ${ownedStores} WHERE status = 'suspended') AS suspended
-    FROM stores`);
+    SELECT tally('pending stores', ${MARKET}) AS pending, tally('approved stores', ${MARKET}) AS approved,
+      (SELECT count(*) FROM ${ownedStores} WHERE status = 'suspended') AS suspended`);
 }
 
 export function setComparisonPercent(

@@ -1,7 +1,9 @@
 import type {ReceivedRequest, SupportInput, SupportRequest} from '../../models/supportRequests';
 import {type Queries, sql, type Transaction} from '../platform/database';
 import {newId} from '../platform/ids';
+import {newestIdsIn} from '../platform/newestIds';
 
+const table = sql`support_requests`;
 const columns = sql`
   r.id, r.code, r.user_id, r.kind, r.note, r.status, r.answer, r.answered_at, r.created_at`;
 
@@ -35,9 +37,10 @@ export function readRequestsOf(
   before: string,
   take: number,
 ): Promise<SupportRequest[]> {
-  return db.rows(sql`
-    SELECT ${columns} FROM support_requests r
-    WHERE user_id = ${userId} AND id < ${before} ORDER BY id DESC LIMIT ${take}`);
+  const ids = newestIdsIn({table, key: sql`user_id`, value: userId}, before, take);
+  return db.rows(
+    sql`SELECT ${columns} FROM support_requests r WHERE id = ANY (${ids}) ORDER BY id DESC`,
+  );
 }
 
 export function readReceivedRequests(
@@ -46,8 +49,9 @@ export function readReceivedRequests(
   before: string,
   take: number,
 ): Promise<ReceivedRequest[]> {
+  const ids = newestIdsIn({table, key: sql`status`, value: status}, before, take);
   return db.rows(sql`
     SELECT ${columns}, u.phone, coalesce(s.name, u.display_name) AS name
     FROM support_requests r JOIN users u ON u.id = r.user_id LEFT JOIN stores s ON s.owner_id = u.id
-    WHERE r.status = ${status} AND r.id < ${before} ORDER BY r.id DESC LIMIT ${take}`);
+    WHERE r.id = ANY (${ids}) ORDER BY r.id DESC`);
 }

@@ -3,6 +3,7 @@ import type {OperatorTransfer} from '../../models/operatorMoney';
 import {later} from '../../models/time';
 import type {Transfer, TransferStatus} from '../../models/transfers';
 import {empty, type Queries, type Sql, sql} from '../platform/database';
+import {newestIdsIn} from '../platform/newestIds';
 
 export type TransferRow = OperatorTransfer & {
   userId: string;
@@ -63,11 +64,13 @@ export function listTransfers(
   before: string,
   take: number,
 ): Promise<OperatorTransfer[]> {
+  const table = sql`transfers`;
+  const group = status
+    ? {table, key: sql`status`, value: status, also: sql`AND is_payout = ${isPayout}`}
+    : {table, key: sql`is_payout`, value: isPayout};
   return db.rows(sql`
-    ${select(now, forOperator)}
-    WHERE t.is_payout = ${isPayout} ${status ? sql`AND t.status = ${status}` : empty}
-      AND t.id < ${before}
-    ORDER BY t.id DESC LIMIT ${take}`);
+    ${select(now, forOperator)} WHERE t.id = ANY (${newestIdsIn(group, before, take)})
+    ORDER BY t.id DESC`);
 }
 
 export function readPayoutsOf(

@@ -1,4 +1,5 @@
 import {expect, test} from 'vitest';
+import {addListings} from '../../dev/listings/loadListings';
 import * as ads from '../../models/ads';
 import {suspendStoreRoute} from '../../models/operator';
 import {cancelOrderRoute} from '../../models/orders';
@@ -176,4 +177,25 @@ test("an order is the ad's when it is for that product, within 7 days after a ta
   await market.advance(8 * DAY);
   await buyer.order(product);
   expect(await read()).toMatchObject({status: 'ended', views: 2, orders: 1, revenueVnd: 200_000});
+});
+
+test('an ad is still found once an earlier campaign for its product is over', async () => {
+  const today = vietnamDay(market.standIns.clock.now());
+  const next = {startsAt: addDays(today, 2), endsAt: addDays(today, 9)};
+  const {seller, product, id} = await startAd('Chiếu cói', next);
+  await advertised(market, seller, product, {endsAt: today});
+  await market.advance(3 * DAY);
+  expect(await shownFor({q: 'chiếu'})).toEqual([id]);
+});
+
+test('an ad is found among more advertised products than a search picks out', async () => {
+  const hats = Array.from({length: 110}, (_, at) => ({
+    title: `Nón lá số ${at}`,
+    price: 90_000,
+    category: 'home',
+  }));
+  await addListings(market.server.context, hats);
+  await market.database.run(sql`UPDATE search_entries SET advertised_until = 'infinity'`);
+  const {id} = await startAd('Nón lá Huế');
+  expect(await shownFor({q: 'nón lá'})).toEqual([id]);
 });

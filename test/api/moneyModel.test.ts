@@ -2,9 +2,11 @@ import fc from 'fast-check';
 import {expect, test} from 'vitest';
 import {DAY, HOUR, MINUTE} from '../../models/time';
 import {sql} from '../../server/platform/database';
+import {advertised} from '../support/ads';
 import {expectBooksToAgree} from '../support/audits';
 import {openMarket} from '../support/market';
 import {expectStatementsToAgree} from '../support/storeStatements';
+import {rowsAt, upgradedCopyOf} from '../support/upgrades';
 import {expectSumsToAgree, windDown} from './moneyModel/closingSums';
 import {marketMoves, moveOrder, type Pick, placeOrders} from './moneyModel/moves';
 import {openWorld} from './moneyModel/world';
@@ -101,4 +103,29 @@ test('random trade loses no đồng and counts none twice', {timeout: numRuns * 
   expect(paid.map(({reason}) => reason)).toEqual(
     expect.arrayContaining(['earnings', 'return', 'cancelled', 'double']),
   );
+});
+
+test('an upgrade works out from released data all that this trade kept as it went', async () => {
+  const [seller, buyer] = [await market.seller(), await market.buyer()];
+  const product = await seller.list();
+  await advertised(market, seller, product);
+  await buyer.requestReturn(
+    await market.delivered(buyer, seller, product, 1, {paymentMethod: 'bank'}),
+  );
+  await market.server.runDueJobs();
+
+  const upgradedUrl = await upgradedCopyOf(market.databaseUrl, 46);
+  for (const kept of [
+    'TABLE statement_entries',
+    'TABLE customer_words',
+    'SELECT id, buyer_id FROM payments',
+    'SELECT product_id, advertised_until FROM search_entries WHERE advertised_until IS NOT NULL',
+    `SELECT kind, subject_id, part, sum(amount) FROM (TABLE tallies UNION ALL TABLE tally_changes) t
+     GROUP BY 1, 2, 3 HAVING sum(amount) <> 0`,
+  ]) {
+    const query = `SELECT kept::text FROM (${kept}) kept ORDER BY 1`;
+    const expected = await rowsAt(market.databaseUrl, query);
+    expect(expected, kept).not.toEqual([]);
+    expect(await rowsAt(upgradedUrl, query), kept).toEqual(expected);
+  }
 });

@@ -71,6 +71,8 @@ test.for([
   ['UPDATE returns SET refund_vnd = 1', 'A granted return is refunded once'],
   ['UPDATE cases SET closed_at = now()', 'in an open case'],
   ['UPDATE tallies SET amount = amount + 1', 'A tally is the sum'],
+  ["DELETE FROM tallies WHERE kind = 'stated'", 'A tally is the sum'],
+  ["UPDATE statement_entries SET at = at - interval '1 s'", "A store's statement"],
   ['DELETE FROM low_stock', 'noted as low'],
   ['DELETE FROM reservations', 'A reservation is'],
   ['UPDATE commissions SET amount = 1', 'earns a tenth'],

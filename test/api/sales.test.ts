@@ -209,6 +209,23 @@ test("customers are searched and sorted, and show only this store's orders", asy
   expect(orders.map(({id}) => id)).toEqual([own[1].id, own[0].id]);
 });
 
+test('a customer is found by any part of their latest details, and not by earlier ones', async () => {
+  const {seller, product} = await openShop();
+  const buyer = await buyerAt({recipient: 'Tiệm Xưa'});
+  await buyer.order(product);
+  const count = async (q: string) => (await seller.call(customersRoute, {q})).items.length;
+  expect(await count('xua')).toBe(1);
+  const recipient = 'Quầy B12x 3456 咖啡馆';
+  buyer.address = await buyer.call(addAddressRoute, {...inSaigon, recipient});
+  await buyer.order(product);
+  expect(await count('xua')).toBe(0);
+  for (const length of [2, 3, 4, 9]) {
+    for (let at = 0; at + length <= recipient.length; at++) {
+      expect(await count(recipient.slice(at, at + length)), `${length} from ${at}`).toBe(1);
+    }
+  }
+});
+
 async function sheetOf(seller: Seller) {
   const reply = await fetch((await seller.call(customers.customerSheetLinkRoute)).url);
   return Buffer.from(await reply.arrayBuffer()).toString();

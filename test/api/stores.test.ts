@@ -5,6 +5,7 @@ import {
   approveStoreRoute,
   auditLogRoute,
   reviewedStoresRoute,
+  storeCountsRoute,
   suspendStoreRoute,
 } from '../../models/operator';
 import {acceptOrderRoute, ordersRoute} from '../../models/orders';
@@ -14,7 +15,7 @@ import {editStoreRoute, factoryRoute, myStoreRoute, openStoreRoute} from '../../
 import {sql} from '../../server/platform/database';
 import {openMarket} from '../support/market';
 import {lineOf} from '../support/people';
-import {collide, tally} from '../support/races';
+import {collide, tally, times} from '../support/races';
 import {productInput, storeInput} from '../support/samples';
 import {setScene} from './access/scene';
 
@@ -81,6 +82,44 @@ test('a personal number is masked for buyers, and operators can search by it', a
   expect((await operator.call(reviewedStoresRoute, {q: regNumber})).items).toMatchObject([
     {id, regNumber},
   ]);
+});
+
+test('operators find a store by any part of its name, number or phone, behind newer stores', async () => {
+  const [name, regNumber] = ['Lò Đất 09 Quỳnh', '001080054321'];
+  const {store, phone} = await market.seller({name, regNumber});
+  // More than a search for one store walks before it turns to its index.
+  await times(11, () => market.pendingSeller());
+  const found = async query =>
+    (await operator.call(reviewedStoresRoute, {limit: 1, ...query})).items.map(({id}) => id);
+  const localPhone = phone.replace('+84', '0');
+  for (const q of [
+    name,
+    'at 09 qu',
+    '09 quy',
+    'uyn',
+    'uy',
+    regNumber,
+    '8005 43',
+    '54321',
+    phone,
+    localPhone,
+  ]) {
+    expect(await found({q}), q).toEqual([store.id]);
+    expect(await found({q, status: 'pending'}), q).toEqual([]);
+  }
+  expect(await found({q: 'quynh dat'})).toEqual([]);
+});
+
+test('the counts of stores follow a review', async () => {
+  const {store} = await market.pendingSeller();
+  const {pending, approved, suspended} = await operator.call(storeCountsRoute);
+  expect(await operator.everyItem(reviewedStoresRoute, {status: 'pending'})).toHaveLength(pending);
+  await operator.call(approveStoreRoute, {id: store.id});
+  expect(await operator.call(storeCountsRoute)).toEqual({
+    pending: pending - 1,
+    approved: approved + 1,
+    suspended,
+  });
 });
 
 test('suspension hides the goods and cancels unaccepted orders, until it is lifted', async () => {

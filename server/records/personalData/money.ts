@@ -6,7 +6,7 @@ const myReceipts = sql`
   UNION SELECT receipt_id FROM memberships WHERE ${mine}`;
 
 // As arrays, each side of the OR can use its index.
-export const aboutMyPayments = sql`subject_id = ANY (ARRAY(TABLE my_checkouts UNION ${myReceipts}))`;
+const aboutMyPayments = sql`subject_id = ANY (ARRAY(TABLE my_checkouts UNION ${myReceipts}))`;
 const aboutMyMoney = sql`(order_id = ANY (ARRAY(TABLE my_orders)) OR ${aboutMyPayments})`;
 
 export const moneyHoldings: Holding[] = [
@@ -33,6 +33,12 @@ export const moneyHoldings: Holding[] = [
     table: 'ledger',
     where: sql`account = 'transfer' AND subject_id IN (SELECT id FROM transfers WHERE ${mine})`,
     exported: {as: 'ledger'},
+    erased: keptInBooks,
+  },
+  {
+    table: 'statement_entries',
+    where: sql`owner_id = ${me}`,
+    exported: {not: 'Copies from the orders, transfers and commissions, which are exported'},
     erased: keptInBooks,
   },
   {

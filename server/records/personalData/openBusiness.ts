@@ -3,7 +3,6 @@ import type {Obstacle, ObstacleKind} from '../../../models/security';
 import {join, type Queries, type Sql, sql} from '../../platform/database';
 import {forEachValue} from '../../platform/eachValue';
 import {me, mine, withOwnRows} from './holding';
-import {aboutMyPayments} from './money';
 
 const sides = {buying: sql`buyer_id = ${me}`, selling: sql`store_id = (TABLE my_store)`};
 const eitherSide = sql`(${sides.buying} OR ${sides.selling})`;
@@ -23,8 +22,8 @@ function openThings(now: Date): Record<ObstacleKind, Sql> {
     sales: underWay(sides.selling),
     payments: sql`
       SELECT CASE WHEN expires_at > ${now} THEN expires_at END FROM payments
-      WHERE checkout_id IN (TABLE my_checkouts) AND status <> 'paid'
-        AND (check_at IS NOT NULL OR expires_at > ${now})`,
+      WHERE ${sides.buying} AND status <> 'paid'
+        AND CASE WHEN check_at IS NULL THEN expires_at ELSE 'infinity' END > ${now}`,
     returnWindows: sql`
       SELECT ${windowEnd} FROM orders
       WHERE ${eitherSide} AND delivered_at IS NOT NULL AND ${windowEnd} >= ${now}
@@ -43,10 +42,13 @@ function openThings(now: Date): Record<ObstacleKind, Sql> {
     commissions: sql`
       SELECT NULL FROM commissions
       WHERE referrer_id = ${me} AND payout_id IS NULL AND reversed_at IS NULL`,
-    // The market has fewer open cases than a large store has orders.
+    // The market has fewer open cases than a large store has orders. One with no order is a receipt's.
     cases: sql`
-      SELECT NULL FROM cases c WHERE closed_at IS NULL AND (${aboutMyPayments}
-        OR (SELECT ${eitherSide} FROM orders WHERE id = c.order_id))`,
+      SELECT NULL FROM cases c WHERE closed_at IS NULL AND CASE
+        WHEN order_id IS NOT NULL THEN (SELECT ${eitherSide} FROM orders WHERE id = c.order_id)
+        ELSE (SELECT ${mine} FROM memberships WHERE receipt_id = c.subject_id) OR (
+          SELECT ${sides.buying} FROM checkouts
+          WHERE id = (SELECT checkout_id FROM receipts WHERE id = c.subject_id)) END`,
     operator: sql`SELECT NULL FROM users WHERE id = ${me} AND 'operator' = ANY (roles)`,
   };
 }

@@ -12,6 +12,7 @@ export const workbenchHoldings: Holding[] = [
     exported: fromOrders,
     erased: {set: sql`words = ''`},
   },
+  {table: 'customer_words', where: sql`buyer_id = ${me}`, exported: fromOrders, erased: 'rows'},
   {
     table: 'ad_viewers',
     where: mine,

@@ -7,6 +7,7 @@ import {newId} from '../../platform/ids';
 import {deleteCampaign, markEnded, putCampaign} from '../../records/ads';
 import {findCampaign, readRunning} from '../../records/adViews';
 import {findProductOf} from '../../records/productViews';
+import {indexAdvertised} from '../../records/searchEntries';
 import type {Context} from '../context';
 import {campaignIn, readCampaign} from './readCampaigns';
 
@@ -70,6 +71,9 @@ export function saveCampaign(
     putCampaign(tx, {...input, id, storeId, startsAt});
     const saved = await campaignIn(context, tx, storeId, id);
     checkShowable(saved);
+    if (input.status === 'running') {
+      indexAdvertised(tx, input.productId, input.endsAt);
+    }
     return saved;
   });
 }

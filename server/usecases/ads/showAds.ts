@@ -7,6 +7,7 @@ import {wordsOf} from '../../language/words';
 import {countSighting, forgetViewersBefore, type Sighting} from '../../records/ads';
 import {drawAds, findAudience} from '../../records/adViews';
 import {readProductsOnSale} from '../../records/productViews';
+import {unmarkAdvertisedBefore} from '../../records/searchEntries';
 import type {Context} from '../context';
 import {showProduct} from '../steps/showProducts';
 
@@ -45,6 +46,8 @@ export function noteSighting(
   });
 }
 
-export function forgetAdViewers({database, clock}: Context): Promise<void> {
-  return forgetViewersBefore(database, vietnamDay(clock.now()));
+export async function forgetFinishedAds({database, clock}: Context): Promise<void> {
+  const today = vietnamDay(clock.now());
+  await forgetViewersBefore(database, today);
+  await database.transaction(async tx => unmarkAdvertisedBefore(tx, today));
 }

@@ -61,15 +61,14 @@ export async function exportStoreStatement(
   {month, lang, ...link}: Received<typeof storeStatementRoute, 'query'>,
 ): Promise<Download> {
   checkLink(context, `statement ${storeId} ${month}`, link);
-  const span = spanOfMonth(month);
   return line.run(() =>
     context.database.transaction<Download>(async tx => {
       const store = found(await findStore(tx, storeId));
-      const {balance: opening, movements: count} = await readOpening(tx, store, span);
+      const {balance: opening, movements: count} = await readOpening(tx, store.ownerId, month);
       if (count > MOST_MOVEMENTS) {
         throw new Refusal('statement_too_long', {values: {limit: groupDigits(MOST_MOVEMENTS)}});
       }
-      const movements = readMovements(tx, store, span);
+      const movements = readMovements(tx, store.ownerId, month);
       return renderStoreStatement({store, month, now: tx.now, opening, movements}, lang);
     }),
   );
