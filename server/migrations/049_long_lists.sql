@@ -4,8 +4,7 @@ CREATE INDEX ON support_requests (user_id) WHERE status = 'open';
 CREATE INDEX ON ad_viewers (campaign_id) WHERE user_id IS NULL OR first_tap_at IS NULL;
 -- Pending orders are left out, so a checkout never writes it.
 CREATE INDEX ON orders (buyer_id, store_id, id) WHERE status <> 'pending';
--- Each row of a bank statement, and each webhook, looks for other reports of its own amount.
-CREATE INDEX ON receipts (amount, at) WHERE channel = 'transfer';
+-- Each bank webhook looks for a statement's report of its amount.
 CREATE INDEX ON receipts (amount, at) WHERE stated IS NOT NULL;
 
 -- Every row meets the condition. It keeps the index from a query of one customer's sales, for which
