@@ -93,9 +93,15 @@ export function hitsAmong(ids: string[]): Sql {
     WHERE product_id = ANY ((SELECT ${ids}::uuid[])::uuid[]) AND on_sale`);
 }
 
-export async function readTitlesOf(db: Queries, hits: Sql): Promise<string[]> {
+/** Typical titles on sale, from the best tiers. The cost does not grow with how many match. */
+export async function readExampleTitles(
+  db: Queries,
+  tiers: Condition[],
+  take: number,
+): Promise<string[]> {
   const rows = await db.rows<{title: string}>(sql`
-    SELECT (SELECT title FROM products WHERE id = hit.product_id) FROM ${hits} AS hit`);
+    SELECT (SELECT title FROM products WHERE id = hit.product_id)
+    FROM search_examples(${tiers}::tsquery[], ${take}) AS hit`);
   return rows.map(({title}) => title);
 }
 

@@ -5,6 +5,7 @@ import {gzipSync} from 'node:zlib';
 import {afterAll, describe, expect, test, vi} from 'vitest';
 import {loadListings} from '../../dev/listings/loadListings';
 import {productRoute} from '../../models/products';
+import {searchHintsRoute} from '../../models/searchHints';
 import {sql} from '../../server/platform/database';
 import {openMarket} from '../support/market';
 import {allPages} from '../support/searching';
@@ -53,6 +54,12 @@ describe('a word too common to sort in one go', async () => {
       }
     },
   );
+
+  test('is completed from a few of its titles, each counted once', async () => {
+    const hintsFor = async (q: string) => (await guest.call(searchHintsRoute, {q})).completions;
+    expect(await hintsFor('khan l')).toEqual(['khăn lụa', 'khăn lụa tơ tằm']);
+    expect(await hintsFor('cai kh')).toEqual(['cài khăn', 'cài khăn lụa']);
+  });
 
   test('loading a longer file adds only what is new', async () => {
     const added = {title: 'Nơ buộc tóc', price: 9000, category: 'Thời Trang Nữ'};

@@ -3,7 +3,7 @@ import {completionsIn, isBarelyBegun} from '../../language/completions';
 import {beginningTiers, relevanceTiers} from '../../language/tiers';
 import {wordsOf} from '../../language/words';
 import {shortProvinceName} from '../../records/places';
-import {hitsOf, readFactoriesNamed, readTitlesOf} from '../../records/searchHits';
+import {readExampleTitles, readFactoriesNamed} from '../../records/searchHits';
 import type {Context} from '../context';
 import {pictureUrl} from '../steps/pictures';
 
@@ -15,13 +15,12 @@ export async function hintAtSearch(context: Context, q: string): Promise<SearchH
     return {completions: [], factories: []};
   }
   const tiers = isBarelyBegun(words) ? beginningTiers(words) : relevanceTiers(words);
-  const hits = hitsOf({tiers, sort: 'relevance', take: TITLES_READ});
   const [titles, factories] = await Promise.all([
-    readTitlesOf(context.database, hits),
+    readExampleTitles(context.database, tiers, TITLES_READ),
     readFactoriesNamed(context.database, q),
   ]);
   return {
-    completions: completionsIn(titles, words),
+    completions: completionsIn([...new Set(titles)], words),
     factories: factories.map(({id, name, logoId, provinceCode}) => ({
       id,
       name,
