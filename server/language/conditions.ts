@@ -3,6 +3,7 @@ import {
   bareTerm,
   beginningTerm,
   compoundTerm,
+  HEAD_LETTERS,
   headTerm,
   joinedTerm,
   leadingTerm,
@@ -37,6 +38,10 @@ export function has(term: string): Condition {
   return `'${term}'`;
 }
 
+export function lacks(term: string): Condition {
+  return `!${has(term)}`;
+}
+
 function hasStartingWith(term: string): Condition {
   return `${has(term)}:*`;
 }
@@ -68,8 +73,13 @@ function pairsAround(words: Word[], at: number): string[] {
 }
 
 /** The title names the thing with the query's first `length` words. */
-export function startsWith(words: Asked[], length: number): Condition {
-  return hasRun(words.slice(0, length), headTerm);
+export function startsWith(words: Asked[], length: 1 | 2 | 3): Condition {
+  const [first, second] = words.slice(0, length);
+  if (!first || !second?.unfinished) {
+    return hasRun(words.slice(0, length), headTerm);
+  }
+  const begun = [joinedTerm([first, second]), leadingTerm(first, second, HEAD_LETTERS)];
+  return anyOf(...begun.map(headTerm).map(has));
 }
 
 export function sideBySide(words: Asked[]): Condition {
@@ -96,8 +106,9 @@ function accentsOf(words: Asked[], conditionOf: (word: Asked) => Condition): Con
   );
 }
 
-export function sameAccents(words: Word[]): Condition {
-  return accentsOf(words, word => (hasAccents(word) ? has(accentedTerm(word)) : ''));
+/** If `isStrict`, a word that has none must have none in the title either. */
+export function sameAccents(words: Word[], isStrict = false): Condition {
+  return accentsOf(words, word => (isStrict || hasAccents(word) ? has(accentedTerm(word)) : ''));
 }
 
 /** Forgives a word typed with no tone yet, and a title written with no accents at all. */

@@ -20,7 +20,7 @@ const OTHER_MEANINGS = phrasesOf(`
   ô tô, ô mai, vải dù, dây dù, màn hình, tất cả, đường kính, tẩy trang, tẩy rửa, nước tẩy, bắp cải,
   bắp chân, liên lạc, thất lạc, tập viết, bút viết, xếp ly, cốc sạc, thun mè, ngũ cốc, lục lạc,
   bắp tay, cơ bắp, tẩy tế, tẩy da, tẩy mốc, tẩy trắng, nấu chè, chè đậu, chè bưởi, chè khúc,
-  chè dưỡng, chân váy, máy đầm, tẩy cặn, tẩy dầu, tẩy bồn`);
+  chè dưỡng, chân váy, máy đầm, tẩy cặn, tẩy dầu, tẩy bồn, gôm xịt, gôm vuốt`);
 
 /** Without accents these more often spell another word: `me` is `mẹ` before it is `mè`. */
 const UNCLEAR = new Set('me tay gom viet dua dia san che vo ta vi man tra dem vung'.split(' '));

@@ -5,6 +5,9 @@ import {isSyllable, type Word} from './words';
 /** The longest syllable. What is longer is rare enough to be found by scanning the index. */
 export const LONGEST_BEGINNING = 8;
 
+/** How many letters of its second word a title's start can be told by. */
+export const HEAD_LETTERS = 4;
+
 export const ACCESSORY = '#accessory';
 
 /** `ba lô` gives the same term as `balo`, but `tô ăn` is not `toàn`, nor `1 5` fifteen. */
@@ -36,17 +39,26 @@ export function headTerm(term: string): string {
   return `^${term}`;
 }
 
-/** The title has this word, but starts with another of the same letters: `đẹp` in "Dép đẹp". */
-export function notHeadTerm(word: Word): string {
-  return headTerm(`-${accentedTerm(word)}`);
+/** The title's start with its very accents, or lack of them: "Giày da" but not "Giày đá bóng". */
+export function spelledHeadTerm(words: Word[]): string {
+  return headTerm(words.map(accentedTerm).join(''));
+}
+
+/** The title starts with this name but is another thing, as "Bàn phím" is no `bàn`. */
+export function otherThingTerm(name: Word[]): string {
+  return headTerm(`-${joinedTerm(name)}`);
+}
+
+/** The title has this name straight behind a measure or a brand. */
+export function laterHeadTerm(name: Word[]): string {
+  return headTerm(headTerm(joinedTerm(name)));
 }
 
 export function beginningTerm(letters: string): string {
   return `${letters}*`;
 }
 
-/** A word and the first letter of the next. */
-export function leadingTerm(word: Word, next: Word): string {
-  const [initial] = next.plain;
-  return beginningTerm(`${word.plain}_${initial}`);
+/** A word and the first letters of the next. */
+export function leadingTerm(word: Word, next: Word, letters = 1): string {
+  return beginningTerm(`${word.plain}_${[...next.plain].slice(0, letters).join('')}`);
 }

@@ -5,17 +5,30 @@ import {
   type Condition,
   everyWord,
   has,
+  lacks,
   sameAccents,
   sameTones,
   sideBySide,
   startsWith,
 } from './conditions';
 import {otherMeaningsOf, wordingsOf} from './dialects';
-import {ACCESSORY, joinedTerm, notHeadTerm} from './terms';
-import {longerNamesFor} from './titleHeads';
-import {hasAccents, type Word, wordsOf} from './words';
+import {namesOtherThing} from './otherThings';
+import {
+  ACCESSORY,
+  compoundTerm,
+  joinedTerm,
+  laterHeadTerm,
+  otherThingTerm,
+  spelledHeadTerm,
+} from './terms';
+import {usualSpellingOf} from './usualSpellings';
+import {hasAccents, isSyllable, saysAt, type Word, wordsOf} from './words';
 
-const FOR = wordsOf('cho for');
+/** What follows these is not the thing sold, but what it fits, holds, tastes of or comes with. */
+const RELATIONS = wordsOf('cho for đựng vị hương hình tặng kèm');
+
+/** Titles put these anywhere after the thing: `áo nam` is "Áo thun nam" before "Móc áo nam". */
+const QUALITIES = wordsOf('nam nữ bé bầu chó mèo mini da gỗ tre nhựa inox sứ gốm lụa len vải bạc');
 
 /** Marks the word that the buyer typed last, if it is still among these. */
 export function stillTyping(words: Word[], typed: Word[]): Asked[] {
@@ -30,49 +43,109 @@ export function asPhrase(words: Asked[]): Condition {
   return allOf(sideBySide(words), sameTones(words));
 }
 
-/** The title starts as an accessory does, or says "cho iPhone". */
-function isMadeFor(words: Word[]): Condition {
-  return anyOf(has(ACCESSORY), ...FOR.map(word => has(joinedTerm([word, ...words.slice(0, 1)]))));
+/** The title starts as an accessory does, or says "cho iPhone" or "vị mật ong". */
+function isAbout(words: Word[]): Condition {
+  const related = RELATIONS.map(word => has(joinedTerm([word, ...words.slice(0, 1)])));
+  return anyOf(has(ACCESSORY), ...related);
 }
 
-/** A lone word's accents must be on the title's first word, and not only on a later one. */
-function startsWithSameAccents(words: Word[]): Condition {
-  const lone = words.length === 1 ? words.filter(hasAccents) : [];
-  const notLater = lone.map(word => `!${has(notHeadTerm(word))}`);
-  return allOf(startsWith(words, 2), sameAccents(words), ...notLater);
+function startsAsSpelled(words: Word[]): Condition {
+  const name = words.slice(0, 2);
+  return name.every(({plain}) => isSyllable(plain))
+    ? anyOf(has(spelledHeadTerm(name)), has(compoundTerm(joinedTerm(name))))
+    : '';
 }
 
-/** The rarest condition leads each tier, since a title is tested only until it fails one. */
-function tiersOf(words: Word[], typing: Asked[]): Condition[] {
-  const accents = sameAccents(words);
-  const named = startsWithSameAccents(words);
-  const phrase = sideBySide(words);
-  const mentioned = [`!${isMadeFor(words)}`, ''].map(kind => allOf(phrase, accents, kind));
+/** The title is not another thing that starts with these words, unless the query names one too. */
+function isNoOtherThing(words: Word[], length: number): Condition {
+  return namesOtherThing(words, length) ? '' : lacks(otherThingTerm(words.slice(0, length)));
+}
+
+/** The ways in which a title can have the words whole, with the accents that are meant. */
+interface WholeMatches {
+  /** It starts with them and is that thing. */
+  named: Condition;
+  started: Condition;
+  /** It is likely that thing, though it starts otherwise. */
+  namedLater: Condition;
+  /** It has them side by side, and not as what it is for. */
+  mentioned: Condition;
+  said: Condition;
+  /** It is what the first word names. */
+  sameKind: Condition;
+  isStrict: boolean;
+}
+
+function wholeMatchesOf(given: Word[], typed: Word[]): WholeMatches {
+  const usual = usualSpellingOf(given);
+  const words = usual ?? given;
+  // Whoever types some accents means their lack too: `giày da` is not "Giày đá bóng".
+  const isStrict = usual !== undefined || typed.some(hasAccents);
+  const accents = sameAccents(words, isStrict);
+  const said = allOf(sideBySide(words), accents);
+  const started = allOf(
+    startsWith(words, 3),
+    isStrict ? startsAsSpelled(words) : '',
+    words.length > 2 ? said : accents,
+  );
+  const sameKind = allOf(startsWith(words, 1), isNoOtherThing(words, 1));
+  const isQualified = words.length === 2 && QUALITIES.some(word => saysAt(words, 1, [word]));
+  return {
+    named: allOf(started, isNoOtherThing(words, 2)),
+    started,
+    namedLater: anyOf(
+      allOf(has(laterHeadTerm(words.slice(0, 2))), said),
+      isQualified ? allOf(sameKind, accents, everyWord(words)) : '',
+    ),
+    mentioned: allOf(said, `!${isAbout(words)}`),
+    said,
+    sameKind,
+    isStrict,
+  };
+}
+
+/**
+ * Always seven, so that wordings of different lengths line up. The rarest condition leads each,
+ * since a title is tested only until it fails one.
+ */
+function tiersOf(words: Word[], typed: Word[]): Condition[] {
+  const {named, started, namedLater, mentioned, said, sameKind, isStrict} = wholeMatchesOf(
+    words,
+    typed,
+  );
+  const [startsWithSyllable, endsWithSyllable] = words.map(({plain}) => isSyllable(plain));
+  const typing = stillTyping(words, typed);
   const loosely = anywhere(typing);
-  const loosest = anyOf(loosely, words.length > 2 ? '' : named);
+  const loosest = anyOf(
+    loosely,
+    words.length > 2 ? '' : allOf(startsWith(words, 2), sameAccents(words)),
+  );
   if (words.length === 1) {
-    return [named, ...mentioned, allOf(startsWith(typing, 1), loosely), loosest];
+    const akin = startsWithSyllable ? started : anyOf(started, mentioned);
+    const begun = allOf(startsWith(typing, 1), loosely);
+    return [named, namedLater, akin, mentioned, said, begun, loosest];
   }
 
-  const scattered = everyWord(words);
   const phraseBegun = allOf(asPhrase(typing), everyWord(words.slice(0, -1)));
-  const notLonger = longerNamesFor(words).map(name => `!${startsWith(name, 3)}`);
-  const namedAtLength = allOf(startsWith(words, 1), sideBySide(words.slice(1)));
-  return [
-    ...(words.length === 2
-      ? [allOf(named, ...notLonger), allOf(startsWith(typing, 2), phraseBegun)]
-      : [allOf(named, phrase), allOf(anyOf(startsWith(words, 2), namedAtLength), loosely)]),
-    ...mentioned,
-    phraseBegun,
-    allOf(startsWith(words, 1), accents, scattered),
-    loosest,
-  ];
+  const weakest = [allOf(startsWith(words, 1), sameAccents(words), everyWord(words)), loosest];
+  if (words.length > 2) {
+    const namedAtLength = allOf(sameKind, sideBySide(words.slice(1)));
+    const nearlyNamed = allOf(anyOf(startsWith(words, 2), namedAtLength), loosely);
+    return [named, anyOf(nearlyNamed, namedLater), mentioned, said, phraseBegun, ...weakest];
+  }
+
+  const begun = allOf(startsWith(typing, 2), phraseBegun);
+  // `tẩy trang` and `vitamin c` are likely finished, unlike `tủ l` and `tu la`.
+  const looksFinished = !startsWithSyllable || (isStrict && endsWithSyllable);
+  return looksFinished
+    ? [named, anyOf(started, namedLater), mentioned, begun, anyOf(said, phraseBegun), ...weakest]
+    : [named, anyOf(begun, namedLater), mentioned, said, phraseBegun, ...weakest];
 }
 
 /** A lone word has no neighbour to settle its sense: `trà` means `chè`, but not `chè đậu`. */
 function inSameSense(words: Word[], typed: Word[], condition: Condition): Condition {
   const others = words === typed || words.length > 1 ? [] : words.flatMap(otherMeaningsOf);
-  return allOf(condition, ...others.map(phrase => `!${has(joinedTerm(phrase))}`));
+  return allOf(condition, ...others.map(phrase => lacks(joinedTerm(phrase))));
 }
 
 /**
@@ -81,7 +154,7 @@ function inSameSense(words: Word[], typed: Word[], condition: Condition): Condit
  */
 export function relevanceTiers(typed: Word[]): Condition[] {
   const [own = [], ...others] = wordingsOf(typed).map(words =>
-    tiersOf(words, stillTyping(words, typed)).map(tier => inSameSense(words, typed, tier)),
+    tiersOf(words, typed).map(tier => inSameSense(words, typed, tier)),
   );
   return own.map((tier, at) => anyOf(tier, ...others.map(tiers => tiers[at] ?? '')));
 }

@@ -5,20 +5,23 @@ const PROMOTIONS =
 
 const LEAD_INS = phrasesOf(`
   combo, set, bộ, sỉ, lốc, cái, chiếc, đôi, cặp, freeship, sale, hot, new, mẫu mới, hàng mới về,
-  chính hãng, hàng chính hãng, xả kho, giá sỉ, giá rẻ, siêu rẻ, quả, quyển, cuốn, cục`);
+  chính hãng, hàng chính hãng, xả kho, giá sỉ, giá rẻ, siêu rẻ, quả, quyển, cuốn, cục, sét, trọn bộ, hỏa tốc, free ship,
+  siêu sale, siêu phẩm, hàng có sẵn, có sẵn, sẵn hàng, thanh lý`);
 
-/** A keyboard, `bàn phím`, is no kind of table, `bàn`. */
-const NOT_THEIR_FIRST_SYLLABLE = phrasesOf(`
-  ô tô, ô mai, bàn phím, bàn chải, bàn là, bàn ủi, bàn di, bàn tính, bàn cờ, sữa tắm, sữa rửa,
-  kính cường, dao cạo, bông tai, hoa tai, ba lô, cà phê, cà vạt, tô màu, tô vít, ly hợp,
-  sữa dưỡng, sữa chống, sữa tẩy, bút kẻ, bút chì kẻ, bút thử, bóp viết, màn hình, cốc sạc,
-  đệm ngồi, đệm lót, đệm ghế, nệm ngồi, nệm lót, nệm ghế`);
+/** What goods come in or are counted by. It may also be the thing: "Chai tương ớt", "Chai nhựa". */
+const MEASURES = phrasesOf(`
+  gói, bịch, chai, lọ, hũ, hủ, lon, can, tuýp, thùng, vỉ, cuộn, tờ, tấm, miếng, cây, con, thỏi, viên uống,
+  viên sủi, viên, g, gr, gram, kg, ml, lít, mét, lẻ, mẫu, các loại, tổng hợp, smart, android, google`);
+/** These are measures only before a number: "Hộp 12 bút bi", but "Hộp bút". */
+const CONTAINERS = phrasesOf('hộp, túi, bao, bó, tập');
 
-/** Nor is a long-sleeved top, `áo dài tay`, an `áo dài`. */
-const NOT_THEIR_FIRST_TWO = phrasesOf('áo dài tay, nước hoa hồng, bút chì kẻ, máy tính bảng');
-
-/** Nor is `tã` for a dog what someone who asks only for `tã` is after. */
-const FOR_PETS = phrasesOf('cho chó, cho mèo, chó mèo, thú cưng');
+/** Foreign words that are things and no brand, so what follows only describes them: "Remote tivi". */
+const LOANWORDS = phrasesOf(`
+  adapter, amply, anten, balo, bikini, boot, box, camera, card, case, charm, clutch, collagen, cpu,
+  decal, dock, filter, flycam, game, gel, hub, jack, kit, laptop, led, lens, logo, main, micro, modem,
+  module, pad, pate, pc, pijama, poster, ram, remote, robot, sandal, serum, siro, skin, snack, socola,
+  ssd, sticker, tivi, tripod, usb, vali, vitamin, voucher, webcam`);
+const LATEST_NAME = 6;
 
 /** These name the thing even behind a brand: "iPhone 14 Pro ốp điện thoại". */
 const FITTINGS = phrasesOf('ốp lưng, ốp điện thoại, phone case, kính cường lực, miếng dán');
@@ -33,7 +36,12 @@ const BEFORE_A_MAKE = phrasesOf('điện thoại apple, điện thoại, máy t�
 
 const ACCESSORIES = phrasesOf(`
   phụ kiện, ốp, bao da, vỏ, case, miếng dán, dán, decal, skin, kính cường lực, cường lực, cáp, sạc,
-  củ sạc, cốc sạc, dây, giá đỡ, đế, kệ, móc, hộp đựng, túi đựng, bọc, phone case`);
+  củ sạc, cốc sạc, dây, giá đỡ, đế, kệ, móc, hộp đựng, túi đựng, bọc, phone case, túi chống sốc, nút,
+  núm, nắp, tem, sticker, khung treo, giá treo, giá kê, chân đế, remote, điều khiển, pin, lõi, linh kiện, mô hình`);
+/** These give one away anywhere near the start: "Silicone dây đeo thay thế". */
+const SIGNS_OF_ACCESSORY = phrasesOf(
+  'dây đeo, thay thế, vệ sinh, khăn lau, tương thích, phù hợp, đựng',
+);
 
 function startsWithAny(words: Word[], phrases: Word[][]): Word[] | undefined {
   return phrases.find(phrase => saysAt(words, 0, phrase));
@@ -72,15 +80,28 @@ export function headsOf(title: string, words: Word[]): Word[][] {
   );
 }
 
-export function firstSyllableNamesIt(head: Word[]): boolean {
-  return !startsWithAny(head, NOT_THEIR_FIRST_SYLLABLE) && placeOfAny(head, FOR_PETS) < 0;
+function lengthOfPreamble(words: Word[]): number {
+  const [first, second] = words;
+  const isCounted = startsWithAny(words, CONTAINERS) && /^\d/.test(second?.plain ?? '');
+  const isBrand = first && !isSyllable(first.plain) && !startsWithAny(words, LOANWORDS);
+  return startsWithAny(words, MEASURES)?.length ?? (isCounted || isBrand ? 1 : 0);
 }
 
-/** The names of other things that start with these two words. */
-export function longerNamesFor(pair: Word[]): Word[][] {
-  return NOT_THEIR_FIRST_TWO.filter(name => saysAt(pair, 0, name.slice(0, 2)));
+/** Where the name may start after all, behind a measure or a brand: "Thùng 24 lon bia", "Bear lò nướng". */
+export function laterHeadsOf(head: Word[]): Word[][] {
+  const heads: Word[][] = [];
+  let rest = head;
+  while (head.length - rest.length < LATEST_NAME && lengthOfPreamble(rest) > 0) {
+    rest = withoutLeadIn(rest.slice(lengthOfPreamble(rest)));
+    heads.push(rest);
+  }
+  return heads.filter(later => later.length > 0);
 }
 
 export function isAccessory(head: Word[]): boolean {
-  return startsWithAny(head, ACCESSORIES) !== undefined;
+  const sign = placeOfAny(head.slice(0, LATEST_NAME), SIGNS_OF_ACCESSORY);
+  return (
+    startsWithAny(head, ACCESSORIES) !== undefined ||
+    (sign >= 0 && placeOfAny(head.slice(0, sign), INCLUDED) < 0)
+  );
 }

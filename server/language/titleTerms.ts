@@ -1,21 +1,25 @@
+import {namesOtherThing} from './otherThings';
 import {
   accentedTerm,
   ACCESSORY,
   bareTerm,
   beginningTerm,
   compoundTerm,
+  HEAD_LETTERS,
   headTerm,
   joinedTerm,
+  laterHeadTerm,
   leadingTerm,
   LONGEST_BEGINNING,
-  notHeadTerm,
+  otherThingTerm,
   partedTerm,
+  spelledHeadTerm,
 } from './terms';
-import {firstSyllableNamesIt, headsOf, isAccessory} from './titleHeads';
+import {headsOf, isAccessory, laterHeadsOf} from './titleHeads';
 import {hasAccents, isSyllable, type Word, wordsOf} from './words';
 
 /** Raise it with any change that gives a title other terms. The servers then read every title again. */
-export const TERMS_EDITION = 1;
+export const TERMS_EDITION = 2;
 
 function beginningsOf({plain}: Word): string[] {
   const terms: string[] = [];
@@ -47,17 +51,32 @@ function leadingAt(words: Word[], at: number): string[] {
   return word && next ? [leadingTerm(word, next)] : [];
 }
 
-function termsOfHead(head: Word[]): string[] {
-  const lengths = firstSyllableNamesIt(head) ? [1, 2, 3] : [2, 3];
-  const names = lengths.map(length => joinedTerm(head.slice(0, length)));
-  const beginnings = [...head.slice(0, 1).flatMap(beginningsOf), ...leadingAt(head, 0)];
-  const terms = [...names, ...beginnings].map(headTerm);
-  return isAccessory(head) ? [...terms, ACCESSORY] : terms;
+/** A thing's name is told by its first word, and by its first two. */
+function namesIn(head: Word[]): Word[][] {
+  return [head.slice(0, 1), head.slice(0, 2)];
 }
 
-function isMistakenForHead(word: Word, heads: Word[][]): boolean {
-  const alike = heads.flatMap(([first]) => (first?.plain === word.plain ? first : []));
-  return alike.length > 0 && alike.every(first => accentedTerm(first) !== accentedTerm(word));
+function beginningsOfHead([first, second]: Word[]): string[] {
+  const lengths = Array.from({length: HEAD_LETTERS}, (_, at) => at + 1);
+  return [
+    ...(first ? beginningsOf(first) : []),
+    ...(first && second ? lengths.map(letters => leadingTerm(first, second, letters)) : []),
+  ];
+}
+
+function termsOfHead(head: Word[]): string[] {
+  const starts = [1, 2, 3].map(length => joinedTerm(head.slice(0, length)));
+  const names = namesIn(head);
+  const laterNames = laterHeadsOf(head).flatMap(later =>
+    namesIn(later).filter(name => !namesOtherThing(later, name.length)),
+  );
+  return [
+    ...[...starts, ...beginningsOfHead(head)].map(headTerm),
+    ...names.filter(name => name.every(({plain}) => isSyllable(plain))).map(spelledHeadTerm),
+    ...names.filter(name => namesOtherThing(head, name.length)).map(otherThingTerm),
+    ...laterNames.map(laterHeadTerm),
+    ...(isAccessory(head) ? [ACCESSORY] : []),
+  ];
 }
 
 /** Everything that a title can be found by. It is a set, so repeating a word gains nothing. */
@@ -70,11 +89,8 @@ export function readTitle(title: string): {terms: string[]; words: Word[]; kind:
     [...beginningsOf(word), ...leadingAt(words, at)].forEach(term => terms.add(term));
     if (!isSyllable(word.plain)) {
       terms.add(compoundTerm(word.plain));
-    } else if (hasAccents(word)) {
+    } else {
       [accentedTerm(word), ...tonedBeginningsOf(word)].forEach(term => terms.add(term));
-      if (isMistakenForHead(word, heads)) {
-        terms.add(notHeadTerm(word));
-      }
     }
   });
   if (!words.some(hasAccents)) {

@@ -32,6 +32,18 @@ describe('ranking', () => {
     ['bóng đá', ['Quả bóng đá số 5', 'Giày bóng đá']],
     ['mũ', ['Mũ cói', 'Áo có mũ', 'Mũi khoan']],
     ['quạt trần', ['Quạt trần ba cánh', 'Quat tran gia re']],
+    ['dao', ['Dao thái thịt', 'Kiwi dao gọt', 'Dao mini rọc giấy', 'Máy xay sáu lưỡi dao']],
+    ['mật ong', ['Hũ 500g mật ong rừng', 'Chanh ngâm mật ong', 'Bánh quy vị mật ong']],
+    ['giày da', ['Giày da bò', 'Giày lười da lộn', 'Xi đánh giày da', 'Giày đá banh']],
+    ['tẩy trang', ['Nước tẩy trang', 'Tẩy trắng quần áo']],
+    ['day chuyen', ['Dây chuyền bạc', 'Dây chuyển đổi tai nghe']],
+    ['mu', ['Mũ cói', 'Mù tạt xanh']],
+    ['vitamin c', ['Kẹo dẻo vitamin C', 'Vitamin cho bà bầu']],
+    ['máy hút ẩm', ['Máy hút ẩm 12 lít', 'Máy hút bụi kiêm hút ẩm']],
+    ['nuoc tuong', ['Combo chao và nước tương', 'Nước tẩy mốc tường']],
+    ['sữa tắm', ['Sữa tắm gạo', 'Sữa tắm thơm cho chó']],
+    ['apple watch', ['Đồng hồ Apple Watch', 'Silicone dây đeo Apple Watch']],
+    ['đậu phộng', ['Đậu phộng rang', 'Kẹo lạc']],
   ])('%s: %j', async (q, titles) => {
     const {find} = await storeWith(...titles);
     expect(await find(q)).toEqual(titles);

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import {expect, test} from 'vitest';
 import {wordingsOf} from '../../server/language/dialects';
+import {namesOtherThing} from '../../server/language/otherThings';
 import {fromTelex} from '../../server/language/telex';
 import {readTitle} from '../../server/language/titleTerms';
 import {wordOf, wordsOf} from '../../server/language/words';
@@ -38,6 +39,24 @@ test.each([
   expect(wordingsOf(wordsOf(typed)).map(words => words.map(word => word.text).join(' '))).toEqual(
     wordings,
   );
+});
+
+test.each([
+  ['Quạt tản nhiệt điện thoại', 1, true],
+  ['quat tan nhiet', 1, true],
+  ['Quạt đứng năm cánh', 1, false],
+  ['Kính lọc UV', 1, true],
+  ['Kính mát gọng tròn', 1, false],
+  ['Cốc nhựa thả bồn cầu', 1, true],
+  ['Bàn học có ngăn để bàn phím', 1, false],
+  ['Kem tẩy lông', 1, true],
+  ['Kem tay hoa hồng', 1, false],
+  ['Máy tính bảng', 2, true],
+  ['Máy tính bảng', 1, false],
+  ['Áo mèo mùa đông', 1, true],
+  ['Áo cho bé hình mèo', 1, false],
+])('%s is other than its first %i words name: %s', (title, length, isOther) => {
+  expect(namesOtherThing(wordsOf(title), length)).toBe(isOther);
 });
 
 test("a title's terms are the same in every Unicode form, and safe inside a tsquery", () => {

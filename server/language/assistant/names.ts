@@ -1,6 +1,7 @@
 import {wordingsOf} from '../dialects';
 import {fold} from '../fold';
-import {firstSyllableNamesIt, headsOf, isAccessory} from '../titleHeads';
+import {namesOtherThing} from '../otherThings';
+import {headsOf, isAccessory} from '../titleHeads';
 import {hasAccents, type Word, wordsOf} from '../words';
 import {withVietnameseNames} from './glossary';
 import {rolesOf} from './smallWords';
@@ -113,7 +114,7 @@ export function closestTo<Hit extends {title: string}>(name: Word[], hits: Hit[]
     title =>
       isTitleOf(title, name) &&
       hasAll(title) &&
-      headsOf(title, wordsOf(title)).every(firstSyllableNamesIt),
+      !headsOf(title, wordsOf(title)).some(head => namesOtherThing(head, 1)),
     title =>
       !headsOf(title, wordsOf(title)).some(isAccessory) &&
       (phrase.test(fold(title)) || (name.length > 2 && hasAll(title))),
