@@ -6,6 +6,9 @@ CREATE INDEX ON ad_viewers (campaign_id) WHERE user_id IS NULL OR first_tap_at I
 CREATE INDEX ON orders (buyer_id, store_id, id) WHERE status <> 'pending';
 -- Each bank webhook looks for a statement's report of its amount.
 CREATE INDEX ON receipts (amount, at) WHERE stated IS NOT NULL;
+-- By day, because an index of the moment also draws the queries that ask for one amount.
+DROP INDEX receipts_at_idx;
+CREATE INDEX ON receipts (((at AT TIME ZONE 'Asia/Ho_Chi_Minh')::date));
 
 -- Every row meets the condition. It keeps the index from a query of one customer's sales, for which
 -- a new store makes it look cheap.

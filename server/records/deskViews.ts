@@ -1,15 +1,14 @@
 import {normalizePhone} from '../../models/fields';
 import type {DayFigures, Match, OrderFile} from '../../models/operatorDesk';
-import {DAY, later} from '../../models/time';
-import {type Queries, type Sql, sql} from '../platform/database';
+import {DAY, later, vietnamDay} from '../../models/time';
+import {type Queries, sql} from '../platform/database';
 
 export function readDayFigures(db: Queries, start: Date): Promise<DayFigures> {
-  const within = (column: Sql): Sql =>
-    sql`${column} >= ${start} AND ${column} < ${later(start, DAY)}`;
-  const made = within(sql`created_at`);
+  const made = sql`created_at >= ${start} AND created_at < ${later(start, DAY)}`;
   return db.one(sql`
     SELECT count(*) AS orders, coalesce(sum(subtotal), 0) AS sales_vnd,
-      (SELECT coalesce(sum(amount), 0) FROM receipts WHERE ${within(sql`at`)}) AS received_vnd,
+      (SELECT coalesce(sum(amount), 0) FROM receipts
+       WHERE (at AT TIME ZONE 'Asia/Ho_Chi_Minh')::date = ${vietnamDay(start)}) AS received_vnd,
       (SELECT count(*) FROM users WHERE ${made}) AS users,
       (SELECT count(*) FROM memberships WHERE ${made} AND refunded_at IS NULL) AS memberships,
       (SELECT count(*) FROM posts WHERE ${made} AND shown) AS posts
