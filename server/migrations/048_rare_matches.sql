@@ -1,8 +1,11 @@
 -- So that looking for something rare does not read all that a store, a buyer or the market has.
 
+-- Expecting many matches, PostgreSQL would start parallel workers, which costs more than the search.
+ALTER FUNCTION digit_runs PARALLEL RESTRICTED;
+
 -- Every run of three characters within a word, unless all are digits.
 CREATE FUNCTION letter_runs(words text) RETURNS integer[]
-  LANGUAGE plpgsql IMMUTABLE PARALLEL SAFE COST 1000 AS $$
+  LANGUAGE plpgsql IMMUTABLE PARALLEL RESTRICTED COST 1000 AS $$
 DECLARE
   runs integer[] := '{}';
   word text;
@@ -20,7 +23,7 @@ END $$;
 
 -- A text has all the runs of any part of it.
 CREATE FUNCTION text_runs(words text, store uuid = '00000000-0000-0000-0000-000000000000')
-  RETURNS integer[] LANGUAGE sql IMMUTABLE PARALLEL SAFE
+  RETURNS integer[] LANGUAGE sql IMMUTABLE PARALLEL RESTRICTED
   RETURN digit_runs(store, words) || letter_runs(words);
 
 -- A row of customers is written anew for each order. This one only when its words change.
@@ -50,7 +53,7 @@ CREATE INDEX moving_orders_by_digits ON orders
 ALTER TABLE search_entries ADD advertised_until date;
 UPDATE search_entries e SET advertised_until = c.last_day FROM (
   SELECT product_id, max(last_day) AS last_day FROM ad_campaigns
-  WHERE started_at IS NOT NULL AND ended_at IS NULL GROUP BY 1) c
+  WHERE started_at IS NOT NULL AND ended_at IS NULL AND last_day >= current_date - 1 GROUP BY 1) c
 WHERE e.product_id = c.product_id;
 SELECT gin_clean_pending_list('search_terms');
 CREATE INDEX ON search_entries (advertised_until) WHERE advertised_until IS NOT NULL;

@@ -1,8 +1,10 @@
+import {MAX} from 'uuid';
 import type {OrderEventCode} from '../../models/orderEvents';
 import type {OrderStatus, Party} from '../../models/orderFlow';
 import type {Order, OrderCounts, OrderEvent} from '../../models/orders';
 import {empty, join, type Queries, raw, type Sql, sql} from '../platform/database';
 import {forEachValue} from '../platform/eachValue';
+import {newestIdsIn} from '../platform/newestIds';
 
 /** Its lines' `image`s are still ids, and its `actions` are not yet worked out. */
 export type OrderRow = Order;
@@ -115,17 +117,20 @@ export function readOrdersOf(
 
 type Pair = Pick<Order, 'storeId' | 'buyerId'>;
 
-// The pending are in no index of pairs. OFFSET keeps the planner on the buyer's few, and off the store's many.
-function between({storeId, buyerId}: Pair): Sql {
+/** The pending are in no index of pairs. OFFSET keeps the planner on the buyer's, and off the store's. */
+function newestBetween({storeId, buyerId}: Pair, before: string, take: number): Sql {
+  const own = sql`AND buyer_id = ${buyerId} AND status <> 'pending'`;
+  const pair = {table: sql`orders`, key: sql`store_id`, value: storeId, also: own};
   return sql`
-    SELECT id FROM orders WHERE buyer_id = ${buyerId} AND store_id = ${storeId} AND status <> 'pending'
+    SELECT unnest(${newestIdsIn(pair, before, take)}) AS id
     UNION ALL SELECT id FROM (
       SELECT id, store_id FROM orders WHERE buyer_id = ${buyerId} AND status = 'pending' OFFSET 0) waiting
-    WHERE store_id = ${storeId}`;
+    WHERE store_id = ${storeId} AND id < ${before}
+    ORDER BY id DESC LIMIT ${take}`;
 }
 
 export async function hasOrderBetween(db: Queries, pair: Pair): Promise<boolean> {
-  return (await db.run(sql`${between(pair)} LIMIT 1`)) > 0;
+  return (await db.run(newestBetween(pair, MAX, 1))) > 0;
 }
 
 export async function readOrdersBetween(
@@ -134,7 +139,7 @@ export async function readOrdersBetween(
   before: string,
   take: number,
 ): Promise<OrderRow[]> {
-  const newest = sql`SELECT id FROM (${between(pair)}) o WHERE id < ${before} ORDER BY id DESC LIMIT ${take}`;
+  const newest = newestBetween(pair, before, take);
   return (await readWhere(db, sql`o.id = ANY (ARRAY(${newest}))`)).reverse();
 }
 

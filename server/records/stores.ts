@@ -1,3 +1,4 @@
+import {NIL} from 'uuid';
 import type {Store, StoreStatus} from '../../models/stores';
 import {fold} from '../language/fold';
 import {
@@ -124,13 +125,10 @@ export function readReviewedStores(
   );
 }
 
-/** The subject of the tallies that are nobody's. */
-const MARKET = '00000000-0000-0000-0000-000000000000';
-
 /** A deleted user's store is always suspended. */
 export function countStores(db: Queries): Promise<Record<StoreStatus, number>> {
   return db.one(sql`
-    SELECT tally('pending stores', ${MARKET}) AS pending, tally('approved stores', ${MARKET}) AS approved,
+    SELECT tally('pending stores', ${NIL}) AS pending, tally('approved stores', ${NIL}) AS approved,
       (SELECT count(*) FROM ${ownedStores} WHERE status = 'suspended') AS suspended`);
 }
 
