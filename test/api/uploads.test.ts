@@ -12,6 +12,8 @@ import {
   smallPicture,
   uploadRoute,
 } from '../../models/uploads';
+import {sql} from '../../server/platform/database';
+import {fileNameOf} from '../../server/usecases/uploads/renditions';
 import {changingNothing} from '../support/audits';
 import {openMarket} from '../support/market';
 import {plainPicture, productInput, storeInput} from '../support/samples';
@@ -68,6 +70,62 @@ test.for([
   const {size, width: shown} = await small.metadata();
   expect(size).toBeLessThan(LARGEST_SMALL_PICTURE);
   expect(shown).toBeGreaterThan(150);
+});
+
+/** A public picture, with the small copy that releases before the limit made of it. */
+async function storedBeforeTheLimit() {
+  const {files} = market.server.context;
+  const noise = {type: 'gaussian', mean: 128, sigma: 120} as const;
+  const photo = sharp({create: {width: 384, height: 384, channels: 3, background: 'grey', noise}});
+  const {images} = await seller.list({images: [await upload(await photo.png().toBuffer())]});
+  const id = new URL(images[0]).pathname.split('/').at(-1)!;
+  const [fullName, name] = [fileNameOf(id, 'full'), fileNameOf(id, 'small')];
+  const full = await files.get(fullName);
+  const heavy = await sharp(full).resize(384, 384).webp({quality: 70}).toBuffer();
+  expect(heavy.length).toBeGreaterThan(2 * LARGEST_SMALL_PICTURE);
+  await files.put(name, heavy);
+  async function read() {
+    const answer = await fetch(smallPicture(images[0]));
+    const bytes = Buffer.from(await answer.arrayBuffer());
+    return {bytes, forGood: answer.headers.get('cache-control')!.includes('immutable')};
+  }
+  return {files, id, name, fullName, full, heavy, read};
+}
+
+test('a heavy small copy from an earlier release is made again, once, for a crowd', async () => {
+  const {files, name, fullName, full, read} = await storedBeforeTheLimit();
+  const put = vi.spyOn(files, 'put');
+  const answers = [...(await Promise.all([read(), read(), read()])), await read()];
+  const stored = await files.get(name);
+  expect(stored.length).toBeLessThan(LARGEST_SMALL_PICTURE);
+  expect((await sharp(stored).metadata()).width).toBeGreaterThan(150);
+  expect(answers.map(({bytes, forGood}) => forGood && bytes.equals(stored))).not.toContain(false);
+  expect(put).toHaveBeenCalledTimes(1);
+  expect(full.equals(await files.get(fullName))).toBe(true);
+  put.mockRestore();
+});
+
+test('a heavy copy that cannot be replaced is still shown, but not cached for good', async () => {
+  const {files, heavy, read} = await storedBeforeTheLimit();
+  const put = vi.spyOn(files, 'put').mockRejectedValueOnce(new Error('The disk is full.'));
+  const meanwhile = await read();
+  expect([meanwhile.bytes.equals(heavy), meanwhile.forGood]).toEqual([true, false]);
+  expect(market.logged.splice(0)).toHaveLength(1);
+  expect((await read()).bytes.length).toBeLessThan(LARGEST_SMALL_PICTURE);
+  put.mockRestore();
+});
+
+test('a picture that is erased while its copy is being made leaves no file', async () => {
+  const {files, id, name, read} = await storedBeforeTheLimit();
+  const write = files.put;
+  const put = vi.spyOn(files, 'put').mockImplementationOnce(async (...file) => {
+    await market.database.run(sql`UPDATE uploads SET visibility = 'discarded' WHERE id = ${id}`);
+    await market.server.runDueJobs();
+    await write(...file);
+  });
+  await read();
+  await expect(files.get(name)).rejects.toThrow();
+  put.mockRestore();
 });
 
 test('exactly 10 MB is taken', async () => {

@@ -17,6 +17,17 @@ export function testFilesContract(files: Files) {
     expect(String(await files.get('cd/twice.jpg'))).toBe('second');
   });
 
+  test('a file that is being replaced is never read in part', async () => {
+    const versions = [randomBytes(60_000), randomBytes(20_000)];
+    await files.put('cd/busy.webp', versions[0]);
+    let turn = 0;
+    await times(20, async () => {
+      await files.put('cd/busy.webp', versions[turn++ % 2]);
+      const read = await files.get('cd/busy.webp');
+      expect(versions.some(version => version.equals(read))).toBe(true);
+    });
+  });
+
   test('removing takes that file alone, and can be repeated', async () => {
     await files.put('ef/picture.jpg', Buffer.from('full'));
     await files.put('ef/picture.jpg-small.webp', Buffer.from('small'));

@@ -5,6 +5,7 @@ import type {Download} from '../../platform/http/downloads';
 import {findVisibility} from '../../records/uploads';
 import type {Context} from '../context';
 import {checkPictureLink} from '../steps/pictures';
+import {readSmallPicture} from './readSmallPicture';
 import {fileNameOf, renditions} from './renditions';
 
 export async function readPicture(
@@ -16,11 +17,16 @@ export async function readPicture(
   if (!isPublic) {
     checkPictureLink(context, id, link);
   }
+  const {content, final} =
+    link.size === 'small'
+      ? await readSmallPicture(context, id)
+      : {content: await context.files.get(fileNameOf(id, 'full')), final: true};
   return {
-    content: await context.files.get(fileNameOf(id, link.size)),
+    content,
     mediaType: renditions[link.size].mediaType,
     headers: {
-      'cache-control': isPublic ? 'public, max-age=31536000, immutable' : 'private, max-age=3600',
+      'cache-control':
+        isPublic && final ? 'public, max-age=31536000, immutable' : 'private, max-age=3600',
     },
   };
 }

@@ -28,9 +28,22 @@ export function fileNameOf(id: string, size: Size): string {
 
 // Decoded pictures are large, so few are held at a time.
 const line = lineForHeavyWork('a picture', 2);
+// Its own, so that readers never turn an upload away.
+const remakingLine = lineForHeavyWork('a small picture', 2);
 
 /** Bytes, or the path of a file. */
 export type Original = Buffer | string;
+
+async function smallOf(full: Buffer): Promise<Buffer> {
+  const {sharp} = await import('./imageLibrary');
+  const shrink = ({side, quality}: typeof SMALL): Promise<Buffer> =>
+    sharp(full).resize(side, side, {withoutEnlargement: true}).webp({quality}).toBuffer();
+  let small = await shrink(SMALL);
+  for (const step of COARSER) {
+    small = small.length < LARGEST_SMALL_PICTURE ? small : await shrink(step);
+  }
+  return small;
+}
 
 async function render(original: Original): Promise<Record<Size, Buffer>> {
   const {sharp} = await import('./imageLibrary');
@@ -46,13 +59,12 @@ async function render(original: Original): Promise<Record<Size, Buffer>> {
     .flatten({background: 'white'})
     .jpeg({quality: 82})
     .toBuffer();
-  const shrink = ({side, quality}: typeof SMALL): Promise<Buffer> =>
-    sharp(full).resize(side, side, {withoutEnlargement: true}).webp({quality}).toBuffer();
-  let small = await shrink(SMALL);
-  for (const step of COARSER) {
-    small = small.length < LARGEST_SMALL_PICTURE ? small : await shrink(step);
-  }
-  return {full, small};
+  return {full, small: await smallOf(full)};
+}
+
+/** The full picture is read only when its turn comes, so those that wait hold no memory. */
+export function renderSmall(readFull: () => Promise<Buffer>): Promise<Buffer> {
+  return remakingLine.run(async () => smallOf(await readFull()));
 }
 
 /** The picture upright, resized and without its metadata, whatever its file was called. */
