@@ -48,6 +48,7 @@ export function PickerSheet<Value extends string>({
 
   return (
     <Sheet
+      picker
       visible={visible}
       title={title}
       onClose={close}

@@ -9,6 +9,8 @@ interface Props {
   uri: string | null | undefined;
   /** The side of a rounded thumbnail. Without it, the picture is a square as wide as its parent. */
   size?: number;
+  /** Takes the height that its parent has left, instead. */
+  fill?: boolean;
   /** Leave it out where the text beside the picture says the same. */
   label?: string;
   fit?: 'cover' | 'contain';
@@ -20,6 +22,7 @@ interface Props {
 export function Picture({
   uri,
   size,
+  fill,
   label,
   fit = 'cover',
   placeholder,
@@ -30,7 +33,7 @@ export function Picture({
   const [failedUri, setFailedUri] = useState<string>();
   const shape = size ? [styles.thumbnail, {width: size, height: size}] : styles.square;
   return (
-    <View style={[styles.frame, shape, style]}>
+    <View style={[styles.frame, fill ? styles.filling : shape, style]}>
       {uri && uri !== failedUri ? (
         <Image
           key={uri}
@@ -56,5 +59,6 @@ const useStyles = makeStyles(theme => ({
     backgroundColor: tint(theme, 'primary'),
   },
   thumbnail: {borderRadius: 12},
+  filling: {flex: 1},
   square: {width: '100%', aspectRatio: 1},
 }));

@@ -1,10 +1,11 @@
-import type {ReactElement, ReactNode} from 'react';
+import {type ReactElement, type ReactNode, use, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from '../context/ThemeContext';
 import {layout, type Tone} from '../utils/theme';
 import {Icon, IconTile, type IconName} from './Icon';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
+import {ChoiceContext} from './useShownChoice';
 
 export interface RowContent {
   title: string;
@@ -53,8 +54,12 @@ interface RadioProps extends RowContent {
 }
 
 export function RadioRow({checked, onPress, disabled, ...content}: RadioProps): ReactElement {
+  const row = useRef<View>(null);
+  const onChoice = use(ChoiceContext);
   return (
     <Touchable
+      ref={row}
+      onLayout={onChoice ? () => checked && row.current && onChoice(row.current) : undefined}
       role="radio"
       aria-checked={checked}
       disabled={disabled}

@@ -29,12 +29,12 @@ export function SelectBox({
 }: Props): ReactElement {
   const {t} = useTranslation();
   const field = useFieldStyles();
-  const shown = chosen ?? placeholder;
+  const shown = chosen ?? placeholder ?? t('common.choose');
   const error = texts.error && !chosen ? t('common.chooseOne') : texts.error;
   return (
     <FieldFrame {...texts} error={error}>
       <Touchable
-        aria-label={shown ? `${texts.label}: ${shown}` : texts.label}
+        aria-label={`${texts.label}: ${shown}`}
         aria-expanded={open}
         disabled={disabled}
         onPress={() => {

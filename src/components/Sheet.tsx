@@ -19,6 +19,7 @@ import {IconButton} from './IconButton';
 import {driver, useEntrance} from './motion';
 import {Text} from './Text';
 import {ToastHost} from './ToastHost';
+import {ChoiceContext, useShownChoice} from './useShownChoice';
 
 const PADDING = 24;
 const CLOSING_DRAG = 90;
@@ -33,6 +34,8 @@ interface Props {
   footer?: ReactNode;
   /** Stays above the content, like a picker's search box. The sheet then keeps its full height. */
   pinned?: ReactNode;
+  /** It is a list of radio rows, and opens at the one that is chosen. */
+  picker?: boolean;
   children?: ReactNode;
 }
 
@@ -75,7 +78,14 @@ function useDragToClose(offset: Animated.Value, onClose: () => void): GestureRes
   };
 }
 
-function Panel({title, onClose, footer, pinned, children}: Omit<Props, 'visible'>): ReactElement {
+function Panel({
+  title,
+  onClose,
+  footer,
+  pinned,
+  picker,
+  children,
+}: Omit<Props, 'visible'>): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
   const {top, bottom} = useSafeAreaInsets();
@@ -83,6 +93,7 @@ function Panel({title, onClose, footer, pinned, children}: Omit<Props, 'visible'
   const translateY = useEntrance(dialog ? PADDING : 320);
   const [room, setRoom] = useState(0);
   const [length, setLength] = useState(0);
+  const {scroller, content, onChoice} = useShownChoice(room, length);
   const drag = useDragToClose(translateY, onClose);
   return (
     <KeyboardAvoidingView
@@ -114,13 +125,15 @@ function Panel({title, onClose, footer, pinned, children}: Omit<Props, 'visible'
         </View>
         {pinned ? <View style={styles.content}>{pinned}</View> : null}
         <ScrollView
+          ref={scroller}
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           onLayout={({nativeEvent}) => setRoom(nativeEvent.layout.height)}
           onContentSizeChange={(_, height) => setLength(height)}
-          alwaysBounceVertical={false}
-          contentContainerStyle={styles.content}>
-          {children}
+          alwaysBounceVertical={false}>
+          <View ref={content} collapsable={false} style={styles.content}>
+            <ChoiceContext value={picker ? onChoice : null}>{children}</ChoiceContext>
+          </View>
         </ScrollView>
         {footer ? (
           <View style={[styles.content, styles.footer, length > room + 1 && styles.overContent]}>

@@ -1,13 +1,15 @@
-import type {ReactElement} from 'react';
+import type {ReactElement, Ref} from 'react';
 import {
   Pressable,
   StyleSheet,
   type PressableProps,
   type StyleProp,
+  type View,
   type ViewStyle,
 } from 'react-native';
 
 interface Props extends Omit<PressableProps, 'style'> {
+  ref?: Ref<View>;
   style?: StyleProp<ViewStyle>;
 }
 

@@ -66,7 +66,7 @@ test('a delivered order is held, paid out from the console, and shown to its sel
   expect(await desk.getByRole('checkbox').isDisabled()).toBe(true);
 
   await press(app, /Thêm tài khoản ngân hàng/);
-  await press(app, 'Ngân hàng');
+  await press(app, 'Ngân hàng: Chọn…');
   await app.getByRole('searchbox').fill('ngoai thuong viet');
   await press(app, /^Vietcombank/, 'radio');
   await fillIn(app, 'Số tài khoản', '0071 0012 34567');

@@ -55,7 +55,7 @@ test('a partial COD return goes from the request to the refund recorded as paid'
   await see(phone, /Tệp này không phải ảnh/);
   await addPhotos(phone, Array(6).fill(photo));
   await see(phone, /Tối đa 5 ảnh/);
-  await press(phone, 'Ngân hàng');
+  await press(phone, 'Ngân hàng: Chọn…');
   await press(phone, /Vietcombank/, 'radio');
   await field(phone, 'Số tài khoản').fill('4567');
   await field(phone, 'Chủ tài khoản').fill('Người Mua');

@@ -28,7 +28,7 @@ async function addPhoto(page: Page, buffer: Buffer) {
 }
 
 async function chooseArea(page: Page, picker: string, typed: string, shown: RegExp) {
-  await press(page, picker);
+  await press(page, `${picker}: Chọn…`);
   await page.getByRole('dialog').getByRole('searchbox').fill(typed);
   await press(page, shown, 'radio');
 }
@@ -39,7 +39,7 @@ test('Approved store', async () => {
   await press(page, 'Tạo sản phẩm đầu tiên');
   await addPhoto(page, photo);
   await field(page, 'Tên sản phẩm').fill('Bình gốm nung củi');
-  await press(page, 'Danh mục');
+  await press(page, 'Danh mục: Chọn…');
   await page.getByRole('dialog').getByRole('radio').first().click();
   await field(page, 'Giá bán').pressSequentially('100k');
   await field(page, 'Tồn kho').fill('5');

@@ -25,7 +25,7 @@ test('an imported product is advertised and ordered, and the campaign, Overview 
   await press(factory, 'Mở menu');
   await press(factory, 'Quảng cáo');
   await press(factory, 'Tạo quảng cáo');
-  await press(factory, /^Sản phẩm$/);
+  await press(factory, 'Sản phẩm: Chọn…');
   await press(factory, title, 'radio');
   await press(factory, 'Nhờ AI viết giúp');
   await press(factory, 'gửi thẳng từ', 'radio');

@@ -17,11 +17,11 @@ async function openAddresses({saved}: {saved: boolean}) {
 test('a first address starts from the account, and its places are found by former names', async () => {
   await openAddresses({saved: false});
   await press('Thêm địa chỉ');
-  await press('Tỉnh, thành phố');
+  await press('Tỉnh, thành phố: Chọn…');
   await fillIn('Tìm theo tên mới hoặc tên cũ', 'Bình Dương');
   await wait(400);
   await press(/Trước đây: Tỉnh Bình Dương/, 'radio');
-  await press('Phường, xã');
+  await press('Phường, xã: Chọn…');
   await fillIn('Tên phường, xã hoặc quận cũ', 'Quận 1');
   await wait(400);
   await press(/Trước đây: Phường Bến Nghé/, 'radio');
@@ -46,7 +46,7 @@ test('provinces that failed to load can be retried, and another one asks for its
   await press('Lưu địa chỉ');
   expect(screen.getByText('Vui lòng chọn mục này')).toBeOnTheScreen();
 
-  await press('Phường, xã');
+  await press('Phường, xã: Chọn…');
   await press(/Vũng Tàu/, 'radio');
   await press('Lưu địa chỉ');
   expect(await screen.findByText(/8 Phố Đội Cấn, Phường Vũng Tàu, Hồ Chí Minh/)).toBeOnTheScreen();
@@ -71,9 +71,9 @@ test('an address added from checkout is the one chosen on return', async () => {
   await reopen(`checkout/${variant.id}_1`);
   await press(/8 Phố Đội Cấn/);
   await press(/Thêm địa chỉ/);
-  await press('Tỉnh, thành phố');
+  await press('Tỉnh, thành phố: Chọn…');
   await press(/Hồ Chí Minh/, 'radio');
-  await press('Phường, xã');
+  await press('Phường, xã: Chọn…');
   await press(/Vũng Tàu/, 'radio');
   await fillIn('Số nhà, tên đường', '2 Thùy Vân');
   await press('Lưu địa chỉ');

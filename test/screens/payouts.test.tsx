@@ -86,7 +86,7 @@ test('a suspended store is told why its transfer waits', async () => {
 test('a missing account is asked for, and a wrong number never reaches the server', async () => {
   const server = await open('payouts', null);
   await press(/Thêm tài khoản ngân hàng/);
-  await press('Ngân hàng');
+  await press('Ngân hàng: Chọn…');
   await press('Vietcombank', 'radio');
   await fillIn('Số tài khoản', '12');
   await fillIn('Chủ tài khoản', 'LO LAM');

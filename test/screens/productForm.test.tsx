@@ -17,7 +17,7 @@ async function openFilledForm(store?: Partial<Store>) {
     link: 'seller/products/edit',
   });
   await fillIn('Tên sản phẩm', 'Ấm trà');
-  await press('Danh mục');
+  await press('Danh mục: Chọn…');
   await press(/Gốm sứ/, 'radio');
   await fillIn('Giá bán', '1tr2');
   await fillIn('Tồn kho', '5');

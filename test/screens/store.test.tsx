@@ -19,9 +19,9 @@ test('a wrong registration number never leaves the phone, and a right one opens 
   await renderApp(server, {user: addUser(server, {displayName: 'Chủ xưởng'}), link: 'seller'});
   await fillIn('Tên xưởng', 'Xưởng mộc');
   await fillIn('Mã số đăng ký kinh doanh', '0312345678');
-  await press('Tỉnh, thành phố');
+  await press('Tỉnh, thành phố: Chọn…');
   await press(/Hà Nội/, 'radio');
-  await press('Phường, xã');
+  await press('Phường, xã: Chọn…');
   await press(/Ba Đình/, 'radio');
   await fillIn('Số nhà, tên đường', '8 Đội Cấn');
   await press('Gửi hồ sơ');

@@ -110,7 +110,7 @@ test('an ad is drafted after the AI recovers, checked, started and ended', async
   server.fail(ads.draftCopyRoute);
   const {phone} = await open('seller/ads');
   await press('Tạo quảng cáo');
-  await press('Sản phẩm');
+  await press('Sản phẩm: Chọn…');
   await press(/Ấm trà/, 'radio');
   await press('Nhờ AI viết giúp');
   expect(screen.getByText(/thử lại hoặc tự viết/)).toBeOnTheScreen();

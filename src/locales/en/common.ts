@@ -22,6 +22,7 @@ export const common: typeof vi = {
   search: 'Search',
   clearSearch: 'Clear search',
   noMatches: 'Nothing matches. Try another word.',
+  choose: 'Choose…',
   chooseOne: 'Please choose one',
   quantity: 'Quantity',
   decrease: 'Decrease quantity',

@@ -20,6 +20,7 @@ export const common = {
   search: 'Tìm kiếm',
   clearSearch: 'Xóa nội dung tìm kiếm',
   noMatches: 'Không có kết quả phù hợp. Hãy thử từ khác.',
+  choose: 'Chọn…',
   chooseOne: 'Vui lòng chọn mục này',
   quantity: 'Số lượng',
   decrease: 'Giảm số lượng',

@@ -60,6 +60,7 @@ export function AreaField({
         onOpen={() => setOpen(true)}
       />
       <Sheet
+        picker
         visible={open}
         title={label}
         onClose={close}

@@ -53,6 +53,7 @@ export function AddressSheet({
 
   return (
     <Sheet
+      picker
       visible={visible}
       title={t('orders.deliverTo')}
       onClose={onClose}

@@ -10,6 +10,7 @@ import {shortVnd} from '../../../utils/shortVnd';
 import {Average} from '../../reviews/components/Average';
 import {ReasonStrip} from '../../suggestions/ReasonStrip';
 import {useOpenProduct} from '../useOpenProduct';
+import {AdFace} from './AdFace';
 
 interface Props {
   product: Advertised & {reason?: Reason};
@@ -24,7 +25,7 @@ function PlainProductCard({product, onTapAd}: Props): ReactElement {
     memberPrice,
     images: [cover],
   } = product;
-  const headline = ad?.copy.includes(product.title) ? ad.copy : undefined;
+  const picture = cover && smallPicture(cover);
 
   function open(): void {
     if (ad) {
@@ -35,14 +36,15 @@ function PlainProductCard({product, onTapAd}: Props): ReactElement {
 
   return (
     <Card grid testID="product-card" style={styles.card} onPress={open}>
-      <Picture uri={cover && smallPicture(cover)} style={product.stock === 0 && styles.faded} />
-      <Stack gap={4} style={styles.texts}>
-        <Text variant="chip" weight={700} numberOfLines={headline ? 5 : 2}>
-          {headline ?? product.title}
-        </Text>
-        {ad && !headline && (
-          <Text variant="caption" tone="muted" numberOfLines={4}>
-            {ad.copy}
+      {ad ? (
+        <AdFace picture={picture} title={product.title} copy={ad.copy} />
+      ) : (
+        <Picture uri={picture} style={product.stock === 0 && styles.faded} />
+      )}
+      <Stack gap={4} style={[styles.texts, ad && styles.underAd]}>
+        {!ad && (
+          <Text variant="chip" weight={700} numberOfLines={2}>
+            {product.title}
           </Text>
         )}
         <Stack row wrap gap={0} justify="space-between" style={styles.prices}>
@@ -114,6 +116,7 @@ const styles = StyleSheet.create({
   faded: {opacity: 0.5},
   flag: {position: 'absolute', top: 8, left: 8},
   texts: {flexGrow: 1, padding: 10},
+  underAd: {paddingTop: 4},
   prices: {marginTop: 'auto'},
   price: {marginRight: 4},
   origin: {flex: 1},
