@@ -1,23 +1,25 @@
-import {FlashList} from '@shopify/flash-list';
-import {useMemo, type ReactElement, type ReactNode} from 'react';
+import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import {useMemo, useRef, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet, View, type ViewStyle} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import type {Page} from '../../models/paging';
 import {useOnline} from '../context/ConnectivityContext';
 import {useTheme} from '../context/ThemeContext';
+import type {HeldPage} from '../services/heldPages';
 import {layout} from '../utils/theme';
 import {ADD_BUTTON_SIZE} from './AddButton';
 import {ErrorNotice} from './ErrorState';
 import {ListCell} from './ListCell';
+import {type Arrange, inRowsOf, type ListRow, rowsOf} from './listRows';
 import {QueryView, type Query} from './QueryView';
-import {CardSkeleton} from './Skeleton';
+import {CardSkeleton, Loading} from './Skeleton';
+import {type CachedList, useNearPages} from './useNearPages';
 import {useRefreshControl} from './useRefreshControl';
 import {useSeenRows} from './useSeenRows';
 
 const SKELETONS = 6;
 
-export interface PagedQuery<Item> extends Query<{pages: Page<Item>[]}> {
+export interface PagedQuery<Item> extends Query<{pages: HeldPage<Item>[]}>, CachedList {
   hasNextPage: boolean;
   isFetchingNextPage: boolean;
   isFetchNextPageError: boolean;
@@ -37,6 +39,9 @@ interface Props<Item> {
   underAddButton?: boolean;
   /** Told, perhaps many times, of each item that is in view. */
   onSeen?: (item: Item) => void;
+  arrange?: Arrange<Item>;
+  /** Items that the screen needs however far from view they are, such as those that are ticked. */
+  needed?: Item[];
 }
 
 /** Shares the margins and gaps of a row so that its items are equally wide. */
@@ -44,13 +49,6 @@ function cellMargins(index: number, columns: number): ViewStyle {
   const share = (2 * layout.gutter + (columns - 1) * layout.gap) / columns;
   const paddingLeft = layout.gutter + index * (layout.gap - share);
   return {paddingLeft, paddingRight: share - paddingLeft, paddingTop: layout.gap};
-}
-
-/** FlashList's own `numColumns` lets rows overlap when an item gives way to a shorter one. */
-function rowsOf<Item>(items: Item[], columns: number): Item[][] {
-  return Array.from({length: Math.ceil(items.length / columns)}, (_, row) =>
-    items.slice(row * columns, (row + 1) * columns),
-  );
 }
 
 function GridRow({cells, columns}: {cells: ReactElement[]; columns: number}): ReactElement {
@@ -63,11 +61,6 @@ function GridRow({cells, columns}: {cells: ReactElement[]; columns: number}): Re
       ))}
     </View>
   );
-}
-
-/** An item that moved between two requests can be on two pages; it is shown once. */
-export function itemsOf<Item extends {id: string}>(pages: Page<Item>[] = []): Item[] {
-  return [...new Map(pages.flatMap(page => page.items).map(item => [item.id, item])).values()];
 }
 
 /** Gives a list's `header` the margins of its items. */
@@ -84,78 +77,112 @@ export function PagedList<Item extends {id: string}>({
   columns = 1,
   underAddButton,
   onSeen,
+  arrange,
+  needed,
 }: Props<Item>): ReactElement {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const online = useOnline();
   const {bottom} = useSafeAreaInsets();
-  const rows = useMemo(
-    () => rowsOf(itemsOf(query.currentData?.pages), columns),
-    [query.currentData, columns],
+  const {rows, pageOfRow} = useMemo(
+    () => rowsOf(query.currentData?.pages ?? [], columns, arrange),
+    [query.currentData, columns, arrange],
   );
+  const list = useRef<FlashListRef<ListRow<Item>>>(null);
+  const near = useNearPages(query, pageOfRow, needed);
   const failed = Boolean(query.error) && !query.isFetching && rows.length > 0;
   const paddingBottom = bottom + layout.gutter + (underAddButton ? ADD_BUTTON_SIZE : 0);
 
   const skeletons = (
     <View>
-      {rowsOf(Array<ReactElement>(SKELETONS).fill(skeleton), columns).map((cells, index) => (
+      {inRowsOf(columns, Array<ReactElement>(SKELETONS).fill(skeleton)).map((cells, index) => (
         <GridRow key={index} cells={cells} columns={columns} />
       ))}
     </View>
   );
 
+  /** It stays as high as the row last was, so that nothing below it moves. */
+  function shelvedRow(index: number): ReactElement {
+    const Frame = near.failure ? View : Loading;
+    return (
+      <View style={[styles.shelved, {height: list.current?.getLayout(index)?.height}]}>
+        <Frame>
+          <GridRow cells={Array<ReactElement>(columns).fill(skeleton)} columns={columns} />
+        </Frame>
+      </View>
+    );
+  }
+
   return (
-    <FlashList
-      data={rows}
-      tabIndex={0}
-      contentContainerStyle={rows.length === 0 ? styles.filling : undefined}
-      CellRendererComponent={ListCell}
-      {...useSeenRows(rows, onSeen)}
-      keyExtractor={row => row.map(item => item.id).join()}
-      // After an interrupted transition, FlashList can ask for a row that the data does not have yet.
-      renderItem={({item: row = []}) => (
-        <GridRow cells={row.map(item => renderItem(item))} columns={columns} />
-      )}
-      // New items at the top should come into view, not be scrolled past.
-      maintainVisibleContentPosition={{disabled: true}}
-      keyboardShouldPersistTaps="handled"
-      refreshControl={useRefreshControl(query.refetch)}
-      onEndReachedThreshold={1}
-      onEndReached={() => {
-        if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError) {
-          query.fetchNextPage();
+    <View style={styles.frame}>
+      <FlashList
+        ref={list}
+        data={rows}
+        tabIndex={0}
+        contentContainerStyle={rows.length === 0 ? styles.filling : undefined}
+        CellRendererComponent={ListCell}
+        {...useSeenRows(rows, onSeen)}
+        viewabilityConfigCallbackPairs={near.viewability}
+        keyExtractor={row =>
+          typeof row === 'number' ? `row ${row}` : row.map(item => item.id).join()
         }
-      }}
-      ListHeaderComponent={
-        <>
-          {header}
-          {failed && online && !query.isFetchNextPageError && (
-            <View style={cellMargins(0, 1)}>
-              <ErrorNotice error={query.error} onRetry={query.refetch} />
-            </View>
-          )}
-        </>
-      }
-      ListEmptyComponent={
-        <QueryView query={query} skeleton={skeletons}>
-          {() => empty}
-        </QueryView>
-      }
-      ListFooterComponent={
-        <View style={[cellMargins(0, 1), {paddingBottom}]}>
-          {query.isFetchingNextPage && (
-            <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} />
-          )}
-          {failed && query.isFetchNextPageError && (
-            <ErrorNotice error={query.error} onRetry={query.fetchNextPage} />
-          )}
+        // After an interrupted transition, FlashList can ask for a row that the data does not have yet.
+        renderItem={({item: row = []}) =>
+          typeof row === 'number' ? (
+            shelvedRow(row)
+          ) : (
+            <GridRow cells={row.map(item => renderItem(item))} columns={columns} />
+          )
+        }
+        // New items at the top should come into view, not be scrolled past.
+        maintainVisibleContentPosition={{disabled: true}}
+        keyboardShouldPersistTaps="handled"
+        refreshControl={useRefreshControl(query.refetch)}
+        onEndReachedThreshold={1}
+        onEndReached={() => {
+          if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError) {
+            query.fetchNextPage();
+          }
+        }}
+        ListHeaderComponent={
+          <>
+            {header}
+            {failed && online && !query.isFetchNextPageError && (
+              <View style={cellMargins(0, 1)}>
+                <ErrorNotice error={query.error} onRetry={query.refetch} />
+              </View>
+            )}
+          </>
+        }
+        ListEmptyComponent={
+          <QueryView query={query} skeleton={skeletons}>
+            {() => empty}
+          </QueryView>
+        }
+        ListFooterComponent={
+          <View style={[cellMargins(0, 1), {paddingBottom}]}>
+            {query.isFetchingNextPage && (
+              <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} />
+            )}
+            {failed && query.isFetchNextPageError && (
+              <ErrorNotice error={query.error} onRetry={query.fetchNextPage} />
+            )}
+          </View>
+        }
+      />
+      {near.failure && (
+        <View style={[cellMargins(0, 1), styles.over, {backgroundColor: colors.background}]}>
+          <ErrorNotice error={near.failure} onRetry={near.retry} />
         </View>
-      }
-    />
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  shelved: {overflow: 'hidden'},
+  frame: {flex: 1},
+  over: {position: 'absolute', top: 0, left: 0, right: 0, paddingBottom: layout.gap},
   filling: {flexGrow: 1},
   row: {flexDirection: 'row'},
   top: {paddingHorizontal: layout.gutter, paddingTop: layout.gutter, gap: layout.gap},

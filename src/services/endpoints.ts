@@ -9,10 +9,14 @@ import type {Page} from '../../models/paging';
 import type {AnswerOf, Route} from '../../models/route';
 import type {BaseQuery} from '.';
 import {type ArgsOf, callTo} from './calls';
+import type {HeldPage} from './heldPages';
+import type {Outcome} from './http';
+import type {Cache} from './savedCache';
 
 type Builder<Tag extends string> = EndpointBuilder<BaseQuery, Tag, 'api'>;
 type PagedRoute = Route & {answer: z.ZodType<Page<unknown>>};
-type Cursor = string | null;
+/** Where a page after the first begins, and its number. */
+type Place = {cursor: string; at: number} | null;
 
 type Query<R extends Route, Tag extends string> = QueryDefinition<
   ArgsOf<R>,
@@ -23,7 +27,7 @@ type Query<R extends Route, Tag extends string> = QueryDefinition<
 >;
 type PagedQuery<R extends Route, Tag extends string> = InfiniteQueryDefinition<
   ArgsOf<R>,
-  Cursor,
+  Place,
   BaseQuery,
   Tag,
   AnswerOf<R>,
@@ -62,11 +66,21 @@ export function pagedQuery<R extends PagedRoute, Tag extends string>(
   route: R,
   options?: NoInfer<Pick<PagedQuery<R, Tag>, ReadOption>>,
 ): PagedQuery<R, Tag> {
-  return build.infiniteQuery<AnswerOf<R>, ArgsOf<R>, Cursor>({
+  return build.infiniteQuery<AnswerOf<R>, ArgsOf<R>, Place>({
     ...options,
-    infiniteQueryOptions: {initialPageParam: null, getNextPageParam: page => page.nextCursor},
-    query: ({queryArg, pageParam}) =>
-      callTo(route, {...asListed(route, queryArg), cursor: pageParam}),
+    infiniteQueryOptions: {
+      initialPageParam: null,
+      getNextPageParam: ({nextCursor: cursor}, pages) =>
+        cursor ? {cursor, at: pages.length} : null,
+    },
+    async queryFn({queryArg, pageParam}, {getState, queryCacheKey = ''}, _, send) {
+      const list = (getState() as {api: Cache}).api.queries[queryCacheKey]?.data;
+      const held = pageParam && (list as {pages: HeldPage<unknown>[]})?.pages[pageParam.at];
+      const args = {...asListed(route, queryArg), ...(pageParam && {cursor: pageParam.cursor})};
+      // A refetch passes over shelved pages, so it costs the same however far the user has scrolled.
+      const outcome = held?.shelved ? {data: held} : await send(callTo(route, args));
+      return outcome as Outcome<AnswerOf<R>>;
+    },
   });
 }
 

@@ -1,5 +1,6 @@
 import type {Page} from 'playwright-core';
 import {expect, test} from 'vitest';
+import {addListings} from '../../dev/listings/loadListings';
 import {addToCartRoute, cartRoute} from '../../models/cart';
 import {ordersRoute} from '../../models/orders';
 import {editVariantRoute} from '../../models/sellerProducts';
@@ -198,4 +199,62 @@ test('the filter sheet has every filter in view on a small phone', async () => {
     const field = await page.getByRole('dialog').getByLabel(name).boundingBox();
     expect(field.y + field.height).toBeLessThan(footer.y);
   }
+});
+
+test('a long picker opens at the current choice', async () => {
+  const page = await market.openApp('search', {as: await market.newcomer(), width: 320});
+  await button(page, 'Lọc').click();
+  const field = page.getByRole('dialog').getByLabel('Nơi gửi');
+  await field.click();
+  await page.getByRole('radio').last().click();
+  await field.click();
+  const chosen = page.getByRole('radio', {checked: true});
+  await expect.poll(async () => (await chosen.boundingBox()).y).toBeLessThan(844 - 44);
+  expect((await page.getByRole('radio').first().boundingBox()).y).toBeLessThan(0);
+});
+
+test('far down a list, every card keeps its place, and the way back shows the same', async () => {
+  const jars = Array.from({length: 140}, (_, at) => ({
+    title: `Hũ ${at}${at % 6 < 2 ? ' sành men nâu, có nắp, dùng muối dưa' : ''}`,
+    price: 77_000,
+    category: 'home',
+  }));
+  await addListings(market.server.context, jars);
+  const page = await market.openApp('search?minPrice=77000&maxPrice=77000', {
+    as: await market.newcomer(),
+  });
+  const card = page.getByTestId('product-card').filter({visible: true}).first();
+  const list = await card.evaluateHandle(part => part.closest('[tabindex="0"]:not([role])'));
+  const places = new Map<string, number>();
+
+  /** Scrolls, checks that no card in view has moved, and gives how many are in view. */
+  async function scrollBy(distance: number) {
+    const inView = await list.evaluate(async (scroller, by) => {
+      scroller.scrollTop += by;
+      await new Promise(drawn => requestAnimationFrame(() => requestAnimationFrame(drawn)));
+      return [...scroller.querySelectorAll('[data-testid=product-card]')]
+        .map(one => ({text: one.textContent, top: one.getBoundingClientRect().top}))
+        .filter(({top}) => top > 0 && top < innerHeight)
+        .map(({text, top}) => ({text, place: Math.round(top + scroller.scrollTop)}));
+    }, distance);
+    for (const {text, place} of inView) {
+      expect(place, text).toBe(places.get(text) ?? place);
+      places.set(text, place);
+    }
+    return inView.length;
+  }
+
+  while (places.size < jars.length) {
+    await scrollBy(500);
+  }
+  await page.context().setOffline(true);
+  await scrollBy(-14_000);
+  await button(page, 'Thử lại').waitFor();
+  await scrollBy(14_000);
+  await page.context().setOffline(false);
+  while ((await list.evaluate(scroller => scroller.scrollTop)) > 0) {
+    await scrollBy(-700);
+    while ((await scrollBy(0)) === 0);
+  }
+  expect(places.size).toBe(jars.length);
 });

@@ -1,6 +1,8 @@
 import {describe, expect, jest, test} from '@jest/globals';
+import {configureStore} from '@reduxjs/toolkit';
 import {act, fireEvent, render, screen, within} from '@testing-library/react-native';
-import {useState} from 'react';
+import {startTransition, Suspense, use, useState} from 'react';
+import {Provider} from 'react-redux';
 import {
   Button,
   ConfirmSheet,
@@ -16,6 +18,8 @@ import {PickerSheet} from '../../src/components/PickerSheet';
 import {useToast} from '../../src/context/ToastContext';
 
 const show = element => render(element, {wrapper: Overlays});
+const store = configureStore({reducer: () => ({})});
+const showInApp = element => show(<Provider store={store}>{element}</Provider>);
 const press = name => fireEvent.press(screen.getByRole('button', {name}));
 
 /** Holds a part's value, as a form would. */
@@ -158,11 +162,35 @@ test('a list shows a repeated item once, and retries a failed page only when ask
     fetchNextPage: jest.fn(),
     refetch: jest.fn(),
   };
-  show(<PagedList query={query} renderItem={({id}) => <Text>Món {id}</Text>} />);
+  showInApp(<PagedList query={query} renderItem={({id}) => <Text>Món {id}</Text>} />);
   await act(async () => jest.advanceTimersByTime(1000));
   expect(screen.getAllByText(/Món/)).toHaveLength(2);
   expect(query.fetchNextPage).not.toHaveBeenCalled();
   press('Thử lại');
   expect(query.fetchNextPage).toHaveBeenCalledTimes(1);
   expect(query.refetch).not.toHaveBeenCalled();
+});
+
+test('a list survives a longer one whose drawing React abandoned', async () => {
+  const listOf = (...ids) => ({currentData: {pages: [{items: ids.map(id => ({id}))}]}});
+  const [short, long] = [listOf('a'), listOf('a', 'b', 'c')];
+  const never = new Promise(() => {});
+  const Waiting = () => use(never);
+  function Changing() {
+    const [query, setQuery] = useState(short);
+    const [word, setWord] = useState('Món');
+    return (
+      <Suspense>
+        <Button label="Thêm" onPress={() => startTransition(() => setQuery(long))} />
+        <Button label="Đổi" onPress={() => setWord('Hàng')} />
+        <PagedList query={query} renderItem={({id}) => <Text>{`${word} ${id}`}</Text>} />
+        {query === long && <Waiting />}
+      </Suspense>
+    );
+  }
+  showInApp(<Changing />);
+  await act(async () => jest.advanceTimersByTime(1000));
+  await act(async () => press('Thêm'));
+  await act(async () => press('Đổi'));
+  expect(screen.getAllByText(/Món|Hàng/).map(text => text.props.children)).toEqual(['Hàng a']);
 });

@@ -28,12 +28,12 @@ export const HARMLESS = [
   /BackHandler is not supported on web/,
 ];
 
-export function launchChromium(camera: Camera = 'none') {
+export function launchChromium(camera: Camera = 'none', flags: string[] = []) {
   const folders = (process.env.PATH ?? '').split(delimiter);
   const onPath = NAMES.flatMap(name => folders.map(folder => join(folder, name)));
   const executablePath = process.env.CHROMIUM_PATH || [...onPath, ON_A_MAC].find(existsSync);
   if (!executablePath) {
     throw new Error('The journeys need Chromium or Chrome. Install it, or set CHROMIUM_PATH.');
   }
-  return chromium.launch({executablePath, args: CAMERAS[camera]});
+  return chromium.launch({executablePath, args: [...CAMERAS[camera], ...flags]});
 }

@@ -51,6 +51,7 @@ function CourseList(): ReactElement {
   return (
     <PagedList
       query={query}
+      needed={courses}
       header={
         <ListTop>
           <Stack row wrap>

@@ -51,6 +51,7 @@ export function DueTransfers({onStarted, ...list}: Props): ReactElement {
     <>
       <PagedList
         {...list}
+        needed={selection.chosen}
         header={
           <ChooseAll
             label={t('chooseReady', {count: Math.min(ready.length, MOST_TRANSFERS_AT_ONCE)})}

@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Line} from '../../../../models/cart';
 import {Notice} from '../../../components';
-import {itemsOf} from '../../../components/PagedList';
+import {itemsOf} from '../../../components/listRows';
 import {useOrdersInfiniteQuery} from '../../../services/ordersApi';
 import {ageOf} from '../../seller/orders/ageOf';
 

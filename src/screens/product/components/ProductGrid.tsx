@@ -1,7 +1,8 @@
-import {type ComponentProps, type ReactElement, useMemo} from 'react';
+import {type ComponentProps, type ReactElement, useCallback} from 'react';
 import {type Advertised, withAds} from '../../../../models/adPlaces';
 import type {Product} from '../../../../models/products';
-import {itemsOf, PagedList} from '../../../components';
+import {PagedList} from '../../../components';
+import type {Arrange} from '../../../components/listRows';
 import {useAfterFirstFrame} from '../../../hooks/useAfterFirstFrame';
 import type {Ads} from '../../ads/useAds';
 import {ProductCard, ProductCardSkeleton} from './ProductCard';
@@ -13,24 +14,16 @@ type Props = Pick<ComponentProps<typeof PagedList<Product>>, 'query' | 'header' 
   Partial<Ads>;
 
 export function ProductGrid({query, ads, noteAd, ...list}: Props): ReactElement {
-  const pages = query.currentData?.pages;
   const drawn = useAfterFirstFrame();
-  const currentData = useMemo(
-    () =>
-      pages && {
-        pages: [
-          {
-            items: withAds(itemsOf(pages), ads ?? []).slice(0, drawn ? undefined : FIRST_DRAWN),
-            nextCursor: null,
-          },
-        ],
-      },
-    [ads, drawn, pages],
+  const arrange = useCallback<Arrange<Advertised>>(
+    cells => withAds(cells, ads ?? []).slice(0, drawn ? undefined : FIRST_DRAWN),
+    [ads, drawn],
   );
   return (
     <PagedList<Advertised>
       {...list}
-      query={{...query, currentData, hasNextPage: drawn && query.hasNextPage}}
+      query={{...query, hasNextPage: drawn && query.hasNextPage}}
+      arrange={arrange}
       columns={2}
       skeleton={<ProductCardSkeleton />}
       onSeen={noteAd && (({ad}) => ad && noteAd(ad.id, false))}

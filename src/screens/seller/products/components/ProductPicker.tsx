@@ -17,11 +17,13 @@ export function ProductPicker({renderRow, ...sheet}: Props): ReactElement {
   const {t} = useTranslation();
   const [typed, setTyped] = useState('');
   const q = useDebounced(typed.trim());
-  const query = useMyProductsInfiniteQuery({q, status: 'active'});
+  // The limit keeps it apart from the Products tab's list, whose far pages may be shelved.
+  const query = useMyProductsInfiniteQuery({q, status: 'active', limit: 20});
   const products = itemsOf(query.currentData?.pages);
   return (
     <Sheet
       visible
+      picker
       {...sheet}
       pinned={
         <SearchBox
