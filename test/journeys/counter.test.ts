@@ -23,7 +23,7 @@ async function preview(desk: Page, tab: string, sheet: string) {
   await (
     await choosing
   ).setFiles({name: 'bang.csv', mimeType: 'text/csv', buffer: Buffer.from(sheet)});
-  await press(desk, 'Cách ghi ngày');
+  await press(desk, 'Cách ghi ngày: Chọn…');
   await press(desk, 'Ngày/tháng/năm', 'radio');
   await press(desk, 'Xem trước');
 }
@@ -92,7 +92,7 @@ test('with nothing connected, a COD order goes from checkout to its payout by pr
   await press(desk, 'Bảng trạng thái', 'tab');
   await press(desk, 'Cập nhật thủ công');
   await fillIn(desk, 'Mã vận đơn', 'SM20270081');
-  await press(desk, 'Trạng thái');
+  await press(desk, 'Trạng thái: Chọn…');
   await press(desk, 'Đã nhận kiện', 'radio');
   await fillIn(desk, 'Căn cứ', 'Đã xem biên nhận');
   await press(desk, 'Ghi nhận');
@@ -102,7 +102,7 @@ test('with nothing connected, a COD order goes from checkout to its payout by pr
   await preview(desk, 'Bảng trạng thái', statusSheet(rows));
   await sees(desk, 'Không kiện nào có mã “SM20270099”');
   await press(desk, 'Gán nghĩa');
-  await press(desk, 'phát thành công');
+  await press(desk, 'phát thành công: Chọn…');
   await press(desk, /^Đã giao/, 'radio');
   await press(desk, 'Ghi nhớ');
   await sees(desk, 'Tin mới');

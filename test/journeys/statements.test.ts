@@ -24,7 +24,7 @@ async function upload(desk: Page, name: string, buffer: Buffer) {
 }
 
 async function map(desk: Page) {
-  await press(desk, 'Cách ghi ngày');
+  await press(desk, 'Cách ghi ngày: Chọn…');
   await press(desk, 'Ngày/tháng/năm', 'radio');
   await press(desk, 'Xem trước');
 }
@@ -111,7 +111,7 @@ test('with nothing connected, a bank order goes from checkout to its payout by u
   );
   await map(desk);
   await press(desk, 'Gán nghĩa');
-  await press(desk, 'phát thành công');
+  await press(desk, 'phát thành công: Chọn…');
   await press(desk, /^Đã giao/, 'radio');
   await press(desk, 'Ghi nhớ');
   await sees(desk, 'Tin mới');

@@ -16,7 +16,7 @@ export function AdFace({picture, title, copy}: Props): ReactElement {
   const twoLines = 2 * Number(typography.chip.lineHeight) * useWindowDimensions().fontScale;
   const holdsTitle = copy.includes(title);
   return (
-    <View style={{paddingBottom: PADDING + twoLines}}>
+    <View style={[styles.face, {paddingBottom: PADDING + twoLines}]}>
       <View style={styles.square} />
       <View style={StyleSheet.absoluteFill}>
         <Picture uri={picture} fill />
@@ -36,6 +36,7 @@ export function AdFace({picture, title, copy}: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  face: {flexGrow: 1},
   square: {aspectRatio: 1},
   texts: {paddingHorizontal: PADDING, paddingTop: PADDING},
 });

@@ -116,7 +116,7 @@ const styles = StyleSheet.create({
   faded: {opacity: 0.5},
   flag: {position: 'absolute', top: 8, left: 8},
   texts: {flexGrow: 1, padding: 10},
-  underAd: {paddingTop: 4},
+  underAd: {flexGrow: 0, paddingTop: 4},
   prices: {marginTop: 'auto'},
   price: {marginRight: 4},
   origin: {flex: 1},
