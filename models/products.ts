@@ -76,6 +76,11 @@ export type ProductPageQuery = z.output<typeof productPageQuerySchema>;
 
 export const productQuerySchema = productPageQuerySchema.extend({
   q: lineOfText(0, LONGEST_QUERY).default(''),
+  /** It may carry a corrected query. */
+  cursor: z
+    .string()
+    .max(10 * LONGEST_QUERY)
+    .optional(),
   category: categoryIdSchema.optional(),
   minPrice: priceBoundSchema,
   maxPrice: priceBoundSchema,
@@ -88,7 +93,7 @@ export const productQuerySchema = productPageQuerySchema.extend({
 export type ProductQuery = z.output<typeof productQuerySchema>;
 
 const productPageSchema = pageOf(productSchema).extend({
-  /** Present when `q` found nothing and these are the results for another spelling. */
+  /** Present when `q` was misspelled or raw Telex, and these are the results for another spelling. */
   correctedQuery: z.string().optional(),
 });
 export type ProductPage = z.infer<typeof productPageSchema>;

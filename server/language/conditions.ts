@@ -111,6 +111,11 @@ export function sameAccents(words: Word[], isStrict = false): Condition {
   return accentsOf(words, word => (isStrict || hasAccents(word) ? has(accentedTerm(word)) : ''));
 }
 
+/** The title has the word itself, and not two that join into it, as "đẹp S28" does into `deps`. */
+export function hasAsWritten(word: Word): Condition {
+  return has(isSyllable(word.plain) ? accentedTerm(word) : compoundTerm(word.plain));
+}
+
 /** Forgives a word typed with no tone yet, and a title written with no accents at all. */
 export function sameTones(words: Asked[]): Condition {
   return accentsOf(words, word => {

@@ -11,7 +11,7 @@ const SAME_THINGS = `
   săm xe, ruột xe; dầu nhờn, dầu nhớt; túi bóng, bịch ni lông; ngô, bắp; lạc, đậu phộng; vừng, mè;
   lợn, heo; dứa, khóm; sắn, khoai mì; mì chính, bột ngọt; xì dầu, nước tương; mộc nhĩ, nấm mèo;
   mướp đắng, khổ qua; hoa quả, trái cây; bánh đa nem, bánh tráng; chè, trà; đỗ xanh, đậu xanh;
-  đỗ đen, đậu đen; váy, đầm; kính râm, kính mát; cà phê, cafe`
+  đỗ đen, đậu đen; váy, đầm; kính râm, kính mát; cà phê, cafe; vòng cổ, dây chuyền`
   .split(';')
   .map(phrasesOf);
 

@@ -3,7 +3,7 @@ import {joinedTerm, spelledHeadTerm} from './terms';
 import {usualSpellingOf} from './usualSpellings';
 import {hasAccents, isSyllable, phrasesOf, type Word} from './words';
 
-const LONGEST_NAME = 4;
+export const LONGEST_NAME = 4;
 
 const IMITATIONS = anyOf(
   ...phrasesOf('đồ chơi, mô hình, cho chó, cho mèo, thú cưng').map(words => has(joinedTerm(words))),

@@ -9,13 +9,20 @@ export function canBeMisspelled({plain, glued}: Word): boolean {
   return /^[a-z]{1,20}$/.test(plain) && !(glued && plain.length < 3);
 }
 
-/** The word's letters with two swapped, or one dropped, added or replaced. */
+function swapsOf(plain: string): string[] {
+  return Array.from(
+    plain.slice(1),
+    (next, at) => plain.slice(0, at) + next + plain.charAt(at) + plain.slice(at + 2),
+  );
+}
+
+/** The word's letters with two swapped, which is likeliest, or one dropped, added or replaced. */
 function oneSlipFrom({plain}: Word): string[] {
-  const spellings: string[] = [];
+  const spellings = swapsOf(plain);
   for (let at = 0; at <= plain.length; at++) {
     const [before, rest] = [plain.slice(0, at), plain.slice(at)];
     const after = rest.slice(1);
-    spellings.push(before + rest.charAt(1) + rest.charAt(0) + rest.slice(2), before + after);
+    spellings.push(before + after);
     ALPHABET.forEach(letter => spellings.push(before + letter + rest, before + letter + after));
   }
   return [...new Set(spellings)].filter(spelling => spelling !== plain);
@@ -58,6 +65,23 @@ export function withSameKeys(doubts: Doubt[]): Word[][] {
   const read = doubts.map(({word, isUnknown}) => (isUnknown ? fromTelex(word) : word));
   const oneBare = read.flatMap((word, at) => (hasAccents(word) ? [read.with(at, bare(word))] : []));
   return thatDiffer([typed.map(fromTelex), read, ...oneBare, read.map(bare)], doubts);
+}
+
+export function hasSameLetters(guess: Word[], typed: Word[]): boolean {
+  const sorted = (words: Word[]): string =>
+    words.map(({plain}) => [...plain].sort().join('')).join();
+  return sorted(guess) === sorted(typed);
+}
+
+/** Guesses that one word had the right letters, but two of them swapped or the wrong accent. */
+export function withSameLetters(typed: Word[]): Word[][] {
+  return typed.flatMap((word, at) => {
+    const {plain, glued} = word;
+    const spellings = canBeMisspelled(word) ? [plain, ...swapsOf(plain)] : [];
+    return [...new Set(spellings)]
+      .filter(spelling => spelling !== word.text)
+      .map(spelling => typed.with(at, wordOf(spelling, glued)));
+  });
 }
 
 /** Guesses that the words which no title has were slips. */

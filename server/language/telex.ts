@@ -1,5 +1,7 @@
 import {isSyllable, type Word, wordOf} from './words';
 
+const MOST_READINGS = 16;
+
 const TONE_KEYS: Record<string, string> = {
   s: '\u0301',
   f: '\u0300',
@@ -48,4 +50,29 @@ export function fromTelex(word: Word): Word {
   }
   const made = wordOf(withTone(letters, tone), word.glued);
   return made.text !== word.text && isSyllable(made.plain) ? made : word;
+}
+
+/**
+ * What raw Telex may have meant, the fullest reading first. A word that `isReal` as typed may be a
+ * foreign one among the rest, as in `ddieenj thoaij pro max`.
+ */
+export function telexReadings(typed: Word[], isReal: (word: Word) => boolean): Word[][] {
+  let readings: Word[][] = [[]];
+  for (const word of typed) {
+    const read = fromTelex(word);
+    const options = read !== word && isReal(word) ? [read, word] : [read];
+    readings = readings
+      .flatMap(reading => options.map(option => [...reading, option]))
+      .slice(0, MOST_READINGS);
+  }
+  return readings.filter(reading => reading.some((word, at) => word !== typed[at]));
+}
+
+/** The reading with one `d` as `đ`, whose second key is often left out: `dieenj`. */
+export function withOneStroke(reading: Word[]): Word[][] {
+  return reading.flatMap(({text, plain, glued}, at) =>
+    text.startsWith('d') && isSyllable(plain)
+      ? [reading.with(at, wordOf(`đ${text.slice(1)}`, glued))]
+      : [],
+  );
 }

@@ -13,6 +13,7 @@ import {
 } from './conditions';
 import {otherMeaningsOf, wordingsOf} from './dialects';
 import {namesOtherThing} from './otherThings';
+import {telltalesOf} from './telltales';
 import {
   ACCESSORY,
   compoundTerm,
@@ -22,13 +23,19 @@ import {
   spelledHeadTerm,
 } from './terms';
 import {usualSpellingOf} from './usualSpellings';
-import {hasAccents, isSyllable, saysAt, type Word, wordsOf} from './words';
+import {hasAccents, isOnset, isSyllable, saysAt, type Word, wordsOf} from './words';
 
 /** What follows these is not the thing sold, but what it fits, holds, tastes of or comes with. */
 const RELATIONS = wordsOf('cho for đựng vị hương hình tặng kèm');
 
 /** Titles put these anywhere after the thing: `áo nam` is "Áo thun nam" before "Móc áo nam". */
 const QUALITIES = wordsOf('nam nữ bé bầu chó mèo mini da gỗ tre nhựa inox sứ gốm lụa len vải bạc');
+
+/** A foreign name for something worn follows its Vietnamese class: `sneaker` is "Giày sneaker". */
+const CLASSES = wordsOf('giày dép áo quần váy đầm mũ nón');
+
+/** How many of the best tiers are for the thing itself. */
+const NAMING_TIERS = 3;
 
 /** Marks the word that the buyer typed last, if it is still among these. */
 export function stillTyping(words: Word[], typed: Word[]): Asked[] {
@@ -61,6 +68,29 @@ function isNoOtherThing(words: Word[], length: number): Condition {
   return namesOtherThing(words, length) ? '' : lacks(otherThingTerm(words.slice(0, length)));
 }
 
+function isForeign({plain}: Word): boolean {
+  return /^[a-z]{3,}$/.test(plain) && !isSyllable(plain);
+}
+
+function startsWithItsClass(words: Word[]): Condition {
+  const classes = words.length === 1 && words.every(isForeign) ? CLASSES : [];
+  return anyOf(
+    ...classes.map(word => allOf(startsWith([word, ...words], 2), lacks(otherThingTerm([word])))),
+  );
+}
+
+/** A foreign word cannot be the second half of a name: `thảm yoga` is also "Thảm tập yoga". */
+function isThingAndQuality(words: Word[]): boolean {
+  const [thing, quality] = words;
+  return (
+    words.length === 2 &&
+    !!thing &&
+    !!quality &&
+    ((isSyllable(thing.plain) && isForeign(quality)) ||
+      QUALITIES.some(word => saysAt(words, 1, [word])))
+  );
+}
+
 /** The ways in which a title can have the words whole, with the accents that are meant. */
 interface WholeMatches {
   /** It starts with them and is that thing. */
@@ -89,13 +119,12 @@ function wholeMatchesOf(given: Word[], typed: Word[]): WholeMatches {
     words.length > 2 ? said : accents,
   );
   const sameKind = allOf(startsWith(words, 1), isNoOtherThing(words, 1));
-  const isQualified = words.length === 2 && QUALITIES.some(word => saysAt(words, 1, [word]));
   return {
-    named: allOf(started, isNoOtherThing(words, 2)),
+    named: anyOf(allOf(started, isNoOtherThing(words, 2)), startsWithItsClass(words)),
     started,
     namedLater: anyOf(
       allOf(has(laterHeadTerm(words.slice(0, 2))), said),
-      isQualified ? allOf(sameKind, accents, everyWord(words)) : '',
+      isThingAndQuality(words) ? allOf(sameKind, accents, everyWord(words)) : '',
     ),
     mentioned: allOf(said, `!${isAbout(words)}`),
     said,
@@ -135,6 +164,10 @@ function tiersOf(words: Word[], typed: Word[]): Condition[] {
   }
 
   const begun = allOf(startsWith(typing, 2), phraseBegun);
+  if (startsWithSyllable && isOnset(words[1]?.plain ?? '')) {
+    // `tu l` is surely unfinished, so what completes it is the thing, and tells which are strays.
+    return [anyOf(named, begun), namedLater, mentioned, said, phraseBegun, ...weakest];
+  }
   // `tẩy trang` and `vitamin c` are likely finished, unlike `tủ l` and `tu la`.
   const looksFinished = !startsWithSyllable || (isStrict && endsWithSyllable);
   return looksFinished
@@ -156,8 +189,17 @@ export function relevanceTiers(typed: Word[]): Condition[] {
   const [own = [], ...others] = wordingsOf(typed).map(words =>
     tiersOf(words, typed).map(tier => inSameSense(words, typed, tier)),
   );
-  return own.map((tier, at) => anyOf(tier, ...others.map(tiers => tiers[at] ?? '')));
+  const isNoNamesake = allOf(...telltalesOf(typed).map(lacks));
+  return own.map((tier, at) =>
+    allOf(
+      anyOf(tier, ...others.map(tiers => tiers[at] ?? '')),
+      at < NAMING_TIERS ? isNoNamesake : '',
+    ),
+  );
 }
+
+/** How many of the best tiers have the words together, or name the thing with them. */
+export const STRONG_TIERS = 4;
 
 /** For completing a lone word, which most likely begins the name of a thing. */
 export function beginningTiers(typed: Word[]): Condition[] {

@@ -16,7 +16,9 @@ export interface Word {
 const WORD = /\p{L}[\p{L}\u0300-\u036f]{0,39}|\p{N}{1,40}/gu;
 const TONES = /\u0300|\u0301|\u0303|\u0309|\u0323/g;
 const THOUSANDS_MARK = /(?<=\d)[.,](?=000)/g;
-const SYLLABLE = /^(ngh?|[cgknpt]h|tr|qu|gi|[bcdghklmnprstvx])?[aeiouy]{1,3}(ch|n[gh]|[cmnpt])?$/;
+const ONSETS = 'ngh?|[cgknpt]h|tr|qu|gi|[bcdghklmnprstvx]';
+const ONSET = new RegExp(`^(${ONSETS})$`);
+const SYLLABLE = new RegExp(`^(${ONSETS})?[aeiouy]{1,3}(ch|n[gh]|[cmnpt])?$`);
 
 function tidy(text: string): string {
   return text.normalize('NFKC').toLowerCase().replaceAll('ð', 'đ').replace(THOUSANDS_MARK, '');
@@ -53,6 +55,11 @@ export function hasAccents(word: Word): boolean {
 /** Whether letters without accents have the shape of one Vietnamese syllable. */
 export function isSyllable(plain: string): boolean {
   return SYLLABLE.test(plain);
+}
+
+/** Whether they are only the consonants that start a syllable. */
+export function isOnset(plain: string): boolean {
+  return ONSET.test(plain);
 }
 
 /** Whether `phrase` stands at this place. Accents count only where `words` has them. */

@@ -149,18 +149,28 @@ export async function isMet(db: Queries, condition: Condition): Promise<boolean>
   return met;
 }
 
+/** How many products on sale meet each condition, counted up to 100. */
+export async function readCounts(db: Queries, conditions: Condition[]): Promise<number[]> {
+  const rows = await db.rows<{count: number}>(sql`
+    SELECT count FROM search_counts(${conditions}::tsquery[]) ORDER BY place`);
+  return rows.map(({count}) => count);
+}
+
 /** The candidates whose condition some product on sale meets, the most often met first. */
 export async function readMet<Candidate>(
   db: Queries,
   candidates: Candidate[],
   conditionOf: (candidate: Candidate) => Condition,
-): Promise<{candidate: Candidate; title: string}[]> {
+): Promise<{candidate: Candidate; title: string; count: number}[]> {
   if (candidates.length === 0) {
     return [];
   }
-  const met = await db.rows<{place: number; title: string}>(sql`
-    SELECT place, (SELECT title FROM products WHERE id = example) AS title
+  const met = await db.rows<{place: number; title: string; count: number}>(sql`
+    SELECT place, count, (SELECT title FROM products WHERE id = example) AS title
     FROM search_counts(${candidates.map(conditionOf)}::tsquery[])
     WHERE count > 0 ORDER BY count DESC, place`);
-  return met.map(({place, title}) => ({candidate: candidates[place - 1] as Candidate, title}));
+  return met.map(({place, ...found}) => ({
+    candidate: candidates[place - 1] as Candidate,
+    ...found,
+  }));
 }

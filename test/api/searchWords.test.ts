@@ -43,6 +43,11 @@ describe('ranking', () => {
     ['nuoc tuong', ['Combo chao và nước tương', 'Nước tẩy mốc tường']],
     ['sữa tắm', ['Sữa tắm gạo', 'Sữa tắm thơm cho chó']],
     ['apple watch', ['Đồng hồ Apple Watch', 'Silicone dây đeo Apple Watch']],
+    ['thảm yoga', ['Thảm tập yoga', 'Đệm lót dưới thảm yoga', 'Thảm xốp trải sàn yoga']],
+    ['sneaker', ['Giày sneaker trắng', 'Tất đi sneaker', 'Sneaker Shield chống gãy']],
+    ['ly', ['Ly thủy tinh', 'Cốc nhựa dán tường để bàn chải']],
+    ['dây chuyền', ['Vòng cổ bạc', 'Dây chuyền nhỏ xinh buộc điện thoại']],
+    ['cà phê', ['Cà phê rang xay', 'Phin pha cà phê', 'Cà phê Đắk Lắk làm sạch da chết']],
     ['đậu phộng', ['Đậu phộng rang', 'Kẹo lạc']],
   ])('%s: %j', async (q, titles) => {
     const {find} = await storeWith(...titles);
@@ -69,6 +74,16 @@ describe('ranking', () => {
     await buyer.order(await seller.list({title: 'Thớt nhựa', stock: 5}), 5);
     await market.advance(MINUTE);
     expect(await find('thot')).toEqual(['Thớt nghiến', 'Thớt tre', 'Thớt nhựa']);
+  });
+
+  test('a name that is surely unfinished has strays too', async () => {
+    const {seller, find} = await storeWith();
+    const lamps = ['Đèn lồng tre', 'Đèn lồng lụa', 'Đèn lồng giấy'];
+    for (const title of lamps) {
+      await seller.list({title, category: 'home'});
+    }
+    await seller.list({title: 'Đèn lồng thỏ có nhạc', category: 'toys'});
+    expect((await find('den l')).at(-1)).toBe('Đèn lồng thỏ có nhạc');
   });
 
   test('a list by price takes a word as unfinished only when it must', async () => {
@@ -163,5 +178,42 @@ describe('forgiveness', async () => {
     ['ô tô', 'Dù che nắng tô màu'],
   ])('%s does not find %s', async (q, title) => {
     expect(await (await storeWith(title)).find(q)).toEqual([]);
+  });
+});
+
+describe('matches by accident', async () => {
+  const perfumes = ['nam', 'nữ', 'mini', 'Pháp', 'chiết'].map(kind => `Nước hoa ${kind}`);
+  const bottles = ['nhựa', 'kính', 'cổ rộng', 'cổ hẹp', 'mini'].map(kind => `Bình sữa ${kind}`);
+  const {storeId, find} = await storeWith(
+    ...perfumes,
+    ...bottles,
+    ...['Bốt nữ cổ thấp họa tiết', 'Bốt chiến binh khóa sau'],
+    ...['Dép lê', 'Ốp đẹp S28', 'Yếm lụa', 'Đèn Yeemsun', 'Yếm bò'],
+    ...['Dầu ăn', 'Đầu an toàn', 'Đầu an ninh', 'Tivi box', 'Bõ công', 'Loa kéo Pro Max'],
+    ...['Khẩu trang', 'Khẩu trang vải', 'Máy khâu tặng chỉ'],
+    ...['Nồi cơm điện', 'Nồi cho bé', 'Vòi nối cho máy'],
+  );
+
+  test.each([
+    ['deps', 'dép'],
+    ['yeems', 'yếm'],
+    ['daauf awn', 'dầu ăn'],
+    ['daafu awn', 'dầu ăn'],
+    ['loa keos pro max', 'loa kéo pro max'],
+    ['nuco hoa', 'nuoc hoa'],
+    ['binh sau', 'binh sua'],
+    ['khau tarng', 'khau trang'],
+    ['noi cmo', 'noi com'],
+  ])('%s is %s, in any order and on every page', async (q, correctedQuery) => {
+    for (const sort of ['relevance', 'priceAsc'] as const) {
+      expect(await guest.call(productsRoute, {q, storeId, sort})).toMatchObject({correctedQuery});
+      expect(await find(q, {sort})).toEqual(await find(correctedQuery, {sort}));
+    }
+  });
+
+  test.each(['box', 'pro max', 'yeemsu', 'khoa sau', 'bot thap'])('%s stands', async q => {
+    const page = await guest.call(productsRoute, {q, storeId});
+    expect(page.items).toHaveLength(1);
+    expect(page).not.toHaveProperty('correctedQuery');
   });
 });

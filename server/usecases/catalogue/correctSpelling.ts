@@ -1,20 +1,35 @@
-import {allOf, type Condition, sideBySide} from '../../language/conditions';
+import {allOf, anyOf, type Condition, sideBySide, startsWith} from '../../language/conditions';
+import {wordingsOf} from '../../language/dialects';
+import {LONGEST_NAME} from '../../language/names';
 import {
   doubtsAbout,
+  hasSameLetters,
   replacingOne,
   replacingUnknown,
   type Slips,
   spelledAsIn,
   spellingsOf,
   withSameKeys,
+  withSameLetters,
 } from '../../language/spelling';
-import {anywhere, asPhrase, stillTyping} from '../../language/tiers';
+import {
+  anywhere,
+  asPhrase,
+  matchesAtAll,
+  relevanceTiers,
+  stillTyping,
+  STRONG_TIERS,
+} from '../../language/tiers';
 import {rewrite, type Word, wordOf, wordsOf} from '../../language/words';
 import type {Queries} from '../../platform/database';
 import {readKnownWords} from '../../records/searchEntries';
-import {readMet} from '../../records/searchHits';
+import {isMet, readCounts, readMet} from '../../records/searchHits';
 
 const MOST_WORDS = 12;
+/** A name is common when this many titles start with it. */
+const COMMON = 5;
+/** Short syllables are nearly all one letter apart, so a changed letter needs more proof than a swap. */
+const SAME_LETTERS_ODDS = 5;
 
 interface Correction {
   candidate: Word[];
@@ -59,21 +74,64 @@ async function findCorrection(db: Queries, typed: Word[]): Promise<Correction | 
       ? []
       : replacingOne(typed, await findSlips(db, await findOddWords(db, typed)));
   const best = async (guesses: Word[][], conditionOf = asPhrase): Promise<Correction | undefined> =>
-    (await readMet(db, guesses, conditionOf))[0];
+    (await readMet(db, guesses, conditionOf))
+      .map(met => ({
+        ...met,
+        weight: met.count * (hasSameLetters(met.candidate, typed) ? SAME_LETTERS_ODDS : 1),
+      }))
+      .toSorted((a, b) => b.weight - a.weight)[0];
   const asUnfinishedPhrase = (guess: Word[]): Condition => asPhrase(stillTyping(guess, typed));
+  const asMeant = (guess: Word[]): Condition =>
+    sameKeys.includes(guess) ? asUnfinishedPhrase(guess) : asPhrase(guess);
 
   return (
-    (await best(sameKeys, asUnfinishedPhrase)) ??
-    (await best(respelled)) ??
+    (await best([...sameKeys, ...respelled], asMeant)) ??
     (await best(await withOddReplaced())) ??
     (await best(respelled, asUnfinishedPhrase)) ??
     (await best([...sameKeys, ...respelled], anywhere))
   );
 }
 
+/** Where the words are only scattered, a common name that is one slip from them. */
+async function findCommonName(db: Queries, typed: Word[]): Promise<Correction | undefined> {
+  const together = wordingsOf(typed).map(asPhrase);
+  if (
+    (await isMet(db, anyOf(...together))) ||
+    (await isMet(db, anyOf(...relevanceTiers(typed).slice(0, STRONG_TIERS))))
+  ) {
+    return undefined;
+  }
+  const [scattered = 0, ofThatKind = 0] = await readCounts(db, [
+    matchesAtAll(typed),
+    allOf(startsWith(typed, 1), matchesAtAll(typed)),
+  ]);
+  const commonest = async (guesses: Word[][], odds: number): Promise<Correction | undefined> => {
+    const met = await readMet(db, guesses, guess => allOf(startsWith(guess, 3), asPhrase(guess)));
+    return met.find(({count}) => count >= Math.max(COMMON, odds * scattered));
+  };
+  return (
+    (await commonest(withSameLetters(typed), 1)) ??
+    (ofThatKind === 0
+      ? commonest(replacingOne(typed, await findSlips(db, typed)), SAME_LETTERS_ODDS)
+      : undefined)
+  );
+}
+
+function written(query: string, found?: Correction): string | undefined {
+  return (
+    found && rewrite(query, spelledAsIn(wordsOf(found.title), found.candidate, wordsOf(query)))
+  );
+}
+
 /** What a query that finds nothing most likely meant, judged by the titles on sale. */
 export async function correctSpelling(db: Queries, query: string): Promise<string | undefined> {
   const typed = wordsOf(query);
-  const found = typed.length <= MOST_WORDS ? await findCorrection(db, typed) : undefined;
-  return found && rewrite(query, spelledAsIn(wordsOf(found.title), found.candidate, typed));
+  return typed.length <= MOST_WORDS ? written(query, await findCorrection(db, typed)) : undefined;
+}
+
+/** What a query most likely meant, if it finds products only by accident. */
+export async function correctWeakQuery(db: Queries, query: string): Promise<string | undefined> {
+  const typed = wordsOf(query);
+  const mayBeName = typed.length > 1 && typed.length <= LONGEST_NAME;
+  return mayBeName ? written(query, await findCommonName(db, typed)) : undefined;
 }

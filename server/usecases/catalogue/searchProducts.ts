@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {
+  LONGEST_QUERY,
   type Product,
   type ProductPage,
   type ProductQuery,
@@ -8,22 +9,31 @@ import {
 import {invalidField} from '../../../models/refusals';
 import type {Condition} from '../../language/conditions';
 import {nameIn} from '../../language/names';
-import {matchesAtAll, matchesWholeWords, relevanceTiers} from '../../language/tiers';
+import {matchesAtAll, matchesWholeWords, relevanceTiers, STRONG_TIERS} from '../../language/tiers';
 import {wordsOf} from '../../language/words';
 import {mapPage, pageFrom, readCursor} from '../../platform/cursors';
 import type {Written} from '../../platform/Written';
 import {hitsOf, isMet, type Rank, readFactoriesNamed} from '../../records/searchHits';
 import type {Context} from '../context';
 import {listProducts} from '../steps/listProducts';
-import {correctSpelling} from './correctSpelling';
+import {correctSpelling, correctWeakQuery} from './correctSpelling';
+import {readTelex} from './readTelex';
 
 type Found = Omit<ProductPage, 'items'> & {items: Written<Product>[]};
 
 const NOTHING: Found = {items: [], nextCursor: null};
 
+/** Its usual products, then its strays. */
+const RANKS_IN_A_TIER = 2;
+
 const cursorSchema = z.object({
   sort: z.enum(productSorts),
-  corrected: z.boolean(),
+  // Later pages keep to the first one's correction, whatever has been listed since.
+  correctedQuery: z
+    .string()
+    .max(2 * LONGEST_QUERY)
+    .refine(q => wordsOf(q).length > 0)
+    .optional(),
   after: z.tuple([z.int32().min(0), z.int().min(0), z.int().min(0)]),
 });
 
@@ -37,41 +47,55 @@ function tiersFor({q, sort}: ProductQuery): Condition[] {
     : [matchesWholeWords(words), matchesAtAll(words)];
 }
 
+/** `isStrong` when the page itself shows that the words were not matched by accident. */
 async function readPage(
   context: Context,
-  query: ProductQuery,
-  corrected: boolean,
+  asked: ProductQuery,
+  correctedQuery?: string,
   after?: Rank,
-): Promise<Found> {
+): Promise<{page: Found; isStrong: boolean}> {
+  const query = {...asked, q: correctedQuery ?? asked.q};
   const {q, category, sort, limit} = query;
   const name = sort === 'relevance' && !category ? nameIn(wordsOf(q)) : undefined;
   const hits = hitsOf({...query, tiers: tiersFor(query), name, after, take: limit + 1});
   const rows = await listProducts(context, hits, query.excerpt);
   // A list by price must not start over, so it takes "mũi" for "mũ" only when there is no "mũ".
-  const [firstTier] = after ?? rows[0]?.rank ?? [];
-  const listed = sort === 'relevance' ? rows : rows.filter(({rank}) => rank[0] === firstTier);
-  const page = pageFrom(listed, query, ({rank}) => ({sort, corrected, after: rank}));
-  return mapPage(page, ({product}) => product);
+  const [firstRank = Infinity] = after ?? rows[0]?.rank ?? [];
+  const listed = sort === 'relevance' ? rows : rows.filter(({rank}) => rank[0] === firstRank);
+  const ranked = pageFrom(listed, query, ({rank}) => ({sort, correctedQuery, after: rank}));
+  const page = mapPage(ranked, ({product}) => product);
+  return {
+    page: correctedQuery && listed.length > 0 ? {...page, correctedQuery} : page,
+    isStrong: sort === 'relevance' && firstRank <= RANKS_IN_A_TIER * STRONG_TIERS,
+  };
 }
 
-async function readCorrectedPage(
-  context: Context,
-  query: ProductQuery,
-  after?: Rank,
-): Promise<Found> {
-  const q = await correctSpelling(context.database, query.q);
-  const page = q ? await readPage(context, {...query, q}, true, after) : NOTHING;
-  return page.items.length > 0 ? {...page, correctedQuery: q} : NOTHING;
-}
-
-/** A factory's name is not misspelled, nor are words that only the filters kept from matching. */
-async function isMeantAsTyped({database}: Context, query: ProductQuery): Promise<boolean> {
+/** Words that only the filters kept from matching are not misspelled. */
+async function findsAnything({database}: Context, query: ProductQuery): Promise<boolean> {
   const {q, category, province, storeId, minPrice, maxPrice} = query;
   const isFiltered = (category ?? province ?? storeId ?? minPrice ?? maxPrice) !== undefined;
-  return (
-    (isFiltered && (await isMet(database, matchesAtAll(wordsOf(q))))) ||
-    (await readFactoriesNamed(database, q)).length > 0
+  return isFiltered && isMet(database, matchesAtAll(wordsOf(q)));
+}
+
+async function readFirstPage(context: Context, query: ProductQuery): Promise<Found> {
+  const {database} = context;
+  const unlessFactory = async (correction?: string): Promise<string | undefined> =>
+    correction && (await readFactoriesNamed(database, query.q)).length === 0
+      ? correction
+      : undefined;
+
+  const reading = await unlessFactory(await readTelex(database, query.q));
+  const {page, isStrong} = await readPage(context, query, reading);
+  if (isStrong) {
+    return page;
+  }
+  const q = reading ?? query.q;
+  const isFound = page.items.length > 0 || (await findsAnything(context, {...query, q}));
+  const correction = await unlessFactory(
+    await (isFound ? correctWeakQuery : correctSpelling)(database, q),
   );
+  const corrected = correction ? (await readPage(context, query, correction)).page : NOTHING;
+  return corrected.items.length > 0 ? corrected : page;
 }
 
 export async function searchProducts(context: Context, asked: ProductQuery): Promise<Found> {
@@ -85,12 +109,7 @@ export async function searchProducts(context: Context, asked: ProductQuery): Pro
   if ((q && wordsOf(q).length === 0) || minPrice > maxPrice) {
     return NOTHING;
   }
-  if (cursor?.corrected) {
-    return readCorrectedPage(context, query, cursor.after);
-  }
-  const page = await readPage(context, query, false, cursor?.after);
-  const stands = page.items.length > 0 || cursor || !q;
-  return stands || (await isMeantAsTyped(context, query))
-    ? page
-    : readCorrectedPage(context, query);
+  return cursor || !q
+    ? (await readPage(context, query, cursor?.correctedQuery, cursor?.after)).page
+    : readFirstPage(context, query);
 }
