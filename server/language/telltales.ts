@@ -9,8 +9,7 @@ const TELLTALES = `
   cà phê, cafe: da chết, tế bào;
   cốc, ly: bàn chải, đánh răng, thí nghiệm, định lượng, chia vạch, đựng canh, cốc vắt, ly vắt,
     cốc xay, ly xay, máy xay, lọc nước;
-  dây chuyền, vòng cổ: điện thoại, móc khóa;
-  kính, kiếng: xe máy, chiếu hậu;
+  dây chuyền, vòng cổ: điện thoại;
   sneaker: khử mùi, vệ sinh, shield`
   .split(';')
   .map(entry => entry.split(':').map(phrasesOf));
