@@ -7,6 +7,10 @@ export interface Source {
   items: number[];
   weights: number[];
   category: string;
+  name: string;
+  price: number;
+  /** Those of its category whose names share the longest start with its own, and at least a word. */
+  namesakes: [item: number, name: string, price: number, sold: number][];
   /** The best sellers first, as is `sameCategory`. */
   sameKind: number[];
   sameCategory: number[];
@@ -18,6 +22,10 @@ export interface Candidate {
   storeId: string;
 }
 
+const REACH_FOR_ONE = 60;
+const REACH_ELSEWHERE = 3;
+const REACH_IN_HISTORY = 8;
+
 const candidate = sql`e.position AS item, e.product_id AS id, e.store_id AS "storeId"`;
 const buyable = sql`e.on_sale AND e.in_stock`;
 
@@ -28,10 +36,26 @@ function bestSellers(condition: Sql): Sql {
     ORDER BY sold DESC, position DESC LIMIT 16))`;
 }
 
+/** Up to `reach` on each side of `e` in the order of names, so the work is the same in any catalogue. */
+function namesakes(condition: Sql, reach: number): Sql {
+  const shelf = sql`
+    SELECT json_build_array(position, name, price, sold) FROM search_entries
+    WHERE on_sale AND in_stock AND ${condition} AND e.name <> ''`;
+  // A space ends the first word, and `!` is the character after it.
+  const firstWord = sql`split_part(e.name, ' ', 1)`;
+  return sql`to_json(ARRAY(
+    (${shelf} AND (name, position) < (e.name, e.position) AND name >= ${firstWord} || ' '
+      ORDER BY name DESC, position DESC LIMIT ${reach})
+    UNION ALL
+    (${shelf} AND (name, position) > (e.name, e.position) AND name < ${firstWord} || '!'
+      ORDER BY name, position LIMIT ${reach})))`;
+}
+
 /** The columns of a `Source` for the entry `e` and its row `n`. Lookalikes are read if `wanted`. */
-function source(wanted: Sql): Sql {
+function source(wanted: Sql, reach: number): Sql {
   return sql`
-    e.position AS item, e.category,
+    e.position AS item, e.category, e.name, e.price,
+    ${namesakes(sql`category = e.category AND ${wanted}`, reach)} AS namesakes,
     coalesce(n.items, '[]') AS items, coalesce(n.weights, '[]') AS weights,
     ${bestSellers(sql`kind = e.kind AND ${wanted}`)} AS same_kind,
     ${bestSellers(wanted)} AS same_category`;
@@ -39,9 +63,20 @@ function source(wanted: Sql): Sql {
 
 export function findSource(db: Queries, productId: string): Promise<Source | undefined> {
   return db.row(sql`
-    SELECT ${source(sql`true`)} FROM search_entries e
+    SELECT ${source(sql`true`, REACH_FOR_ONE)} FROM search_entries e
     LEFT JOIN product_neighbours n ON n.item = e.position
     WHERE product_id = ${productId} AND on_sale`);
+}
+
+export async function readNamesakesElsewhere(
+  db: Queries,
+  {item}: Source,
+): Promise<Source['namesakes']> {
+  const shelves = await db.rows<Pick<Source, 'namesakes'>>(sql`
+    SELECT ${namesakes(sql`category = c.id`, REACH_ELSEWHERE)} AS namesakes
+    FROM search_entries e, categories c
+    WHERE e.on_sale AND e.position = ${item} AND c.id <> e.category`);
+  return shelves.flatMap(shelf => shelf.namesakes);
 }
 
 /** A user's history, the latest first. Only the `recent` ones come with their lists. */
@@ -52,7 +87,7 @@ export function readSources(
 ): Promise<(Source & {act: Act; title: string})[]> {
   return db.rows(sql`
     SELECT h.act, (SELECT title FROM products WHERE id = h.product_id),
-      ${source(sql`h.age <= ${recent}`)}
+      ${source(sql`h.age <= ${recent}`, REACH_IN_HISTORY)}
     FROM (SELECT ${userId}::uuid AS id OFFSET 0) me, history_of(me.id) h
     JOIN search_entries e USING (product_id)
     LEFT JOIN LATERAL (
@@ -99,6 +134,10 @@ function fromNewFactories(userId: string, {since, categories, draw}: FactoryDraw
 
 function listOf(rows: Sql): Sql {
   return sql`array_to_json(ARRAY(SELECT listed FROM (${rows}) listed))`;
+}
+
+export function readBuyable(db: Queries, items: number[]): Promise<Candidate[]> {
+  return db.rows(among(items, buyable));
 }
 
 export function readInCategory(

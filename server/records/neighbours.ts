@@ -35,7 +35,8 @@ export function readAttributes(
 ): Promise<{item: number; attributes: string[]}[]> {
   return db.rows(sql`
     SELECT position AS item, json_build_array(
-      store_id, '#' || category, kind, category || '/' || split_part(kind, '_', 1)) AS attributes
+      store_id, '#' || category, kind, category || '/' || split_part(name, ' ', 1),
+      '^' || array_to_string((string_to_array(name, ' '))[1:3], ' ')) AS attributes
     FROM search_entries WHERE on_sale AND position = ANY (${items})`);
 }
 

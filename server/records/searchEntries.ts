@@ -1,6 +1,10 @@
 import type {Product} from '../../models/products';
+import {wordingsOf} from '../language/dialects';
+import {namesOtherThing} from '../language/otherThings';
 import {canBeMisspelled} from '../language/spelling';
+import {headsOf, laterHeadsOf} from '../language/titleHeads';
 import {readTitle} from '../language/titleTerms';
+import {isSyllable, type Word} from '../language/words';
 import {type Queries, type Sql, sql, type Transaction} from '../platform/database';
 
 type Indexed = Pick<Product, 'id' | 'storeId' | 'title' | 'category' | 'status'> &
@@ -18,7 +22,24 @@ export function mergeNewTerms(tx: Transaction): void {
   tx.send(sql`SELECT gin_clean_pending_list('search_terms')`);
 }
 
-/** Gives each product with its terms and kind, and the statement that adds the titles' words. */
+const WORDS_IN_NAME = 8;
+
+/**
+ * How the title names the thing, spelled so that like things start alike: without "Hộp 12", with one
+ * word for `mũ` and `nón`, and with `bàn phím` as a single word, which no table starts with.
+ */
+function nameIn(title: string, words: Word[]): string {
+  const head = headsOf(title, words).at(-1) ?? [];
+  const isCounted = isSyllable(head[0]?.plain ?? '') && /^\d/.test(head[1]?.plain ?? '');
+  const thing = (isCounted ? laterHeadsOf(head).at(-1) : undefined) ?? head;
+  const spell = (part: Word[]): string =>
+    part.map(({letters, tone}) => `${letters}${tone} `).join('');
+  const [start = ''] = wordingsOf(thing.slice(0, 2)).map(spell).sort();
+  const name = start + spell(thing.slice(2, WORDS_IN_NAME));
+  return namesOtherThing(thing, 1) ? name.replace(/ (?!$)/, '_') : name;
+}
+
+/** Gives each product with its terms, kind and name, and the statement that adds the titles' words. */
 function readTitles<Titled extends {title: string}>(
   products: Titled[],
 ): {entries: string; addWords: Sql} {
@@ -26,7 +47,7 @@ function readTitles<Titled extends {title: string}>(
   const entries = products.map(({title, ...product}) => {
     const {terms, words, kind} = readTitle(title);
     words.filter(canBeMisspelled).forEach(word => spellings.add(word.plain));
-    return {...product, kind, terms: terms.join(' ')};
+    return {...product, kind, name: nameIn(title, words), terms: terms.join(' ')};
   });
   return {
     entries: JSON.stringify(entries),
@@ -46,18 +67,19 @@ export function indexProducts(tx: Transaction, products: Indexed[]): void {
   tx.send(sql`
     INSERT INTO search_entries AS e
       (product_id, store_id, province_code, sold, price, in_stock, active, on_sale, category, terms,
-        member_discount, kind)
+        member_discount, kind, name)
     SELECT given.id, s.id, s.province_code, given.sold, t.price, t.in_stock, active,
       active AND s.status = 'approved', category, array_to_tsvector(string_to_array(terms, ' ')),
-      t.member_discount, kind
+      t.member_discount, kind, given.name
     FROM json_to_recordset(${entries}) AS given
-      (id uuid, "storeId" uuid, category text, sold bigint, active boolean, terms text, kind text)
+      (id uuid, "storeId" uuid, category text, sold bigint, active boolean, terms text, kind text,
+        name text)
     JOIN stores s ON s.id = given."storeId", LATERAL (${totals} WHERE v.product_id = given.id) t
     ORDER BY given.id
     ON CONFLICT (product_id) DO UPDATE
     SET price = excluded.price, in_stock = excluded.in_stock, active = excluded.active,
       on_sale = excluded.on_sale, category = excluded.category, terms = excluded.terms,
-      member_discount = excluded.member_discount, kind = excluded.kind`);
+      member_discount = excluded.member_discount, kind = excluded.kind, name = excluded.name`);
   mergeNewTerms(tx);
   tx.send(addWords);
 }
@@ -74,10 +96,10 @@ export function lockTitles(tx: Transaction, after: string, take: number): Promis
 export function rewriteTerms(tx: Transaction, products: Title[]): Promise<number> {
   const {entries, addWords} = readTitles(products);
   const changed = tx.run(sql`
-    UPDATE search_entries e SET terms = fresh, kind = given.kind
-    FROM json_to_recordset(${entries}) AS given (id uuid, terms text, kind text),
+    UPDATE search_entries e SET terms = fresh, kind = given.kind, name = given.name
+    FROM json_to_recordset(${entries}) AS given (id uuid, terms text, kind text, name text),
       array_to_tsvector(string_to_array(given.terms, ' ')) AS fresh
-    WHERE e.product_id = given.id AND (e.terms <> fresh OR e.kind <> given.kind)`);
+    WHERE e.product_id = given.id AND (e.terms, e.kind, e.name) <> (fresh, given.kind, given.name)`);
   mergeNewTerms(tx);
   tx.send(addWords);
   return changed;

@@ -4,12 +4,12 @@ import {found, Refusal} from '../../../models/refusals';
 import type {Suggestion} from '../../../models/suggestions';
 import {byOffset, pageOfAll} from '../../platform/cursors';
 import {Written} from '../../platform/Written';
-import {findSource, readInCategory} from '../../records/candidates';
+import {findSource} from '../../records/candidates';
 import {hitsAmong} from '../../records/searchHits';
 import type {Context} from '../context';
 import {listProducts} from '../steps/listProducts';
 import {mixStores} from './mixStores';
-import {inOrderOf, rankFrom} from './recommend';
+import {similarTo} from './similarTo';
 
 /** The index learns of a last sale within a minute, so stock is checked again here. */
 async function showPage<Entry extends {id: string}, Item extends object>(
@@ -50,9 +50,6 @@ export async function listSimilar(
   query: ProductPageQuery,
 ): Promise<Written<Page<Product>>> {
   const source = found(await findSource(context.database, productId));
-  const ranked = rankFrom([source]);
-  const items = ranked.map(({item}) => item);
-  const offered = await readInCategory(context.database, items, source.category);
-  const alike = inOrderOf(ranked, offered).map(([candidate]) => candidate);
-  return showPage(context, pageOfAll(mixStores(alike), query), query, product => product);
+  const similar = mixStores(await similarTo(context.database, source));
+  return showPage(context, pageOfAll(similar, query), query, product => product);
 }

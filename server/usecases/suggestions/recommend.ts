@@ -8,13 +8,12 @@ import {
   readSources,
   type Source,
 } from '../../records/candidates';
+import {lookalikesOf, shelfmatesOf} from './likeness';
 import {mixStores} from './mixStores';
 import {asVotes, RECENT, type Scored, scoreNeighbours, weightOfLikeness} from './model';
 import type {Neighbours} from './Tally';
 
 const MOST_RANKED = 160;
-const LIKENESS = {sameKind: 0.9, sameCategory: 0.3};
-const LOOKALIKE_DECAY = 0.97;
 const FACTORY_IS_NEW_FOR = 30 * DAY;
 const NEW_FACTORY_EVERY = 6;
 
@@ -33,16 +32,12 @@ const UNREAD: Recommended = {item: 0, id: '', storeId: '', reason: {kind: 'newes
 
 /** Lookalikes are read as they are now, so a product needs no sale or rebuild to take part. */
 function neighboursOf(source: Source): Neighbours {
-  const lookalikes = new Map<number, number>();
-  for (const list of ['sameCategory', 'sameKind'] as const) {
-    const weight = weightOfLikeness(LIKENESS[list]);
-    source[list].forEach((item, at) => lookalikes.set(item, weight * LOOKALIKE_DECAY ** at));
-  }
+  const lookalikes = new Map([...shelfmatesOf(source), ...lookalikesOf(source)]);
   const [items, weights] = [source.items.slice(), source.weights.slice()];
-  lookalikes.forEach((weight, item) => {
+  lookalikes.forEach((likeness, item) => {
     const learnt = source.items.indexOf(item);
     const at = learnt < 0 ? items.push(item) - 1 : learnt;
-    weights[at] = Math.max(weight, weights[at] ?? 0);
+    weights[at] = Math.max(weightOfLikeness(likeness), weights[at] ?? 0);
   });
   return asVotes({items, weights});
 }
