@@ -1,5 +1,5 @@
 import type {Act} from '../../models/suggestions';
-import {type Queries, type Sql, sql} from '../platform/database';
+import {type Queries, raw, type Sql, sql} from '../platform/database';
 
 /** A product that others are suggested from: its row of the model, if any, and its lookalikes. */
 export interface Source {
@@ -43,12 +43,14 @@ function namesakes(condition: Sql, reach: number): Sql {
     WHERE on_sale AND in_stock AND ${condition} AND e.name <> ''`;
   // A space ends the first word, and `!` is the character after it.
   const firstWord = sql`split_part(e.name, ' ', 1)`;
+  // With a parameter here, PostgreSQL would plan the statement again for each request.
+  const limit = raw(`LIMIT ${reach}`);
   return sql`to_json(ARRAY(
     (${shelf} AND (name, position) < (e.name, e.position) AND name >= ${firstWord} || ' '
-      ORDER BY name DESC, position DESC LIMIT ${reach})
+      ORDER BY name DESC, position DESC ${limit})
     UNION ALL
     (${shelf} AND (name, position) > (e.name, e.position) AND name < ${firstWord} || '!'
-      ORDER BY name, position LIMIT ${reach})))`;
+      ORDER BY name, position ${limit})))`;
 }
 
 /** The columns of a `Source` for the entry `e` and its row `n`. Lookalikes are read if `wanted`. */

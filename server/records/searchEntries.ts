@@ -23,6 +23,18 @@ export function mergeNewTerms(tx: Transaction): void {
 }
 
 const WORDS_IN_NAME = 8;
+const PET_WORDS = new Set(['chó', 'mèo', 'cưng']);
+
+/** As with `bàn phím` and `dây lưng`, the first word alone would name something else. */
+function startsWithCompound(thing: Word[]): boolean {
+  const pair = thing.slice(0, 2);
+  const isRegional = (words: Word[]): boolean => wordingsOf(words).length > 1;
+  // Litter is `cát` whether or not its title names the cat.
+  const withoutPets = thing.filter(({text}) => !PET_WORDS.has(text));
+  return (
+    namesOtherThing(withoutPets, 1) || (isRegional(pair) && !pair.some(word => isRegional([word])))
+  );
+}
 
 /**
  * How the title names the thing, spelled so that like things start alike: without "Hộp 12", with one
@@ -36,7 +48,7 @@ function nameIn(title: string, words: Word[]): string {
     part.map(({letters, tone}) => `${letters}${tone} `).join('');
   const [start = ''] = wordingsOf(thing.slice(0, 2)).map(spell).sort();
   const name = start + spell(thing.slice(2, WORDS_IN_NAME));
-  return namesOtherThing(thing, 1) ? name.replace(/ (?!$)/, '_') : name;
+  return startsWithCompound(thing) ? name.replace(/ (?!$)/, '_') : name;
 }
 
 /** Gives each product with its terms, kind and name, and the statement that adds the titles' words. */

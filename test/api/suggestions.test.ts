@@ -173,6 +173,8 @@ test('similar products share the longest start of the name, then a price, and no
 test.each([
   ['Mũ lưỡi trai', 'Nón kết', 'Mủ trôm'],
   ['Bàn học', 'Bàn gỗ', 'Bàn phím cơ'],
+  ['Thắt lưng da', 'Dây nịt nam', 'Dây sạc'],
+  ['Cát mèo', 'Cát vệ sinh', 'Cắt móng'],
   ['Hộp 12 bút bi', 'Bút máy', 'Hộp quà'],
 ])('%s is like %s, and not like %s', async (...titles) => {
   const [product, alike] = await Promise.all(
@@ -196,7 +198,11 @@ test('with no namesake in its category, a product gets those of others, then its
 
 test('after an upgrade, goods of the same kind are similar until the titles have been read', async () => {
   const list = title => farmer.list({title, category: 'tools'});
-  const [saw, sameKind, namesake] = [await list('Cưa tay'), await list('Cưa tay gấp'), await list('Cưa xích')];
+  const [saw, sameKind, namesake] = [
+    await list('Cưa tay'),
+    await list('Cưa tay gấp'),
+    await list('Cưa xích'),
+  ];
   const migration = await readFile(serverFile('migrations/051_lookalikes.sql'), 'utf8');
   await market.server.runDueJobs();
   await withConnection(market.databaseUrl, db =>
