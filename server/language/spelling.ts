@@ -49,6 +49,11 @@ function bare(word: Word): Word {
   return hasAccents(word) ? wordOf(word.plain, word.glued) : word;
 }
 
+/** Guesses that one word had the wrong accent. */
+export function withOneBare(words: Word[]): Word[][] {
+  return words.flatMap((word, at) => (hasAccents(word) ? [words.with(at, bare(word))] : []));
+}
+
 function thatDiffer(guesses: Word[][], doubts: Doubt[]): Word[][] {
   return guesses.filter(guess => guess.some((word, at) => word !== doubts[at]?.word));
 }
@@ -63,25 +68,13 @@ export function withSameKeys(doubts: Doubt[]): Word[][] {
     return thatDiffer([typed.map(fromTelex)], doubts);
   }
   const read = doubts.map(({word, isUnknown}) => (isUnknown ? fromTelex(word) : word));
-  const oneBare = read.flatMap((word, at) => (hasAccents(word) ? [read.with(at, bare(word))] : []));
-  return thatDiffer([typed.map(fromTelex), read, ...oneBare, read.map(bare)], doubts);
+  return thatDiffer([typed.map(fromTelex), read, ...withOneBare(read), read.map(bare)], doubts);
 }
 
 export function hasSameLetters(guess: Word[], typed: Word[]): boolean {
   const sorted = (words: Word[]): string =>
     words.map(({plain}) => [...plain].sort().join('')).join();
   return sorted(guess) === sorted(typed);
-}
-
-/** Guesses that one word had the right letters, but two of them swapped or the wrong accent. */
-export function withSameLetters(typed: Word[]): Word[][] {
-  return typed.flatMap((word, at) => {
-    const {plain, glued} = word;
-    const spellings = canBeMisspelled(word) ? [plain, ...swapsOf(plain)] : [];
-    return [...new Set(spellings)]
-      .filter(spelling => spelling !== word.text)
-      .map(spelling => typed.with(at, wordOf(spelling, glued)));
-  });
 }
 
 /** Guesses that the words which no title has were slips. */

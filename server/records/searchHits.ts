@@ -156,12 +156,18 @@ export async function readCounts(db: Queries, conditions: Condition[]): Promise<
   return rows.map(({count}) => count);
 }
 
+export interface Met<Candidate> {
+  candidate: Candidate;
+  title: string;
+  count: number;
+}
+
 /** The candidates whose condition some product on sale meets, the most often met first. */
 export async function readMet<Candidate>(
   db: Queries,
   candidates: Candidate[],
   conditionOf: (candidate: Candidate) => Condition,
-): Promise<{candidate: Candidate; title: string; count: number}[]> {
+): Promise<Met<Candidate>[]> {
   if (candidates.length === 0) {
     return [];
   }

@@ -9,8 +9,8 @@ import {
   type Slips,
   spelledAsIn,
   spellingsOf,
+  withOneBare,
   withSameKeys,
-  withSameLetters,
 } from '../../language/spelling';
 import {
   anywhere,
@@ -23,7 +23,7 @@ import {
 import {rewrite, type Word, wordOf, wordsOf} from '../../language/words';
 import type {Queries} from '../../platform/database';
 import {readKnownWords} from '../../records/searchEntries';
-import {isMet, readCounts, readMet} from '../../records/searchHits';
+import {isMet, type Met, readCounts, readMet} from '../../records/searchHits';
 
 const MOST_WORDS = 12;
 /** A name is common when this many titles start with it. */
@@ -92,29 +92,38 @@ async function findCorrection(db: Queries, typed: Word[]): Promise<Correction | 
   );
 }
 
+/** The guesses that many titles start with. Nearly all fail on their rarest term, so that goes first. */
+async function findCommonNames(db: Queries, guesses: Word[][]): Promise<Met<Word[]>[]> {
+  const common = async (among: Word[][], conditionOf: typeof asPhrase): Promise<Met<Word[]>[]> =>
+    (await readMet(db, among, conditionOf)).filter(({count}) => count >= COMMON);
+  const likely = await common(guesses, guess =>
+    allOf(startsWith(guess, 3), guess.length > 3 ? sideBySide(guess.slice(-2)) : ''),
+  );
+  return common(
+    likely.map(({candidate}) => candidate),
+    guess => allOf(startsWith(guess, 3), asPhrase(guess)),
+  );
+}
+
 /** Where the words are only scattered, a common name that is one slip from them. */
-async function findCommonName(db: Queries, typed: Word[]): Promise<Correction | undefined> {
-  const together = wordingsOf(typed).map(asPhrase);
-  if (
-    (await isMet(db, anyOf(...together))) ||
-    (await isMet(db, anyOf(...relevanceTiers(typed).slice(0, STRONG_TIERS))))
-  ) {
+async function findNameMeant(db: Queries, typed: Word[]): Promise<Correction | undefined> {
+  if (await isMet(db, anyOf(...wordingsOf(typed).map(asPhrase)))) {
+    return undefined;
+  }
+  const slips = replacingOne(typed, await findSlips(db, typed));
+  const names = await findCommonNames(db, [...withOneBare(typed), ...slips]);
+  if (names.length === 0) {
     return undefined;
   }
   const [scattered = 0, ofThatKind = 0] = await readCounts(db, [
     matchesAtAll(typed),
     allOf(startsWith(typed, 1), matchesAtAll(typed)),
   ]);
-  const commonest = async (guesses: Word[][], odds: number): Promise<Correction | undefined> => {
-    const met = await readMet(db, guesses, guess => allOf(startsWith(guess, 3), asPhrase(guess)));
-    return met.find(({count}) => count >= Math.max(COMMON, odds * scattered));
-  };
-  return (
-    (await commonest(withSameLetters(typed), 1)) ??
-    (ofThatKind === 0
-      ? commonest(replacingOne(typed, await findSlips(db, typed)), SAME_LETTERS_ODDS)
-      : undefined)
-  );
+  const name =
+    names.find(({candidate, count}) => hasSameLetters(candidate, typed) && count >= scattered) ??
+    names.find(({count}) => ofThatKind === 0 && count >= SAME_LETTERS_ODDS * scattered);
+  const isStrong = anyOf(...relevanceTiers(typed).slice(0, STRONG_TIERS));
+  return name && !(await isMet(db, isStrong)) ? name : undefined;
 }
 
 function written(query: string, found?: Correction): string | undefined {
@@ -133,5 +142,5 @@ export async function correctSpelling(db: Queries, query: string): Promise<strin
 export async function correctWeakQuery(db: Queries, query: string): Promise<string | undefined> {
   const typed = wordsOf(query);
   const mayBeName = typed.length > 1 && typed.length <= LONGEST_NAME;
-  return mayBeName ? written(query, await findCommonName(db, typed)) : undefined;
+  return mayBeName ? written(query, await findNameMeant(db, typed)) : undefined;
 }
