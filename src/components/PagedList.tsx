@@ -119,6 +119,8 @@ export function PagedList<Item extends {id: string}>({
         ref={list}
         data={rows}
         tabIndex={0}
+        // By default, FlashList keeps as many rows mounted as it has ever needed at once.
+        maxItemsInRecyclePool={1}
         contentContainerStyle={rows.length === 0 ? styles.filling : undefined}
         CellRendererComponent={ListCell}
         {...useSeenRows(rows, onSeen)}
