@@ -245,7 +245,9 @@ test('far down a list, every card keeps its place, and the way back shows the sa
   }
 
   while (places.size < jars.length) {
-    await scrollBy(500);
+    // Rows are drawn a moment after a scroll, and a card that is passed by then would be missed.
+    while ((await scrollBy(0)) < 4);
+    await scrollBy(300);
   }
   await page.context().setOffline(true);
   await scrollBy(-14_000);
