@@ -23,6 +23,9 @@ export type LivePlan = Pick<
   | 'deadline'
 >;
 
+const viewers = sql`
+  (SELECT coalesce(sum(viewers), 0) FROM live_presence WHERE live_id = l.id AND l.status = 'live')`;
+
 const lives = sql`
   SELECT l.id, l.store_id, s.name AS store_name, s.logo_id, s.province_code AS province, s.owner_id,
     s.status = 'approved' AS store_approved, l.title, l.ai_reply, l.pinned_product_ids,
@@ -30,8 +33,7 @@ const lives = sql`
     l.ended_by, l.deadline, l.shown_product_id,
     (SELECT image_ids[1] FROM products WHERE id = ANY (l.pinned_product_ids) AND status = 'active'
       ORDER BY array_position(l.pinned_product_ids, id) LIMIT 1) AS cover_id,
-    (SELECT coalesce(sum(viewers), 0) FROM live_presence
-      WHERE live_id = l.id AND l.status = 'live') AS viewers
+    ${viewers} AS viewers
   FROM lives l JOIN stores s ON s.id = l.store_id`;
 
 function having({status}: LiveQuery): Sql {
@@ -63,16 +65,19 @@ export function readPublicLives(
   skip: number,
   take: number,
 ): Promise<LiveRow[]> {
+  const isPublic = sql`(SELECT status FROM stores WHERE id = l.store_id) = 'approved' ${having(query)}`;
+  // Only the page is described, and not those before it.
   return db.rows(sql`
-    ${lives} WHERE s.status = 'approved' ${having(query)} AND l.id = ANY (ARRAY(
-      SELECT id FROM lives WHERE status = 'live'
-      UNION ALL (
-        SELECT id FROM lives
-        WHERE status = 'scheduled' AND scheduled_at IS NOT NULL
-          AND (SELECT status FROM stores WHERE id = store_id) = 'approved'
-        ORDER BY scheduled_at, id LIMIT ${skip + take})))
-    ORDER BY l.status = 'live' DESC, viewers DESC, l.scheduled_at, l.id
-    OFFSET ${skip} LIMIT ${take}`);
+    ${lives} JOIN unnest(ARRAY(
+      SELECT id FROM (
+        SELECT id, ${viewers} AS viewers, scheduled_at FROM lives l WHERE status = 'live' AND ${isPublic}
+        UNION ALL (
+          SELECT id, -1, scheduled_at FROM lives l
+          WHERE status = 'scheduled' AND scheduled_at IS NOT NULL AND ${isPublic}
+          ORDER BY scheduled_at, id LIMIT ${skip + take})) listed
+      ORDER BY viewers DESC, scheduled_at, id OFFSET ${skip} LIMIT ${take}
+    )) WITH ORDINALITY AS page (id, place) ON page.id = l.id
+    ORDER BY page.place`);
 }
 
 export function readLives(
