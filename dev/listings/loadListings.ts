@@ -5,6 +5,7 @@ import {sql, type Transaction} from '../../server/platform/database';
 import {newId} from '../../server/platform/ids';
 import {addPopularity} from '../../server/records/categories';
 import {holdStores} from '../../server/records/stores';
+import {rereadTitles} from '../../server/usecases/catalogue/reindex';
 import type {Context} from '../../server/usecases/context';
 import {addProducts, type ProductToAdd} from '../../server/usecases/steps/addProducts';
 import {openListingStores} from './listingStores';
@@ -66,6 +67,8 @@ function showProgress(text: string): void {
 export async function addListings(context: Context, listings: Listing[]): Promise<number> {
   const {database} = context;
   const started = performance.now();
+  // A new database must note that its titles are current, or the sweep would read all these again.
+  await rereadTitles(context);
   const storeIds = await openListingStores(context);
   const waiting = withSeedNames(listings);
   let [done, added] = [0, 0];

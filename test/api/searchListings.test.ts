@@ -6,7 +6,9 @@ import {afterAll, describe, expect, test, vi} from 'vitest';
 import {loadListings} from '../../dev/listings/loadListings';
 import {productRoute} from '../../models/products';
 import {searchHintsRoute} from '../../models/searchHints';
+import {TERMS_EDITION} from '../../server/language/titleTerms';
 import {sql} from '../../server/platform/database';
+import {claimUnreadTitles} from '../../server/records/titlesRead';
 import {openMarket} from '../support/market';
 import {allPages} from '../support/searching';
 
@@ -31,6 +33,12 @@ describe('a word too common to sort in one go', async () => {
     sold: (at % 37) ** 3,
   }));
   await load('scarves.jsonl.gz', listings);
+
+  test('leaves the sweep no title to read again', async () => {
+    expect(await market.database.transaction(tx => claimUnreadTitles(tx, TERMS_EDITION))).toBe(
+      undefined,
+    );
+  });
 
   const keys = {
     // The usual scarf costs 32,000, so those at 4,000 or less are strays.
