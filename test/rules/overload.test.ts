@@ -1,7 +1,10 @@
-import {afterEach, beforeEach, expect, test, vi} from 'vitest';
+import Fastify from 'fastify';
+import {pino} from 'pino';
+import {afterEach, beforeEach, expect, onTestFinished, test, vi} from 'vitest';
 import {MINUTE, SECOND} from '../../models/time';
 import type {Peers} from '../../server/platform/broadcast';
-import {Door, type Kind} from '../../server/platform/http/Door';
+import {Door, type Kind, overloaded} from '../../server/platform/http/Door';
+import {sendFailure} from '../../server/platform/http/failures';
 import {limitRequests} from '../../server/platform/http/requestLimit';
 import {Unavailable} from '../../server/platform/Unavailable';
 import {WaitingLine} from '../../server/platform/WaitingLine';
@@ -159,4 +162,22 @@ test('four processes let an address pass its limit by at most a hundredth each, 
     expect(processes[0]('192.0.2.1')).toBe(1);
     vi.advanceTimersByTime(SECOND);
   }
+});
+
+test('the log warns of 503s only when a client is there to get one', async () => {
+  vi.useRealTimers();
+  const write = vi.fn();
+  const http = Fastify({loggerInstance: pino({level: 'warn'}, {write})});
+  http.setErrorHandler(sendFailure).get('/*', async ({url, socket}) => {
+    if (url === '/left') {
+      socket.destroy();
+    }
+    throw overloaded;
+  });
+  const url = await http.listen({host: '127.0.0.1'});
+  onTestFinished(() => http.close());
+  await expect(fetch(`${url}/left`)).rejects.toThrow('fetch failed');
+  expect(write).not.toHaveBeenCalled();
+  expect((await fetch(`${url}/stayed`)).status).toBe(503);
+  expect(write).toHaveBeenCalledWith(expect.stringContaining('refused with 503'));
 });

@@ -31,7 +31,8 @@ export function sendFailure(error: Error, request: FastifyRequest, reply: Fastif
   if (refusal.code === 'server_error') {
     request.log.error({err: error, route: request.routeOptions.url}, 'A request failed');
   }
-  if (refusal === busy && performance.now() >= quietUntil) {
+  // A client that left while it waited at the door is no sign of overload.
+  if (refusal === busy && !request.socket.destroyed && performance.now() >= quietUntil) {
     quietUntil = performance.now() + SECOND;
     request.log.warn({err: error}, 'Requests are being refused with 503');
   }
