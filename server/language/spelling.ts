@@ -1,108 +1,98 @@
+import {accentsFor, type Slip, slipsOf, type Spelling} from './slips';
 import {fromTelex} from './telex';
-import {hasAccents, type Word, wordOf} from './words';
+import {hasAccents, isSyllable, type Word, wordOf} from './words';
 
-const ALPHABET = [...'abcdefghijklmnopqrstuvwxyz'];
-const MOST_COMBINATIONS = 120;
+const MOST_GUESSES = 120;
+const MOST_ACCENTINGS = 24;
 
 /** Numbers and the letters of a model's code are meant as typed. */
 export function canBeMisspelled({plain, glued}: Word): boolean {
   return /^[a-z]{1,20}$/.test(plain) && !(glued && plain.length < 3);
 }
 
-function swapsOf(plain: string): string[] {
-  return Array.from(
-    plain.slice(1),
-    (next, at) => plain.slice(0, at) + next + plain.charAt(at) + plain.slice(at + 2),
+/** What the buyer may have meant. The words that it leaves alone are the typed ones themselves. */
+export interface Guess {
+  words: Word[];
+  likelihood: number;
+}
+
+/** Other letters for the typed word at one place, or its own with other accents. */
+interface Change extends Slip {
+  at: number;
+  /** The accents that were typed, or keyed in raw Telex. */
+  from: Word;
+}
+
+/** A guess whose letters are chosen, and whose accents are not yet. */
+export interface Draft extends Guess {
+  changes: Change[];
+}
+
+/** A word that titles have is no raw Telex among others that are not: `door mat`. */
+export function changesOf(word: Word, at: number, isUnknown: boolean): Change[] {
+  const read = isUnknown ? fromTelex(word) : word;
+  const slips = canBeMisspelled(word) ? slipsOf(word) : [];
+  return [
+    ...(read === word ? [] : [{plain: read.plain, likelihood: 1, at, from: read}]),
+    ...slips.map(slip => ({...slip, at, from: word})),
+  ];
+}
+
+function likeliest<G extends Guess>(guesses: G[], most: number): G[] {
+  return guesses.toSorted((a, b) => b.likelihood - a.likelihood).slice(0, most);
+}
+
+function changed(draft: Draft, change: Change): Draft {
+  return {
+    words: draft.words.with(change.at, wordOf(change.plain, change.from.glued)),
+    likelihood: draft.likelihood * change.likelihood,
+    changes: [...draft.changes, change],
+  };
+}
+
+/** Drafts that make one change from each of these lists. */
+export function changingEach(typed: Word[], lists: Change[][]): Draft[] {
+  return lists.reduce<Draft[]>(
+    (drafts, changes) =>
+      likeliest(
+        drafts.flatMap(draft => changes.map(change => changed(draft, change))),
+        MOST_GUESSES,
+      ),
+    [{words: typed, likelihood: 1, changes: []}],
   );
 }
 
-/** The word's letters with two swapped, which is likeliest, or one dropped, added or replaced. */
-function oneSlipFrom({plain}: Word): string[] {
-  const spellings = swapsOf(plain);
-  for (let at = 0; at <= plain.length; at++) {
-    const [before, rest] = [plain.slice(0, at), plain.slice(at)];
-    const after = rest.slice(1);
-    spellings.push(before + after);
-    ALPHABET.forEach(letter => spellings.push(before + letter + rest, before + letter + after));
-  }
-  return [...new Set(spellings)].filter(spelling => spelling !== plain);
+/** It takes a neighbour to show that an accent was wrong, since `đẹp` alone is no slip for `dép`. */
+export function accentChangesOf(typed: Word[]): Change[] {
+  return typed.flatMap((from, at) =>
+    typed.length > 1 && hasAccents(from) ? [{plain: from.plain, likelihood: 1, at, from}] : [],
+  );
 }
 
-export function spellingsOf(word: Word): string[] {
-  return canBeMisspelled(word) ? oneSlipFrom(word) : [];
+/** The draft with each likely set of accents on its changed words, unless the buyer uses none. */
+export function withAccents({words, likelihood, changes}: Draft, typed: Word[]): Guess[] {
+  const usesAccents = [...typed, ...changes.map(({from}) => from)].some(hasAccents);
+  const spellingsOf = ({at, plain, from, missed}: Change): Spelling[] =>
+    accentsFor(wordOf(plain, from.glued), from, missed).filter(
+      ({word}) => word.tone !== typed[at]?.tone || word.letters !== typed[at].letters,
+    );
+  return (usesAccents ? changes : []).reduce<Guess[]>(
+    (guesses, change) =>
+      likeliest(
+        spellingsOf(change).flatMap(spelling =>
+          guesses.map(guess => ({
+            words: guess.words.with(change.at, spelling.word),
+            likelihood: guess.likelihood * spelling.likelihood,
+          })),
+        ),
+        MOST_ACCENTINGS,
+      ),
+    [{words, likelihood}],
+  );
 }
 
-/** A typed word, and whether no title has it. */
-interface Doubt {
-  word: Word;
-  isUnknown: boolean;
-}
-
-/** For some of the typed words, the real words that each is one slip from. */
-export type Slips = Map<Word, Word[]>;
-
-export function doubtsAbout(typed: Word[], known: Set<string>): Doubt[] {
-  return typed.map(word => ({word, isUnknown: canBeMisspelled(word) && !known.has(word.plain)}));
-}
-
-function bare(word: Word): Word {
-  return hasAccents(word) ? wordOf(word.plain, word.glued) : word;
-}
-
-/** Guesses that one word had the wrong accent. */
-export function withOneBare(words: Word[]): Word[][] {
-  return words.flatMap((word, at) => (hasAccents(word) ? [words.with(at, bare(word))] : []));
-}
-
-function thatDiffer(guesses: Word[][], doubts: Doubt[]): Word[][] {
-  return guesses.filter(guess => guess.some((word, at) => word !== doubts[at]?.word));
-}
-
-/**
- * Guesses that the letters were right: they were raw Telex, or only an accent was wrong. It takes a
- * neighbour to show that, since `đẹp` alone is no slip for `dép`.
- */
-export function withSameKeys(doubts: Doubt[]): Word[][] {
-  const typed = doubts.map(({word}) => word);
-  if (typed.length === 1 && typed.some(hasAccents)) {
-    return thatDiffer([typed.map(fromTelex)], doubts);
-  }
-  const read = doubts.map(({word, isUnknown}) => (isUnknown ? fromTelex(word) : word));
-  return thatDiffer([typed.map(fromTelex), read, ...withOneBare(read), read.map(bare)], doubts);
-}
-
-export function hasSameLetters(guess: Word[], typed: Word[]): boolean {
-  const sorted = (words: Word[]): string =>
-    words.map(({plain}) => [...plain].sort().join('')).join();
-  return sorted(guess) === sorted(typed);
-}
-
-/** Guesses that the words which no title has were slips. */
-export function replacingUnknown(doubts: Doubt[], slips: Slips): Word[][] {
-  let guesses: Word[][] = [[]];
-  for (const {word, isUnknown} of doubts) {
-    const options = isUnknown ? [fromTelex(word), ...(slips.get(word) ?? [])] : [word];
-    guesses = guesses
-      .flatMap(guess => options.map(option => [...guess, option]))
-      .slice(0, MOST_COMBINATIONS);
-  }
-  return thatDiffer(guesses, doubts);
-}
-
-/** Guesses that one slip happened to make another real word. */
-export function replacingOne(typed: Word[], slips: Slips): Word[][] {
-  return typed.flatMap((word, at) => slips.get(word)?.map(other => typed.with(at, other)) ?? []);
-}
-
-/** Gives the changed words the accents that a title has for them, unless the buyer uses none. */
-export function spelledAsIn(title: Word[], guess: Word[], typed: Word[]): Word[] {
-  const usesAccents =
-    typed.some(hasAccents) ||
-    typed.map(fromTelex).some(({tone, plain}, at) => tone !== '' && plain === guess[at]?.plain);
-  return guess.map((word, at) => {
-    if (word === typed[at] || word.tone !== '') {
-      return word;
-    }
-    return title.find(written => usesAccents && written.plain === word.plain) ?? bare(word);
-  });
+/** Whether the last key was likely struck twice. `lungg` also begins "lưng gấu" written as one. */
+export function endsInStutter(typed: Word[]): boolean {
+  const [, stem = ''] = /^([a-z]*([a-z]))\2$/.exec(typed.at(-1)?.plain ?? '') ?? [];
+  return isSyllable(stem) || stem.length > 4;
 }

@@ -1,3 +1,4 @@
+import {withTone} from './syllables';
 import {isSyllable, type Word, wordOf} from './words';
 
 const MOST_READINGS = 16;
@@ -20,21 +21,6 @@ const LETTER_KEYS: Record<string, [string, string][]> = {
   w: [['qua', 'quă'], ['uo', 'ươ'], ['ua', 'ưa'], ['a', 'ă'], ['o', 'ơ'], ['u', 'ư']],
 };
 
-/** The vowel that takes the tone is the first of these that the syllable has. */
-const TONE_PLACES = [
-  /[ăâêôơ]/,
-  /ư/,
-  /[aeiouy](?=[cmnpt])/,
-  /a(?=[iy])/,
-  /(?<!q)u|(?<!^g)i|[aeoy]/,
-  /[iu]/,
-];
-
-function withTone(letters: string, tone: string): string {
-  const place = TONE_PLACES.find(vowel => vowel.test(letters)) ?? /$/;
-  return letters.replace(place, vowel => vowel + tone).normalize('NFC');
-}
-
 /** The syllable that a Telex keyboard would have made of these keys, or else the word itself. */
 export function fromTelex(word: Word): Word {
   let letters = '';
@@ -42,6 +28,10 @@ export function fromTelex(word: Word): Word {
   for (const key of word.text) {
     const change = LETTER_KEYS[key]?.find(([from]) => letters.includes(from));
     const mark = /[aăâeêioôơuưy]/.test(letters) ? TONE_KEYS[key] : undefined;
+    if (mark && tone) {
+      // A syllable has one tone, so `nars` is a foreign word.
+      return word;
+    }
     if (mark) {
       tone = mark;
     } else {
@@ -68,10 +58,10 @@ export function telexReadings(typed: Word[], isReal: (word: Word) => boolean): W
   return readings.filter(reading => reading.some((word, at) => word !== typed[at]));
 }
 
-/** The reading with one `d` as `đ`, whose second key is often left out: `dieenj`. */
-export function withOneStroke(reading: Word[]): Word[][] {
+/** The reading with one `d` as `đ`, whose second key is often left out: `dieenj`, but not `door`. */
+export function withOneStroke(reading: Word[], isReal: (at: number) => boolean): Word[][] {
   return reading.flatMap(({text, plain, glued}, at) =>
-    text.startsWith('d') && isSyllable(plain)
+    text.startsWith('d') && isSyllable(plain) && !isReal(at)
       ? [reading.with(at, wordOf(`đ${text.slice(1)}`, glued))]
       : [],
   );

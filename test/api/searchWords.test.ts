@@ -217,3 +217,49 @@ describe('matches by accident', async () => {
     expect(page).not.toHaveProperty('correctedQuery');
   });
 });
+
+describe('a slip in a short name', async () => {
+  const several = (name: string) => ['nhỏ', 'vừa', 'lớn'].map(size => `${name} ${size}`);
+  const {storeId} = await storeWith(
+    ...['Sữa chua', 'Áo khoác', 'Realme', 'Rèm cửa'].flatMap(several),
+    ...['Vòi rửa sau nhà chua phèn', 'Móc treo áo koác', 'Sim cho realm', 'Rèm cửa à la mode'],
+    ...['Mật ong', 'Nam ống', 'Thẻ nhớ', 'Thể hỗ trợ', 'Áo phông', 'Áo phòng lạnh', 'Ốp lưng'],
+    ...['Ốp lung linh', 'Xe đạp', 'Giỏ xe đap', 'Bóng đèn', 'Ong đen', 'Dây chuyền', 'Đẩy chuyên'],
+    ...[
+      'Chuông door bell',
+      'Ná cao su',
+      'Sơn nạ',
+      'Chai đổ mat',
+      'Rượu cồn',
+      'Gỗ mầm đất',
+      'Đôi găng',
+    ],
+  );
+
+  test.each([
+    ['sau chua', 'sua chua'],
+    ['rem cuaa', 'rem cua'],
+    ['áo koác', 'áo khoác'],
+    ['realm', 'realme'],
+    ['nật ong', 'mật ong'],
+    ['thẻ hớ', 'thẻ nhớ'],
+    ['óng đèn', 'bóng đèn'],
+    ['dây xhuyền', 'dây chuyền'],
+    ['dây chuyn', 'dây chuyền'],
+    ['áo phônng', 'áo phông'],
+    ['ốp lưbg', 'ốp lưng'],
+    ['xe ddap', 'xe dap'],
+  ])('%s is %s, whatever the sort and the size of a page', async (q, correctedQuery) => {
+    for (const asked of [{}, {limit: 1}, {sort: 'priceAsc'}] as const) {
+      const page = await guest.call(productsRoute, {q, storeId, ...asked});
+      expect(page).toMatchObject({correctedQuery});
+    }
+  });
+
+  test.each(['nars', 'son nars', 'door mat', 'rượu cần', 'nồi gang', 'mắm đất', 'real'])(
+    '%s is no slip',
+    async q => {
+      expect(await guest.call(productsRoute, {q, storeId})).not.toHaveProperty('correctedQuery');
+    },
+  );
+});

@@ -1,7 +1,9 @@
 import fc from 'fast-check';
 import {expect, test} from 'vitest';
 import {wordingsOf} from '../../server/language/dialects';
+import {conditionsFor, winnerOf} from '../../server/language/evidence';
 import {namesOtherThing} from '../../server/language/otherThings';
+import {isWellFormed} from '../../server/language/syllables';
 import {fromTelex} from '../../server/language/telex';
 import {readTitle} from '../../server/language/titleTerms';
 import {wordOf, wordsOf} from '../../server/language/words';
@@ -22,6 +24,7 @@ test.each(
     gif: 'gì',
     samsung: 'samsung',
     wifi: 'wifi',
+    nars: 'nars',
     xanh: 'xanh',
   }),
 )('Telex makes %s into %s', (keys, syllable) => {
@@ -69,3 +72,34 @@ test("a title's terms are the same in every Unicode form, and safe inside a tsqu
     {seed: 1, numRuns: 500},
   );
 });
+
+test('a syllable is well formed if Vietnamese can spell it', () => {
+  const good = wordsOf('khoác quần giếng gì giữa nghiêng thuở khuỷu rượu quốc xoong hoà yếm nuoc');
+  expect(good.filter(word => !isWellFormed(word))).toEqual([]);
+  expect(wordsOf('koác quầnn đap mảt ngê nưoc lưbg nars').filter(isWellFormed)).toEqual([]);
+});
+
+test.each([
+  {size: 'small', sample: 0, uses: 100, titles: 1, isCorrected: true},
+  {size: 'large', sample: 100, uses: 100, titles: 3, isCorrected: false},
+  {size: 'large', sample: 100, uses: 0, titles: 3, isCorrected: true},
+  {size: 'large', sample: 100, uses: 100, titles: 90, isCorrected: true},
+])(
+  'in a $size catalogue, $titles titles against a word that $uses use: corrected is $isCorrected',
+  ({sample, uses, titles, isCorrected}) => {
+    const typed = wordsOf('nồi cháo');
+    const words = typed.with(1, wordOf('chán'));
+    const trial = {typed, isFound: false, isLoose: false, guesses: [{words, likelihood: 0.4}]};
+    const conditions = conditionsFor(trial);
+    const count = (condition: string): number => {
+      if (!conditions.includes(condition)) {
+        return 0;
+      }
+      if (condition.includes('chan')) {
+        return titles;
+      }
+      return condition.includes('chao') ? uses : sample;
+    };
+    expect(winnerOf(trial, count)).toBe(isCorrected ? words : undefined);
+  },
+);

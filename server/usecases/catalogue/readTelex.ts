@@ -9,6 +9,7 @@ import {
   startsWith,
 } from '../../language/conditions';
 import {wordingsOf} from '../../language/dialects';
+import {isMalformed} from '../../language/syllables';
 import {fromTelex, telexReadings, withOneStroke} from '../../language/telex';
 import {beginningTerm, headTerm} from '../../language/terms';
 import {asPhrase, matchesAtAll, stillTyping} from '../../language/tiers';
@@ -46,8 +47,10 @@ async function readWords(db: Queries, typed: Word[], keys: Word[]): Promise<Word
     db,
     keys.map(({plain}) => plain),
   );
-  const readings = telexReadings(typed, ({plain}) => known.has(plain));
-  const stroked = withOneStroke(readings[0] ?? []);
+  const isReal = (word?: Word): boolean => !!word && known.has(word.plain);
+  // `xe ddap` has a doubled key, even if some seller wrote "xe đap".
+  const readings = telexReadings(typed, isReal).filter(words => !words.some(isMalformed));
+  const stroked = withOneStroke(readings[0] ?? [], at => isReal(typed[at]));
   const guesses = [...readings, ...stroked];
   const [whole = 0, begun = 0, ...said] = await readCounts(db, [
     allOf(sideBySide(typed), ...keys.map(hasAsWritten)),

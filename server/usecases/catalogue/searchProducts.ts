@@ -9,14 +9,15 @@ import {
 import {invalidField} from '../../../models/refusals';
 import type {Condition} from '../../language/conditions';
 import {nameIn} from '../../language/names';
-import {matchesAtAll, matchesWholeWords, relevanceTiers, STRONG_TIERS} from '../../language/tiers';
+import {matchesAtAll, matchesWholeWords, relevanceTiers} from '../../language/tiers';
+import {isTrusted} from '../../language/trust';
 import {wordsOf} from '../../language/words';
 import {mapPage, pageFrom, readCursor} from '../../platform/cursors';
 import type {Written} from '../../platform/Written';
 import {hitsOf, isMet, type Rank, readFactoriesNamed} from '../../records/searchHits';
 import type {Context} from '../context';
 import {listProducts} from '../steps/listProducts';
-import {correctSpelling, correctWeakQuery} from './correctSpelling';
+import {correctSpelling} from './correctSpelling';
 import {readTelex} from './readTelex';
 
 type Found = Omit<ProductPage, 'items'> & {items: Written<Product>[]};
@@ -56,7 +57,8 @@ async function readPage(
 ): Promise<{page: Found; isStrong: boolean}> {
   const query = {...asked, q: correctedQuery ?? asked.q};
   const {q, category, sort, limit} = query;
-  const name = sort === 'relevance' && !category ? nameIn(wordsOf(q)) : undefined;
+  const words = wordsOf(q);
+  const name = sort === 'relevance' && !category ? nameIn(words) : undefined;
   const hits = hitsOf({...query, tiers: tiersFor(query), name, after, take: limit + 1});
   const rows = await listProducts(context, hits, query.excerpt);
   // A list by price must not start over, so it takes "mũi" for "mũ" only when there is no "mũ".
@@ -64,9 +66,10 @@ async function readPage(
   const listed = sort === 'relevance' ? rows : rows.filter(({rank}) => rank[0] === firstRank);
   const ranked = pageFrom(listed, query, ({rank}) => ({sort, correctedQuery, after: rank}));
   const page = mapPage(ranked, ({product}) => product);
+  const tiers = rows.map(({rank}) => Math.ceil(rank[0] / RANKS_IN_A_TIER));
   return {
     page: correctedQuery && listed.length > 0 ? {...page, correctedQuery} : page,
-    isStrong: sort === 'relevance' && firstRank <= RANKS_IN_A_TIER * STRONG_TIERS,
+    isStrong: sort === 'relevance' && isTrusted(words, tiers),
   };
 }
 
@@ -91,9 +94,7 @@ async function readFirstPage(context: Context, query: ProductQuery): Promise<Fou
   }
   const q = reading ?? query.q;
   const isFound = page.items.length > 0 || (await findsAnything(context, {...query, q}));
-  const correction = await unlessFactory(
-    await (isFound ? correctWeakQuery : correctSpelling)(database, q),
-  );
+  const correction = await unlessFactory(await correctSpelling(database, q, isFound));
   const corrected = correction ? (await readPage(context, query, correction)).page : NOTHING;
   return corrected.items.length > 0 ? corrected : page;
 }

@@ -1,0 +1,41 @@
+import {anyOf, type Condition} from './conditions';
+import {wordingsOf} from './dialects';
+import {LONGEST_NAME} from './names';
+import {endsInStutter} from './spelling';
+import {isMalformed, isWellFormed} from './syllables';
+import {asPhrase, relevanceTiers, STRONG_TIERS} from './tiers';
+import {hasAccents, type Word} from './words';
+
+/** So many good matches are no accident. */
+const MANY = 10;
+const VERY_MANY = 100;
+/** The tier that has the titles whose start completes the query. */
+const NEARLY_NAMED = 2;
+
+/** How many good matches show that the words were meant as typed. Most queries need just one. */
+export function matchesToTrust(typed: Word[]): number {
+  if (typed.length > LONGEST_NAME) {
+    return 1;
+  }
+  if (endsInStutter(typed)) {
+    return VERY_MANY;
+  }
+  // Bare syllables meet by chance, and sellers misspell foreign names.
+  const areSyllables = typed.every(isWellFormed);
+  const mayBeChance = typed.length === 1 ? !areSyllables : areSyllables && !typed.some(hasAccents);
+  return mayBeChance || typed.some(isMalformed) ? MANY : 1;
+}
+
+/** The titles that count towards `matchesToTrust`. Where one is not enough, no completion does. */
+export function trustedMatch(typed: Word[]): Condition {
+  const strong = matchesToTrust(typed) > 1 ? [] : relevanceTiers(typed).slice(0, STRONG_TIERS);
+  return anyOf(...wordingsOf(typed).map(asPhrase), ...strong);
+}
+
+/** Whether a page with matches in these tiers, counted from 1, already shows enough of them. */
+export function isTrusted(typed: Word[], tiers: number[]): boolean {
+  const needed = matchesToTrust(typed);
+  const counts = (tier: number): boolean =>
+    tier <= STRONG_TIERS && (needed === 1 || tier !== NEARLY_NAMED);
+  return tiers.filter(counts).length >= needed;
+}
