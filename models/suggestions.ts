@@ -10,6 +10,10 @@ export type Act = z.infer<typeof actSchema>;
 const reasonSchema = z.union([
   /** What the buyer did, and the title of the product that they did it with. */
   z.object({kind: actSchema, title: z.string()}),
+  /** It has only this in common with the product of that title. */
+  z.object({kind: z.enum(['sameFactory', 'sameCategory']), title: z.string()}),
+  /** It is a best seller of a category that the buyer has shown interest in. */
+  z.object({kind: z.literal('popular'), category: z.string()}),
   z.object({kind: z.enum(['newFactory', 'newest'])}),
 ]);
 export type Reason = z.infer<typeof reasonSchema>;

@@ -43,7 +43,10 @@ function startsWithCompound(thing: Word[]): boolean {
 function nameIn(title: string, words: Word[]): string {
   const head = headsOf(title, words).at(-1) ?? [];
   const isCounted = isSyllable(head[0]?.plain ?? '') && /^\d/.test(head[1]?.plain ?? '');
-  const thing = (isCounted ? laterHeadsOf(head).at(-1) : undefined) ?? head;
+  return spellName((isCounted ? laterHeadsOf(head).at(-1) : undefined) ?? head);
+}
+
+export function spellName(thing: Word[]): string {
   const spell = (part: Word[]): string =>
     part.map(({letters, tone}) => `${letters}${tone} `).join('');
   const [start = ''] = wordingsOf(thing.slice(0, 2)).map(spell).sort();

@@ -213,6 +213,79 @@ test('after an upgrade, goods of the same kind are similar until the titles have
   expect(idsOf(await similarTo(saw))).toEqual([sameKind.id, namesake.id]);
 });
 
+test('filler says what it is, and follows all that is alike for any recent product', async () => {
+  const list = (title, category = 'health') => farmer.list({title, category, stock: 9});
+  const [jam, scale, mask] = [
+    await list('Mứt dâu Đà Lạt'),
+    await list('Cân điện tử'),
+    await list('Khẩu trang'),
+  ];
+  const otherJam = await potter.list({title: 'Mứt dâu tằm', category: 'food'});
+  await (await market.buyer()).order(scale);
+  await market.server.runDueJobs();
+  await database.run(sql`UPDATE search_entries SET sold = 1 WHERE product_id = ${scale.id}`);
+  await viewerOf(mask);
+  const viewer = await viewerOf(jam, await viewerOf(honey));
+  await rebuildNow();
+  const items = await suggestedTo(viewer);
+  expect(idsOf(items).slice(0, 2)).toEqual([otherJam.id, otherHoney.id]);
+  const reasonFor = product => items.find(({id}) => id === product.id).reason;
+  expect([otherJam, scale, mask].map(reasonFor)).toEqual([
+    {kind: 'viewed', title: jam.title},
+    {kind: 'popular', category: 'health'},
+    {kind: 'sameCategory', title: jam.title},
+  ]);
+});
+
+test('the newest interest leads, and the earlier ones are among the first places', async () => {
+  const viewer = await market.buyer();
+  for (const name of ['Bình sữa', 'Cần câu', 'Laptop Dell']) {
+    const list = (seller, at) => seller.list({title: `${name} ${at}`, category: 'baby'});
+    await viewerOf(await list(farmer, 0), viewer);
+    for (let at = 1; at <= 6; at++) {
+      await list(at % 2 ? farmer : potter, at);
+    }
+  }
+  const {items} = await viewer.call(suggestionsRoute, {limit: 8});
+  const starts = items.map(({title}) => title.split(' ')[0]);
+  expect(starts[0]).toBe('Laptop');
+  expect(starts).toEqual(expect.arrayContaining(['Cần', 'Bình']));
+});
+
+test('intimate goods are shown only beside their like', async () => {
+  const newcomer = await market.seller();
+  const list = title => newcomer.list({title, category: 'beauty'});
+  const [gloves, plaster] = [await list('Bao tay y tế'), await list('Băng keo cá nhân')];
+  const intimate = [await list('Bao cao su mỏng'), await list('BAO CAO SU gai')];
+  const shownAfter = async product => idsOf(await suggestedTo(await viewerOf(product)));
+  for (const shown of [await shownAfter(gloves), idsOf(await similarTo(gloves))]) {
+    expect(shown).toContain(plaster.id);
+    expect(idsOf(intimate).filter(id => shown.includes(id))).toEqual([]);
+  }
+  expect(await suggestedTo(await viewerOf(teapot))).toContainEqual(
+    expect.objectContaining({id: plaster.id, reason: {kind: 'newFactory'}}),
+  );
+  expect((await shownAfter(intimate[0]))[0]).toBe(intimate[1].id);
+});
+
+test.each([
+  ['Đèn đuổi muỗi thông minh', 'Đèn hồng ngoại', 'Đèn đuổi muỗi Parpar', 'cleaning'],
+  ['YAOLI Dép da bò', 'YAOLI Giày cao gót', 'Dép da chữ H', 'toys'],
+  ['Chaang - Bộ cộc tay', 'Chaang set bao tay', 'Bộ cộc tay bé gái', 'toys'],
+  ['[Kem trắng nách] Extra White', 'Extra Bio vi sinh', 'Kem trắng nách Thái', 'toys'],
+])('%s is less like %s than %s, in %s', async (title, weak, good, category) => {
+  const product = await farmer.list({title, category: 'toys'});
+  await farmer.list({title: weak, category: 'toys'});
+  const best = await farmer.list({title: good, category});
+  expect((await similarTo(product))[0].id).toBe(best.id);
+});
+
+test('a foreign first word makes nothing in another category similar', async () => {
+  const product = await farmer.list({title: 'Rucos White', category: 'vehicles'});
+  await farmer.list({title: 'Rucos Bio', category: 'pets'});
+  expect(await similarTo(product)).toEqual([]);
+});
+
 test('with the AI down the answer is 503', async () => {
   const buyer = await market.newcomer();
   takeDown(market, 'ai');

@@ -1,6 +1,7 @@
 import {expect, test} from '@jest/globals';
 import {fireEvent, screen} from '@testing-library/react-native';
 import {adsRoute} from '../../models/ads';
+import {categoriesRoute} from '../../models/products';
 import {noteViewRoute, suggestionsRoute} from '../../models/suggestions';
 import {fillIn, press, renderApp, wait} from './support';
 import {openShop} from './support/shop';
@@ -27,6 +28,18 @@ test('Home keeps its suggestions offline, and shows the newest when they fail', 
   expect(screen.getByText('Danh mục phổ biến')).toBeOnTheScreen();
   expect(screen.queryByText('Chén ngọc')).toBeNull();
   expect(screen.queryByText('Thử lại')).toBeNull();
+});
+
+test('a best seller names its category', async () => {
+  const {server, user, product} = openShop();
+  const reason = {kind: 'popular' as const, category: 'health'};
+  const category = {id: 'health', name: 'Sức khỏe', icon: 'heart'};
+  server.on(categoriesRoute, () => ({items: [category], nextCursor: null}));
+  server.on(suggestionsRoute, () => ({items: [{...product, reason}], nextCursor: null}));
+  await renderApp(server, {user});
+  await wait();
+  expect(screen.getByText('Bán chạy trong')).toBeOnTheScreen();
+  expect(screen.getByText('Sức khỏe')).toBeOnTheScreen();
 });
 
 test.each([

@@ -1,17 +1,22 @@
-import type {Reason} from '../../../models/suggestions';
+import type {Act, Reason} from '../../../models/suggestions';
 import {DAY, later, vietnamDay} from '../../../models/time';
 import type {Queries} from '../../platform/database';
 import {
   type Candidate,
+  type Offered,
+  REACH,
   readCandidates,
   readNewest,
   readSources,
   type Source,
+  type Titled,
 } from '../../records/candidates';
-import {lookalikesOf, shelfmatesOf} from './likeness';
+import {findLookalikes} from './findLookalikes';
+import {isIntimate} from './intimateGoods';
+import {mixInterests} from './mixInterests';
 import {mixStores} from './mixStores';
-import {asVotes, RECENT, type Scored, scoreNeighbours, weightOfLikeness} from './model';
-import type {Neighbours} from './Tally';
+import {RECENT} from './model';
+import {inOrderOf, type Ranked, rankFrom} from './rank';
 
 const MOST_RANKED = 160;
 const FACTORY_IS_NEW_FOR = 30 * DAY;
@@ -30,41 +35,34 @@ export type Recommender = (
 /** Stands for the rest of a list. Being of no store, it is placed as soon as the mix needs more. */
 const UNREAD: Recommended = {item: 0, id: '', storeId: '', reason: {kind: 'newest'}};
 
-/** Lookalikes are read as they are now, so a product needs no sale or rebuild to take part. */
-function neighboursOf(source: Source): Neighbours {
-  const lookalikes = new Map([...shelfmatesOf(source), ...lookalikesOf(source)]);
-  const [items, weights] = [source.items.slice(), source.weights.slice()];
-  lookalikes.forEach((likeness, item) => {
-    const learnt = source.items.indexOf(item);
-    const at = learnt < 0 ? items.push(item) - 1 : learnt;
-    weights[at] = Math.max(weightOfLikeness(likeness), weights[at] ?? 0);
-  });
-  return asVotes({items, weights});
+/** Nothing for intimate goods that the user has not asked for. */
+function reasonFor(
+  goods: Offered,
+  {from, isAlike}: Ranked<Source & {act: Act}>,
+): Reason | undefined {
+  const {item, storeId, category, sold} = goods;
+  const {title, act} = from;
+  if (isIntimate(goods) && !(isAlike && isIntimate(from))) {
+    return undefined;
+  }
+  if (isAlike) {
+    return {kind: act, title};
+  }
+  if (sold > 0 && from.sameCategory.includes(item)) {
+    return {kind: 'popular', category};
+  }
+  if (category === from.category) {
+    return {kind: 'sameCategory', title};
+  }
+  // With neither in common, shoppers or a name have linked the two.
+  return {kind: storeId === from.storeId ? 'sameFactory' : act, title};
 }
 
-type Ranked<From> = Scored<{from: From}>;
-
-/** What these products lead to, the best first. */
-export function rankFrom<From extends Source>(sources: From[]): Ranked<From>[] {
-  const scored = scoreNeighbours(
-    sources.map(from => ({from, item: from.item, neighbours: neighboursOf(from)})),
+function oneOfEachStore(offered: Titled[]): Titled[] {
+  const stores = new Set<string>();
+  return offered.filter(
+    goods => !stores.has(goods.storeId) && !isIntimate(goods) && stores.add(goods.storeId),
   );
-  const least = new Float64Array(scored.map(({score}) => score)).sort().at(-MOST_RANKED) ?? 0;
-  return scored
-    .filter(({score}) => score >= least)
-    .sort((a, b) => b.score - a.score || b.item - a.item)
-    .slice(0, MOST_RANKED);
-}
-
-/** The candidates in the order of their ranks, each with the product that led to it. */
-export function inOrderOf<From>(
-  ranked: Ranked<From>[],
-  candidates: Candidate[],
-): [Candidate, From][] {
-  const byItem = new Map(candidates.map(candidate => [candidate.item, candidate]));
-  return ranked
-    .filter(({item}) => byItem.has(item))
-    .map(({item, source}) => [byItem.get(item) as Candidate, source.from]);
 }
 
 function because({item, id, storeId}: Candidate, reason: Reason): Recommended {
@@ -76,7 +74,9 @@ export const recommend: Recommender = async (db, userId, now, needed) => {
   if (history.length === 0) {
     return [];
   }
-  const ranked = rankFrom(history);
+  const sources = await findLookalikes(db, history, REACH.inHistory.shelf);
+  const {alike, rest: filler} = rankFrom(sources, MOST_RANKED);
+  const ranked = [...mixInterests(alike, sources, MOST_RANKED), ...filler];
   const factories = {
     since: later(now, -FACTORY_IS_NEW_FOR),
     categories: [...new Set(history.map(({category}) => category))],
@@ -87,9 +87,12 @@ export const recommend: Recommender = async (db, userId, now, needed) => {
     const items = best.map(({item}) => item);
     const {offered, fromNewFactories} = await readCandidates(db, userId, items, factories);
     const list = inOrderOf(best, offered)
-      .map(([candidate, {act, title}]) => because(candidate, {kind: act, title}))
+      .flatMap(([candidate, rank]) => {
+        const reason = reasonFor(candidate, rank);
+        return reason ? because(candidate, reason) : [];
+      })
       .concat(rest);
-    fromNewFactories.forEach((candidate, at) =>
+    oneOfEachStore(fromNewFactories).forEach((candidate, at) =>
       list.splice((at + 1) * NEW_FACTORY_EVERY - 1, 0, because(candidate, {kind: 'newFactory'})),
     );
     const seen = new Set(history.map(({item}) => item));
@@ -100,6 +103,8 @@ export const recommend: Recommender = async (db, userId, now, needed) => {
   if (!start.includes(UNREAD)) {
     return start;
   }
-  const newest = (await readNewest(db, userId)).map(goods => because(goods, {kind: 'newest'}));
+  const newest = (await readNewest(db, userId))
+    .filter(goods => !isIntimate(goods))
+    .map(goods => because(goods, {kind: 'newest'}));
   return arrange(ranked, newest);
 };

@@ -1,39 +1,50 @@
 import type {Queries} from '../../platform/database';
-import {
-  type Candidate,
-  readBuyable,
-  readInCategory,
-  readNamesakesElsewhere,
-  type Source,
-} from '../../records/candidates';
-import {lookalikesOf} from './likeness';
-import {weightOfLikeness} from './model';
-import {inOrderOf, rankFrom} from './recommend';
+import {type Offered, REACH, readBuyable, readShelves, type Source} from '../../records/candidates';
+import {elsewhere, findLookalikes, startsWithForeignWord} from './findLookalikes';
+import {isIntimate} from './intimateGoods';
+import {compare} from './likeness';
+import {inOrderOf, rankFrom} from './rank';
 
-/** Sharing a store or a category seldom earns a row of the model this much. */
-const WANTED_TOGETHER = weightOfLikeness(1);
+const MOST_RANKED = 160;
+const REACH_BY_FIRST_WORD = 3;
+/** With this many that are alike, those that share only a first word are left out. */
+const ENOUGH_ALIKE = 6;
+/** So they are with this many in other categories, since the thing is then out of its usual one. */
+const ENOUGH_ELSEWHERE = 3;
 
-async function alikeElsewhere(db: Queries, source: Source): Promise<Candidate[]> {
-  const likenesses = lookalikesOf({...source, namesakes: await readNamesakesElsewhere(db, source)});
-  const likenessOf = ({item}: Candidate): number => likenesses.get(item) ?? 0;
-  const offered = await readBuyable(db, [...likenesses.keys()]);
+async function readFitting(db: Queries, source: Source, items: number[]): Promise<Offered[]> {
+  return (await readBuyable(db, items)).filter(goods => !isIntimate(goods) || isIntimate(source));
+}
+
+async function byFirstWordElsewhere(db: Queries, source: Source): Promise<Offered[]> {
+  const [namesakes = []] = await readShelves(db, [elsewhere(source, 1)], REACH_BY_FIRST_WORD);
+  const lookalikes = compare(source, namesakes);
+  const likenessOf = ({item}: Offered): number => lookalikes.get(item)?.likeness ?? 0;
+  const offered = await readFitting(db, source, [...lookalikes.keys()]);
   return offered.sort((a, b) => likenessOf(b) - likenessOf(a) || b.item - a.item);
 }
 
-/** What is alike in its category, or else in others. Failing both, the rest of its category. */
-export async function similarTo(db: Queries, source: Source): Promise<Candidate[]> {
-  const ranked = rankFrom([source]);
+/** What is alike, then what shares its first word. Failing both, the rest of its category. */
+export async function similarTo(db: Queries, source: Source): Promise<Offered[]> {
+  const sources = await findLookalikes(db, [source], REACH.forOne.shelf);
+  const {alike, rest} = rankFrom(sources, MOST_RANKED);
+  const ranked = [...alike.slice(0, MOST_RANKED), ...rest];
   const items = ranked.map(({item}) => item);
-  const offered = await readInCategory(db, items, source.category);
-  const inCategory = inOrderOf(ranked, offered).map(([candidate]) => candidate);
-  const related = new Set([
-    ...lookalikesOf(source).keys(),
-    ...source.items.filter((_, at) => (source.weights[at] ?? 0) >= WANTED_TOGETHER),
-  ]);
-  const alike = inCategory.filter(({item}) => related.has(item));
-  if (alike.length > 0) {
-    return alike;
-  }
-  const elsewhere = await alikeElsewhere(db, source);
-  return elsewhere.length > 0 ? elsewhere : inCategory;
+  const offered = inOrderOf(ranked, await readFitting(db, source, items)).filter(
+    ([{item, category}, {from}]) => category === source.category || from.lookalikes.has(item),
+  );
+  const close = offered.filter(([, {isAlike}]) => isAlike);
+  const away = close.filter(([{category}]) => category !== source.category);
+  const namesakes =
+    close.length >= ENOUGH_ALIKE || away.length >= ENOUGH_ELSEWHERE
+      ? close
+      : offered.filter(([, {item, from, isAlike}]) => isAlike || from.lookalikes.has(item));
+  // A foreign word in another category is seldom the same thing, or even the same brand.
+  const distant =
+    namesakes.length > 0 || startsWithForeignWord(source)
+      ? []
+      : await byFirstWordElsewhere(db, source);
+  return distant.length > 0
+    ? distant
+    : (namesakes.length > 0 ? namesakes : offered).map(([candidate]) => candidate);
 }
