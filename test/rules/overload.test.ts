@@ -174,7 +174,7 @@ test('the log warns of 503s only when a client is there to get one', async () =>
     }
     throw overloaded;
   });
-  const url = await http.listen({host: '127.0.0.1'});
+  const url = await http.listen({host: '127.0.0.1', port: 0});
   onTestFinished(() => http.close());
   await expect(fetch(`${url}/left`)).rejects.toThrow('fetch failed');
   expect(write).not.toHaveBeenCalled();
