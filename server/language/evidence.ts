@@ -13,7 +13,7 @@ import {hasAccents, type Word} from './words';
 const NAMING = 10;
 const SCATTERED = 0.03;
 /** The odds that a query stops short of a word's end, and that it has the likeliest slip. */
-const UNFINISHED_ODDS = 0.3;
+const UNFINISHED_ODDS = 0.2;
 const SLIP_ODDS = 0.05;
 
 /** The evidence that words have without any title, in a small catalogue and in a large one. */

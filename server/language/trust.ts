@@ -3,12 +3,12 @@ import {wordingsOf} from './dialects';
 import {LONGEST_NAME} from './names';
 import {endsInStutter} from './spelling';
 import {isMalformed, isWellFormed} from './syllables';
-import {asPhrase, relevanceTiers, STRONG_TIERS} from './tiers';
+import {asPhrase, relevanceTiers, stillTyping, STRONG_TIERS} from './tiers';
 import {hasAccents, type Word} from './words';
 
 /** So many good matches are no accident. */
 const MANY = 10;
-const VERY_MANY = 100;
+export const VERY_MANY = 100;
 /** The tier that has the titles whose start completes the query. */
 const NEARLY_NAMED = 2;
 
@@ -30,6 +30,11 @@ export function matchesToTrust(typed: Word[]): number {
 export function trustedMatch(typed: Word[]): Condition {
   const strong = matchesToTrust(typed) > 1 ? [] : relevanceTiers(typed).slice(0, STRONG_TIERS);
   return anyOf(...wordingsOf(typed).map(asPhrase), ...strong);
+}
+
+/** `VERY_MANY` of these show that the last of several words is only unfinished. */
+export function trustedCompletion(typed: Word[]): Condition[] {
+  return typed.length === 1 || endsInStutter(typed) ? [] : [asPhrase(stillTyping(typed, typed))];
 }
 
 /** Whether a page with matches in these tiers, counted from 1, already shows enough of them. */

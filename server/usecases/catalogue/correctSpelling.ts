@@ -12,7 +12,7 @@ import {
 } from '../../language/spelling';
 import {isWellFormed} from '../../language/syllables';
 import {anywhere, asPhrase, stillTyping} from '../../language/tiers';
-import {matchesToTrust, trustedMatch} from '../../language/trust';
+import {matchesToTrust, trustedCompletion, trustedMatch, VERY_MANY} from '../../language/trust';
 import {rewrite, type Word, wordsOf} from '../../language/words';
 import type {Queries} from '../../platform/database';
 import {readKnownWords} from '../../records/searchEntries';
@@ -123,8 +123,11 @@ async function standsAsFound(db: Queries, typed: Word[]): Promise<boolean> {
   if (typed.length > LONGEST_NAME || (typed.length === 1 && typed.every(isWellFormed))) {
     return true;
   }
-  const [matches = 0] = await readCounts(db, [trustedMatch(typed)]);
-  return matches >= matchesToTrust(typed);
+  const [matches = 0, completions = 0] = await readCounts(db, [
+    trustedMatch(typed),
+    ...trustedCompletion(typed),
+  ]);
+  return matches >= matchesToTrust(typed) || completions >= VERY_MANY;
 }
 
 /** What a query most likely meant, judged by the titles on sale. `isFound` if some match it as typed. */
