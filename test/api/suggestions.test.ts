@@ -191,6 +191,11 @@ test('with no namesake in its category, a product gets those of others, then its
 
   const [racket, shuttle, tent] = [await list('Vợt'), await list('Ống cầu'), await list('Lều')];
   expect(idsOf(await similarTo(racket))).toEqual([tent.id, shuttle.id, mirror.id]);
+  expect(idsOf(await similarTo(mirror))).toEqual(idsOf([elsewhere, tent, shuttle, racket]));
+  await Promise.all(['Gương để bàn', 'Gương cầm tay'].map(title => potter.list({title})));
+  expect((await similarTo(mirror)).map(({title}) => title.split(' ')[0])).toEqual(
+    Array(3).fill('Gương'),
+  );
   await Promise.all(Array.from({length: 6}, async () => viewerOf(shuttle, await viewerOf(racket))));
   await rebuildNow();
   expect(idsOf(await similarTo(racket))).toEqual([shuttle.id]);

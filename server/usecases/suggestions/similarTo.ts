@@ -39,12 +39,12 @@ export async function similarTo(db: Queries, source: Source): Promise<Offered[]>
     close.length >= ENOUGH_ALIKE || away.length >= ENOUGH_ELSEWHERE
       ? close
       : offered.filter(([, {item, from, isAlike}]) => isAlike || from.lookalikes.has(item));
+  if (namesakes.length > 0) {
+    return namesakes.map(([candidate]) => candidate);
+  }
   // A foreign word in another category is seldom the same thing, or even the same brand.
-  const distant =
-    namesakes.length > 0 || startsWithForeignWord(source)
-      ? []
-      : await byFirstWordElsewhere(db, source);
-  return distant.length > 0
-    ? distant
-    : (namesakes.length > 0 ? namesakes : offered).map(([candidate]) => candidate);
+  const distant = startsWithForeignWord(source) ? [] : await byFirstWordElsewhere(db, source);
+  // One or two may share the word by chance, as a kettle does with a teapot.
+  const shelfmates = distant.length < ENOUGH_ELSEWHERE ? offered : [];
+  return [...distant, ...shelfmates.map(([candidate]) => candidate)];
 }
