@@ -13,6 +13,7 @@ import {ListCell} from './ListCell';
 import {type Arrange, inRowsOf, type ListRow, rowsOf} from './listRows';
 import {QueryView, type Query} from './QueryView';
 import {CardSkeleton, Loading} from './Skeleton';
+import {useKeptPlace} from './useKeptPlace';
 import {type CachedList, useNearPages} from './useNearPages';
 import {useRefreshControl} from './useRefreshControl';
 import {useSeenRows} from './useSeenRows';
@@ -29,7 +30,7 @@ export interface PagedQuery<Item> extends Query<{pages: HeldPage<Item>[]}>, Cach
 interface Props<Item> {
   query: PagedQuery<Item>;
   renderItem: (item: Item) => ReactElement;
-  /** The outline of one item. */
+  /** The outline of one item. It should grow to the height of its row. */
   skeleton?: ReactElement;
   empty: ReactElement;
   /** Scrolls with the list, from edge to edge, and stays while the list is loading or empty. */
@@ -40,8 +41,8 @@ interface Props<Item> {
   /** Told, perhaps many times, of each item that is in view. */
   onSeen?: (item: Item) => void;
   arrange?: Arrange<Item>;
-  /** Items that the screen needs however far from view they are, such as those that are ticked. */
-  needed?: Item[];
+  /** Holds every page, however far from view, as ticks need. */
+  whole?: boolean;
 }
 
 /** Shares the margins and gaps of a row so that its items are equally wide. */
@@ -71,14 +72,14 @@ export function ListTop({children}: {children: ReactNode}): ReactElement {
 export function PagedList<Item extends {id: string}>({
   query,
   renderItem,
-  skeleton = <CardSkeleton />,
+  skeleton = <CardSkeleton fill />,
   empty,
   header,
   columns = 1,
   underAddButton,
   onSeen,
   arrange,
-  needed,
+  whole,
 }: Props<Item>): ReactElement {
   const {t} = useTranslation();
   const {colors} = useTheme();
@@ -89,7 +90,8 @@ export function PagedList<Item extends {id: string}>({
     [query.currentData, columns, arrange],
   );
   const list = useRef<FlashListRef<ListRow<Item>>>(null);
-  const near = useNearPages(query, pageOfRow, needed);
+  const near = useNearPages(query, pageOfRow, whole);
+  const keptPlace = useKeptPlace(list, JSON.stringify([query.endpointName, query.originalArgs]));
   const failed = Boolean(query.error) && !query.isFetching && rows.length > 0;
   const paddingBottom = bottom + layout.gutter + (underAddButton ? ADD_BUTTON_SIZE : 0);
 
@@ -103,12 +105,10 @@ export function PagedList<Item extends {id: string}>({
 
   /** It stays as high as the row last was, so that nothing below it moves. */
   function shelvedRow(index: number): ReactElement {
-    const Frame = near.failure ? View : Loading;
+    const cells = <GridRow cells={Array<ReactElement>(columns).fill(skeleton)} columns={columns} />;
     return (
       <View style={[styles.shelved, {height: list.current?.getLayout(index)?.height}]}>
-        <Frame>
-          <GridRow cells={Array<ReactElement>(columns).fill(skeleton)} columns={columns} />
-        </Frame>
+        {near.failure ? cells : <Loading>{cells}</Loading>}
       </View>
     );
   }
@@ -136,7 +136,7 @@ export function PagedList<Item extends {id: string}>({
             <GridRow cells={row.map(item => renderItem(item))} columns={columns} />
           )
         }
-        // New items at the top should come into view, not be scrolled past.
+        {...keptPlace}
         maintainVisibleContentPosition={{disabled: true}}
         keyboardShouldPersistTaps="handled"
         refreshControl={useRefreshControl(query.refetch)}
@@ -186,6 +186,6 @@ const styles = StyleSheet.create({
   frame: {flex: 1},
   over: {position: 'absolute', top: 0, left: 0, right: 0, paddingBottom: layout.gap},
   filling: {flexGrow: 1},
-  row: {flexDirection: 'row'},
+  row: {flexDirection: 'row', flexGrow: 1},
   top: {paddingHorizontal: layout.gutter, paddingTop: layout.gutter, gap: layout.gap},
 });

@@ -30,9 +30,9 @@ export function Skeleton({
 }
 
 /** The outline of a card with a thumbnail and three lines. */
-export function CardSkeleton(): ReactElement {
+export function CardSkeleton({fill}: {fill?: boolean}): ReactElement {
   return (
-    <Card>
+    <Card style={fill && styles.card}>
       <Stack row>
         <Skeleton width={60} height={60} radius={12} />
         <Stack fill gap={10}>
@@ -62,6 +62,7 @@ export function Loading({children}: {children: ReactNode}): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  card: {flexGrow: 1},
   square: {aspectRatio: 1},
   loading: {flexGrow: 1, flexShrink: 1, overflow: 'hidden'},
 });

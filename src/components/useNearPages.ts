@@ -2,12 +2,14 @@ import type {FlashListProps} from '@shopify/flash-list';
 import {useEffect, useEffectEvent, useLayoutEffect, useRef, useState} from 'react';
 import type {Failure} from '../../models/refusals';
 import {useAppDispatch} from '../hooks/useStore';
-import {type HeldPage, shelvedPage} from '../services/heldPages';
+import {type HeldPage, idsOf, shelvedPage} from '../services/heldPages';
 import {bringBack, type ListName, replacePages} from '../services/shelving';
 import type {Query} from './QueryView';
 
 /** In pages, on either side of those in view. The gap keeps a page from going to and fro. */
 const [FETCHED_WITHIN, KEPT_WITHIN] = [1, 2];
+/** After rows are added above the view, it takes a moment to follow its items. */
+const SETTLING_MS = 100;
 const viewabilityConfig = {minimumViewTime: 0, itemVisiblePercentThreshold: 0};
 
 /** What an RTK Query result says of its place in the cache. */
@@ -29,7 +31,7 @@ const readers = new Set<{key: string; keeps: (at: number) => boolean}>();
 export function useNearPages<Item extends {id: string}>(
   query: Query<{pages: HeldPage<Item>[]}> & CachedList,
   pageOfRow: number[],
-  needed: Item[] = [],
+  whole = false,
 ): NearPages {
   const dispatch = useAppDispatch();
   const {endpointName, originalArgs, requestId, isFetching} = query;
@@ -50,10 +52,7 @@ export function useNearPages<Item extends {id: string}>(
   useEffect(look, [pageOfRow]);
 
   const distanceTo = (at: number): number => Math.max(first - at, at - last, 0);
-  const keeps = (at: number): boolean =>
-    at === 0 ||
-    distanceTo(at) <= KEPT_WITHIN ||
-    needed.some(item => pages[at]?.items.includes(item));
+  const keeps = (at: number): boolean => whole || at === 0 || distanceTo(at) <= KEPT_WITHIN;
 
   // Before any list's other effects, so that each finds all the readers.
   useLayoutEffect(() => {
@@ -66,27 +65,23 @@ export function useNearPages<Item extends {id: string}>(
   useEffect(() => {
     const isKept = (at: number): boolean =>
       [...readers].some(other => other.key === key && other.keeps(at));
-    const far = new Map<number, HeldPage<Item>>();
+    const far = new Map<number, HeldPage<Item>[]>();
     pages.forEach((page, at) => {
       if (page.items.length > 0 && !isKept(at)) {
-        far.set(
-          at,
-          shelvedPage(
-            page,
-            page.items.map(({id}) => id),
-          ),
-        );
+        far.set(at, [shelvedPage(page, idsOf(page))]);
       }
     });
-    if (list && far.size > 0) {
-      dispatch(replacePages(list, far));
+    if (!list || far.size === 0) {
+      return undefined;
     }
+    const timer = setTimeout(() => dispatch(replacePages(list, far)), SETTLING_MS);
+    return () => clearTimeout(timer);
   });
 
   const shelvedWithin = (distance: number): number =>
     pages.findIndex((page, at) => page.shelved && distanceTo(at) <= distance);
   const missing = shelvedWithin(0);
-  const wanted = missing < 0 ? shelvedWithin(FETCHED_WITHIN) : missing;
+  const wanted = missing < 0 ? shelvedWithin(whole ? Infinity : FETCHED_WITHIN) : missing;
   const held = pages[wanted];
   // A page is asked for once, and again when the view reaches another or the list is refetched.
   const occasion = [requestId, first, last].join();

@@ -12,6 +12,7 @@ export interface Selection<Item> {
   tickOf: (item: Item) => Tick;
   /** Props for the checkbox that chooses as many as are allowed. */
   tickAll: Tick;
+  untick: (items: {id: string}[]) => void;
   clear: () => void;
 }
 
@@ -41,6 +42,8 @@ export function useSelection<Item extends {id: string}>(
       disabled: choices.length === 0,
       onChange: ticked => choose(ticked ? choices.slice(0, most) : []),
     },
+    untick: items =>
+      setIds(now => new Set([...now].filter(id => !items.some(item => item.id === id)))),
     clear: () => choose([]),
   };
 }

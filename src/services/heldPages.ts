@@ -13,3 +13,7 @@ export function shelvedPage({nextCursor}: Page<unknown>, ids: string[]): HeldPag
 export function shelvedIds(page?: HeldPage<unknown>): string[] {
   return page?.shelved?.split('\n') ?? [];
 }
+
+export function idsOf(page?: HeldPage<{id: string}>): string[] {
+  return [...(page?.items ?? []).map(({id}) => id), ...shelvedIds(page)];
+}

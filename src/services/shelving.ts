@@ -1,10 +1,10 @@
 import type {Failure} from '../../models/refusals';
 import type {AppThunk} from '../../store';
 import {api} from '.';
-import {type HeldPage, shelvedIds} from './heldPages';
+import {type HeldPage, idsOf, shelvedPage} from './heldPages';
 import type {Outcome} from './http';
 
-type Page = HeldPage<{id?: string}>;
+type Page = HeldPage<{id: string}>;
 type Pages = {pages: Page[]; pageParams: unknown[]};
 
 /** Names a list in the cache. */
@@ -30,19 +30,19 @@ const lists = api as unknown as {
 
 const ONCE = {subscribe: false, forceRefetch: true} as const;
 
-/** Puts pages in the place of those that the list has under these numbers. */
-export function replacePages(list: ListName, replacements: Map<number, Page>): AppThunk<void> {
-  return lists.util.updateQueryData(list.endpointName, list.originalArgs, ({pages, pageParams}) =>
-    replacements.forEach((page, at) => {
-      if (at < pages.length) {
-        pages[at] = page;
-        if (page.nextCursor === null) {
-          pages.splice(at + 1);
-          pageParams.splice(at + 1);
-        }
-      }
-    }),
-  );
+/** How far one attempt follows a list that has grown. */
+const MOST_PAGES_AT_ONCE = 10;
+
+/** Puts one page or several in the place of each that the list has under these numbers. */
+export function replacePages(list: ListName, replacements: Map<number, Page[]>): AppThunk<void> {
+  return lists.util.updateQueryData(list.endpointName, list.originalArgs, data => {
+    const pages = data.pages.flatMap((page, at) => replacements.get(at) ?? [page]);
+    const end = pages.findIndex(page => page.nextCursor === null);
+    data.pages = end < 0 ? pages : pages.slice(0, end + 1);
+    data.pageParams = data.pages.map((_, at) =>
+      at === 0 ? null : {cursor: pages[at - 1]?.nextCursor, at},
+    );
+  });
 }
 
 /** Asks for the same list from a cursor on, as an entry that lasts only until its answer. */
@@ -56,42 +56,44 @@ function fetchPage(list: ListName, cursor: string): AppThunk<Promise<Outcome<Pag
   };
 }
 
-function endAlike(fresh: Page, held: Page): boolean {
-  const lastId = held.items.at(-1)?.id ?? shelvedIds(held).at(-1);
-  // A cursor that counts rows stays the same when the rows move.
-  return fresh.nextCursor === held.nextCursor && !!lastId && fresh.items.at(-1)?.id === lastId;
-}
-
 /**
- * Fetches a shelved page again. If it now ends elsewhere, the pages held after it no longer follow
- * on, so they are fetched too and all change together.
+ * Fetches a shelved page again. If items were added, it fetches on until it meets the pages after
+ * it, which stay as they are, since the user may be looking at them.
  */
-export function bringBack(list: ListName, first: number): AppThunk<Promise<Failure | undefined>> {
+export function bringBack(list: ListName, at: number): AppThunk<Promise<Failure | undefined>> {
   return async (dispatch, getState) => {
     const endpoint = lists.endpoints[list.endpointName];
     const select = endpoint?.select(list.originalArgs);
     const {data: {pages = []} = {}, requestId} = select?.(getState()) ?? {};
-    const fetched = new Map<number, Page>();
-    let cursor = pages[first - 1]?.nextCursor;
-    for (const held of pages.slice(first)) {
-      const isWanted = fetched.size === 0 ? held.shelved : !held.shelved;
-      if (!cursor || !isWanted) {
-        break;
-      }
+    const [held, next] = pages.slice(at);
+    const meeting = new Set([...idsOf(held).slice(-1), ...pages.slice(at + 1).flatMap(idsOf)]);
+    const fetched: Page[] = [];
+    let cursor = held?.shelved && pages[at - 1]?.nextCursor;
+    while (cursor && fetched.length < MOST_PAGES_AT_ONCE) {
       const {data, error} = (await dispatch(fetchPage(list, cursor))) ?? {};
       const fresh = data?.pages[0];
       if (error || !fresh) {
         return error;
       }
-      fetched.set(first + fetched.size, fresh);
-      cursor = endAlike(fresh, held) ? null : fresh.nextCursor;
+      fetched.push(fresh);
+      cursor = !next || fresh.items.some(({id}) => meeting.has(id)) ? null : fresh.nextCursor;
     }
     // A refetch that began meanwhile may follow a change that these pages do not have.
-    if (endpoint && select?.(getState()).requestId === requestId) {
-      dispatch(replacePages(list, fetched));
+    const now = select?.(getState());
+    if (
+      endpoint &&
+      fetched.length > 0 &&
+      now?.requestId === requestId &&
+      now?.data?.pages[at] === held
+    ) {
+      const replacements = new Map([[at, fetched]]);
+      if (cursor && next) {
+        // They have not met, so the next page must go on from here.
+        replacements.set(at + 1, [shelvedPage(next, idsOf(next))]);
+      }
+      dispatch(replacePages(list, replacements));
       // The first page is never shelved, so it is out of date if the second now starts elsewhere.
-      const second = fetched.get(1);
-      if (second && second.items[0]?.id !== shelvedIds(pages[1])[0]) {
+      if (at === 1 && idsOf(fetched[0])[0] !== idsOf(held)[0]) {
         void dispatch(endpoint.initiate(list.originalArgs, ONCE));
       }
     }

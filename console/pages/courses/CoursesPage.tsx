@@ -51,7 +51,7 @@ function CourseList(): ReactElement {
   return (
     <PagedList
       query={query}
-      needed={courses}
+      whole
       header={
         <ListTop>
           <Stack row wrap>

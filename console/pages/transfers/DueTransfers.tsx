@@ -8,12 +8,11 @@ import {
   ChooseAll,
   ConfirmSheet,
   FloatingTotal,
-  itemsOf,
   PagedList,
 } from '../../../src/components';
 import type {PagedQuery} from '../../../src/components/PagedList';
 import {useToast} from '../../../src/context/ToastContext';
-import {useSelection} from '../../../src/hooks/useSelection';
+import {useListSelection} from '../../../src/hooks/useListSelection';
 import {failureText} from '../../../src/utils/failureText';
 import {totalsOf} from './totals';
 import {TransferRow} from './TransferRow';
@@ -31,14 +30,18 @@ export function DueTransfers({onStarted, ...list}: Props): ReactElement {
   const toast = useToast();
   const download = useWorkbook();
   const [startTransfers] = useStartTransfersMutation();
-  const ready = itemsOf(list.query.currentData?.pages).filter(({waitingFor}) => !waitingFor);
-  const selection = useSelection(ready, MOST_TRANSFERS_AT_ONCE);
+  const selection = useListSelection(
+    list.query,
+    ({waitingFor}) => !waitingFor,
+    MOST_TRANSFERS_AT_ONCE,
+  );
   const [starting, setStarting] = useState<OperatorTransfer[]>();
   const {count, total} = totalsOf(selection.chosen);
 
   async function start(transfers: OperatorTransfer[]): Promise<void> {
     const {data, error} = await startTransfers({ids: transfers.map(({id}) => id)});
     if (data) {
+      selection.clear();
       await download(data.batchId);
       onStarted();
     } else {
@@ -51,10 +54,12 @@ export function DueTransfers({onStarted, ...list}: Props): ReactElement {
     <>
       <PagedList
         {...list}
-        needed={selection.chosen}
+        whole={count > 0}
         header={
           <ChooseAll
-            label={t('chooseReady', {count: Math.min(ready.length, MOST_TRANSFERS_AT_ONCE)})}
+            label={t('chooseReady', {
+              count: Math.min(selection.choices.length, MOST_TRANSFERS_AT_ONCE),
+            })}
             {...selection.tickAll}
           />
         }

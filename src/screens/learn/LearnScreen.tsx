@@ -32,6 +32,7 @@ export function LearnScreen({navigation}: ScreenProps<'Learn'>): ReactElement {
     <AppScreen title={t('learn.title')} savedAt={query.fulfilledTimeStamp}>
       <PagedList
         query={{...query, currentData}}
+        whole
         header={
           current &&
           next && (

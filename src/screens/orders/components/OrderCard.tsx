@@ -1,5 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {formatVnd, sumOf} from '../../../../models/money';
 import {awaitsPayment} from '../../../../models/orderFlow';
 import type {Order} from '../../../../models/orders';
@@ -73,7 +74,7 @@ export function OrderCard({
 
 export function OrderSkeleton(): ReactElement {
   return (
-    <Card>
+    <Card style={styles.skeleton}>
       <Stack row justify="space-between">
         <Skeleton width="45%" height={16} />
         <Skeleton width="25%" height={16} />
@@ -90,3 +91,5 @@ export function OrderSkeleton(): ReactElement {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({skeleton: {flexGrow: 1}});

@@ -99,9 +99,9 @@ export const ProductCard = memo(PlainProductCard);
 
 export function ProductCardSkeleton(): ReactElement {
   return (
-    <Card grid>
+    <Card grid style={styles.card}>
       <Skeleton square />
-      <Stack gap={10} style={styles.texts}>
+      <Stack gap={8} style={styles.texts}>
         <Skeleton />
         <Skeleton width="70%" />
         <Skeleton width="50%" height={16} />

@@ -49,7 +49,7 @@ function refusedIn({refused}: OrderBatch, orders: Order[], step: Setback['step']
 }
 
 /** The steps that take one order, or many, from pending to the carrier. */
-export function useFulfilment(): Fulfilment {
+export function useFulfilment(onMoved?: (orders: Order[]) => void): Fulfilment {
   const {t} = useTranslation('translation', {keyPrefix: 'sellerOrders'});
   const toast = useToast();
   const [acceptOrders] = useAcceptOrdersMutation();
@@ -105,6 +105,7 @@ export function useFulfilment(): Fulfilment {
     if (!data) {
       return toast.error(failureText(error));
     }
+    onMoved?.(data.done);
     tell({title: titleOf(data, 'handedOver'), setbacks: refusedIn(data, orders, 'handOver')});
   }
 
@@ -114,6 +115,7 @@ export function useFulfilment(): Fulfilment {
       if (!data) {
         return toast.error(failureText(error));
       }
+      onMoved?.(data.done);
       const {setbacks, openLabels} = await fetchLabels(data.done);
       tell({
         title: titleOf(data, 'accepted'),
