@@ -20,12 +20,20 @@ export function testFilesContract(files: Files) {
   test('a file that is being replaced is never read in part', async () => {
     const versions = [randomBytes(60_000), randomBytes(20_000)];
     await files.put('cd/busy.webp', versions[0]);
+    // One writer, as in a server. SeaweedFS makes each further one on a name wait for seconds.
     let turn = 0;
-    await times(20, async () => {
-      await files.put('cd/busy.webp', versions[turn++ % 2]);
-      const read = await files.get('cd/busy.webp');
-      expect(versions.some(version => version.equals(read))).toBe(true);
-    });
+    async function keepReplacing() {
+      while (turn < 10) {
+        await files.put('cd/busy.webp', versions[turn % 2]).finally(() => turn++);
+      }
+    }
+    async function keepReading() {
+      while (turn < 10) {
+        const read = await files.get('cd/busy.webp');
+        expect(versions.some(version => version.equals(read))).toBe(true);
+      }
+    }
+    await Promise.all([keepReplacing(), times(4, keepReading)]);
   });
 
   test('removing takes that file alone, and can be repeated', async () => {
