@@ -8,8 +8,6 @@ import type {Query} from './QueryView';
 
 /** In pages, on either side of those in view. The gap keeps a page from going to and fro. */
 const [FETCHED_WITHIN, KEPT_WITHIN] = [1, 2];
-/** After rows are added above the view, it takes a moment to follow its items. */
-const SETTLING_MS = 100;
 const viewabilityConfig = {minimumViewTime: 0, itemVisiblePercentThreshold: 0};
 
 /** What an RTK Query result says of its place in the cache. */
@@ -71,11 +69,9 @@ export function useNearPages<Item extends {id: string}>(
         far.set(at, [shelvedPage(page, idsOf(page))]);
       }
     });
-    if (!list || far.size === 0) {
-      return undefined;
+    if (list && far.size > 0) {
+      dispatch(replacePages(list, far));
     }
-    const timer = setTimeout(() => dispatch(replacePages(list, far)), SETTLING_MS);
-    return () => clearTimeout(timer);
   });
 
   const shelvedWithin = (distance: number): number =>

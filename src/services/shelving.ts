@@ -35,13 +35,16 @@ const MOST_PAGES_AT_ONCE = 10;
 
 /** Puts one page or several in the place of each that the list has under these numbers. */
 export function replacePages(list: ListName, replacements: Map<number, Page[]>): AppThunk<void> {
-  return lists.util.updateQueryData(list.endpointName, list.originalArgs, data => {
-    const pages = data.pages.flatMap((page, at) => replacements.get(at) ?? [page]);
-    const end = pages.findIndex(page => page.nextCursor === null);
-    data.pages = end < 0 ? pages : pages.slice(0, end + 1);
-    data.pageParams = data.pages.map((_, at) =>
-      at === 0 ? null : {cursor: pages[at - 1]?.nextCursor, at},
-    );
+  // In place and from the end, since a new array would be patched in as a copy of every page.
+  return lists.util.updateQueryData(list.endpointName, list.originalArgs, ({pages, pageParams}) => {
+    for (const [at, fresh] of [...replacements].sort(([a], [b]) => b - a)) {
+      if (at < pages.length) {
+        const count = fresh.at(-1)?.nextCursor === null ? pages.length : 1;
+        pages.splice(at, count, ...fresh);
+        // A refetch uses only the first of these, and their number.
+        pageParams.splice(at, count, ...fresh.map(() => pageParams[at]));
+      }
+    }
   });
 }
 
