@@ -9,6 +9,7 @@ import {hasAccents, type Word} from './words';
 /** So many good matches are no accident. */
 const MANY = 10;
 export const VERY_MANY = 100;
+const SHORT_WORD = 4;
 /** The tier that has the titles whose start completes the query. */
 const NEARLY_NAMED = 2;
 
@@ -32,9 +33,13 @@ export function trustedMatch(typed: Word[]): Condition {
   return anyOf(...wordingsOf(typed).map(asPhrase), ...strong);
 }
 
-/** `VERY_MANY` of these show that the last of several words is only unfinished. */
+/**
+ * `VERY_MANY` of these show that the last word is only unfinished. A long one alone is better read
+ * as the name that it nearly is, so that `iphon` lists phones before their cases.
+ */
 export function trustedCompletion(typed: Word[]): Condition[] {
-  return typed.length === 1 || endsInStutter(typed) ? [] : [asPhrase(stillTyping(typed, typed))];
+  const isLongAndAlone = typed.length === 1 && typed.some(({plain}) => plain.length > SHORT_WORD);
+  return isLongAndAlone || endsInStutter(typed) ? [] : [asPhrase(stillTyping(typed, typed))];
 }
 
 /** Whether a page with matches in these tiers, counted from 1, already shows enough of them. */

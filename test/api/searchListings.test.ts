@@ -4,7 +4,7 @@ import {join} from 'node:path';
 import {gzipSync} from 'node:zlib';
 import {afterAll, describe, expect, test, vi} from 'vitest';
 import {loadListings} from '../../dev/listings/loadListings';
-import {productRoute} from '../../models/products';
+import {productRoute, productsRoute} from '../../models/products';
 import {searchHintsRoute} from '../../models/searchHints';
 import {TERMS_EDITION} from '../../server/language/titleTerms';
 import {sql} from '../../server/platform/database';
@@ -38,6 +38,11 @@ describe('a word too common to sort in one go', async () => {
     expect(await market.database.transaction(tx => claimUnreadTitles(tx, TERMS_EDITION))).toBe(
       undefined,
     );
+  });
+
+  test.for(['lụ', 'khă', 'khan l'])('"%s" is unfinished, and not misspelled', async q => {
+    const {items, correctedQuery} = await guest.call(productsRoute, {q});
+    expect([items.length, correctedQuery]).toEqual([20, undefined]);
   });
 
   const keys = {

@@ -119,8 +119,9 @@ async function findMeant(
 
 /** Whether words that some titles match are meant as typed, whatever else is near them. */
 async function standsAsFound(db: Queries, typed: Word[]): Promise<boolean> {
-  // Any lone syllable is one slip from a commoner one.
-  if (typed.length > LONGEST_NAME || (typed.length === 1 && typed.every(isWellFormed))) {
+  // Any lone syllable is one slip from a commoner one, and so are a word's first two letters.
+  const isSyllableOrStart = (word: Word): boolean => isWellFormed(word) || word.plain.length <= 2;
+  if (typed.length > LONGEST_NAME || (typed.length === 1 && typed.every(isSyllableOrStart))) {
     return true;
   }
   const [matches = 0, completions = 0] = await readCounts(db, [
