@@ -4,6 +4,7 @@ import {
   type Product,
   type ProductPage,
   type ProductQuery,
+  type ProductSort,
   productSorts,
 } from '../../../models/products';
 import {invalidField} from '../../../models/refusals';
@@ -11,7 +12,7 @@ import type {Condition} from '../../language/conditions';
 import {nameIn} from '../../language/names';
 import {matchesAtAll, matchesWholeWords, relevanceTiers} from '../../language/tiers';
 import {isTrusted} from '../../language/trust';
-import {wordsOf} from '../../language/words';
+import {type Word, wordsOf} from '../../language/words';
 import {mapPage, pageFrom, readCursor} from '../../platform/cursors';
 import type {Written} from '../../platform/Written';
 import {hitsOf, isMet, type Rank, readFactoriesNamed} from '../../records/searchHits';
@@ -38,8 +39,7 @@ const cursorSchema = z.object({
   after: z.tuple([z.int32().min(0), z.int().min(0), z.int().min(0)]),
 });
 
-function tiersFor({q, sort}: ProductQuery): Condition[] {
-  const words = wordsOf(q);
+function tiersFor(words: Word[], sort: ProductSort): Condition[] {
   if (words.length === 0) {
     return [];
   }
@@ -59,7 +59,7 @@ async function readPage(
   const {q, category, sort, limit} = query;
   const words = wordsOf(q);
   const name = sort === 'relevance' && !category ? nameIn(words) : undefined;
-  const hits = hitsOf({...query, tiers: tiersFor(query), name, after, take: limit + 1});
+  const hits = hitsOf({...query, tiers: tiersFor(words, sort), name, after, take: limit + 1});
   const rows = await listProducts(context, hits, query.excerpt);
   // A list by price must not start over, so it takes "mũi" for "mũ" only when there is no "mũ".
   const [firstRank = Infinity] = after ?? rows[0]?.rank ?? [];
