@@ -19,10 +19,13 @@ export type Asked = Word & {unfinished?: boolean};
 const SHORTEST_SCAN = 5;
 
 function group(operator: string, conditions: Condition[]): Condition {
-  return conditions.reduce(
-    (left, right) => (left && right ? `(${left}${operator}${right})` : left || right),
-    '',
-  );
+  let [joined, count] = ['', 0];
+  for (const condition of conditions) {
+    if (condition) {
+      joined = count++ === 0 ? condition : joined + operator + condition;
+    }
+  }
+  return count > 1 ? `(${joined})` : joined;
 }
 
 export function allOf(...conditions: Condition[]): Condition {

@@ -15,6 +15,8 @@ const SAME_THINGS = `
   .split(';')
   .map(phrasesOf);
 
+const FIRST_SYLLABLES = new Set(SAME_THINGS.flat().map(name => name[0]?.plain));
+
 /** Here a syllable of the list above means something else. */
 const OTHER_MEANINGS = phrasesOf(`
   ô tô, ô mai, vải dù, dây dù, màn hình, tất cả, đường kính, tẩy trang, tẩy rửa, nước tẩy, bắp cải,
@@ -55,7 +57,7 @@ function otherWordings(words: Word[], names: Word[][]): Word[][] {
 /** The words as typed, then as the other end of the country says them. */
 export function wordingsOf(words: Word[]): Word[][] {
   const wordings = [words];
-  for (const names of SAME_THINGS) {
+  for (const names of words.some(({plain}) => FIRST_SYLLABLES.has(plain)) ? SAME_THINGS : []) {
     if (wordings.length < MOST_WORDINGS && names.some(name => placeOf(name, words) >= 0)) {
       wordings.push(...wordings.flatMap(wording => otherWordings(wording, names)));
     }

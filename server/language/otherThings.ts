@@ -175,7 +175,7 @@ export function namesOtherThing(words: Word[], length: number): boolean {
       );
     });
   const saysWithin = (from: number, gap: number, phrase: Word[]): boolean =>
-    words.slice(from, from + gap + 1).some((_, on) => says(from + on, phrase));
+    words.some((_, at) => at >= from && at <= from + gap && says(at, phrase));
   const isSign = (sign: Word[]): boolean => saysWithin(length, widestGapFor(sign), sign);
 
   return (

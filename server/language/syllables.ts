@@ -38,9 +38,9 @@ function formsOf(plain: string): {letters: string[]; tones: string[]} {
   const [, onset = '', vowels = '', end = ''] =
     (isSyllable(plain) && !WRONG_ONSET.test(plain) && PARTS.exec(plain)) || [];
   const marked = (end ? CLOSED_BY_PLAIN : OPEN_BY_PLAIN).get(vowels) ?? [];
-  const onsets = onset === 'd' ? ['d', 'đ'] : [onset];
+  const after = (first: string): string[] => marked.map(middle => first + middle + end);
   return {
-    letters: onsets.flatMap(first => marked.map(middle => first + middle + end)),
+    letters: onset === 'd' ? [...after('d'), ...after('đ')] : after(onset),
     tones: /^[cpt]/.test(end) ? TONES_OF_STOPS : TONES,
   };
 }

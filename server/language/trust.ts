@@ -22,8 +22,10 @@ export function matchesToTrust(typed: Word[]): number {
     return VERY_MANY;
   }
   // Bare syllables meet by chance, and sellers misspell foreign names.
-  const areSyllables = typed.every(isWellFormed);
-  const mayBeChance = typed.length === 1 ? !areSyllables : areSyllables && !typed.some(hasAccents);
+  const mayBeChance =
+    typed.length === 1
+      ? !typed.every(isWellFormed)
+      : !typed.some(hasAccents) && typed.every(isWellFormed);
   return mayBeChance || typed.some(isMalformed) ? MANY : 1;
 }
 

@@ -1,3 +1,4 @@
+import {LRUCache} from 'lru-cache';
 import {fold} from './fold';
 
 /** A syllable, a foreign word or a number. */
@@ -24,20 +25,34 @@ function tidy(text: string): string {
   return text.normalize('NFKC').toLowerCase().replaceAll('ð', 'đ').replace(THOUSANDS_MARK, '');
 }
 
+type Parts = Pick<Word, 'plain' | 'tone' | 'letters'>;
+
+// Unicode's tables are slow, and a few thousand syllables make up nearly all that is written.
+const accented = new LRUCache<string, Parts>({max: 4000});
+
+function takeApart(text: string): Parts {
+  const marked = text.normalize('NFD');
+  const tone = marked.match(TONES)?.[0] ?? '';
+  const parts = {plain: fold(text), tone, letters: marked.replace(TONES, '')};
+  accented.set(text, parts);
+  return parts;
+}
+
 export function wordOf(text: string, glued = false): Word {
   if (/^\w+$/.test(text)) {
     return {text, plain: text, tone: '', letters: text, glued};
   }
-  const marked = text.normalize('NFD');
-  const tone = marked.match(TONES)?.[0] ?? '';
-  return {text, plain: fold(text), tone, letters: marked.replace(TONES, ''), glued};
+  const {plain, tone, letters} = accented.get(text) ?? takeApart(text);
+  return {text, plain, tone, letters, glued};
 }
 
 export function wordsOf(text: string): Word[] {
+  const tidied = tidy(text);
   let end = -1;
-  return Array.from(tidy(text).matchAll(WORD), ({0: written, index}) => {
-    const glued = index === end;
-    end = index + written.length;
+  return (tidied.match(WORD) ?? []).map(written => {
+    const start = tidied.indexOf(written, end);
+    const glued = start === end;
+    end = start + written.length;
     return wordOf(written, glued);
   });
 }
