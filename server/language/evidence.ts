@@ -44,8 +44,12 @@ type Counts = (condition: Condition) => number;
 
 type Signs = Record<'named' | 'namedInSample' | 'said' | 'scattered', Condition>;
 
+export function inSample(condition: Condition): Condition {
+  return allOf(condition, has(`#every${STRIDE}`));
+}
+
 function signsOf(named = '', said = '', scattered = ''): Signs {
-  return {named, namedInSample: named && allOf(named, has(`#every${STRIDE}`)), said, scattered};
+  return {named, namedInSample: named && inSample(named), said, scattered};
 }
 
 function evidenceOf({named, namedInSample, said, scattered}: Signs, count: Counts): number {

@@ -1,5 +1,5 @@
 import {allOf, type Condition, sideBySide, startsWith} from '../../language/conditions';
-import {conditionsFor, type Trial, winnerOf} from '../../language/evidence';
+import {conditionsFor, inSample, type Trial, winnerOf} from '../../language/evidence';
 import {LONGEST_NAME} from '../../language/names';
 import {
   accentChangesOf,
@@ -124,11 +124,17 @@ async function standsAsFound(db: Queries, typed: Word[]): Promise<boolean> {
   if (typed.length > LONGEST_NAME || (typed.length === 1 && typed.every(isSyllableOrStart))) {
     return true;
   }
+  // A count first gathers every match, so a common phrase is told from the sample.
+  const needed = matchesToTrust(typed);
+  const [sampled = 0] = await readCounts(db, [inSample(asPhrase(typed))]);
+  if (sampled >= needed) {
+    return true;
+  }
   const [matches = 0, completions = 0] = await readCounts(db, [
     trustedMatch(typed),
     ...trustedCompletion(typed),
   ]);
-  return matches >= matchesToTrust(typed) || completions >= VERY_MANY;
+  return matches >= needed || completions >= VERY_MANY;
 }
 
 /** What a query most likely meant, judged by the titles on sale. `isFound` if some match it as typed. */
