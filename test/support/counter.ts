@@ -1,3 +1,4 @@
+import {randomInt} from 'node:crypto';
 import {onTestFinished} from 'vitest';
 import {demoPriceList} from '../../dev/demo/seedPriceList';
 import {type HandEvent, recordParcelEventRoute} from '../../models/operatorShipping';
@@ -15,7 +16,8 @@ export async function setPriceList({operator}: Market, changes?: Partial<PriceLi
   return operator.call(savePriceListRoute, {list, version: saved?.version ?? 0});
 }
 
-let issued = 100_000_000;
+// A benchmark's kept market holds the codes of earlier runs.
+let issued = randomInt(100_000_000, 900_000_000);
 
 export function newTrackingCode() {
   return `EB${++issued}VN`;
