@@ -38,7 +38,7 @@ interface Connection {
   answeredPing: boolean;
 }
 
-/** Without `held`, it asks the other servers how many sockets they hold for the user. */
+/** Without `held`, it asks the other servers how many older sockets they hold for the user. */
 interface Census {
   userId: string;
   asker: string;
@@ -57,10 +57,12 @@ export async function mountSocket(
 
   // Nothing is stored, so a server that dies leaves no sockets on the count.
   const tellOthers = broadcast.peers<Census>('sockets', ({userId, asker, held}) => {
-    const own = byUser.get(userId);
-    const asking = own && [...own].find(({id}) => id === asker);
-    if (own && held === undefined) {
-      tellOthers({userId, asker, held: own.size});
+    const own = [...(byUser.get(userId) ?? [])];
+    const asking = own.find(({id}) => id === asker);
+    // Ids grow with time. A socket that opened while the question travelled must not oust its asker.
+    const older = own.filter(({id}) => id < asker).length;
+    if (held === undefined && older > 0) {
+      tellOthers({userId, asker, held: older});
     } else if (asking && held) {
       asking.earlier += held;
       if (asking.earlier >= MOST_SOCKETS_PER_USER) {

@@ -69,6 +69,21 @@ test("a user's sockets on both count towards one limit", async () => {
   expect(lines.filter(({socket}) => socket.readyState === socket.OPEN)).toHaveLength(20);
 });
 
+test('of sockets opened at once on both, only those past the limit are closed', async () => {
+  const {accessToken} = await market.newcomer();
+  const lines = Array.from({length: 36}, (_, at) =>
+    dial(`${urls[at % 2]}/ws?token=${accessToken}`),
+  );
+  const closed: number[] = [];
+  lines.forEach(line => line.closed.then(code => closed.push(code)));
+  await expect.poll(() => closed.length).toBeGreaterThanOrEqual(16);
+  // This one's question is answered after all of theirs.
+  for (const url of urls) {
+    expect(await dial(`${url}/ws?token=${accessToken}`).closed).toBe(1013);
+  }
+  expect(closed).toEqual(Array(16).fill(1013));
+});
+
 test('a token that was signed out on one is refused by the other at once', async () => {
   const {accessToken, refreshToken} = await market.guest.call(testSignInRoute, {phone: newPhone()});
   const phone = new Client(second.url, accessToken);
