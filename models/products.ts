@@ -89,12 +89,16 @@ export const productQuerySchema = productPageQuerySchema.extend({
   storeId: idSchema.optional(),
   /** Without `q`, relevance means newest. */
   sort: z.enum(productSorts).default('relevance'),
+  /** `thing` keeps the other sorts to what `q` names, without its accessories, if any is on sale. */
+  match: z.enum(['all', 'thing']).optional(),
 });
 export type ProductQuery = z.output<typeof productQuerySchema>;
 
 const productPageSchema = pageOf(productSchema).extend({
-  /** Present when `q` was misspelled or raw Telex, and these are the results for another spelling. */
+  /** Present when `q` was misspelled, raw Telex or wordy, and these are the results for other words. */
   correctedQuery: z.string().optional(),
+  /** Present when `match=thing` is keeping matches from this list. */
+  narrowed: z.literal(true).optional(),
 });
 export type ProductPage = z.infer<typeof productPageSchema>;
 

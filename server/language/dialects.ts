@@ -1,3 +1,4 @@
+import {inFull} from './shortNames';
 import {phrasesOf, saysAt, type Word} from './words';
 
 const MOST_WORDINGS = 4;
@@ -11,7 +12,11 @@ const SAME_THINGS = `
   săm xe, ruột xe; dầu nhờn, dầu nhớt; túi bóng, bịch ni lông; ngô, bắp; lạc, đậu phộng; vừng, mè;
   lợn, heo; dứa, khóm; sắn, khoai mì; mì chính, bột ngọt; xì dầu, nước tương; mộc nhĩ, nấm mèo;
   mướp đắng, khổ qua; hoa quả, trái cây; bánh đa nem, bánh tráng; chè, trà; đỗ xanh, đậu xanh;
-  đỗ đen, đậu đen; váy, đầm; kính râm, kính mát; cà phê, cafe; vòng cổ, dây chuyền`
+  đỗ đen, đậu đen; váy, đầm; kính râm, kính mát; cà phê, cafe; vòng cổ, dây chuyền; đĩa, dĩa;
+  vở học sinh, tập học sinh; vở ô ly, tập ô ly; xà phòng, xà bông; găng tay, bao tay; mắc áo, móc áo;
+  kìm, kềm; tô vít, tua vít, tuốc nơ vít; ô tô, xe hơi; má phanh, bố thắng; dây chun, dây thun;
+  khung ảnh, khung hình; áo may ô, áo ba lỗ; giấy ăn, khăn giấy; giò lụa, chả lụa; nem rán, chả giò;
+  dưa chuột, dưa leo; bí ngô, bí đỏ; cá quả, cá lóc; sữa chua, yaourt; bim bim, snack`
   .split(';')
   .map(phrasesOf);
 
@@ -54,9 +59,10 @@ function otherWordings(words: Word[], names: Word[][]): Word[][] {
     : [];
 }
 
-/** The words as typed, then as the other end of the country says them. */
-export function wordingsOf(words: Word[]): Word[][] {
-  const wordings = [words];
+/** The words as typed, then without abbreviations, then as the other end of the country says them. */
+export function wordingsOf(typed: Word[]): Word[][] {
+  const words = inFull(typed) ?? typed;
+  const wordings = words === typed ? [typed] : [typed, words];
   for (const names of words.some(({plain}) => FIRST_SYLLABLES.has(plain)) ? SAME_THINGS : []) {
     if (wordings.length < MOST_WORDINGS && names.some(name => placeOf(name, words) >= 0)) {
       wordings.push(...wordings.flatMap(wording => otherWordings(wording, names)));

@@ -42,7 +42,8 @@ const LEXICON = `
   chậu: gội đầu, xông;
   chỉ: một, nha khoa, còn, từ, số, cần, với;
   chiếu: sáng, hậu, nghỉ;
-  chổi: than, gạt, đánh, cạnh, chính, bên, robot, quét robot, quét cạnh, trang điểm;
+  chổi: than, gạt, đánh, cạnh, chính, bên, robot, quét robot, quét cạnh, trang điểm,
+    ô tô, xe hơi, xe máy, rửa xe, vệ sinh sên, quét sơn, quét dầu;
   chuột: hamster, túi, nhồi bông, đồ chơi;
   cốc, ly: sạc, hợp, thả, tẩy, bồn cầu, nguyệt san, hút, hứng, lọc, giác hơi;
   cũi: ngón;
@@ -53,7 +54,7 @@ const LEXICON = `
   đệm, nệm: ngồi, lót, ghế, massage, tai, yên, gót, chân, vai, mút, bọc, bảo vệ, giảm, kê, tựa;
   đèn: flash, pha, xi nhan, hậu, báo, khò, xe, bắt muỗi;
   đĩa, dĩa: cưa, trắng dvd, trắng cd, karaoke, nintendo, xbox, lò, game, chơi, cd, dvd, vcd, than,
-    nhạc, phim, cắt, mài, phanh, thắng, xoay, bay, ps, trò chơi, cứng, nhám;
+    nhạc, phim, cắt, mài, phanh, thắng, xoay, bay, ps, trò chơi, cứng, nhám, lưỡi, xích, petri, hút mỡ;
   đồng hồ: đo, vạn năng, áp suất, nước, điện áp, công tơ, bấm giờ, hẹn giờ, thi đấu;
   đũa: thần, phép;
   đường: ống, ray, viền, đua, dây;
@@ -133,7 +134,7 @@ const LEXICON = `
   tô: màu, vít, tượng, chữ;
   trà, chè: sữa, khúc, dưỡng nhan, đậu, bưởi;
   tranh: ghép, kích thích, tập tô, cát, xếp hình;
-  trứng: rung, khủng long, đồ chơi;
+  trứng: rung, khủng long, đồ chơi, hatchimal, hatchimals, artemia;
   tủ: lạnh, đông, mát, sấy, điện, chống ẩm, chăm sóc, hấp, nấu, khử trùng;
   túi: rác, zip, thơm, giấy, bóng, nilon, ni lông, bọc, chiết, hút, lọc, chườm, sưởi, giặt, ngủ,
     trữ, mù, gói hàng, niêm phong, khí;

@@ -1,5 +1,5 @@
 import {accentingsOf} from './syllables';
-import {hasAccents, type Word} from './words';
+import {hasAccents, isSyllable, type Word} from './words';
 
 // How likely each slip is, beside two swapped letters.
 const SWAPPED = 1;
@@ -14,6 +14,11 @@ const WRONG_ACCENT = 0.1;
 const ALPHABET = [...'abcdefghijklmnopqrstuvwxyz'];
 const KEY_ROWS = ['qwertyuiop', 'asdfghjkl', 'zxcvbnm'];
 const SOUND_ALIKE = ['sx', 'iy', 'ln', 'ck', 'dr', 'dz'];
+/** How a syllable starts for someone who spells by ear, and how it may be meant. */
+// prettier-ignore
+const ONSETS_BY_EAR: [RegExp, string][] = [
+  [/^tr/, 'ch'], [/^ch/, 'tr'], [/^gi/, 'd'], [/^gi/, 'r'], [/^[drzj]/, 'gi'], [/^f/, 'ph'], [/^w/, 'qu'],
+];
 
 /** The keys that touch this one on a phone, whose bottom row starts under the `s`. */
 function keysBeside(key: string): string[] {
@@ -50,9 +55,11 @@ export interface Slip {
   missed?: string;
 }
 
-/** The word's letters with two swapped, or one dropped, added or replaced. */
-export function slipsOf({plain}: Word): Slip[] {
-  const slips: Slip[] = [];
+/** The word's letters with two swapped, one dropped, added or replaced, or its start spelled by ear. */
+export function slipsOf({plain, text}: Word): Slip[] {
+  const slips: Slip[] = ONSETS_BY_EAR.filter(([heard]) => heard.test(text))
+    .map(([heard, meant]) => ({plain: plain.replace(heard, meant), likelihood: NEAR_KEY}))
+    .filter(slip => isSyllable(slip.plain));
   for (let at = 0; at <= plain.length; at++) {
     const [before, key, after] = [plain.slice(0, at), plain.charAt(at), plain.slice(at + 1)];
     const next = after.charAt(0);

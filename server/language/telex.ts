@@ -38,7 +38,8 @@ export function fromTelex(word: Word): Word {
       letters = change ? letters.replace(...change) : letters + key;
     }
   }
-  const made = wordOf(withTone(letters, tone), word.glued);
+  // One `w` is enough for both vowels of `tuwoi`.
+  const made = wordOf(withTone(letters.replace(/ưo(?=.)/, 'ươ'), tone), word.glued);
   return made.text !== word.text && isSyllable(made.plain) ? made : word;
 }
 

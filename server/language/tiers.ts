@@ -31,6 +31,8 @@ const RELATIONS = wordsOf('cho for đựng vị hương hình tặng kèm');
 /** Titles put these anywhere after the thing: `áo nam` is "Áo thun nam" before "Móc áo nam". */
 const QUALITIES = wordsOf('nam nữ bé bầu chó mèo mini da gỗ tre nhựa inox sứ gốm lụa len vải bạc');
 
+const DESCRIBING = [...QUALITIES, ...wordsOf('cho trẻ em trai gái người lớn thật cotton')];
+
 /** A foreign name for something worn follows its Vietnamese class: `sneaker` is "Giày sneaker". */
 const CLASSES = wordsOf('giày dép áo quần váy đầm mũ nón');
 
@@ -200,6 +202,16 @@ export function relevanceTiers(typed: Word[]): Condition[] {
 
 /** How many of the best tiers have the words together, or name the thing with them. */
 export const STRONG_TIERS = 4;
+
+/** The thing itself, for sorts that cannot put its accessories last. */
+export function isTheThing(typed: Word[]): Condition {
+  return allOf(anyOf(...relevanceTiers(typed).slice(0, 2)), matchesWholeWords(typed));
+}
+
+/** Whether the words only say what goods are like, or for whom: `inox`, `trẻ em`. */
+export function isOnlyQuality(words: Word[]): boolean {
+  return words.every((_, at) => DESCRIBING.some(word => saysAt(words, at, [word])));
+}
 
 /** For completing a lone word, which most likely begins the name of a thing. */
 export function beginningTiers(typed: Word[]): Condition[] {

@@ -10,8 +10,16 @@ import {hasAccents, type Word} from './words';
 const MANY = 10;
 export const VERY_MANY = 100;
 const SHORT_WORD = 4;
+const LONG_FOREIGN_WORD = /^[a-z]{8,}$/;
 /** The tier that has the titles whose start completes the query. */
 const NEARLY_NAMED = 2;
+
+/** `tai nghe blutooth`, which a few sellers spell so too. */
+function endsInLongForeignWord(typed: Word[]): boolean {
+  return (
+    LONG_FOREIGN_WORD.test(typed.at(-1)?.plain ?? '') && typed.slice(0, -1).every(isWellFormed)
+  );
+}
 
 /** How many good matches show that the words were meant as typed. Most queries need just one. */
 export function matchesToTrust(typed: Word[]): number {
@@ -26,7 +34,7 @@ export function matchesToTrust(typed: Word[]): number {
     typed.length === 1
       ? !typed.every(isWellFormed)
       : !typed.some(hasAccents) && typed.every(isWellFormed);
-  return mayBeChance || typed.some(isMalformed) ? MANY : 1;
+  return mayBeChance || typed.some(isMalformed) || endsInLongForeignWord(typed) ? MANY : 1;
 }
 
 /** The titles that count towards `matchesToTrust`. Where one is not enough, no completion does. */

@@ -57,6 +57,10 @@ export function wordsOf(text: string): Word[] {
   });
 }
 
+export function spell(words: Word[]): string {
+  return words.map(({text, glued}, at) => (glued || at === 0 ? text : ` ${text}`)).join('');
+}
+
 /** The text with its words replaced in turn, and its punctuation kept. */
 export function rewrite(text: string, words: Word[]): string {
   let at = 0;

@@ -77,6 +77,37 @@ describe('filters and sorts', async () => {
   });
 });
 
+describe('a sort that is kept to the thing itself', async () => {
+  const fridges = ['Tủ lạnh mini', 'Tủ lạnh một cánh', 'Tủ lạnh hai cánh'];
+  const [spray, toy] = ['Xịt khử mùi tủ lạnh', 'Tủ lạnh búp bê'];
+  for (const [at, title] of fridges.entries()) {
+    await seller.list({title, category: 'appliances', price: (at + 2) * 1_000_000});
+  }
+  await seller.list({title: spray, category: 'cleaning', price: 30_000});
+  await seller.list({title: toy, category: 'baby', price: 90_000});
+  await seller.list({title: 'Inox tấm', price: 200_000});
+  await seller.list({title: 'Thìa inox', price: 10_000});
+  const asked = {sort: 'priceAsc', match: 'thing'} as const;
+
+  test.each(['tu lanh', 'tu lnah'])('leaves out the accessories and toys of %s', async q => {
+    expect(await find(q, {...asked, limit: 1})).toEqual(fridges);
+    expect(await find(q, {...asked, sort: 'priceDesc'})).toEqual(fridges.toReversed());
+    expect(await guest.call(productsRoute, {q, ...asked})).toMatchObject({narrowed: true});
+  });
+
+  test.each([
+    [{q: 'tu lanh', match: undefined}, [spray, toy, ...fridges]],
+    [{q: 'tu lanh', minPrice: 100_000}, fridges],
+    [{q: 'tu lanh', category: 'cleaning'}, [spray]],
+    [{q: 'mui tu lanh'}, [spray]],
+    [{q: 'inox'}, ['Thìa inox', 'Inox tấm']],
+  ] as const)('lists every match of %j', async (query, titles) => {
+    const page = await guest.call(productsRoute, {...asked, ...query});
+    expect(page.items.map(({title}) => title)).toEqual(titles);
+    expect(page).not.toHaveProperty('narrowed');
+  });
+});
+
 describe('a change shows at once', () => {
   test('to a title, a category or a price', async () => {
     const {id, variants} = await seller.list({title: 'Rổ tre'});

@@ -163,6 +163,9 @@ describe('forgiveness', async () => {
     ['Váy hoa', 'đầm hoa'],
     ['Cà phê rang', 'cafe rang'],
     ['Kẹo lạc', 'kẹo đậu phộng'],
+    ['Đĩa sứ', 'dĩa sứ'],
+    ['Vở học sinh', 'tập học sinh'],
+    ['Xà phòng dừa', 'xà bông dừa'],
   ])('%s and %s find each other', async (one, other) => {
     const store = await storeWith(one, other);
     for (const q of [one, other]) {

@@ -2,7 +2,7 @@ import {wordingsOf} from '../dialects';
 import {fold} from '../fold';
 import {namesOtherThing} from '../otherThings';
 import {headsOf, isAccessory} from '../titleHeads';
-import {hasAccents, type Word, wordsOf} from '../words';
+import {hasAccents, spell, type Word, wordsOf} from '../words';
 import {withVietnameseNames} from './glossary';
 import {rolesOf} from './smallWords';
 
@@ -21,10 +21,6 @@ const CLAUSE_END = /[,;?!\n]|\.(?!\d)| (?:và|va|hay|hoặc|hoac|với|voi|vs|an
 
 export function clausesOf(text: string): string[] {
   return text.split(CLAUSE_END);
-}
-
-export function spell(words: Word[]): string {
-  return words.map(({text, glued}, at) => (glued || at === 0 ? text : ` ${text}`)).join('');
 }
 
 export function isWhole({words, asked}: Name): boolean {

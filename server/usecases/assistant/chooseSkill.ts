@@ -1,9 +1,9 @@
 import {type SkillName, skillNames} from '../../../models/assistant';
 import type {Intent} from '../../language/assistant/examples';
-import {namesIn, spell} from '../../language/assistant/names';
+import {namesIn} from '../../language/assistant/names';
 import {asksAboutFee, mentionsOrder, wantsAnything} from '../../language/assistant/references';
 import {headsOf} from '../../language/titleHeads';
-import {wordsOf} from '../../language/words';
+import {spell, wordsOf} from '../../language/words';
 import type {Clues} from './clues';
 import type {Memory, SkillCall} from './memory';
 import {type Asker, MOST_LEFT_OUT, type SkillInput} from './skill';

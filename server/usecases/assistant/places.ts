@@ -1,6 +1,5 @@
 import {withoutKind} from '../../../models/places';
-import {spell} from '../../language/assistant/names';
-import {saysAt, type Word, wordsOf} from '../../language/words';
+import {saysAt, spell, type Word, wordsOf} from '../../language/words';
 import {once} from '../../platform/once';
 import {type ProvinceRegion, provinces, type Region} from '../../records/places';
 

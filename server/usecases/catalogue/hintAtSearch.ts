@@ -6,6 +6,7 @@ import {shortProvinceName} from '../../records/places';
 import {readExampleTitles, readFactoriesNamed} from '../../records/searchHits';
 import type {Context} from '../context';
 import {pictureUrl} from '../steps/pictures';
+import {isIntimate} from '../suggestions/intimateGoods';
 
 const TITLES_READ = 80;
 
@@ -19,8 +20,11 @@ export async function hintAtSearch(context: Context, q: string): Promise<SearchH
     readExampleTitles(context.database, tiers, TITLES_READ),
     readFactoriesNamed(context.database, q),
   ]);
+  // One everyday word, such as `bao` or `gel`, does not ask for intimate goods.
+  const isDiscreet = words.length === 1 && !isIntimate({title: q});
+  const examples = [...new Set(titles)].filter(title => !(isDiscreet && isIntimate({title})));
   return {
-    completions: completionsIn([...new Set(titles)], words),
+    completions: completionsIn(examples, words),
     factories: factories.map(({id, name, logoId, provinceCode}) => ({
       id,
       name,

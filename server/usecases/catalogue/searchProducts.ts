@@ -10,15 +10,22 @@ import {
 import {invalidField} from '../../../models/refusals';
 import type {Condition} from '../../language/conditions';
 import {nameIn} from '../../language/names';
-import {matchesAtAll, matchesWholeWords, relevanceTiers} from '../../language/tiers';
+import {
+  isOnlyQuality,
+  isTheThing,
+  matchesAtAll,
+  matchesWholeWords,
+  relevanceTiers,
+} from '../../language/tiers';
 import {isTrusted} from '../../language/trust';
 import {type Word, wordsOf} from '../../language/words';
 import {mapPage, pageFrom, readCursor} from '../../platform/cursors';
 import type {Written} from '../../platform/Written';
-import {hitsOf, isMet, type Rank, readFactoriesNamed} from '../../records/searchHits';
+import {hitsOf, isMet, readFactoriesNamed} from '../../records/searchHits';
 import type {Context} from '../context';
 import {listProducts} from '../steps/listProducts';
 import {correctSpelling} from './correctSpelling';
+import {dropFillers} from './dropFillers';
 import {readTelex} from './readTelex';
 
 type Found = Omit<ProductPage, 'items'> & {items: Written<Product>[]};
@@ -36,39 +43,44 @@ const cursorSchema = z.object({
     .max(2 * LONGEST_QUERY)
     .refine(q => wordsOf(q).length > 0)
     .optional(),
+  narrowed: z.literal(true).optional(),
   after: z.tuple([z.int32().min(0), z.int().min(0), z.int().min(0)]),
 });
 
-function tiersFor(words: Word[], sort: ProductSort): Condition[] {
+/** How a list reads its query, and how far it has come. */
+type Reading = Partial<Omit<z.output<typeof cursorSchema>, 'sort'>>;
+
+function tiersFor(words: Word[], sort: ProductSort, {narrowed}: Reading): Condition[] {
   if (words.length === 0) {
     return [];
   }
-  return sort === 'relevance'
-    ? relevanceTiers(words)
-    : [matchesWholeWords(words), matchesAtAll(words)];
+  if (sort === 'relevance') {
+    return relevanceTiers(words);
+  }
+  return narrowed ? [isTheThing(words)] : [matchesWholeWords(words), matchesAtAll(words)];
 }
 
 /** `isStrong` when the page itself shows that the words were not matched by accident. */
 async function readPage(
   context: Context,
   asked: ProductQuery,
-  correctedQuery?: string,
-  after?: Rank,
+  reading: Reading,
 ): Promise<{page: Found; isStrong: boolean}> {
+  const {correctedQuery, narrowed, after} = reading;
   const query = {...asked, q: correctedQuery ?? asked.q};
   const {q, category, sort, limit} = query;
   const words = wordsOf(q);
-  const name = sort === 'relevance' && !category ? nameIn(words) : undefined;
-  const hits = hitsOf({...query, tiers: tiersFor(words, sort), name, after, take: limit + 1});
-  const rows = await listProducts(context, hits, query.excerpt);
+  const name = (sort === 'relevance' || narrowed) && !category ? nameIn(words) : undefined;
+  const search = {...query, tiers: tiersFor(words, sort, reading), name, after, take: limit + 1};
+  const rows = await listProducts(context, hitsOf(search), query.excerpt);
   // A list by price must not start over, so it takes "mũi" for "mũ" only when there is no "mũ".
   const [firstRank = Infinity] = after ?? rows[0]?.rank ?? [];
   const listed = sort === 'relevance' ? rows : rows.filter(({rank}) => rank[0] === firstRank);
-  const ranked = pageFrom(listed, query, ({rank}) => ({sort, correctedQuery, after: rank}));
+  const ranked = pageFrom(listed, query, ({rank}) => ({...reading, sort, after: rank}));
   const page = mapPage(ranked, ({product}) => product);
   const tiers = rows.map(({rank}) => Math.ceil(rank[0] / RANKS_IN_A_TIER));
   return {
-    page: correctedQuery && listed.length > 0 ? {...page, correctedQuery} : page,
+    page: listed.length > 0 ? {...page, correctedQuery, narrowed} : page,
     isStrong: sort === 'relevance' && isTrusted(words, tiers),
   };
 }
@@ -87,16 +99,28 @@ async function readFirstPage(context: Context, query: ProductQuery): Promise<Fou
       ? correction
       : undefined;
 
-  const reading = await unlessFactory(await readTelex(database, query.q));
-  const {page, isStrong} = await readPage(context, query, reading);
+  const name = await dropFillers(database, query.q);
+  const reading = await unlessFactory((await readTelex(database, name ?? query.q)) ?? name);
+  const {page, isStrong} = await readPage(context, query, {correctedQuery: reading});
   if (isStrong) {
     return page;
   }
   const q = reading ?? query.q;
   const isFound = page.items.length > 0 || (await findsAnything(context, {...query, q}));
-  const correction = await unlessFactory(await correctSpelling(database, q, isFound));
-  const corrected = correction ? (await readPage(context, query, correction)).page : NOTHING;
-  return corrected.items.length > 0 ? corrected : page;
+  const correctedQuery = await unlessFactory(await correctSpelling(database, q, isFound));
+  const corrected = correctedQuery ? await readPage(context, query, {correctedQuery}) : undefined;
+  return corrected?.page.items.length ? corrected.page : page;
+}
+
+/** Only the thing itself, unless that is none of these matches or all of them. */
+async function narrow(context: Context, query: ProductQuery, all: Found): Promise<Found> {
+  const {correctedQuery} = all;
+  if (all.items.length === 0 || isOnlyQuality(wordsOf(correctedQuery ?? query.q))) {
+    return all;
+  }
+  const {page} = await readPage(context, query, {correctedQuery, narrowed: true});
+  const isAll = all.nextCursor === null && page.items.length === all.items.length;
+  return page.items.length === 0 || isAll ? all : page;
 }
 
 export async function searchProducts(context: Context, asked: ProductQuery): Promise<Found> {
@@ -110,7 +134,11 @@ export async function searchProducts(context: Context, asked: ProductQuery): Pro
   if ((q && wordsOf(q).length === 0) || minPrice > maxPrice) {
     return NOTHING;
   }
-  return cursor || !q
-    ? (await readPage(context, query, cursor?.correctedQuery, cursor?.after)).page
-    : readFirstPage(context, query);
+  if (cursor || !q) {
+    return (await readPage(context, query, cursor ?? {})).page;
+  }
+  const page = await readFirstPage(context, query);
+  return query.match === 'thing' && query.sort !== 'relevance'
+    ? narrow(context, query, page)
+    : page;
 }

@@ -1,6 +1,7 @@
 import {formatVnd, groupDigits} from '../../../../models/money';
 import type {Product} from '../../../../models/products';
-import {clausesOf, spell, spellAsIn} from '../../../language/assistant/names';
+import {clausesOf, spellAsIn} from '../../../language/assistant/names';
+import {spell} from '../../../language/words';
 import {shortTitle} from '../../../language/assistant/passages';
 import {asksForMaterial, wantsAnything} from '../../../language/assistant/references';
 import {fold} from '../../../language/fold';

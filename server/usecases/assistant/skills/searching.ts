@@ -1,10 +1,10 @@
 import {LONGEST_QUERY, type Product, type ProductQuery} from '../../../../models/products';
-import {closestTo, isWhole, type Name, namesIn, spell} from '../../../language/assistant/names';
+import {closestTo, isWhole, type Name, namesIn} from '../../../language/assistant/names';
 import {withoutOptions} from '../../../language/assistant/options';
 import {allOf, anyOf, type Condition, sideBySide, startsWith} from '../../../language/conditions';
 import {wordingsOf} from '../../../language/dialects';
 import {anywhere} from '../../../language/tiers';
-import {isSyllable, type Word, wordsOf} from '../../../language/words';
+import {isSyllable, spell, type Word, wordsOf} from '../../../language/words';
 import {readMet} from '../../../records/searchHits';
 import {correctSpelling} from '../../catalogue/correctSpelling';
 import {searchProducts} from '../../catalogue/searchProducts';

@@ -1,6 +1,7 @@
 import {formatVnd} from '../../../../models/money';
 import type {Product, ProductDetail} from '../../../../models/products';
-import {isAskedFor, isIn, isTitleOf, spell} from '../../../language/assistant/names';
+import {isAskedFor, isIn, isTitleOf} from '../../../language/assistant/names';
+import {spell} from '../../../language/words';
 import {shortTitle} from '../../../language/assistant/passages';
 import {namingWordsOf} from '../../../language/assistant/smallWords';
 import {findProductOnSale} from '../../../records/productViews';

@@ -1,0 +1,17 @@
+import {phrasesOf, saysAt, type Word} from './words';
+
+// What shoppers say around the name of what they want. The longer of two that overlap comes first.
+const BEFORE = phrasesOf(`
+  tôi muốn, mình muốn, tôi cần, mình cần, muốn mua, muốn tìm, cần mua, cần tìm, đặt mua, tìm kiếm, tìm,
+  mua, nơi bán`);
+const AFTER = phrasesOf(`
+  giá rẻ, giá tốt, giá sỉ, giá xưởng, giá bao nhiêu, rẻ nhất, tốt nhất, loại nào tốt, loại tốt, bán chạy,
+  chính hãng, cao cấp, chất lượng, giảm giá, khuyến mãi, freeship, ở đâu`);
+
+/** The words without "mua" before them or "giá rẻ" behind, which titles seldom have. */
+export function withoutFillers(words: Word[]): Word[] {
+  const before = BEFORE.find(phrase => saysAt(words, 0, phrase))?.length ?? 0;
+  const after = AFTER.find(phrase => saysAt(words, words.length - phrase.length, phrase))?.length;
+  const rest = words.slice(before, words.length - (after ?? 0));
+  return rest.length === 0 || rest.length === words.length ? words : withoutFillers(rest);
+}
