@@ -9,6 +9,7 @@ import {findProductOnSale} from '../records/productViews';
 import {hintAtSearch} from '../usecases/catalogue/hintAtSearch';
 import {searchProducts} from '../usecases/catalogue/searchProducts';
 import {showProduct} from '../usecases/steps/showProducts';
+import {browseDiscreetly} from '../usecases/suggestions/browseDiscreetly';
 import {serve} from './endpoint';
 
 export const catalogueEndpoints = [
@@ -19,9 +20,10 @@ export const catalogueEndpoints = [
       icon: category.icon,
     })),
   ),
-  serve(productsRoute, async ({context, query}) =>
-    Written.page(await searchProducts(context, query)),
-  ),
+  serve(productsRoute, async ({context, query}) => {
+    const list = query.discreet && !query.q ? browseDiscreetly : searchProducts;
+    return Written.page(await list(context, query));
+  }),
   serve(searchHintsRoute, ({context, query}) => hintAtSearch(context, query.q)),
   serve(productRoute, async ({context, params}) => ({
     ...showProduct(context, found(await findProductOnSale(context.database.lookUps, params.id))),

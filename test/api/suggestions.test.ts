@@ -3,6 +3,7 @@ import {expect, test} from 'vitest';
 import {withConnection} from '../../dev/server/postgres';
 import {setCartItemRoute} from '../../models/cart';
 import {suspendStoreRoute} from '../../models/operator';
+import {productsRoute} from '../../models/products';
 import {
   chooseHistoryRoute,
   clearHistoryRoute,
@@ -271,6 +272,42 @@ test('intimate goods are shown only beside their like', async () => {
     expect.objectContaining({id: plaster.id, reason: {kind: 'newFactory'}}),
   );
   expect((await shownAfter(intimate[0]))[0]).toBe(intimate[1].id);
+
+  intimate.push(...(await Promise.all([1, 2, 3, 4].map(size => list(`Bao cao su cỡ ${size}`)))));
+  expect((await shownAfter(intimate[0])).filter(id => idsOf(intimate).includes(id))).toHaveLength(
+    4,
+  );
+});
+
+test('a discreet list has all goods but the intimate, however many of those are the newest', async () => {
+  const seller = await market.seller();
+  const titles = ['Khăn mặt', 'Áo bra đúc su', 'Lược gỗ', 'Sịp đùi nam', 'Quần lót nữ', 'Durex'];
+  for (const title of titles) {
+    await seller.list({title});
+  }
+  const pagesOf = async query => {
+    const page = await guest.call(productsRoute, {storeId: seller.store.id, limit: 2, ...query});
+    const rest = page.nextCursor ? await pagesOf({...query, cursor: page.nextCursor}) : [];
+    return [page.items.map(({title}) => title), ...rest];
+  };
+  expect(await pagesOf({discreet: 'true'})).toEqual([['Lược gỗ'], ['Khăn mặt']]);
+  expect((await pagesOf({})).flat()).toEqual(titles.reverse());
+  expect(await pagesOf({discreet: 'true', q: 'durex'})).toEqual([['Durex']]);
+});
+
+test('a thing with a name of one word is an interest like any other', async () => {
+  const list = title => farmer.list({title, category: 'home'});
+  const [hammock, otherHammock] = [await list('Võng lưới'), await list('Võng dù')];
+  const items = await suggestedTo(await viewerOf(hammock, await viewerOf(teapot)));
+  expect(items.slice(0, 2)).toContainEqual(
+    expect.objectContaining({id: otherHammock.id, reason: {kind: 'viewed', title: hammock.title}}),
+  );
+});
+
+test('goods are not similar for being in "other" together', async () => {
+  const list = title => farmer.list({title, category: 'other'});
+  const [fryer] = [await list('Nồi chiên không dầu'), await list('Len sợi')];
+  expect(await similarTo(fryer)).toEqual([]);
 });
 
 test.each([

@@ -48,9 +48,22 @@ export function elsewhere({item, category, name}: Source, length: number): Shelf
   return {item, category, name, starts: `${wordsIn(name).slice(0, length).join(' ')} `};
 }
 
+function hasEnoughClose({lookalikes}: WithLookalikes<Source>): boolean {
+  return [...lookalikes.values()].filter(({isClose}) => isClose).length >= ENOUGH_CLOSE;
+}
+
+/** With few close lookalikes the first word has to do, since "Võng dù" is like "Võng lưới". */
+export function atLeastByFirstWord<From extends WithLookalikes<Source>>(source: From): From {
+  if (hasEnoughClose(source)) {
+    return source;
+  }
+  const lookalikes: Lookalikes = new Map();
+  source.lookalikes.forEach(({likeness}, item) => lookalikes.set(item, {likeness, isClose: true}));
+  return {...source, lookalikes};
+}
+
 function searchesFor(source: WithLookalikes<Source>): Search[] {
-  const close = [...source.lookalikes.values()].filter(({isClose}) => isClose);
-  if (close.length >= ENOUGH_CLOSE || source.name === '') {
+  if (hasEnoughClose(source) || source.name === '') {
     return [];
   }
   return [

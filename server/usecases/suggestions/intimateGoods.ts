@@ -6,7 +6,8 @@ const PHRASES = `
   dương vật, âm đạo, hậu môn, cậu nhỏ, khoái cảm, thủ dâm, kích dục, xuất tinh, cường dương, tráng dương,
   sinh lý nam, sinh lý nữ, tăng cường sinh lý, yếu sinh lý, trứng rung, vùng kín, phụ khoa, vệ sinh phụ nữ,
   tránh thai, thử thai, băng vệ sinh, cốc nguyệt san, tampon, nhũ hoa, dán ngực, nở ngực, che tên,
-  quần lót, áo lót, áo ngực, quần chip, quần sịp, nội y, ngủ sexy, ngủ gợi cảm`
+  ddvs, bôi trĩ, quần lót, áo lót, bộ đồ lót, áo ngực, áo bra, quần chip, sịp, nội y, ren sexy,
+  ngủ sexy, ngủ gợi cảm`
   .split(',')
   .flatMap(phrase => [phrase.trim(), fold(phrase)]);
 

@@ -11,7 +11,7 @@ import {
   type Source,
   type Titled,
 } from '../../records/candidates';
-import {findLookalikes} from './findLookalikes';
+import {atLeastByFirstWord, findLookalikes} from './findLookalikes';
 import {isIntimate} from './intimateGoods';
 import {mixInterests} from './mixInterests';
 import {mixStores} from './mixStores';
@@ -21,6 +21,8 @@ import {inOrderOf, type Ranked, rankFrom} from './rank';
 const MOST_RANKED = 160;
 const FACTORY_IS_NEW_FOR = 30 * DAY;
 const NEW_FACTORY_EVERY = 6;
+/** One look must not fill a screen that others may see. */
+const MOST_INTIMATE = 4;
 
 type Recommended = Candidate & {reason: Reason};
 
@@ -35,16 +37,19 @@ export type Recommender = (
 /** Stands for the rest of a list. Being of no store, it is placed as soon as the mix needs more. */
 const UNREAD: Recommended = {item: 0, id: '', storeId: '', reason: {kind: 'newest'}};
 
-/** Nothing for intimate goods that the user has not asked for. */
-function reasonFor(
-  goods: Offered,
-  {from, isAlike}: Ranked<Source & {act: Act}>,
-): Reason | undefined {
-  const {item, storeId, category, sold} = goods;
+type Rank = Ranked<Source & {act: Act}>;
+
+/** Of intimate goods, keeps only the first few that are alike to one in the history. */
+function discreetly(ranked: [Offered, Rank][]): [Offered, Rank][] {
+  let kept = 0;
+  return ranked.filter(
+    ([goods, {from, isAlike}]) =>
+      !isIntimate(goods) || (isAlike && isIntimate(from) && ++kept <= MOST_INTIMATE),
+  );
+}
+
+function reasonFor({item, storeId, category, sold}: Offered, {from, isAlike}: Rank): Reason {
   const {title, act} = from;
-  if (isIntimate(goods) && !(isAlike && isIntimate(from))) {
-    return undefined;
-  }
   if (isAlike) {
     return {kind: act, title};
   }
@@ -74,7 +79,9 @@ export const recommend: Recommender = async (db, userId, now, needed) => {
   if (history.length === 0) {
     return [];
   }
-  const sources = await findLookalikes(db, history, REACH.inHistory.shelf);
+  const sources = (await findLookalikes(db, history, REACH.inHistory.shelf)).map(
+    atLeastByFirstWord,
+  );
   const {alike, rest: filler} = rankFrom(sources, MOST_RANKED);
   const ranked = [...mixInterests(alike, sources, MOST_RANKED), ...filler];
   const factories = {
@@ -86,11 +93,8 @@ export const recommend: Recommender = async (db, userId, now, needed) => {
   async function arrange(best: typeof ranked, rest: Recommended[]): Promise<Recommended[]> {
     const items = best.map(({item}) => item);
     const {offered, fromNewFactories} = await readCandidates(db, userId, items, factories);
-    const list = inOrderOf(best, offered)
-      .flatMap(([candidate, rank]) => {
-        const reason = reasonFor(candidate, rank);
-        return reason ? because(candidate, reason) : [];
-      })
+    const list = discreetly(inOrderOf(best, offered))
+      .map(([candidate, rank]) => because(candidate, reasonFor(candidate, rank)))
       .concat(rest);
     oneOfEachStore(fromNewFactories).forEach((candidate, at) =>
       list.splice((at + 1) * NEW_FACTORY_EVERY - 1, 0, because(candidate, {kind: 'newFactory'})),

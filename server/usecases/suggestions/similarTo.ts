@@ -11,6 +11,8 @@ const REACH_BY_FIRST_WORD = 3;
 const ENOUGH_ALIKE = 6;
 /** So they are with this many in other categories, since the thing is then out of its usual one. */
 const ENOUGH_ELSEWHERE = 3;
+/** Its goods have nothing in common. */
+const MIXED_CATEGORY = 'other';
 
 async function readFitting(db: Queries, source: Source, items: number[]): Promise<Offered[]> {
   return (await readBuyable(db, items)).filter(goods => !isIntimate(goods) || isIntimate(source));
@@ -45,6 +47,7 @@ export async function similarTo(db: Queries, source: Source): Promise<Offered[]>
   // A foreign word in another category is seldom the same thing, or even the same brand.
   const distant = startsWithForeignWord(source) ? [] : await byFirstWordElsewhere(db, source);
   // One or two may share the word by chance, as a kettle does with a teapot.
-  const shelfmates = distant.length < ENOUGH_ELSEWHERE ? offered : [];
+  const shelfmates =
+    distant.length < ENOUGH_ELSEWHERE && source.category !== MIXED_CATEGORY ? offered : [];
   return [...distant, ...shelfmates.map(([candidate]) => candidate)];
 }
