@@ -95,6 +95,7 @@ test('a price range is read as people type it, and one that cannot be is explain
   expect(server.callsTo(productsRoute).at(-1)?.query).toEqual({
     minPrice: '150000',
     maxPrice: '1200000',
+    discreet: 'true',
     excerpt: '160',
   });
 });
@@ -114,7 +115,19 @@ test('the filter sheet sets several filters in one search, and clears them but n
   ]);
   await press('Lọc · 3');
   await press('Bỏ lọc');
-  expect(queries().at(-1)).toEqual({sort: 'priceAsc', excerpt: '160'});
+  expect(queries().at(-1)).toEqual({sort: 'priceAsc', discreet: 'true', excerpt: '160'});
+});
+
+test('one press takes off a filter or a picked range, and leaves the rest of the search', async () => {
+  const {server, user} = openShop();
+  const lastQuery = () => server.callsTo(productsRoute).at(-1)?.query;
+  await renderApp(server, {user, link: 'search?q=tra&category=food&maxPrice=100000'});
+  await press('Bỏ lọc Thực phẩm, đồ uống');
+  expect(lastQuery()).toEqual({q: 'tra', maxPrice: '100000', excerpt: '160'});
+  await press('Lọc · 1');
+  fireEvent.press(screen.getAllByText('Tối đa 100K')[0]);
+  await press('Áp dụng');
+  expect(lastQuery()).toEqual({q: 'tra', excerpt: '160'});
 });
 
 test("a factory's name gives its goods, and is not corrected to other words", async () => {
@@ -146,6 +159,26 @@ test('Search says when the spelling was corrected', async () => {
   server.on(productsRoute, () => ({items: [product], nextCursor: null, correctedQuery: 'ấm trà'}));
   await renderApp(server, {user, link: 'search?q=amm%20tra'});
   expect(screen.getByText('Đang hiện kết quả cho “ấm trà”')).toBeOnTheScreen();
+});
+
+test('raw Telex is completed and remembered as what it was read as', async () => {
+  const {server, user, product} = openShop();
+  server.on(productsRoute, ({query}) => ({
+    items: [product],
+    nextCursor: null,
+    correctedQuery: query.q ? 'ấm' : undefined,
+  }));
+  server.on(searchHintsRoute, ({query}) => ({
+    completions: query.q === 'ấm' ? ['ấm tích'] : [],
+    factories: [],
+  }));
+  await renderApp(server, {user, link: 'search'});
+  await fillIn(BOX, 'aams');
+  expect(await screen.findByText('ấm tích')).toBeOnTheScreen();
+  fireEvent(screen.getByRole('searchbox'), 'submitEditing');
+  await press('Xóa nội dung tìm kiếm');
+  expect(await screen.findByText('ấm')).toBeOnTheScreen();
+  expect(screen.queryByText('aams')).toBeNull();
 });
 
 test("a factory's page shows who it is and only what it makes", async () => {

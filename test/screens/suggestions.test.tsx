@@ -1,7 +1,7 @@
 import {expect, test} from '@jest/globals';
 import {fireEvent, screen} from '@testing-library/react-native';
 import {adsRoute} from '../../models/ads';
-import {categoriesRoute} from '../../models/products';
+import {categoriesRoute, productsRoute} from '../../models/products';
 import {noteViewRoute, suggestionsRoute} from '../../models/suggestions';
 import {fillIn, press, renderApp, wait} from './support';
 import {openShop} from './support/shop';
@@ -28,6 +28,16 @@ test('Home keeps its suggestions offline, and shows the newest when they fail', 
   expect(screen.getByText('Danh mục phổ biến')).toBeOnTheScreen();
   expect(screen.queryByText('Chén ngọc')).toBeNull();
   expect(screen.queryByText('Thử lại')).toBeNull();
+  expect(server.callsTo(productsRoute).at(-1)?.query).toMatchObject({discreet: 'true'});
+});
+
+test.each(['home', 'search'])('%s reads on when its first pages are empty', async link => {
+  const {server, user, product} = openShop();
+  server.on(productsRoute, ({query: {cursor = ''}}) =>
+    cursor === 'xx' ? {items: [product], nextCursor: null} : {items: [], nextCursor: `${cursor}x`},
+  );
+  await renderApp(server, {user, link});
+  expect(await screen.findByText('Ấm trà')).toBeOnTheScreen();
 });
 
 test('a best seller names its category', async () => {
@@ -82,5 +92,19 @@ test('recent searches outlast a restart, each once, until they are cleared', asy
     'mật ong',
   ]);
   await press('Xóa hết');
+  expect(screen.queryByText('Tìm gần đây')).toBeNull();
+});
+
+test('turning personal suggestions off forgets the recent searches', async () => {
+  const {server, user} = openShop();
+  await renderApp(server, {user, link: 'search'});
+  await fillIn('Tìm sản phẩm, nhà máy', 'gốm');
+  fireEvent(screen.getByRole('searchbox'), 'submitEditing');
+  await fillIn('Tìm sản phẩm, nhà máy', '');
+  expect(await screen.findByText('Tìm gần đây')).toBeOnTheScreen();
+  await press('Tôi', 'tab');
+  await press(/Gợi ý riêng cho tôi/, 'switch');
+  await press('Tìm kiếm', 'tab');
+  expect(screen.getByRole('searchbox')).toBeOnTheScreen();
   expect(screen.queryByText('Tìm gần đây')).toBeNull();
 });

@@ -24,6 +24,7 @@ export const catalogue: typeof vi = {
     },
     filter: 'Filter',
     clearFilters: 'Clear',
+    removeFilter: 'Remove the filter {{filter}}',
     minPrice: 'Minimum price',
     maxPrice: 'Maximum price',
     from: 'From {{amount}}',

@@ -22,6 +22,7 @@ export const catalogue = {
     },
     filter: 'Lọc',
     clearFilters: 'Bỏ lọc',
+    removeFilter: 'Bỏ lọc {{filter}}',
     minPrice: 'Giá từ',
     maxPrice: 'Giá đến',
     from: 'Từ {{amount}}',

@@ -3,6 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet, type TextInput, View} from 'react-native';
 import {LONGEST_QUERY} from '../../../models/products';
 import {EmptyState, Notice, SearchBox, SectionHeading} from '../../components';
+import {searchCorrected} from '../../features/recentSearchesSlice';
+import {useAppDispatch} from '../../hooks/useStore';
 import {AppScreen} from '../../navigations/AppScreen';
 import type {ScreenProps} from '../../navigations/routes';
 import {layout} from '../../utils/theme';
@@ -28,6 +30,7 @@ export function SearchScreen({route, navigation}: ScreenProps<'Search'>): ReactE
   // An ad would break the order of a list by price.
   const ads = useAds({...filters, q: corrected ?? filters.q}, filters.sort?.startsWith('price'));
 
+  const dispatch = useAppDispatch();
   const remember = useRememberSearch();
   const [unfinished, setUnfinished] = useState(false);
   const fruitful = products.currentData?.pages[0]?.items.length ? (corrected ?? filters.q) : '';
@@ -38,6 +41,12 @@ export function SearchScreen({route, navigation}: ScreenProps<'Search'>): ReactE
     remember(query);
     Keyboard.dismiss();
   }
+
+  useEffect(() => {
+    if (filters.q && corrected && !unfinished) {
+      dispatch(searchCorrected({typed: filters.q, corrected}));
+    }
+  }, [corrected, dispatch, filters.q, unfinished]);
 
   // Results come while typing, so many searches end in a product without ever being submitted.
   useEffect(() => navigation.addListener('blur', () => remember(fruitful)));
@@ -76,7 +85,12 @@ export function SearchScreen({route, navigation}: ScreenProps<'Search'>): ReactE
         header={
           <>
             {filters.q ? (
-              <Hints q={filters.q} unfinished={unfinished} onPick={settleOn} />
+              <Hints
+                q={filters.q}
+                corrected={corrected}
+                unfinished={unfinished}
+                onPick={settleOn}
+              />
             ) : (
               !filters.category && <RecentSearches onPick={settleOn} />
             )}

@@ -3,6 +3,7 @@ import type {Product} from '../../../models/products';
 import type {PagedQuery} from '../../components/PagedList';
 import type {SearchFilters} from '../../navigations/routes';
 import {useProductsInfiniteQuery, useSearchHintsQuery} from '../../services/catalogueApi';
+import {usePastEmptyPages} from '../product/usePastEmptyPages';
 
 interface Results {
   products: PagedQuery<Product> & {fulfilledTimeStamp?: number};
@@ -14,7 +15,9 @@ interface Results {
 /** Words that name one factory and no product give its goods, and are not taken for a typo. */
 export function useResults(filters: SearchFilters): Results {
   const {q, ...narrowing} = filters;
-  const products = useProductsInfiniteQuery(filters);
+  const products = usePastEmptyPages(
+    useProductsInfiniteQuery(q || filters.category ? filters : {...filters, discreet: 'true'}),
+  );
   const first = products.currentData?.pages[0];
   const [named, another] = useSearchHintsQuery(q ? {q} : skipToken).currentData?.factories ?? [];
   const unmatched = first?.items.length === 0 || !!first?.correctedQuery;

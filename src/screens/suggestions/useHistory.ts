@@ -1,8 +1,9 @@
 import {skipToken} from '@reduxjs/toolkit/query';
 import {useEffect} from 'react';
 import type {HistoryChanges, HistoryChoices} from '../../../models/suggestions';
+import {searchesCleared} from '../../features/recentSearchesSlice';
 import {useAttempt} from '../../hooks/useAttempt';
-import {useUser} from '../../hooks/useStore';
+import {useAppDispatch, useUser} from '../../hooks/useStore';
 import {
   useChooseHistoryMutation,
   useHistoryChoicesQuery,
@@ -18,7 +19,14 @@ export function useHistoryChoices(): HistoryChoices | undefined {
 export function useChooseHistory(): (changes: HistoryChanges) => Promise<void> {
   const attempt = useAttempt();
   const [choose] = useChooseHistoryMutation();
-  return changes => attempt(() => choose(changes).unwrap());
+  const dispatch = useAppDispatch();
+  return changes =>
+    attempt(async () => {
+      const {personal} = await choose(changes).unwrap();
+      if (!personal) {
+        dispatch(searchesCleared());
+      }
+    });
 }
 
 /** Without consent, the server is not even told. */

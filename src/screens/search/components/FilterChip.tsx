@@ -7,7 +7,7 @@ interface Props {
   title: string;
   /** Stands for the title, to leave room for the other filters. */
   icon?: IconName;
-  /** What the filter is set to, if anything. */
+  /** Shown beside the icon. */
   chosen?: string;
   /** Its sheet. */
   children: (close: () => void) => ReactElement;
@@ -19,7 +19,7 @@ export function FilterChip({title, icon, chosen, children}: Props): ReactElement
     <>
       <Chip
         icon={icon}
-        label={icon ? chosen : (chosen ?? title)}
+        label={icon ? chosen : title}
         aria-label={chosen ? `${title}: ${chosen}` : title}
         selected={!!chosen}
         iconAfter={icon ? undefined : 'chevron-down'}
@@ -46,28 +46,26 @@ interface PickerProps extends Picker {
   onChange: (changes: SearchFilters) => void;
 }
 
-export function PickerChip({
-  name,
-  title,
-  icon,
-  options,
-  waiting,
-  filters,
-  onChange,
-}: PickerProps): ReactElement {
+/** What the filter is set to, if anything. */
+export function chosenIn(
+  filters: SearchFilters,
+  {name, title, options}: Picker,
+): string | undefined {
   const value = filters[name];
+  return value && (options.find(option => option.value === value)?.label ?? title);
+}
+
+export function PickerChip({filters, onChange, ...picker}: PickerProps): ReactElement {
+  const {name, title, icon, options, waiting} = picker;
   return (
-    <FilterChip
-      title={title}
-      icon={icon}
-      chosen={value && (options.find(option => option.value === value)?.label ?? title)}>
+    <FilterChip title={title} icon={icon} chosen={chosenIn(filters, picker)}>
       {close => (
         <PickerSheet
           visible
           title={title}
           options={options}
           empty={waiting}
-          value={value ?? ''}
+          value={filters[name] ?? ''}
           onChange={picked => onChange({[name]: picked || undefined})}
           onClose={close}
         />

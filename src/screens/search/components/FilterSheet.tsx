@@ -60,7 +60,11 @@ export function FilterSheet({
     onClose();
   }
 
-  function pickRange({minPrice, maxPrice}: PriceRange): void {
+  const isPicked = (range: PriceRange): boolean =>
+    bounds.every(bound => range[bound] === typed[bound]);
+
+  function pickRange(range: PriceRange): void {
+    const {minPrice, maxPrice}: PriceRange = isPicked(range) ? {} : range;
     const take = pickers.length > 0 ? setTyped : choose;
     take({...typed, minPrice, maxPrice});
   }
@@ -100,7 +104,7 @@ export function FilterSheet({
             <Chip
               key={rangeText(common)}
               label={rangeText(common) ?? ''}
-              selected={bounds.every(bound => common[bound] === typed[bound])}
+              selected={isPicked(common)}
               onPress={() => pickRange(common)}
             />
           ))}

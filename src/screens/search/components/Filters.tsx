@@ -9,7 +9,7 @@ import type {SearchFilters} from '../../../navigations/routes';
 import {allCategories, useCategoriesQuery} from '../../../services/catalogueApi';
 import {useProvincesQuery} from '../../../services/placesApi';
 import {rangeText} from '../priceRange';
-import {FilterChip, type Picker, PickerChip} from './FilterChip';
+import {chosenIn, FilterChip, type Picker, PickerChip} from './FilterChip';
 import {FilterSheet} from './FilterSheet';
 
 export const noFilters: SearchFilters = {
@@ -65,18 +65,22 @@ export function Filters({filters, onChange}: Props): ReactElement {
   const {sort, category, province} = usePickers();
   const [open, setOpen] = useState(false);
   const price = rangeText(filters);
-  const inUse = [filters.category, price, filters.province].filter(Boolean).length;
+  const inUse = [
+    {label: chosenIn(filters, category), unset: {category: undefined}},
+    {label: price, unset: {minPrice: undefined, maxPrice: undefined}},
+    {label: chosenIn(filters, province), unset: {province: undefined}},
+  ].filter(({label}) => label);
   const bound = {
     filters: {...filters, sort: filters.sort === usualSort ? undefined : filters.sort},
     onChange,
   };
   return (
-    <ChipRow>
+    // A filter that was just set moves to the start, and so does the row.
+    <ChipRow key={inUse.length}>
       <Chip
         icon="tune-variant"
         label={t('filter')}
-        count={inUse}
-        selected={inUse > 0}
+        count={inUse.length}
         onPress={() => {
           Keyboard.dismiss();
           setOpen(true);
@@ -91,14 +95,26 @@ export function Filters({filters, onChange}: Props): ReactElement {
           onClose={() => setOpen(false)}
         />
       )}
+      {inUse.map(({label, unset}) => (
+        <Chip
+          selected
+          key={Object.keys(unset).join()}
+          label={label}
+          iconAfter="close"
+          aria-label={t('removeFilter', {filter: label})}
+          onPress={() => onChange(unset)}
+        />
+      ))}
       <PickerChip {...bound} {...sort} />
-      <PickerChip {...bound} {...category} />
-      <FilterChip title={t('price')} chosen={price}>
-        {close => (
-          <FilterSheet {...bound} title={t('price')} resetLabel={t('anyPrice')} onClose={close} />
-        )}
-      </FilterChip>
-      <PickerChip {...bound} {...province} />
+      {!filters.category && <PickerChip {...bound} {...category} />}
+      {!price && (
+        <FilterChip title={t('price')}>
+          {close => (
+            <FilterSheet {...bound} title={t('price')} resetLabel={t('anyPrice')} onClose={close} />
+          )}
+        </FilterChip>
+      )}
+      {!filters.province && <PickerChip {...bound} {...province} />}
     </ChipRow>
   );
 }

@@ -8,15 +8,18 @@ import {layout} from '../../../utils/theme';
 
 interface Props {
   q: string;
+  /** What a typo or raw Telex was read as. It is completed in place of `q`. */
+  corrected?: string;
   /** Completions are offered only until the buyer has settled on a query. */
   unfinished: boolean;
   onPick: (query: string) => void;
 }
 
-export function Hints({q, unfinished, onPick}: Props): ReactElement {
+export function Hints({q, corrected = q, unfinished, onPick}: Props): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {completions = [], factories = []} = useSearchHintsQuery({q}).currentData ?? {};
+  const factories = useSearchHintsQuery({q}).currentData?.factories ?? [];
+  const completions = useSearchHintsQuery({q: corrected}).currentData?.completions ?? [];
   return (
     <>
       {unfinished && completions.length > 0 && (
