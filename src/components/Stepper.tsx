@@ -24,7 +24,9 @@ export function Stepper({value, onChange, min = 1, max, label, onTooHigh}: Props
   const styles = useStyles();
   const {fontScale} = useWindowDimensions();
   const [typed, setTyped] = useState<string>();
-  const shown = typed ?? String(value);
+  // What was typed gives way when the value moves on without it, as when it is refused.
+  const stands = typed === '' || (typed && Math.max(min, Number(typed)) === value);
+  const shown = stands ? typed : String(value);
 
   function change(wanted: number): void {
     const allowed = Math.max(min, Math.min(max, wanted));

@@ -7,7 +7,7 @@ import type {CartStore} from '../../features/cartSlice';
 import {usePriceOf} from '../../hooks/usePriceOf';
 import {useAppDispatch} from '../../hooks/useStore';
 import {addToCart} from '../../services/cartApi';
-import {cartFailureText} from './cartFailureText';
+import {cartFailure} from './cartFailure';
 
 /** Enough of a product to draw its line before the server has. */
 type Goods = CartStore & {title: string; images: string[]; variants: Variant[]};
@@ -38,7 +38,7 @@ export function useAddToCart(): (goods: Goods, wanted: Line) => void {
       onPress: () => navigation.navigate('Cart'),
     });
     dispatch(addToCart({storeId, storeName, province}, item)).catch((error: unknown) =>
-      toast.error(cartFailureText(error)),
+      toast.show(cartFailure(item, error)),
     );
   };
 }

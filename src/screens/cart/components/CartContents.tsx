@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {type ReactElement, useState} from 'react';
+import {type ReactElement, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Cart, CartItem} from '../../../../models/cart';
 import {formatVnd, sumOf} from '../../../../models/money';
@@ -9,7 +9,7 @@ import {useToast} from '../../../context/ToastContext';
 import {useAppDispatch} from '../../../hooks/useStore';
 import {cartSaved, setCartItem} from '../../../services/cartApi';
 import {BrowseInstead} from '../../product/components/BrowseInstead';
-import {cartFailureText} from '../cartFailureText';
+import {cartFailure} from '../cartFailure';
 import {flagOf} from '../flagOf';
 import {CartStore} from './CartStore';
 
@@ -26,6 +26,7 @@ export function CartContents({
   const narrow = useNarrow();
   const dispatch = useAppDispatch();
   const [ticks, setTicks] = useState<Record<string, boolean>>({});
+  const checkingOut = useRef(false);
 
   const {stores} = cart;
   const isTicked = (item: CartItem): boolean => !flagOf(item) && (ticks[item.variantId] ?? true);
@@ -34,12 +35,14 @@ export function CartContents({
   const saving = sumOf(chosen, item => (item.price - item.unitPrice) * item.qty);
 
   function tick(items: CartItem[], ticked: boolean): void {
+    checkingOut.current = false;
     setTicks({...ticks, ...Object.fromEntries(items.map(item => [item.variantId, ticked]))});
   }
 
   function setQty(store: Cart['stores'][number], item: CartItem, qty: number): void {
+    checkingOut.current = false;
     dispatch(setCartItem(store, {...item, qty})).catch((error: unknown) =>
-      toast.error(cartFailureText(error)),
+      toast.show(cartFailure(item, error)),
     );
     if (qty === 0) {
       // The server takes back only what it could sell.
@@ -51,8 +54,10 @@ export function CartContents({
     }
   }
 
+  /** An edit during the wait calls it off, since `chosen` is no longer what the buyer wants. */
   async function checkOut(): Promise<void> {
-    if ((await dispatch(cartSaved())) && navigation.isFocused()) {
+    checkingOut.current = true;
+    if ((await dispatch(cartSaved())) && checkingOut.current && navigation.isFocused()) {
       toast.dismiss();
       navigation.navigate('Checkout', {
         lines: chosen.map(({variantId, qty}) => ({variantId, qty})),
