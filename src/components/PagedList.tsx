@@ -5,7 +5,7 @@ import {ActivityIndicator, StyleSheet, View, type ViewStyle} from 'react-native'
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useOnline} from '../context/ConnectivityContext';
 import {useTheme} from '../context/ThemeContext';
-import type {HeldPage} from '../services/heldPages';
+import {type HeldPage, idsOf} from '../services/heldPages';
 import {layout} from '../utils/theme';
 import {ADD_BUTTON_SIZE} from './AddButton';
 import {ErrorNotice} from './ErrorState';
@@ -15,16 +15,15 @@ import {QueryView, type Query} from './QueryView';
 import {CardSkeleton, Loading} from './Skeleton';
 import {useKeptPlace} from './useKeptPlace';
 import {type CachedList, useNearPages} from './useNearPages';
+import {type GrowingList, useNextPage} from './useNextPage';
 import {useRefreshControl} from './useRefreshControl';
 import {useSeenRows} from './useSeenRows';
 
 const SKELETONS = 6;
 
-export interface PagedQuery<Item> extends Query<{pages: HeldPage<Item>[]}>, CachedList {
-  hasNextPage: boolean;
+export interface PagedQuery<Item>
+  extends Query<{pages: HeldPage<Item>[]}>, CachedList, GrowingList {
   isFetchingNextPage: boolean;
-  isFetchNextPageError: boolean;
-  fetchNextPage: () => unknown;
 }
 
 interface Props<Item> {
@@ -43,6 +42,8 @@ interface Props<Item> {
   arrange?: Arrange<Item>;
   /** Holds every page, however far from view, as ticks need. */
   whole?: boolean;
+  /** The id of an item to open at, if its page has been fetched. Not for use with `arrange`. */
+  opensAt?: string;
 }
 
 /** Shares the margins and gaps of a row so that its items are equally wide. */
@@ -80,6 +81,7 @@ export function PagedList<Item extends {id: string}>({
   onSeen,
   arrange,
   whole,
+  opensAt,
 }: Props<Item>): ReactElement {
   const {t} = useTranslation();
   const {colors} = useTheme();
@@ -91,7 +93,9 @@ export function PagedList<Item extends {id: string}>({
   );
   const list = useRef<FlashListRef<ListRow<Item>>>(null);
   const near = useNearPages(query, pageOfRow, whole);
-  const keptPlace = useKeptPlace(list, JSON.stringify([query.endpointName, query.originalArgs]));
+  const listKey = JSON.stringify([query.endpointName, query.originalArgs]);
+  const keptPlace = useKeptPlace(list, listKey);
+  const onEndReached = useNextPage(query, `${listKey} ${query.currentData?.pages.length}`);
   const failed = Boolean(query.error) && !query.isFetching && rows.length > 0;
   const paddingBottom = bottom + layout.gutter + (underAddButton ? ADD_BUTTON_SIZE : 0);
 
@@ -102,6 +106,14 @@ export function PagedList<Item extends {id: string}>({
       ))}
     </View>
   );
+
+  function scrollToItem(id: string): void {
+    const ids = new Set(query.currentData?.pages.flatMap(idsOf));
+    const index = Math.floor([...ids].indexOf(id) / columns);
+    if (index > 0) {
+      void list.current?.scrollToIndex({index, viewPosition: 0.5, animated: false});
+    }
+  }
 
   /** It stays as high as the row last was, so that nothing below it moves. */
   function shelvedRow(index: number): ReactElement {
@@ -138,14 +150,11 @@ export function PagedList<Item extends {id: string}>({
         }
         {...keptPlace}
         maintainVisibleContentPosition={{disabled: true}}
+        onLoad={opensAt ? () => scrollToItem(opensAt) : undefined}
         keyboardShouldPersistTaps="handled"
         refreshControl={useRefreshControl(query.refetch)}
         onEndReachedThreshold={1}
-        onEndReached={() => {
-          if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError) {
-            query.fetchNextPage();
-          }
-        }}
+        onEndReached={onEndReached}
         ListHeaderComponent={
           <>
             {header}

@@ -1,5 +1,6 @@
-import {useState, type ReactElement, type ReactNode} from 'react';
+import {useEffect, useState, type ReactElement, type ReactNode} from 'react';
 import {Image, StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
+import {useOnline} from '../context/ConnectivityContext';
 import {makeStyles} from '../context/ThemeContext';
 import {tint} from '../utils/theme';
 import {Icon} from './Icon';
@@ -14,7 +15,7 @@ interface Props {
   /** Leave it out where the text beside the picture says the same. */
   label?: string;
   fit?: 'cover' | 'contain';
-  /** Drawn when there is no picture or it fails to load. */
+  /** Drawn when there is no picture or it fails to load. Reconnecting tries again. */
   placeholder?: ReactNode;
   style?: StyleProp<ViewStyle>;
 }
@@ -29,8 +30,14 @@ export function Picture({
   style,
 }: Props): ReactElement {
   const styles = useStyles();
+  const online = useOnline();
   // Lists reuse a cell for other items, so the failure belongs to the address.
   const [failedUri, setFailedUri] = useState<string>();
+  useEffect(() => {
+    if (online) {
+      setFailedUri(undefined);
+    }
+  }, [online]);
   const shape = size ? [styles.thumbnail, {width: size, height: size}] : styles.square;
   return (
     <View style={[styles.frame, fill ? styles.filling : shape, style]}>

@@ -36,6 +36,8 @@ interface Props {
   pinned?: ReactNode;
   /** It is a list of radio rows, and opens at the one that is chosen. */
   picker?: boolean;
+  /** Takes the place of the content, and scrolls by itself. The sheet keeps its full height. */
+  list?: ReactElement;
   children?: ReactNode;
 }
 
@@ -84,6 +86,7 @@ function Panel({
   footer,
   pinned,
   picker,
+  list,
   children,
 }: Omit<Props, 'visible'>): ReactElement {
   const {t} = useTranslation();
@@ -111,7 +114,7 @@ function Panel({
         style={[
           styles.panel,
           dialog && styles.dialog,
-          !!pinned && styles.tall,
+          !!(pinned || list) && styles.tall,
           {marginTop: top + PADDING, paddingBottom: bottom + layout.gap, transform: [{translateY}]},
         ]}>
         <View {...(dialog ? {} : drag)} style={styles.head}>
@@ -124,19 +127,28 @@ function Panel({
           </View>
         </View>
         {pinned ? <View style={styles.content}>{pinned}</View> : null}
-        <ScrollView
-          ref={scroller}
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
-          onLayout={({nativeEvent}) => setRoom(nativeEvent.layout.height)}
-          onContentSizeChange={(_, height) => setLength(height)}
-          alwaysBounceVertical={false}>
-          <View ref={content} collapsable={false} style={styles.content}>
-            <ChoiceContext value={picker ? onChoice : null}>{children}</ChoiceContext>
-          </View>
-        </ScrollView>
+        {list ? (
+          <View style={styles.list}>{list}</View>
+        ) : (
+          <ScrollView
+            ref={scroller}
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            onLayout={({nativeEvent}) => setRoom(nativeEvent.layout.height)}
+            onContentSizeChange={(_, height) => setLength(height)}
+            alwaysBounceVertical={false}>
+            <View ref={content} collapsable={false} style={styles.content}>
+              <ChoiceContext value={picker ? onChoice : null}>{children}</ChoiceContext>
+            </View>
+          </ScrollView>
+        )}
         {footer ? (
-          <View style={[styles.content, styles.footer, length > room + 1 && styles.overContent]}>
+          <View
+            style={[
+              styles.content,
+              styles.footer,
+              (list || length > room + 1) && styles.overContent,
+            ]}>
             {footer}
           </View>
         ) : null}
@@ -174,6 +186,8 @@ const useStyles = makeStyles(({colors}) => ({
   },
   title: {flex: 1},
   content: {paddingHorizontal: PADDING, paddingBottom: layout.gap, gap: layout.gap},
+  // A list has margins of its own.
+  list: {flex: 1, marginHorizontal: PADDING - layout.gutter},
   footer: {flexDirection: 'row', paddingTop: 8},
   // Shows that the content goes on beneath the buttons.
   overContent: {boxShadow: `0 -1px 0 ${colors.border}`},

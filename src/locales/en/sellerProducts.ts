@@ -22,7 +22,6 @@ export const sellerProducts: typeof vi = {
   noneHint: 'All it takes is a few photos, a price and a stock count.',
   noneOnSale: 'You have nothing on sale yet',
   noneOnSaleHint: 'Publish a product first.',
-  more: 'Show more',
   noMatch: 'No products match',
   showAll: 'Show all products',
   deleteTitle: 'Delete this product?',

@@ -20,7 +20,6 @@ export const sellerProducts = {
   noneHint: 'Chỉ cần vài tấm ảnh, giá bán và số lượng trong kho.',
   noneOnSale: 'Xưởng chưa có sản phẩm đang bán',
   noneOnSaleHint: 'Hãy đăng bán một sản phẩm trước.',
-  more: 'Xem thêm',
   noMatch: 'Không có sản phẩm nào phù hợp',
   showAll: 'Xem tất cả sản phẩm',
   deleteTitle: 'Xóa sản phẩm này?',

@@ -1,6 +1,6 @@
 import {type ReactElement, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Image, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Carousel, type CarouselPanGesture} from 'react-native-reanimated-carousel';
 import {smallPicture} from '../../../../models/uploads';
 import {Badge, Picture, Touchable} from '../../../components';
@@ -62,7 +62,9 @@ export function Gallery({images}: {images: string[]}): ReactElement {
             onPress={() => dragged.current || setEnlarged(index)}>
             {/* The list's small copy is already here, and shows until the full one has loaded. */}
             <Picture uri={smallPicture(item)} style={frame} />
-            {index <= furthest && <Image source={{uri: item}} style={StyleSheet.absoluteFill} />}
+            {index <= furthest && (
+              <Picture uri={item} placeholder={<></>} style={[frame, styles.over]} />
+            )}
           </Touchable>
         )}
       />
@@ -85,5 +87,6 @@ export function Gallery({images}: {images: string[]}): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  over: {position: 'absolute', backgroundColor: 'transparent'},
   counter: {position: 'absolute', right: 0, bottom: 0, padding: layout.gap},
 });

@@ -33,6 +33,7 @@ export function ProductField({firstTitle}: {firstTitle?: string}): ReactElement 
       {open && (
         <ProductPicker
           title={t('ads.product')}
+          chosenId={field.value}
           onClose={() => setOpen(false)}
           renderRow={product => (
             <RadioRow

@@ -1,29 +1,39 @@
-import {Fragment, type ReactElement, type ReactNode, useState} from 'react';
+import {type ReactElement, type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {LONGEST_QUERY, type Product} from '../../../../../models/products';
-import {Button, EmptyState, itemsOf, QueryView, SearchBox, Sheet} from '../../../../components';
+import {EmptyState, PagedList, SearchBox, Sheet, Skeleton, Stack} from '../../../../components';
 import {useDebounced} from '../../../../hooks/useDebounced';
 import {useMyProductsInfiniteQuery} from '../../../../services/sellerProductsApi';
 
 interface Props {
   title: string;
-  renderRow: (product: Product) => ReactNode;
+  renderRow: (product: Product) => ReactElement;
+  chosenId?: string;
   footer?: ReactNode;
   onClose: () => void;
 }
 
+function RowSkeleton(): ReactElement {
+  return (
+    <Stack row>
+      <Skeleton width={48} height={48} radius={12} />
+      <Stack fill gap={10}>
+        <Skeleton width="85%" />
+        <Skeleton width="40%" />
+      </Stack>
+    </Stack>
+  );
+}
+
 /** A sheet that searches what the store has on sale. */
-export function ProductPicker({renderRow, ...sheet}: Props): ReactElement {
+export function ProductPicker({renderRow, chosenId, ...sheet}: Props): ReactElement {
   const {t} = useTranslation();
   const [typed, setTyped] = useState('');
   const q = useDebounced(typed.trim());
-  // The limit keeps it apart from the Products tab's list, whose far pages may be shelved.
-  const query = useMyProductsInfiniteQuery({q, status: 'active', limit: 20});
-  const products = itemsOf(query.currentData?.pages);
+  const query = useMyProductsInfiniteQuery({q, status: 'active'});
   return (
     <Sheet
       visible
-      picker
       {...sheet}
       pinned={
         <SearchBox
@@ -32,28 +42,23 @@ export function ProductPicker({renderRow, ...sheet}: Props): ReactElement {
           value={typed}
           onChangeText={setTyped}
         />
-      }>
-      <QueryView query={query}>
-        {() =>
-          products.length > 0 ? (
-            products.map(product => <Fragment key={product.id}>{renderRow(product)}</Fragment>)
-          ) : (
+      }
+      list={
+        <PagedList
+          key={q}
+          query={query}
+          renderItem={renderRow}
+          opensAt={chosenId}
+          skeleton={<RowSkeleton />}
+          empty={
             <EmptyState
               icon="tag-outline"
               title={t(q ? 'sellerProducts.noMatch' : 'sellerProducts.noneOnSale')}
               message={q ? undefined : t('sellerProducts.noneOnSaleHint')}
             />
-          )
-        }
-      </QueryView>
-      {query.hasNextPage && (
-        <Button
-          small
-          variant="link"
-          label={t('sellerProducts.more')}
-          onPress={() => query.fetchNextPage()}
+          }
         />
-      )}
-    </Sheet>
+      }
+    />
   );
 }
