@@ -130,6 +130,22 @@ test('one press takes off a filter or a picked range, and leaves the rest of the
   expect(lastQuery()).toEqual({q: 'tra', excerpt: '160'});
 });
 
+test('a sort hides accessories and says so, until all are asked for or the words change', async () => {
+  const {server, user, product} = openShop();
+  server.on(productsRoute, ({query}) =>
+    query.match === 'thing'
+      ? {items: [product], nextCursor: null, narrowed: true as const}
+      : {items: [{...product, title: 'Nắp ấm'}], nextCursor: null},
+  );
+  await renderApp(server, {user, link: 'search?q=am&sort=priceAsc'});
+  expect(screen.getByText('Ấm trà')).toBeOnTheScreen();
+  await press('Xem tất cả');
+  expect(screen.getByText('Nắp ấm')).toBeOnTheScreen();
+  expect(screen.queryByText(/Đã ẩn phụ kiện/)).toBeNull();
+  await fillIn(BOX, 'am tra');
+  expect(await screen.findByText(/Đã ẩn phụ kiện/)).toBeOnTheScreen();
+});
+
 test("a factory's name gives its goods, and is not corrected to other words", async () => {
   const {server, user, store, product} = openShop();
   const factory = {id: store.id, name: 'Lò Lam', logoUrl: store.logoUrl, province: 'Hà Nội'};

@@ -26,7 +26,7 @@ export function SearchScreen({route, navigation}: ScreenProps<'Search'>): ReactE
   const [text, setText] = useTypedQuery(filters.q ?? '', q =>
     navigation.setParams({q: q || undefined}),
   );
-  const {products, corrected, madeBy} = useResults(filters);
+  const {products, corrected, madeBy, showAll} = useResults(filters);
   // An ad would break the order of a list by price.
   const ads = useAds({...filters, q: corrected ?? filters.q}, filters.sort?.startsWith('price'));
 
@@ -101,6 +101,14 @@ export function SearchScreen({route, navigation}: ScreenProps<'Search'>): ReactE
                 style={styles.note}
               />
             ) : null}
+            {showAll && (
+              <Notice
+                icon="filter-outline"
+                text={t('catalogue.search.narrowed')}
+                action={{label: t('common.seeAll'), onPress: showAll}}
+                style={styles.note}
+              />
+            )}
             {madeBy ? (
               <View style={styles.note}>
                 <SectionHeading title={t('catalogue.search.madeBy', {name: madeBy})} />

@@ -1,5 +1,6 @@
 import {skipToken} from '@reduxjs/toolkit/query';
-import type {Product} from '../../../models/products';
+import {useState} from 'react';
+import type {Product, ProductQuery} from '../../../models/products';
 import type {PagedQuery} from '../../components/PagedList';
 import type {SearchFilters} from '../../navigations/routes';
 import {useProductsInfiniteQuery, useSearchHintsQuery} from '../../services/catalogueApi';
@@ -10,13 +11,27 @@ interface Results {
   corrected?: string;
   /** The factory whose goods these are. */
   madeBy?: string;
+  /** Present while a sort leaves out accessories and other loose matches. */
+  showAll?: () => void;
+}
+
+/** What the list leaves out: intimate goods until something is asked for, and accessories in a sort. */
+function limitsFor(
+  {q, category, sort = 'relevance'}: SearchFilters,
+  wantsAll: boolean,
+): Pick<ProductQuery, 'discreet' | 'match'> {
+  if (!q) {
+    return category ? {} : {discreet: 'true'};
+  }
+  return sort === 'relevance' || wantsAll ? {} : {match: 'thing'};
 }
 
 /** Words that name one factory and no product give its goods, and are not taken for a typo. */
 export function useResults(filters: SearchFilters): Results {
   const {q, ...narrowing} = filters;
+  const [widened, setWidened] = useState<string>();
   const products = usePastEmptyPages(
-    useProductsInfiniteQuery(q || filters.category ? filters : {...filters, discreet: 'true'}),
+    useProductsInfiniteQuery({...filters, ...limitsFor(filters, widened === q)}),
   );
   const first = products.currentData?.pages[0];
   const [named, another] = useSearchHintsQuery(q ? {q} : skipToken).currentData?.factories ?? [];
@@ -25,5 +40,9 @@ export function useResults(filters: SearchFilters): Results {
   const goods = useProductsInfiniteQuery(factory ? {...narrowing, storeId: factory.id} : skipToken);
   return factory
     ? {products: goods, madeBy: factory.name}
-    : {products, corrected: first?.correctedQuery};
+    : {
+        products,
+        corrected: first?.correctedQuery,
+        showAll: first?.narrowed && (() => setWidened(q)),
+      };
 }
