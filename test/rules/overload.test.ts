@@ -144,13 +144,20 @@ test('connections are accepted before a line moves, but cannot stop it', () => {
   expect(inside).toHaveLength(64);
 });
 
-test('four processes let an address pass its limit by at most a hundredth each, for a minute', () => {
+function fourProcesses(carry = (deliver: () => void): unknown => deliver()) {
   const hearers: ((note: any) => void)[] = [];
   const peers: Peers = (_, hear) => {
     hearers.push(hear);
-    return note => hearers.filter(other => other !== hear).forEach(other => other(note));
+    return note => carry(() => hearers.forEach(other => other !== hear && other(note)));
   };
-  const processes = [1, 2, 3, 4].map(() => limitRequests(3000, peers, 'requests'));
+  return [1, 2, 3, 4].map(() => limitRequests(3000, peers, 'requests'));
+}
+
+const passedBy = (count: (address: string) => number, requests: number) =>
+  Array.from({length: requests}, () => count('192.0.2.1')).filter(wait => !wait).length;
+
+test('four processes let an address pass its limit by at most a hundredth each, for a minute', () => {
+  const processes = fourProcesses();
   const passed = () =>
     Array.from({length: 5000}, (_, at) => processes[at % 4]('192.0.2.1')).filter(wait => !wait)
       .length;
@@ -160,6 +167,27 @@ test('four processes let an address pass its limit by at most a hundredth each, 
     expect(processes.map(count => count('192.0.2.2'))).toEqual([0, 0, 0, 0]);
     vi.advanceTimersByTime(MINUTE - SECOND);
     expect(processes[0]('192.0.2.1')).toBe(1);
+    vi.advanceTimersByTime(SECOND);
+  }
+});
+
+test('processes that first met an address at different times give it one limit, and one wait', () => {
+  const processes = fourProcesses();
+  const inTurn = (requests: number) =>
+    processes.map(count => {
+      vi.advanceTimersByTime(15 * SECOND);
+      return passedBy(count, requests);
+    });
+  inTurn(1);
+  expect(inTurn(3000)).toEqual([3000, 0, 0, 0]);
+  expect(processes.map(count => count('192.0.2.1'))).toEqual([15, 15, 15, 15]);
+  expect(inTurn(3000)).toEqual([3000, 0, 0, 0]);
+});
+
+test('an address that keeps just under its limit is never refused', () => {
+  const processes = fourProcesses(deliver => setTimeout(deliver, 20));
+  for (let second = 0; second < 180; second++) {
+    expect(processes.map(count => passedBy(count, 12))).toEqual([12, 12, 12, 12]);
     vi.advanceTimersByTime(SECOND);
   }
 });
