@@ -75,6 +75,8 @@ export async function createServer({
     queue: await openQueue<Jobs>(databaseOptions.url, Object.keys(workers), log),
     broadcast: await openBroadcast(databaseOptions.url, log),
   };
+  database.onLostEffects(context.broadcast.reportGap);
+  context.broadcast.onSilence(database.dropConnections);
 
   const http = await createHttp({
     log,
@@ -103,8 +105,10 @@ export async function createServer({
     startJobs: role => schedule.start(role === 'server' ? [expireSockets, refreshRooms] : all),
     runDueJobs: schedule.runAll,
     async close() {
-      await Promise.all([http.close(), schedule.stop()]);
-      await Promise.all([database.close(), context.queue.close(), context.broadcast.close()]);
+      await Promise.all([http.close(), schedule.stop(), rooms.close()]);
+      // Work whose client has left can still commit, and has news for the other servers.
+      await Promise.all([database.close(), context.queue.close()]);
+      await context.broadcast.close();
     },
   };
 }

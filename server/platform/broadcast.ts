@@ -2,11 +2,12 @@ import {EventEmitter} from 'node:events';
 import pg from 'pg';
 import type {Logger} from 'pino';
 import {SECOND} from '../../models/time';
-import {connectingTo, onceDatabaseAnswers, PATIENCE} from './connections';
+import {connectingTo, isUnanswered, onceDatabaseAnswers, PATIENCE} from './connections';
 import {newId} from './ids';
 
 const CHANNEL = 'broadcast';
 const GAP = 'gap';
+const SILENCE = 'silence';
 const PULSE = 'pulse';
 const GATHER_MS = 10;
 const PULSE_EVERY = 2 * SECOND;
@@ -25,7 +26,21 @@ export interface Broadcast<Message> {
   peers: Peers;
   /** Called once messages flow again after some may have been missed. */
   onGap(listener: () => void): void;
+  /** Says that some messages may never have been published. */
+  reportGap(): void;
+  /** Called when the database's host has stopped answering, which the pulse is the first to notice. */
+  onSilence(listener: () => void): void;
   close(): Promise<void>;
+}
+
+/** Those that use this database. A machine that has died leaves its connection, but no pulse. */
+export async function countProcesses(client: pg.Client): Promise<number> {
+  const {rows} = await client.query(
+    `SELECT FROM pg_stat_activity WHERE datname = current_database() AND application_name = $1
+      AND coalesce(state_change, now()) > now() - $2 * interval '1 ms'`,
+    [CHANNEL, PULSE_EVERY * MOST_PULSES_MISSED],
+  );
+  return rows.length;
 }
 
 export async function openBroadcast<Message>(
@@ -68,6 +83,9 @@ export async function openBroadcast<Message>(
       .query('SELECT pg_notify($1, payload) FROM unnest($2::text[]) payload', [CHANNEL, payloads])
       .catch(err => {
         log.warn({err}, 'Messages did not reach the other servers');
+        if (isUnanswered(err)) {
+          topics.emit(SILENCE);
+        }
         return used.end(); // The next connection tells them so.
       });
   }
@@ -90,9 +108,16 @@ export async function openBroadcast<Message>(
 
   // A process that dies takes its last messages with it, so silence without a goodbye is a gap.
   const pulsesMissed = new Map<string, number>();
-  const sendPulse = peers<{from: string; isLast: boolean}>(PULSE, ({from, isLast}) =>
-    isLast ? pulsesMissed.delete(from) : pulsesMissed.set(from, 0),
-  );
+  const sendPulse = peers<{from: string; isLast: boolean}>(PULSE, ({from, isLast}) => {
+    if (isLast) {
+      return pulsesMissed.delete(from);
+    }
+    // A newcomer would not miss a process that it had never heard.
+    if (!pulsesMissed.has(from) && !closed) {
+      sendPulse({from: self, isLast: false});
+    }
+    return pulsesMissed.set(from, 0);
+  });
   function takePulses(): void {
     sendPulse({from: self, isLast: false});
     for (const [peer, missed] of isListening ? pulsesMissed : []) {
@@ -144,6 +169,14 @@ export async function openBroadcast<Message>(
     },
     peers,
     onGap: listener => topics.on(GAP, listener),
+    // Reconnecting tells everyone once the database answers, and only once for many reports.
+    reportGap() {
+      if (isListening) {
+        isListening = false;
+        void client.end();
+      }
+    },
+    onSilence: listener => topics.on(SILENCE, listener),
     async close() {
       closed = true;
       clearInterval(pulse);

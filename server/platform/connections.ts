@@ -32,6 +32,11 @@ export function isOutage(error: unknown): boolean {
     : NETWORK_CODES.test(code) || LOST.test(error.message);
 }
 
+/** Whether a statement outlasted its `query_timeout`. */
+export function isUnanswered(error: unknown): boolean {
+  return error instanceof Error && error.message === 'Query read timeout';
+}
+
 /** A process that starts during an outage waits it out. A wrong password still stops it. */
 export async function onceDatabaseAnswers<T>(log: Logger, open: () => Promise<T>): Promise<T> {
   for (;;) {

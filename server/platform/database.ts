@@ -2,6 +2,7 @@ import pg from 'pg';
 import type {Logger} from 'pino';
 import sql, {type Sql} from 'sql-template-tag';
 import type {Clock} from './clock';
+import {isOutage} from './connections';
 import {gatherStatements} from './lookUps';
 import {type DatabaseOptions, openPool, type Pool} from './pool';
 import {type Outcome, runStatement, type Statement} from './preparedQuery';
@@ -29,10 +30,13 @@ interface Statements extends Queries {
   lookUps: Queries;
 }
 
-export interface Database extends Statements, Pick<Pool, 'isBusy' | 'load' | 'close'> {
+export interface Database
+  extends Statements, Pick<Pool, 'isBusy' | 'load' | 'dropConnections' | 'close'> {
   transaction: Transact;
   /** The same, for a request that only reads. They do not wait behind a crowd of buyers. */
   forReaders: Statements;
+  /** Called when a commit got no answer, so that it may have happened without its `afterCommit`s. */
+  onLostEffects(listener: () => void): void;
 }
 
 function statementsOver(lend: Pool['forStatement']): Statements {
@@ -46,6 +50,7 @@ async function runTransaction<T>(
   client: pg.PoolClient,
   now: Date,
   work: (tx: Transaction) => Promise<T>,
+  reportLostEffects: () => void,
 ): Promise<{result: T; effects: (() => void)[]}> {
   const effects: (() => void)[] = [];
   // One that succeeds is let go with its rows, so reading through a cursor holds only one page.
@@ -68,7 +73,11 @@ async function runTransaction<T>(
   const end = async (ending: Sql): Promise<void> => {
     const ended = execute(ending);
     open = false;
-    await Promise.allSettled([ended]);
+    await ended.catch(error => {
+      if (!failed && effects.length > 0 && isOutage(error)) {
+        reportLostEffects();
+      }
+    });
     await Promise.all(unconfirmed);
   };
 
@@ -90,11 +99,12 @@ async function runTransaction<T>(
 
 export function openDatabase(options: DatabaseOptions, clock: Clock, log: Logger): Database {
   const {forStatement, forReader, forTransaction, ...pool} = openPool(options, log);
+  let reportLostEffects = (): void => {};
 
   async function transact<T>(work: (tx: Transaction) => Promise<T>, tries: number): Promise<T> {
     try {
       const {result, effects} = await forTransaction(client =>
-        runTransaction(client, clock.now(), async tx => work(tx)),
+        runTransaction(client, clock.now(), async tx => work(tx), reportLostEffects),
       );
       effects.forEach(effect => effect());
       return result;
@@ -111,6 +121,7 @@ export function openDatabase(options: DatabaseOptions, clock: Clock, log: Logger
     ...statementsOver(forStatement),
     forReaders: statementsOver(forReader),
     transaction: work => transact(work, MOST_TRIES),
+    onLostEffects: listener => (reportLostEffects = listener),
     ...pool,
   };
 }

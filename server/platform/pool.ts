@@ -31,6 +31,8 @@ export interface Pool {
   /** Whether enough waits already that a new request had better not begin. */
   isBusy(writes: boolean): boolean;
   load(): {open: number; idle: number; waiting: number};
+  /** For when their host has gone silent. The work on them fails, and new ones are opened. */
+  dropConnections(): void;
   close(): Promise<void>;
 }
 
@@ -72,9 +74,10 @@ export function openPool({url, connections}: DatabaseOptions, log: Logger): Pool
   });
 
   // A host that vanishes leaves its connections silent for many minutes, even once another has its address.
+  const dropConnections = (): void => sockets.forEach(socket => socket.destroy());
   const watch = setInterval(() => {
     if (everyone.stalledMs >= DEAD_AFTER) {
-      sockets.forEach(socket => socket.destroy());
+      dropConnections();
     }
   }, SECOND).unref();
 
@@ -111,6 +114,7 @@ export function openPool({url, connections}: DatabaseOptions, log: Logger): Pool
       idle: pool.idleCount,
       waiting: everyone.waiting + transactions.waiting,
     }),
+    dropConnections,
     close() {
       clearInterval(watch);
       return pool.end();

@@ -12,11 +12,14 @@ type Audience = Pick<LiveSummary, 'viewers' | 'peakViewers' | 'comments'>;
 type Sale = LiveSummary['latestOrders'][number] & Pick<LiveSummary, 'orders' | 'revenueVnd'>;
 
 function readAudience(db: Queries, liveId: string): Promise<Audience> {
+  // Two servers can count one viewer, as when the first has just died.
   return db.one(sql`
-    SELECT l.peak_viewers,
-      (SELECT count(*) FROM live_viewers WHERE live_id = l.id AND user_id <> s.owner_id) AS viewers,
+    SELECT least(l.peak_viewers, came.viewers) AS peak_viewers, came.viewers,
       (SELECT count(*) FROM live_comments WHERE live_id = l.id AND NOT hidden) AS comments
-    FROM lives l JOIN stores s ON s.id = l.store_id WHERE l.id = ${liveId}`);
+    FROM lives l JOIN stores s ON s.id = l.store_id,
+    LATERAL (
+      SELECT count(*) AS viewers FROM live_viewers WHERE live_id = l.id AND user_id <> s.owner_id) came
+    WHERE l.id = ${liveId}`);
 }
 
 /**

@@ -1,3 +1,4 @@
+import limitConcurrency from 'p-limit';
 import type {Language} from '../../models/language';
 import type {LiveFrame} from '../../models/liveComments';
 import {Refusal} from '../../models/refusals';
@@ -17,6 +18,8 @@ export interface Rooms {
   admit(listener: Listener, language: Language, hearsAll: boolean): (frame: LiveFrame) => void;
   /** Counts this process's viewers, and tells each room what has changed. */
   refresh(): Promise<void>;
+  /** Takes this process's viewers off the count, since they are about to join through another. */
+  close(): Promise<void>;
 }
 
 function countViewers({members}: Room): number {
@@ -102,12 +105,19 @@ export function openRooms(context: Context): Rooms {
     };
   };
 
-  async function refresh(): Promise<void> {
-    if (rooms.size === 0) {
-      return;
+  // One at a time, so that an older count is never saved over a newer.
+  const inTurn = limitConcurrency(1);
+  async function saveCounts(count: (room: Room) => number): Promise<Map<string, number>> {
+    const counts = new Map([...rooms].map(([liveId, room]) => [liveId, count(room)]));
+    if (counts.size > 0) {
+      const until = later(clock.now(), COUNT_STANDS_FOR);
+      await inTurn(savePresence, database, processId, counts, until);
     }
-    const counts = new Map([...rooms].map(([liveId, room]) => [liveId, countViewers(room)]));
-    await savePresence(database, processId, counts, later(clock.now(), COUNT_STANDS_FOR));
+    return counts;
+  }
+
+  async function refresh(): Promise<void> {
+    const counts = await saveCounts(countViewers);
     for (const [liveId, room] of rooms) {
       if (room.isHeard()) {
         await room.refresh();
@@ -118,5 +128,9 @@ export function openRooms(context: Context): Rooms {
     }
   }
 
-  return {admit, refresh};
+  async function close(): Promise<void> {
+    await saveCounts(() => 0).catch(err => log.warn({err}, 'Viewers were left on the count'));
+  }
+
+  return {admit, refresh, close};
 }

@@ -35,6 +35,8 @@ interface Connection {
   socket: WebSocket;
   sessionId: string;
   expiresAt: number;
+  /** Until its session is found, it may hold a token that was signed out, and is told nothing. */
+  isGreeted: boolean;
   answeredPing: boolean;
 }
 
@@ -72,11 +74,11 @@ export async function mountSocket(
   });
 
   // A sign-out may be among what this socket has not heard.
-  async function greet({socket, sessionId}: Connection): Promise<void> {
+  async function greet(connection: Connection): Promise<void> {
+    const {socket, sessionId} = connection;
     try {
-      return (await findUserOfSession(database, sessionId))
-        ? send(socket, {type: 'ready'})
-        : socket.close(SOCKET_SIGNED_OUT);
+      connection.isGreeted = (await findUserOfSession(database, sessionId)) !== undefined;
+      return connection.isGreeted ? send(socket, {type: 'ready'}) : socket.close(SOCKET_SIGNED_OUT);
     } catch (err) {
       log.warn({err}, "A socket's session could not be checked");
       socket.close(TRY_AGAIN);
@@ -109,28 +111,24 @@ export async function mountSocket(
       return socket.close(TRY_AGAIN, TOO_MANY);
     }
 
-    const connection = {
+    const connection: Connection = {
       id: newId(),
       earlier: own.size,
       socket,
       sessionId: claims.sid,
       expiresAt: claims.exp * SECOND,
+      isGreeted: false,
       answeredPing: true,
     };
     byUser.set(claims.sub, own.add(connection));
     tellOthers({userId: claims.sub, asker: connection.id});
     const subscriptions = [
-      broadcast.listen(userTopic(claims.sub), message => send(socket, message[language])),
+      broadcast.listen(
+        userTopic(claims.sub),
+        message => connection.isGreeted && send(socket, message[language]),
+      ),
       broadcast.listen(sessionTopic(claims.sid), () => socket.close(SOCKET_SIGNED_OUT)),
     ];
-    const takeChat = takeChatFrames({...context, language}, token, event => send(socket, event));
-    const takeLive = rooms.admit({socket, userId: claims.sub}, language, lives === 'all');
-    socket.on('message', data => {
-      const frame = readFrame(data);
-      const forRoom = liveFrameSchema.safeParse(frame).data;
-      // Chat refuses whatever is meant for neither.
-      return forRoom ? takeLive(forRoom) : takeChat(frame);
-    });
     socket.on('pong', () => (connection.answeredPing = true));
     socket.once('close', () => {
       subscriptions.forEach(stop => stop());
@@ -140,7 +138,21 @@ export async function mountSocket(
       }
     });
 
-    return greet(connection);
+    // Frames that are sent early wait unread.
+    socket.pause();
+    await greet(connection);
+    socket.resume();
+    if (socket.readyState !== socket.OPEN) {
+      return;
+    }
+    const takeChat = takeChatFrames({...context, language}, token, event => send(socket, event));
+    const takeLive = rooms.admit({socket, userId: claims.sub}, language, lives === 'all');
+    socket.on('message', data => {
+      const frame = readFrame(data);
+      const forRoom = liveFrameSchema.safeParse(frame).data;
+      // Chat refuses whatever is meant for neither.
+      return forRoom ? takeLive(forRoom) : takeChat(frame);
+    });
   });
 
   const heartbeat = setInterval(() => {

@@ -1,16 +1,21 @@
 import {pino} from 'pino';
 import {afterAll, afterEach, expect, onTestFinished, test, vi} from 'vitest';
+import {testSignInRoute} from '../../dev/contracts/logins';
 import {withConnection} from '../../dev/server/postgres';
 import {startDevServer} from '../../dev/server/startDevServer';
+import {signOutRoute} from '../../models/accounts';
 import {addToCartRoute} from '../../models/cart';
 import {placeOrderRoute, quoteRoute} from '../../models/checkout';
+import {cancelOrderRoute} from '../../models/orders';
 import {productRoute} from '../../models/products';
+import {SOCKET_SIGNED_OUT} from '../../models/socket';
 import {SECOND} from '../../models/time';
 import {bankWebhookRoute} from '../../models/webhooks';
 import {openBroadcast} from '../../server/platform/broadcast';
 import {systemClock} from '../../server/platform/clock';
 import {openDatabase, sql} from '../../server/platform/database';
 import {Unavailable} from '../../server/platform/Unavailable';
+import {push, userTopic} from '../../server/usecases/steps/announce';
 import {Client, type Reply} from '../support/Client';
 import {openDatabaseLink} from '../support/databaseLink';
 import {migratedDatabaseUrl} from '../support/databases';
@@ -18,9 +23,12 @@ import {openMarket} from '../support/market';
 import {during} from '../support/outages';
 import {lineOf} from '../support/people';
 import {tally, times} from '../support/races';
-import {listenAs} from '../support/sockets';
+import {newPhone} from '../support/samples';
+import {dial, listenAs} from '../support/sockets';
+import {onAir} from '../support/streams';
 
 const PATIENCE = {timeout: 20_000, interval: 20};
+const message = {type: 'return.event', returnId: '', orderId: '', code: 'requested'} as const;
 const log = pino({level: 'silent'});
 
 const market = await openMarket();
@@ -78,6 +86,66 @@ test('a checkout cut off by an outage gets 503, and its repeat makes the one ord
   await line.hears({type: 'ready'});
   await seller.accept(body.orders[0]);
   await line.hears({code: 'accepted'});
+});
+
+test('a change whose commit got no answer is followed by a call to refetch', async () => {
+  const buyer = await market.buyer();
+  const {id} = await buyer.order(product);
+  const line = await listenAs(seller);
+  const phone = new Client(distant.url, buyer.accessToken);
+  link.loseCommit();
+  expect(await phone.call(cancelOrderRoute, {id}, {key: 'once'})).toMatchObject({
+    status: 'cancelled',
+  });
+  await line.hears({type: 'ready'});
+});
+
+test('a signed-out token hears nothing while its session waits to be checked', async () => {
+  const {accessToken, refreshToken, user} = await market.guest.call(testSignInRoute, {
+    phone: newPhone(),
+  });
+  const live = await onAir(seller, []);
+  await market.guest.call(signOutRoute, {refreshToken});
+  const line = await holding('LOCK TABLE sessions', async () => {
+    const unchecked = dial(`${market.url}/ws?token=${accessToken}`);
+    await new Promise(opened => (unchecked.socket.onopen = opened));
+    unchecked.socket.send(JSON.stringify({type: 'live.join', liveId: live.id}));
+    await expect.poll(waitingOnLocks, PATIENCE).toBe(1);
+    market.server.context.broadcast.publish(userTopic(user.id), {vi: message, en: message});
+    return unchecked;
+  });
+  expect(await line.closed).toBe(SOCKET_SIGNED_OUT);
+  expect(line.messages).toEqual([]);
+});
+
+test('a frame that is sent before the greeting is answered after it', async () => {
+  const line = await holding('LOCK TABLE sessions', async () => {
+    const early = dial(`${market.url}/ws?token=${seller.accessToken}`);
+    await new Promise(opened => (early.socket.onopen = opened));
+    early.socket.send('{broken');
+    await expect.poll(waitingOnLocks, PATIENCE).toBe(1);
+    return early;
+  });
+  await line.hears({type: 'chat.refused'});
+  expect(line.messages.map(({type}) => type)).toEqual(['ready', 'chat.refused']);
+});
+
+test('a server that is stopping still tells the others of work whose client has left', async () => {
+  const line = await listenAs(seller);
+  const {context, close} = await startDevServer({databaseUrl: market.databaseUrl, connections: 1});
+  const closingPool = vi.spyOn(context.database, 'close');
+  const {stopped} = await holding('SELECT pg_advisory_xact_lock(2)', async () => {
+    const working = context.database.transaction(async tx => {
+      await tx.run(sql`SELECT pg_advisory_xact_lock(2)`);
+      push(context, tx, userTopic(seller.id), () => message);
+    });
+    await expect.poll(waitingOnLocks, PATIENCE).toBe(1);
+    const stopping = close();
+    await expect.poll(() => closingPool, PATIENCE).toHaveBeenCalled();
+    return {stopped: Promise.all([working, stopping])};
+  });
+  await stopped;
+  await line.hears(message);
 });
 
 test('a crowd that waits for one product leaves connections for browsing', async () => {
@@ -211,6 +279,26 @@ test('connections to a host that has gone silent are dropped, and new ones serve
   expect(await ask()).toBe(1);
 });
 
+test('a silent connection is dropped even when nobody waits for it, as on a worker', async () => {
+  vi.useFakeTimers({
+    toFake: ['setInterval', 'clearInterval', 'setTimeout', 'clearTimeout'],
+    shouldAdvanceTime: true,
+  });
+  const own = await openDatabaseLink(await migratedDatabaseUrl());
+  const {context, close} = await startDevServer({databaseUrl: own.url, log});
+  const ask = () => context.database.run(sql`SELECT`);
+  await ask();
+
+  own.silence();
+  const failed = vi.fn();
+  ask().catch(failed);
+  await vi.advanceTimersByTimeAsync(12.1 * SECOND);
+  await expect.poll(() => failed, PATIENCE).toHaveBeenCalledWith(expect.any(Unavailable));
+  expect(await ask()).toBe(1);
+  own.cut();
+  await close();
+});
+
 test('a process that starts during an outage waits for the database', async () => {
   const own = await openDatabaseLink(market.databaseUrl);
   own.cut();
@@ -221,21 +309,25 @@ test('a process that starts during an outage waits for the database', async () =
 });
 
 test.each([
-  ['dies', 1],
-  ['says goodbye', 0],
-])('when another process %s, there are %i gaps to tell of', async (how, expected) => {
+  ['younger', 'dies', 1],
+  ['older', 'dies', 1],
+  ['older', 'says goodbye', 0],
+])('when a process that is %s %s, there are %i gaps to tell of', async (age, how, expected) => {
   vi.useFakeTimers({toFake: ['setInterval', 'clearInterval']});
   const elsewhere = await migratedDatabaseUrl();
   const own = await openDatabaseLink(elsewhere);
+  const early = age === 'older' ? await openBroadcast<string>(own.url, log) : undefined;
+  await new Promise(sent => setTimeout(sent, 50));
   const survivor = await openBroadcast<string>(elsewhere, log);
-  const other = await openBroadcast<string>(own.url, log);
+  const other = early ?? (await openBroadcast<string>(own.url, log));
   const onGap = vi.fn();
   survivor.onGap(onGap);
-  const flush = (from: typeof other) =>
+  const flush = (from: typeof other, to = survivor) =>
     new Promise(heard => {
-      survivor.listen('marker', heard);
+      to.listen('marker', heard);
       from.publish('marker', '');
     });
+  await flush(survivor, other);
   await flush(other);
 
   if (how === 'dies') {

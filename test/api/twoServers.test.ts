@@ -5,8 +5,10 @@ import {startDevServer} from '../../dev/server/startDevServer';
 import {testSignInRoute} from '../../dev/contracts/logins';
 import {meRoute, requestCodeRoute, signOutRoute} from '../../models/accounts';
 import {placeOrderRoute} from '../../models/checkout';
+import {liveRoute, myLiveRoute} from '../../models/lives';
 import {categoriesRoute} from '../../models/products';
 import {bankWebhookRoute} from '../../models/webhooks';
+import {openBroadcast} from '../../server/platform/broadcast';
 import {migrate} from '../../server/platform/migrate';
 import {openQueue} from '../../server/platform/queue';
 import {setEmail} from '../../server/records/users';
@@ -17,6 +19,8 @@ import {lineOf} from '../support/people';
 import {collide, tally, times} from '../support/races';
 import {newPhone} from '../support/samples';
 import {dial, listenAs} from '../support/sockets';
+import {joined, onAir} from '../support/streams';
+import {rowsAt} from '../support/upgrades';
 
 const limits = {requestsPerMinute: 1_000_000, codesPerHour: 3};
 const market = await openMarket({limits});
@@ -34,6 +38,26 @@ test('processes that start together on an empty database all set it up', async (
   const queues = await times(4, () => openQueue(url, ['one', 'two', 'three'], log));
   expect(queues).toHaveLength(4);
   await Promise.all(queues.map(queue => queue.close()));
+});
+
+test('a database is not upgraded under a server that runs, nor opened by an earlier release', async () => {
+  const url = await migratedDatabaseUrl();
+  const running = await openBroadcast(url, pino({level: 'error'}));
+  await migrate(url);
+  const [{name}] = await rowsAt(
+    url,
+    'DELETE FROM migrations WHERE id = (SELECT max(id) FROM migrations) RETURNING name',
+  );
+  await expect(migrate(url)).rejects.toThrow('Stop every server and worker (1 running)');
+  await running.close();
+
+  await rowsAt(
+    url,
+    `INSERT INTO migrations (name, run_on) VALUES ('${name}', now()), ('999_next', now())`,
+  );
+  await expect(migrate(url)).rejects.toThrow(
+    'A later release has upgraded this database (999_next)',
+  );
 });
 
 test('requests on both count towards one limit, and webhooks towards their own', async () => {
@@ -82,6 +106,29 @@ test('of sockets opened at once on both, only those past the limit are closed', 
     expect(await dial(`${url}/ws?token=${accessToken}`).closed).toBe(1013);
   }
   expect(closed).toEqual(Array(16).fill(1013));
+});
+
+test('a viewer whose server stops is counted once on the next', async () => {
+  const leaving = await startDevServer({databaseUrl: market.databaseUrl, connections: 2});
+  const [viewer, live] = [await market.newcomer(), await onAir(await market.seller(), [])];
+  await joined({url: leaving.url, accessToken: viewer.accessToken}, live);
+  await leaving.runDueJobs();
+  expect(await viewer.call(liveRoute, {id: live.id})).toMatchObject({viewers: 1});
+
+  await leaving.close();
+  await joined(viewer, live);
+  await market.server.runDueJobs();
+  expect(await viewer.call(liveRoute, {id: live.id})).toMatchObject({viewers: 1});
+});
+
+test("a viewer whom two servers count does not raise a stream's peak above its audience", async () => {
+  const [{accessToken}, {id}] = [await market.newcomer(), await onAir(seller, [])];
+  await times(2, at => joined({url: urls[at], accessToken}, {id}));
+  for (const server of [market.server, second, market.server]) {
+    await server.runDueJobs();
+  }
+  const {summary} = await seller.call(myLiveRoute, {id});
+  expect(summary).toMatchObject({viewers: 1, peakViewers: 1});
 });
 
 test('a token that was signed out on one is refused by the other at once', async () => {

@@ -8,7 +8,7 @@ export async function openDatabaseLink(databaseUrl: string) {
   const {host, port} = new pg.Client(databaseUrl);
   const target = host.startsWith('/') ? {path: `${host}/.s.PGSQL.${port}`} : {host, port};
   const sockets = new Set<Socket>();
-  const state = {isCut: false, refused: 0};
+  const state = {isCut: false, refused: 0, losesCommit: false};
 
   const relay = createServer(near => {
     if (state.isCut) {
@@ -16,6 +16,12 @@ export async function openDatabaseLink(databaseUrl: string) {
       return near.resetAndDestroy();
     }
     const far = connect(target);
+    far.on('data', answer => {
+      if (state.losesCommit && answer.includes('COMMIT\0')) {
+        state.losesCommit = false;
+        near.destroy();
+      }
+    });
     for (const [from, to] of [
       [near, far],
       [far, near],
@@ -38,6 +44,8 @@ export async function openDatabaseLink(databaseUrl: string) {
       sockets.forEach(socket => socket.destroy());
     },
     mend: () => (state.isCut = false),
+    /** The next commit happens, and its connection breaks in place of the answer. */
+    loseCommit: () => (state.losesCommit = true),
     /** Open connections carry nothing more, though new ones work. */
     silence: () => sockets.forEach(socket => socket.unpipe()),
   };
