@@ -9,6 +9,8 @@ import {httpPoster} from './httpClient';
 
 const LARGEST_CLOCK_GAP = 5 * MINUTE;
 const TIME_OUT = 5 * SECOND;
+// With the call itself, that is as long as the app waits.
+const TIME_OUTS_IN_LINE = 2;
 
 export interface PartnerLink {
   url: string;
@@ -56,43 +58,57 @@ export function isSignedAndFresh(
 
 const post = httpPoster({connectTimeout: TIME_OUT});
 
-// One for each partner, so that one that hangs holds a bounded number of our sockets.
-const lines = new Map<string, WaitingLine>();
+interface Traffic {
+  line: WaitingLine;
+  answeredAt: number;
+}
 
-function lineTo(url: string): WaitingLine {
-  const line =
-    lines.get(url) ?? new WaitingLine({name: 'a partner', places: 128, patienceMs: TIME_OUT});
-  lines.set(url, line);
-  return line;
+// A line for each partner, so that one that hangs holds a bounded number of our sockets.
+const traffic = new Map<string, Traffic>();
+
+function trafficTo(url: string): Traffic {
+  const known = traffic.get(url) ?? {
+    line: new WaitingLine({name: 'a partner', places: 128, patienceMs: TIME_OUT}),
+    answeredAt: 0,
+  };
+  traffic.set(url, known);
+  return known;
 }
 
 /** Rejects unless the partner answers 200 in time, with a body of the expected shape. */
-export async function callPartner<Answer extends z.ZodType>(
+export function callPartner<Answer extends z.ZodType>(
   {url, secret, clock, timeoutMs = TIME_OUT}: PartnerLink,
   operation: string,
   payload: object,
   answer: Answer,
 ): Promise<z.output<Answer>> {
-  // `AbortSignal.timeout` would keep each call's timer for the whole time, however soon it ends.
-  const deadline = new AbortController();
-  const {signal} = deadline;
-  const timer = setTimeout(
-    () => deadline.abort(new Error(`The partner did not answer ${operation} in time.`)),
-    timeoutMs,
-  );
-  try {
-    return await lineTo(url).run(async () => {
-      signal.throwIfAborted();
+  const partner = trafficTo(url);
+  const askedAt = performance.now();
+  const tooLate = (): Error => new Error(`The partner did not answer ${operation} in time.`);
+
+  return partner.line.run(async () => {
+    // A wait behind calls that were answered is our crowd's doing, and leaves the partner its time.
+    const now = performance.now();
+    const msLeft = Math.max(askedAt, partner.answeredAt) + timeoutMs - now;
+    if (msLeft <= 0 || now - askedAt > timeoutMs * TIME_OUTS_IN_LINE) {
+      throw tooLate();
+    }
+    // `AbortSignal.timeout` would keep each call's timer for the whole time, however soon it ends.
+    const deadline = new AbortController();
+    const timer = setTimeout(() => deadline.abort(tooLate()), Math.ceil(msLeft));
+    try {
       const body = JSON.stringify(payload);
       const headers = signedHeaders(secret, clock.now(), {operation, body});
-      const response = await post(`${url}/${operation}`, {headers, body, signal});
+      const response = await post(`${url}/${operation}`, {headers, body, signal: deadline.signal});
       if (response.statusCode !== 200) {
         await response.body.dump();
         throw new Error(`The partner answered ${operation} with status ${response.statusCode}.`);
       }
-      return answer.parse(await response.body.json());
-    });
-  } finally {
-    clearTimeout(timer);
-  }
+      const answered = answer.parse(await response.body.json());
+      partner.answeredAt = performance.now();
+      return answered;
+    } finally {
+      clearTimeout(timer);
+    }
+  });
 }

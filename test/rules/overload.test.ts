@@ -1,8 +1,12 @@
 import Fastify from 'fastify';
 import {pino} from 'pino';
 import {afterEach, beforeEach, expect, onTestFinished, test, vi} from 'vitest';
+import {z} from 'zod';
+import {startPartner} from '../../dev/standIns/signedPartner';
 import {MINUTE, SECOND} from '../../models/time';
+import {callPartner} from '../../server/partners/signedHttp';
 import type {Peers} from '../../server/platform/broadcast';
+import {systemClock as clock} from '../../server/platform/clock';
 import {Door, type Kind, overloaded} from '../../server/platform/http/Door';
 import {sendFailure} from '../../server/platform/http/failures';
 import {limitRequests} from '../../server/platform/http/requestLimit';
@@ -58,6 +62,49 @@ test('a full line takes no more', async () => {
   const line = new WaitingLine({...rules, mostWaiting: 1});
   [1, 2, 3].forEach(() => line.run(taking(100)));
   await expect(line.run(taking(100))).rejects.toThrow(Unavailable);
+});
+
+/** A crowd calls a partner that answers only when it is let. */
+async function callInCrowd(size: number) {
+  vi.useRealTimers();
+  vi.useFakeTimers({toFake: ['setTimeout', 'clearTimeout', 'performance']});
+  const held: (() => void)[] = [];
+  const partner = await startPartner(
+    {secret: 'secret', clock, database: undefined, serverUrl: '', isDown: () => false},
+    {quote: () => new Promise<object>(answer => held.push(() => answer({})))},
+  );
+  onTestFinished(partner.close);
+  const ended = {answered: 0, failed: 0};
+  for (let at = 0; at < size; at++) {
+    callPartner(partner.link, 'quote', {}, z.object({})).then(
+      () => ended.answered++,
+      () => ended.failed++,
+    );
+  }
+  async function until(isSo: () => boolean) {
+    while (!isSo()) {
+      await new Promise(setImmediate);
+    }
+  }
+  return {held, ended, until, isOver: () => ended.answered + ended.failed === size};
+}
+
+test('a crowd waits up to 10 s for a partner that keeps answering', async () => {
+  const {held, ended, until, isOver} = await callInCrowd(4 * 128);
+  while (!isOver()) {
+    await until(() => held.length === 128 || isOver());
+    vi.advanceTimersByTime(4 * SECOND);
+    held.splice(0).forEach(answer => answer());
+  }
+  expect(ended).toEqual({answered: 3 * 128, failed: 128});
+});
+
+test('a crowd waits 5 s in all for a partner that hangs', async () => {
+  const {held, ended, until, isOver} = await callInCrowd(3 * 128);
+  await until(() => held.length === 128);
+  vi.advanceTimersByTime(5 * SECOND);
+  await until(isOver);
+  expect([ended.failed, held.length]).toEqual([3 * 128, 128]);
 });
 
 function openDoor() {
