@@ -16,8 +16,10 @@ export async function openDatabaseLink(databaseUrl: string) {
       return near.resetAndDestroy();
     }
     const far = connect(target);
+    let isQueue = false;
+    near.once('data', greeting => (isQueue = greeting.includes('pgboss')));
     far.on('data', answer => {
-      if (state.losesCommit && answer.includes('COMMIT\0')) {
+      if (state.losesCommit && !isQueue && answer.includes('COMMIT\0')) {
         state.losesCommit = false;
         near.destroy();
       }
