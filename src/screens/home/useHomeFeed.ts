@@ -1,4 +1,5 @@
 import {skipToken} from '@reduxjs/toolkit/query';
+import {useState} from 'react';
 import type {Product} from '../../../models/products';
 import type {PagedQuery} from '../../components/PagedList';
 import {useOnline} from '../../context/ConnectivityContext';
@@ -15,11 +16,20 @@ export function useHomeFeed(): Feed {
   const suggestions = useSuggestionsInfiniteQuery(useUser() ? {} : skipToken);
   const pages = suggestions.currentData?.pages ?? [];
   const down = online && !!suggestions.error && !suggestions.isFetchNextPageError;
-  const suggested = !down && pages.some(page => page.items.length > 0);
+  const canSuggest = !down && pages.some(page => page.items.length > 0);
+  const [suggested, setSuggested] = useState(canSuggest);
   const newest = usePastEmptyPages(
     useProductsInfiniteQuery(suggested ? skipToken : {sort: 'newest', discreet: 'true'}),
   );
-  // Someone who has scrolled past the first page keeps their place.
+  const shown = suggested ? suggestions : newest;
+  // Someone who has scrolled past the first page keeps their list and place, until they refresh.
+  if (suggested !== canSuggest && (shown.currentData?.pages.length ?? 0) <= 1) {
+    setSuggested(canSuggest);
+  }
   useRefetchOnReturn({...suggestions, refetch: () => pages.length > 1 || suggestions.refetch()});
-  return {...(suggested ? suggestions : newest), suggested};
+  function refetch(): unknown {
+    setSuggested(canSuggest);
+    return shown.refetch();
+  }
+  return {...shown, suggested, refetch};
 }
