@@ -82,6 +82,7 @@ const problems = {
   belowYearlyPrice: {vi: 'Tối thiểu 360.000 ₫ cho mỗi năm', en: 'At least 360.000 ₫ for each year'},
   unnamedVariant: {vi: 'Hãy đặt tên cho từng phân loại', en: 'Give each option a name'},
   notYourUpload: {vi: 'Hãy tải ảnh này lên lại', en: 'Upload this picture again'},
+  noneLeft: {vi: 'Trong kho đã hết hàng', en: 'None left in stock'},
   onlyLeft: {vi: 'Chỉ còn {stock} trong kho', en: 'Only {stock} left in stock'},
   pastDay: {vi: 'Ngày này đã qua', en: 'This day has passed'},
   endsBeforeStart: {vi: 'Không thể trước ngày bắt đầu', en: 'This is before the first day'},
@@ -104,6 +105,10 @@ export function reporting(
   path?: PropertyKey[],
 ): {params: {problem: ProblemCode}; path?: PropertyKey[]} {
   return {params: {problem}, path};
+}
+
+export function shortOf(stock: number): Problem {
+  return stock === 0 ? 'noneLeft' : {code: 'onlyLeft', values: {stock}};
 }
 
 function pastLimit(code: ProblemCode, limit: number | bigint): Problem {

@@ -52,6 +52,10 @@ test("one store's shortage places nothing, and names the line", async () => {
     code: 'out_of_stock',
     fields: {'items.1.qty': 'Chỉ còn 1 trong kho'},
   });
+
+  await buyer.order(scarce);
+  const {fields} = await buyer.refusal(placeOrderRoute, checkout);
+  expect(fields).toEqual({'items.1.qty': 'Trong kho đã hết hàng'});
 });
 
 test.for([

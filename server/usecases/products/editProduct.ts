@@ -1,5 +1,5 @@
 import {isDeepStrictEqual} from 'node:util';
-import type {Problem} from '../../../models/problems';
+import {type Problem, shortOf} from '../../../models/problems';
 import type {ProductDetail} from '../../../models/products';
 import {found, invalidField, Refusal} from '../../../models/refusals';
 import {MOST_STOCK, type ProductChanges, savedTermsOf} from '../../../models/sellerProducts';
@@ -43,7 +43,7 @@ async function replaceVariants(
   if (shortages.length > 0) {
     const fields = shortages.map(({variantId, stock}): [string, Problem] => [
       `variants.${ids.indexOf(variantId)}.stockChange`,
-      {code: 'onlyLeft', values: {stock}},
+      shortOf(stock),
     ]);
     throw new Refusal('stock_below_zero', {fields: Object.fromEntries(fields)});
   }

@@ -1,7 +1,7 @@
 import type {User} from '../../../models/accounts';
 import type {OrderLine} from '../../../models/orders';
 import {unitPriceOf} from '../../../models/pricing';
-import type {Problem} from '../../../models/problems';
+import {type Problem, shortOf} from '../../../models/problems';
 import {Refusal} from '../../../models/refusals';
 import type {Offer} from '../../records/offers';
 import type {Shortage} from '../../records/stock';
@@ -36,7 +36,7 @@ export function pricedLine(
 export function outOfStock(shortages: Shortage[], fieldOf: FieldOf): Refusal {
   const fields = shortages.map(({variantId, stock}): [string, Problem] => [
     fieldOf(variantId),
-    {code: 'onlyLeft', values: {stock}},
+    shortOf(stock),
   ]);
   return new Refusal('out_of_stock', {fields: Object.fromEntries(fields)});
 }

@@ -1,4 +1,5 @@
 import {groupDigits} from '../../../models/money';
+import {shortOf} from '../../../models/problems';
 import {found, invalidField} from '../../../models/refusals';
 import {MOST_STOCK} from '../../../models/sellerProducts';
 import type {Restock, StockItem} from '../../../models/stock';
@@ -28,7 +29,7 @@ export function restockVariant(
         ? adjustStock(tx, [{variantId, change: qty}], 'restocked')
         : adjustStock(tx, [{variantId, change: -qty}]));
       if (shortage) {
-        throw invalidField('qty', {code: 'onlyLeft', values: {stock: shortage.stock}});
+        throw invalidField('qty', shortOf(shortage.stock));
       }
       return product;
     });
