@@ -95,7 +95,7 @@ test('the longest names are printed whole, and leave the QR and the margin clear
   ]) {
     expect(pages[0].text).toContain(fact);
   }
-  expect(pages[0].readQr()).toBe(longest.origin.link);
+  expect(pages[0].findQr()).toBe(longest.origin.link);
   expect(pages[0].isBlank(frame.left + 2, corner.y + 2, corner.x, frame.bottom - 2)).toBe(false);
   expect(pages[0].isBlank(frame.left + 2, corner.y - 2, frame.right - 2, corner.y - 1)).toBe(true);
   expect(

@@ -1,3 +1,4 @@
+import {RGBLuminanceSource} from '@zxing/library';
 import sharp from 'sharp';
 import {QRPay} from 'vietnam-qr-pay';
 import {expect, test} from 'vitest';
@@ -6,7 +7,7 @@ import {startPaymentRoute} from '../../models/payments';
 import {MINUTE} from '../../models/time';
 import {renderTransferPage} from '../../server/documents/transferPage';
 import {openMarket} from '../support/market';
-import {readQr} from '../support/qr';
+import {findQr, readQr} from '../support/qr';
 
 const market = await openMarket();
 const [seller, buyer] = [await market.seller(), await market.buyer()];
@@ -19,14 +20,16 @@ async function startTransfer(price = 100_000, qty = 1) {
 
 const read = async ({url}: {url: string}) => (await fetch(url)).text();
 
-async function scan(html: string) {
+async function scan(html: string, reader = readQr) {
   const png = Buffer.from(/<img src="data:image\/png;base64,([^"]+)"/.exec(html)[1], 'base64');
   const {data, info} = await sharp(png)
     .flatten()
     .greyscale()
     .raw()
     .toBuffer({resolveWithObject: true});
-  return new QRPay(readQr(data, info.width));
+  return new QRPay(
+    reader(new RGBLuminanceSource(new Uint8ClampedArray(data), info.width, info.height)),
+  );
 }
 
 test.each([
@@ -74,6 +77,18 @@ test('a payment that is paid, or too late, shows no QR', async () => {
   expect(await read(paid)).toContain('Đã nhận được tiền');
   expect(await read(late)).toContain('Mã này không còn dùng được');
   expect((await read(paid)) + (await read(late))).not.toContain('<img');
+});
+
+test('a camera finds the picture’s code', async () => {
+  const {content} = await renderTransferPage({
+    state: 'open',
+    account,
+    amount: 468_000,
+    reference: 'TX7K4M2QD',
+    language: 'vi',
+    theme: 'dark',
+  });
+  expect(await scan(String(content), findQr)).toMatchObject({isValid: true, amount: '468000'});
 });
 
 test("an account holder's name stays text", async () => {

@@ -7,20 +7,23 @@ import {
   RGBLuminanceSource,
 } from '@zxing/library';
 import sharp from 'sharp';
-import {readQr} from './qr';
+import {corner} from '../../server/documents/labels/blocks';
+import {frame} from '../../server/documents/labels/paper';
+import {findQr, readQr} from './qr';
 
 // As coarse as a thermal printer.
 const DPI = 203;
 const inDots = (points: number) => Math.round((points * DPI) / 72);
+// The points that the corner's rules and captions take.
+const AROUND_QR = 11;
 const pdfium = await PDFiumLibrary.init();
 
 export function spaced(text: string) {
   return text.replace(/\s+/g, ' ');
 }
 
-function scan(dots: Uint8Array, width: number, height: number) {
-  const picture = new RGBLuminanceSource(new Uint8ClampedArray(dots), width, height);
-  const topThird = picture.crop(0, 0, width, Math.round(height / 3));
+function scan(picture: RGBLuminanceSource) {
+  const topThird = picture.crop(0, 0, picture.getWidth(), Math.round(picture.getHeight() / 3));
   try {
     return new Code128Reader()
       .decode(new BinaryBitmap(new GlobalHistogramBinarizer(topThird)))
@@ -33,15 +36,15 @@ function scan(dots: Uint8Array, width: number, height: number) {
   }
 }
 
-function scanCorner(dots: Uint8Array, width: number, height: number) {
+function cornerOf(picture: RGBLuminanceSource) {
+  const [width, height] = [picture.getWidth(), picture.getHeight()];
   const side = Math.round(width / 3);
-  const corner = new RGBLuminanceSource(new Uint8ClampedArray(dots), width, height).crop(
-    width - side,
-    height - side,
-    side,
-    side,
-  );
-  return readQr(corner.getMatrix(), side);
+  return picture.crop(width - side, height - side, side, side);
+}
+
+function qrAloneIn(picture: RGBLuminanceSource) {
+  const side = inDots(frame.right - corner.x - 2 * AROUND_QR);
+  return picture.crop(inDots(corner.x + AROUND_QR), inDots(corner.y + AROUND_QR), side, side);
 }
 
 /** What each page of a PDF would be on paper. */
@@ -53,11 +56,13 @@ export async function print(pdf: Uint8Array) {
     const {originalWidth, originalHeight} = page.getOriginalSize();
     const [width, height] = [originalWidth, originalHeight].map(inDots);
     const {data} = await page.render({width, height, colorSpace: 'Gray'});
+    const picture = new RGBLuminanceSource(new Uint8ClampedArray(data), width, height);
     pages.push({
       text,
       millimetres: [width, height].map(dots => Math.round((dots / DPI) * 25.4)),
-      barcode: scan(data, width, height),
-      readQr: () => scanCorner(data, width, height),
+      barcode: scan(picture),
+      readQr: () => readQr(qrAloneIn(picture)),
+      findQr: () => findQr(cornerOf(picture)),
       photo: () =>
         sharp(data, {raw: {width, height, channels: 1}})
           .png()
