@@ -238,16 +238,15 @@ test('far down a list, the cards in view stay while others are added, and under 
         .filter(({top}) => top > 0 && top < innerHeight)
         .sort((a, b) => a.text.localeCompare(b.text)),
     );
-  const soon = {timeout: 20_000};
-  await expect.poll(() => scrollTo(14_000), soon).toBe(14_000);
-  await expect.poll(async () => (await inView()).length, soon).toBeGreaterThanOrEqual(4);
+  await expect.poll(() => scrollTo(14_000)).toBe(14_000);
+  await expect.poll(async () => (await inView()).length).toBeGreaterThanOrEqual(4);
 
   await page.context().setOffline(true);
-  await page.waitForTimeout(300);
+  await see(page, 'Bạn đang ngoại tuyến');
   await scrollTo(4000);
   await button(page, 'Thử lại').waitFor();
   await page.context().setOffline(false);
-  await expect.poll(async () => (await inView()).length, soon).toBeGreaterThanOrEqual(4);
+  await expect.poll(async () => (await inView()).length).toBeGreaterThanOrEqual(4);
 
   const shown = await inView();
   await page.mouse.click(100, Math.min(...shown.map(({top}) => top)) + 200);
@@ -255,8 +254,6 @@ test('far down a list, the cards in view stay while others are added, and under 
   await addJars(4, 'Vại');
   await button(page, 'Quay lại').click();
   await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
-  await expect
-    .poll(() => list.evaluate(scroller => scroller.scrollTop), soon)
-    .toBeGreaterThan(4400);
-  await expect.poll(inView, soon).toEqual(shown);
+  await expect.poll(() => list.evaluate(scroller => scroller.scrollTop)).toBeGreaterThan(4400);
+  await expect.poll(inView).toEqual(shown);
 });

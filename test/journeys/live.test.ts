@@ -20,7 +20,12 @@ async function videoAdvances(page: Page) {
   await page.waitForFunction(() => document.querySelector('video')?.currentTime);
   await page.waitForFunction(() => {
     const played = document.querySelector('video')?.played;
-    return played?.length && played.end(0) - played.start(0) > 1;
+    // A player that falls behind jumps ahead, which starts a new stretch.
+    const stretches = Array.from(
+      {length: played?.length},
+      (_, at) => played.end(at) - played.start(at),
+    );
+    return stretches.some(seconds => seconds > 1);
   });
 }
 

@@ -73,6 +73,7 @@ test('a parcel is lost along with its webhook, and its buyer learns of it in the
   await app.getByRole('dialog').waitFor({state: 'detached'});
 
   await press('Picked up');
+  await expect.poll(() => buyer.read(order)).toMatchObject({status: 'shipped'});
   await panel.getByRole('switch', {name: /Lose the carrier's webhooks/}).check();
   await press('Lost');
   await parcel.locator('.badge', {hasText: 'Lost'}).waitFor();

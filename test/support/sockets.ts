@@ -2,8 +2,6 @@ import {WebSocket} from 'undici';
 import {expect, onTestFinished} from 'vitest';
 import {SOCKET_PATH} from '../../models/socket';
 
-const PATIENCE = {timeout: 10_000, interval: 20};
-
 /** Opens a socket that keeps what it hears, and is closed after the test. */
 export function dial(address: string) {
   const socket = new WebSocket(address);
@@ -16,7 +14,7 @@ export function dial(address: string) {
     /** Settles with the close code. */
     closed: new Promise<number>(resolve => (socket.onclose = ({code}) => resolve(code))),
     hears: (message: object) =>
-      expect.poll(() => messages, PATIENCE).toContainEqual(expect.objectContaining(message)),
+      expect.poll(() => messages, {interval: 5}).toContainEqual(expect.objectContaining(message)),
   };
 }
 
