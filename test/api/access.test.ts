@@ -8,9 +8,10 @@ import {atInstant} from '../support/moments';
 import {Partner} from '../support/Partner';
 import {bankAccount} from '../support/samples';
 import {samples} from './access';
-import {nameOf, rightfulCaller, type Sample, setScene} from './access/scene';
+import {nameOf, rightfulCaller, type Sample, scenesIn, setScene} from './access/scene';
 
 const market = await openMarket();
+const sceneFor = await scenesIn(market);
 const contracts = endpoints.map(({contract}) => contract);
 const strangers = {
   guest: market.guest,
@@ -62,7 +63,7 @@ test.for(samples.map(one => [nameOf(one.route), one] as const))(
   '%s serves only those it is for',
   async ([, one]) => {
     const {route} = one;
-    const scene = await setScene(market);
+    const scene = await sceneFor(one);
     const args = await one.args(scene);
 
     await changingNothing(market, async () => {

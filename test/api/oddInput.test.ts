@@ -7,13 +7,14 @@ import {brokenBodies, brokenInAddress, rawJsonOf, spoilingsOf} from '../support/
 import {listenAs} from '../support/sockets';
 import {onAir} from '../support/streams';
 import {samples} from './access';
-import {nameOf, rightfulCaller, type Sample, setScene} from './access/scene';
+import {nameOf, rightfulCaller, type Sample, scenesIn, setScene} from './access/scene';
 
 const market = await openMarket();
+const sceneFor = await scenesIn(market);
 
-async function prepare({route, args}: Sample) {
-  const scene = await setScene(market);
-  return {caller: rightfulCaller(scene, route), good: await args(scene)};
+async function prepare(one: Sample) {
+  const scene = await sceneFor(one);
+  return {caller: rightfulCaller(scene, one.route), good: await one.args(scene)};
 }
 
 /** The good call's address, with a path parameter or a field of the query broken. */
@@ -31,7 +32,11 @@ function brokenAddresses({route}: Sample, good) {
     .concat(fields.map(name => addressOf(good, [...query, [name, '1'], [name, '2']])));
 }
 
-test.for(samples.map(one => [nameOf(one.route), one] as const))(
+const takingInput = samples.filter(
+  ({route}) => route.body || route.upload || route.query || route.path.includes(':'),
+);
+
+test.for(takingInput.map(one => [nameOf(one.route), one] as const))(
   '%s gives no server error for odd input',
   async ([, one]) => {
     const {route} = one;
@@ -71,8 +76,9 @@ test.for(samples.map(one => [nameOf(one.route), one] as const))(
         [status, isSpent] = [await send(), false];
       }
       isSpent ||= status === 200;
-      statuses.set(name, status);
+      statuses.set(name(), status);
     }
+    expect(statuses.size).toBeGreaterThan(0);
     expect([...statuses].filter(([, status]) => status >= 500)).toEqual([]);
   },
 );

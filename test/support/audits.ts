@@ -13,7 +13,7 @@ async function fingerprint({database}: Books) {
     WHERE schemaname IN ('public', 'dev')`);
   const digests = tables.map(
     ({name}) => sql`
-      SELECT ${name}::text AS name, md5(string_agg(t::text, '' ORDER BY t::text)) FROM ${raw(name)} t`,
+      SELECT ${name}::text AS name, sum(hashtextextended(t::text, 0))::text FROM ${raw(name)} t`,
   );
   return database.rows(sql`${join(digests, ' UNION ALL ')} ORDER BY name`);
 }

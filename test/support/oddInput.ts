@@ -80,7 +80,8 @@ function partsOf(schema): [string | number, object][] {
 
 /** Changes one part of a good call. */
 interface Spoiling {
-  name: string;
+  /** Worked out only for those that are drawn, since some values are huge. */
+  name(): string;
   isText: boolean;
   spoil(good): any;
 }
@@ -90,7 +91,7 @@ function spoilingsIn(given, good, path: string): Spoiling[] {
     partsOf(parent).flatMap(([key, part]) => {
       const [name, present] = [`${path}.${key}`, good?.[key]];
       const replacing = (value: unknown, isText = false) => ({
-        name: `${name} = ${String(JSON.stringify(value)).slice(0, 80)}`,
+        name: () => `${name} = ${String(JSON.stringify(value)).slice(0, 80)}`,
         isText,
         spoil: () => value,
       });

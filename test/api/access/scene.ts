@@ -5,7 +5,7 @@ import type {Market} from '../../support/market';
 import {Partner} from '../../support/Partner';
 import {photoFile} from '../../support/samples';
 
-/** Things that belong to one buyer and one seller. Each route is walked on a scene of its own. */
+/** Things that belong to one buyer and one seller. */
 export async function setScene(market: Market) {
   const [buyer, seller] = await Promise.all([market.buyer(), market.seller()]);
   const {url: picture} = await seller.call(uploadRoute, {file: await photoFile()});
@@ -24,6 +24,13 @@ export interface Sample {
   owned: boolean;
   /** It is open to whoever has the signature in its link. */
   linked?: true;
+}
+
+/** Gives each sample a scene of its own, except reads that use nothing in it, which share one. */
+export async function scenesIn(market: Market) {
+  const shared = await setScene(market);
+  return async ({route, args}: Sample) =>
+    route.method === 'GET' && args.length === 0 ? shared : setScene(market);
 }
 
 export function sample<R extends Route>(route: R, args?: ArgsIn<R>): Sample {
