@@ -10,7 +10,7 @@ import {MINUTE} from '../../models/time';
 import {openRoom} from '../../server/routes/liveRoom';
 import {openMarket} from '../support/market';
 import {tally, times} from '../support/races';
-import {dial, listenAs} from '../support/sockets';
+import {caughtUp, dial, listenAs} from '../support/sockets';
 import {commented, commentsFor, joined, onAir, planned} from '../support/streams';
 
 const LIMIT = 20;
@@ -98,9 +98,11 @@ test('a socket hears one room, until it leaves', async () => {
   say('live.join', other.live.id);
   await line.hears({type: 'live.joined', liveId: other.live.id});
   say('live.leave', other.live.id);
+  await caughtUp(line);
 
   await commented(one.buyer, one.live);
   await witness.hears({id: (await commented(one.buyer, other.live)).id});
+  await caughtUp(line);
   expect(line.messages.map(({type}) => type)).not.toContain('live.comment');
 });
 
@@ -117,6 +119,7 @@ test('a socket that joins nothing hears comments and pins, unless it declines th
   await plain.hears({type: 'live.pin', pinnedProductIds: [vase.id]});
   await market.server.runDueJobs();
   expect(await buyer.call(liveRoute, {id: live.id})).toMatchObject({viewers: 0});
+  await caughtUp(quiet);
   expect(quiet.messages.filter(({liveId}) => liveId)).toEqual([]);
 });
 

@@ -27,7 +27,7 @@ import {newPhone} from '../support/samples';
 import {dial, listenAs} from '../support/sockets';
 import {onAir} from '../support/streams';
 
-const OFTEN = {interval: 20};
+const PATIENCE = {interval: 20};
 const message = {type: 'return.event', returnId: '', orderId: '', code: 'requested'} as const;
 const log = pino({level: 'silent'});
 
@@ -73,7 +73,7 @@ test('a checkout cut off by an outage gets 503, and its repeat makes the one ord
 
   await holding('LOCK TABLE stock_levels IN EXCLUSIVE MODE', async () => {
     const cutOff = order();
-    await expect.poll(waitingOnLocks, OFTEN).toBe(1);
+    await expect.poll(waitingOnLocks, PATIENCE).toBe(1);
     link.cut();
     expectBusy(await cutOff);
   });
@@ -110,7 +110,7 @@ test('a signed-out token hears nothing while its session waits to be checked', a
     const unchecked = dial(`${market.url}/ws?token=${accessToken}`);
     await new Promise(opened => (unchecked.socket.onopen = opened));
     unchecked.socket.send(JSON.stringify({type: 'live.join', liveId: live.id}));
-    await expect.poll(waitingOnLocks, OFTEN).toBe(1);
+    await expect.poll(waitingOnLocks, PATIENCE).toBe(1);
     market.server.context.broadcast.publish(userTopic(user.id), {vi: message, en: message});
     return unchecked;
   });
@@ -123,7 +123,7 @@ test('a frame that is sent before the greeting is answered after it', async () =
     const early = dial(`${market.url}/ws?token=${seller.accessToken}`);
     await new Promise(opened => (early.socket.onopen = opened));
     early.socket.send('{broken');
-    await expect.poll(waitingOnLocks, OFTEN).toBe(1);
+    await expect.poll(waitingOnLocks, PATIENCE).toBe(1);
     return early;
   });
   await line.hears({type: 'chat.refused'});
@@ -139,9 +139,9 @@ test('a server that is stopping still tells the others of work whose client has 
       await tx.run(sql`SELECT pg_advisory_xact_lock(2)`);
       push(context, tx, userTopic(seller.id), () => message);
     });
-    await expect.poll(waitingOnLocks, OFTEN).toBe(1);
+    await expect.poll(waitingOnLocks, PATIENCE).toBe(1);
     const stopping = close();
-    await expect.poll(() => closingPool, OFTEN).toHaveBeenCalled();
+    await expect.poll(() => closingPool, PATIENCE).toHaveBeenCalled();
     return {stopped: Promise.all([working, stopping])};
   });
   await stopped;
@@ -153,7 +153,7 @@ test('a crowd that waits for one product leaves connections for browsing', async
   const checkouts = await times(8, at => buyers[at].checkoutOf([lineOf(product)]));
   const {orders} = await holding('SELECT FROM stock_levels FOR NO KEY UPDATE', async () => {
     const waiting = times(8, at => buyers[at].send(placeOrderRoute, checkouts[at]));
-    await expect.poll(waitingOnLocks, OFTEN).toBe(4);
+    await expect.poll(waitingOnLocks, PATIENCE).toBe(4);
     expect(tally(await times(10, look))).toEqual({ok: 10});
     return {orders: waiting};
   });
@@ -163,7 +163,7 @@ test('a crowd that waits for one product leaves connections for browsing', async
 test('a pool that stands still refuses those who wait, and serves again once it moves', async () => {
   const {held} = await holding('LOCK TABLE stock_levels', async () => {
     const stuck = times(5, () => market.database.run(sql`SELECT FROM stock_levels`));
-    await expect.poll(waitingOnLocks, OFTEN).toBe(5);
+    await expect.poll(waitingOnLocks, PATIENCE).toBe(5);
     const buyer = new Client(market.url, seller.accessToken);
     expectBusy(await buyer.send(quoteRoute));
     await expect(market.database.run(sql`SELECT`)).rejects.toThrow('takes no more');
@@ -208,7 +208,7 @@ test('a change waits at the door, and a full line refuses changes unread and not
     const busying = times(70, stuck);
     const early = add();
     const left = post(addToCartRoute.path, JSON.stringify(lineOf(product)), leaving.signal);
-    await expect.poll(waiting, OFTEN).toMatchObject({change: 2});
+    await expect.poll(waiting, PATIENCE).toMatchObject({change: 2});
     leaving.abort();
     await expect(left).rejects.toThrow('abort');
     await times(2998, async () => http.door.enter('change', {destroyed: false}, () => {}));
@@ -216,7 +216,7 @@ test('a change waits at the door, and a full line refuses changes unread and not
     expectBusy(await add());
     expect((await post(addToCartRoute.path, '{broken')).status).toBe(503);
     const unsigned = post(bankWebhookRoute.path, '{}');
-    await expect.poll(waiting, OFTEN).toEqual({read: 0, change: 3000, webhook: 1});
+    await expect.poll(waiting, PATIENCE).toEqual({read: 0, change: 3000, webhook: 1});
     expect((await fetch(`${distant.url}/openapi.json`)).status).toBe(200);
     return {served: Promise.all([early, busying]), webhook: unsigned};
   });
@@ -256,7 +256,7 @@ test('a carrier that hangs is sent 128 calls, and browsing goes on', async () =>
   const answerAgain = during(carrier, 'quote', () => new Promise<void>(go => held.push(go)));
 
   const quotes = times(140, () => buyer.send(quoteRoute, basket));
-  await expect.poll(() => held.length, OFTEN).toBe(128);
+  await expect.poll(() => held.length, PATIENCE).toBe(128);
   expect(tally(await times(10, look))).toEqual({ok: 10});
   expect(held).toHaveLength(128);
   answerAgain();
@@ -295,7 +295,7 @@ test('a silent connection is dropped even when nobody waits for it, as on a work
   const failed = vi.fn();
   ask().catch(failed);
   await vi.advanceTimersByTimeAsync(12.1 * SECOND);
-  await expect.poll(() => failed, OFTEN).toHaveBeenCalledWith(expect.any(Unavailable));
+  await expect.poll(() => failed, PATIENCE).toHaveBeenCalledWith(expect.any(Unavailable));
   expect(await ask()).toBe(1);
   own.cut();
   await close();

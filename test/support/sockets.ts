@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {WebSocket} from 'undici';
 import {expect, onTestFinished} from 'vitest';
 import {SOCKET_PATH} from '../../models/socket';
@@ -27,4 +28,11 @@ export async function listenAs(
   await line.hears({type: 'ready'});
   line.messages.length = 0;
   return line;
+}
+
+/** Until the server has taken all that was sent on this socket, and all that it sent has arrived. */
+export async function caughtUp(line: ReturnType<typeof dial>) {
+  const clientId = randomUUID();
+  line.socket.send(JSON.stringify({type: 'chat.send', clientId}));
+  await line.hears({type: 'chat.refused', clientId});
 }
