@@ -1,4 +1,4 @@
-import axios, {AxiosError, type AxiosRequestConfig, isAxiosError} from 'axios';
+import axios, {AxiosError, type AxiosRequestConfig, HttpStatusCode, isAxiosError} from 'axios';
 import type {Language} from '../../models/language';
 import {type Failure, refusalSchema} from '../../models/refusals';
 import {SECOND} from '../../models/time';
@@ -32,12 +32,20 @@ function failureFrom({response, code}: AxiosError): Failure {
     : {kind: 'server'};
 }
 
-/** A late PUT or DELETE could undo a newer one, so only reads and POSTs are sent again unasked. */
-function pauseBeforeRetry({method}: Request, {response}: AxiosError): number | undefined {
+/** A proxy answers 502 for a server that has died, and gives the next try to another. */
+function pauseAskedBy({response}: AxiosError): number {
+  if (response?.status === HttpStatusCode.BadGateway) {
+    return SECOND;
+  }
   const refusal = refusalSchema.safeParse(response?.data).data;
-  const pause = (refusal?.retryAfterSeconds ?? Infinity) * SECOND;
+  return refusal?.code === 'busy' ? (refusal.retryAfterSeconds ?? Infinity) * SECOND : Infinity;
+}
+
+/** A late PUT or DELETE could undo a newer one, so only reads and POSTs are sent again unasked. */
+function pauseBeforeRetry({method}: Request, error: AxiosError): number | undefined {
+  const pause = pauseAskedBy(error);
   // Partly random, so that a crowd that was turned away together does not come back together.
-  return refusal?.code === 'busy' && pause <= LONGEST_PAUSE && ['GET', 'POST'].includes(method)
+  return pause <= LONGEST_PAUSE && ['GET', 'POST'].includes(method)
     ? pause * (1 + Math.random() / 2)
     : undefined;
 }

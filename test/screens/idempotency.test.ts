@@ -122,6 +122,16 @@ test('an order that a busy server turns away is sent again after its pause, as t
   expect(keys().size).toBe(1);
 });
 
+test('an order whose server dies behind a proxy is sent again, as the same order', async () => {
+  const {server, placed, order} = await openCheckout();
+  server.dieDuring(placeOrderRoute);
+  const ordering = order();
+  await jest.advanceTimersByTimeAsync(1600);
+
+  expect(await ordering).toMatchObject({data: {checkoutId: placed[0]}});
+  expect(placed).toHaveLength(1);
+});
+
 test('a server that stays busy is tried three times, and an edit that could overtake a later one once', async () => {
   const {server, client, order} = await openCheckout();
   [placeOrderRoute, editMeRoute].forEach(route =>

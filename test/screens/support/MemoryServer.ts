@@ -61,6 +61,15 @@ export class MemoryServer {
     this.faults.set(route, config => refused(refusal, config));
   }
 
+  /** The route does its work once more, and then the proxy answers in its place. */
+  dieDuring(route: Route) {
+    this.faults.set(route, async (_, answer) => {
+      this.heal(route);
+      await answer();
+      return {status: 502, data: '<html>502 Bad Gateway</html>'};
+    });
+  }
+
   /** The route does its work, but its answers wait for the returned function, or time out. */
   hang(route: Route) {
     const waiting: (() => void)[] = [];
