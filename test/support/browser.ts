@@ -17,6 +17,16 @@ interface PageOptions {
 
 type VisitOptions = PageOptions & Pick<Entrance, 'theme' | 'language'> & {as?: {phone: string}};
 
+/**
+ * On a busy machine a rising sheet can stand still long enough for Playwright to press on it, and
+ * then move before the release, which loses the click. So sheets appear in their place.
+ */
+function stillSheets() {
+  const rules = new CSSStyleSheet();
+  rules.insertRule('[aria-modal] [style*="transform: translateY"] {transform: none !important}');
+  document.adoptedStyleSheets.push(rules);
+}
+
 /** Saves a picture of the page once its fonts and pictures are in, and gives the file's path. */
 export async function screenshot(page: Page, name: string) {
   const path = join(SCREENSHOTS, `${name.replace(/[^\p{L}\d]+/gu, '-').slice(0, 100)}.png`);
@@ -62,6 +72,7 @@ export async function openMarketInBrowser(options?: MarketOptions) {
       [...HARMLESS, ...expectedErrors].some(pattern => pattern.test(text)) || errors.push(text);
     device.on('weberror', thrown => report(thrown.error().stack || String(thrown.error())));
     device.on('console', message => message.type() === 'error' && report(message.text()));
+    await device.addInitScript(stillSheets);
     const page = await device.newPage();
     await page.goto(path, {waitUntil: 'commit'});
     await page.waitForURL(url => !url.pathname.startsWith('/dev/'));
