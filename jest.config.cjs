@@ -35,6 +35,8 @@ module.exports = {
     now: Date.parse('2027-01-11T10:00:00+07:00'),
     doNotFake: ['nextTick', 'queueMicrotask'],
   },
+  // A global is slow to reach from Jest's sandbox, unless it is handed in.
+  sandboxInjectedGlobals: 'Array Error JSON Map Math Object Reflect Set String WeakMap'.split(' '),
   // It runs beside Vitest, and a second worker would compile React Native again.
   maxWorkers: 1,
   workerIdleMemoryLimit: '1500MB',
