@@ -30,7 +30,9 @@ const OTHER_MEANINGS = phrasesOf(`
   chè dưỡng, chân váy, máy đầm, tẩy cặn, tẩy dầu, tẩy bồn, gôm xịt, gôm vuốt`);
 
 /** Without accents these more often spell another word: `me` is `mẹ` before it is `mè`. */
-const UNCLEAR = new Set('me tay gom viet dua dia san che vo ta vi man tra dem vung'.split(' '));
+const UNCLEAR = new Set(
+  'me tay gom viet dua dia san che vo ta vi man tra dem vung kem kim'.split(' '),
+);
 
 function meansOtherwise(words: Word[], at: number): boolean {
   return OTHER_MEANINGS.some(phrase => saysAt(words, at, phrase) || saysAt(words, at - 1, phrase));

@@ -48,13 +48,18 @@ export function inSample(condition: Condition): Condition {
   return allOf(condition, has(`#every${STRIDE}`));
 }
 
+/** How many titles meet a condition, from its count and that of its sample. */
+export function totalOf(counted: number, sampled: number): number {
+  return counted < MOST_COUNTED ? counted : Math.max(counted, STRIDE * sampled);
+}
+
 function signsOf(named = '', said = '', scattered = ''): Signs {
   return {named, namedInSample: named && inSample(named), said, scattered};
 }
 
 function evidenceOf({named, namedInSample, said, scattered}: Signs, count: Counts): number {
-  const beyond = count(named) < MOST_COUNTED ? 0 : STRIDE * count(namedInSample);
-  return NAMING * Math.max(count(named), beyond) + count(said) + SCATTERED * count(scattered);
+  const naming = totalOf(count(named), count(namedInSample));
+  return NAMING * naming + count(said) + SCATTERED * count(scattered);
 }
 
 /** For the typed words taken as whole, and with the last unfinished. */

@@ -20,9 +20,12 @@ const fullNames = new Map(
 
 function fullNameAt(words: Word[], at: number): Word[] | undefined {
   const {text = '', glued} = words[at] ?? {};
-  const isUnit = (): boolean => glued || (text[0] === 'k' && /^\d/.test(words[at - 1]?.text ?? ''));
+  // Beside a number, `k` is a unit or a model: `5 kg`, `K2`.
+  const isCode = (): boolean =>
+    glued ||
+    (text[0] === 'k' && [at - 1, at + 1].some(beside => /^\d/.test(words[beside]?.text ?? '')));
   const full = fullNames.get(text);
-  return full && !isUnit() && (at < words.length - 1 || !ONLY_BEFORE_A_WORD.has(text))
+  return full && !isCode() && (at < words.length - 1 || !ONLY_BEFORE_A_WORD.has(text))
     ? full
     : undefined;
 }

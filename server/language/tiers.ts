@@ -208,6 +208,13 @@ export function isTheThing(typed: Word[]): Condition {
   return allOf(anyOf(...relevanceTiers(typed).slice(0, 2)), matchesWholeWords(typed));
 }
 
+/** The titles that have the words side by side: as their own, or as what they are for. */
+export function waysOfSaying(typed: Word[]): Record<'mentioned' | 'asAccessory', Condition> {
+  const wordings = wordingsOf(typed).map(words => wholeMatchesOf(words, typed));
+  const mentioned = anyOf(...wordings.map(wording => wording.mentioned));
+  return {mentioned, asAccessory: allOf(anyOf(...wordings.map(({said}) => said)), `!${mentioned}`)};
+}
+
 /** Whether the words only say what goods are like, or for whom: `inox`, `trẻ em`. */
 export function isOnlyQuality(words: Word[]): boolean {
   return words.every((_, at) => DESCRIBING.some(word => saysAt(words, at, [word])));

@@ -67,6 +67,14 @@ export function rewrite(text: string, words: Word[]): string {
   return tidy(text).replace(WORD, written => words[at++]?.text ?? written);
 }
 
+/** Some of the text's words in a row, with the punctuation between them. */
+export function stretchOf(text: string, first: number, count: number): string {
+  const tidied = tidy(text);
+  const places = [...tidied.matchAll(WORD)].slice(first, first + count);
+  const last = places.at(-1);
+  return last ? tidied.slice(places[0]?.index, last.index + last[0].length) : '';
+}
+
 export function hasAccents(word: Word): boolean {
   return word.text !== word.plain;
 }

@@ -87,6 +87,13 @@ describe('a sort that is kept to the thing itself', async () => {
   await seller.list({title: toy, category: 'baby', price: 90_000});
   await seller.list({title: 'Inox tấm', price: 200_000});
   await seller.list({title: 'Thìa inox', price: 10_000});
+  const forYoga = [
+    'Yoga tại nhà',
+    ...Array.from({length: 10}, (_, at) => `Thảm tập yoga số ${at}`),
+  ];
+  for (const [at, title] of forYoga.entries()) {
+    await seller.list({title, price: 100_000 + at * 1000});
+  }
   const asked = {sort: 'priceAsc', match: 'thing'} as const;
 
   test.each(['tu lanh', 'tu lnah'])('leaves out the accessories and toys of %s', async q => {
@@ -100,6 +107,7 @@ describe('a sort that is kept to the thing itself', async () => {
     [{q: 'tu lanh', minPrice: 100_000}, fridges],
     [{q: 'tu lanh', category: 'cleaning'}, [spray]],
     [{q: 'mui tu lanh'}, [spray]],
+    [{q: 'yoga'}, forYoga],
     [{q: 'inox'}, ['Thìa inox', 'Inox tấm']],
   ] as const)('lists every match of %j', async (query, titles) => {
     const page = await guest.call(productsRoute, {...asked, ...query});

@@ -20,6 +20,8 @@ for (const title of [
   ...['Chảo chống dính', 'Dép lê', 'Xà phòng', 'Súng xà nòng', 'Giày vải', 'Sữa tươi'],
   ...['Mùa hè mặc áo khoác', 'Áo khoác gió', 'Áo len giá rẻ', 'Áo len cổ lọ'],
   ...['Bao cao su mỏng', 'Bao da bò', 'Hộp tai nghe blutooth'],
+  ...['Tất tặng khi mua giày', 'Giày da', 'Giày lười', 'Lợn đất', 'Sen đá', 'USB 3.0 Kingston'],
+  ...['Kim bấm số 10', 'Kềm bấm móng', 'Kem cắt lông', 'Kìm cắt dây', 'Men K2', 'Tặng không 2 hộp'],
   ...Array.from({length: 4}, () => EARPHONES).flat(),
 ]) {
   await seller.list({title});
@@ -34,6 +36,12 @@ test.each([
   ['camera ip', ['Camera IP', 'Camera iPhone rời']],
   ['vitamin k', ['Vitamin K', 'Vitamin không đường']],
   ['5 kg dẻo', ['Gạo 5 kg dẻo']],
+  ['k2', ['Men K2']],
+  ['kim bấm', ['Kim bấm số 10']],
+  ['kem cắt', ['Kem cắt lông']],
+  ['kìm bấm', ['Kềm bấm móng']],
+  ['tim lợn', []],
+  ['tim sen', []],
   ['mua he', ['Mùa hè mặc áo khoác']],
   ['áo len giá rẻ', ['Áo len giá rẻ']],
 ])('%s finds %j as typed', async (q, titles) => {
@@ -50,6 +58,9 @@ test.each([
   ['suwxa tuwoi', 'sữa tươi'],
   ['tai nghe blutooth', 'tai nghe bluetooth'],
   ['mua áo khoác', 'áo khoác'],
+  ['mua giày', 'giày'],
+  ['tìm lợn', 'lợn'],
+  ['mua USB 3.0, giá rẻ!', 'usb 3.0'],
   ['Tôi muốn mua nồi chiên giá rẻ', 'nồi chiên'],
   ['tim noi chein loai nao tot', 'noi chien'],
   ['mua nooif chieen', 'nồi chiên'],

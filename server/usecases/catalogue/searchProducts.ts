@@ -10,13 +10,7 @@ import {
 import {invalidField} from '../../../models/refusals';
 import type {Condition} from '../../language/conditions';
 import {nameIn} from '../../language/names';
-import {
-  isOnlyQuality,
-  isTheThing,
-  matchesAtAll,
-  matchesWholeWords,
-  relevanceTiers,
-} from '../../language/tiers';
+import {isTheThing, matchesAtAll, matchesWholeWords, relevanceTiers} from '../../language/tiers';
 import {isTrusted} from '../../language/trust';
 import {type Word, wordsOf} from '../../language/words';
 import {mapPage, pageFrom, readCursor} from '../../platform/cursors';
@@ -26,6 +20,7 @@ import type {Context} from '../context';
 import {listProducts} from '../steps/listProducts';
 import {correctSpelling} from './correctSpelling';
 import {dropFillers} from './dropFillers';
+import {namesGoods} from './namesGoods';
 import {readTelex} from './readTelex';
 
 type Found = Omit<ProductPage, 'items'> & {items: Written<Product>[]};
@@ -115,7 +110,8 @@ async function readFirstPage(context: Context, query: ProductQuery): Promise<Fou
 /** Only the thing itself, unless that is none of these matches or all of them. */
 async function narrow(context: Context, query: ProductQuery, all: Found): Promise<Found> {
   const {correctedQuery} = all;
-  if (all.items.length === 0 || isOnlyQuality(wordsOf(correctedQuery ?? query.q))) {
+  const words = wordsOf(correctedQuery ?? query.q);
+  if (all.items.length === 0 || !(await namesGoods(context.database, words))) {
     return all;
   }
   const {page} = await readPage(context, query, {correctedQuery, narrowed: true});

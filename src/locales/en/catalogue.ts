@@ -33,7 +33,7 @@ export const catalogue: typeof vi = {
     anyPrice: 'Any price',
     apply: 'Apply',
     corrected: 'Showing results for “{{query}}”',
-    narrowed: 'Accessories and unusually cheap items are hidden',
+    narrowed: 'Accessories, looser matches and unusually cheap items are hidden',
     madeBy: 'From {{name}}',
     none: 'No products found',
     noneHint: 'Try fewer words or fewer filters.',

@@ -31,7 +31,7 @@ export const catalogue = {
     anyPrice: 'Mọi giá',
     apply: 'Áp dụng',
     corrected: 'Đang hiện kết quả cho “{{query}}”',
-    narrowed: 'Đã ẩn phụ kiện và hàng rẻ bất thường',
+    narrowed: 'Đã ẩn phụ kiện, hàng ít liên quan và hàng rẻ bất thường',
     madeBy: 'Hàng của {{name}}',
     none: 'Không tìm thấy sản phẩm',
     noneHint: 'Hãy thử từ khóa ngắn hơn hoặc bỏ bớt bộ lọc.',
