@@ -91,6 +91,8 @@ export const productQuerySchema = productPageQuerySchema.extend({
   sort: z.enum(productSorts).default('relevance'),
   /** `thing` keeps the other sorts to what `q` names, without its accessories, if any is on sale. */
   match: z.enum(['all', 'thing']).optional(),
+  /** Takes `q` as it is, with no correction. */
+  asTyped: z.literal('true').optional(),
   /** Leaves out intimate goods, for a list that nobody asked for. It does nothing beside `q`. */
   discreet: z.literal('true').optional(),
 });

@@ -14,9 +14,13 @@ function startsWithHeart(words: Word[]): boolean {
   return words[0]?.text === 'tim' && (isPair || words.some(hasAccents));
 }
 
+/** Without accents these start with `mua` too. */
+const SEASONS = phrasesOf('mùa xuân, mùa hè, mùa hạ, mùa thu, mùa lạnh, mùa nóng, mùa mưa');
+
 /** The words without "mua" before them or "giá rẻ" behind, which titles seldom have. */
 export function withoutFillers(words: Word[]): Word[] {
-  const leads = startsWithHeart(words) ? [] : BEFORE;
+  const isSeason = words.length === 2 && SEASONS.some(season => saysAt(words, 0, season));
+  const leads = isSeason || startsWithHeart(words) ? [] : BEFORE;
   const before = leads.find(phrase => saysAt(words, 0, phrase))?.length ?? 0;
   const after = AFTER.find(phrase => saysAt(words, words.length - phrase.length, phrase))?.length;
   const rest = words.slice(before, words.length - (after ?? 0));

@@ -10,6 +10,7 @@ import {openMarket} from '../support/market';
 import {codeOf, join} from '../support/members';
 import {atInstant} from '../support/moments';
 import {takeDown} from '../support/outages';
+import {times} from '../support/races';
 
 const market = await openMarket();
 const [shopper, factory] = await Promise.all([market.buyer(), market.seller()]);
@@ -60,6 +61,14 @@ describe('products', () => {
     const reply = await conversation(shopper)(text);
     expect(reply).toMatchObject({skill: 'findProducts', offerHandoff: false});
     expect(idsOf(reply.products).sort()).toEqual(idsOf(products).sort());
+  });
+
+  test('the cheapest of a thing is found behind a page of its cheaper accessories', async () => {
+    const small = await factory.list({title: 'Máy giặt mini', price: 1_000_000});
+    const large = await factory.list({title: 'Máy giặt cửa ngang', price: 4_000_000});
+    await times(12, at => factory.list({title: `Khóa máy giặt mẫu ${at}`, price: 3000}));
+    const {products} = await conversation(shopper)('máy giặt nào rẻ nhất');
+    expect(idsOf(products)).toEqual([small.id, large.id]);
   });
 
   test('a search is followed up by place in the list, comparison and price', async () => {

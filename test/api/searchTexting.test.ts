@@ -78,3 +78,15 @@ test('intimate goods complete a second word, and not an everyday first one', asy
   expect(await completions('bao')).toEqual(['bao da', 'bao da bò']);
   expect(await completions('bao c')).toContain('bao cao su mỏng');
 });
+
+test('a query can be taken as typed', async () => {
+  const asTyped = (q: string) => titlesFound(guest, q, {asTyped: 'true', limit: 1});
+  expect(await asTyped('tai nghe blutooth')).toEqual(['Hộp tai nghe blutooth']);
+  expect(await asTyped('mua giày')).toEqual(['Tất tặng khi mua giày']);
+  expect(await asTyped('suwxa tuwoi')).toEqual([]);
+});
+
+test('a season without accents is not a wish to buy', async () => {
+  await seller.list({title: 'Lanh dệt thô'});
+  expect(await titlesFound(guest, 'mua lanh')).toEqual([]);
+});

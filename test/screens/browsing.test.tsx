@@ -170,11 +170,19 @@ test('a search with no results can be reset', async () => {
   expect(screen.getByLabelText(BOX)).toHaveDisplayValue('');
 });
 
-test('Search says when the spelling was corrected', async () => {
+test('Search says when the spelling was corrected, and can keep it as typed', async () => {
   const {server, user, product} = openShop();
-  server.on(productsRoute, () => ({items: [product], nextCursor: null, correctedQuery: 'ấm trà'}));
+  server.on(productsRoute, ({query}) => ({
+    nextCursor: null,
+    ...(query.asTyped ? {items: []} : {items: [product], correctedQuery: 'ấm trà'}),
+  }));
   await renderApp(server, {user, link: 'search?q=amm%20tra'});
   expect(screen.getByText('Đang hiện kết quả cho “ấm trà”')).toBeOnTheScreen();
+  await press('Tìm đúng như đã gõ');
+  expect(await screen.findByText('Không tìm thấy sản phẩm')).toBeOnTheScreen();
+
+  await fillIn(BOX, 'am traa');
+  expect(await screen.findByText('Đang hiện kết quả cho “ấm trà”')).toBeOnTheScreen();
 });
 
 test('raw Telex is completed and remembered as what it was read as', async () => {

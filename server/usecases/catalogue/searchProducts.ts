@@ -88,6 +88,9 @@ async function findsAnything({database}: Context, query: ProductQuery): Promise<
 }
 
 async function readFirstPage(context: Context, query: ProductQuery): Promise<Found> {
+  if (query.asTyped) {
+    return (await readPage(context, query, {})).page;
+  }
   const {database} = context;
   const unlessFactory = async (correction?: string): Promise<string | undefined> =>
     correction && (await readFactoriesNamed(database, query.q)).length === 0

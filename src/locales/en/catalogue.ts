@@ -33,6 +33,7 @@ export const catalogue: typeof vi = {
     anyPrice: 'Any price',
     apply: 'Apply',
     corrected: 'Showing results for “{{query}}”',
+    asTyped: 'Search as typed',
     narrowed: 'Accessories, looser matches and unusually cheap items are hidden',
     madeBy: 'From {{name}}',
     none: 'No products found',

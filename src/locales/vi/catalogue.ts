@@ -31,6 +31,7 @@ export const catalogue = {
     anyPrice: 'Mọi giá',
     apply: 'Áp dụng',
     corrected: 'Đang hiện kết quả cho “{{query}}”',
+    asTyped: 'Tìm đúng như đã gõ',
     narrowed: 'Đã ẩn phụ kiện, hàng ít liên quan và hàng rẻ bất thường',
     madeBy: 'Hàng của {{name}}',
     none: 'Không tìm thấy sản phẩm',

@@ -26,7 +26,7 @@ export function SearchScreen({route, navigation}: ScreenProps<'Search'>): ReactE
   const [text, setText] = useTypedQuery(filters.q ?? '', q =>
     navigation.setParams({q: q || undefined}),
   );
-  const {products, corrected, madeBy, showAll} = useResults(filters);
+  const {products, corrected, keepAsTyped, madeBy, showAll} = useResults(filters);
   // An ad would break the order of a list by price.
   const ads = useAds({...filters, q: corrected ?? filters.q}, filters.sort?.startsWith('price'));
 
@@ -98,6 +98,7 @@ export function SearchScreen({route, navigation}: ScreenProps<'Search'>): ReactE
               <Notice
                 icon="spellcheck"
                 text={t('catalogue.search.corrected', {query: corrected})}
+                action={{label: t('catalogue.search.asTyped'), onPress: keepAsTyped}}
                 style={styles.note}
               />
             ) : null}

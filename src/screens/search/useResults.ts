@@ -9,6 +9,8 @@ import {usePastEmptyPages} from '../product/usePastEmptyPages';
 interface Results {
   products: PagedQuery<Product> & {fulfilledTimeStamp?: number};
   corrected?: string;
+  /** Turns the correction down. */
+  keepAsTyped: () => void;
   /** The factory whose goods these are. */
   madeBy?: string;
   /** Present while a sort leaves out accessories and other loose matches. */
@@ -30,18 +32,22 @@ function limitsFor(
 export function useResults(filters: SearchFilters): Results {
   const {q, ...narrowing} = filters;
   const [widened, setWidened] = useState<string>();
+  const [insistedOn, setInsistedOn] = useState<string>();
+  const spelling = q && insistedOn === q ? ({asTyped: 'true'} as const) : {};
   const products = usePastEmptyPages(
-    useProductsInfiniteQuery({...filters, ...limitsFor(filters, widened === q)}),
+    useProductsInfiniteQuery({...filters, ...spelling, ...limitsFor(filters, widened === q)}),
   );
   const first = products.currentData?.pages[0];
   const [named, another] = useSearchHintsQuery(q ? {q} : skipToken).currentData?.factories ?? [];
   const unmatched = first?.items.length === 0 || !!first?.correctedQuery;
   const factory = unmatched && !another ? named : undefined;
   const goods = useProductsInfiniteQuery(factory ? {...narrowing, storeId: factory.id} : skipToken);
+  const keepAsTyped = (): void => setInsistedOn(q);
   return factory
-    ? {products: goods, madeBy: factory.name}
+    ? {products: goods, keepAsTyped, madeBy: factory.name}
     : {
         products,
+        keepAsTyped,
         corrected: first?.correctedQuery,
         showAll: first?.narrowed && (() => setWidened(q)),
       };

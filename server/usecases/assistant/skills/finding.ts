@@ -71,7 +71,8 @@ async function find(asker: Asker, input: SkillInput): Promise<Reply> {
   const usualSort = goods ? 'relevance' : 'bestSelling';
   const sort = input.cheapestFirst ? 'priceAsc' : usualSort;
   const limit = HITS_READ + exceptIds.length;
-  const hits = await searchGoods(context, name, {category, minPrice, maxPrice, sort, limit});
+  const query = {category, minPrice, maxPrice, sort, limit, match: 'thing'} as const;
+  const hits = await searchGoods(context, name, query);
   const products = hits
     .filter(({id, stock}) => stock > 0 && !exceptIds.includes(id))
     .slice(0, MOST_CARDS);
