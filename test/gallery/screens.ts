@@ -43,6 +43,7 @@ export const appScreens: Record<string, Entry> = {
   Search: {
     views: {
       results: {params: {q: 'gom'}},
+      corrected: {params: {q: 'mua traf', sort: 'priceAsc'}},
       nothing: {params: {q: 'xyzzy'}},
       filters: pressing('catalogue.search.filter'),
       sort: pressing('catalogue.search.sort'),
