@@ -18,10 +18,15 @@ interface PageOptions {
 type VisitOptions = PageOptions & Pick<Entrance, 'theme' | 'language'> & {as?: {phone: string}};
 
 /**
- * On a busy machine a rising sheet can stand still long enough for Playwright to press on it, and
- * then move before the release, which loses the click. So sheets appear in their place.
+ * A mouse's click is lost if its target moves between press and release, as it can on a busy machine.
+ * So the mouse holds on to what it pressed, as a finger does, and sheets appear in their place.
  */
-function stillSheets() {
+function steadyClicks() {
+  addEventListener(
+    'pointerdown',
+    ({target, pointerId}) => (target as Element).setPointerCapture(pointerId),
+    {capture: true},
+  );
   const rules = new CSSStyleSheet();
   rules.insertRule('[aria-modal] [style*="transform: translateY"] {transform: none !important}');
   document.adoptedStyleSheets.push(rules);
@@ -72,7 +77,7 @@ export async function openMarketInBrowser(options?: MarketOptions) {
       [...HARMLESS, ...expectedErrors].some(pattern => pattern.test(text)) || errors.push(text);
     device.on('weberror', thrown => report(thrown.error().stack || String(thrown.error())));
     device.on('console', message => message.type() === 'error' && report(message.text()));
-    await device.addInitScript(stillSheets);
+    await device.addInitScript(steadyClicks);
     const page = await device.newPage();
     await page.goto(path, {waitUntil: 'commit'});
     await page.waitForURL(url => !url.pathname.startsWith('/dev/'));
