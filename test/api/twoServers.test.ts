@@ -161,7 +161,7 @@ test("a process that only serves leaves its jobs to another's worker, which does
   await seller.accept(await buyer.order(product));
 
   second.startJobs('worker');
-  await expect.poll(() => second.standIns.mail.letters, {timeout: 10_000}).toHaveLength(1);
+  await expect.poll(() => second.standIns.mail.letters).toHaveLength(1);
   await market.server.runDueJobs();
   expect(market.standIns.mail.letters).toEqual([]);
 });
