@@ -44,12 +44,12 @@ type Counts = (condition: Condition) => number;
 
 type Signs = Record<'named' | 'namedInSample' | 'said' | 'scattered', Condition>;
 
-export function inSample(condition: Condition): Condition {
-  return allOf(condition, has(`#every${STRIDE}`));
+export function inSample(condition: Condition, stride: 64 | 512 = STRIDE): Condition {
+  return allOf(condition, has(`#every${stride}`));
 }
 
 /** How many titles meet a condition, from its count and that of its sample. */
-export function totalOf(counted: number, sampled: number): number {
+function totalOf(counted: number, sampled: number): number {
   return counted < MOST_COUNTED ? counted : Math.max(counted, STRIDE * sampled);
 }
 

@@ -68,6 +68,13 @@ describe('a word too common to sort in one go', async () => {
     },
   );
 
+  test('is listed whole from the cheapest usual price, when kept to the thing', async () => {
+    const wanted = listings.filter(({title, price}) => title.startsWith('Khăn') && price > 5000);
+    const query = {q: 'khan lua', sort: 'priceAsc', match: 'thing', limit: 100} as const;
+    const pricesOf = (some: {price: number}[]) => some.map(({price}) => price);
+    expect(pricesOf(await allPages(guest, query))).toEqual(pricesOf(wanted).sort((a, b) => a - b));
+  });
+
   test('is completed from a few of its titles, each counted once', async () => {
     const hintsFor = async (q: string) => (await guest.call(searchHintsRoute, {q})).completions;
     expect(await hintsFor('khan l')).toEqual(['khăn lụa', 'khăn lụa tơ tằm']);
